@@ -1,0 +1,47 @@
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { identify } from './middleware/auth';
+import { answerErrors } from './middleware/errors';
+import { limitWrites } from './middleware/rateLimits';
+import { logRequests } from './middleware/requestLog';
+import { allRoutes } from './routes';
+import type { Services } from './services';
+import { notFound } from './utils/httpError';
+
+export function createApp(services: Services): Express {
+  const { settings, log, sessions } = services;
+  const app = express();
+  app.set('trust proxy', settings.TRUST_PROXY);
+  app.set('etag', false);
+  app.disable('x-powered-by');
+
+  app.use(logRequests(log));
+  app.use(
+    helmet({
+      crossOriginResourcePolicy: { policy: 'cross-origin' },
+      contentSecurityPolicy: {
+        useDefaults: false,
+        directives: {
+          defaultSrc: "'self'",
+          imgSrc: ["'self'", 'data:'],
+          baseUri: "'none'",
+          frameAncestors: "'none'",
+        },
+      },
+    }),
+  );
+  if (settings.CORS_ORIGINS.length > 0) app.use(cors({ origin: settings.CORS_ORIGINS, maxAge: 7200 }));
+  app.use(compression());
+
+  const writeLimit = limitWrites();
+  for (const { method, path, access, handlers } of allRoutes(services)) {
+    const identity = access === 'open' ? [] : [identify(sessions, access)];
+    app[method](path, ...identity, ...(method === 'get' ? [] : [writeLimit]), ...handlers);
+  }
+
+  app.use((_request, _response, next) => next(notFound()));
+  app.use(answerErrors(log));
+  return app;
+}

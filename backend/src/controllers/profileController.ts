@@ -1,0 +1,26 @@
+import { profileChangesSchema } from '@licol/domain/account/account';
+import { parseInput } from '@licol/domain/common/validation';
+import type { Request, Response } from 'express';
+import { memberId } from '../middleware/auth';
+import { logChanges, writeAsOwner } from '../models/recordChanges';
+import { findUser, updateProfile } from '../models/users';
+import type { Services } from '../services';
+import { found } from '../utils/httpError';
+
+export function profileController({ db }: Services) {
+  return {
+    async read(_request: Request, response: Response) {
+      response.json(found(await findUser(db, memberId(response))));
+    },
+
+    async change(request: Request, response: Response) {
+      const userId = memberId(response);
+      const changes = parseInput(profileChangesSchema, request.body);
+      const user = await writeAsOwner(db, userId, async (write) => {
+        await logChanges(write, 'profile', [userId]);
+        return updateProfile(write.db, userId, { ...found(await findUser(write.db, userId)), ...changes });
+      });
+      response.json(user);
+    },
+  };
+}

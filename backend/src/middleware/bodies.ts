@@ -1,0 +1,45 @@
+import { bilingual } from '@licol/domain/common/language';
+import { invalidFields, REQUIRED } from '@licol/domain/common/validation';
+import express, { type Request, type RequestHandler } from 'express';
+import multer from 'multer';
+import { HttpError } from '../utils/httpError';
+
+const MEGABYTE = 1024 * 1024;
+
+function tooLarge(maxBytes: number) {
+  const megabytes = Math.round(maxBytes / MEGABYTE);
+  return new HttpError(
+    413,
+    'too_large',
+    bilingual(`This is over the limit of ${megabytes} MB.`, `La limite de ${megabytes} Mo est dépassée.`),
+  );
+}
+
+export const unreadable = () =>
+  new HttpError(400, 'unreadable', bilingual('The request could not be read.', 'La requête est illisible.'));
+
+const refusingClearly =
+  (parser: RequestHandler, maxBytes: number): RequestHandler =>
+  (request, response, next) =>
+    parser(request, response, (error?: unknown) => {
+      if (!error) return next();
+      const { type, code } = error as { type?: string; code?: string };
+      next(type === 'entity.too.large' || code === 'LIMIT_FILE_SIZE' ? tooLarge(maxBytes) : unreadable());
+    });
+
+export const jsonBody = (maxBytes = MEGABYTE) => refusingClearly(express.json({ limit: maxBytes }), maxBytes);
+
+/** Leaves the bytes in `request.body`, whatever their declared type. */
+export const rawBody = (maxBytes: number) =>
+  refusingClearly(express.raw({ limit: maxBytes, type: () => true }), maxBytes);
+
+export const fileBody = (maxBytes: number) =>
+  refusingClearly(
+    multer({ limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 4096 } }).single('file'),
+    maxBytes,
+  );
+
+export function uploadedFile(request: Request) {
+  if (!request.file) throw invalidFields({ file: REQUIRED });
+  return request.file;
+}

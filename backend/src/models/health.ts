@@ -1,0 +1,3 @@
+import { rows, type Queryable } from '../config/db';
+
+export const pingDatabase = (db: Queryable) => rows(db, 'SELECT 1');

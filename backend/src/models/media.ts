@@ -1,0 +1,30 @@
+import { row, rows, type Queryable } from '../config/db';
+
+export interface Media {
+  id: string;
+  ownerId: string;
+  contentType: string;
+  bytes: number;
+}
+
+export const findMedia = (db: Queryable, id: string) =>
+  row<Media>(
+    db,
+    'SELECT id, owner_id AS "ownerId", content_type AS "contentType", bytes FROM media WHERE id = $1',
+    [id],
+  );
+
+export const insertMedia = (db: Queryable, { id, ownerId, contentType, bytes }: Media) =>
+  rows(db, 'INSERT INTO media VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING', [
+    id,
+    ownerId,
+    contentType,
+    bytes,
+  ]);
+
+export const storedBytes = async (db: Queryable, ownerId: string) =>
+  (await row<{ total: number }>(
+    db,
+    'SELECT coalesce(sum(bytes), 0) AS total FROM media WHERE owner_id = $1',
+    [ownerId],
+  ))!.total;

@@ -1,0 +1,43 @@
+import type { ProfileChanges, User } from '@licol/domain/account/account';
+import { row, type Queryable } from '../config/db';
+
+const USER = `id, email, display_name AS "displayName", photo_url AS "photoUrl", home_lat AS "homeLat",
+  home_lng AS "homeLng", language, currency, created_at AS "createdAt"`;
+
+/** Gives nothing when the email is taken. */
+export const insertUser = (
+  db: Queryable,
+  user: Pick<User, 'email' | 'displayName' | 'language'> & { passwordHash: string | null },
+) =>
+  row<User>(
+    db,
+    `INSERT INTO users (email, display_name, language, password_hash) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (email) DO NOTHING RETURNING ${USER}`,
+    [user.email, user.displayName, user.language, user.passwordHash],
+  );
+
+export const findUser = (db: Queryable, id: string) =>
+  row<User>(db, `SELECT ${USER} FROM users WHERE id = $1`, [id]);
+
+export const findCredentials = (db: Queryable, email: string) =>
+  row<{ id: string; passwordHash: string | null }>(
+    db,
+    'SELECT id, password_hash AS "passwordHash" FROM users WHERE email = $1',
+    [email],
+  );
+
+export const updateProfile = (db: Queryable, id: string, profile: Required<ProfileChanges>) =>
+  row<User>(
+    db,
+    `UPDATE users SET display_name = $2, photo_url = $3, home_lat = $4, home_lng = $5, language = $6, currency = $7
+     WHERE id = $1 RETURNING ${USER}`,
+    [
+      id,
+      profile.displayName,
+      profile.photoUrl,
+      profile.homeLat,
+      profile.homeLng,
+      profile.language,
+      profile.currency,
+    ],
+  );

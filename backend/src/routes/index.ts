@@ -1,0 +1,25 @@
+import { healthController } from '../controllers/healthController';
+import type { Services } from '../services';
+import { accountRoutes } from './accountRoutes';
+import { careImportRoutes } from './careImportRoutes';
+import { mapRoutes } from './mapRoutes';
+import { mediaRoutes } from './mediaRoutes';
+import { placeRoutes } from './placeRoutes';
+import { recordRoutes } from './recordRoutes';
+import { rideRoutes } from './rideRoutes';
+import { route, type Route } from './route';
+import { safetyRoutes } from './safetyRoutes';
+
+export const allRoutes = (services: Services): Route[] => [
+  route('get', '/healthz', 'open', healthController(services)),
+  ...[
+    mapRoutes,
+    placeRoutes,
+    recordRoutes,
+    careImportRoutes,
+    accountRoutes,
+    mediaRoutes,
+    rideRoutes,
+    safetyRoutes,
+  ].flatMap((routes) => routes(services)),
+];

@@ -1,0 +1,16 @@
+import type { RequestHandler } from 'express';
+
+export interface Route {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  path: string;
+  /** `member` needs a session, `guest` uses one if it is sent, and `open` never looks. */
+  access: 'member' | 'guest' | 'open';
+  handlers: RequestHandler[];
+}
+
+export const route = (
+  method: Route['method'],
+  path: string,
+  access: Route['access'],
+  ...handlers: RequestHandler[]
+): Route => ({ method, path, access, handlers });

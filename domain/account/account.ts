@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { latitude, longitude, text } from '../common/fields';
+import { bilingual, LANGUAGES, type Language } from '../common/language';
+import { photoUrl } from '../common/media';
+
+export const CURRENCIES = ['EUR', 'CHF', 'GBP', 'USD', 'CAD'] as const;
+export type Currency = (typeof CURRENCIES)[number];
+
+export const email = text(1, 254)
+  .toLowerCase()
+  .pipe(z.email(bilingual('Enter a valid email address.', 'Saisissez une adresse e-mail valide.')));
+export const password = z.string().min(8).max(200);
+export const displayName = text(1, 60);
+
+export const signInSchema = z.object({ email, password: z.string().min(1).max(200) });
+export const signUpSchema = z.object({
+  email,
+  password,
+  displayName,
+  language: z.enum(LANGUAGES).optional(),
+});
+
+export const profileChangesSchema = z
+  .object({
+    displayName,
+    photoUrl: photoUrl.nullable(),
+    homeLat: latitude.nullable(),
+    homeLng: longitude.nullable(),
+    language: z.enum(LANGUAGES),
+    currency: z.enum(CURRENCIES),
+  })
+  .partial();
+
+export type SignIn = z.output<typeof signInSchema>;
+export type SignUp = z.output<typeof signUpSchema>;
+export type ProfileChanges = z.output<typeof profileChangesSchema>;
+
+export interface User {
+  id: string;
+  email: string;
+  displayName: string;
+  photoUrl: string | null;
+  homeLat: number | null;
+  homeLng: number | null;
+  language: Language;
+  currency: Currency;
+  createdAt: string;
+}
+
+export interface Session {
+  token: string;
+  user: User;
+}
