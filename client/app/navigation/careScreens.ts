@@ -1,0 +1,5 @@
+import type { ScreenTable } from './screenTable';
+
+export type CareParams = Record<never, never>;
+
+export const careScreens: ScreenTable<CareParams> = {};

@@ -1,0 +1,5 @@
+import type { ScreenTable } from './screenTable';
+
+export type HealthParams = Record<never, never>;
+
+export const healthScreens: ScreenTable<HealthParams> = {};

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { HeroHeader, HeroScreen } from '../../../components/kit';
+
+export function MapScreen() {
+  const { t } = useTranslation();
+  return (
+    <HeroScreen>
+      <HeroHeader greeting="Licol" name={t('tabs.Map')} />
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function DosesToday(_props: { horseId?: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HorseHealthRows(_props: { horseId: string }) {
+  return null;
+}

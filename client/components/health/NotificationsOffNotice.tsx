@@ -1,0 +1,3 @@
+export function NotificationsOffNotice(_props: object) {
+  return null;
+}

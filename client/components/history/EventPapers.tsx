@@ -1,0 +1,3 @@
+export function EventPapers(_props: { eventId: string; horseId: string }) {
+  return null;
+}

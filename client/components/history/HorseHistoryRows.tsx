@@ -1,0 +1,3 @@
+export function HorseHistoryRows(_props: { horseId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function YardHistoryRows(_props: object) {
+  return null;
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button';
+import { Column } from './Column';
+import { EmptyState } from './EmptyState';
+import { HeaderBar } from './HeaderBar';
+import { Notice } from './Notice';
+
+interface Props {
+  title: string;
+  /** Round buttons at the right of the header. */
+  action?: ReactNode;
+  /** Stays above the home bar and the keyboard. */
+  footer?: ReactNode;
+  /** False when the child scrolls by itself. It then fills the screen, without gutters. */
+  scroll?: boolean;
+  white?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ title, action, footer, scroll = true, white, children }: Props) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View className={`flex-1 ${white ? 'bg-white' : 'bg-page'}`}>
+      {/* Android draws edge to edge, so it needs the padding just as iOS does. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+        <HeaderBar title={title} action={action} />
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <Column className="gap-4 pt-4" style={{ paddingBottom: 24 + (footer ? 0 : bottom) }}>
+              {children}
+            </Column>
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {!!footer && (
+          <View className="border-t border-hairline bg-white">
+            <Column className="gap-2 pt-3" style={{ paddingBottom: 12 + bottom }}>
+              {footer}
+            </Column>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+interface FormProps extends Pick<Props, 'title' | 'action' | 'children'> {
+  form: { submit(): unknown; busy: boolean; error?: string };
+  submitLabel?: string;
+}
+
+export function FormScreen({ form, submitLabel, ...screen }: FormProps) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <Notice message={form.error} />
+      <Button label={submitLabel ?? t('save')} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+  return <Screen {...screen} white footer={footer} />;
+}
+
+/** For a screen whose record has been deleted. */
+export function GoneScreen({ title }: { title: string }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={title}>
+      <EmptyState icon="search-outline" title={t('gone.title')} body={t('gone.body')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function HorseRides(_props: { horseId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OngoingRideBanner(_props: object) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RideSafetyControls(_props: object) {
+  return null;
+}

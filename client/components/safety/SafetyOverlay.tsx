@@ -1,0 +1,3 @@
+export function SafetyOverlay(_props: object) {
+  return null;
+}

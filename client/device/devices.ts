@@ -1,0 +1,27 @@
+import type { ComponentType } from 'react';
+import type { AccountDevices } from './accountDevices';
+import type { Location } from './location';
+import type { MapDevices } from './mapDevices';
+import type { Notifications } from './notifications';
+import type { DateInputProps, Pickers } from './pickers';
+import type { SafetyDevices } from './safetyDevices';
+import type { Sharing } from './sharing';
+import type { Database, Files, Secrets } from './storage';
+import type { Clock, Haptics, Links, Network, System } from './system';
+
+/** Everything that the app asks of a phone. An entry file hands it in. */
+export interface Devices extends MapDevices, SafetyDevices, AccountDevices {
+  clock: Clock;
+  system: System;
+  network: Network;
+  links: Links;
+  haptics: Haptics;
+  database: Database;
+  secrets: Secrets;
+  files: Files;
+  pickers: Pickers;
+  sharing: Sharing;
+  notifications: Notifications;
+  location: Location;
+  DateInput: ComponentType<DateInputProps>;
+}

@@ -1,0 +1,3 @@
+import type { AccountDevices } from '../accountDevices';
+
+export const accountDevices: AccountDevices = {};

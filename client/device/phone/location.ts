@@ -1,0 +1,58 @@
+import { SECOND } from '@licol/domain/common/time';
+import { withTimeout } from 'es-toolkit/promise';
+import * as ExpoLocation from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { createListeners } from '../../utils/listeners';
+import type { Fix, Location } from '../location';
+
+const TASK = 'ride-tracking';
+const listeners = createListeners<Fix[]>();
+
+const toFix = ({ coords, timestamp }: ExpoLocation.LocationObject): Fix => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  at: Math.round(timestamp),
+  accuracyM: coords.accuracy,
+  ele: coords.altitude,
+});
+
+export function defineTrackingTask(storesReady: () => Promise<unknown>) {
+  defineTask<{ locations: ExpoLocation.LocationObject[] }>(TASK, async ({ data, error }) => {
+    if (error) return;
+    await storesReady();
+    await listeners.emit(data.locations.map(toFix));
+  });
+}
+
+const PERMISSIONS = {
+  foreground: {
+    get: ExpoLocation.getForegroundPermissionsAsync,
+    request: ExpoLocation.requestForegroundPermissionsAsync,
+  },
+  background: {
+    get: ExpoLocation.getBackgroundPermissionsAsync,
+    request: ExpoLocation.requestBackgroundPermissionsAsync,
+  },
+};
+
+export const location: Location = {
+  permission: async (scope) => (await PERMISSIONS[scope].get()).status,
+  requestPermission: async (scope) => (await PERMISSIONS[scope].request()).status,
+  current: () =>
+    withTimeout(() => ExpoLocation.getCurrentPositionAsync(), 15 * SECOND).then(toFix, () => null),
+  startTracking: ({ title, body }) =>
+    ExpoLocation.startLocationUpdatesAsync(TASK, {
+      accuracy: ExpoLocation.Accuracy.BestForNavigation,
+      timeInterval: SECOND,
+      distanceInterval: 0,
+      pausesUpdatesAutomatically: false,
+      activityType: ExpoLocation.ActivityType.Fitness,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: { notificationTitle: title, notificationBody: body },
+    }),
+  async stopTracking() {
+    if (await ExpoLocation.hasStartedLocationUpdatesAsync(TASK))
+      await ExpoLocation.stopLocationUpdatesAsync(TASK);
+  },
+  onFixes: listeners.add,
+};

@@ -1,0 +1,3 @@
+import type { MapDevices } from '../mapDevices';
+
+export const mapDevices: MapDevices = {};

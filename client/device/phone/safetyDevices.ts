@@ -1,0 +1,3 @@
+import type { SafetyDevices } from '../safetyDevices';
+
+export const safetyDevices: SafetyDevices = {};

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import type { IconName } from '../components/kit/Icon';
+import type { Question } from '../stores/feedback';
+import { describeError } from '../utils/errors';
+import { useRuntime } from './useStores';
+
+type Asked<Answer extends string> = Question<Answer> & { icon?: IconName };
+type Confirmation = Omit<Asked<string>, 'choices'> & { label: string; destructive?: boolean };
+
+export function useFeedback() {
+  const { feedback, devices, i18n } = useRuntime();
+  return useMemo(() => {
+    /** For an action with no form or card in which to show its error. */
+    function failed(error: unknown) {
+      devices.haptics.signal('error');
+      feedback.toast({ tone: 'error', message: describeError(error, i18n) });
+    }
+    return {
+      failed,
+      done(message: string, undo?: () => Promise<unknown>) {
+        devices.haptics.signal('success');
+        feedback.toast({ message, undo: undo && (() => undo().catch(failed)) });
+      },
+      ask: <Answer extends string>(question: Asked<Answer>) => feedback.ask(question),
+      confirm: async ({ label, destructive, ...question }: Confirmation) =>
+        (await feedback.ask({ ...question, choices: [{ answer: 'yes', label, destructive }] })) !== null,
+    };
+  }, [feedback, devices, i18n]);
+}

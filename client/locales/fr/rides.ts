@@ -1,0 +1,3 @@
+import type { rides as english } from '../en/rides';
+
+export const rides: typeof english = {};

@@ -1,0 +1,5 @@
+import type { Core } from '../core';
+
+export async function createHealthStores(_core: Core) {
+  return {};
+}

@@ -1,0 +1,106 @@
+import type { Session } from '@licol/domain/account/account';
+import type { Language } from '@licol/domain/common/language';
+import { createStore } from 'zustand/vanilla';
+import type { Devices } from '../device/devices';
+import { createI18n } from '../utils/i18n';
+import { oneAtATime } from '../utils/oneAtATime';
+import { createAccountStores } from './account';
+import { createCore, type AppBase } from './core';
+import { createFeedback } from './feedback';
+import { createHealthStores } from './health';
+import { createMapStores } from './map';
+import { createRideStores } from './rides';
+import { createSafetyStores } from './safety';
+import { createSavedValues } from './savedValues';
+import { migrate } from './schema';
+
+const SESSION_KEY = 'session';
+
+export type Stores = Awaited<ReturnType<typeof openAccount>>['stores'];
+export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
+
+async function openAccount(app: AppBase, session: Session | null, onUnauthorized: () => void) {
+  const { core, start, stop } = await createCore(app, session, onUnauthorized);
+  const rides = await createRideStores(core);
+  const stores = {
+    ...core,
+    ...rides,
+    ...(await createSafetyStores(core, rides)),
+    ...(await createHealthStores(core)),
+    ...(await createMapStores(core)),
+    ...(await createAccountStores(core)),
+  };
+  start();
+  return { stores, stop };
+}
+
+/** The app without its screens. */
+export async function createRuntime(devices: Devices, serverUrl: string) {
+  await migrate(devices.database);
+  const phoneValues = createSavedValues(devices.database, 'phone');
+  const i18n = createI18n((await phoneValues.read<Language>('language')) ?? devices.system.language());
+  const app: AppBase = {
+    devices,
+    serverUrl,
+    i18n,
+    connection: createStore(() => ({ online: true as boolean })),
+  };
+  const inTurn = oneAtATime();
+
+  const open = (session: Session | null): ReturnType<typeof openAccount> =>
+    openAccount(app, session, () => {
+      // A late 401 for an earlier session must not sign out the present one.
+      void inTurn(async () => account.getState().stores.token === session?.token && switchTo(null, true));
+    });
+
+  async function switchTo(session: Session | null, expired = false) {
+    if (session) await devices.secrets.set(SESSION_KEY, JSON.stringify(session));
+    else await devices.secrets.remove(SESSION_KEY);
+    await account.getState().stop();
+    account.setState({ ...(await open(session)), expired });
+  }
+
+  const account = await inTurn(async () => {
+    const opened = await open(
+      JSON.parse((await devices.secrets.get(SESSION_KEY)) ?? 'null') as Session | null,
+    );
+    return createStore(() => ({ ...opened, expired: false }));
+  });
+
+  /** A path in the app that a link or a tapped notification wants shown. */
+  const incomingLink = createStore<{ path: string | null }>(() => ({ path: null }));
+  const subscriptions = [
+    devices.network.onChange((online) => app.connection.setState({ online })),
+    devices.links.onIncoming((url) => incomingLink.setState({ path: url.replace(/^licol:\/+/, '') })),
+    devices.notifications.onResponse(({ notice, actionId }) => {
+      if (actionId === null && notice.link) incomingLink.setState({ path: notice.link });
+    }),
+  ];
+
+  return {
+    ...app,
+    account,
+    incomingLink,
+    feedback: createFeedback(),
+    /** Signs an account in, or out with null. Whatever the account that leaves has on this phone stays for its return. */
+    setSession: (session: Session | null) => inTurn(() => switchTo(session)),
+    async setLanguage(language: Language) {
+      await phoneValues.write('language', language);
+      await i18n.changeLanguage(language);
+    },
+    async stop() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      await account.getState().stop();
+    },
+  };
+}
+
+/** Screens and background tasks share one runtime. A start that failed can be tried again. */
+export function runtimeStarter(devices: Devices, serverUrl: string) {
+  let started: Promise<Runtime> | undefined;
+  return () =>
+    (started ??= createRuntime(devices, serverUrl).catch((error: unknown) => {
+      started = undefined;
+      throw error;
+    }));
+}

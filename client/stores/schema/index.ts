@@ -1,0 +1,26 @@
+import type { Database, Statement } from '../../device/storage';
+import { mapTables } from './mapTables';
+import { rideTables } from './rideTables';
+import { safetyTables } from './safetyTables';
+
+const syncTables = [
+  `CREATE TABLE saved_values (account_id TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL,
+     PRIMARY KEY (account_id, key))`,
+  `CREATE TABLE records (account_id TEXT NOT NULL, collection TEXT NOT NULL, id TEXT NOT NULL, record TEXT NOT NULL,
+     PRIMARY KEY (account_id, collection, id)) WITHOUT ROWID`,
+  `CREATE TABLE outbox (position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, account_id TEXT NOT NULL,
+     kind TEXT NOT NULL, payload TEXT NOT NULL, refusal TEXT)`,
+];
+
+/** One list of statements for each version. A released list is never edited: add the next. */
+export const VERSIONS: string[][] = [[...syncTables, ...mapTables, ...rideTables, ...safetyTables]];
+
+export async function migrate(database: Database, versions = VERSIONS) {
+  const [stored] = await database.read<{ user_version: number }>('PRAGMA user_version');
+  const missing = versions.slice(stored!.user_version).flat();
+  if (missing.length === 0) return;
+  await database.write([
+    ...missing.map((sql): Statement => [sql]),
+    [`PRAGMA user_version = ${versions.length}`],
+  ]);
+}

@@ -1,0 +1,19 @@
+import { inLanguage } from '@licol/domain/common/language';
+import { InvalidInput, type FieldMessages } from '@licol/domain/common/validation';
+import type { i18n as I18n } from 'i18next';
+import { ApiError } from './api';
+import { languageOf } from './i18n';
+
+export function fieldMessagesOf(error: unknown): FieldMessages {
+  if (error instanceof InvalidInput) return error.fields ?? {};
+  return (error instanceof ApiError && error.body?.fields) || {};
+}
+
+/** One sentence for the rider, whatever went wrong. */
+export function describeError(error: unknown, i18n: I18n): string {
+  if (error instanceof InvalidInput || (error instanceof ApiError && error.body)) {
+    return inLanguage(Object.values(fieldMessagesOf(error))[0] ?? error.message, languageOf(i18n));
+  }
+  if (error instanceof ApiError) return i18n.t(error.status ? 'errors.server' : 'errors.unreachable');
+  return i18n.t('errors.phone');
+}
