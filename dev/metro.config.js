@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+// In a browser, expo-sqlite runs SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -1,0 +1,5 @@
+import type { SectionProps } from './sectionProps';
+
+export function RideSection(_props: SectionProps) {
+  return null;
+}

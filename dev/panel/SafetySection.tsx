@@ -1,0 +1,5 @@
+import type { SectionProps } from './sectionProps';
+
+export function SafetySection(_props: SectionProps) {
+  return null;
+}

@@ -1,0 +1,26 @@
+const path = require('node:path');
+
+const rootDir = path.join(__dirname, '../..');
+
+const project = (os) => ({
+  displayName: os,
+  preset: `jest-expo/${os}`,
+  rootDir,
+  roots: ['<rootDir>/test/native'],
+  testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: path.join(__dirname, 'babel.config.cjs'),
+        caller: { name: 'metro', bundler: 'metro', platform: os },
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(jest-)?react-native|@react-native|@react-navigation|expo|@expo|@notifee|@shopify|nativewind|standard-navigation|uuid|supercluster|kdbush|react-error-boundary)',
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000, maxWorkers: 2 };

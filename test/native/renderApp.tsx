@@ -1,0 +1,37 @@
+import { act, configure, render, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { navigationRef } from '../../client/app/navigation/Navigator';
+import { Root } from '../../client/app/Root';
+import { createRuntime } from '../../client/stores/runtime';
+import { createTestDevices } from '../support/devices';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+const SAMPLE_USER = {
+  id: crypto.randomUUID(),
+  email: 'rider@sample.example',
+  displayName: 'Sample rider',
+  language: 'en',
+  currency: 'EUR',
+  photoUrl: null,
+  homeLat: null,
+  homeLng: null,
+  createdAt: '2027-01-01T00:00:00.000Z',
+};
+
+let runtime;
+afterEach(() => runtime?.stop());
+
+/** The whole app under the phone's own React Native, signed in and with no network. */
+export async function renderApp(state = {}) {
+  const { devices, ...controls } = createTestDevices({ online: false, os: Platform.OS, ...state });
+  runtime = await createRuntime(devices, 'http://localhost');
+  await runtime.setSession({ token: 'sample', user: SAMPLE_USER });
+  render(<Root devices={devices} start={async () => runtime} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  return {
+    ...controls,
+    stores: runtime.account.getState().stores,
+    goTo: (name: string, params?: object) => act(async () => navigationRef.navigate(name, params)),
+  };
+}

@@ -1,0 +1,65 @@
+import path from 'node:path';
+import { expect as playwrightExpect } from '@playwright/test';
+import axe from 'axe-core';
+import { afterAll, onTestFinished } from 'vitest';
+import { launchChromium, openPhoneIn } from './chromium';
+
+export const expect = playwrightExpect.configure({ timeout: 20_000 });
+
+const { SCREENSHOT_DIR } = process.env;
+const SCREENSHOT_SIZES = [
+  { width: 320, height: 640 },
+  { width: 390, height: 844 },
+  { width: 768, height: 1024 },
+];
+
+const browser = await launchChromium();
+afterAll(() => browser.close());
+
+async function seriousFaults(page) {
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    // A phone scrolls by touch and has no Tab key, so that one rule says nothing about it.
+    (window as any).axe.run({
+      resultTypes: ['violations'],
+      rules: { 'scrollable-region-focusable': { enabled: false } },
+    }),
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+    );
+}
+
+async function photograph(page, name: string) {
+  const original = page.viewportSize();
+  for (const size of SCREENSHOT_SIZES) {
+    await page.setViewportSize(size);
+    await page.waitForTimeout(400);
+    await page.screenshot({ path: path.join(SCREENSHOT_DIR, `${name}.${size.width}.png`) });
+  }
+  await page.setViewportSize(original);
+}
+
+/** Opens a phone for one test, which fails if the page throws. */
+export async function openPhone(server, options = {}) {
+  const phone = await openPhoneIn(browser, server, options);
+  onTestFinished(async ({ task }) => {
+    if (SCREENSHOT_DIR && task.result?.state === 'fail' && !phone.page.isClosed()) {
+      await phone.page.screenshot({
+        path: path.join(SCREENSHOT_DIR, `failed-${task.name.replace(/\W+/g, '-').slice(0, 40)}.png`),
+      });
+    }
+    await phone.close();
+    expect(phone.errors).toEqual([]);
+  });
+  return {
+    ...phone,
+    /** Checks what is on screen with axe-core and, when SCREENSHOT_DIR is set, saves it at three widths. */
+    async inspect(name: string) {
+      if (SCREENSHOT_DIR) await photograph(phone.page, name);
+      expect(await seriousFaults(phone.page), name).toEqual([]);
+    },
+  };
+}

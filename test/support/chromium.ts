@@ -1,0 +1,79 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { chromium } from '@playwright/test';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function launchChromium() {
+  const onPath = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((folder) => NAMES.map((name) => path.join(folder, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+}
+
+/**
+ * Opens the app as one phone, in a browser context of its own. `as` is the account that is signed in, `now` sets the
+ * clock, and the other options are the pretend phone's state.
+ */
+export async function openPhoneIn(
+  browser,
+  server,
+  { as, now, width = 390, height = 844, ...state }: any = {},
+) {
+  const context = await browser.newContext({
+    viewport: { width, height },
+    timezoneId: state.zone ?? 'Europe/Paris',
+    reducedMotion: 'reduce',
+  });
+  context.setDefaultTimeout(30_000);
+  await context.addInitScript(
+    (initial) => void (localStorage['licol.phone'] ??= initial),
+    JSON.stringify({
+      ...state,
+      ...(as && { secrets: { session: JSON.stringify(as.session) } }),
+      ...(now && { clockOffset: new Date(now).getTime() - Date.now() }),
+    }),
+  );
+  const page: import('@playwright/test').Page = await context.newPage();
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  const ready = () => page.waitForFunction(() => window.licol?.navigation.isReady());
+  const shown = { visible: true };
+  const byRole = (role) => (name: string | RegExp) => page.getByRole(role, { name, exact: true });
+
+  await page.goto(`${process.env.APP_URL}/?serverPort=${server.port}`, { timeout: 170_000 });
+  await ready().catch((error) => Promise.reject(new Error(`The app did not start: ${errors[0] ?? error}`)));
+
+  return {
+    page,
+    errors,
+    button: byRole('button'),
+    tab: byRole('tab'),
+    radio: byRole('radio'),
+    checkbox: byRole('checkbox'),
+    toggle: byRole('switch'),
+    field: (label: string) => page.getByLabel(label, { exact: true }).filter(shown),
+    text: (text: string | RegExp) => page.getByText(text).filter(shown).first(),
+    /** The pretend phone's state: `fired`, `scheduled`, `handedOver` and the rest. */
+    state: () => page.evaluate(() => window.licol.phone.getState()),
+    set: (changes: object) => page.evaluate((each) => window.licol.phone.setState(each), changes),
+    /** Calls one of the stand-ins' controls, as in `control('advanceClock', HOUR)`. */
+    control: (name: string, ...args: unknown[]) =>
+      page.evaluate(([key, values]: any) => window.licol[key](...values), [name, args]),
+    goTo: (screen: string, params?: object) =>
+      page.evaluate(
+        ([name, props]: any) => window.licol.navigation.navigate(name, props, { pop: true }),
+        [screen, params],
+      ),
+    /** Answers the file picker that `open` brings up. */
+    async pickFile(open: () => Promise<unknown>, file: { name: string; mimeType: string; buffer: Buffer }) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), open()]);
+      await chooser.setFiles(file);
+    },
+    /** Kills the app and opens it again. */
+    reopen: () => page.reload().then(ready),
+    close: () => context.close(),
+  };
+}

@@ -1,0 +1,1 @@
+export const testMapDevices = (_phone) => ({});

@@ -1,0 +1,24 @@
+import { defineConfig } from 'vitest/config';
+
+const project = (name: string, include: string[], globalSetup: string[] = []) => ({
+  test: {
+    name,
+    include,
+    globalSetup,
+    setupFiles: ['test/support/seed.ts'],
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
+    expect: { poll: { timeout: 20_000 } },
+  },
+});
+
+export default defineConfig({
+  test: {
+    maxWorkers: 2,
+    projects: [
+      project('node', ['test/{domain,api,stores}/**/*.test.ts']),
+      project('browser', ['test/browser/**/*.test.ts'], ['test/support/serveApp.ts']),
+      project('data', ['test/data/**/*.test.ts']),
+    ],
+  },
+});
