@@ -1,5 +1,10 @@
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import type { ScreenTable } from './screenTable';
 
-export type HistoryParams = Record<never, never>;
+export type HistoryParams = {
+  History: { horseId?: string };
+};
 
-export const historyScreens: ScreenTable<HistoryParams> = {};
+export const historyScreens: ScreenTable<HistoryParams> = {
+  History: { screen: HistoryScreen, link: 'history' },
+};

@@ -1,1 +1,1 @@
-export const history = {};
+export const history = { timeline: { title: 'History', search: 'Search' } };

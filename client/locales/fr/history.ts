@@ -1,3 +1,3 @@
 import type { history as english } from '../en/history';
 
-export const history: typeof english = {};
+export const history: typeof english = { timeline: { title: 'Historique', search: 'Rechercher' } };
