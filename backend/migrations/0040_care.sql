@@ -55,3 +55,29 @@ CREATE TABLE care_events (
 CREATE INDEX ON care_events (owner_id, id);
 CREATE INDEX ON care_events (horse_id, id);
 CREATE INDEX ON care_events (practitioner_id);
+
+CREATE TABLE routines (
+  id uuid PRIMARY KEY,
+  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  horse_id uuid NOT NULL REFERENCES horses ON DELETE CASCADE,
+  kind text NOT NULL,
+  every integer NOT NULL,
+  unit text NOT NULL,
+  started_on date NOT NULL,
+  active boolean NOT NULL
+);
+CREATE INDEX ON routines (owner_id, id);
+CREATE INDEX ON routines (horse_id, id);
+
+CREATE TABLE usual_practitioners (
+  id uuid PRIMARY KEY,
+  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  horse_id uuid NOT NULL REFERENCES horses ON DELETE CASCADE,
+  type text NOT NULL,
+  practitioner_id uuid REFERENCES practitioners ON DELETE SET NULL
+);
+CREATE INDEX ON usual_practitioners (owner_id, id);
+CREATE INDEX ON usual_practitioners (horse_id, id);
+CREATE INDEX ON usual_practitioners (practitioner_id);

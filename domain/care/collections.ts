@@ -2,6 +2,11 @@ import { defineCollection } from '../records/collection';
 import { careEventSchema } from './careEvent';
 import { horseSchema } from './horse';
 import { practitionerSchema } from './practitioner';
+import { routineSchema } from './routine';
+import { usualPractitionerSchema } from './usualPractitioner';
+
+const horseId = { collection: 'horses', onDelete: 'delete' } as const;
+const practitionerId = { collection: 'practitioners', onDelete: 'clear' } as const;
 
 export const careCollections = {
   horses: defineCollection({ schema: horseSchema, limit: 1000 }),
@@ -9,9 +14,12 @@ export const careCollections = {
   careEvents: defineCollection({
     schema: careEventSchema,
     limit: 250_000,
-    references: {
-      horseId: { collection: 'horses', onDelete: 'delete' },
-      practitionerId: { collection: 'practitioners', onDelete: 'clear' },
-    },
+    references: { horseId, practitionerId },
+  }),
+  routines: defineCollection({ schema: routineSchema, limit: 20_000, references: { horseId } }),
+  usualPractitioners: defineCollection({
+    schema: usualPractitionerSchema,
+    limit: 10_000,
+    references: { horseId, practitionerId },
   }),
 };

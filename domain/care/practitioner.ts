@@ -4,6 +4,8 @@ import { optional, text } from '../common/fields';
 
 export const TRADES = ['vet', 'farrier', 'osteopath', 'dentist', 'other'] as const;
 
+export type Trade = (typeof TRADES)[number];
+
 export const practitionerSchema = z.object({
   name: text(1, 120),
   trade: z.enum(TRADES),

@@ -1,1 +1,36 @@
-export const care = {};
+export const care = {
+  types: {
+    vet: 'Vet',
+    farrier: 'Farrier',
+    osteopath: 'Osteopath',
+    dentist: 'Dentist',
+    vaccination: 'Vaccination',
+    deworming: 'Worming',
+    other: 'Other care',
+  },
+  diseases: {
+    influenza: 'Influenza',
+    ehv: 'Herpes (EHV)',
+    tetanus: 'Tetanus',
+    rabies: 'Rabies',
+    west_nile: 'West Nile',
+    strangles: 'Strangles',
+  },
+  kinds: {
+    farrier: 'Farrier',
+    deworming: 'Worming or egg count',
+    dentist: 'Dentist',
+    osteopath: 'Osteopath',
+    vet: 'Vet check-up',
+    influenza: 'Flu vaccine',
+    ehv: 'EHV vaccine',
+    tetanus: 'Tetanus vaccine',
+    rabies: 'Rabies vaccine',
+    west_nile: 'West Nile vaccine',
+    strangles: 'Strangles vaccine',
+  },
+  trades: { vet: 'Vet', farrier: 'Farrier', osteopath: 'Osteopath', dentist: 'Dentist', other: 'Other' },
+  sexes: { mare: 'Mare', stallion: 'Stallion', gelding: 'Gelding' },
+  statuses: { planned: 'Booked', done: 'Done', cancelled: 'Cancelled' },
+  states: { overdue: 'Overdue', soon: 'Due soon', booked: 'Booked', fine: 'Fine' },
+};

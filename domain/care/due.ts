@@ -1,0 +1,66 @@
+import { addToDay, dayOf, daysBetween, momentAt, toInstant, type Day } from '../common/time';
+import type { CareEvent } from './careEvent';
+import type { Horse } from './horse';
+import { kindsMetBy, type Interval, type Routine, type RoutineKind } from './routine';
+
+const LONGEST_NOTICE_DAYS = 30;
+
+export type DueState = 'overdue' | 'soon' | 'booked' | 'fine';
+
+export interface Due {
+  routine: Routine;
+  state: DueState;
+  dueOn: Day;
+  /** It is "soon" this many days before the due day. */
+  noticeDays: number;
+  lastDone?: CareEvent;
+  /** The next planned event, today or later. One that has passed books nothing, so it cannot hide missed care. */
+  booking?: CareEvent;
+}
+
+export interface Yard {
+  horses: readonly Pick<Horse, 'id' | 'archiveReason'>[];
+  routines: readonly Routine[];
+  events: readonly CareEvent[];
+}
+
+type Progress = Pick<Due, 'routine' | 'lastDone' | 'booking'>;
+
+export const dueAfter = (doneOn: Day, { every, unit }: Interval) => addToDay(doneOn, { [unit]: every });
+
+const noticeDaysFor = ({ every, unit }: Interval) =>
+  Math.min(LONGEST_NOTICE_DAYS, Math.floor((every * (unit === 'weeks' ? 7 : 30)) / 3));
+
+function progressOf({ horses, routines, events }: Yard, startOfToday: string): Progress[] {
+  const kept = horses.filter(({ archiveReason }) => !archiveReason);
+  const byHorse = new Map(kept.map(({ id }) => [id, new Map<RoutineKind, Progress>()]));
+  for (const routine of routines) {
+    if (routine.active) byHorse.get(routine.horseId)?.set(routine.kind, { routine });
+  }
+  for (const event of events) {
+    const { horseId, status, scheduledAt } = event;
+    for (const kind of kindsMetBy(event)) {
+      const progress = byHorse.get(horseId)?.get(kind);
+      if (!progress) continue;
+      const { lastDone, booking } = progress;
+      if (status === 'done' && (!lastDone || scheduledAt > lastDone.scheduledAt)) progress.lastDone = event;
+      const isAhead = status === 'planned' && scheduledAt >= startOfToday;
+      if (isAhead && (!booking || scheduledAt < booking.scheduledAt)) progress.booking = event;
+    }
+  }
+  return [...byHorse.values()].flatMap((byKind) => [...byKind.values()]);
+}
+
+/** Where each routine stands, soonest due first. Stopped routines and archived horses are left out. */
+export function duesOf(yard: Yard, today: Day, zone: string): Due[] {
+  return progressOf(yard, toInstant(momentAt(today, '00:00', zone)))
+    .map((progress): Due => {
+      const { routine, lastDone, booking } = progress;
+      const dueOn = lastDone ? dueAfter(dayOf(lastDone.scheduledAt, zone), routine) : routine.startedOn;
+      const noticeDays = noticeDaysFor(routine);
+      const daysLeft = daysBetween(today, dueOn);
+      const unbooked = daysLeft < 0 ? 'overdue' : daysLeft <= noticeDays ? 'soon' : 'fine';
+      return { ...progress, dueOn, noticeDays, state: booking ? 'booked' : unbooked };
+    })
+    .sort((a, b) => daysBetween(b.dueOn, a.dueOn));
+}

@@ -1,0 +1,36 @@
+import { fromCents, toCents } from '../common/money';
+import type { CareEvent } from './careEvent';
+
+/** One practitioner's call, with an event for each horse. `lead` is the same event on every phone. */
+export interface Visit {
+  lead: CareEvent;
+  events: CareEvent[];
+}
+
+/** A horse that was moved to another time, or not seen, has left the visit. */
+export const visitKey = ({ id, visitId, type, scheduledAt, status }: CareEvent) =>
+  visitId ? `${visitId} ${type} ${scheduledAt} ${status}` : id;
+
+const soonestFirst = ({ lead: a }: Visit, { lead: b }: Visit) =>
+  (a.scheduledAt === b.scheduledAt ? a.id < b.id : a.scheduledAt < b.scheduledAt) ? -1 : 1;
+
+/** Soonest first. An event for one horse is a visit of its own. */
+export function groupVisits(events: readonly CareEvent[]): Visit[] {
+  const visits = new Map<string, Visit>();
+  for (const event of events) {
+    const key = visitKey(event);
+    const visit = visits.get(key) ?? { lead: event, events: [] };
+    visit.events.push(event);
+    if (event.id < visit.lead.id) visit.lead = event;
+    visits.set(key, visit);
+  }
+  return [...visits.values()].sort(soonestFirst);
+}
+
+/** The shares add up to the total exactly: the first ones take the odd cents. */
+export function shareCost(total: string, horses: number): string[] {
+  const cents = toCents(total);
+  return Array.from({ length: horses }, (_, index) =>
+    fromCents(Math.floor(cents / horses) + (index < cents % horses ? 1 : 0)),
+  );
+}
