@@ -5,5 +5,7 @@ export interface ReminderSettings {
   dueTime: string;
 }
 
-export const LEAD_CHOICES = [0, 15, 60, 120, 24 * 60, 2 * 24 * 60, 7 * 24 * 60];
+export const LEAD_CHOICES = [0, 15, 60, 24 * 60, 2 * 24 * 60, 7 * 24 * 60];
+/** As many as a care event holds. */
+export const MAX_LEADS = 6;
 export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = { leadMinutes: [60, 24 * 60], dueTime: '09:00' };
