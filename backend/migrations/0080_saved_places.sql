@@ -1,0 +1,10 @@
+CREATE TABLE saved_places (
+  id uuid PRIMARY KEY,
+  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  name text NOT NULL,
+  kind text NOT NULL,
+  lat double precision NOT NULL,
+  lng double precision NOT NULL
+);
+CREATE INDEX ON saved_places (owner_id, id);

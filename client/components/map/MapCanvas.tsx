@@ -1,0 +1,63 @@
+import type { LatLng } from '@licol/domain/common/geo';
+import { viewportOf, type Insets, type Viewport } from '@licol/domain/map/camera';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCamera, type MapFocus } from '../../hooks/map/useCamera';
+import { useSize } from '../../hooks/map/useSize';
+import { useTiles } from '../../hooks/map/useTiles';
+import { useDevices } from '../../hooks/useStores';
+import { Icon, Text } from '../kit';
+
+interface Props {
+  /** The map moves when this changes. Null leaves it where it is; nothing is drawn before the first. */
+  focus: MapFocus | null;
+  insets?: Insets;
+  onViewport?(viewport: Viewport): void;
+  /** The rider has begun to move the map. */
+  onDrag?(): void;
+  onPress?(at: LatLng): void;
+  /** MapLine, MapMarker and RiderMarker. */
+  children?: ReactNode;
+}
+
+/** Licol's own map. It fills its parent. */
+export function MapCanvas({ focus, insets = { top: 0, bottom: 0 }, onViewport, children, ...events }: Props) {
+  const { t } = useTranslation('map');
+  const { map } = useDevices();
+  const [size, onLayout] = useSize();
+  const { camera, shown, onMoved } = useCamera(focus, size, insets);
+  const tiles = useTiles();
+
+  const report = useEffectEvent(() => shown && size && onViewport?.(viewportOf(shown, size, insets)));
+  useEffect(() => void report(), [shown]);
+
+  return (
+    <View onLayout={onLayout} className="flex-1 overflow-hidden bg-hairline">
+      {map && camera && (
+        <map.Surface {...tiles} {...events} camera={camera} onMoved={onMoved}>
+          {children}
+        </map.Surface>
+      )}
+      <View
+        style={{ ...insets, pointerEvents: 'none' }}
+        className="absolute inset-x-0 items-center justify-center"
+      >
+        {map ? (
+          <View className="absolute bottom-1.5 left-4 rounded-lg bg-white px-1.5">
+            <Text variant="caption" maxFontSizeMultiplier={1.2} style={{ fontSize: 11 }}>
+              {t('osmCredit')}
+            </Text>
+          </View>
+        ) : (
+          <>
+            <Icon name="map-outline" size={32} color="muted" />
+            <Text variant="caption" className="px-16 text-center">
+              {t('noMap')}
+            </Text>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}

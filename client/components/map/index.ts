@@ -1,0 +1,4 @@
+export { MapCanvas } from './MapCanvas';
+export { MapLine } from './MapLine';
+export { MapMarker, RiderMarker } from './MapMarker';
+export { MapWithSheet } from './MapWithSheet';

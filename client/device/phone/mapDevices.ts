@@ -1,3 +1,0 @@
-import type { MapDevices } from '../mapDevices';
-
-export const mapDevices: MapDevices = {};
