@@ -1,0 +1,67 @@
+import { nearestOnLine, toRadians, type LatLng, type Position } from '../common/geo';
+import type { Page } from '../common/page';
+import type { Obstacle, PathKind, Surface, WayFacts } from './way';
+
+/** Ways joined end to end. Its kind, surface and reason are those of most of its length; its terrain is the worst. */
+export interface Path extends WayFacts {
+  /** `way/` and its lowest way id: the same from wherever it is asked for. */
+  sourceId: string;
+  category: 'paths';
+  kind: PathKind;
+  geometry: { type: 'LineString'; coordinates: Position[] };
+  lengthM: number;
+  wayIds: number[];
+  /** Longest first. */
+  surfaces: { surface: Surface; lengthM: number }[];
+  /** In order along the line. */
+  obstacles: (Obstacle & LatLng)[];
+  /** An obstacle or the terrain stops a horse somewhere, whatever the access says. */
+  noWayThrough: boolean;
+  /** `YYYY-MM-DD`, or null when the extract does not tell its date. */
+  dataDate: string | null;
+  sample: boolean;
+}
+
+const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+export type CompassPoint = (typeof COMPASS)[number];
+
+/** `lat` and `lng` are the line's nearest point. */
+export interface NearbyPath extends Path, LatLng {
+  distanceM: number;
+  /** Where that point lies, seen from the place asked about. */
+  direction: CompassPoint;
+}
+
+export interface PathPage extends Page<NearbyPath> {
+  /** False where no region was imported: an empty list then means "no data", not "no paths". */
+  covered: boolean;
+}
+
+export function locatePath(from: LatLng, path: Path): NearbyPath {
+  const { point, distanceM } = nearestOnLine(from, path.geometry.coordinates);
+  const bearing = Math.atan2((point.lng - from.lng) * Math.cos(toRadians(from.lat)), point.lat - from.lat);
+  return {
+    ...path,
+    lat: Math.round(point.lat * 1e6) / 1e6,
+    lng: Math.round(point.lng * 1e6) / 1e6,
+    distanceM: Math.round(distanceM),
+    direction: COMPASS[(Math.round((bearing * 4) / Math.PI) + 8) % 8]!,
+  };
+}
+
+export const TRAVEL_MODES = ['horse', 'foot'] as const;
+
+export interface PathFilter {
+  mode?: (typeof TRAVEL_MODES)[number];
+  unpaved?: boolean;
+}
+
+const RARELY_PAVED: readonly PathKind[] = ['track', 'path', 'bridleway'];
+
+export function matchesPathFilter(path: Path, { mode, unpaved }: PathFilter): boolean {
+  if (mode === 'horse' && (path.horseAccess === 'forbidden' || path.terrain === 'dangerous')) return false;
+  if (mode === 'foot' && path.footAccess === 'forbidden') return false;
+  return (
+    !unpaved || (path.surface === 'unknown' ? RARELY_PAVED.includes(path.kind) : path.surface !== 'paved')
+  );
+}

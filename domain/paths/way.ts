@@ -1,0 +1,57 @@
+export type Tags = Readonly<Record<string, string | undefined>>;
+
+export const ACCESS_VALUES = ['allowed', 'unstated', 'restricted', 'forbidden'] as const;
+export type Access = (typeof ACCESS_VALUES)[number];
+
+export type AccessReason =
+  /** An OpenStreetMap tag says so, such as `horse=no` or `access=forestry`. */
+  | { rule: 'tag'; key: 'horse' | 'horse:conditional' | 'access'; value: string }
+  /** Nothing is tagged, but a waymarked horse route follows it. */
+  | { rule: 'horse_route' }
+  /** Nothing is tagged, so this is what its kind usually means. */
+  | { rule: 'default'; kind: WayKind };
+
+export type PathKind = 'track' | 'path' | 'bridleway' | 'footway' | 'pedestrian' | 'cycleway' | 'steps';
+export type WayKind = PathKind | 'service' | 'quiet_road' | 'busy_road';
+
+export type Surface = 'paved' | 'gravel' | 'dirt' | 'grass' | 'sand' | 'rock' | 'unpaved' | 'unknown';
+
+/** For a horse. `demanding` deserves a warning, and `dangerous` is never ridden. */
+export const TERRAINS = ['easy', 'demanding', 'dangerous'] as const;
+export type Terrain = (typeof TERRAINS)[number];
+
+export type ObstacleKind =
+  | 'gate'
+  | 'locked_gate'
+  | 'ford'
+  | 'stile'
+  | 'horse_stile'
+  | 'kissing_gate'
+  | 'turnstile'
+  | 'cycle_barrier'
+  | 'cattle_grid'
+  | 'barrier';
+
+export interface Obstacle {
+  kind: ObstacleKind;
+  blocksHorse: boolean;
+  blocksFoot: boolean;
+}
+
+export interface WaymarkedRoute {
+  kind: 'horse' | 'hiking';
+  name: string | null;
+  ref: string | null;
+}
+
+/** What a rider needs to know about one OpenStreetMap way, path or road. */
+export interface WayFacts {
+  kind: WayKind;
+  name: string | null;
+  horseAccess: Access;
+  accessReason: AccessReason;
+  footAccess: Access;
+  surface: Surface;
+  terrain: Terrain;
+  routes: WaymarkedRoute[];
+}
