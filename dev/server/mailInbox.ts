@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface ReceivedMail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+/** A real SMTP server on this machine that keeps what it receives. */
+export async function startMailInbox() {
+  const mails: ReceivedMail[] = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onData(stream, { envelope }, done) {
+      simpleParser(stream).then(({ subject = '', text = '' }) => {
+        mails.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
+        done();
+      }, done);
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  const { port } = smtp.server.address() as AddressInfo;
+  return {
+    mails,
+    settings: { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'Licol <licol@sample.example>' },
+    close: () => new Promise<void>((resolve) => smtp.close(resolve)),
+  };
+}
