@@ -1,4 +1,15 @@
+import { MAX_IMPORT_BYTES } from '@licol/domain/history/careSheet';
+import { careImportController } from '../controllers/careImportController';
+import { rawBody } from '../middleware/bodies';
 import type { Services } from '../services';
-import type { Route } from './route';
+import { route, type Route } from './route';
 
-export const careImportRoutes = (_services: Services): Route[] => [];
+export const careImportRoutes = (services: Services): Route[] => [
+  route(
+    'post',
+    '/api/care-events/import',
+    'member',
+    rawBody(MAX_IMPORT_BYTES),
+    careImportController(services),
+  ),
+];

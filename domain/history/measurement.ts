@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { decimal, id, instant, optional, text } from '../common/fields';
+import { bilingual } from '../common/language';
+
+export const MEASUREMENT_KINDS = ['weight', 'temperature', 'egg_count'] as const;
+export type MeasurementKind = (typeof MEASUREMENT_KINDS)[number];
+
+export type Range = readonly [low: number, high: number];
+
+/** In kg, °C and eggs a gram. `possible` catches a slip of the thumb; `usual` is drawn on the chart. */
+export const SCALES: Record<MeasurementKind, { possible: Range; usual?: Range }> = {
+  weight: { possible: [10, 1600] },
+  temperature: { possible: [30, 45], usual: [37.2, 38.5] },
+  egg_count: { possible: [0, 20_000], usual: [0, 200] },
+};
+
+export const measurementSchema = z.object({
+  horseId: id,
+  kind: z.enum(MEASUREMENT_KINDS),
+  takenAt: instant,
+  value: decimal(0, Infinity),
+  notes: optional(text(1, 500)),
+});
+
+export type Measurement = z.output<typeof measurementSchema> & { id: string };
+type Reading = Pick<Measurement, 'kind' | 'value'>;
+
+const sideOf = (value: number, [low, high]: Range) => (value < low ? 'below' : value > high ? 'above' : null);
+
+export function checkMeasurement({ kind, value }: Reading) {
+  const { possible } = SCALES[kind];
+  if (!sideOf(value, possible)) return undefined;
+  const [low, high] = possible;
+  return {
+    value: bilingual(
+      `Enter a value from ${low} to ${high}.`,
+      `Saisissez une valeur entre ${low} et ${high}.`,
+    ),
+  };
+}
+
+export function outsideUsual({ kind, value }: Reading) {
+  const { usual } = SCALES[kind];
+  return usual ? sideOf(value, usual) : null;
+}
+
+/** Newest first. */
+export const seriesOf = (measurements: readonly Measurement[], kind: MeasurementKind) =>
+  measurements.filter((each) => each.kind === kind).sort((a, b) => (a.takenAt < b.takenAt ? 1 : -1));

@@ -1,0 +1,91 @@
+import { deburr } from 'es-toolkit/string';
+import { day } from '../common/fields';
+import type { Day } from '../common/time';
+
+export const DATE_ORDERS = ['day-first', 'month-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export interface TypedTime {
+  time: string;
+  zone?: string;
+}
+
+/** The day under each order, where that gives one. The two differ only for a date such as 03/04/2026. */
+export type TypedDate = Record<DateOrder, Day | undefined> & Partial<TypedTime>;
+
+const MONTHS = [
+  'january janvier',
+  'february fevrier',
+  'march mars',
+  'april avril',
+  'may mai',
+  'june juin',
+  'july juillet',
+  'august aout',
+  'september septembre',
+  'october octobre',
+  'november novembre',
+  'december decembre',
+].map((names) => names.split(' '));
+
+// "mar" is both mardi and March, so it counts as a weekday only when a whole date follows it.
+const WEEKDAY = /^(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mer|jeu|ven|sam|dim)[a-z]*|mar(?:di)?)$/;
+const FILLERS = ['st', 'nd', 'rd', 'th', 'er', 'of', 'le', 'at', 'a', 't'];
+const TIME =
+  /(?<![\d:])(\d{1,2})(?: ?[:h] ?(\d\d)(?::\d\d(?:[.,]\d+)?)?| ?h|(?= ?[ap]m)) ?([ap]m)? ?(z|utc|[+-]\d\d(?::?\d\d)?)?$/;
+const LONGEST_DATE = 60;
+const YEARS_AHEAD = 10;
+
+const pad = (value: string | number) => String(value).padStart(2, '0');
+const simplify = (typed: string) => deburr(typed.slice(0, LONGEST_DATE)).toLowerCase().replace(/\s+/g, ' ');
+
+function timeFrom([, hours, minutes = '00', half, offset]: RegExpExecArray): TypedTime | null {
+  if (Number(hours) > (half ? 12 : 23) || Number(minutes) > 59) return null;
+  const hour = half ? (Number(hours) % 12) + (half === 'pm' ? 12 : 0) : hours!;
+  const zone = offset && `utc${offset.replace(/^[a-z]+/, '').replace(/(\d\d)(\d\d)/, '$1:$2')}`;
+  return { time: `${pad(hour)}:${minutes}`, zone };
+}
+
+/** Reads 14:30, 14h30 or 2:30 PM. */
+export function readTime(typed: string): TypedTime | null {
+  const match = TIME.exec(simplify(typed));
+  return match?.index === 0 ? timeFrom(match) : null;
+}
+
+function monthNamed(word: string) {
+  const matches = MONTHS.filter((names) => word.length > 2 && names.some((name) => name.startsWith(word)));
+  return matches.length === 1 ? String(MONTHS.indexOf(matches[0]!) + 1) : undefined;
+}
+
+/** Reads a date as French and English spreadsheets show it, with or without a time. */
+export function readDate(typed: string, thisYear: number): TypedDate | null {
+  const text = simplify(typed).replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, '$1-$2-$3');
+  const clock = TIME.exec(text);
+  const time = clock && timeFrom(clock);
+  const words = (text.slice(0, clock?.index).match(/\d+|[a-z]+/g) ?? []).filter(
+    (word) => !FILLERS.includes(word),
+  );
+  if (words.length === 4 && WEEKDAY.test(words[0]!)) words.shift();
+  if (words.length !== 3 || (clock && !time)) return null;
+
+  function dayFrom(date: string, month: string, year: string) {
+    const century = year.length > 2 ? '' : 2000 + Number(year) > thisYear + YEARS_AHEAD ? '19' : '20';
+    return day.safeParse(`${century}${year}-${pad(monthNamed(month) ?? month)}-${pad(date)}`).data;
+  }
+
+  const [first, second, third] = words as [string, string, string];
+  const isYearFirst = /^\d{4}$/.test(first);
+  const dayFirst = isYearFirst ? dayFrom(third, second, first) : dayFrom(first, second, third);
+  const monthFirst = isYearFirst ? dayFirst : dayFrom(second, first, third);
+  const either = dayFirst ?? monthFirst;
+  if (!either) return null;
+
+  const isSpelledOut = words.some(monthNamed);
+  // A spreadsheet shows a plain day as its midnight.
+  const hasTime = time && (time.time !== '00:00' || time.zone);
+  return {
+    'day-first': isSpelledOut ? either : dayFirst,
+    'month-first': isSpelledOut ? either : monthFirst,
+    ...(hasTime && time),
+  };
+}
