@@ -75,7 +75,7 @@ CREATE TABLE usual_practitioners (
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   created_at timestamptz NOT NULL DEFAULT now(),
   horse_id uuid NOT NULL REFERENCES horses ON DELETE CASCADE,
-  type text NOT NULL,
+  trade text NOT NULL,
   practitioner_id uuid REFERENCES practitioners ON DELETE SET NULL
 );
 CREATE INDEX ON usual_practitioners (owner_id, id);

@@ -1,7 +1,10 @@
+import { compact, groupBy } from 'es-toolkit/array';
 import { addToDay, dayOf, daysBetween, momentAt, toInstant, type Day } from '../common/time';
+import type { CompetitionProfile } from '../health/competitionProfile';
+import { vaccineDueDay } from '../health/vaccination';
 import type { CareEvent } from './careEvent';
 import type { Horse } from './horse';
-import { kindsMetBy, type Interval, type Routine, type RoutineKind } from './routine';
+import { isDisease, kindsMetBy, type Interval, type Routine, type RoutineKind } from './routine';
 
 const LONGEST_NOTICE_DAYS = 30;
 
@@ -22,6 +25,7 @@ export interface Yard {
   horses: readonly Pick<Horse, 'id' | 'archiveReason'>[];
   routines: readonly Routine[];
   events: readonly CareEvent[];
+  profiles: readonly CompetitionProfile[];
 }
 
 type Progress = Pick<Due, 'routine' | 'lastDone' | 'booking'>;
@@ -51,12 +55,26 @@ function progressOf({ horses, routines, events }: Yard, startOfToday: string): P
   return [...byHorse.values()].flatMap((byKind) => [...byKind.values()]);
 }
 
-/** Where each routine stands, soonest due first. Stopped routines and archived horses are left out. */
+/**
+ * Where each routine stands, soonest due first. Competition rules may bring a vaccine forward.
+ * Stopped routines and archived horses are left out.
+ */
 export function duesOf(yard: Yard, today: Day, zone: string): Due[] {
+  const vaccinations = groupBy(
+    yard.events.filter(({ type }) => type === 'vaccination'),
+    ({ horseId }) => horseId,
+  );
+
+  function dueByRules({ horseId, kind }: Routine) {
+    const profile = yard.profiles.find((each) => each.horseId === horseId);
+    return isDisease(kind) && vaccineDueDay(kind, vaccinations[horseId] ?? [], profile, zone);
+  }
+
   return progressOf(yard, toInstant(momentAt(today, '00:00', zone)))
     .map((progress): Due => {
       const { routine, lastDone, booking } = progress;
-      const dueOn = lastDone ? dueAfter(dayOf(lastDone.scheduledAt, zone), routine) : routine.startedOn;
+      const dueByInterval = lastDone && dueAfter(dayOf(lastDone.scheduledAt, zone), routine);
+      const dueOn = compact([dueByInterval, dueByRules(routine)]).sort()[0] ?? routine.startedOn;
       const noticeDays = noticeDaysFor(routine);
       const daysLeft = daysBetween(today, dueOn);
       const unbooked = daysLeft < 0 ? 'overdue' : daysLeft <= noticeDays ? 'soon' : 'fine';

@@ -1,15 +1,39 @@
 import { z } from 'zod';
 import { email } from '../account/account';
 import { optional, text } from '../common/fields';
+import { bilingual } from '../common/language';
+import type { CareType } from './careEvent';
 
-export const TRADES = ['vet', 'farrier', 'osteopath', 'dentist', 'other'] as const;
+/** Those of which a horse has a usual one. */
+export const MAIN_TRADES = ['vet', 'farrier', 'osteopath', 'dentist'] as const;
+export const TRADES = [...MAIN_TRADES, 'other'] as const;
 
 export type Trade = (typeof TRADES)[number];
+
+/** Who gives each kind of care. Owners worm their horses themselves. */
+export const TRADE_FOR: Record<CareType, Trade> = {
+  vet: 'vet',
+  farrier: 'farrier',
+  osteopath: 'osteopath',
+  dentist: 'dentist',
+  vaccination: 'vet',
+  deworming: 'other',
+  other: 'other',
+};
+
+/** The first number in what was typed, as a phone dials it. Empty when there is none. */
+export const numberToDial = (typed: string) =>
+  /\+?\d(?:[\d\s().-]|\/(?=\d))+/.exec(typed.replace('(0)', ''))?.[0].replace(/[^\d+]/g, '') ?? '';
+
+const phone = text(1, 40).refine(
+  numberToDial,
+  bilingual('Enter a phone number.', 'Saisissez un numéro de téléphone.'),
+);
 
 export const practitionerSchema = z.object({
   name: text(1, 120),
   trade: z.enum(TRADES),
-  phone: optional(text(1, 40)),
+  phone: optional(phone),
   email: optional(email),
   notes: optional(text(1, 2000)),
   placeId: optional(text(1, 200)),

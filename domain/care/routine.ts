@@ -1,5 +1,5 @@
-import { v5 as derivedId } from 'uuid';
 import { z } from 'zod';
+import { derivedId } from '../common/derivedId';
 import { day, id, whole } from '../common/fields';
 import { DISEASES, type CareEvent, type Disease } from './careEvent';
 
@@ -22,8 +22,7 @@ export type Routine = z.output<typeof routineSchema> & { id: string };
 export type Interval = Pick<Routine, 'every' | 'unit'>;
 
 /** Two phones that add the same routine to a horse make one record. */
-export const routineId = (horseId: string, kind: RoutineKind) =>
-  derivedId(`licol:routine:${horseId}:${kind}`, derivedId.URL);
+export const routineId = (horseId: string, kind: RoutineKind) => derivedId('routine', horseId, kind);
 
 const YEARLY: Interval = { every: 12, unit: 'months' };
 const SUGGESTED: Partial<Record<RoutineKind, Interval>> = {
@@ -36,7 +35,7 @@ export const suggestedInterval = (kind: RoutineKind) => SUGGESTED[kind] ?? YEARL
 
 export type Care = Pick<CareEvent, 'type' | 'diseases'>;
 
-const isDisease = (kind: string): kind is Disease => DISEASES.includes(kind as Disease);
+export const isDisease = (kind: string): kind is Disease => DISEASES.includes(kind as Disease);
 
 /** The care that meets a routine. */
 export const careFor = (kind: RoutineKind): Care =>

@@ -1,14 +1,14 @@
-import { v5 as derivedId } from 'uuid';
 import { z } from 'zod';
+import { derivedId } from '../common/derivedId';
 import { id, optional } from '../common/fields';
-import { CARE_TYPES, type CareType } from './careEvent';
+import { MAIN_TRADES, type Trade } from './practitioner';
 
 export const usualPractitionerSchema = z.object({
   horseId: id,
-  type: z.enum(CARE_TYPES),
+  trade: z.enum(MAIN_TRADES),
   practitionerId: optional(id),
 });
 
-/** A horse has one usual practitioner for each kind of care, whichever phone names them. */
-export const usualPractitionerId = (horseId: string, type: CareType) =>
-  derivedId(`licol:usual-practitioner:${horseId}:${type}`, derivedId.URL);
+/** A horse has one usual practitioner for each trade, whichever phone names them. */
+export const usualPractitionerId = (horseId: string, trade: Trade) =>
+  derivedId('usualPractitioner', horseId, trade);
