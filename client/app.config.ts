@@ -27,6 +27,7 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => {
     plugins: [
       ...(config.plugins ?? []),
       ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 160, backgroundColor: colors.brand }],
+      ['expo-asset', { assets: ['./assets/notification_icon.png'] }],
       ['expo-build-properties', { android: { extraMavenRepos: [notifeeLibraries] } }],
       ['react-native-maps', { androidGoogleMapsApiKey }],
     ],

@@ -11,6 +11,7 @@ import type { PushSender } from './live/pushSender';
 import { createSessions } from './models/sessions';
 import type { Clock, CoreServices, Services } from './services';
 import { startMapWorkers } from './tiles/mapWorkers';
+import { startCleaning } from './utils/cleanUp';
 import { createLogger } from './utils/logger';
 import { createMailer } from './utils/mailer';
 
@@ -67,12 +68,13 @@ export async function startServer(settings: Settings, parts: ServerParts = {}): 
   };
   server.removeAllListeners('request').on('request', createApp(services));
   services.live.attach(server);
+  const stopCleaning = startCleaning(core);
 
   async function close() {
     const drained = new Promise((resolve) => server.close(resolve));
     const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
     const giveUp = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-    await Promise.all([services.live.close(), drained]);
+    await Promise.all([services.live.close(), stopCleaning(), drained]);
     clearInterval(closeIdle);
     clearTimeout(giveUp);
     await services.mapWorkers.close();

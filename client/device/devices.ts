@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { AccountDevices } from './accountDevices';
+import type { AuthBrowser } from './authBrowser';
 import type { Location } from './location';
 import type { MapDevices } from './mapDevices';
 import type { Notifications } from './notifications';
@@ -10,7 +10,7 @@ import type { Database, Files, Secrets } from './storage';
 import type { Clock, Haptics, Links, Network, System } from './system';
 
 /** Everything that the app asks of a phone. An entry file hands it in. */
-export interface Devices extends MapDevices, SafetyDevices, AccountDevices {
+export interface Devices extends MapDevices, SafetyDevices {
   clock: Clock;
   system: System;
   network: Network;
@@ -23,5 +23,6 @@ export interface Devices extends MapDevices, SafetyDevices, AccountDevices {
   sharing: Sharing;
   notifications: Notifications;
   location: Location;
+  authBrowser: AuthBrowser;
   DateInput: ComponentType<DateInputProps>;
 }

@@ -4,7 +4,6 @@ import { createStore } from 'zustand/vanilla';
 import type { Devices } from '../device/devices';
 import { createI18n } from '../utils/i18n';
 import { oneAtATime } from '../utils/oneAtATime';
-import { createAccountStores } from './account';
 import { createCore, type AppBase } from './core';
 import { createFeedback } from './feedback';
 import { createHealthStores } from './health';
@@ -28,7 +27,6 @@ async function openAccount(app: AppBase, session: Session | null, onUnauthorized
     ...(await createSafetyStores(core, rides)),
     ...(await createHealthStores(core)),
     ...(await createMapStores(core)),
-    ...(await createAccountStores(core)),
   };
   start();
   return { stores, stop };

@@ -7,7 +7,7 @@ import { runtimeStarter, type Runtime } from '../../client/stores/runtime';
 import { createStandIns, type Controls } from '../standIns';
 import { createPhone, type PhoneState } from '../standIns/phoneState';
 import { failingWhenFull } from '../standIns/system';
-import { browserAccountDevices } from './accountDevices';
+import { authBrowser } from './authBrowser';
 import { DateInput } from './DateInput';
 import { files } from './files';
 import { browserMapDevices } from './mapDevices';
@@ -37,7 +37,7 @@ export function startPhone() {
   const devices: Devices = {
     ...standIns.devices,
     ...browserMapDevices(phone),
-    ...browserAccountDevices(phone),
+    authBrowser,
     database: failingWhenFull(phone, database),
     files,
     pickers: browserPickers(phone),

@@ -20,6 +20,12 @@ export const signUpSchema = z.object({
   language: z.enum(LANGUAGES).optional(),
 });
 
+export const passwordChangeSchema = z.object({
+  currentPassword: signInSchema.shape.password,
+  newPassword: password,
+});
+export const resetRequestSchema = z.object({ email });
+
 export const profileChangesSchema = z
   .object({
     displayName,
@@ -44,6 +50,7 @@ export interface User {
   homeLng: number | null;
   language: Language;
   currency: Currency;
+  hasPassword: boolean;
   createdAt: string;
 }
 
@@ -51,3 +58,12 @@ export interface Session {
   token: string;
   user: User;
 }
+
+/** What the operator has set up. */
+export interface SignInOptions {
+  providers: { id: string; name: string }[];
+  passwordReset: boolean;
+}
+
+export const SOCIAL_FAULTS = ['cancelled', 'provider_failed', 'no_email', 'email_in_use'] as const;
+export type SocialFault = (typeof SOCIAL_FAULTS)[number];

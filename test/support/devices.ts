@@ -2,7 +2,6 @@ import sqlite from 'node-sqlite3-wasm';
 import { createStandIns } from '../../dev/standIns';
 import { createPhone, handOver } from '../../dev/standIns/phoneState';
 import { failingWhenFull } from '../../dev/standIns/system';
-import { testAccountDevices } from './accountDevices';
 import { testMapDevices } from './mapDevices';
 
 export function openSqlite(connection = new sqlite.Database()) {
@@ -45,7 +44,6 @@ export function createTestDevices({ now, ...state }: any = {}) {
     devices: {
       ...devices,
       ...testMapDevices(phone),
-      ...testAccountDevices(phone),
       database: failingWhenFull(phone, openSqlite()),
       files: memoryFiles(),
       pickers: { photo: async () => null, document: async () => null },

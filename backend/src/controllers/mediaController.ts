@@ -13,7 +13,8 @@ import { found, HttpError, notFound } from '../utils/httpError';
 import { cleanPhoto, isPdf, mediaFolder, storeMediaFile } from '../utils/mediaFiles';
 import { idParam } from '../utils/request';
 
-const ACCOUNT_GIGABYTES = 10;
+/** An export must fit in a zip file, which holds 4 GB. */
+const ACCOUNT_GIGABYTES = 3;
 const STORAGE_FULL = bilingual(
   `Your photos and papers have reached the limit of ${ACCOUNT_GIGABYTES} GB.`,
   `Vos photos et documents ont atteint la limite de ${ACCOUNT_GIGABYTES} Go.`,

@@ -1,13 +1,15 @@
+import { rm } from 'node:fs/promises';
 import { profileChangesSchema } from '@licol/domain/account/account';
 import { parseInput } from '@licol/domain/common/validation';
 import type { Request, Response } from 'express';
 import { memberId } from '../middleware/auth';
 import { logChanges, writeAsOwner } from '../models/recordChanges';
-import { findUser, updateProfile } from '../models/users';
+import { deleteUser, findUser, updateProfile } from '../models/users';
 import type { Services } from '../services';
 import { found } from '../utils/httpError';
+import { mediaFolder } from '../utils/mediaFiles';
 
-export function profileController({ db }: Services) {
+export function profileController({ db, sessions, settings }: Services) {
   return {
     async read(_request: Request, response: Response) {
       response.json(found(await findUser(db, memberId(response))));
@@ -21,6 +23,14 @@ export function profileController({ db }: Services) {
         return updateProfile(write.db, userId, { ...found(await findUser(write.db, userId)), ...changes });
       });
       response.json(user);
+    },
+
+    async remove(_request: Request, response: Response) {
+      const userId = memberId(response);
+      await deleteUser(db, userId);
+      await sessions.endAll(userId);
+      await rm(mediaFolder(settings.STORAGE_DIR, userId), { recursive: true, force: true });
+      response.sendStatus(204);
     },
   };
 }

@@ -29,6 +29,8 @@ const refusingClearly =
 
 export const jsonBody = (maxBytes = MEGABYTE) => refusingClearly(express.json({ limit: maxBytes }), maxBytes);
 
+export const formBody = () => refusingClearly(express.urlencoded({ limit: MEGABYTE }), MEGABYTE);
+
 /** Leaves the bytes in `request.body`, whatever their declared type. */
 export const rawBody = (maxBytes: number) =>
   refusingClearly(express.raw({ limit: maxBytes, type: () => true }), maxBytes);

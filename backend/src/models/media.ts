@@ -7,12 +7,13 @@ export interface Media {
   bytes: number;
 }
 
+const MEDIA = 'id, owner_id AS "ownerId", content_type AS "contentType", bytes';
+
 export const findMedia = (db: Queryable, id: string) =>
-  row<Media>(
-    db,
-    'SELECT id, owner_id AS "ownerId", content_type AS "contentType", bytes FROM media WHERE id = $1',
-    [id],
-  );
+  row<Media>(db, `SELECT ${MEDIA} FROM media WHERE id = $1`, [id]);
+
+export const listMedia = (db: Queryable, ownerId: string) =>
+  rows<Media>(db, `SELECT ${MEDIA} FROM media WHERE owner_id = $1`, [ownerId]);
 
 export const insertMedia = (db: Queryable, { id, ownerId, contentType, bytes }: Media) =>
   rows(db, 'INSERT INTO media VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING', [

@@ -2,7 +2,7 @@ import type { ProfileChanges, User } from '@licol/domain/account/account';
 import { row, type Queryable } from '../config/db';
 
 const USER = `id, email, display_name AS "displayName", photo_url AS "photoUrl", home_lat AS "homeLat",
-  home_lng AS "homeLng", language, currency, created_at AS "createdAt"`;
+  home_lng AS "homeLng", language, currency, password_hash IS NOT NULL AS "hasPassword", created_at AS "createdAt"`;
 
 /** Gives nothing when the email is taken. */
 export const insertUser = (
@@ -20,9 +20,9 @@ export const findUser = (db: Queryable, id: string) =>
   row<User>(db, `SELECT ${USER} FROM users WHERE id = $1`, [id]);
 
 export const findCredentials = (db: Queryable, email: string) =>
-  row<{ id: string; passwordHash: string | null }>(
+  row<{ id: string; passwordHash: string | null; emailVerified: boolean }>(
     db,
-    'SELECT id, password_hash AS "passwordHash" FROM users WHERE email = $1',
+    'SELECT id, password_hash AS "passwordHash", email_verified AS "emailVerified" FROM users WHERE email = $1',
     [email],
   );
 
@@ -41,3 +41,18 @@ export const updateProfile = (db: Queryable, id: string, profile: Required<Profi
       profile.currency,
     ],
   );
+
+export const setPasswordHash = (db: Queryable, id: string, passwordHash: string) =>
+  row(db, 'UPDATE users SET password_hash = $2 WHERE id = $1', [id, passwordHash]);
+
+/** Whoever signed in through a provider before the address was proved may not be its owner, so that way in closes. */
+export const markEmailVerified = (db: Queryable, id: string) =>
+  row(
+    db,
+    `WITH proved AS (UPDATE users SET email_verified = true WHERE id = $1 AND NOT email_verified RETURNING id)
+     DELETE FROM identities WHERE user_id IN (SELECT id FROM proved)`,
+    [id],
+  );
+
+/** Every row of the account goes with it, by cascade. */
+export const deleteUser = (db: Queryable, id: string) => row(db, 'DELETE FROM users WHERE id = $1', [id]);

@@ -1,13 +1,28 @@
+import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { EditProfileScreen } from '../screens/account/EditProfileScreen';
+import { ForgotPasswordScreen } from '../screens/account/ForgotPasswordScreen';
 import { RefusedChangesScreen } from '../screens/account/RefusedChangesScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
+import { YourDataScreen } from '../screens/account/YourDataScreen';
 import type { ScreenTable } from './screenTable';
 
 export type AccountParams = {
   Welcome: undefined;
+  ForgotPassword: { email: string };
+  EditProfile: undefined;
+  ChangePassword: undefined;
+  YourData: undefined;
+  DeleteAccount: undefined;
   RefusedChanges: undefined;
 };
 
 export const accountScreens: ScreenTable<AccountParams> = {
   Welcome: { screen: WelcomeScreen },
+  ForgotPassword: { screen: ForgotPasswordScreen },
+  EditProfile: { screen: EditProfileScreen },
+  ChangePassword: { screen: ChangePasswordScreen },
+  YourData: { screen: YourDataScreen },
+  DeleteAccount: { screen: DeleteAccountScreen },
   RefusedChanges: { screen: RefusedChangesScreen },
 };

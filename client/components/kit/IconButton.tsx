@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 
 const VARIANTS = {
   pale: ['bg-hairline', 'ink'],
+  bare: ['bg-transparent', 'subtle'],
   floating: ['bg-white', 'ink'],
   dark: ['bg-ink', 'brand'],
   gold: ['bg-brand', 'ink'],

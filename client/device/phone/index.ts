@@ -1,5 +1,5 @@
 import type { Devices } from '../devices';
-import { accountDevices } from './accountDevices';
+import { authBrowser } from './authBrowser';
 import { database } from './database';
 import { DateInput } from './DateInput';
 import { files } from './files';
@@ -28,5 +28,5 @@ export const phoneDevices: Devices = {
   DateInput,
   ...mapDevices,
   ...safetyDevices,
-  ...accountDevices,
+  authBrowser,
 };

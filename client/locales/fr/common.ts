@@ -5,7 +5,7 @@ export const common: typeof english = {
   back: 'Retour',
   cancel: 'Annuler',
   choose: 'Choisir',
-  clear: 'Effacer : {{label}}',
+  clear: 'Effacer : {{label}}',
   close: 'Fermer',
   delete: 'Supprimer',
   edit: 'Modifier',
@@ -28,7 +28,7 @@ export const common: typeof english = {
   },
   gone: { title: 'Introuvable', body: 'Cet élément a été supprimé, ou appartient à un autre compte.' },
   discard: {
-    title: 'Abandonner les modifications ?',
+    title: 'Abandonner les modifications ?',
     body: 'Votre saisie n’a pas été enregistrée.',
     confirm: 'Abandonner',
     keep: 'Continuer la saisie',

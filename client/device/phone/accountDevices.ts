@@ -1,3 +1,0 @@
-import type { AccountDevices } from '../accountDevices';
-
-export const accountDevices: AccountDevices = {};

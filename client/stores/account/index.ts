@@ -1,5 +1,0 @@
-import type { Core } from '../core';
-
-export async function createAccountStores(_core: Core) {
-  return {};
-}
