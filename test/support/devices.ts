@@ -38,6 +38,7 @@ function memoryFiles() {
 export function createTestDevices({ now, ...state }: any = {}) {
   const phone = createPhone(state);
   const { devices, controls } = createStandIns(phone);
+  const handOverFile = async ({ name }) => handOver(phone, 'file', name);
   if (now) controls.setClock(new Date(now).getTime());
   return {
     ...controls,
@@ -49,7 +50,10 @@ export function createTestDevices({ now, ...state }: any = {}) {
       pickers: { photo: async () => null, document: async () => null },
       sharing: {
         shareText: async (message) => handOver(phone, 'share', message),
-        shareFile: async ({ name }) => handOver(phone, 'file', name),
+        shareFile: handOverFile,
+        openFile: handOverFile,
+        sharePdf: handOverFile,
+        print: handOverFile,
       },
       DateInput: ({ children }) => children,
     } as any,

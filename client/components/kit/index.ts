@@ -28,3 +28,4 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export type { Tone } from './tones';
+export { Tile, Tiles } from './Tile';
