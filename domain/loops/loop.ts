@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { decimal, latitude, longitude } from '../common/fields';
 import type { Position } from '../common/geo';
 import type { Page } from '../common/page';
+import type { Surface } from '../paths/way';
 
 export const MIN_LOOP_M = 2_000;
 export const MAX_LOOP_M = 40_000;
@@ -35,7 +36,7 @@ export interface Loop {
   unstatedShare: number;
   repeatedShare: number;
   /** Longest first. */
-  surfaces: { surface: string; lengthM: number }[];
+  surfaces: { surface: Surface; lengthM: number }[];
   busyRoadM: number;
   /** On ground that the data calls mountainous or demanding. */
   difficultM: number;

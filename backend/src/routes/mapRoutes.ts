@@ -1,4 +1,8 @@
+import { mapController } from '../controllers/mapController';
 import type { Services } from '../services';
-import type { Route } from './route';
+import { route, type Route } from './route';
 
-export const mapRoutes = (_services: Services): Route[] => [];
+export function mapRoutes(services: Services): Route[] {
+  const map = mapController(services);
+  return [route('get', '/tiles/:z/:x/:y.png', 'open', map.tile)];
+}

@@ -1,9 +1,9 @@
 import type { CoreServices } from '../services';
+import { createTileSource } from './tileSource';
 
-export interface MapWorkers {
-  close(): Promise<void>;
-}
+export type MapWorkers = Awaited<ReturnType<typeof startMapWorkers>>;
 
-export async function startMapWorkers(_services: CoreServices): Promise<MapWorkers> {
-  return { close: async () => {} };
+export async function startMapWorkers(services: CoreServices) {
+  const tiles = createTileSource(services);
+  return { findTile: tiles.find, close: tiles.close };
 }

@@ -1,0 +1,34 @@
+import type { Tile } from '@licol/domain/common/mercator';
+import type { Queryable } from '../config/db';
+import { coastlineIn, featuresIn, namedFeaturesIn, type MapFeature } from '../models/mapFeatures';
+import type { Shape } from '../utils/shapes';
+import { pointsPerMetre, tileBox } from './frame';
+import { lineLabels } from './labels/lineLabels';
+import { placeNames, SAME_TOWN_M } from './labels/placeNames';
+import { chooseLabels, LINE_LABEL_REACH, POINT_LABEL_REACH, type Label } from './labels/placement';
+import { LINE_TYPE, POINT_TYPE } from './labels/typefaces';
+import { STROKE_REACH } from './pen';
+import { COAST_REACH_M } from './sea';
+
+export interface TileContent {
+  features: MapFeature[];
+  coastline: Shape[];
+  labels: Label[];
+}
+
+export async function readTileContent(db: Queryable, tile: Tile): Promise<TileContent> {
+  const { z } = tile;
+  const around = (points: number, metres = 0) => tileBox(tile, points + metres * pointsPerMetre(tile));
+  const namedLineKinds = Object.entries(LINE_TYPE).flatMap(([kind, { from }]) => (from <= z ? kind : []));
+  const [features, coastline, places, namedLines] = await Promise.all([
+    featuresIn(db, z, around(STROKE_REACH)),
+    coastlineIn(db, z, around(STROKE_REACH, COAST_REACH_M)),
+    namedFeaturesIn(db, z, around(POINT_LABEL_REACH, SAME_TOWN_M), Object.keys(POINT_TYPE)),
+    namedLineKinds.length > 0 ? namedFeaturesIn(db, z, around(LINE_LABEL_REACH), namedLineKinds) : [],
+  ]);
+  return {
+    features,
+    coastline: coastline.flatMap((feature) => feature.shapes),
+    labels: chooseLabels(tile, placeNames(tile, places), lineLabels(tile, namedLines)),
+  };
+}

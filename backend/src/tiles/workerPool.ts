@@ -1,0 +1,42 @@
+import { availableParallelism } from 'node:os';
+import { bilingual } from '@licol/domain/common/language';
+import { Piscina } from 'piscina';
+import { HttpError } from '../utils/httpError';
+
+const MAX_THREADS = Math.min(4, Math.ceil(availableParallelism() / 2));
+const IDLE_MS = 15 * 60_000;
+const BUSY = bilingual(
+  'The map server is busy. Try again in a moment.',
+  'Le serveur de cartes est occupé. Réessayez dans un instant.',
+);
+
+export interface WorkerData {
+  databaseUrl: string;
+}
+
+/** Threads start with the first job. Past `maxJobs` under way or waiting, a job is refused at once. */
+export function createWorkerPool<Job, Result>(script: URL, workerData: WorkerData, maxJobs: number) {
+  let pool: Piscina<Job, Result> | undefined;
+  let jobs = 0;
+  return {
+    async run(job: Job): Promise<Result> {
+      if (jobs >= maxJobs) throw new HttpError(503, 'busy', BUSY, { retryAfterS: 2 });
+      pool ??= new Piscina({
+        filename: script.href,
+        execArgv: ['--import', 'tsx'],
+        workerData,
+        minThreads: 0,
+        maxThreads: MAX_THREADS,
+        idleTimeout: IDLE_MS,
+        stricterFIFO: true,
+        // The rest of the API gets the processor first.
+        niceIncrement: 10,
+        // A thread parked on Atomics would not notice that its database connection was cut.
+        atomics: 'disabled',
+      });
+      jobs++;
+      return pool.run(job).finally(() => jobs--);
+    },
+    close: async () => pool?.close({ force: true }),
+  };
+}
