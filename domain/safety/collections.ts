@@ -1,1 +1,6 @@
-export const safetyCollections = {};
+import { defineCollection } from '../records/collection';
+import { contactSchema, MAX_CONTACTS } from './contact';
+
+export const safetyCollections = {
+  emergencyContacts: defineCollection({ schema: contactSchema(), limit: MAX_CONTACTS }),
+};

@@ -1,4 +1,30 @@
+import { contactLinkController } from '../controllers/contactLinkController';
+import { fallAlertController } from '../controllers/fallAlertController';
+import { liveController } from '../controllers/liveController';
+import { jsonBody } from '../middleware/bodies';
 import type { Services } from '../services';
-import type { Route } from './route';
+import { route, type Route } from './route';
 
-export const safetyRoutes = (_services: Services): Route[] => [];
+export function safetyRoutes(services: Services): Route[] {
+  const links = contactLinkController(services);
+  const live = liveController(services);
+  const alerts = fallAlertController(services);
+  return [
+    route('get', '/api/contact-links', 'member', links.list),
+    route('delete', '/api/contact-links/:id', 'member', links.unlink),
+    route('post', '/api/emergency-contacts/:id/invitations', 'member', links.invite),
+    route('get', '/api/invitations/:token', 'open', links.readInvitation),
+    route('post', '/api/invitations/:token/accept', 'member', links.accept),
+
+    route('put', '/api/live-sessions/:id', 'member', jsonBody(), live.open),
+    route('delete', '/api/live-sessions/:id', 'member', live.end),
+    route('post', '/api/live-sessions/:id/positions', 'member', jsonBody(), live.addPositions),
+    route('post', '/api/live-sessions/:id/notices', 'member', jsonBody(), live.tellFollowers),
+    route('get', '/api/live/:token', 'open', live.view),
+
+    route('put', '/api/fall-alerts/:id', 'member', jsonBody(), alerts.report),
+    route('get', '/api/fall-alerts/:id', 'member', alerts.read),
+    route('get', '/api/safety-notices', 'member', alerts.inbox),
+    route('delete', '/api/safety-notices/:id', 'member', alerts.dismiss),
+  ];
+}

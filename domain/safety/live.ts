@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { id, instant, latitude, longitude, optional } from '../common/fields';
+import { HOUR, SECOND } from '../common/time';
+import { MAX_CONTACTS } from './contact';
+import type { FallAlert } from './fallAlert';
+import type { Push } from './notice';
+
+export const POSITION_EVERY = 15 * SECOND;
+export const SESSION_LIFETIME = 12 * HOUR;
+export const MAX_POSITIONS_AT_ONCE = 5000;
+/** Ten times what a whole session sends. */
+export const MAX_TRAIL_POINTS = 30_000;
+
+export const liveToken = z.string().regex(/^[0-9a-f]{32}$/);
+const livePosition = z.object({ lat: latitude, lng: longitude, at: instant });
+
+/** A phone may bring its own token, so that it has a link to put in an SMS when it cannot reach the server. */
+export const liveSessionSchema = z.object({ token: optional(liveToken), rideId: optional(id) });
+export const positionsSchema = z.object({ positions: z.array(livePosition).max(MAX_POSITIONS_AT_ONCE) });
+export const positionEventSchema = livePosition.extend({ token: liveToken });
+export const followersSchema = z.object({ contactIds: z.array(id).max(MAX_CONTACTS) });
+
+export type LivePosition = z.output<typeof livePosition>;
+
+export interface LiveSession {
+  id: string;
+  userId: string;
+  rideId: string | null;
+  token: string;
+  state: 'active' | 'ended' | 'expired';
+  startedAt: string;
+  endsAt: string;
+}
+
+export type ViewedAlert = Pick<FallAlert, 'lat' | 'lng' | 'detectedAt'> & { cancelled: boolean };
+
+/** What a link shows. Once its session is over, that is the state and nothing else. */
+export interface LiveView {
+  state: LiveSession['state'];
+  /** The server's time. */
+  now: string;
+  riderName: string | null;
+  lastLat: number | null;
+  lastLng: number | null;
+  lastAt: string | null;
+  trail: LivePosition[];
+  fallAlert: ViewedAlert | null;
+}
+
+export type PositionAnswer = 'stored' | 'refused' | 'retry';
+
+export interface EventsToServer {
+  join(token: string, answer: (view: LiveView | 'retry') => void): void;
+  position(event: LivePosition & { token: string }, answer: (outcome: PositionAnswer) => void): void;
+}
+
+export interface EventsFromServer {
+  position(event: LivePosition & { now: string }): void;
+  'fall-alert'(alert: ViewedAlert): void;
+  ended(): void;
+  push(push: Push, answer: (wasShown: boolean) => void): void;
+}
+
+/** Browsers never send a fragment, so the token reaches no proxy's log and no referrer. */
+export const viewerUrl = (serverUrl: string, token: string) => `${serverUrl}/live#${token}`;
