@@ -14,7 +14,8 @@ export function createAlertSender({ db, clock, log }: CoreServices, relay: Relay
   async function sessionFor({ id, userId, sessionId, state }: StoredAlert) {
     const now = clock.now();
     if (state === 'cancelled') return sessionId && findSession(db, now, userId, 'id', sessionId);
-    const session = (await findActiveSession(db, now, userId, sessionId)) ?? found(await openSession(db, now, userId));
+    const session =
+      (await findActiveSession(db, now, userId, sessionId)) ?? found(await openSession(db, now, userId));
     await attachSession(db, id, session.id);
     return session;
   }
@@ -24,7 +25,8 @@ export function createAlertSender({ db, clock, log }: CoreServices, relay: Relay
     const cancelled = alert.state === 'cancelled';
     const session = await sessionFor(alert);
     if (!session) return settleAlert(db, alert, 'cancelled');
-    if (!cancelled && lat !== null && lng !== null) await relay.publishNow(session, [{ lat, lng, at: detectedAt }]);
+    if (!cancelled && lat !== null && lng !== null)
+      await relay.publishNow(session, [{ lat, lng, at: detectedAt }]);
     relay.showAlert(session, { lat, lng, detectedAt, cancelled });
     const sentTo = await tell(
       cancelled
@@ -36,7 +38,9 @@ export function createAlertSender({ db, clock, log }: CoreServices, relay: Relay
 
   async function claimAndSend() {
     const due = await claimDueAlerts(db, clock.now());
-    await Promise.all(due.map((alert) => send(alert).catch((err: unknown) => log.error({ err }, 'alert delayed'))));
+    await Promise.all(
+      due.map((alert) => send(alert).catch((err: unknown) => log.error({ err }, 'alert delayed'))),
+    );
   }
 
   return {

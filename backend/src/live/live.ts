@@ -58,7 +58,8 @@ export async function startLive(
     relay,
     tellContacts,
     sendDueAlerts: alerts.sendDue,
-    endSessionsOf: async (userId, sessionId) => relay.closeRooms(await endSessions(db, clock.now(), userId, sessionId)),
+    endSessionsOf: async (userId, sessionId) =>
+      relay.closeRooms(await endSessions(db, clock.now(), userId, sessionId)),
     attach(server) {
       io.attach(server);
       looking = setInterval(look, LOOK_EVERY);

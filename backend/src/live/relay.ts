@@ -1,5 +1,11 @@
 import { toInstant } from '@licol/domain/common/time';
-import { liveToken, type LivePosition, type LiveSession, type LiveView, type ViewedAlert } from '@licol/domain/safety/live';
+import {
+  liveToken,
+  type LivePosition,
+  type LiveSession,
+  type LiveView,
+  type ViewedAlert,
+} from '@licol/domain/safety/live';
 import { findViewedAlert } from '../models/fallAlerts';
 import { findViewedSession, storePositions, trailOf } from '../models/liveSessions';
 import type { CoreServices } from '../services';
@@ -18,7 +24,8 @@ export type Relay = ReturnType<typeof createRelay>;
 export function createRelay({ db, clock }: CoreServices, io: LiveServer) {
   function showHere(positions: RelayedPosition[]) {
     const now = toInstant(clock.now());
-    for (const { token, lat, lng, at } of positions) io.local.to(token).emit('position', { lat, lng, at, now });
+    for (const { token, lat, lng, at } of positions)
+      io.local.to(token).emit('position', { lat, lng, at, now });
   }
   io.on('positions', showHere);
 
@@ -63,7 +70,8 @@ export function createRelay({ db, clock }: CoreServices, io: LiveServer) {
       const now = clock.now();
       const { data: wellFormed } = liveToken.safeParse(token);
       const viewed = wellFormed ? await findViewedSession(db, now, wellFormed) : undefined;
-      if (viewed?.state !== 'active') return { state: viewed?.state ?? 'ended', now: toInstant(now), ...NOTHING };
+      if (viewed?.state !== 'active')
+        return { state: viewed?.state ?? 'ended', now: toInstant(now), ...NOTHING };
       const { id, ...session } = viewed;
       const [trail, fallAlert = null] = await Promise.all([trailOf(db, id), findViewedAlert(db, id)]);
       return { ...session, now: toInstant(now), trail, fallAlert };

@@ -58,19 +58,29 @@ const closeSessions = (db: Db, state: LiveSession['state'], condition: string, v
       values,
     );
     // A statement of its own sees the positions whose commit the update had to wait for.
-    await rows(transaction, 'DELETE FROM live_positions WHERE session_id = ANY($1)', [closed.map(({ id }) => id)]);
+    await rows(transaction, 'DELETE FROM live_positions WHERE session_id = ANY($1)', [
+      closed.map(({ id }) => id),
+    ]);
     return closed.map(({ token }) => token);
   });
 
 /** With no id, ends all of the rider's. */
 export const endSessions = (db: Db, now: number, userId: string, id?: string) =>
-  closeSessions(db, 'ended', `${ACTIVE} AND user_id = $2 AND id = coalesce($3, id)`, [toInstant(now), userId, id]);
+  closeSessions(db, 'ended', `${ACTIVE} AND user_id = $2 AND id = coalesce($3, id)`, [
+    toInstant(now),
+    userId,
+    id,
+  ]);
 
 export const expireSessions = (db: Db, now: number) =>
   closeSessions(db, 'expired', `state = 'active' AND ends_at <= $1`, [toInstant(now)]);
 
 /** Takes the positions of many sessions at once, and returns the ids of those that are still active. */
-export async function storePositions(db: Queryable, now: number, positions: (LivePosition & { id: string })[]) {
+export async function storePositions(
+  db: Queryable,
+  now: number,
+  positions: (LivePosition & { id: string })[],
+) {
   const active = await rows<{ id: string }>(
     db,
     `WITH sent AS (SELECT * FROM json_to_recordset($2) AS sent (id uuid, at timestamptz, lat float8, lng float8)),
@@ -102,4 +112,6 @@ export const findViewedSession = (db: Queryable, now: number, token: string) =>
   );
 
 export const trailOf = (db: Queryable, sessionId: string) =>
-  rows<LivePosition>(db, 'SELECT lat, lng, at FROM live_positions WHERE session_id = $1 ORDER BY at', [sessionId]);
+  rows<LivePosition>(db, 'SELECT lat, lng, at FROM live_positions WHERE session_id = $1 ORDER BY at', [
+    sessionId,
+  ]);

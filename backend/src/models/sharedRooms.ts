@@ -11,7 +11,9 @@ export async function openSharedRooms(databaseUrl: string, errorHandler: (error:
   const lent = new Set<PoolClient>();
   pool.on('acquire', (connection) => lent.add(connection));
   pool.on('release', (_error, connection) => lent.delete(connection));
-  pool.on('connect', (connection) => connection.on('end', () => lent.has(connection) && connection.release(true)));
+  pool.on('connect', (connection) =>
+    connection.on('end', () => lent.has(connection) && connection.release(true)),
+  );
 
   const adapter = createAdapter(pool, { errorHandler });
   // It must be able to listen before it greets the other processes, or it misses their answers.
