@@ -57,7 +57,10 @@ export function createApi({
   });
   api.interceptors.response.use(
     (response) => {
-      onReach(true);
+      // Our API never answers with a page. A Wi-Fi portal does, and nothing has been saved.
+      const isPortal = String(response.headers['content-type']).includes('html');
+      onReach(!isPortal);
+      if (isPortal) throw new ApiError(null);
       return response;
     },
     (error: unknown) => {

@@ -43,13 +43,12 @@ export const system: System = {
   openSettings: Linking.openSettings,
 };
 
+// By default the library would poll a Google address. Configuring drops its listeners, so it is done once.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 export const network: Network = {
   http: (request) => getAdapter('xhr')(request),
-  onChange(listener) {
-    // By default the library would poll a Google address to test the connection.
-    NetInfo.configure({ reachabilityShouldRun: () => false });
-    return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
-  },
+  onChange: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
 };
 
 export const links: Links = {
