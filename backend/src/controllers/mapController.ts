@@ -1,6 +1,7 @@
 import { whole } from '@licol/domain/common/fields';
 import { MAX_TILE_ZOOM } from '@licol/domain/common/mercator';
 import { parseInput } from '@licol/domain/common/validation';
+import { loopQuerySchema } from '@licol/domain/loops/loop';
 import { memoize } from 'es-toolkit';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
@@ -15,6 +16,10 @@ const tileSchemaAt = memoize((zoom: number) =>
 
 export function mapController({ mapWorkers }: Services) {
   return {
+    async loops(request: Request, response: Response) {
+      response.type('json').send(await mapWorkers.loopsAsJson(parseInput(loopQuerySchema, request.query)));
+    },
+
     async tile(request: Request, response: Response) {
       const schema = tileSchemaAt(parseInput(zoomSchema, request.params).z);
       const { name, png } = await mapWorkers.findTile(parseInput(schema, request.params));

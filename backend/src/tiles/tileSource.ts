@@ -22,7 +22,7 @@ export function createTileSource({ db, settings, log }: CoreServices) {
   const disk = createTileCache(path.join(settings.STORAGE_DIR, 'tiles'), DISK_BYTES);
   const pool = createWorkerPool<TileJob, Uint8Array>(
     new URL('./tileWorker.ts', import.meta.url),
-    { databaseUrl: settings.DATABASE_URL },
+    settings.DATABASE_URL,
     MAX_JOBS,
   );
   let writing = Promise.resolve();

@@ -1,10 +1,8 @@
 import type { Tile } from '@licol/domain/common/mercator';
-import { Piscina } from 'piscina';
-import { createPool } from '../config/db';
 import type { RegionBox } from '../models/mapFeatures';
 import { drawTile } from './drawTile';
 import { readTileContent } from './tileContent';
-import type { WorkerData } from './workerPool';
+import { workerDb } from './workerDb';
 
 export interface TileJob {
   tile: Tile;
@@ -12,8 +10,6 @@ export interface TileJob {
   regions: RegionBox[];
 }
 
-const db = createPool((Piscina.workerData as WorkerData).databaseUrl, 1);
-
 export default async function tileWorker({ tile }: TileJob): Promise<Uint8Array> {
-  return drawTile(tile, await readTileContent(db, tile));
+  return drawTile(tile, await readTileContent(workerDb, tile));
 }

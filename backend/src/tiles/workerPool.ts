@@ -10,12 +10,8 @@ const BUSY = bilingual(
   'Le serveur de cartes est occupé. Réessayez dans un instant.',
 );
 
-export interface WorkerData {
-  databaseUrl: string;
-}
-
 /** Threads start with the first job. Past `maxJobs` under way or waiting, a job is refused at once. */
-export function createWorkerPool<Job, Result>(script: URL, workerData: WorkerData, maxJobs: number) {
+export function createWorkerPool<Job, Result>(script: URL, databaseUrl: string, maxJobs: number) {
   let pool: Piscina<Job, Result> | undefined;
   let jobs = 0;
   return {
@@ -24,7 +20,7 @@ export function createWorkerPool<Job, Result>(script: URL, workerData: WorkerDat
       pool ??= new Piscina({
         filename: script.href,
         execArgv: ['--import', 'tsx'],
-        workerData,
+        workerData: databaseUrl,
         minThreads: 0,
         maxThreads: MAX_THREADS,
         idleTimeout: IDLE_MS,
