@@ -1,0 +1,111 @@
+import { sumBy } from 'es-toolkit/math';
+import { z } from 'zod';
+import { id, instant, latitude, longitude, optional, text } from '../common/fields';
+import type { Position } from '../common/geo';
+import { bilingual } from '../common/language';
+import type { Activity, Figures } from './figures';
+import type { Track } from './shape';
+
+export const MAX_POINTS = 100_000;
+export const MAX_TRACK_BYTES = 20 * 1024 * 1024;
+export const MAX_PHOTOS = 100;
+export const MAX_TITLE = 80;
+export const MAX_DESCRIPTION = 10_000;
+export const VISIBILITIES = ['private', 'public'] as const;
+export const REPORT_REASONS = ['dangerous', 'offensive', 'spam'] as const;
+export const FEED_SORTS = ['nearby', 'popular'] as const;
+
+export const TOO_MANY_POINTS = bilingual(
+  'A ride has at most 100,000 points.',
+  'Une balade compte 100\u00a0000 points au plus.',
+);
+
+export const rideDetailsSchema = z.object({
+  title: text(3, MAX_TITLE),
+  description: optional(text(1, MAX_DESCRIPTION)),
+  visibility: z.enum(VISIBILITIES).default('private'),
+  horseId: optional(id),
+});
+
+export const height = z.number().min(-100_000).max(100_000);
+
+const pointSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+  at: z.iso.datetime({ offset: true }).transform((iso) => Date.parse(iso)),
+  ele: height.nullish(),
+});
+
+export const rideSchema = rideDetailsSchema.extend({
+  // Counted first, so that too many points are refused before each is checked.
+  segments: z
+    .array(z.custom<unknown[]>(Array.isArray))
+    .max(10_000)
+    .refine((segments) => sumBy(segments, ({ length }) => length) <= MAX_POINTS, TOO_MANY_POINTS)
+    .pipe(z.array(z.array(pointSchema))),
+});
+
+export const photoSchema = z.object({
+  mediaId: id,
+  takenAt: instant,
+  lat: optional(latitude),
+  lng: optional(longitude),
+  caption: optional(text(1, 200)),
+});
+
+export const commentSchema = z.object({ body: text(1, 500) });
+
+export const reportSchema = z.object({ commentId: optional(id), reason: z.enum(REPORT_REASONS) });
+
+export type RideDetails = z.output<typeof rideDetailsSchema>;
+export type RidePhoto = z.output<typeof photoSchema> & { id: string };
+export type Report = z.output<typeof reportSchema>;
+export type FeedSort = (typeof FEED_SORTS)[number];
+
+/** A ride as the feed lists it. */
+export interface RideSummary extends Figures, Omit<RideDetails, 'description'> {
+  id: string;
+  /** Null for a ride of the catalogue, which has a credit instead. */
+  ownerId: string | null;
+  ownerName: string | null;
+  credit: string | null;
+  licence: string | null;
+  activity: Activity;
+  status: 'saved';
+  startLat: number;
+  startLng: number;
+  outline: Position[][];
+  coverMediaId: string | null;
+  likeCount: number;
+  commentCount: number;
+  liked: boolean;
+  startedAt: string;
+  createdAt: string;
+}
+
+export interface Ride extends RideSummary, RideDetails {
+  photos: RidePhoto[];
+  /** Left out of lists. Null when all of it is hidden. */
+  track?: Track | null;
+}
+
+export interface RideComment {
+  id: string;
+  authorId: string;
+  authorName: string;
+  /** Null once deleted. */
+  body: string | null;
+  deleted: boolean;
+  createdAt: string;
+}
+
+export interface BlockedRider {
+  id: string;
+  displayName: string;
+}
+
+export const mayDeleteComment = (
+  userId: string | null,
+  comment: Pick<RideComment, 'authorId'>,
+  ride: Pick<Ride, 'ownerId'>,
+) => userId !== null && (userId === comment.authorId || userId === ride.ownerId);
