@@ -13,6 +13,8 @@ export type LocationScope = 'foreground' | 'background';
 export interface Location {
   permission(scope: LocationScope): Promise<Permission>;
   requestPermission(scope: LocationScope): Promise<Permission>;
+  /** False when location is switched off for the whole phone. */
+  isOn(): Promise<boolean>;
   /** Null when the phone finds no position in good time. */
   current(): Promise<Fix | null>;
   /** Call while in front. Android shows the notice for as long as tracking runs. */

@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit/math';
 import { lineLengthM, toPosition } from '../common/geo';
 import { bilingual } from '../common/language';
-import { SECOND } from '../common/time';
 import { InvalidInput } from '../common/validation';
-import { createTrackFilter, isTimed, type Line } from './track';
+import { isTimed, secondsBetween, type Line } from './track';
+import { createTrackFilter } from './trackFilter';
 
 export const MIN_RIDE_M = 100;
 const MAX_RIDE_KM = 3000;
@@ -65,7 +65,7 @@ export function measureRide(segments: Line[], activity: Activity = 'horse'): Fig
   const heights = lines.map((line) => line.map(({ ele }) => ele).filter((ele) => typeof ele === 'number'));
   const secondsOf = (line: Line) =>
     hasTimes(line)
-      ? Math.max(0, line.at(-1)!.at! - line[0]!.at!) / SECOND
+      ? Math.max(0, secondsBetween(line[0]!, line.at(-1)!))
       : (lengthOf(line) * 3.6) / PACES[activity];
   return {
     lines,

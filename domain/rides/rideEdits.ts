@@ -52,7 +52,8 @@ export const editOwnRides = (rides: Ride[], edit: RideEdit) =>
 
 /** One ride's comments, newest first. */
 export function editComments(comments: RideComment[], edit: RideEdit): RideComment[] {
-  if (edit.action === 'comment') return [edit.comment, ...comments.filter(({ id }) => id !== edit.comment.id)];
+  if (edit.action === 'comment')
+    return [edit.comment, ...comments.filter(({ id }) => id !== edit.comment.id)];
   if (edit.action !== 'deleteComment') return comments;
   return comments.map((each) => (each.id === edit.commentId ? { ...each, body: null, deleted: true } : each));
 }

@@ -3,8 +3,7 @@ import { toPosition, type Position } from '../common/geo';
 import type { Line } from './track';
 
 export type Track =
-  | { type: 'LineString'; coordinates: Position[] }
-  | { type: 'MultiLineString'; coordinates: Position[][] };
+  { type: 'LineString'; coordinates: Position[] } | { type: 'MultiLineString'; coordinates: Position[][] };
 
 const OUTLINE_POINTS = 64;
 const OUTLINE_LINES = 16;

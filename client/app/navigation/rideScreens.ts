@@ -1,5 +1,32 @@
+import type { RouteToFollow } from '@licol/domain/rides/guidance';
+import { BlockedRidersScreen } from '../screens/rides/BlockedRidersScreen';
+import { EditRideScreen } from '../screens/rides/EditRideScreen';
+import { MyRidesScreen } from '../screens/rides/MyRidesScreen';
+import { RecordRideScreen } from '../screens/rides/RecordRideScreen';
+import { RideCommentsScreen } from '../screens/rides/RideCommentsScreen';
+import { RideDetailScreen } from '../screens/rides/RideDetailScreen';
+import { RidePhotoScreen } from '../screens/rides/RidePhotoScreen';
+import { SaveRideScreen } from '../screens/rides/SaveRideScreen';
 import type { ScreenTable } from './screenTable';
 
-export type RideParams = Record<never, never>;
+export type RideParams = {
+  RecordRide: { follow?: RouteToFollow } | undefined;
+  SaveRide: undefined;
+  MyRides: { horseId?: string } | undefined;
+  RideDetail: { rideId: string };
+  EditRide: { rideId: string };
+  RideComments: { rideId: string };
+  RidePhoto: { rideId: string; photoId: string };
+  BlockedRiders: undefined;
+};
 
-export const rideScreens: ScreenTable<RideParams> = {};
+export const rideScreens: ScreenTable<RideParams> = {
+  RecordRide: { screen: RecordRideScreen, link: 'record-ride' },
+  SaveRide: { screen: SaveRideScreen },
+  MyRides: { screen: MyRidesScreen },
+  RideDetail: { screen: RideDetailScreen, link: 'rides/:rideId' },
+  EditRide: { screen: EditRideScreen },
+  RideComments: { screen: RideCommentsScreen },
+  RidePhoto: { screen: RidePhotoScreen },
+  BlockedRiders: { screen: BlockedRidersScreen },
+};

@@ -13,7 +13,8 @@ const toFix = ({ coords, timestamp }: ExpoLocation.LocationObject): Fix => ({
   lng: coords.longitude,
   at: Math.round(timestamp),
   accuracyM: coords.accuracy,
-  ele: coords.altitude,
+  // With no height to give, both systems still give a number, and an accuracy of zero or less.
+  ele: (coords.altitudeAccuracy ?? 0) > 0 ? coords.altitude : null,
 });
 
 export function defineTrackingTask(storesReady: () => Promise<unknown>) {
@@ -38,6 +39,7 @@ const PERMISSIONS = {
 export const location: Location = {
   permission: async (scope) => (await PERMISSIONS[scope].get()).status,
   requestPermission: async (scope) => (await PERMISSIONS[scope].request()).status,
+  isOn: () => ExpoLocation.hasServicesEnabledAsync(),
   current: () =>
     withTimeout(() => ExpoLocation.getCurrentPositionAsync(), 15 * SECOND).then(toFix, () => null),
   startTracking: ({ title, body }) =>

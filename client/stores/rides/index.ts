@@ -1,16 +1,21 @@
-import { createStore } from 'zustand/vanilla';
-import type { Fix } from '../../device/location';
 import type { Core } from '../core';
-
-export interface RecorderState {
-  status: 'idle' | 'recording' | 'paused' | 'stopped';
-  rideId: string | null;
-  lastFix: Fix | null;
-}
+import { createGuideStore } from './guide';
+import { createRecorder } from './recorder';
+import { createRideActions } from './rideActions';
+import { createRideQueries } from './rideQueries';
+import { createRideSync } from './rideSync';
 
 export type RideStores = Awaited<ReturnType<typeof createRideStores>>;
 
-export async function createRideStores(_core: Core) {
-  const state = createStore<RecorderState>(() => ({ status: 'idle', rideId: null, lastFix: null }));
-  return { recorder: { state } };
+export async function createRideStores(core: Core) {
+  const recorder = await createRecorder(core);
+  const rideQueries = createRideQueries(core);
+  const rideSync = await createRideSync(core, rideQueries);
+  return {
+    recorder,
+    guide: createGuideStore(core, recorder),
+    rideQueries,
+    rideSync,
+    rides: createRideActions(core, rideSync, recorder),
+  };
 }

@@ -1,0 +1,84 @@
+import { rideDetailsSchema } from '@licol/domain/rides/ride';
+import { DateTime } from 'luxon';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Figure, FormScreen, Notice } from '../../../components/kit';
+import { RideFields } from '../../../components/rides/RideFields';
+import { RouteDrawing } from '../../../components/rides/RouteDrawing';
+import { useDiscardRecording } from '../../../hooks/rides/useDiscardRecording';
+import { useLiveFigures, useRecording } from '../../../hooks/rides/useRecording';
+import { useAction } from '../../../hooks/useAction';
+import { useAppForm } from '../../../hooks/useAppForm';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useFormat } from '../../../hooks/useFormat';
+import { useRecords } from '../../../hooks/useRecords';
+import { useStores } from '../../../hooks/useStores';
+
+function SummaryCard() {
+  const { t } = useTranslation('rides');
+  const format = useFormat();
+  const { elapsed, distanceM } = useLiveFigures();
+  const lines = useRecording('trail').filter(({ length }) => length > 0);
+  return (
+    <View className="flex-row items-center gap-4 rounded-[32px] bg-ink p-3">
+      <View className="h-32 w-32 rounded-3xl bg-body">
+        {lines.length > 0 && <RouteDrawing outline={lines} />}
+      </View>
+      <View className="flex-1 gap-3">
+        <Figure onDark label={t('figures.distance')} value={format.distance(distanceM)} />
+        <Figure onDark label={t('figures.time')} value={elapsed} />
+      </View>
+    </View>
+  );
+}
+
+export function SaveRideScreen() {
+  const { t } = useTranslation('rides');
+  const navigation = useAppNavigation();
+  const { rides } = useStores();
+  const { done } = useFeedback();
+  const { zone } = useFormat();
+  const horses = useRecords('horses').filter(({ archiveReason }) => !archiveReason);
+  const { hour } = DateTime.fromMillis(useRecording('resumedAt'), { zone });
+  const followed = useRecording('follow');
+  const isOver = useRecording('status') === 'idle';
+  const discard = useAction(useDiscardRecording());
+
+  const form = useAppForm({
+    schema: rideDetailsSchema,
+    guarded: !isOver,
+    defaultValues: {
+      title: followed?.title ?? t(hour < 12 ? 'form.morning' : hour < 18 ? 'form.afternoon' : 'form.evening'),
+      description: '',
+      visibility: 'private',
+      horseId: horses.length === 1 ? horses[0]!.id : null,
+    },
+    async onSubmit(details) {
+      const rideId = await rides.saveRecording(details);
+      done(t('form.saved'));
+      navigation.popToTop();
+      navigation.navigate('RideDetail', { rideId });
+    },
+  });
+
+  const wasDiscarded = isOver && !form.busy;
+  useEffect(() => {
+    if (wasDiscarded && navigation.isFocused()) navigation.goBack();
+  }, [wasDiscarded, navigation]);
+
+  return (
+    <FormScreen title={t('form.saveTitle')} form={form} submitLabel={t('form.save')}>
+      <SummaryCard />
+      <RideFields control={form.control} />
+      <Notice message={discard.error} />
+      <Button
+        small
+        variant="destructive"
+        label={t('discard.confirm')}
+        onPress={() => discard.run('unwanted')}
+      />
+    </FormScreen>
+  );
+}

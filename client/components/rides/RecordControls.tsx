@@ -1,0 +1,71 @@
+import { MIN_RIDE_M } from '@licol/domain/rides/figures';
+import type { RouteToFollow } from '@licol/domain/rides/guidance';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDiscardRecording } from '../../hooks/rides/useDiscardRecording';
+import { useLocationAccess } from '../../hooks/rides/useLocationAccess';
+import { useRecording } from '../../hooks/rides/useRecording';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMemberAction } from '../../hooks/useMemberAction';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { useStores } from '../../hooks/useStores';
+import { Button, IconButton, Notice } from '../kit';
+
+export function RecordControls({ route }: { route?: RouteToFollow | null }) {
+  const { t } = useTranslation(['rides', 'common']);
+  const navigation = useAppNavigation();
+  const { recorder, rides } = useStores();
+  const status = useRecording('status');
+  const access = useLocationAccess();
+  const discard = useDiscardRecording();
+  const pickPhoto = usePhotoPicker();
+  const asMember = useMemberAction();
+
+  const start = useAction(async () => (await access.ask('foreground')) && recorder.start(route));
+  const stop = useAction(async () => {
+    if (Math.round(recorder.state.getState().distanceM) < MIN_RIDE_M) return discard('tooShort');
+    await recorder.stop();
+    navigation.navigate('SaveRide');
+  });
+  const addPhoto = useAction(async () => {
+    const photo = await pickPhoto();
+    if (photo) await rides.addPhotoToRecording(photo);
+  });
+
+  return (
+    <>
+      <Notice message={(start.error && t('record.cannotStart')) ?? stop.error ?? addPhoto.error} />
+      {status === 'idle' ? (
+        <Button
+          variant="gold"
+          icon="play"
+          label={t('record.start')}
+          disabled={access.foreground === 'denied'}
+          busy={start.busy}
+          onPress={asMember(start.run)}
+        />
+      ) : (
+        <View className="flex-row flex-wrap items-center gap-2">
+          <IconButton icon="camera" variant="onDark" label={t('common:photo.add')} onPress={addPhoto.run} />
+          <Button
+            small
+            variant="quietOnDark"
+            icon={status === 'recording' ? 'pause' : undefined}
+            label={t(status === 'recording' ? 'record.pause' : 'record.resume')}
+            onPress={status === 'recording' ? recorder.pause : start.run}
+            className="grow py-4"
+          />
+          <Button
+            small
+            variant="gold"
+            icon={status === 'recording' ? 'stop' : undefined}
+            label={t(status === 'stopped' ? 'common:save' : 'record.stop')}
+            onPress={stop.run}
+            className="grow py-4"
+          />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import type { RideSummary } from '@licol/domain/rides/ride';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../useFormat';
+import { useRecord } from '../useRecords';
+import { useStores } from '../useStores';
+
+export function useRideWords(ride: RideSummary) {
+  const { t } = useTranslation('rides');
+  const format = useFormat();
+  const { accountId } = useStores();
+  const horse = useRecord('horses', ride.horseId);
+  const isOwn = !!accountId && ride.ownerId === accountId;
+  const duration = format.duration(ride.durationS);
+  const who = isOwn ? horse?.name : ride.ownerName;
+  return {
+    isOwn,
+    distance: format.distance(ride.distanceM),
+    duration: ride.durationEstimated ? t('figures.about', { duration }) : duration,
+    byline: ride.credit ?? [who, format.date(ride.startedAt)].filter(Boolean).join(' · '),
+  };
+}
