@@ -55,7 +55,7 @@ export async function createRideSync({ api, outbox, saved }: Core, rideQueries: 
     },
   });
 
-  const unsentEdits = () => queue.pending().map(({ payload }) => payload);
+  const unsentEdits = (): RideEdit[] => queue.pending().map(({ payload }) => payload);
   const stored = await saved.read<Ride[]>(KEY);
   const state = createStore<RideSyncState>(() => ({
     confirmed: stored ?? [],
