@@ -1,6 +1,6 @@
 import { nearestOnLine, toRadians, type LatLng, type Position } from '../common/geo';
 import type { Page } from '../common/page';
-import type { Obstacle, PathKind, Surface, WayFacts } from './way';
+import type { Obstacle, PathKind, Surface, WayFacts, WayKind } from './way';
 
 /** Ways joined end to end. Its kind, surface and reason are those of most of its length; its terrain is the worst. */
 export interface Path extends WayFacts {
@@ -56,12 +56,13 @@ export interface PathFilter {
   unpaved?: boolean;
 }
 
-const RARELY_PAVED: readonly PathKind[] = ['track', 'path', 'bridleway'];
+const RARELY_PAVED: readonly WayKind[] = ['track', 'path', 'bridleway'];
 
-export function matchesPathFilter(path: Path, { mode, unpaved }: PathFilter): boolean {
+export const isUnpaved = ({ surface, kind }: WayFacts) =>
+  surface === 'unknown' ? RARELY_PAVED.includes(kind) : surface !== 'paved';
+
+export function matchesPathFilter(path: WayFacts, { mode, unpaved }: PathFilter): boolean {
   if (mode === 'horse' && (path.horseAccess === 'forbidden' || path.terrain === 'dangerous')) return false;
   if (mode === 'foot' && path.footAccess === 'forbidden') return false;
-  return (
-    !unpaved || (path.surface === 'unknown' ? RARELY_PAVED.includes(path.kind) : path.surface !== 'paved')
-  );
+  return !unpaved || isUnpaved(path);
 }

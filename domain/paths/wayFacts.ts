@@ -1,0 +1,74 @@
+import { footAccessOf, horseAccessOf } from './access';
+import { tagTable } from './tagTable';
+import type { Surface, Tags, Terrain, WayFacts, WayKind, WaymarkedRoute } from './way';
+
+const KINDS = tagTable<WayKind>({
+  track: 'track',
+  path: 'path',
+  bridleway: 'bridleway',
+  footway: 'footway',
+  pedestrian: 'pedestrian',
+  cycleway: 'cycleway',
+  steps: 'steps',
+  service: 'service',
+  quiet_road: 'residential living_street unclassified tertiary tertiary_link',
+  busy_road: 'secondary secondary_link primary primary_link',
+});
+const ROADS: readonly WayKind[] = ['service', 'quiet_road', 'busy_road'];
+const STREET_PARTS = new Set<string | undefined>(['sidewalk', 'crossing', 'traffic_island', 'access_aisle']);
+
+/** Values of `surface`, and the grades of `tracktype`. */
+const SURFACES = tagTable<Surface>({
+  paved:
+    'paved asphalt chipseal concrete concrete:lanes concrete:plates paving_stones sett cobblestone unhewn_cobblestone bricks metal metal_grid wood grade1',
+  gravel: 'gravel fine_gravel compacted pebblestone grade2',
+  dirt: 'dirt earth ground mud clay woodchips',
+  grass: 'grass grass_paver',
+  sand: 'sand',
+  rock: 'rock stone scree bare_rock',
+  unpaved: 'unpaved grade3 grade4 grade5',
+});
+
+/** Values of `sac_scale` and of `horse_scale`. */
+const SCALES = tagTable<Terrain>({
+  demanding: 'mountain_hiking demanding difficult critical',
+  dangerous:
+    'demanding_mountain_hiking alpine_hiking demanding_alpine_hiking difficult_alpine_hiking dangerous impossible',
+});
+
+function terrainOf(tags: Tags): Terrain {
+  const forHorses = SCALES.get(tags.horse_scale);
+  return forHorses === 'dangerous' ? forHorses : (SCALES.get(tags.sac_scale) ?? forHorses ?? 'easy');
+}
+
+/** Null for what nobody may ride or walk, such as a motorway or a road yet to be built. */
+export function wayFactsOf(tags: Tags, routes: WaymarkedRoute[] = []): WayFacts | null {
+  const kind = KINDS.get(tags.highway);
+  if (!kind || tags.motorroad === 'yes') return null;
+  const onHorseRoute = routes.some((route) => route.kind === 'horse');
+  const [horseAccess, accessReason] = horseAccessOf(tags, kind, onHorseRoute);
+  return {
+    kind,
+    name: tags.name ?? null,
+    horseAccess,
+    accessReason,
+    footAccess: footAccessOf(tags, kind),
+    surface: SURFACES.get(tags.surface) ?? SURFACES.get(tags.tracktype) ?? 'unknown',
+    terrain: terrainOf(tags),
+    routes,
+  };
+}
+
+/** Roads, pavements and crossings join paths in a loop, but are not paths to list. */
+export const isListedPath = (tags: Tags, kind: WayKind) =>
+  !ROADS.includes(kind) &&
+  tags.indoor !== 'yes' &&
+  ![tags.footway, tags.cycleway, tags.path].some((part) => STREET_PARTS.has(part));
+
+export const ROUTE_KINDS = tagTable<WaymarkedRoute['kind']>({ horse: 'horse', hiking: 'hiking foot' });
+
+export const waymarkedRouteOf = (tags: Tags): WaymarkedRoute => ({
+  kind: ROUTE_KINDS.get(tags.route)!,
+  name: tags.name ?? null,
+  ref: tags.ref ?? null,
+});

@@ -1,0 +1,59 @@
+import { fold } from '../common/text';
+import type { Tags } from '../paths/way';
+import { PLACE_CATEGORIES, type PlaceCategory } from './place';
+
+// These read folded text. "Cheval" alone is left out: it is also a surname, an inn and a street.
+const EQUINE_NAME =
+  /\b(equin(e|s|es|o|a)?|equides?|equestres?|equestrian|hippiatr\w+|(equi|hippo) ?vet\w*|vet\w? ?equi(ns?|nes?)?|chevaux|(clinique|veterinaire|osteopathe|dentiste|medecine) du cheval(?! (blanc|noir|rouge))|horses|horse (vet|clinic|hospital|dent|osteo)\w*|pferde(?!markt)\w*|paard(en(?!markt)\w*)?)\b/;
+const HORSES = /\b(horses?|equines?|equins?|equides?|equestrian|cheval|chevaux|pferde?|paarden)\b/;
+const FARRIER = /\b(marech(al|ale|aux) ferrant\w*|marechalerie|farriers?|hufschmied\w*|hoefsm[ie]d\w*)\b/;
+const RIDING_SCHOOL = /\b(ecole d equitation|pone?y ?club|centre equestre|riding school|reitschule)\b/;
+const UPHOLSTERER = /\b(auto\w*|motos?|nauti\w+|marine|bateaux?|garniss\w+|tapiss\w+|baches?|voilerie|cars?)\b/;
+
+const TRADE_KEYS = ['amenity', 'craft', 'shop', 'office', 'healthcare', 'leisure', 'tourism'];
+/** Tags that say whom a trade serves, unlike an address or a website. */
+const DESCRIBING_KEY = /^(description|animals?|pets|species|sport|healthcare:(speciality|for)|veterinary)\b/;
+
+const lists = (value: string | undefined, item: string) =>
+  value !== undefined && value.split(';').some((part) => part.trim() === item);
+const isNamed = (tags: Tags, pattern: RegExp) => tags.name !== undefined && pattern.test(fold(tags.name));
+
+export const isRidingSchool = (tags: Tags) => isNamed(tags, RIDING_SCHOOL);
+
+export const hasEquineEvidence = (tags: Tags) =>
+  isNamed(tags, EQUINE_NAME) ||
+  tags.horse === 'yes' ||
+  Object.entries(tags).some(
+    ([key, value]) => value !== 'no' && DESCRIBING_KEY.test(key) && HORSES.test(fold(`${key} ${value}`)),
+  );
+
+const isTrade = (tags: Tags) => Boolean(tags.craft ?? tags.office ?? tags.healthcare);
+
+const RULES: Record<PlaceCategory, (tags: Tags) => boolean> = {
+  vet: (tags) => tags.amenity === 'veterinary',
+  osteopath: (tags) =>
+    (tags.healthcare === 'osteopath' ||
+      lists(tags['healthcare:speciality'], 'osteopathy') ||
+      ((isTrade(tags) || RULES.vet(tags)) && isNamed(tags, /osteo/))) &&
+    hasEquineEvidence(tags),
+  farrier: (tags) =>
+    lists(tags.craft, 'farrier') || tags.shop === 'farrier' || (isTrade(tags) && isNamed(tags, FARRIER)),
+  dentist: (tags) =>
+    (tags.amenity === 'dentist' ||
+      tags.healthcare === 'dentist' ||
+      ((isTrade(tags) || RULES.vet(tags)) && isNamed(tags, /\bdent(ist|aire|al)/))) &&
+    hasEquineEvidence(tags),
+  boarding: (tags) =>
+    (tags.amenity === 'animal_boarding' && lists(tags.animal_boarding, 'horse')) ||
+    tags.amenity === 'stables' ||
+    tags.tourism === 'trail_riding_station',
+  stable: (tags) => tags.leisure === 'horse_riding',
+  instructor: (tags) => (RULES.stable(tags) || tags.leisure === 'sports_centre') && isRidingSchool(tags),
+  store: (tags) =>
+    tags.shop === 'equestrian' ||
+    (tags.shop === 'sports' && lists(tags.sport, 'equestrian')) ||
+    (tags.craft === 'saddler' && !isNamed(tags, UPHOLSTERER)),
+};
+
+export const categoriesOf = (tags: Tags): PlaceCategory[] =>
+  TRADE_KEYS.some((key) => key in tags) ? PLACE_CATEGORIES.filter((category) => RULES[category](tags)) : [];
