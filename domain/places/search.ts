@@ -2,13 +2,14 @@ import type { LatLng } from '../common/geo';
 import { fold } from '../common/text';
 import type { Place } from './place';
 
-export type LocalityKind = 'city' | 'town' | 'village' | 'hamlet';
+export const LOCALITY_KINDS = ['city', 'town', 'village', 'hamlet'] as const;
+export type LocalityKind = (typeof LOCALITY_KINDS)[number];
 
 export interface SearchResult extends LatLng {
   id: string;
   kind: LocalityKind | 'place';
   name: string;
-  /** What tells it from its namesakes: a French department's number, or the nearest town. */
+  /** What tells it from its namesakes: a place's town, or the nearest large town. */
   area: string | null;
   /** ISO 3166 code, where it is known. */
   country: string | null;

@@ -1,4 +1,13 @@
+import { mapDataController } from '../controllers/mapDataController';
+import { placeController } from '../controllers/placeController';
 import type { Services } from '../services';
-import type { Route } from './route';
+import { route, type Route } from './route';
 
-export const placeRoutes = (_services: Services): Route[] => [];
+export function placeRoutes(services: Services): Route[] {
+  const places = placeController(services);
+  return [
+    route('get', '/api/places', 'open', places.nearby),
+    route('get', '/api/places/search', 'open', places.search),
+    route('get', '/api/map-data', 'open', mapDataController(services)),
+  ];
+}

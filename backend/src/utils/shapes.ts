@@ -1,4 +1,4 @@
-import type { Position } from '@licol/domain/common/geo';
+import { toLatLng, type Position } from '@licol/domain/common/geo';
 import { fromWorld, worldX, worldY, type WorldBox } from '@licol/domain/common/mercator';
 
 /** Shapes are stored on a grid of this many units to a side of the world, each under 4 cm. */
@@ -17,12 +17,46 @@ export function toShape(positions: readonly Position[]): Shape {
 }
 
 /** Rounded to six decimals, about 10 cm. */
-export function positionAt(shape: Shape, vertex: number): Position {
-  const { lat, lng } = fromWorld({
-    x: shape[vertex * 2]! / WORLD_UNITS,
-    y: shape[vertex * 2 + 1]! / WORLD_UNITS,
-  });
+function positionOf(x: number, y: number): Position {
+  const { lat, lng } = fromWorld({ x, y });
   return [Math.round(lng * 1e6) / 1e6, Math.round(lat * 1e6) / 1e6];
+}
+
+export const positionAt = (shape: Shape, vertex: number) =>
+  positionOf(shape[vertex * 2]! / WORLD_UNITS, shape[vertex * 2 + 1]! / WORLD_UNITS);
+
+export function positionsOf(shape: Shape): Position[] {
+  const positions = [];
+  for (let vertex = 0; vertex * 2 < shape.length; vertex++) positions.push(positionAt(shape, vertex));
+  return positions;
+}
+
+export const centreOf = ({ minX, minY, maxX, maxY }: WorldBox) => toLatLng(positionOf((minX + maxX) / 2, (minY + maxY) / 2));
+
+export function boundsOf(shapes: readonly Shape[]): WorldBox {
+  let minX = WORLD_UNITS;
+  let minY = WORLD_UNITS;
+  let maxX = 0;
+  let maxY = 0;
+  for (const shape of shapes) {
+    for (let at = 0; at < shape.length; at += 2) {
+      minX = Math.min(minX, shape[at]!);
+      maxX = Math.max(maxX, shape[at]!);
+      minY = Math.min(minY, shape[at + 1]!);
+      maxY = Math.max(maxY, shape[at + 1]!);
+    }
+  }
+  return { minX: minX / WORLD_UNITS, minY: minY / WORLD_UNITS, maxX: maxX / WORLD_UNITS, maxY: maxY / WORLD_UNITS };
+}
+
+export function encodeShapes(shapes: readonly Shape[]): Buffer {
+  const geometry = Buffer.allocUnsafe(shapes.reduce((bytes, shape) => bytes + 4 + shape.byteLength, 0));
+  let at = 0;
+  for (const shape of shapes) {
+    at = geometry.writeInt32LE(shape.length, at);
+    for (const value of shape) at = geometry.writeInt32LE(value, at);
+  }
+  return geometry;
 }
 
 /** Reads a `geometry` column: 32-bit integers, each shape's length and then its values. */

@@ -1,0 +1,56 @@
+import { readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { inLanguage } from '@licol/domain/common/language';
+import { InvalidInput } from '@licol/domain/common/validation';
+import type { Db, Queryable } from '../config/db';
+import { SetupError } from '../config/settings';
+import { listDatasets, type Dataset } from '../models/datasets';
+import { replacePlaces } from '../models/placeRecords';
+import { fillInTowns } from '../utils/nearestTown';
+import { creditOf } from './credits';
+import { importSource, type Counts } from './importSource';
+import { loadOsmFile } from './osm/osmFile';
+import { readPlaceList } from './placeList';
+
+async function loadPlaceList(transaction: Queryable, dataset: Dataset, file: string): Promise<Counts> {
+  const places = readPlaceList(await readFile(file));
+  fillInTowns(places);
+  await replacePlaces(transaction, dataset.id, places);
+  return { places: new Set(places.map(({ sourceId }) => sourceId)).size };
+}
+
+const LOADERS: Record<string, typeof loadOsmFile> = {
+  '.pbf': loadOsmFile,
+  '.osm': loadOsmFile,
+  '.osm.gz': loadOsmFile,
+  '.osm.bz2': loadOsmFile,
+  '.csv': loadPlaceList,
+};
+
+export const loaderOf = (file: string) =>
+  Object.entries(LOADERS).find(([ending]) => file.toLowerCase().endsWith(ending))?.[1];
+
+interface ImportOptions {
+  skipUnchanged?: boolean;
+  onProgress?: (step: string) => void;
+}
+
+/** Null when the file was skipped. What the operator can mend is thrown as a SetupError that names the file. */
+export async function importFile(db: Db, file: string, options: ImportOptions = {}): Promise<Counts | null> {
+  const name = path.basename(file);
+  try {
+    const { size, mtimeMs } = await stat(file);
+    const load = loaderOf(file);
+    if (!load) throw new SetupError(`its name must end in one of ${Object.keys(LOADERS).join(', ')}.`);
+    const credit = await creditOf(file, load === loadOsmFile);
+    const fingerprint = JSON.stringify([name, size, mtimeMs, credit]);
+    if (options.skipUnchanged && (await listDatasets(db)).some((known) => known.fingerprint === fingerprint)) return null;
+    return await importSource(db, { name, fingerprint, sample: false, ...credit }, (transaction, dataset) =>
+      load(transaction, dataset, file, options.onProgress),
+    );
+  } catch (error) {
+    const { message, path: unreadable } = error as NodeJS.ErrnoException;
+    if (!(error instanceof SetupError || error instanceof InvalidInput || unreadable)) throw error;
+    throw new SetupError(`${name} was not imported: ${inLanguage(message, 'en')}`);
+  }
+}

@@ -1,0 +1,86 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { ROUTE_KINDS } from '@licol/domain/paths/wayFacts';
+import type { Queryable } from '../../config/db';
+import type { Dataset } from '../../models/datasets';
+import type { Counts } from '../importSource';
+import type { OsmFeature, RouteRelation } from './extract';
+import { loadExtract } from './loadExtract';
+import { osmium, osmiumLines } from './osmium';
+
+/** Files stripped of their dates carry 1970 instead. */
+const FIRST_YEAR_OF_OSM = '2004';
+
+interface FileInfo {
+  header: { option: { osmosis_replication_timestamp?: string } };
+  data: { objects_ordered: boolean; multiple_versions?: boolean; timestamp?: { last: string } };
+}
+
+const unescapeOpl = (text: string) =>
+  text.replace(/%([0-9a-f]+)%/g, (_, code: string) => String.fromCodePoint(parseInt(code, 16)));
+
+/** Reads a line such as `r7 Troute=horse,name=Le%20%Tour Mw1@,n2@guidepost`. */
+function parseRelation(line: string): RouteRelation {
+  const [id, tags, members] = line.split(' ').map((field) => field.slice(1).split(','));
+  return {
+    id: Number(id),
+    tags: Object.fromEntries(tags!.map((tag) => tag.split('=').map(unescapeOpl))),
+    wayIds: members!.filter((member) => member.startsWith('w')).map((member) => parseInt(member.slice(1))),
+  };
+}
+
+/** Reads the whole file, which also proves that it is not cut. */
+async function survey(file: string) {
+  const routeFilter = `r/route=${[...ROUTE_KINDS.keys()].join(',')}`;
+  const [info, relations] = await Promise.all([
+    osmium('fileinfo', '--extended', '--json', '--no-crc', file),
+    osmium('tags-filter', '--omit-referenced', '-f', 'opl,add_metadata=false', file, routeFilter),
+  ]);
+  const { header, data } = JSON.parse(info.join('')) as FileInfo;
+  const date = header.option.osmosis_replication_timestamp ?? data.timestamp?.last ?? '';
+  return {
+    isTidy: data.objects_ordered && !data.multiple_versions,
+    dataDate: date > FIRST_YEAR_OF_OSM ? date.slice(0, 10) : null,
+    routes: [...new Set(relations)].map(parseRelation),
+  };
+}
+
+/** Sorts the file, and keeps one copy of each object. */
+async function tidy(file: string, scratch: string) {
+  const [sorted, single] = [path.join(scratch, 'sorted.pbf'), path.join(scratch, 'single.pbf')];
+  await osmium('sort', '--strategy', 'multipass', '--output', sorted, file);
+  await osmium('time-filter', '--output', single, sorted);
+  return single;
+}
+
+export async function loadOsmFile(
+  transaction: Queryable,
+  dataset: Dataset,
+  file: string,
+  onProgress?: (step: string) => void,
+): Promise<Counts> {
+  const { isTidy, dataDate, routes } = await survey(file);
+  const scratch = await mkdtemp(path.join(tmpdir(), 'licol-import-'));
+  let skipped = 0;
+
+  async function* features() {
+    const options = [
+      ...['--output-format', 'geojsonseq', '--verbose'],
+      ...['--config', path.join(import.meta.dirname, 'osmiumExport.json')],
+      ...['--index-type', `sparse_file_array,${path.join(scratch, 'nodes')}`],
+    ];
+    const countErrors = (log: string) => (skipped = Number(/Encountered (\d+) errors/.exec(log)?.[1] ?? 0));
+    const input = isTidy ? file : await tidy(file, scratch);
+    for await (const lines of osmiumLines(['export', ...options, input], countErrors)) {
+      yield lines.map((line) => JSON.parse(line) as OsmFeature);
+    }
+  }
+
+  try {
+    const counts = await loadExtract(transaction, dataset, { dataDate, routes, features: features() }, onProgress);
+    return { ...counts, 'skipped for missing nodes or broken outlines': skipped };
+  } finally {
+    await rm(scratch, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,87 @@
+import { searchKey } from '@licol/domain/places/search';
+import { rows, type Queryable } from '../config/db';
+import { boundsOf, boxText, decodeShapes, encodeShapes, type Shape } from '../utils/shapes';
+import { createCopier } from './copy';
+import type { Dataset } from './datasets';
+import type { Locality } from './nameSearch';
+import type { Way } from './ways';
+
+const TABLES = ['map_features', 'ways', 'localities'];
+
+/** A row of map_features. */
+export interface Pack {
+  level: number;
+  minZoom: number;
+  kind: string;
+  name: string | null;
+  shapes: Shape[];
+}
+
+/** New tables for one extract, which the server does not see until they are attached and committed. */
+export async function createExtractTables(transaction: Queryable, { id, revision }: Dataset, dataDate: string | null) {
+  for (const table of TABLES) {
+    await transaction.query(
+      `CREATE TABLE ${table}_${revision} (LIKE ${table} INCLUDING STORAGE, CHECK (revision = ${revision}))`,
+    );
+  }
+  await transaction.query('CREATE TEMP TABLE unsorted_ways (LIKE ways INCLUDING STORAGE) ON COMMIT DROP');
+  const { add, sendFullBatches, finish } = createCopier(transaction);
+
+  return {
+    sendFullBatches,
+
+    addPack({ level, minZoom, kind, name, shapes }: Pack) {
+      const bounds = boxText(boundsOf(shapes));
+      add(`map_features_${revision}`, [revision, level, minZoom, kind, name, bounds, encodeShapes(shapes)]);
+    },
+
+    addWay({ id, isPath, facts, line, obstacles }: Way) {
+      const bounds = boxText(boundsOf([line]));
+      const details = [JSON.stringify(facts), obstacles.length > 0 ? JSON.stringify(obstacles) : null];
+      add('unsorted_ways', [revision, dataDate, id, isPath, bounds, ...details, encodeShapes([line])]);
+    },
+
+    addLocality: ({ nodeId, kind, name, lat, lng }: Locality) =>
+      add(`localities_${revision}`, [revision, nodeId, kind, name, searchKey(name), lat, lng]),
+
+    /** Neighbouring ways are stored together, so that a search reads few pages. Attaching builds the indexes. */
+    async attach() {
+      await finish();
+      await transaction.query(
+        `INSERT INTO ways_${revision} SELECT * FROM unsorted_ways ORDER BY floor((bounds[0])[1] * 16384), (bounds[0])[0];
+         CREATE INDEX ON unsorted_ways (way_id)`,
+      );
+      for (const table of TABLES) {
+        await transaction.query(`ALTER TABLE ${table} ATTACH PARTITION ${table}_${revision} FOR VALUES IN (${revision})`);
+      }
+      await transaction.query(
+        `UPDATE datasets SET data_date = $2, bounds = (
+           SELECT box(point(min((bounds[1])[0]), min((bounds[1])[1])), point(max((bounds[0])[0]), max((bounds[0])[1])))
+           FROM ways_${revision}
+         ) WHERE id = $1`,
+        [id, dataDate],
+      );
+    },
+  };
+}
+
+/** The lines of some ways of the extract that is being imported. */
+export async function importedLines(transaction: Queryable, wayIds: number[]): Promise<Map<number, Shape>> {
+  const found = await transaction.query<{ id: number; geometry: Buffer }>(
+    `SELECT id, geometry FROM unnest($1::bigint[]) id, LATERAL (SELECT geometry FROM unsorted_ways WHERE way_id = id LIMIT 1) way`,
+    [wayIds],
+  );
+  return new Map(found.rows.map(({ id, geometry }) => [id, decodeShapes(geometry)[0]!]));
+}
+
+/** Readers wait from here to the commit, so this is an import's last step. */
+export async function dropReplacedTables(transaction: Queryable): Promise<void> {
+  const replaced = await rows<{ name: string }>(
+    transaction,
+    `SELECT inhrelid::regclass::text AS name FROM pg_inherits
+     WHERE inhparent = ANY($1::regclass[])
+       AND substring(inhrelid::regclass::text FROM '\\d+$')::integer NOT IN (SELECT revision FROM datasets)`,
+    [TABLES],
+  );
+  for (const { name } of replaced) await transaction.query(`DROP TABLE ${name}`);
+}

@@ -1,0 +1,25 @@
+import { EARTH_RADIUS_M } from '@licol/domain/common/geo';
+import type { PlacesQuery } from '@licol/domain/places/queries';
+import { row, type Queryable } from '../config/db';
+
+/**
+ * A page of NearbyPlace as JSON text, and whether there is more. The category is written out so that its own index
+ * serves, and the radius is applied after the limit, or a search with few matches would read that whole index.
+ */
+export async function nearestPlaces(db: Queryable, { lat, lng, category, equine, radius, cursor, limit }: PlacesQuery) {
+  const page = await row<{ json: string; hasMore: boolean }>(
+    db,
+    `SELECT count(*) > $5::integer AS "hasMore",
+       concat('[', string_agg(concat('{"distanceM":', round(metres), ',', substr(listing, 2)), ',' ORDER BY rank)
+         FILTER (WHERE rank > $4::integer AND rank <= $5), ']') AS json
+     FROM (
+       SELECT listing, row_number() OVER () AS rank, ${2 * EARTH_RADIUS_M}::float8 * asin(least(1, chord / 2)) AS metres
+       FROM (
+         SELECT listing, position <-> (SELECT unit_vector($1, $2)) AS chord FROM places
+         WHERE category = '${category}' ${equine ? 'AND equine' : ''} ORDER BY chord LIMIT $5 + 1
+       ) nearest
+     ) ranked WHERE metres <= $3`,
+    [lat, lng, radius, cursor, cursor + limit],
+  );
+  return page!;
+}
