@@ -2,12 +2,18 @@ import { importSource, removeSource } from '../../backend/src/importer/importSou
 import type { Extract } from '../../backend/src/importer/osm/extract';
 import { loadExtract } from '../../backend/src/importer/osm/loadExtract';
 import type { CoreServices } from '../../backend/src/services';
-import { drawGround } from './sampleMap/ground';
-import { createSheet } from './sampleMap/sheet';
-import { drawVillages } from './sampleMap/villages';
-import { drawWays } from './sampleMap/ways';
+import { drawGround } from './countryside/ground';
+import { createSheet } from './countryside/sheet';
+import { drawVillages } from './countryside/villages';
+import { drawWays } from './countryside/ways';
 
-const SOURCE = { name: 'Sample countryside', fingerprint: '', credit: 'Licol sample data', licence: null, sample: true };
+const SOURCE = {
+  name: 'Sample countryside',
+  fingerprint: '',
+  credit: 'Licol sample data',
+  licence: null,
+  sample: true,
+};
 
 function sampleExtract(): Extract {
   const sheet = createSheet();
@@ -19,7 +25,9 @@ function sampleExtract(): Extract {
 
 /** An invented countryside around the sample yard. It enters the importer where osmium's output does. */
 export async function loadSampleMap({ db }: Pick<CoreServices, 'db'>): Promise<void> {
-  await importSource(db, SOURCE, (transaction, dataset) => loadExtract(transaction, dataset, sampleExtract()));
+  await importSource(db, SOURCE, (transaction, dataset) =>
+    loadExtract(transaction, dataset, sampleExtract()),
+  );
 }
 
 export const removeSampleMap = ({ db }: CoreServices) => removeSource(db, SOURCE.name);

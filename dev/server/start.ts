@@ -9,7 +9,7 @@ import { startAccountStandIns } from './accountStandIns';
 import { createDatabaseIfMissing, databaseUrl } from './database';
 import { runExpo } from './expo';
 import { choosePushSender } from './fakePushSender';
-import { loadSampleMap } from './sampleMap';
+import { loadSampleMap, removeSampleMap } from './sampleMap';
 import { createTestLogins } from './testLogins';
 
 const { PORT = '4000', APP_PORT = '8081', DATABASE_URL = databaseUrl('licol_dev') } = process.env;
@@ -51,7 +51,7 @@ await runCommand(async () => {
 
   console.log('Starting the server and the app…');
   const { services } = await startServer(settings, { choosePushSender: choosePushSender(tools) });
-  if (!settings.DATA_DIR) await loadSampleMap(services);
+  await (settings.DATA_DIR ? removeSampleMap : loadSampleMap)(services);
   const logins = await createTestLogins(serverUrl);
   await startApp(toolsPort);
 

@@ -36,7 +36,9 @@ export function horseAccessOf(tags: Tags, kind: WayKind, onHorseRoute: boolean):
   const key = decidingKey(tags, 'horse');
   if (key) return [taggedAccess(tags[key]), { rule: 'tag', key, value: tags[key]! }];
   const usual = usualHorseAccess(kind);
-  return usual === 'unstated' && onHorseRoute ? ['allowed', { rule: 'horse_route' }] : [usual, { rule: 'default', kind }];
+  return usual === 'unstated' && onHorseRoute
+    ? ['allowed', { rule: 'horse_route' }]
+    : [usual, { rule: 'default', kind }];
 }
 
 export function footAccessOf(tags: Tags, kind: WayKind): Access {

@@ -23,7 +23,9 @@ export function describePath(chain: Chain): Path {
   const wayIds = pieces.map(({ id }) => id);
   const surfaces = lengthsBy(pieces, 'surface');
   const terrain = worst(pieces, 'terrain', TERRAINS);
-  const stretches = chain.map(({ piece, reversed }, index) => inOrder(piece.line, reversed).slice(index && 1));
+  const stretches = chain.map(({ piece, reversed }, index) =>
+    inOrder(piece.line, reversed).slice(index && 1),
+  );
   const obstacles = uniqBy(
     chain.flatMap(({ piece, reversed }) => inOrder(piece.obstacles, reversed)),
     ({ kind, lat, lng }) => `${kind} ${lat} ${lng}`,
@@ -44,7 +46,10 @@ export function describePath(chain: Chain): Path {
     terrain,
     obstacles,
     noWayThrough: terrain === 'dangerous' || obstacles.some(({ blocksHorse }) => blocksHorse),
-    routes: uniqBy(pieces.flatMap(({ facts }) => facts.routes), ({ kind, name, ref }) => `${kind} ${name} ${ref}`),
+    routes: uniqBy(
+      pieces.flatMap(({ facts }) => facts.routes),
+      ({ kind, name, ref }) => `${kind} ${name} ${ref}`,
+    ),
     dataDate: longest.dataDate,
     sample: longest.sample,
   };

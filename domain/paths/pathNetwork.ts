@@ -63,7 +63,10 @@ export function createPathNetwork() {
     const key = `${Math.round(lng * 1e6)} ${Math.round(lat * 1e6)}`;
     const end = { piece, isStart, heading, junction: junctions.get(key) ?? [] };
     end.junction.push(end);
-    junctions.set(key, end.junction.sort((a, b) => a.piece.id - b.piece.id));
+    junctions.set(
+      key,
+      end.junction.sort((a, b) => a.piece.id - b.piece.id),
+    );
     return end;
   }
 

@@ -14,7 +14,8 @@ export type AccessReason =
 export type PathKind = 'track' | 'path' | 'bridleway' | 'footway' | 'pedestrian' | 'cycleway' | 'steps';
 export type WayKind = PathKind | 'service' | 'quiet_road' | 'busy_road';
 
-export type Surface = 'paved' | 'gravel' | 'dirt' | 'grass' | 'sand' | 'rock' | 'unpaved' | 'unknown';
+export const SURFACES = ['paved', 'gravel', 'dirt', 'grass', 'sand', 'rock', 'unpaved', 'unknown'] as const;
+export type Surface = (typeof SURFACES)[number];
 
 /** For a horse. `demanding` deserves a warning, and `dangerous` is never ridden. */
 export const TERRAINS = ['easy', 'demanding', 'dangerous'] as const;

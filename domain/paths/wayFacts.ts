@@ -12,7 +12,7 @@ const KINDS = tagTable<WayKind>({
   steps: 'steps',
   service: 'service',
   quiet_road: 'residential living_street unclassified tertiary tertiary_link',
-  busy_road: 'secondary secondary_link primary primary_link',
+  busy_road: 'secondary secondary_link primary primary_link trunk trunk_link',
 });
 const ROADS: readonly WayKind[] = ['service', 'quiet_road', 'busy_road'];
 const STREET_PARTS = new Set<string | undefined>(['sidewalk', 'crossing', 'traffic_island', 'access_aisle']);
@@ -41,18 +41,21 @@ function terrainOf(tags: Tags): Terrain {
   return forHorses === 'dangerous' ? forHorses : (SCALES.get(tags.sac_scale) ?? forHorses ?? 'easy');
 }
 
-/** Null for what nobody may ride or walk, such as a motorway or a road yet to be built. */
+/** Null for what nobody rides, walks or crosses, such as a motorway or a road yet to be built. */
 export function wayFactsOf(tags: Tags, routes: WaymarkedRoute[] = []): WayFacts | null {
   const kind = KINDS.get(tags.highway);
-  if (!kind || tags.motorroad === 'yes') return null;
+  if (!kind) return null;
+  // Never used, but kept so that a loop can count crossing it.
+  const isFastRoad = tags.motorroad === 'yes' || tags.highway!.startsWith('trunk');
+  const rights = isFastRoad ? { access: 'no' } : tags;
   const onHorseRoute = routes.some((route) => route.kind === 'horse');
-  const [horseAccess, accessReason] = horseAccessOf(tags, kind, onHorseRoute);
+  const [horseAccess, accessReason] = horseAccessOf(rights, kind, onHorseRoute);
   return {
     kind,
     name: tags.name ?? null,
     horseAccess,
     accessReason,
-    footAccess: footAccessOf(tags, kind),
+    footAccess: footAccessOf(rights, kind),
     surface: SURFACES.get(tags.surface) ?? SURFACES.get(tags.tracktype) ?? 'unknown',
     terrain: terrainOf(tags),
     routes,

@@ -17,7 +17,11 @@ const joined = (separator: string, ...parts: (string | undefined)[]) => parts.fi
 export function contactOf(tags: Tags) {
   const part = (name: string) => tags[`addr:${name}`] ?? tags[`contact:${name}`];
   const street = part('street') ?? part('place');
-  const address = joined(', ', street && joined(' ', part('housenumber'), street), joined(' ', part('postcode'), part('city')));
+  const address = joined(
+    ', ',
+    street && joined(' ', part('housenumber'), street),
+    joined(' ', part('postcode'), part('city')),
+  );
   const phones = tags.phone ?? tags['contact:phone'] ?? tags.mobile ?? tags['contact:mobile'];
   return {
     address: address || (part('full') ?? null),

@@ -8,7 +8,8 @@ const EQUINE_NAME =
 const HORSES = /\b(horses?|equines?|equins?|equides?|equestrian|cheval|chevaux|pferde?|paarden)\b/;
 const FARRIER = /\b(marech(al|ale|aux) ferrant\w*|marechalerie|farriers?|hufschmied\w*|hoefsm[ie]d\w*)\b/;
 const RIDING_SCHOOL = /\b(ecole d equitation|pone?y ?club|centre equestre|riding school|reitschule)\b/;
-const UPHOLSTERER = /\b(auto\w*|motos?|nauti\w+|marine|bateaux?|garniss\w+|tapiss\w+|baches?|voilerie|cars?)\b/;
+const UPHOLSTERER =
+  /\b(auto\w*|motos?|nauti\w+|marine|bateaux?|garniss\w+|tapiss\w+|baches?|voilerie|cars?)\b/;
 
 const TRADE_KEYS = ['amenity', 'craft', 'shop', 'office', 'healthcare', 'leisure', 'tourism'];
 /** Tags that say whom a trade serves, unlike an address or a website. */

@@ -1,7 +1,14 @@
 import { boxAround } from '@licol/domain/common/mercator';
 import { parseInput } from '@licol/domain/common/validation';
 import type { PathPage } from '@licol/domain/paths/path';
-import { MAX_NEARBY, pathsQuery, placesQuery, searchQuery, type PathsQuery, type PlacesQuery } from '@licol/domain/places/queries';
+import {
+  MAX_NEARBY,
+  pathsQuery,
+  placesQuery,
+  searchQuery,
+  type PathsQuery,
+  type PlacesQuery,
+} from '@licol/domain/places/queries';
 import type { RequestHandler } from 'express';
 import { nearestPlaces } from '../models/places';
 import { hasWaysIn } from '../models/ways';

@@ -6,15 +6,22 @@ import { OSM_CREDIT } from '@licol/domain/places/dataset';
 import { z } from 'zod';
 import { SetupError } from '../config/settings';
 
-const creditsSchema = z.record(z.string(), z.object({ credit: text(1, 500), licence: optional(text(1, 100)) }));
+const creditsSchema = z.record(
+  z.string(),
+  z.object({ credit: text(1, 500), licence: optional(text(1, 100)) }),
+);
 
 async function listedCredit(file: string) {
   const credits = path.join(path.dirname(file), 'credits.json');
   if (!existsSync(credits)) return undefined;
   try {
-    return creditsSchema.parse(JSON.parse(new TextDecoder().decode(await readFile(credits))))[path.basename(file)];
+    return creditsSchema.parse(JSON.parse(new TextDecoder().decode(await readFile(credits))))[
+      path.basename(file)
+    ];
   } catch {
-    throw new SetupError('the credits.json beside it must read like {"file.csv": {"credit": "…", "licence": "…"}}.');
+    throw new SetupError(
+      'the credits.json beside it must read like {"file.csv": {"credit": "…", "licence": "…"}}.',
+    );
   }
 }
 
@@ -24,7 +31,9 @@ export async function creditOf(file: string, isOsm: boolean) {
   if (!listed) return isOsm ? OSM_CREDIT : { credit: path.basename(file), licence: null };
   if (!isOsm) return listed;
   return {
-    credit: listed.credit.includes('OpenStreetMap') ? listed.credit : `${OSM_CREDIT.credit}, ${listed.credit}`,
+    credit: listed.credit.includes('OpenStreetMap')
+      ? listed.credit
+      : `${OSM_CREDIT.credit}, ${listed.credit}`,
     licence: listed.licence ?? OSM_CREDIT.licence,
   };
 }

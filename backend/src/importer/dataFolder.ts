@@ -17,7 +17,8 @@ export const dataFilesIn = (folder: string) =>
 export function refuseNamesakes(files: string[]): void {
   const byName = new Map(files.map((file) => [path.basename(file), file]));
   const first = files.find((file) => byName.get(path.basename(file)) !== file);
-  if (first) throw new SetupError(`${first} and ${byName.get(path.basename(first))} have the same name. Rename one.`);
+  if (first)
+    throw new SetupError(`${first} and ${byName.get(path.basename(first))} have the same name. Rename one.`);
 }
 
 /** Imports the files of `folder` that are new or have changed. A bad one is logged, and its old data stays. */

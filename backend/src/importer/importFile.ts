@@ -44,7 +44,8 @@ export async function importFile(db: Db, file: string, options: ImportOptions = 
     if (!load) throw new SetupError(`its name must end in one of ${Object.keys(LOADERS).join(', ')}.`);
     const credit = await creditOf(file, load === loadOsmFile);
     const fingerprint = JSON.stringify([name, size, mtimeMs, credit]);
-    if (options.skipUnchanged && (await listDatasets(db)).some((known) => known.fingerprint === fingerprint)) return null;
+    if (options.skipUnchanged && (await listDatasets(db)).some((known) => known.fingerprint === fingerprint))
+      return null;
     return await importSource(db, { name, fingerprint, sample: false, ...credit }, (transaction, dataset) =>
       load(transaction, dataset, file, options.onProgress),
     );

@@ -1,5 +1,12 @@
 import type { Db, Queryable } from '../config/db';
-import { deleteDataset, inImport, listDatasets, reviseDataset, type Dataset, type Source } from '../models/datasets';
+import {
+  deleteDataset,
+  inImport,
+  listDatasets,
+  reviseDataset,
+  type Dataset,
+  type Source,
+} from '../models/datasets';
 import { dropReplacedTables } from '../models/extractTables';
 import { replacePlaces } from '../models/placeRecords';
 
@@ -7,7 +14,11 @@ import { replacePlaces } from '../models/placeRecords';
 export type Counts = Record<string, number>;
 
 /** Replaces all that came from the source of this name. Until it has succeeded, the server shows the old data. */
-export const importSource = (db: Db, source: Source, load: (transaction: Queryable, dataset: Dataset) => Promise<Counts>) =>
+export const importSource = (
+  db: Db,
+  source: Source,
+  load: (transaction: Queryable, dataset: Dataset) => Promise<Counts>,
+) =>
   inImport(db, async (transaction) => {
     const counts = await load(transaction, await reviseDataset(transaction, source));
     await dropReplacedTables(transaction);

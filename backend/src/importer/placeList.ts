@@ -35,10 +35,18 @@ const rowSchema = z.object({
   address: optional(text(1, 500)),
   phone: optional(text(1, 100)),
   town: optional(text(1, 100)),
-  equine: optional(z.stringbool({ truthy: ['yes', 'oui', 'true', 'vrai', '1'], falsy: ['no', 'non', 'false', 'faux', '0'] })),
+  equine: optional(
+    z.stringbool({ truthy: ['yes', 'oui', 'true', 'vrai', '1'], falsy: ['no', 'non', 'false', 'faux', '0'] }),
+  ),
 });
 
-function recordOf({ source_id: sourceId, category, town, equine, ...place }: z.output<typeof rowSchema>): PlaceRecord {
+function recordOf({
+  source_id: sourceId,
+  category,
+  town,
+  equine,
+  ...place
+}: z.output<typeof rowSchema>): PlaceRecord {
   const tags = { name: place.name ?? undefined };
   return {
     ...place,
@@ -60,7 +68,8 @@ export function readPlaceList(bytes: Uint8Array): PlaceRecord[] {
     else if (issue) faults.push(`line ${line}, ${String(issue.path[0])}: ${inLanguage(issue.message, 'en')}`);
     else records.push(recordOf(data!));
   }
-  if (faults.length > FAULTS_TOLD) faults.splice(FAULTS_TOLD, Infinity, `(${faults.length} bad rows in all.)`);
+  if (faults.length > FAULTS_TOLD)
+    faults.splice(FAULTS_TOLD, Infinity, `(${faults.length} bad rows in all.)`);
   if (faults.length > 0) throw new SetupError(faults.join(' '));
   if (records.length === 0) throw new SetupError('it lists no place.');
   return records;

@@ -20,7 +20,9 @@ export interface Dataset {
 /** One import at a time, each in one transaction. */
 export const inImport = <Result>(db: Db, work: (transaction: Queryable) => Promise<Result>) =>
   inTransaction(db, async (transaction) => {
-    await transaction.query(`SELECT pg_advisory_xact_lock(${IMPORT_LOCK}); SET LOCAL work_mem = '64MB'; SET LOCAL jit = off`);
+    await transaction.query(
+      `SELECT pg_advisory_xact_lock(${IMPORT_LOCK}); SET LOCAL work_mem = '64MB'; SET LOCAL jit = off`,
+    );
     return work(transaction);
   });
 
@@ -36,7 +38,8 @@ export async function reviseDataset(db: Queryable, { name, fingerprint, credit, 
   return dataset!;
 }
 
-export const deleteDataset = (db: Queryable, id: number) => rows(db, 'DELETE FROM datasets WHERE id = $1', [id]);
+export const deleteDataset = (db: Queryable, id: number) =>
+  rows(db, 'DELETE FROM datasets WHERE id = $1', [id]);
 
 export const listDatasets = (db: Queryable) =>
   rows<Source & Dataset & { dataDate: string | null; bounds: WorldBox | null }>(

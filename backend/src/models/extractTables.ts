@@ -18,7 +18,11 @@ export interface Pack {
 }
 
 /** New tables for one extract, which the server does not see until they are attached and committed. */
-export async function createExtractTables(transaction: Queryable, { id, revision }: Dataset, dataDate: string | null) {
+export async function createExtractTables(
+  transaction: Queryable,
+  { id, revision }: Dataset,
+  dataDate: string | null,
+) {
   for (const table of TABLES) {
     await transaction.query(
       `CREATE TABLE ${table}_${revision} (LIKE ${table} INCLUDING STORAGE, CHECK (revision = ${revision}))`,
@@ -52,7 +56,9 @@ export async function createExtractTables(transaction: Queryable, { id, revision
          CREATE INDEX ON unsorted_ways (way_id)`,
       );
       for (const table of TABLES) {
-        await transaction.query(`ALTER TABLE ${table} ATTACH PARTITION ${table}_${revision} FOR VALUES IN (${revision})`);
+        await transaction.query(
+          `ALTER TABLE ${table} ATTACH PARTITION ${table}_${revision} FOR VALUES IN (${revision})`,
+        );
       }
       await transaction.query(
         `UPDATE datasets SET data_date = $2, bounds = (

@@ -12,7 +12,12 @@ export interface Locality extends LatLng {
 }
 
 // A search key holds no punctuation, so its words need no escaping.
-const values = (key: string, { lat, lng }: LatLng) => [key.replace(/\S+/g, "'$&':*").replaceAll(' ', '&'), key, lat, lng];
+const values = (key: string, { lat, lng }: LatLng) => [
+  key.replace(/\S+/g, "'$&':*").replaceAll(' ', '&'),
+  key,
+  lat,
+  lng,
+];
 
 const bestMatches = (position: string) =>
   `WHERE search_words(search_key) @@ $1::tsquery
@@ -26,6 +31,10 @@ export const localitiesNamed = (db: Queryable, key: string, near: LatLng) =>
   );
 
 export async function placesNamed(db: Queryable, key: string, near: LatLng): Promise<Place[]> {
-  const found = await rows<{ listing: string }>(db, `SELECT listing FROM places ${bestMatches('position')}`, values(key, near));
+  const found = await rows<{ listing: string }>(
+    db,
+    `SELECT listing FROM places ${bestMatches('position')}`,
+    values(key, near),
+  );
   return found.map(({ listing }) => JSON.parse(listing) as Place);
 }

@@ -3,7 +3,9 @@ import { searchKey } from '@licol/domain/places/search';
 import type { Queryable } from '../config/db';
 import { createCopier } from './copy';
 
-export type PlaceRecord = Omit<Place, 'category' | 'source' | 'sample' | 'fetchedAt'> & { absorbed?: boolean };
+export type PlaceRecord = Omit<Place, 'category' | 'source' | 'sample' | 'fetchedAt'> & {
+  absorbed?: boolean;
+};
 
 const latest = (column: string) =>
   `(array_agg(record.${column} ORDER BY revision DESC) FILTER (WHERE record.${column} IS NOT NULL))[1] AS ${column}`;
@@ -32,9 +34,21 @@ export async function replacePlaces(transaction: Queryable, datasetId: number, r
     `CREATE TEMP TABLE touched_places ON COMMIT DROP AS SELECT source_id ${ofDataset}; DELETE ${ofDataset}`,
   );
   const copier = createCopier(transaction);
-  for (const { sourceId, categories, name, lat, lng, address, town, phone, equine, absorbed = false } of records) {
+  for (const {
+    sourceId,
+    categories,
+    name,
+    lat,
+    lng,
+    address,
+    town,
+    phone,
+    equine,
+    absorbed = false,
+  } of records) {
     const details = [name, name && searchKey(name), lat, lng, address, town, phone, equine, absorbed];
-    for (const category of categories) copier.add('place_records', [datasetId, sourceId, category, ...details]);
+    for (const category of categories)
+      copier.add('place_records', [datasetId, sourceId, category, ...details]);
     await copier.sendFullBatches();
   }
   await copier.finish();

@@ -6,7 +6,10 @@ import { row, type Queryable } from '../config/db';
  * A page of NearbyPlace as JSON text, and whether there is more. The category is written out so that its own index
  * serves, and the radius is applied after the limit, or a search with few matches would read that whole index.
  */
-export async function nearestPlaces(db: Queryable, { lat, lng, category, equine, radius, cursor, limit }: PlacesQuery) {
+export async function nearestPlaces(
+  db: Queryable,
+  { lat, lng, category, equine, radius, cursor, limit }: PlacesQuery,
+) {
   const page = await row<{ json: string; hasMore: boolean }>(
     db,
     `SELECT count(*) > $5::integer AS "hasMore",

@@ -34,7 +34,12 @@ async function readWays<Read extends Way>(db: Queryable, rest: string, values: u
   const parseFacts = memoize((text: string) => JSON.parse(text) as WayFacts);
   return found.map(
     (way) =>
-      ({ ...way, facts: parseFacts(way.facts), line: decodeShapes(way.line)[0]!, obstacles: way.obstacles ?? [] }) as Read,
+      ({
+        ...way,
+        facts: parseFacts(way.facts),
+        line: decodeShapes(way.line)[0]!,
+        obstacles: way.obstacles ?? [],
+      }) as Read,
   );
 }
 

@@ -55,7 +55,9 @@ function createExplorer(db: Queryable, query: PathsQuery) {
     await read([box]);
     searched = box;
     const inner = boxAround(query, reachM);
-    const near = [...known.values()].filter(({ distanceM }) => Math.round(distanceM) <= reachM).map(({ piece }) => piece);
+    const near = [...known.values()]
+      .filter(({ distanceM }) => Math.round(distanceM) <= reachM)
+      .map(({ piece }) => piece);
     const whole = [];
     let chains = network.chainsThrough(near);
     for (let step = 0; step < MAX_WAYS_BEYOND && chains.length > 0; step++) {
@@ -68,7 +70,8 @@ function createExplorer(db: Queryable, query: PathsQuery) {
         unexplored.push(...tips);
       }
       for (const tip of unexplored) exploredTips.add(tip);
-      if (unexplored.length > 0) await read(unexplored.map((tip) => boxAround(toLatLng(tip), JUNCTION_RADIUS_M)));
+      if (unexplored.length > 0)
+        await read(unexplored.map((tip) => boxAround(toLatLng(tip), JUNCTION_RADIUS_M)));
       chains = network.chainsThrough(unfinished);
     }
     return [...whole, ...chains];

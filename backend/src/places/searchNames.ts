@@ -26,13 +26,24 @@ const searchableTowns = once(() =>
   }),
 );
 
-const nearestLandmark = townFinder(() => worldTowns().filter((town) => town.population >= LANDMARK_POPULATION));
+const nearestLandmark = townFinder(() =>
+  worldTowns().filter((town) => town.population >= LANDMARK_POPULATION),
+);
 
 async function findMatches(db: Queryable, key: string, from: LatLng): Promise<Match[]> {
-  const [localities, places] = await Promise.all([localitiesNamed(db, key, from), placesNamed(db, key, from)]);
+  const [localities, places] = await Promise.all([
+    localitiesNamed(db, key, from),
+    placesNamed(db, key, from),
+  ]);
   const imported = [
     ...localities.map((locality) => ({ ...locality, id: `node/${locality.nodeId}` })),
-    ...places.map((place) => ({ ...place, id: place.sourceId, kind: 'place' as const, name: place.name!, place })),
+    ...places.map((place) => ({
+      ...place,
+      id: place.sourceId,
+      kind: 'place' as const,
+      name: place.name!,
+      place,
+    })),
   ];
   const longestWord = maxBy(key.split(' '), (word) => word.length)!;
   return [
@@ -54,15 +65,20 @@ const isSameTown = (one: Match, other: Match) =>
 export async function searchNames(db: Queryable, query: SearchQuery): Promise<SearchResult[]> {
   const key = searchKey(query.q);
   if (key.length < 2) return [];
-  const position = query.lat === undefined || query.lng === undefined ? null : { lat: query.lat, lng: query.lng };
+  const position =
+    query.lat === undefined || query.lng === undefined ? null : { lat: query.lat, lng: query.lng };
   const from = position ?? MIDDLE_OF_FRANCE;
   const ranked = (await findMatches(db, key, from)).map((match) => ({ match, rank: rank(match, key, from) }));
-  const best = sortBy(ranked, ['rank']).slice(0, query.limit * 3).map(({ match }) => match);
+  const best = sortBy(ranked, ['rank'])
+    .slice(0, query.limit * 3)
+    .map(({ match }) => match);
 
   return uniqWith(best, isSameTown)
     .slice(0, query.limit)
     .map(({ id, kind, name, lat, lng, place, country = null, population = 0 }) => {
-      const area = place?.town ?? (population < LANDMARK_POPULATION ? nearestLandmark({ lat, lng }, LANDMARK_WITHIN_M) : null);
+      const area =
+        place?.town ??
+        (population < LANDMARK_POPULATION ? nearestLandmark({ lat, lng }, LANDMARK_WITHIN_M) : null);
       const distanceM = position && Math.round(haversineM(position, { lat, lng }));
       return { id, kind, name, lat, lng, area: area === name ? null : area, country, distanceM, place };
     });

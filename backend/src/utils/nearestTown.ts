@@ -27,7 +27,10 @@ export function townFinder(readTowns: () => NamedPoint[]) {
 
 const nearestWorldTown = townFinder(worldTowns);
 
-export function fillInTowns(places: (LatLng & { town: string | null })[], localTowns: NamedPoint[] = []): void {
+export function fillInTowns(
+  places: (LatLng & { town: string | null })[],
+  localTowns: NamedPoint[] = [],
+): void {
   const nearestLocalTown = townFinder(() => localTowns);
   for (const place of places) {
     place.town ??= nearestLocalTown(place, LOCAL_TOWN_WITHIN_M) ?? nearestWorldTown(place, ANY_TOWN_WITHIN_M);

@@ -31,7 +31,8 @@ export function positionsOf(shape: Shape): Position[] {
   return positions;
 }
 
-export const centreOf = ({ minX, minY, maxX, maxY }: WorldBox) => toLatLng(positionOf((minX + maxX) / 2, (minY + maxY) / 2));
+export const centreOf = ({ minX, minY, maxX, maxY }: WorldBox) =>
+  toLatLng(positionOf((minX + maxX) / 2, (minY + maxY) / 2));
 
 export function boundsOf(shapes: readonly Shape[]): WorldBox {
   let minX = WORLD_UNITS;
@@ -46,7 +47,12 @@ export function boundsOf(shapes: readonly Shape[]): WorldBox {
       maxY = Math.max(maxY, shape[at + 1]!);
     }
   }
-  return { minX: minX / WORLD_UNITS, minY: minY / WORLD_UNITS, maxX: maxX / WORLD_UNITS, maxY: maxY / WORLD_UNITS };
+  return {
+    minX: minX / WORLD_UNITS,
+    minY: minY / WORLD_UNITS,
+    maxX: maxX / WORLD_UNITS,
+    maxY: maxY / WORLD_UNITS,
+  };
 }
 
 export function encodeShapes(shapes: readonly Shape[]): Buffer {

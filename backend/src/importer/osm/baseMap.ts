@@ -32,7 +32,8 @@ const FIND_KIND = {
 };
 
 export function shapesOf({ type, coordinates }: OsmGeometry): Shape[] {
-  if (type === 'MultiPolygon') return (coordinates.length > 1 ? coordinates.flat() : coordinates[0]!).map(toShape);
+  if (type === 'MultiPolygon')
+    return (coordinates.length > 1 ? coordinates.flat() : coordinates[0]!).map(toShape);
   return [toShape(type === 'Point' ? [coordinates] : coordinates)];
 }
 
@@ -68,7 +69,9 @@ export function drawingsOf({ geometry: { type }, properties: tags }: OsmFeature,
     const isClosest = zooms === CLOSEST;
     const drawn = isClosest
       ? shapes
-      : shapes.map((shape) => simplified(shape, zooms.maxZoom)).filter((shape) => !isArea || shape.length >= 8);
+      : shapes
+          .map((shape) => simplified(shape, zooms.maxZoom))
+          .filter((shape) => !isArea || shape.length >= 8);
     const isLabelled = type === 'Point' || kind === 'river' || (isClosest && kind !== 'building');
     const name = (isLabelled && tags.name) || null;
     const minZoom = Math.max(firstZoom, zooms.minZoom);

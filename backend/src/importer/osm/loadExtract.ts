@@ -55,7 +55,8 @@ export async function loadExtract(
     await tables.sendFullBatches();
     onProgress?.(`${counts['map features']} features read`);
   }
-  if (counts['map features'] + places.length === 0) throw new SetupError('it holds nothing to show on a map.');
+  if (counts['map features'] + places.length === 0)
+    throw new SetupError('it holds nothing to show on a map.');
   packer.finish();
 
   onProgress?.('building indexes');

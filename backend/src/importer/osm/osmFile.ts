@@ -78,7 +78,12 @@ export async function loadOsmFile(
   }
 
   try {
-    const counts = await loadExtract(transaction, dataset, { dataDate, routes, features: features() }, onProgress);
+    const counts = await loadExtract(
+      transaction,
+      dataset,
+      { dataDate, routes, features: features() },
+      onProgress,
+    );
     return { ...counts, 'skipped for missing nodes or broken outlines': skipped };
   } finally {
     await rm(scratch, { recursive: true, force: true });

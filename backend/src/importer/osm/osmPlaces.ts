@@ -36,7 +36,9 @@ function isSamePlace(node: OsmPlace, area: OsmPlace): boolean {
   const isInside = x >= minX && x <= maxX && y >= minY && y <= maxY;
   if (!node.name || !area.name) return isInside;
   const [one, other] = [fold(node.name), fold(area.name)];
-  return (one.includes(other) || other.includes(one)) && (isInside || haversineM(node, area) < SAME_NAME_WITHIN_M);
+  return (
+    (one.includes(other) || other.includes(one)) && (isInside || haversineM(node, area) < SAME_NAME_WITHIN_M)
+  );
 }
 
 /** A place mapped both as a node and as an area is listed once, as the node, with what either says. */

@@ -20,7 +20,9 @@ export async function* osmiumLines(parameters: string[], onLog?: (log: string) =
   child.stderr.on('data', (text) => (log = (log + text).slice(-2000)));
   try {
     let unfinished = '';
-    const output = child.stdout.pipe(new PassThrough({ writableHighWaterMark: READ_AHEAD_BYTES, encoding: 'utf8' }));
+    const output = child.stdout.pipe(
+      new PassThrough({ writableHighWaterMark: READ_AHEAD_BYTES, encoding: 'utf8' }),
+    );
     for await (const text of output) {
       const lines = (unfinished + text).split('\n');
       unfinished = lines.pop()!;

@@ -11,7 +11,10 @@ export interface Drawing extends Pack {
 
 /** Like drawings share a key when they lie in the same cell of a grid that suits their level and their size. */
 function packKey({ level, minZoom, kind, name, bounds: { minX, minY, maxX, maxY } }: Drawing): string {
-  const zoom = Math.min(LEVELS[level]!.minZoom + 1, Math.floor(-Math.log2(Math.max(maxX - minX, maxY - minY))));
+  const zoom = Math.min(
+    LEVELS[level]!.minZoom + 1,
+    Math.floor(-Math.log2(Math.max(maxX - minX, maxY - minY))),
+  );
   const cell = Math.floor((1 + minX) * 2 ** zoom) * 2 ** zoom + Math.floor(minY * 2 ** zoom);
   return `${cell} ${minZoom} ${kind} ${name}`;
 }

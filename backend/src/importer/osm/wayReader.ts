@@ -29,11 +29,20 @@ export function createWayReader(relations: RouteRelation[]) {
   return {
     noteNode(tags: Tags, point: Shape) {
       const obstacle = obstacleOf(tags);
-      if (obstacle) obstaclesByX.set(point[0]!, [...(obstaclesByX.get(point[0]!) ?? []), { y: point[1]!, obstacle }]);
+      if (obstacle)
+        obstaclesByX.set(point[0]!, [...(obstaclesByX.get(point[0]!) ?? []), { y: point[1]!, obstacle }]);
     },
     read(id: number, tags: Tags, line: Shape): Way | null {
       const facts = wayFactsOf(tags, routesOfWay.get(id));
-      return facts && { id, isPath: isListedPath(tags, facts.kind), facts, line, obstacles: obstaclesOn(line, tags) };
+      return (
+        facts && {
+          id,
+          isPath: isListedPath(tags, facts.kind),
+          facts,
+          line,
+          obstacles: obstaclesOn(line, tags),
+        }
+      );
     },
   };
 }

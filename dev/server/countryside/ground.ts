@@ -11,7 +11,10 @@ const WOOD = { natural: 'wood' };
 const FIELDS: Tags[] = [...Array(7).fill(CROPS), ...Array(4).fill(MEADOW), WOOD, { landuse: 'orchard' }];
 
 export const isWooded = ([u, v]: Spot) =>
-  FORESTS.some(({ at, reach }) => Math.hypot(u - at[0], v - at[1]) < reach + 0.5 * Math.sin(2 * u + v) * Math.cos(1.7 * v));
+  FORESTS.some(
+    ({ at, reach }) =>
+      Math.hypot(u - at[0], v - at[1]) < reach + 0.5 * Math.sin(2 * u + v) * Math.cos(1.7 * v),
+  );
 
 /** A rounded, uneven outline. */
 export function blob([u, v]: Spot, radius: number): Spot[] {
@@ -37,7 +40,16 @@ function drawPlot(sheet: Sheet, [west, south]: Spot, [east, north]: Spot): void 
   const cover = Math.floor(south) === RIVER_ROW ? MEADOW : isWooded(middle) ? WOOD : pick(FIELDS, ...middle);
   const gap = cover === WOOD ? -HEDGE : HEDGE;
   const [left, right, bottom, top] = [west + gap, east - gap, south + gap, north - gap];
-  sheet.area(trace([[left, bottom], [right, bottom], [right, top], [left, top], [left, bottom]]).slice(1), cover);
+  sheet.area(
+    trace([
+      [left, bottom],
+      [right, bottom],
+      [right, top],
+      [left, top],
+      [left, bottom],
+    ]).slice(1),
+    cover,
+  );
 }
 
 export function drawGround(sheet: Sheet, isCrossed: (square: Spot) => boolean): void {
@@ -45,7 +57,10 @@ export function drawGround(sheet: Sheet, isCrossed: (square: Spot) => boolean): 
     const middle: Spot = [u + 0.5, v + 0.5];
     if (!isOnPaper(middle)) continue;
     drawPlot(sheet, [u, v], [u + 1, v + 1]);
-    const isFree = v !== RIVER_ROW && !isCrossed([u, v]) && VILLAGES.every(({ at }) => Math.hypot(at[0] - middle[0], at[1] - middle[1]) > 1);
+    const isFree =
+      v !== RIVER_ROW &&
+      !isCrossed([u, v]) &&
+      VILLAGES.every(({ at }) => Math.hypot(at[0] - middle[0], at[1] - middle[1]) > 1);
     if (isFree && chance(u, v, 6) < (isWooded(middle) ? 0.2 : 0.05)) {
       sheet.area(blob(middle, 0.12 + 0.2 * chance(u, v, 7)), { natural: 'water' });
     }

@@ -6,7 +6,10 @@ import { HORSE_ROUTE, NAMED_PATHS, OBSTACLES, RIVER_ROW, ROADS, type Course, typ
 import type { Sheet } from './sheet';
 
 const TRACKS: Tags[] = [
-  ...['gravel', 'gravel', 'compacted', 'dirt', 'dirt', 'ground', 'grass', 'grass', 'sand'].map((surface) => ({ highway: 'track', surface })),
+  ...['gravel', 'gravel', 'compacted', 'dirt', 'dirt', 'ground', 'grass', 'grass', 'sand'].map((surface) => ({
+    highway: 'track',
+    surface,
+  })),
   ...['grade2', 'grade3', 'grade4'].map((tracktype) => ({ highway: 'track', tracktype })),
   { highway: 'track' },
   { highway: 'path' },
@@ -17,7 +20,10 @@ const TRACKS: Tags[] = [
   { highway: 'track', surface: 'gravel', horse: 'permit' },
   { highway: 'path', surface: 'ground', horse: 'no' },
 ];
-const NAMES = 'Genêts,Sabotiers,Charbonniers,Alouettes,Noisetiers,Étangs,Chevreuils,Muletiers,Sources,Bouleaux,Vignes,Trois Bornes,Ajoncs,Lièvres,Châtaigniers,Perdrix,Meuniers,Sablons,Bergers,Ormes'.split(',');
+const NAMES =
+  'Genêts,Sabotiers,Charbonniers,Alouettes,Noisetiers,Étangs,Chevreuils,Muletiers,Sources,Bouleaux,Vignes,Trois Bornes,Ajoncs,Lièvres,Châtaigniers,Perdrix,Meuniers,Sablons,Bergers,Ormes'.split(
+    ',',
+  );
 
 type Side = [Spot, Spot];
 
@@ -33,7 +39,10 @@ function trackOn([[u, v], [nextU, nextV]]: Side): Tags | null {
   const isDiagonal = u !== nextU && v !== nextV;
   const share = (isDiagonal ? 0.13 : 0.68) + (isWooded([u, v]) ? 0.15 : 0);
   if (chance(...run, 1) > share || chance(u, v, line) < 0.08) return null;
-  return { ...pick(TRACKS, ...run, 2), ...(chance(...run, 3) < 0.15 && { name: `Chemin des ${pick(NAMES, ...run, 4)}` }) };
+  return {
+    ...pick(TRACKS, ...run, 2),
+    ...(chance(...run, 3) < 0.15 && { name: `Chemin des ${pick(NAMES, ...run, 4)}` }),
+  };
 }
 
 export function drawWays(sheet: Sheet) {
@@ -42,11 +51,17 @@ export function drawWays(sheet: Sheet) {
     if (tags && !wayIds.has(keyOf(side))) wayIds.set(keyOf(side), sheet.line(trace(side), tags));
   }
 
-  for (const road of ROADS) for (const side of sidesOf(road)) draw(side, { ...road.tags, surface: 'asphalt' });
+  for (const road of ROADS)
+    for (const side of sidesOf(road)) draw(side, { ...road.tags, surface: 'asphalt' });
   for (const path of NAMED_PATHS) for (const side of sidesOf(path)) draw(side, path.tags);
   for (const side of sidesOf(HORSE_ROUTE)) draw(side, { highway: 'track', surface: 'grass' });
   for (const [u, v] of CORNERS) {
-    for (const next of [[u + 1, v], [u, v + 1], [u + 1, v + 1], [u - 1, v + 1]] as Spot[]) {
+    for (const next of [
+      [u + 1, v],
+      [u, v + 1],
+      [u + 1, v + 1],
+      [u - 1, v + 1],
+    ] as Spot[]) {
       const side: Side = [[u, v], next];
       if (FORDS.has(keyOf(side))) draw(side, TRACKS[0]!);
       else if (isOnPaper(next) && (v !== RIVER_ROW || next[1] === v)) draw(side, trackOn(side));
@@ -55,7 +70,11 @@ export function drawWays(sheet: Sheet) {
   for (const { at, tags } of OBSTACLES) sheet.point(at, tags);
 
   return {
-    horseRoute: { id: -1, tags: HORSE_ROUTE.tags, wayIds: sidesOf(HORSE_ROUTE).map((side) => wayIds.get(keyOf(side))!) },
+    horseRoute: {
+      id: -1,
+      tags: HORSE_ROUTE.tags,
+      wayIds: sidesOf(HORSE_ROUTE).map((side) => wayIds.get(keyOf(side))!),
+    },
     isCrossed: ([u, v]: Spot) => wayIds.has(String([u + 0.5, v + 0.5])),
   };
 }

@@ -9,7 +9,12 @@ const SQUARE_M = 620;
 const RADIUS = 12.5;
 const TILT = 0.45;
 /** Wavelength and height, in metres. */
-const CREASES = [[11_000, 620], [3900, 170], [1300, 46], [430, 10]] as const;
+const CREASES = [
+  [11_000, 620],
+  [3900, 170],
+  [1300, 46],
+  [430, 10],
+] as const;
 
 export type Metres = [east: number, north: number];
 
@@ -28,14 +33,20 @@ export const pick = <Item>(items: readonly Item[], ...seeds: number[]) =>
 
 export const isOnPaper = ([u, v]: Spot) => Math.hypot(u, v) <= RADIUS;
 
-export const CORNERS = Array.from({ length: 27 * 27 }, (_, at): Spot => [(at % 27) - 13, Math.floor(at / 27) - 13]).filter(isOnPaper);
+export const CORNERS = Array.from({ length: 27 * 27 }, (_, at): Spot => [
+  (at % 27) - 13,
+  Math.floor(at / 27) - 13,
+]).filter(isOnPaper);
 
 /** Straight lines through the spots, with a vertex at each `step`. */
 export function trace(spots: readonly Spot[], step = 1 / 8): Spot[] {
   return spots.flatMap(([u, v], index): Spot[] => {
     const [nextU, nextV] = spots[index + 1] ?? [u, v];
     const steps = Math.max(1, Math.round(Math.max(Math.abs(nextU - u), Math.abs(nextV - v)) / step));
-    return Array.from({ length: steps }, (_, at) => [u + ((nextU - u) * at) / steps, v + ((nextV - v) * at) / steps]);
+    return Array.from({ length: steps }, (_, at) => [
+      u + ((nextU - u) * at) / steps,
+      v + ((nextV - v) * at) / steps,
+    ]);
   });
 }
 

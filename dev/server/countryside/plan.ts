@@ -20,7 +20,11 @@ const point = (at: string, tags: Tags) => ({ tags, at: spots(at)[0]! });
 export const RIVER_ROW = 2;
 
 export const ROADS = [
-  course('-11,-5 -7,-5 -5,-3 4,-3 6,-1 12,-1', { highway: 'secondary', ref: 'D 724', name: 'Route de Bellefougère' }),
+  course('-11,-5 -7,-5 -5,-3 4,-3 6,-1 12,-1', {
+    highway: 'secondary',
+    ref: 'D 724',
+    name: 'Route de Bellefougère',
+  }),
   course('3,-12 3,-8 2,-7 2,-3 2,0 3,1 3,5 5,7 5,11', { highway: 'tertiary', name: 'Route de Villechêne' }),
   course('-7,-10 -7,-5 -7,-1 -6,0 -6,4 -8,6 -8,9', { highway: 'tertiary', name: 'Route de Vaucœur' }),
   course('-6,4 -4,4 -3,5 3,5 7,5 8,4 11,4', { highway: 'unclassified', name: 'Route des Coteaux' }),
@@ -33,7 +37,12 @@ export const NAMED_PATHS = [
   course('0,0 -4,0', { highway: 'bridleway', surface: 'sand', name: 'Allée des Cavaliers' }),
   course('0,0 0,5', { highway: 'track', surface: 'dirt', name: 'Chemin du Gué' }),
   course('0,0 0,-3', { highway: 'track', surface: 'gravel', name: 'Chemin des Bruyères' }),
-  course('-1,0 -1,-2', { highway: 'track', surface: 'compacted', access: 'forestry', name: 'Route forestière du Chêne' }),
+  course('-1,0 -1,-2', {
+    highway: 'track',
+    surface: 'compacted',
+    access: 'forestry',
+    name: 'Route forestière du Chêne',
+  }),
   course('0,-1 2,-1', { highway: 'track', surface: 'gravel', access: 'private', name: 'Allée du Château' }),
   course('0,1 2,1', { highway: 'bridleway', surface: 'grass', name: 'Sentier de l’Échalier' }),
   course('0,2 3,2', { highway: 'footway', surface: 'asphalt', name: 'Promenade des Lavoirs' }),
@@ -74,7 +83,12 @@ export const HAMLETS = [
 ];
 
 export const PLACES = [
-  point('0.1,0.12', { amenity: 'animal_boarding', animal_boarding: 'horse', name: 'Écuries de la Licolière', phone: '+33 2 61 91 00 01' }),
+  point('0.1,0.12', {
+    amenity: 'animal_boarding',
+    animal_boarding: 'horse',
+    name: 'Écuries de la Licolière',
+    phone: '+33 2 61 91 00 01',
+  }),
   point('2.3,-2.94', {
     amenity: 'veterinary',
     name: 'Clinique équine des Fougères',
@@ -83,12 +97,24 @@ export const PLACES = [
     'addr:street': 'Route de Bellefougère',
     'addr:city': 'Bellefougère',
   }),
-  point('3.06,5.2', { amenity: 'veterinary', name: 'Cabinet vétérinaire du Lavoir', phone: '+33 2 61 91 00 03' }),
+  point('3.06,5.2', {
+    amenity: 'veterinary',
+    name: 'Cabinet vétérinaire du Lavoir',
+    phone: '+33 2 61 91 00 03',
+  }),
   point('-6.9,-5.06', { amenity: 'veterinary' }),
   point('-5.8,4.06', { craft: 'farrier', name: 'Maréchalerie de Vaucœur', phone: '+33 6 39 98 00 04' }),
-  point('1.94,-3.3', { healthcare: 'osteopath', name: 'Ostéopathie équine du Val', phone: '+33 6 39 98 00 05' }),
+  point('1.94,-3.3', {
+    healthcare: 'osteopath',
+    name: 'Ostéopathie équine du Val',
+    phone: '+33 6 39 98 00 05',
+  }),
   point('7.8,-0.94', { healthcare: 'dentist', name: 'Dentisterie équine Rouan', phone: '+33 6 39 98 00 06' }),
-  point('2.12,-1.6', { leisure: 'horse_riding', name: 'Poney club des Bruyères', phone: '+33 2 61 91 00 07' }),
+  point('2.12,-1.6', {
+    leisure: 'horse_riding',
+    name: 'Poney club des Bruyères',
+    phone: '+33 2 61 91 00 07',
+  }),
   point('-1.2,5.12', { leisure: 'horse_riding' }),
   point('1.8,-2.94', { shop: 'equestrian', name: 'Sellerie du Licol', phone: '+33 2 61 91 00 08' }),
 ];

@@ -34,7 +34,9 @@ function drawHouses(sheet: Sheet, street: Spot[], centre: Spot, reach: number) {
       const half = 5 + 5 * chance(...here, side, 1);
       const front = 9 + 9 * chance(...here, side, 2);
       const back = front + 8 + 5 * chance(...here, side, 3);
-      sheet.outline([corner(-half, front), corner(half, front), corner(half, back), corner(-half, back)], { building: 'yes' });
+      sheet.outline([corner(-half, front), corner(half, front), corner(half, back), corner(-half, back)], {
+        building: 'yes',
+      });
     }
   }
 }
@@ -48,7 +50,10 @@ export function drawVillages(sheet: Sheet): void {
     if (tags.place === 'hamlet') continue;
     const facing = chance(...at) < 0.5 ? -1 : 1;
     for (const [name, eighths] of Object.entries(STREETS).slice(0, tags.place === 'town' ? undefined : 3)) {
-      const street = windowed(eighths, 2, 2).map(([u, v]): Spot => [at[0] + (facing * u!) / 8, at[1] + v! / 8]);
+      const street = windowed(eighths, 2, 2).map(([u, v]): Spot => [
+        at[0] + (facing * u!) / 8,
+        at[1] + v! / 8,
+      ]);
       sheet.line(trace(street), { highway: 'residential', surface: 'asphalt', name });
       drawHouses(sheet, street, at, reach);
     }
