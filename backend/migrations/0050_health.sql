@@ -20,7 +20,7 @@ CREATE TABLE treatments (
   dose text NOT NULL,
   route text NOT NULL,
   times text[] NOT NULL,
-  times_changed_on date,
+  tracked_from timestamptz,
   first_day date NOT NULL,
   last_day date,
   withdrawal_days integer,

@@ -1,16 +1,19 @@
 import type { Unsubscribe } from '../utils/listeners';
 import type { Permission } from './permission';
 
+/** Each can be silenced by itself on Android. `safety` is urgent: it lights the screen and breaks through a Focus. */
+export const CHANNELS = ['care', 'doses', 'safety'] as const;
+export type Channel = (typeof CHANNELS)[number];
+
 export interface Notice {
   id: string;
-  /** `safety` is urgent: it sounds and breaks through a Focus. */
-  channel: 'care' | 'safety';
+  channel: Channel;
   title: string;
   body: string;
   /** The path in the app that a tap opens. */
   link?: string;
-  /** Buttons, which work without opening the app. */
-  actions?: { id: string; title: string }[];
+  /** Buttons, which work without opening the app unless they ask to. */
+  actions?: { id: string; title: string; opensApp?: true }[];
   data?: Record<string, string>;
 }
 
@@ -24,12 +27,26 @@ export interface NoticeResponse {
   actionId: string | null;
 }
 
+/** What Android may hold back even when notifications are allowed. */
+export interface Restrictions {
+  /** Notices may come late. */
+  inexact: boolean;
+  muted: Channel[];
+}
+
 export interface Notifications {
   /** How many notices the phone keeps scheduled. */
   pendingLimit(): number;
+  /** Android says "denied" before it has been asked, too. */
   permission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
+  restrictions(): Promise<Restrictions>;
+  openAlarmSettings(): Promise<void>;
+  /** Creates the channels, or renames them in the phone's settings. */
+  nameChannels(nameOf: (channel: Channel) => string): Promise<void>;
   scheduled(): Promise<ScheduledNotice[]>;
+  /** Those still in the phone's tray. */
+  shown(): Promise<Notice[]>;
   /** Replaces a notice with the same id. Its time must be in the future. */
   schedule(notice: ScheduledNotice): Promise<void>;
   show(notice: Notice): Promise<void>;
@@ -38,4 +55,6 @@ export interface Notifications {
   cancelAll(): Promise<void>;
   /** Also called with the app closed, once the stores have started. */
   onResponse(listener: (response: NoticeResponse) => unknown): Unsubscribe;
+  /** Called when a notice appears: on Android even with the app closed, on iOS only in front. */
+  onDelivered(listener: (notice: Notice) => unknown): Unsubscribe;
 }

@@ -1,55 +1,75 @@
 import { partition, sortBy } from 'es-toolkit/array';
-import type { NoticeResponse, Notifications, ScheduledNotice } from '../../client/device/notifications';
+import type {
+  Notice,
+  NoticeResponse,
+  Notifications,
+  ScheduledNotice,
+} from '../../client/device/notifications';
 import type { Clock } from '../../client/device/system';
 import { createListeners } from '../../client/utils/listeners';
-import { askPermission, permissionOf, watch, type Phone } from './phoneState';
+import { askPermission, handOver, permissionOf, watch, type Phone } from './phoneState';
 
 export function notificationsStandIn(phone: Phone, clock: Clock) {
-  const listeners = createListeners<NoticeResponse>();
-  const pendingLimit = () => (phone.getState().os === 'ios' ? 64 : 50);
+  const responses = createListeners<NoticeResponse>();
+  const deliveries = createListeners<Notice>();
+  const isAndroid = () => phone.getState().os === 'android';
+  const pendingLimit = () => (isAndroid() ? 50 : 64);
 
-  function fire(notices: ScheduledNotice[]) {
+  const dismiss = (matches: (id: string) => boolean) =>
+    phone.setState(({ fired }) => ({
+      fired: fired.map((notice) => (matches(notice.id) ? { ...notice, dismissed: true } : notice)),
+    }));
+
+  function remove(matches: (id: string) => boolean) {
+    phone.setState(({ scheduled }) => ({ scheduled: scheduled.filter(({ id }) => !matches(id)) }));
+    dismiss(matches);
+  }
+
+  function fire(notice: ScheduledNotice) {
     if (permissionOf(phone, 'notifications') !== 'granted') return;
-    phone.setState(({ fired }) => ({ fired: [...fired, ...notices] }));
+    dismiss((id) => id === notice.id);
+    phone.setState(({ fired }) => ({ fired: [...fired, notice] }));
+    if (isAndroid() || phone.getState().inFront) void deliveries.emit(notice);
   }
 
   function fireDue() {
     const [due, scheduled] = partition(phone.getState().scheduled, ({ at }) => at <= clock.now());
     if (due.length === 0) return;
     phone.setState({ scheduled });
-    fire(sortBy(due, ['at']));
+    sortBy(due, ['at']).forEach(fire);
   }
   watch(phone, 'clockOffset', fireDue);
-
-  const remove = (matches: (id: string) => boolean) =>
-    phone.setState(({ scheduled, fired }) => ({
-      scheduled: scheduled.filter(({ id }) => !matches(id)),
-      fired: fired.map((notice) => (matches(notice.id) ? { ...notice, dismissed: true } : notice)),
-    }));
 
   const device: Notifications = {
     pendingLimit,
     permission: async () => permissionOf(phone, 'notifications'),
     requestPermission: async () => askPermission(phone, 'notifications'),
+    restrictions: async () => ({
+      inexact: isAndroid() && permissionOf(phone, 'exactAlarms') === 'denied',
+      muted: [],
+    }),
+    openAlarmSettings: async () => handOver(phone, 'settings', 'alarms'),
+    nameChannels: async () => {},
     scheduled: async () => phone.getState().scheduled,
+    shown: async () => phone.getState().fired.filter(({ dismissed }) => !dismissed),
     async schedule(notice) {
       const others = phone.getState().scheduled.filter(({ id }) => id !== notice.id);
       if (notice.at <= clock.now()) throw new Error('A trigger must be in the future.');
       if (others.length >= pendingLimit()) throw new Error('Too many pending notifications.');
       phone.setState({ scheduled: [...others, notice] });
     },
-    show: async (notice) => fire([{ ...notice, at: clock.now() }]),
+    show: async (notice) => fire({ ...notice, at: clock.now() }),
     cancel: async (id) => remove((each) => each === id),
     cancelAll: async () => remove(() => true),
-    onResponse: listeners.add,
+    onResponse: responses.add,
+    onDelivered: deliveries.add,
   };
 
   async function tapNotification(id: string, actionId: string | null = null) {
-    const { fired } = phone.getState();
-    const notice = fired.findLast((each) => each.id === id);
+    const notice = phone.getState().fired.findLast((each) => each.id === id);
     if (!notice) throw new Error(`No notification ${id} has fired.`);
-    phone.setState({ fired: fired.map((each) => (each === notice ? { ...each, dismissed: true } : each)) });
-    await listeners.emit({ notice, actionId });
+    dismiss((each) => each === id);
+    await responses.emit({ notice, actionId });
   }
 
   return { device, controls: { fireDue, tapNotification } };

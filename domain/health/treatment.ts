@@ -24,8 +24,8 @@ export const treatmentSchema = z.object({
     .min(1, NO_TIME)
     .max(MAX_TIMES_A_DAY)
     .transform((times) => uniq(times).sort()),
-  /** The day on which `times` last changed. Earlier days followed other times, so only their ticks count. */
-  timesChangedOn: optional(day),
+  /** When it was entered, or its times last changed. An unticked dose before then is not called missed. */
+  trackedFrom: optional(instant),
   firstDay: day,
   /** Null while it is ongoing. */
   lastDay: optional(day),

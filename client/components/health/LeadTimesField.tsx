@@ -14,7 +14,7 @@ const ascending = (minutes: number[]) => [...minutes].sort((a, b) => a - b);
 
 export function LeadTimesField({ value, onChange, hint }: Props) {
   const { t } = useTranslation('health');
-  const labelOf = useLeadLabel();
+  const labelOf = useLeadLabel('short');
   return (
     <Field label={t('lead.label')} hint={hint}>
       <MultiChoiceChips

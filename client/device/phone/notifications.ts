@@ -1,62 +1,103 @@
+import { SECOND } from '@licol/domain/common/time';
 import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
   AuthorizationStatus,
   EventType,
   TriggerType,
   type Event,
-  type Notification,
+  type EventDetail,
+  type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { createListeners } from '../../utils/listeners';
-import type { Notice, NoticeResponse, Notifications, ScheduledNotice } from '../notifications';
+import { CHANNELS, type Notice, type NoticeResponse, type Notifications } from '../notifications';
+import {
+  androidChannel,
+  androidNotification,
+  iosCategory,
+  iosNotification,
+  noticesIn,
+} from './notificationContent';
 
-const listeners = createListeners<NoticeResponse>();
-const noticeIn = (notification: Notification) =>
-  JSON.parse(String(notification.data?.notice)) as ScheduledNotice;
+/** The tap that launches an Android app may be told twice: as an event, and as the initial notification. */
+const SAME_TAP_WITHIN = 3 * SECOND;
 
-async function toNotification(notice: Notice): Promise<Notification> {
-  const channelId = await notifee.createChannel({ id: notice.channel, name: notice.channel });
-  const { id, title, body } = notice;
-  return {
-    id,
-    title,
-    body,
-    data: { notice: JSON.stringify(notice) },
-    android: { channelId, pressAction: { id: 'default' } },
-  };
+const isIos = Platform.OS === 'ios';
+const responses = createListeners<NoticeResponse>();
+const deliveries = createListeners<Notice>();
+const categories = new Map<string, ReturnType<typeof iosCategory>>();
+
+async function prepare(notice: Notice) {
+  if (!isIos) return androidNotification(notice);
+  const category = iosCategory(notice);
+  if (JSON.stringify(category) !== JSON.stringify(categories.get(category.id))) {
+    // The call replaces every category.
+    await notifee.setNotificationCategories([...categories.set(category.id, category).values()]);
+  }
+  return iosNotification(notice);
 }
 
+/** Call it from the entry file, which is all that runs when a button is pressed with the app closed. */
 export function handleNotificationEvents(storesReady: () => Promise<unknown>) {
-  async function handle({ type, detail }: Event) {
-    if (!detail.notification || (type !== EventType.PRESS && type !== EventType.ACTION_PRESS)) return;
+  let lastTap = { key: '', at: 0 };
+
+  async function respond(detail: EventDetail) {
+    const [notice] = noticesIn(detail);
+    const pressed = detail.pressAction?.id ?? 'default';
+    const tap = { key: `${notice?.id} ${pressed}`, at: Date.now() };
+    if (!notice || (tap.key === lastTap.key && tap.at - lastTap.at < SAME_TAP_WITHIN)) return;
+    lastTap = tap;
     await storesReady();
-    const actionId = type === EventType.PRESS ? null : (detail.pressAction?.id ?? null);
-    await listeners.emit({ notice: noticeIn(detail.notification), actionId });
+    await responses.emit({ notice, actionId: pressed === 'default' ? null : pressed });
   }
+
+  async function handle({ type, detail }: Event) {
+    if (type === EventType.PRESS || type === EventType.ACTION_PRESS) return respond(detail);
+    const [notice] = type === EventType.DELIVERED ? noticesIn(detail) : [];
+    if (notice) await storesReady().then(() => deliveries.emit(notice));
+  }
+
   notifee.onBackgroundEvent(handle);
   notifee.onForegroundEvent(handle);
+  // iOS keeps events until JavaScript listens. Android drops the tap that launched the app.
+  if (!isIos) void notifee.getInitialNotification().then((initial) => initial && respond(initial));
 }
 
-const toPermission = ({ authorizationStatus }: { authorizationStatus: AuthorizationStatus }) =>
-  authorizationStatus === AuthorizationStatus.NOT_DETERMINED
-    ? 'undetermined'
-    : authorizationStatus === AuthorizationStatus.DENIED
-      ? 'denied'
-      : 'granted';
+function toPermission({ authorizationStatus }: NotificationSettings) {
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+}
+
+const isInexact = async () =>
+  !isIos && (await notifee.getNotificationSettings()).android.alarm === AndroidNotificationSetting.DISABLED;
 
 export const notifications: Notifications = {
-  pendingLimit: () => (Platform.OS === 'ios' ? 64 : 50),
+  pendingLimit: () => (isIos ? 64 : 50),
   permission: async () => toPermission(await notifee.getNotificationSettings()),
   requestPermission: async () => toPermission(await notifee.requestPermission()),
-  scheduled: async () =>
-    (await notifee.getTriggerNotifications()).map(({ notification }) => noticeIn(notification)),
+  async restrictions() {
+    const blocked = await Promise.all(CHANNELS.map((channel) => notifee.isChannelBlocked(channel)));
+    return { inexact: await isInexact(), muted: CHANNELS.filter((_, index) => blocked[index]) };
+  },
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+  nameChannels: (nameOf) => notifee.createChannels(CHANNELS.map((id) => androidChannel(id, nameOf(id)))),
+  scheduled: async () => (await notifee.getTriggerNotifications()).flatMap(noticesIn),
+  shown: async () => (await notifee.getDisplayedNotifications()).flatMap(noticesIn),
   async schedule(notice) {
-    await notifee.createTriggerNotification(await toNotification(notice), {
+    // Without its permission, an exact alarm is dropped in silence.
+    const type = (await isInexact())
+      ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
+      : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+    await notifee.createTriggerNotification(await prepare(notice), {
       type: TriggerType.TIMESTAMP,
       timestamp: notice.at,
+      alarmManager: { type },
     });
   },
-  show: async (notice) => void (await notifee.displayNotification(await toNotification(notice))),
+  show: async (notice) => void (await notifee.displayNotification(await prepare(notice))),
   cancel: (id) => notifee.cancelNotification(id),
   cancelAll: () => notifee.cancelAllNotifications(),
-  onResponse: listeners.add,
+  onResponse: responses.add,
+  onDelivered: deliveries.add,
 };

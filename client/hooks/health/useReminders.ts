@@ -9,14 +9,17 @@ const LEAD_UNITS = [
   ['minutes', 1],
 ] as const;
 
-export const useDefaultLeadMinutes = () =>
-  useStore(useStores().reminderSettings, ({ leadMinutes }) => leadMinutes);
+export const useReminderState = () => useStore(useStores().reminders.state);
+export const useReminderSettings = () => useStore(useStores().reminders.settings);
+export const useDefaultLeadMinutes = () => useReminderSettings().leadMinutes;
 
-/** Words a lead time, such as "1 hour before". */
-export function useLeadLabel() {
+/** Words a lead time: "1 hour before", or "1 hour" when short. */
+export function useLeadLabel(length: 'short' | 'long' = 'long') {
   const { t } = useTranslation('health');
   return (minutes: number) => {
+    if (minutes === 0) return t('lead.atTheTime');
     const [unit, size] = LEAD_UNITS.find(([, each]) => minutes % each === 0)!;
-    return minutes === 0 ? t('lead.atTheTime') : t(`lead.${unit}`, { count: minutes / size });
+    const lead = t(`lead.${unit}`, { count: minutes / size });
+    return length === 'short' ? lead : t('lead.before', { lead });
   };
 }

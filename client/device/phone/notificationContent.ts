@@ -1,0 +1,83 @@
+import {
+  AndroidCategory,
+  AndroidImportance,
+  AndroidStyle,
+  AndroidVisibility,
+  type AndroidChannel,
+  type IOSNotificationCategory,
+  type Notification,
+} from '@notifee/react-native';
+import { escape } from 'es-toolkit/string';
+import { colors } from '../../constants/tokens';
+import type { Channel, Notice, ScheduledNotice } from '../notifications';
+
+const ALARM_VIBRATION = [100, 800, 300, 800, 300, 800];
+
+/** Android reads titles and bodies as HTML. */
+const asHtml = (text: string) => escape(text).replaceAll('\n', '<br>');
+
+/** Android 8 and later take these from the channel, and earlier ones from the notification. */
+const loudness = (channel: Channel) => ({
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+  ...(channel === 'safety' && { vibrationPattern: ALARM_VIBRATION, visibility: AndroidVisibility.PUBLIC }),
+});
+
+/** The whole notice travels with its notification, to be read back from the schedule or from a tap. */
+const carrying = (notice: Notice) => ({ id: notice.id, data: { notice: JSON.stringify(notice) } });
+
+/** Nothing for a notification that another library posted, such as the one of a ride being recorded. */
+export function noticesIn({ notification }: { notification?: Notification }): ScheduledNotice[] {
+  const carried = notification?.data?.notice;
+  return typeof carried === 'string' ? [JSON.parse(carried) as ScheduledNotice] : [];
+}
+
+export const androidChannel = (id: Channel, name: string): AndroidChannel => ({
+  ...loudness(id),
+  id,
+  name,
+  bypassDnd: id === 'safety',
+});
+
+export function androidNotification(notice: Notice): Notification {
+  const { channel, actions = [] } = notice;
+  const body = asHtml(notice.body);
+  return {
+    ...carrying(notice),
+    title: asHtml(notice.title),
+    body,
+    android: {
+      ...loudness(channel),
+      ...(!!body && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
+      channelId: channel,
+      category: channel === 'safety' ? AndroidCategory.ALARM : AndroidCategory.REMINDER,
+      lightUpScreen: channel === 'safety',
+      smallIcon: 'notification_icon',
+      color: colors.ink,
+      showTimestamp: true,
+      pressAction: { id: 'default' },
+      actions: actions.map(({ id, title, opensApp }) => ({
+        title: asHtml(title),
+        pressAction: { id, launchActivity: opensApp && 'default' },
+      })),
+    },
+  };
+}
+
+/** On iOS, buttons belong to a category that is declared beforehand. */
+export const iosCategory = ({ channel, actions = [] }: Notice): IOSNotificationCategory => ({
+  id: [channel, ...actions.map(({ id }) => id)].join('.'),
+  actions: actions.map(({ id, title, opensApp = false }) => ({ id, title, foreground: opensApp })),
+});
+
+export const iosNotification = (notice: Notice): Notification => ({
+  ...carrying(notice),
+  title: notice.title,
+  body: notice.body,
+  ios: {
+    sound: 'default',
+    threadId: notice.channel,
+    categoryId: iosCategory(notice).id,
+    interruptionLevel: notice.channel === 'care' ? 'active' : 'timeSensitive',
+  },
+});

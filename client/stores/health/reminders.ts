@@ -1,0 +1,125 @@
+import { SECOND } from '@licol/domain/common/time';
+import { planReminders, snoozedUntil, type Snooze } from '@licol/domain/health/reminders/plan';
+import { keyOf } from '@licol/domain/health/reminders/tasks';
+import { DEFAULT_REMINDER_SETTINGS } from '@licol/domain/health/reminderSettings';
+import { createStore } from 'zustand/vanilla';
+import type { NoticeResponse, Restrictions, ScheduledNotice } from '../../device/notifications';
+import type { Permission } from '../../device/permission';
+import type { Core } from '../core';
+import { createLane } from '../sync/lane';
+import { createScheduleMatcher } from './phoneSchedule';
+import { isReminder, keysIn, reminderWriter } from './reminderNotice';
+import { markTasksDone, tasksAt } from './tasks';
+
+/** Lets the screen show a save first, and makes one plan of a burst of changes. */
+const REPLAN_DELAY = 150;
+/** For the test reminder, a safety notice, and a reminder that the phone is about to show. */
+const SPARE_SLOTS = 3;
+const TEST_DELAY = 5 * SECOND;
+
+interface ReminderState extends Restrictions {
+  permission: Permission;
+  upcoming: ScheduledNotice[];
+  /** The phone refused some of the schedule. */
+  failed: boolean;
+}
+
+/** Keeps the phone's schedule equal to the plan. Nothing else schedules or cancels a reminder. */
+export async function createReminders(core: Core) {
+  const { devices, records, i18n } = core;
+  const { notifications, clock, system } = devices;
+  const t = i18n.getFixedT(null, 'health');
+  const settings = await core.saved.store('reminders.settings', DEFAULT_REMINDER_SETTINGS);
+  const memory = await core.saved.store('reminders.memory', { asked: false, snoozes: [] as Snooze[] });
+  const state = createStore<ReminderState>(() => ({
+    permission: 'undetermined',
+    inexact: false,
+    muted: [],
+    upcoming: [],
+    failed: false,
+  }));
+  const matchSchedule = createScheduleMatcher(devices);
+  const { wake: replan, stop } = createLane(applyPlan);
+  let waiting: { since: number; timer: ReturnType<typeof setTimeout> } | undefined;
+
+  async function applyPlan() {
+    // From the moment of the change, so that a reminder which fell due meanwhile is not skipped.
+    const since = Math.min(waiting?.since ?? Infinity, clock.now());
+    clearTimeout(waiting?.timer);
+    waiting = undefined;
+    const access = { permission: await notifications.permission(), ...(await notifications.restrictions()) };
+    const open = tasksAt(core, since);
+    const limit = notifications.pendingLimit() - SPARE_SLOTS;
+    const plan = planReminders(open, { ...settings.getState(), ...memory.getState(), limit });
+    const upcoming = plan.map(reminderWriter(core, open.zone));
+    const [refusal] = await matchSchedule({
+      wanted: upcoming,
+      isOpen: (notice) => keysIn(notice).some((key) => open.find(key).length > 0),
+      // An alarm's kind follows the permissions, and iOS ties it to the time zone.
+      conditions: [access, open.zone],
+    });
+    state.setState({ ...access, upcoming, failed: !!refusal });
+    if (access.permission === 'granted') {
+      // The lane tries a failed pass again.
+      if (refusal) throw refusal;
+    } else if (plan.length > 0 && !memory.getState().asked && system.isInFront()) await askPermission();
+  }
+
+  async function askPermission() {
+    await memory.save({ asked: true });
+    // Not awaited, since the question may stay on screen for as long as the rider likes.
+    void notifications.requestPermission().then(replan, replan);
+  }
+
+  function replanSoon() {
+    // Timers stop on a locked Android phone.
+    if (system.isInFront()) waiting ??= { since: clock.now(), timer: setTimeout(replan, REPLAN_DELAY) };
+    else void replan();
+  }
+
+  async function respond({ notice, actionId }: NoticeResponse) {
+    if (!isReminder(notice) || !actionId) return;
+    const open = tasksAt(core, clock.now());
+    // What was done or moved since the notice appeared is left alone.
+    const tasks = keysIn(notice).flatMap(open.find);
+    try {
+      if (actionId === 'done') await markTasksDone(core, tasks);
+      else if (tasks[0]) {
+        const snooze = {
+          at: snoozedUntil(tasks[0], open, settings.getState().dueTime),
+          keys: tasks.map(keyOf),
+        };
+        await memory.save(({ snoozes }) => ({
+          snoozes: [...snoozes.filter(({ at }) => at > open.now), snooze],
+        }));
+      }
+    } catch {
+      await notifications.show({ ...notice, body: t('notice.notSaved') });
+    }
+    // With the app closed, the phone may end the process as soon as this resolves.
+    await Promise.all([replan(), core.outbox.syncRecords()]);
+  }
+
+  /** It goes through the schedule like any reminder, so it proves that too. */
+  function sendTest() {
+    const wording = { title: t('notice.testTitle'), body: t('notice.testBody') };
+    return notifications.schedule({ ...wording, id: 'test', channel: 'care', at: clock.now() + TEST_DELAY });
+  }
+
+  i18n.on('languageChanged', replanSoon);
+  core.onStop(() => i18n.off('languageChanged', replanSoon));
+  core.onStop(records.subscribe(replanSoon));
+  core.onStop(settings.subscribe(replanSoon));
+  core.onStop(system.onFrontChange(replanSoon));
+  core.onStop(notifications.onDelivered((notice) => isReminder(notice) && replan()));
+  core.onStop(notifications.onResponse(respond));
+  // The schedule stays, since this is also how the app closes. A pass under way ends before the next account's first.
+  core.onStop(() => {
+    stop();
+    clearTimeout(waiting?.timer);
+    return replan();
+  });
+  replanSoon();
+
+  return { state, settings, replan, askPermission, sendTest };
+}

@@ -1,0 +1,96 @@
+import { range, uniq } from 'es-toolkit/array';
+import { addToDay, daysBetween, MINUTE, momentAt, type Day } from '../../common/time';
+import { phaseOn } from '../doses';
+import type { OpenTasks, Task } from './tasks';
+
+const WEEK = 7;
+
+/** A moment at which one task wants the rider's attention. */
+export interface Call {
+  at: number;
+  task: Task;
+  /** One of a series that may never end: a dose or a weekly nudge. */
+  repeats: boolean;
+}
+
+// Each list below is complete up to at least its first `enough` moments after now.
+
+const lowest = (numbers: number[], count: number) =>
+  uniq(numbers)
+    .sort((a, b) => a - b)
+    .slice(0, count);
+
+export const visitCalls = ({ visits }: OpenTasks): Call[] =>
+  visits.flatMap((visit) =>
+    uniq(visit.events.flatMap((event) => [event.reminderMinutes, ...event.extraReminderMinutes]))
+      .filter((minutes) => minutes !== null)
+      .map((minutes) => ({
+        at: Date.parse(visit.lead.scheduledAt) - minutes * MINUTE,
+        task: { kind: 'visit', visit },
+        repeats: false,
+      })),
+  );
+
+/** An unbooked routine calls when it becomes "soon", on its due day, and each week after. */
+export function dueCalls(
+  { dues, bookedUntil, today, zone }: OpenTasks,
+  dueTime: string,
+  enough: number,
+): Call[] {
+  // Days are counted from today, so that only those kept pay for a time zone look-up.
+  const schedules = dues.map((due) => {
+    const booked = due.booking && bookedUntil(due);
+    const from = booked ? daysBetween(today, booked) + 1 : 0;
+    const dueIn = daysBetween(today, due.dueOn);
+    const firstNudge = dueIn + WEEK * Math.max(1, Math.ceil((from - dueIn) / WEEK));
+    return { due, firstNudge, notices: [dueIn - due.noticeDays, dueIn].filter((day) => day >= from) };
+  });
+  // One more than enough, since today's hour may have passed.
+  const count = enough + 1;
+  const noticeDays = lowest(
+    schedules.flatMap(({ notices }) => notices),
+    count,
+  );
+  const nudgeDays = lowest(
+    lowest(
+      schedules.map(({ firstNudge }) => firstNudge),
+      count,
+    ).flatMap((first) => range(first, first + count * WEEK, WEEK)),
+    count,
+  );
+  return uniq([...noticeDays, ...nudgeDays]).flatMap((days) => {
+    const at = momentAt(addToDay(today, { days }), dueTime, zone);
+    return schedules
+      .filter(
+        ({ notices, firstNudge }) =>
+          notices.includes(days) || (days >= firstNudge && (days - firstNudge) % WEEK === 0),
+      )
+      .map(({ due, notices }): Call => ({
+        at,
+        task: { kind: 'due', due },
+        repeats: !notices.includes(days),
+      }));
+  });
+}
+
+export function doseCalls({ treatments, doses, today, now, zone }: OpenTasks, enough: number): Call[] {
+  const firstDayFrom = (day: Day): Day | undefined =>
+    treatments
+      .filter((treatment) => phaseOn(treatment, day) !== 'finished')
+      .map(({ firstDay }) => (firstDay > day ? firstDay : day))
+      .sort()[0];
+  const calls: Call[] = [];
+  const moments = new Set<number>();
+  let day = firstDayFrom(today);
+  while (day && moments.size < enough) {
+    const open = doses(day);
+    for (const time of uniq(open.map((dose) => dose.time))) {
+      const at = momentAt(day, time, zone);
+      if (at > now) moments.add(at);
+      for (const dose of open)
+        if (dose.time === time) calls.push({ at, task: { kind: 'dose', dose }, repeats: true });
+    }
+    day = firstDayFrom(addToDay(day, { days: 1 }));
+  }
+  return calls;
+}

@@ -1,0 +1,81 @@
+import { difference, groupBy, sortBy, uniqBy } from 'es-toolkit/array';
+import { addToDay, DAY, MINUTE, momentAt } from '../../common/time';
+import { doseCalls, dueCalls, visitCalls, type Call } from './calls';
+import { keyOf, type OpenTasks, type Task, type TaskKey } from './tasks';
+
+const SNOOZE = 30 * MINUTE;
+/** More routines than this at one moment come as a single list. */
+const MOST_ROUTINE_REMINDERS = 3;
+/** The part of the phone's slots that doses and nudges cannot take from appointments and due days. */
+const RESERVED_SHARE = 2 / 3;
+
+export interface Reminder {
+  id: string;
+  at: number;
+  /** All of one kind. With none, it asks the rider to open the app so that more can be scheduled. */
+  tasks: Task[];
+}
+
+export interface Snooze {
+  at: number;
+  keys: TaskKey[];
+}
+
+interface PlanOptions {
+  dueTime: string;
+  snoozes: readonly Snooze[];
+  /** The most reminders that may be pending. */
+  limit: number;
+}
+
+/** Tasks of one kind that call at the same moment about the same subject share a reminder. */
+function subjectOf({ task }: Call): string {
+  if (task.kind === 'visit') return task.visit.lead.id;
+  return task.kind === 'due' ? `${task.due.routine.kind}-${task.due.dueOn}` : 'all';
+}
+
+function gather(calls: Call[]) {
+  const rounds = Object.entries(groupBy(calls, ({ task, at }) => `${task.kind}-${at}`));
+  return rounds.flatMap(([round, together]) => {
+    const { at, task } = together[0]!;
+    const subjects = Object.entries(groupBy(together, subjectOf));
+    const isList = task.kind === 'due' && subjects.length > MOST_ROUTINE_REMINDERS;
+    return (isList ? [['all', together] as const] : subjects).map(([subject, group]) => ({
+      id: `${round}-${subject}`,
+      at,
+      tasks: group.map((call) => call.task),
+      repeats: group.every(({ repeats }) => repeats),
+    }));
+  });
+}
+
+/** The reminders that the phone should hold, soonest first. */
+export function planReminders(open: OpenTasks, { dueTime, snoozes, limit }: PlanOptions): Reminder[] {
+  const calls = [
+    ...visitCalls(open),
+    ...dueCalls(open, dueTime, limit + 1),
+    ...doseCalls(open, limit + 1),
+    ...snoozes.flatMap(({ at, keys }) =>
+      keys.flatMap(open.find).map((task) => ({ at, task, repeats: false })),
+    ),
+  ];
+  const wanted = sortBy(gather(calls.filter(({ at }) => at > open.now)), ['at', 'id']);
+  let kept: Reminder[] = wanted;
+  if (wanted.length > limit) {
+    const reserved = wanted.filter(({ repeats }) => !repeats).slice(0, (limit - 1) * RESERVED_SHARE);
+    const others = difference(wanted, reserved);
+    const room = limit - 1 - reserved.length;
+    const firstLeftOut = others[room]!;
+    const lastCovered = wanted[wanted.indexOf(firstLeftOut) - 1]!;
+    const at = Math.min(firstLeftOut.at, Math.max(lastCovered.at + MINUTE, firstLeftOut.at - DAY));
+    kept = sortBy([...reserved, ...others.slice(0, room), { id: `top-up-${at}`, at, tasks: [] }], ['at']);
+  }
+  return kept.map(({ id, at, tasks }) => ({ id, at, tasks: uniqBy(tasks, (task) => keyOf(task).join()) }));
+}
+
+/** A routine comes back tomorrow, the rest in half an hour, and an appointment never after it has begun. */
+export function snoozedUntil(task: Task, { now, today, zone }: OpenTasks, dueTime: string): number {
+  if (task.kind === 'due') return momentAt(addToDay(today, { days: 1 }), dueTime, zone);
+  const start = task.kind === 'visit' ? Date.parse(task.visit.lead.scheduledAt) : now;
+  return start > now ? Math.min(start, now + SNOOZE) : now + SNOOZE;
+}
