@@ -1,4 +1,5 @@
-import { range, uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import { addToDay, daysBetween, MINUTE, momentAt, type Day } from '../../common/time';
 import { phaseOn } from '../doses';
 import type { OpenTasks, Task } from './tasks';

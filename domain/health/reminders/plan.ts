@@ -43,10 +43,21 @@ function gather(calls: Call[]) {
     return (isList ? [['all', together] as const] : subjects).map(([subject, group]) => ({
       id: `${round}-${subject}`,
       at,
-      tasks: group.map((call) => call.task),
+      tasks: uniqBy(group, (call) => keyOf(call.task).join()).map((call) => call.task),
       repeats: group.every(({ repeats }) => repeats),
     }));
   });
+}
+
+/** Keeps what fits, and asks for the app to be opened before the first reminder that does not. */
+function cutTo(limit: number, wanted: ReturnType<typeof gather>): Reminder[] {
+  const reserved = wanted.filter(({ repeats }) => !repeats).slice(0, (limit - 1) * RESERVED_SHARE);
+  const others = difference(wanted, reserved);
+  const room = limit - 1 - reserved.length;
+  const runsOutAt = others[room]!.at;
+  const lastBefore = wanted.filter(({ at }) => at < runsOutAt).at(-1);
+  const at = lastBefore ? Math.max(lastBefore.at + SECOND, runsOutAt - DAY) : runsOutAt;
+  return sortBy([...reserved, ...others.slice(0, room), { id: `top-up-${at}`, at, tasks: [] }], ['at']);
 }
 
 /** The reminders that the phone should hold, soonest first. */
@@ -60,17 +71,7 @@ export function planReminders(open: OpenTasks, { dueTime, snoozes, limit }: Plan
     ),
   ];
   const wanted = sortBy(gather(calls.filter(({ at }) => at > open.now)), ['at', 'id']);
-  let kept: Reminder[] = wanted;
-  if (wanted.length > limit) {
-    const reserved = wanted.filter(({ repeats }) => !repeats).slice(0, (limit - 1) * RESERVED_SHARE);
-    const others = difference(wanted, reserved);
-    const room = limit - 1 - reserved.length;
-    const firstLeftOut = others[room]!;
-    const lastCovered = wanted[wanted.indexOf(firstLeftOut) - 1]!;
-    const at = Math.min(firstLeftOut.at, Math.max(lastCovered.at + MINUTE, firstLeftOut.at - DAY));
-    kept = sortBy([...reserved, ...others.slice(0, room), { id: `top-up-${at}`, at, tasks: [] }], ['at']);
-  }
-  return kept.map(({ id, at, tasks }) => ({ id, at, tasks: uniqBy(tasks, (task) => keyOf(task).join()) }));
+  return wanted.length > limit ? cutTo(limit, wanted) : wanted;
 }
 
 /** A routine comes back tomorrow, the rest in half an hour, and an appointment never after it has begun. */
