@@ -1,7 +1,7 @@
 import type { Tags } from '@licol/domain/paths/way';
 import { range } from 'es-toolkit';
 import { chance, CORNERS, isOnPaper, pick, trace } from './land';
-import { FORESTS, RIVER_ROW, VILLAGES, type Spot } from './plan';
+import { FORESTS, RIVER_ROW, STREAMS, VILLAGES, type Spot } from './plan';
 import type { Sheet } from './sheet';
 
 const HEDGE = 0.008;
@@ -15,6 +15,15 @@ export const isWooded = ([u, v]: Spot) =>
     ({ at, reach }) =>
       Math.hypot(u - at[0], v - at[1]) < reach + 0.5 * Math.sin(2 * u + v) * Math.cos(1.7 * v),
   );
+
+const isNearHouses = ([u, v]: Spot) =>
+  VILLAGES.some(({ at, reach }) => Math.hypot(u - at[0], v - at[1]) < 1.3 * reach + 0.25);
+
+function coverAt(spot: Spot): Tags {
+  if (isNearHouses(spot)) return CROPS;
+  if (Math.floor(spot[1]) === RIVER_ROW) return MEADOW;
+  return isWooded(spot) ? WOOD : pick(FIELDS, ...spot);
+}
 
 /** A rounded, uneven outline. */
 export function blob([u, v]: Spot, radius: number): Spot[] {
@@ -37,7 +46,7 @@ function drawPlot(sheet: Sheet, [west, south]: Spot, [east, north]: Spot): void 
     drawPlot(sheet, [west, south], isWide ? [u, north] : [east, v]);
     return drawPlot(sheet, isWide ? [u, south] : [west, v], [east, north]);
   }
-  const cover = Math.floor(south) === RIVER_ROW ? MEADOW : isWooded(middle) ? WOOD : pick(FIELDS, ...middle);
+  const cover = coverAt(middle);
   const gap = cover === WOOD ? -HEDGE : HEDGE;
   const [left, right, bottom, top] = [west + gap, east - gap, south + gap, north - gap];
   sheet.area(
@@ -57,10 +66,7 @@ export function drawGround(sheet: Sheet, isCrossed: (square: Spot) => boolean): 
     const middle: Spot = [u + 0.5, v + 0.5];
     if (!isOnPaper(middle)) continue;
     drawPlot(sheet, [u, v], [u + 1, v + 1]);
-    const isFree =
-      v !== RIVER_ROW &&
-      !isCrossed([u, v]) &&
-      VILLAGES.every(({ at }) => Math.hypot(at[0] - middle[0], at[1] - middle[1]) > 1);
+    const isFree = v !== RIVER_ROW && !isCrossed([u, v]) && !isNearHouses(middle);
     if (isFree && chance(u, v, 6) < (isWooded(middle) ? 0.2 : 0.05)) {
       sheet.area(blob(middle, 0.12 + 0.2 * chance(u, v, 7)), { natural: 'water' });
     }
@@ -69,5 +75,13 @@ export function drawGround(sheet: Sheet, isCrossed: (square: Spot) => boolean): 
     const u = step / 16;
     return [u, RIVER_ROW + 0.5 + (0.2 + 0.14 * Math.sin(1.3 * u)) * Math.sin(Math.PI * u)];
   });
+  for (const [mouth, source] of STREAMS) {
+    const [startU, startV] = river.find(([u]) => u === mouth)!;
+    const course = trace([
+      [startU, startV],
+      [startU, source],
+    ]).map(([u, v]): Spot => [u + 0.16 * Math.sin(3.1 * (v - startV)), v]);
+    sheet.line(course, { waterway: 'stream' });
+  }
   sheet.line(river, { waterway: 'river', name: 'La Bridelle' });
 }

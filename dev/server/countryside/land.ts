@@ -1,8 +1,8 @@
 import { METRES_PER_DEGREE, toRadians, type Position } from '@licol/domain/common/geo';
 import { SAMPLE_YARD } from '../../standIns/samplePosition';
-import { ROADS, type Spot } from './plan';
+import { ROADS, YARD, type Spot } from './plan';
 
-// The countryside is laid out on squared paper, with the yard at 0, 0. The paper is then crumpled, so that lines wind
+// The countryside is laid out on squared paper, which is then crumpled, so that lines wind
 // and fields lose their right angles, while what met on the paper still meets.
 
 const SQUARE_M = 620;
@@ -10,10 +10,10 @@ const RADIUS = 12.5;
 const TILT = 0.45;
 /** Wavelength and height, in metres. */
 const CREASES = [
-  [11_000, 620],
-  [3900, 170],
-  [1300, 46],
-  [430, 10],
+  [11_000, 420],
+  [3902, 105],
+  [1100, 42],
+  [450, 16],
 ] as const;
 
 export type Metres = [east: number, north: number];
@@ -58,7 +58,7 @@ function nudged([u, v]: Spot): Spot {
   for (const cornerU of [Math.floor(u), Math.floor(u) + 1]) {
     for (const cornerV of [Math.floor(v), Math.floor(v) + 1]) {
       if (roadCorners.has(cornerU * 100 + cornerV)) continue;
-      const weight = 0.55 * (1 - Math.abs(u - cornerU)) * (1 - Math.abs(v - cornerV));
+      const weight = 0.48 * (1 - Math.abs(u - cornerU)) * (1 - Math.abs(v - cornerV));
       spot[0] += weight * (chance(cornerU, cornerV, 1) - 0.5);
       spot[1] += weight * (chance(cornerU, cornerV, 2) - 0.5);
     }
@@ -77,7 +77,7 @@ export function toMetres(spot: Spot): Metres {
   return [east, north];
 }
 
-const yard = toMetres([0, 0]);
+const yard = toMetres(YARD);
 
 export const fromMetres = ([east, north]: Metres): Position => [
   SAMPLE_YARD.lng + (east - yard[0]) / (METRES_PER_DEGREE * Math.cos(toRadians(SAMPLE_YARD.lat))),

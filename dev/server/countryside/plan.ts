@@ -16,8 +16,13 @@ const spots = (text: string) => text.split(' ').map((spot) => spot.split(',').ma
 const course = (through: string, tags: Tags): Course => ({ tags, through: spots(through) });
 const point = (at: string, tags: Tags) => ({ tags, at: spots(at)[0]! });
 
+export const YARD: Spot = [0.25, 0];
+
 /** The river winds within the row of squares above this line. */
 export const RIVER_ROW = 2;
+
+/** Each joins the river at this u, and rises at that v. */
+export const STREAMS = spots('-2.5,-2.4 1.5,7.5 5.5,-6.5 -8.5,-3.5');
 
 export const ROADS = [
   course('-11,-5 -7,-5 -5,-3 4,-3 6,-1 12,-1', {
@@ -64,26 +69,29 @@ export const OBSTACLES = [
   point('-1,-1.5', { barrier: 'cattle_grid' }),
 ];
 
-export const VILLAGES = [
-  point('2,-3', { place: 'town', name: 'Bellefougère' }),
-  point('3,5', { place: 'village', name: 'Villechêne' }),
-  point('-6,4', { place: 'village', name: 'Vaucœur' }),
-  point('-7,-5', { place: 'village', name: 'Saint-Éloi-des-Landes' }),
-  point('8,-1', { place: 'village', name: 'Moulin-Rouan' }),
-];
+const REACH = { town: 0.75, village: 0.48, hamlet: 0.22 };
+const village = (at: string, place: keyof typeof REACH, name: string) => ({
+  ...point(at, { place, name }),
+  reach: REACH[place],
+});
 
-export const HAMLETS = [
-  point('1,0', { place: 'hamlet', name: 'La Licolière' }),
-  point('-1,5', { place: 'hamlet', name: 'Les Alezans' }),
-  point('3,-8', { place: 'hamlet', name: 'La Martingale' }),
-  point('-7,-1', { place: 'hamlet', name: 'Le Pas-de-Côté' }),
-  point('7,-6', { place: 'hamlet', name: 'Les Étriers' }),
-  point('8,4', { place: 'hamlet', name: 'La Pommelée' }),
-  point('5,9', { place: 'hamlet', name: 'Haute-Avoine' }),
+export const VILLAGES = [
+  village('2,-3', 'town', 'Bellefougère'),
+  village('3,5', 'village', 'Villechêne'),
+  village('-6,4', 'village', 'Vaucœur'),
+  village('-7,-5', 'village', 'Saint-Éloi-des-Landes'),
+  village('8,-1', 'village', 'Moulin-Rouan'),
+  village('0.45,0', 'hamlet', 'La Licolière'),
+  village('-1,5', 'hamlet', 'Les Alezans'),
+  village('3,-8', 'hamlet', 'La Martingale'),
+  village('-7,-1', 'hamlet', 'Le Pas-de-Côté'),
+  village('7,-6', 'hamlet', 'Les Étriers'),
+  village('8,4', 'hamlet', 'La Pommelée'),
+  village('5,9', 'hamlet', 'Haute-Avoine'),
 ];
 
 export const PLACES = [
-  point('0.1,0.12', {
+  point('0.3,0.08', {
     amenity: 'animal_boarding',
     animal_boarding: 'horse',
     name: 'Écuries de la Licolière',

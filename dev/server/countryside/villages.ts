@@ -1,11 +1,10 @@
 import { windowed } from 'es-toolkit';
 import { blob } from './ground';
 import { chance, toMetres, trace, type Metres } from './land';
-import { HAMLETS, PLACES, ROADS, VILLAGES, type Spot } from './plan';
+import { PLACES, ROADS, VILLAGES, type Spot } from './plan';
 import type { Sheet } from './sheet';
 
 const PLOT_WIDTH = 1 / 24;
-const REACH: Record<string, number> = { town: 0.75, village: 0.48, hamlet: 0.17 };
 
 /** In eighths of a square from the crossroads. A village has the first three. */
 const STREETS: Record<string, number[]> = {
@@ -42,8 +41,7 @@ function drawHouses(sheet: Sheet, street: Spot[], centre: Spot, reach: number) {
 }
 
 export function drawVillages(sheet: Sheet): void {
-  for (const { at, tags } of [...VILLAGES, ...HAMLETS]) {
-    const reach = REACH[tags.place!]!;
+  for (const { at, tags, reach } of VILLAGES) {
     sheet.point(at, tags);
     sheet.area(blob(at, reach), { landuse: 'residential' });
     for (const { through } of ROADS) drawHouses(sheet, through, at, reach);
