@@ -3,7 +3,7 @@ import type { Position } from '../common/geo';
 import { fromWorld, TILE_POINTS, worldX, worldY, type WorldBox } from '../common/mercator';
 
 export const MIN_ZOOM = 2;
-export const MAX_ZOOM = 19;
+export const MAX_ZOOM = 18;
 const CLOSEST_FIT = 16;
 const FIT_MARGIN = 28;
 

@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import { latitude, longitude, text } from '../common/fields';
 
@@ -11,3 +12,10 @@ export const savedPlaceSchema = z.object({
 });
 
 export type SavedPlace = z.output<typeof savedPlaceSchema> & { id: string; createdAt: string };
+
+/** Two phones may each have saved a home while offline: the later one counts. */
+export const homeOf = (places: readonly SavedPlace[]) =>
+  maxBy(
+    places.filter(({ kind }) => kind === 'home'),
+    ({ createdAt }) => Date.parse(createdAt),
+  );
