@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit/math';
-import type { Position } from '../common/geo';
+import type { LatLng, Position } from '../common/geo';
 import { fromWorld, TILE_POINTS, worldX, worldY, type WorldBox } from '../common/mercator';
 
 export const MIN_ZOOM = 2;
@@ -20,6 +20,8 @@ export interface Insets {
 
 export interface Viewport {
   box: WorldBox;
+  /** Of the part that nothing covers. */
+  centre: LatLng;
   zoom: number;
 }
 
@@ -58,12 +60,17 @@ export function cameraOn(target: WorldBox, { width, height }: Size, insets: Inse
   return { minX, minY, maxX: minX + width * perPoint, maxY: minY + height * perPoint };
 }
 
-/** The part of the camera's box that the rider sees. */
 export function viewportOf(camera: WorldBox, { width }: Size, { top, bottom }: Insets): Viewport {
   const zoom = zoomOf(camera, width);
   const perPoint = worldPerPoint(zoom);
+  const box = { ...camera, maxY: camera.maxY - bottom * perPoint };
   return {
-    box: { ...camera, minY: camera.minY + top * perPoint, maxY: camera.maxY - bottom * perPoint },
+    // The map shows between the things that float at the top, but not under the sheet.
+    box,
+    centre: centreOf({ ...box, minY: box.minY + top * perPoint }),
     zoom,
   };
 }
+
+/** Rounds down, except that a map set to zoom 14 may report 13.99. */
+export const wholeZoom = (zoom: number) => Math.floor(zoom + 0.1);

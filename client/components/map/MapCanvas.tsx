@@ -1,6 +1,6 @@
 import type { LatLng } from '@licol/domain/common/geo';
 import { viewportOf, type Insets, type Viewport } from '@licol/domain/map/camera';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCamera, type MapFocus } from '../../hooks/map/useCamera';
@@ -27,10 +27,12 @@ export function MapCanvas({ focus, insets = { top: 0, bottom: 0 }, onViewport, c
   const { map } = useDevices();
   const [size, onLayout] = useSize();
   const { camera, shown, onMoved } = useCamera(focus, size, insets);
-  const tiles = useTiles();
+  const { top, bottom } = insets;
+  const viewport = useMemo(() => (shown && size ? viewportOf(shown, size, { top, bottom }) : null), [shown, size, top, bottom]);
+  const tiles = useTiles(viewport);
 
-  const report = useEffectEvent(() => shown && size && onViewport?.(viewportOf(shown, size, insets)));
-  useEffect(() => void report(), [shown]);
+  const report = useEffectEvent((seen: Viewport) => onViewport?.(seen));
+  useEffect(() => void (viewport && report(viewport)), [viewport]);
 
   return (
     <View onLayout={onLayout} className="flex-1 overflow-hidden bg-hairline">

@@ -11,6 +11,9 @@ export type MapFocus = ({ centre: LatLng; zoom?: number } | { fit: readonly Posi
   visit?: number;
 };
 
+/** Where to look when nothing is known of the rider. */
+export const FRANCE: MapFocus = { centre: { lat: 46.6, lng: 2.2 }, zoom: 4.5 };
+
 /** Where the map is told to go, and where it last came to rest. */
 export function useCamera(focus: MapFocus | null, size: Size | null, insets: Insets) {
   const [move, setMove] = useState<{ key: string; camera: WorldBox }>();

@@ -1,6 +1,9 @@
-import type { LatLng } from '@licol/domain/common/geo';
+import { haversineM, type LatLng } from '@licol/domain/common/geo';
 import { useQuery } from '@tanstack/react-query';
 import { useDevices } from '../useStores';
+
+/** A phone at rest wanders this far, which should not move a map or reload a list. */
+const DRIFT_M = 25;
 
 /** Where the rider is. It never asks for the permission by itself: `locate` does. */
 export function usePosition() {
@@ -14,9 +17,10 @@ export function usePosition() {
   const granted = permission.data === 'granted';
   const fix = useQuery({
     queryKey: ['location', 'position'],
-    async queryFn(): Promise<LatLng | null> {
+    async queryFn({ client, queryKey }): Promise<LatLng | null> {
       const found = await location.current();
-      return found && { lat: found.lat, lng: found.lng };
+      const last = client.getQueryData<LatLng | null>(queryKey) ?? null;
+      return !found || (last && haversineM(last, found) < DRIFT_M) ? last : { lat: found.lat, lng: found.lng };
     },
     enabled: granted,
   });

@@ -71,17 +71,17 @@ export function createAtlas({ api, saved, queries, onStop }: Core, features: Fea
         const params = { q, ...from, limit: MOST_FOUND };
         const { items } = (await api.get<Page<SearchResult>>('/api/places/search', { params, signal })).data;
         remember(items.map((result) => result.place ?? result));
-        return items;
+        return { items };
       },
     },
     phone: {
       near: async (query: NearbyQuery): Promise<NearbyPage> => ({ items: await features.near(query), nextCursor: null }),
-      async search(q: string, from: LatLng | null): Promise<SearchResult[]> {
+      async search(q: string, from: LatLng | null): Promise<{ items: SearchResult[] }> {
         const results = (await features.named(q)).map((found) => ({
           ...asResult(found),
           distanceM: from && haversineM(from, found),
         }));
-        return sortBy(results, [({ kind }) => kind === 'place', 'distanceM', 'name']).slice(0, MOST_FOUND);
+        return { items: sortBy(results, [({ kind }) => kind === 'place', 'distanceM', 'name']).slice(0, MOST_FOUND) };
       },
     },
   };

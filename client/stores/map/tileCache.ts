@@ -1,6 +1,6 @@
 import { tilesIn, type Tile } from '@licol/domain/common/mercator';
 import { SECOND } from '@licol/domain/common/time';
-import type { Viewport } from '@licol/domain/map/camera';
+import { wholeZoom, type Viewport } from '@licol/domain/map/camera';
 import { CLOSEST_KEPT_ZOOM } from '@licol/domain/map/offlineArea';
 import { retry } from 'es-toolkit/function';
 import type { SqlValue } from '../../device/storage';
@@ -67,8 +67,7 @@ export function createTileCache({ devices: { database, files, clock }, api, owne
     missingFrom: ({ areaId, stamp }: Shelf, tiles: Tile[]) => lacking(tiles, 'area_id = ? AND stamp = ?', areaId, stamp),
     async remember({ box, zoom }: Viewport, signal: AbortSignal) {
       const shelf = { areaId: BROWSED, stamp: clock.now() };
-      // A map set to zoom 14 may report 13.99.
-      const tiles = tilesIn(box, Math.min(CLOSEST_KEPT_ZOOM, Math.floor(zoom + 0.1)));
+      const tiles = tilesIn(box, Math.min(CLOSEST_KEPT_ZOOM, wholeZoom(zoom)));
       const inView = 'tile IN (SELECT value FROM json_each(?))';
       const names = JSON.stringify(tiles.map(nameOf));
       await database.write([

@@ -1,0 +1,55 @@
+import type { Place } from '@licol/domain/places/place';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, IconTile, Notice, Text } from '../../../components/kit';
+import { MapCanvas, MapMarker, MapWithSheet } from '../../../components/map';
+import { FloatingBack } from '../../../components/map/FloatingBack';
+import { CATEGORY_ICONS } from '../../../components/map/looks';
+import { Row } from '../../../components/map/Row';
+import { SheetTitle } from '../../../components/map/SheetTitle';
+import { useAddPractitioner } from '../../../hooks/map/useAddPractitioner';
+import { useDirections } from '../../../hooks/map/useDirections';
+import { useLabels } from '../../../hooks/map/useLabels';
+import { useMemberAction } from '../../../hooks/useMemberAction';
+import { useOpenLink } from '../../../hooks/useOpenLink';
+
+export function PlaceDetailScreen({ place }: { place: Place }) {
+  const { t } = useTranslation('map');
+  const name = useLabels().place(place);
+  const openLink = useOpenLink();
+  const directions = useDirections();
+  const asMember = useMemberAction();
+  const add = useAddPractitioner(place);
+  const { category, categories, address, town, phone, equine } = place;
+  const evidence = equine ? 'equine' : 'general';
+
+  return (
+    <MapWithSheet
+      map={(insets) => (
+        <MapCanvas focus={{ centre: place, zoom: 14 }} insets={insets}>
+          <MapMarker at={place} icon={CATEGORY_ICONS[category]} label={name} />
+        </MapCanvas>
+      )}
+      top={<FloatingBack />}
+      header={<SheetTitle title={name} detail={categories.map((each) => t(`unnamed.${each}`)).join(' · ')} />}
+      footer={
+        <>
+          <Notice message={add.error} />
+          <View className="flex-row gap-2">
+            <Button small variant="quiet" icon="navigate" label={t('directions')} onPress={() => directions(place)} />
+            <Button small className="flex-1" label={t(add.isKnown ? 'place.book' : 'place.add')} busy={add.busy} onPress={asMember(add.run)} />
+          </View>
+        </>
+      }
+    >
+      {!!phone && (
+        <Row leading={<IconTile name="call" tone="success" />} title={phone} details={[t('place.call')]} onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)} />
+      )}
+      <Row leading={<IconTile name="location" />} title={address ?? town ?? t('place.noAddress')} details={[!address && town && t('place.noAddress')]} />
+      {category === 'vet' && (
+        <Row leading={<IconTile name={equine ? 'horse-variant' : 'help'} tone={equine ? 'brand' : 'neutral'} />} title={t(`place.${evidence}`)} details={[t(`place.${evidence}Why`)]} />
+      )}
+      <Text variant="caption">{place.sample ? t('sampleNote') : t('place.source', { source: place.source })}</Text>
+    </MapWithSheet>
+  );
+}

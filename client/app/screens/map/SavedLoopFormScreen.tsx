@@ -1,0 +1,36 @@
+import { savedLoopSchema } from '@licol/domain/map/savedLoop';
+import { useTranslation } from 'react-i18next';
+import { Button, FormScreen, FormText } from '../../../components/kit';
+import { useAppForm } from '../../../hooks/useAppForm';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useRecord } from '../../../hooks/useRecords';
+import { useStores } from '../../../hooks/useStores';
+
+const schema = savedLoopSchema.pick({ name: true });
+
+export function SavedLoopFormScreen({ loopId }: { loopId: string }) {
+  const { t } = useTranslation('map');
+  const navigation = useAppNavigation();
+  const { records } = useStores();
+  const { done, failed } = useFeedback();
+  const saved = useRecord('savedLoops', loopId);
+  const form = useAppForm({
+    schema,
+    defaultValues: { name: saved?.name },
+    guarded: !!saved,
+    onSubmit: (values) => records.update('savedLoops', loopId, values).then(navigation.goBack),
+  });
+
+  async function remove() {
+    done(t('loop.deleted'), await records.saveUndoable((batch) => batch.remove('savedLoops', loopId)));
+    navigation.pop(2);
+  }
+
+  return (
+    <FormScreen title={t('loop.edit')} form={form}>
+      <FormText control={form.control} name="name" label={t('saved.name')} />
+      <Button variant="destructive" icon="trash-outline" label={t('loop.delete')} onPress={() => remove().catch(failed)} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { homeOf, SAVED_PLACE_KINDS, savedPlaceSchema } from '@licol/domain/map/savedPlace';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, FormChoice, FormScreen, FormText } from '../../../components/kit';
+import { SAVED_PLACE_ICONS } from '../../../components/map/looks';
+import { PointPicker } from '../../../components/map/PointPicker';
+import { useOrigin } from '../../../hooks/map/useOrigin';
+import { useAppForm } from '../../../hooks/useAppForm';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useRecord, useRecords } from '../../../hooks/useRecords';
+import { useStores } from '../../../hooks/useStores';
+
+const AS_TYPED = { shouldDirty: true, shouldValidate: true };
+
+export function SavedPlaceFormScreen({ placeId }: { placeId?: string }) {
+  const { t } = useTranslation(['map', 'common']);
+  const navigation = useAppNavigation();
+  const { savedPlaces } = useStores();
+  const { confirm, failed } = useFeedback();
+  const { origin, choose } = useOrigin();
+  const place = useRecord('savedPlaces', placeId);
+  const hasHome = !!homeOf(useRecords('savedPlaces'));
+
+  const form = useAppForm({
+    schema: savedPlaceSchema,
+    defaultValues: place ?? {
+      name: hasHome ? (!origin?.savedPlace && origin?.name) || '' : t('saved.kinds.home'),
+      kind: hasHome ? 'yard' : 'home',
+      lat: origin?.lat,
+      lng: origin?.lng,
+    },
+    guarded: !placeId || !!place,
+    async onSubmit(values, edited) {
+      if (placeId) await savedPlaces.update(placeId, edited);
+      else choose({ savedPlaceId: await savedPlaces.create(values) });
+      navigation.goBack();
+    },
+  });
+  const { control, setValue, formState } = form;
+  const [lat, lng, kind = 'other'] = useWatch({ control, name: ['lat', 'lng', 'kind'] });
+
+  async function remove(id: string) {
+    const question = { title: t('saved.deleteTitle'), body: t('saved.deleteBody'), label: t('common:delete') };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await savedPlaces.remove(id);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen title={t(placeId ? 'saved.edit' : 'saved.add')} form={form}>
+      <FormChoice
+        control={control}
+        name="kind"
+        label={t('saved.kind')}
+        hideLabel
+        options={SAVED_PLACE_KINDS.map((value) => ({ value, label: t(`saved.kinds.${value}`), icon: SAVED_PLACE_ICONS[value] }))}
+      />
+      <FormText control={control} name="name" label={t('saved.name')} />
+      <PointPicker
+        value={lat === undefined ? null : { lat: Number(lat), lng: Number(lng) }}
+        icon={SAVED_PLACE_ICONS[kind]}
+        error={(formState.errors.lat ?? formState.errors.lng) && t('saved.pinMissing')}
+        onChange={(point) => {
+          setValue('lat', point.lat, AS_TYPED);
+          setValue('lng', point.lng, AS_TYPED);
+        }}
+      />
+      {place && <Button variant="destructive" icon="trash-outline" label={t('saved.delete')} onPress={() => remove(place.id).catch(failed)} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import type { Loop } from '@licol/domain/loops/loop';
+import { Pressable, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { Text } from '../kit';
+
+export function LoopChoices({ loops, chosen, onChoose }: { loops: Loop[]; chosen: Loop; onChoose(index: number): void }) {
+  const format = useFormat();
+  return (
+    <View role="tablist" className="flex-row gap-2">
+      {loops.map((loop, index) => {
+        const isChosen = loop === chosen;
+        return (
+          <Pressable
+            key={index}
+            role="tab"
+            aria-selected={isChosen}
+            onPress={() => onChoose(index)}
+            className={`min-h-14 flex-1 items-center justify-center rounded-2xl py-1 active:opacity-70 ${isChosen ? 'bg-ink' : 'bg-hairline'}`}
+          >
+            <Text variant="value" maxFontSizeMultiplier={1.3} color={isChosen ? 'brand' : 'ink'}>
+              {format.distance(loop.distanceM)}
+            </Text>
+            <Text variant="caption" color={isChosen ? 'skeleton' : 'subtle'} maxFontSizeMultiplier={1.3}>{format.duration(loop.durationS)}</Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Loop, LoopMode } from '@licol/domain/loops/loop';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { Figure, Notice, Text } from '../kit';
+import { MarkerDisc } from './MapMarker';
+import { Row } from './Row';
+import { SurfaceBar } from './SurfaceBar';
+
+const WORTH_SAYING_M = 100;
+const ON_THE_WAY = [
+  ['gates', 'gate'],
+  ['fords', 'waves'],
+  ['busyCrossings', 'car'],
+] as const;
+
+export function LoopFacts({ loop, mode }: { loop: Loop; mode: LoopMode }) {
+  const { t } = useTranslation('map');
+  const format = useFormat();
+  // Rounded up, so that 0% means none at all.
+  const percent = (share: number) => t('percent', { value: Math.ceil(share * 100 - 1e-9) });
+  const warning = (key: 'busyRoadM' | 'difficultM') => loop[key] > 0 && t(`loop.${key}`, { distance: format.distance(loop[key]) });
+  return (
+    <>
+      <View className="flex-row gap-4">
+        <Figure className="flex-1" label={t('loop.onRoads')} value={percent(loop.roadShare)} />
+        <Figure className="flex-1" label={t('loop.unstated')} value={percent(loop.unstatedShare)} />
+      </View>
+      <SurfaceBar surfaces={loop.surfaces} />
+      <Notice tone="warning" message={warning('busyRoadM')} />
+      <Notice tone="warning" message={warning('difficultM')} />
+      <View className="gap-2">
+        <Text variant="label">{t('loop.onTheWay')}</Text>
+        {ON_THE_WAY.map(([key, icon]) => (
+          <Row key={key} leading={<MarkerDisc small icon={icon} />} title={t(`loop.${key}`)} trailing={format.number(loop[key])} />
+        ))}
+      </View>
+      <Notice tone="info" message={loop.approachM > WORTH_SAYING_M && t('loop.approach', { distance: format.distance(loop.approachM) })} />
+      <Text variant="caption">{`${t(`loop.note.${mode}`)} ${t('signsPrevail')}`}</Text>
+    </>
+  );
+}

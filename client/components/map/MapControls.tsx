@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLocate } from '../../hooks/map/useLocate';
+import type { MapBrowser } from '../../hooks/map/useMapBrowser';
+import { useHasOfflineArea } from '../../hooks/map/useOfflineArea';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMemberAction } from '../../hooks/useMemberAction';
+import { useRecords } from '../../hooks/useRecords';
+import { Button, IconButton } from '../kit';
+
+/** "Near me", beside the next step for this spot: save it, then keep it for when there is no signal. */
+export function MapControls({ browser: { origin, choose } }: { browser: MapBrowser }) {
+  const { t } = useTranslation('map');
+  const navigation = useAppNavigation();
+  const locate = useLocate(() => choose('rider'));
+  const hasPlaces = useRecords('savedPlaces').length > 0;
+  const hasArea = useHasOfflineArea(origin?.savedPlace?.id);
+  const save = useMemberAction()(() => navigation.navigate('SavedPlaceForm'));
+  return (
+    <View className="flex-row gap-2">
+      {!hasPlaces && <Button small variant="gold" icon="home" label={t('saved.setHome')} onPress={save} />}
+      {hasPlaces && origin && !origin.savedPlace && (
+        <IconButton variant="floating" icon="bookmark-plus-outline" label={t('saved.saveThis')} onPress={save} />
+      )}
+      {origin?.savedPlace && !hasArea && (
+        <IconButton variant="floating" icon="cloud-download-outline" label={t('area.open')} onPress={() => navigation.navigate('SavedPlaces')} />
+      )}
+      <IconButton variant="floating" icon="locate" label={t('nearMe')} disabled={locate.busy} onPress={locate.run} />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Text } from '../kit';
+
+interface Props {
+  leading: ReactNode;
+  title: string;
+  /** Those that are set are joined into one line. */
+  details?: (string | null | undefined | false)[];
+  trailing?: string | null;
+  onPress?(): unknown;
+}
+
+/** One line of a list in a sheet, denser than a card. */
+export function Row({ leading, title, details = [], trailing, onPress }: Props) {
+  const detail = details.filter(Boolean).join(' · ');
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="strong" color="ink">
+          {title}
+        </Text>
+        {!!detail && <Text variant="caption">{detail}</Text>}
+      </View>
+      {!!trailing && (
+        <Text variant="caption" color="ink" style={{ fontWeight: 900 }}>
+          {trailing}
+        </Text>
+      )}
+    </>
+  );
+  if (!onPress) return <View className="flex-row items-center gap-3">{content}</View>;
+  return (
+    <Pressable role="button" onPress={() => onPress()} className="min-h-12 flex-row items-center gap-3 active:opacity-60">
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,32 @@
+import { practitionerSchema, TRADES } from '@licol/domain/care/practitioner';
+import type { Place } from '@licol/domain/places/place';
+import { useAction } from '../useAction';
+import { useAppNavigation } from '../useAppNavigation';
+import { useRecordsWhere } from '../useRecords';
+import { useStores } from '../useStores';
+import { useLabels } from './useLabels';
+
+const { name: nameField, phone: phoneField } = practitionerSchema.shape;
+
+/** Puts a place in the practitioner book, once, and opens a care event with it. */
+export function useAddPractitioner(place: Place) {
+  const { records } = useStores();
+  const navigation = useAppNavigation();
+  const labels = useLabels();
+  const trade = TRADES.find((each) => each === place.category) ?? 'other';
+  const known = useRecordsWhere('practitioners', 'placeId', place.sourceId).find((each) => each.trade === trade);
+
+  const action = useAction(async () => {
+    const practitionerId =
+      known?.id ??
+      (await records.create('practitioners', {
+        name: labels.place(place).slice(0, nameField.maxLength!),
+        trade,
+        phone: phoneField.safeParse(place.phone).data,
+        notes: place.address,
+        placeId: place.sourceId,
+      }));
+    navigation.navigate('CareEventForm', { practitionerId, type: trade });
+  });
+  return { ...action, isKnown: !!known };
+}

@@ -1,0 +1,50 @@
+import type { LatLng } from '@licol/domain/common/geo';
+import { MINUTE } from '@licol/domain/common/time';
+import type { NearbyQuery } from '@licol/domain/map/nearby';
+import { searchKey } from '@licol/domain/places/search';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import type { Atlas } from '../../stores/map/atlas';
+import { useSettled } from '../useSettled';
+import { useOnline, useStores } from '../useStores';
+
+const FRESH_FOR = 10 * MINUTE;
+
+/** Asks the phone and the server at once, so that one bar of signal never hides what the phone holds. */
+function useAnswer<Answer extends { items: unknown[] }>(
+  question: unknown,
+  ask: ((source: Atlas['server'], signal: AbortSignal) => Promise<Answer>) | null,
+) {
+  const { atlas } = useStores();
+  const online = useOnline();
+  const server = useQuery({
+    queryKey: ['map', 'server', question],
+    queryFn: ask ? ({ signal }) => ask(atlas.server, signal) : skipToken,
+    staleTime: FRESH_FOR,
+    gcTime: MINUTE,
+  });
+  const phone = useQuery({
+    queryKey: ['map', 'phone', question],
+    queryFn: ask && !server.data ? ({ signal }) => ask(atlas.phone, signal) : skipToken,
+    gcTime: 0,
+  });
+  const isOffline = server.isError && !online;
+  const answer = server.data ?? (isOffline || phone.data?.items.length ? phone.data : undefined);
+  return {
+    answer,
+    fromPhone: !server.data,
+    error: answer ? null : isOffline ? phone.error : server.error,
+    retry: server.refetch,
+  };
+}
+
+export const useNearby = (query: NearbyQuery | null) =>
+  useAnswer(query, query && ((source, signal) => source.near(query, signal)));
+
+export function useNameSearch(typed: string, near: LatLng | null) {
+  const text = useSettled(typed.trim());
+  const from = near && { lat: near.lat, lng: near.lng };
+  const asked = searchKey(text) !== '';
+  return { asked, ...useAnswer([text, from], asked ? (source, signal) => source.search(text, from, signal) : null) };
+}
+
+export const useMapData = () => useQuery(useStores().atlas.mapDataQuery);

@@ -1,0 +1,27 @@
+import type { NamedLoop } from '@licol/domain/map/savedLoop';
+import type { NearbyPath, Path } from '@licol/domain/paths/path';
+import type { Place } from '@licol/domain/places/place';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../useFormat';
+
+const BY_SURFACE = ['track', 'path'] as const;
+
+/** Names for what the data leaves unnamed, which claim no more than it says. */
+export function useLabels() {
+  const { t } = useTranslation('map');
+  const format = useFormat();
+
+  function pathKind({ kind, surface }: Path) {
+    const base = BY_SURFACE.find((each) => each === kind);
+    const plain = t(`kinds.${kind}`);
+    return base && surface !== 'unknown' ? t(`withSurface.${surface}`, { kind: plain, lower: plain.toLowerCase() }) : plain;
+  }
+
+  return {
+    pathKind,
+    loop: ({ mode, loop }: NamedLoop) => [format.distance(loop.distanceM), format.duration(loop.durationS), t(`modes.${mode}`)].join(' · '),
+    path: (path: NearbyPath) =>
+      path.name ?? `${pathKind(path)}, ${format.distance(path.lengthM)}, ${t(`compass.${path.direction}`)}`,
+    place: ({ name, category, town }: Place) => name ?? [t(`unnamed.${category}`), town].filter(Boolean).join(', '),
+  };
+}
