@@ -27,7 +27,11 @@ export function linePicker<Item extends Line & { lengthM: number }>(lines: reado
 }
 
 /** The nearest line under a thumb. */
-export function lineAt<Item extends Line>(lines: readonly Item[], at: LatLng, zoom: number): Item | undefined {
+export function lineAt<Item extends Line>(
+  lines: readonly Item[],
+  at: LatLng,
+  zoom: number,
+): Item | undefined {
   const distanceTo = (line: Item) => nearestOnLine(at, line.geometry.coordinates).distanceM;
   const nearest = minBy(lines, distanceTo);
   const reachM = THUMB_POINTS * worldPerPoint(zoom) * worldSideM(at.lat);

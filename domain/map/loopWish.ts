@@ -25,6 +25,8 @@ export const stepsFrom = (wish: LoopWish) => ({
 /** Keeps the time or the length, whichever the rider thinks in, as near as a round figure allows. */
 export function changeWish(wish: LoopWish, changes: Partial<Omit<LoopWish, 'distance'>>): LoopWish {
   const next = { ...wish, ...changes };
-  const wanted = next.byTime ? distanceAtWalkM(timeAtWalkS(wish.distance, wish.mode) / 60, next.mode) : wish.distance;
+  const wanted = next.byTime
+    ? distanceAtWalkM(timeAtWalkS(wish.distance, wish.mode) / 60, next.mode)
+    : wish.distance;
   return { ...next, distance: minBy(distancesFor(next), (distance) => Math.abs(distance - wanted))! };
 }

@@ -13,6 +13,8 @@ export function areaTiles(centre: LatLng): Tile[] {
     .flatMap((z) => tilesIn(boxAround(centre, AREA_RADIUS_M), z))
     .filter(({ z, x, y }) => {
       const within = (share: number, index: number) => clamp(share, index / 2 ** z, (index + 1) / 2 ** z);
-      return haversineM(centre, fromWorld({ x: within(middle.x, x), y: within(middle.y, y) })) <= AREA_RADIUS_M;
+      return (
+        haversineM(centre, fromWorld({ x: within(middle.x, x), y: within(middle.y, y) })) <= AREA_RADIUS_M
+      );
     });
 }

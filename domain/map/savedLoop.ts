@@ -5,13 +5,19 @@ import { SURFACES } from '../paths/way';
 
 const MAX_POINTS = 20_000;
 
-const metres = z.number().min(0).max(2 * MAX_LOOP_M);
+const metres = z
+  .number()
+  .min(0)
+  .max(2 * MAX_LOOP_M);
 const share = z.number().min(0).max(1);
 const count = z.int().min(0);
 const position = z.tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)]);
 
 const loopSchema = z.object({
-  geometry: z.object({ type: z.literal('LineString'), coordinates: z.array(position).min(2).max(MAX_POINTS) }),
+  geometry: z.object({
+    type: z.literal('LineString'),
+    coordinates: z.array(position).min(2).max(MAX_POINTS),
+  }),
   distanceM: metres,
   durationS: count,
   approachM: metres,

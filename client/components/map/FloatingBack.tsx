@@ -4,5 +4,7 @@ import { IconButton } from '../kit';
 
 export function FloatingBack() {
   const { t } = useTranslation();
-  return <IconButton variant="floating" icon="arrow-back" label={t('back')} onPress={useNavigation().goBack} />;
+  return (
+    <IconButton variant="floating" icon="arrow-back" label={t('back')} onPress={useNavigation().goBack} />
+  );
 }

@@ -24,7 +24,12 @@ export function Legend() {
   return (
     <>
       {ACCESS_VALUES.map((access) => (
-        <Row key={access} leading={<AccessSwatch access={access} />} title={t(`access.${access}`)} details={[t(`legend.${access}`)]} />
+        <Row
+          key={access}
+          leading={<AccessSwatch access={access} />}
+          title={t(`access.${access}`)}
+          details={[t(`legend.${access}`)]}
+        />
       ))}
       <Text variant="caption">{t('signsPrevail')}</Text>
     </>

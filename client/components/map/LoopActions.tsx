@@ -11,7 +11,11 @@ import { useMemberAction } from '../../hooks/useMemberAction';
 import { useDevices } from '../../hooks/useStores';
 import { Button, IconButton } from '../kit';
 
-export function LoopActions({ name: title, loop, children }: Pick<NamedLoop, 'name' | 'loop'> & { children?: ReactNode }) {
+export function LoopActions({
+  name: title,
+  loop,
+  children,
+}: Pick<NamedLoop, 'name' | 'loop'> & { children?: ReactNode }) {
   const { t } = useTranslation('map');
   const navigation = useAppNavigation();
   const asMember = useMemberAction();
@@ -30,7 +34,12 @@ export function LoopActions({ name: title, loop, children }: Pick<NamedLoop, 'na
 
   return (
     <View className="flex-row items-center gap-2">
-      <Button small className="flex-1" label={t('loop.start')} onPress={asMember(() => navigation.navigate('RecordRide', { follow: { title, lines: [line] } }))} />
+      <Button
+        small
+        className="flex-1"
+        label={t('loop.start')}
+        onPress={asMember(() => navigation.navigate('RecordRide', { follow: { title, lines: [line] } }))}
+      />
       {children}
       <IconButton icon="share-outline" label={t('loop.export')} onPress={exportGpx} />
     </View>

@@ -3,7 +3,15 @@ import { Pressable, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { Text } from '../kit';
 
-export function LoopChoices({ loops, chosen, onChoose }: { loops: Loop[]; chosen: Loop; onChoose(index: number): void }) {
+export function LoopChoices({
+  loops,
+  chosen,
+  onChoose,
+}: {
+  loops: Loop[];
+  chosen: Loop;
+  onChoose(index: number): void;
+}) {
   const format = useFormat();
   return (
     <View role="tablist" className="flex-row gap-2">
@@ -20,7 +28,9 @@ export function LoopChoices({ loops, chosen, onChoose }: { loops: Loop[]; chosen
             <Text variant="value" maxFontSizeMultiplier={1.3} color={isChosen ? 'brand' : 'ink'}>
               {format.distance(loop.distanceM)}
             </Text>
-            <Text variant="caption" color={isChosen ? 'skeleton' : 'subtle'} maxFontSizeMultiplier={1.3}>{format.duration(loop.durationS)}</Text>
+            <Text variant="caption" color={isChosen ? 'skeleton' : 'subtle'} maxFontSizeMultiplier={1.3}>
+              {format.duration(loop.durationS)}
+            </Text>
           </Pressable>
         );
       })}

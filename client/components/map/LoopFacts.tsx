@@ -19,7 +19,8 @@ export function LoopFacts({ loop, mode }: { loop: Loop; mode: LoopMode }) {
   const format = useFormat();
   // Rounded up, so that 0% means none at all.
   const percent = (share: number) => t('percent', { value: Math.ceil(share * 100 - 1e-9) });
-  const warning = (key: 'busyRoadM' | 'difficultM') => loop[key] > 0 && t(`loop.${key}`, { distance: format.distance(loop[key]) });
+  const warning = (key: 'busyRoadM' | 'difficultM') =>
+    loop[key] > 0 && t(`loop.${key}`, { distance: format.distance(loop[key]) });
   return (
     <>
       <View className="flex-row gap-4">
@@ -32,10 +33,20 @@ export function LoopFacts({ loop, mode }: { loop: Loop; mode: LoopMode }) {
       <View className="gap-2">
         <Text variant="label">{t('loop.onTheWay')}</Text>
         {ON_THE_WAY.map(([key, icon]) => (
-          <Row key={key} leading={<MarkerDisc small icon={icon} />} title={t(`loop.${key}`)} trailing={format.number(loop[key])} />
+          <Row
+            key={key}
+            leading={<MarkerDisc small icon={icon} />}
+            title={t(`loop.${key}`)}
+            trailing={format.number(loop[key])}
+          />
         ))}
       </View>
-      <Notice tone="info" message={loop.approachM > WORTH_SAYING_M && t('loop.approach', { distance: format.distance(loop.approachM) })} />
+      <Notice
+        tone="info"
+        message={
+          loop.approachM > WORTH_SAYING_M && t('loop.approach', { distance: format.distance(loop.approachM) })
+        }
+      />
       <Text variant="caption">{`${t(`loop.note.${mode}`)} ${t('signsPrevail')}`}</Text>
     </>
   );

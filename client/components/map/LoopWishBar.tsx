@@ -16,7 +16,10 @@ export function LoopWishBar({ wish, onChange }: { wish: LoopWish; onChange(wish:
   const length = format.distance(distance);
   const time = format.duration(timeAtWalkS(distance, mode));
   const { shorter, longer } = stepsFrom(wish);
-  const step = (to: number | undefined) => ({ disabled: !to, onPress: () => onChange({ ...wish, distance: to ?? distance }) });
+  const step = (to: number | undefined) => ({
+    disabled: !to,
+    onPress: () => onChange({ ...wish, distance: to ?? distance }),
+  });
 
   return (
     <>
@@ -25,17 +28,34 @@ export function LoopWishBar({ wish, onChange }: { wish: LoopWish; onChange(wish:
         <View style={shadows.floating} className="flex-1 flex-row items-center rounded-full bg-white p-1">
           <IconButton icon="remove" label={t('loop.shorter')} {...step(shorter)} />
           <View accessible aria-live="polite" className="flex-1 items-center">
-            <Text variant="title" maxFontSizeMultiplier={1.3}>{byTime ? time : length}</Text>
-            <Text variant="caption" maxFontSizeMultiplier={1.3}>{t('loop.about', { amount: byTime ? length : time })}</Text>
+            <Text variant="title" maxFontSizeMultiplier={1.3}>
+              {byTime ? time : length}
+            </Text>
+            <Text variant="caption" maxFontSizeMultiplier={1.3}>
+              {t('loop.about', { amount: byTime ? length : time })}
+            </Text>
           </View>
           <IconButton icon="add" label={t('loop.longer')} {...step(longer)} />
         </View>
       </View>
       <ChipRow scroll label={t('filters.label')}>
         {LOOP_MODES.map((each) => (
-          <Chip key={each} role="radio" icon={MODE_ICONS[each]} label={t(`modes.${each}`)} chosen={each === mode} onPress={() => onChange(changeWish(wish, { mode: each }))} />
+          <Chip
+            key={each}
+            role="radio"
+            icon={MODE_ICONS[each]}
+            label={t(`modes.${each}`)}
+            chosen={each === mode}
+            onPress={() => onChange(changeWish(wish, { mode: each }))}
+          />
         ))}
-        <Chip role="checkbox" icon="time-outline" label={t('loop.byTime')} chosen={byTime} onPress={() => onChange(changeWish(wish, { byTime: !byTime }))} />
+        <Chip
+          role="checkbox"
+          icon="time-outline"
+          label={t('loop.byTime')}
+          chosen={byTime}
+          onPress={() => onChange(changeWish(wish, { byTime: !byTime }))}
+        />
       </ChipRow>
     </>
   );

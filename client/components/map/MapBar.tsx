@@ -27,12 +27,21 @@ export function MapBar({ browser: { origin, isOnRider, category, setCategory } }
             {around ?? t('search.open')}
           </Text>
         </Pressable>
-        <IconButton variant="floating" icon="bookmark-outline" label={t('saved.title')} onPress={() => navigation.navigate('SavedPlaces')} />
+        <IconButton
+          variant="floating"
+          icon="bookmark-outline"
+          label={t('saved.title')}
+          onPress={() => navigation.navigate('SavedPlaces')}
+        />
       </View>
       <ChoiceChips
         scroll
         label={t('show')}
-        options={MAP_CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`), icon: CATEGORY_ICONS[value] }))}
+        options={MAP_CATEGORIES.map((value) => ({
+          value,
+          label: t(`categories.${value}`),
+          icon: CATEGORY_ICONS[value],
+        }))}
         value={category}
         onChange={setCategory}
       />

@@ -28,7 +28,10 @@ export function MapCanvas({ focus, insets = { top: 0, bottom: 0 }, onViewport, c
   const [size, onLayout] = useSize();
   const { camera, shown, onMoved } = useCamera(focus, size, insets);
   const { top, bottom } = insets;
-  const viewport = useMemo(() => (shown && size ? viewportOf(shown, size, { top, bottom }) : null), [shown, size, top, bottom]);
+  const viewport = useMemo(
+    () => (shown && size ? viewportOf(shown, size, { top, bottom }) : null),
+    [shown, size, top, bottom],
+  );
   const tiles = useTiles(viewport);
 
   const report = useEffectEvent((seen: Viewport) => onViewport?.(seen));

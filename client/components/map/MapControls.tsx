@@ -20,12 +20,28 @@ export function MapControls({ browser: { origin, choose } }: { browser: MapBrows
     <View className="flex-row gap-2">
       {!hasPlaces && <Button small variant="gold" icon="home" label={t('saved.setHome')} onPress={save} />}
       {hasPlaces && origin && !origin.savedPlace && (
-        <IconButton variant="floating" icon="bookmark-plus-outline" label={t('saved.saveThis')} onPress={save} />
+        <IconButton
+          variant="floating"
+          icon="bookmark-plus-outline"
+          label={t('saved.saveThis')}
+          onPress={save}
+        />
       )}
       {origin?.savedPlace && !hasArea && (
-        <IconButton variant="floating" icon="cloud-download-outline" label={t('area.open')} onPress={() => navigation.navigate('SavedPlaces')} />
+        <IconButton
+          variant="floating"
+          icon="cloud-download-outline"
+          label={t('area.open')}
+          onPress={() => navigation.navigate('SavedPlaces')}
+        />
       )}
-      <IconButton variant="floating" icon="locate" label={t('nearMe')} disabled={locate.busy} onPress={locate.run} />
+      <IconButton
+        variant="floating"
+        icon="locate"
+        label={t('nearMe')}
+        disabled={locate.busy}
+        onPress={locate.run}
+      />
     </View>
   );
 }

@@ -28,7 +28,12 @@ export function NameSearch({ near, autoFocus, onChoose, children }: Props) {
     if (error) return <SheetError error={error} onRetry={retry} />;
     if (!answer) return <LoadingCards count={2} />;
     if (answer.items.length === 0)
-      return <SheetMessage title={t('search.noneTitle')} body={t(fromPhone ? 'search.noneOffline' : 'search.none')} />;
+      return (
+        <SheetMessage
+          title={t('search.noneTitle')}
+          body={t(fromPhone ? 'search.noneOffline' : 'search.none')}
+        />
+      );
     return answer.items.map((result) => {
       const { id, kind, name, area, country, distanceM, place } = result;
       return (
@@ -36,7 +41,11 @@ export function NameSearch({ near, autoFocus, onChoose, children }: Props) {
           key={id}
           leading={<IconTile name={place ? CATEGORY_ICONS[place.category] : 'location'} />}
           title={name}
-          details={[kind === 'place' ? place && t(`unnamed.${place.category}`) : t(`localities.${kind}`), area, country]}
+          details={[
+            kind === 'place' ? place && t(`unnamed.${place.category}`) : t(`localities.${kind}`),
+            area,
+            country,
+          ]}
           trailing={distanceM === null ? null : format.distance(distanceM)}
           onPress={() => {
             Keyboard.dismiss();

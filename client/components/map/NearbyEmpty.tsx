@@ -34,10 +34,13 @@ export function NearbyEmpty({ browser }: { browser: MapBrowser }) {
     const actions = [{ label: t('empty.clearFilters'), onPress: () => browser.setFilter({}) }];
     return <SheetMessage title={t('empty.filteredTitle')} body={t('empty.filteredBody')} actions={actions} />;
   }
-  if (browser.fromPhone) return <SheetMessage title={t('empty.offlineTitle')} body={t('empty.offlineBody')} />;
+  if (browser.fromPhone)
+    return <SheetMessage title={t('empty.offlineTitle')} body={t('empty.offlineBody')} />;
   if (answer.covered === false) {
     const actions = [{ label: t('empty.seeRegions'), onPress: () => navigation.navigate('DataCredits') }];
-    return <SheetMessage title={t('empty.uncoveredTitle')} body={t('empty.uncoveredBody')} actions={actions} />;
+    return (
+      <SheetMessage title={t('empty.uncoveredTitle')} body={t('empty.uncoveredBody')} actions={actions} />
+    );
   }
 
   const trade = TRADES.find((each) => each === category) ?? 'other';

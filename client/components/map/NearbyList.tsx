@@ -22,7 +22,11 @@ function FeatureRow({ feature, onPress }: { feature: Feature; onPress(): void })
         {...row}
         leading={<AccessSwatch access={horseAccess} />}
         title={labels.path(feature)}
-        details={[t(`access.${horseAccess}`), noWayThrough && horseAccess !== 'forbidden' && t('path.noWayThrough'), name && format.distance(lengthM)]}
+        details={[
+          t(`access.${horseAccess}`),
+          noWayThrough && horseAccess !== 'forbidden' && t('path.noWayThrough'),
+          name && format.distance(lengthM),
+        ]}
       />
     );
   }
@@ -32,7 +36,11 @@ function FeatureRow({ feature, onPress }: { feature: Feature; onPress(): void })
       {...row}
       leading={<IconTile name={CATEGORY_ICONS[feature.category]} tone={isEquineVet ? 'brand' : 'neutral'} />}
       title={labels.place(feature)}
-      details={[isEquineVet && t('place.equine'), feature.category === 'instructor' && feature.name && t('unnamed.instructor'), feature.address ?? (feature.name && feature.town)]}
+      details={[
+        isEquineVet && t('place.equine'),
+        feature.category === 'instructor' && feature.name && t('unnamed.instructor'),
+        feature.address ?? (feature.name && feature.town),
+      ]}
     />
   );
 }
@@ -43,7 +51,13 @@ function Filters({ browser: { category, filter, setFilter, equine, refine } }: {
   return (
     <ChipRow scroll label={t('filters.label')}>
       {category === 'vet' ? (
-        <Chip role="checkbox" icon="horse-variant" label={t('filters.equine')} chosen={equine} onPress={() => refine({ equine: !equine })} />
+        <Chip
+          role="checkbox"
+          icon="horse-variant"
+          label={t('filters.equine')}
+          chosen={equine}
+          onPress={() => refine({ equine: !equine })}
+        />
       ) : (
         <>
           {TRAVEL_MODES.map((mode) => (
@@ -56,7 +70,12 @@ function Filters({ browser: { category, filter, setFilter, equine, refine } }: {
               onPress={() => setFilter({ ...filter, mode: filter.mode === mode ? undefined : mode })}
             />
           ))}
-          <Chip role="checkbox" label={t('filters.unpaved')} chosen={filter.unpaved} onPress={() => setFilter({ ...filter, unpaved: !filter.unpaved })} />
+          <Chip
+            role="checkbox"
+            label={t('filters.unpaved')}
+            chosen={filter.unpaved}
+            onPress={() => setFilter({ ...filter, unpaved: !filter.unpaved })}
+          />
         </>
       )}
     </ChipRow>
@@ -82,7 +101,12 @@ export function NearbyList({ browser, onOpen }: { browser: MapBrowser; onOpen(fe
       footer={
         features.length > 0 &&
         !!widerRadius && (
-          <Button variant="quiet" small label={t('widen', { radius: format.distance(widerRadius) })} onPress={() => browser.refine({ radius: widerRadius })} />
+          <Button
+            variant="quiet"
+            small
+            label={t('widen', { radius: format.distance(widerRadius) })}
+            onPress={() => browser.refine({ radius: widerRadius })}
+          />
         )
       }
     />

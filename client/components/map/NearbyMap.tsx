@@ -15,14 +15,25 @@ import { ChosenPath, PathLines } from './PathLines';
 import { PlaceMarkers } from './PlaceMarkers';
 
 /** The viewport lives here, so that panning draws the map again and not the list. */
-export function NearbyMap({ browser, stage, insets }: { browser: MapBrowser; stage: MapStage; insets: Insets }) {
+export function NearbyMap({
+  browser,
+  stage,
+  insets,
+}: {
+  browser: MapBrowser;
+  stage: MapStage;
+  insets: Insets;
+}) {
   const { t } = useTranslation('map');
   const { features, origin, isOnRider, rider, choose } = browser;
   const savedPlaces = useRecords('savedPlaces');
   const [viewport, setViewport] = useState<Viewport>();
   const [draggedIn, setDraggedIn] = useState<string>();
 
-  const pathsIn = useMemo(() => linePicker(features.filter((feature) => feature.category === 'paths')), [features]);
+  const pathsIn = useMemo(
+    () => linePicker(features.filter((feature) => feature.category === 'paths')),
+    [features],
+  );
   const paths = useDeferredValue(useMemo(() => (viewport ? pathsIn(viewport.box) : []), [pathsIn, viewport]));
 
   function onPress(at: LatLng) {
@@ -33,25 +44,60 @@ export function NearbyMap({ browser, stage, insets }: { browser: MapBrowser; sta
 
   return (
     <>
-      <MapCanvas focus={stage.focus} insets={insets} onViewport={setViewport} onPress={onPress} onDrag={() => setDraggedIn(stage.scene)}>
+      <MapCanvas
+        focus={stage.focus}
+        insets={insets}
+        onViewport={setViewport}
+        onPress={onPress}
+        onDrag={() => setDraggedIn(stage.scene)}
+      >
         <PathLines paths={paths} />
         {stage.path && <ChosenPath key={stage.path.sourceId} path={stage.path} />}
         {rider.position && <RiderMarker at={rider.position} />}
-        {origin && !isOnRider && !origin.savedPlace && <MapMarker small at={origin} icon="location" label={origin.name ?? t('thisArea')} />}
+        {origin && !isOnRider && !origin.savedPlace && (
+          <MapMarker small at={origin} icon="location" label={origin.name ?? t('thisArea')} />
+        )}
         {savedPlaces.map((place) => (
-          <MapMarker key={place.id} at={place} color="brand" icon={SAVED_PLACE_ICONS[place.kind]} label={place.name} onPress={() => choose({ savedPlaceId: place.id })} />
+          <MapMarker
+            key={place.id}
+            at={place}
+            color="brand"
+            icon={SAVED_PLACE_ICONS[place.kind]}
+            label={place.name}
+            onPress={() => choose({ savedPlaceId: place.id })}
+          />
         ))}
-        {viewport && <PlaceMarkers features={features} viewport={viewport} onPlace={stage.open} onCluster={stage.lookAt} />}
+        {viewport && (
+          <PlaceMarkers
+            features={features}
+            viewport={viewport}
+            onPlace={stage.open}
+            onCluster={stage.lookAt}
+          />
+        )}
       </MapCanvas>
-      <Column pointerEvents="box-none" style={{ top: insets.top }} className="absolute flex-row items-start gap-2">
+      <Column
+        pointerEvents="box-none"
+        style={{ top: insets.top }}
+        className="absolute flex-row items-start gap-2"
+      >
         <View pointerEvents="box-none" className="flex-1 items-start gap-2">
           {viewport && draggedIn === stage.scene && !stage.hasPanel && (
-            <Chip icon="refresh" label={t('searchHere')} onPress={() => choose({ ...viewport.centre, name: null })} />
+            <Chip
+              icon="refresh"
+              label={t('searchHere')}
+              onPress={() => choose({ ...viewport.centre, name: null })}
+            />
           )}
           {features.some(({ sample }) => sample) && <Badge tone="warning" label={t('sample')} />}
         </View>
         {browser.category === 'paths' && !stage.hasPanel && (
-          <IconButton variant="floating" icon="map-legend" label={t('legend.title')} onPress={() => stage.open('legend')} />
+          <IconButton
+            variant="floating"
+            icon="map-legend"
+            label={t('legend.title')}
+            onPress={() => stage.open('legend')}
+          />
         )}
       </Column>
     </>

@@ -27,14 +27,24 @@ export function NoLoop({ search: { data, error, refetch }, distance, onDistance 
   if (error) return <SheetError error={error} onRetry={refetch} />;
   if (!data) return <LoadingCards count={2} />;
   if (data.reason === 'no_way_nearby')
-    return <SheetMessage title={t('loop.noWayTitle')} body={t('loop.noWayBody', { distance: format.distance(MAX_APPROACH_M) })} />;
+    return (
+      <SheetMessage
+        title={t('loop.noWayTitle')}
+        body={t('loop.noWayBody', { distance: format.distance(MAX_APPROACH_M) })}
+      />
+    );
 
   const closest = clamp(data.closestM ?? distance, MIN_LOOP_M, MAX_LOOP_M);
   return (
     <SheetMessage
       title={t('loop.noneTitle', { length: format.distance(distance) })}
       body={t('loop.noneBody', { tolerance: t('percent', { value: format.number(LOOP_TOLERANCE * 100) }) })}
-      actions={[closest !== distance && { label: t('loop.try', { length: format.distance(closest) }), onPress: () => onDistance(closest) }]}
+      actions={[
+        closest !== distance && {
+          label: t('loop.try', { length: format.distance(closest) }),
+          onPress: () => onDistance(closest),
+        },
+      ]}
     />
   );
 }

@@ -15,7 +15,12 @@ export function OfflineAreaPanel({ place }: { place: SavedPlace }) {
   const { confirm } = useFeedback();
   const { area, fault, hasMoved, isOutdated, ...steps } = useOfflineArea(place);
   const action = useAction(async (step: keyof typeof steps) => {
-    const question = { title: t('area.removeTitle'), body: t('area.removeBody'), label: t('area.remove'), destructive: true };
+    const question = {
+      title: t('area.removeTitle'),
+      body: t('area.removeBody'),
+      label: t('area.remove'),
+      destructive: true,
+    };
     if (step !== 'remove' || (await confirm(question))) await steps[step]();
   });
   const button = (step: keyof typeof steps, label: string) => (
@@ -41,15 +46,25 @@ export function OfflineAreaPanel({ place }: { place: SavedPlace }) {
         {isKept ? (
           <Badge tone="success" icon="checkmark-circle" label={t('area.kept')} />
         ) : (
-          <Badge tone={isRunning ? 'info' : 'warning'} label={t(isRunning ? 'area.running' : 'area.paused')} />
+          <Badge
+            tone={isRunning ? 'info' : 'warning'}
+            label={t(isRunning ? 'area.running' : 'area.paused')}
+          />
         )}
         <Text variant="caption">{`${size} · ${isKept ? format.date(area.stamp) : t('percent', { value: Math.floor(area.share * 100) })}`}</Text>
       </View>
       {!isKept && <ProgressBar label={t('area.running')} share={area.share} />}
-      <Notice tone="warning" message={fault ?? (hasMoved ? t('area.moved') : isKept && isOutdated && t('area.outdated'))} />
+      <Notice
+        tone="warning"
+        message={fault ?? (hasMoved ? t('area.moved') : isKept && isOutdated && t('area.outdated'))}
+      />
       <Notice message={action.error} />
       <View className="flex-row flex-wrap gap-2">
-        {isKept ? button('keep', t('area.refresh')) : isRunning ? button('pause', t('area.pause')) : button('resume', t('area.resume'))}
+        {isKept
+          ? button('keep', t('area.refresh'))
+          : isRunning
+            ? button('pause', t('area.pause'))
+            : button('resume', t('area.resume'))}
         {button('remove', t('area.remove'))}
       </View>
     </>

@@ -12,7 +12,8 @@ import { SurfaceBar } from './SurfaceBar';
 function useReason({ accessReason: reason, horseAccess }: NearbyPath) {
   const { t } = useTranslation('map');
   if (reason.rule === 'horse_route') return t('why.horseRoute');
-  if (reason.rule === 'default') return t(`why.default.${horseAccess === 'restricted' ? 'unstated' : horseAccess}`);
+  if (reason.rule === 'default')
+    return t(`why.default.${horseAccess === 'restricted' ? 'unstated' : horseAccess}`);
   const meanings: Record<string, string | undefined> = t('why.values', { returnObjects: true });
   const meaning = reason.key === 'horse:conditional' ? t('why.conditional') : meanings[reason.value];
   return [meaning, t('why.tag', { tag: `${reason.key}=${reason.value}` })].filter(Boolean).join(' ');
@@ -22,7 +23,9 @@ export function PathFacts({ path }: { path: NearbyPath }) {
   const { t } = useTranslation('map');
   const format = useFormat();
   const { horseAccess, terrain, routes, dataDate } = path;
-  const obstacles = Object.entries(groupBy(path.obstacles, ({ kind, blocksHorse }) => `${kind} ${blocksHorse}`));
+  const obstacles = Object.entries(
+    groupBy(path.obstacles, ({ kind, blocksHorse }) => `${kind} ${blocksHorse}`),
+  );
   return (
     <>
       <Row
@@ -57,7 +60,9 @@ export function PathFacts({ path }: { path: NearbyPath }) {
           {routes.map(({ kind, name, ref }, index) => (
             <Row
               key={index}
-              leading={<MarkerDisc small color="brand" icon={MODE_ICONS[kind === 'horse' ? 'horse' : 'foot']} />}
+              leading={
+                <MarkerDisc small color="brand" icon={MODE_ICONS[kind === 'horse' ? 'horse' : 'foot']} />
+              }
               title={name ?? ref ?? t(`routeKinds.${kind}`)}
               details={[(name ?? ref) && t(`routeKinds.${kind}`), name && ref]}
             />
@@ -65,7 +70,11 @@ export function PathFacts({ path }: { path: NearbyPath }) {
         </View>
       )}
       <Text variant="caption">
-        {path.sample ? t('sampleNote') : dataDate ? t('path.dated', { date: format.day(dataDate) }) : t('path.undated')}{' '}
+        {path.sample
+          ? t('sampleNote')
+          : dataDate
+            ? t('path.dated', { date: format.day(dataDate) })
+            : t('path.undated')}{' '}
         {t('signsPrevail')}
       </Text>
     </>

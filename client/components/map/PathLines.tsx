@@ -7,7 +7,11 @@ import { MapMarker } from './MapMarker';
 
 export const PathLines = memo(function PathLines({ paths }: { paths: NearbyPath[] }) {
   return paths.map(({ sourceId, geometry, horseAccess }) => (
-    <MapLine key={`${sourceId} ${horseAccess}`} points={geometry.coordinates} {...ACCESS_LINES[horseAccess]} />
+    <MapLine
+      key={`${sourceId} ${horseAccess}`}
+      points={geometry.coordinates}
+      {...ACCESS_LINES[horseAccess]}
+    />
   ));
 });
 
@@ -19,7 +23,13 @@ export function ChosenPath({ path }: { path: NearbyPath }) {
       <MapLine points={points} color="brand" width={12} layer={1} />
       <MapLine points={points} {...ACCESS_LINES[path.horseAccess]} layer={2} />
       {path.obstacles.map((obstacle, index) => (
-        <MapMarker key={index} small at={obstacle} label={t(`obstacles.${obstacle.kind}`)} {...obstacleLook(obstacle)} />
+        <MapMarker
+          key={index}
+          small
+          at={obstacle}
+          label={t(`obstacles.${obstacle.kind}`)}
+          {...obstacleLook(obstacle)}
+        />
       ))}
     </>
   );

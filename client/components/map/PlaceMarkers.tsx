@@ -16,7 +16,11 @@ const clustersOf = (features: Feature[]) =>
   new Supercluster<NearbyPlace>(CLUSTERING).load(
     features
       .filter((feature) => feature.category !== 'paths')
-      .map((place) => ({ type: 'Feature', properties: place, geometry: { type: 'Point', coordinates: toPosition(place) } })),
+      .map((place) => ({
+        type: 'Feature',
+        properties: place,
+        geometry: { type: 'Point', coordinates: toPosition(place) },
+      })),
   );
 
 interface Props {
@@ -33,29 +37,31 @@ export function PlaceMarkers({ features, viewport: { box, zoom }, onPlace, onClu
   const southWest = toPosition(fromWorld({ x: box.minX, y: box.maxY }));
   const northEast = toPosition(fromWorld({ x: box.maxX, y: box.minY }));
 
-  return clusters.getClusters([...southWest, ...northEast], wholeZoom(zoom)).map(({ geometry, properties }) => {
-    const at = toLatLng(geometry.coordinates as Position);
-    if (!('cluster' in properties)) {
+  return clusters
+    .getClusters([...southWest, ...northEast], wholeZoom(zoom))
+    .map(({ geometry, properties }) => {
+      const at = toLatLng(geometry.coordinates as Position);
+      if (!('cluster' in properties)) {
+        return (
+          <MapMarker
+            key={properties.sourceId}
+            at={at}
+            icon={CATEGORY_ICONS[properties.category]}
+            label={labels.place(properties)}
+            onPress={() => onPlace(properties)}
+          />
+        );
+      }
+      const { cluster_id: id, point_count: count } = properties;
       return (
         <MapMarker
-          key={properties.sourceId}
+          key={id}
           at={at}
-          icon={CATEGORY_ICONS[properties.category]}
-          label={labels.place(properties)}
-          onPress={() => onPlace(properties)}
+          color="brand"
+          text={String(count)}
+          label={t('cluster', { count })}
+          onPress={() => onCluster({ centre: at, zoom: clusters.getClusterExpansionZoom(id) })}
         />
       );
-    }
-    const { cluster_id: id, point_count: count } = properties;
-    return (
-      <MapMarker
-        key={id}
-        at={at}
-        color="brand"
-        text={String(count)}
-        label={t('cluster', { count })}
-        onPress={() => onCluster({ centre: at, zoom: clusters.getClusterExpansionZoom(id) })}
-      />
-    );
-  });
+    });
 }

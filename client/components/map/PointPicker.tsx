@@ -38,7 +38,14 @@ export function PointPicker({ value, onChange, icon, error }: Props) {
           </MapCanvas>
         </View>
       </Field>
-      <Button small variant="quiet" icon="locate" label={t('saved.useMyPosition')} busy={locate.busy} onPress={locate.run} />
+      <Button
+        small
+        variant="quiet"
+        icon="locate"
+        label={t('saved.useMyPosition')}
+        busy={locate.busy}
+        onPress={locate.run}
+      />
     </>
   );
 }

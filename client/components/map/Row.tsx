@@ -32,7 +32,11 @@ export function Row({ leading, title, details = [], trailing, onPress }: Props) 
   );
   if (!onPress) return <View className="flex-row items-center gap-3">{content}</View>;
   return (
-    <Pressable role="button" onPress={() => onPress()} className="min-h-12 flex-row items-center gap-3 active:opacity-60">
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="min-h-12 flex-row items-center gap-3 active:opacity-60"
+    >
       {content}
     </Pressable>
   );

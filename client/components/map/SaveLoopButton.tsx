@@ -15,11 +15,18 @@ export function SaveLoopButton(named: NamedLoop) {
   const { records } = useStores();
   const { done, failed } = useFeedback();
   const asMember = useMemberAction();
-  const saved = useRecords('savedLoops').find(({ mode, loop }) => mode === named.mode && isEqual(loop.geometry, named.loop.geometry));
+  const saved = useRecords('savedLoops').find(
+    ({ mode, loop }) => mode === named.mode && isEqual(loop.geometry, named.loop.geometry),
+  );
   const save = useAction(() => records.create('savedLoops', named).then(() => done(t('loop.saved')), failed));
 
   return saved ? (
-    <IconButton variant="gold" icon="bookmark" label={t('loop.openSaved')} onPress={() => navigation.navigate('SavedLoop', { loopId: saved.id })} />
+    <IconButton
+      variant="gold"
+      icon="bookmark"
+      label={t('loop.openSaved')}
+      onPress={() => navigation.navigate('SavedLoop', { loopId: saved.id })}
+    />
   ) : (
     <IconButton icon="bookmark-outline" label={t('loop.save')} onPress={asMember(save.run)} />
   );

@@ -22,7 +22,13 @@ export function SheetMessage({ title, body, actions = [] }: Props) {
       <Text variant="caption">{body}</Text>
       <View className="flex-row flex-wrap gap-x-2">
         {compact(actions).map((action, index) => (
-          <Button key={action.label} {...action} small variant={index === 0 ? 'main' : 'quiet'} className="mt-2 grow" />
+          <Button
+            key={action.label}
+            {...action}
+            small
+            variant={index === 0 ? 'main' : 'quiet'}
+            className="mt-2 grow"
+          />
         ))}
       </View>
     </View>
@@ -31,5 +37,11 @@ export function SheetMessage({ title, body, actions = [] }: Props) {
 
 export function SheetError({ error, onRetry }: { error: unknown; onRetry(): unknown }) {
   const { t, i18n } = useTranslation();
-  return <SheetMessage title={t('errors.title')} body={describeError(error, i18n)} actions={[{ label: t('retry'), onPress: onRetry }]} />;
+  return (
+    <SheetMessage
+      title={t('errors.title')}
+      body={describeError(error, i18n)}
+      actions={[{ label: t('retry'), onPress: onRetry }]}
+    />
+  );
 }

@@ -2,7 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../kit';
 
-export function SheetTitle({ title, detail, children }: { title: string; detail?: string; children?: ReactNode }) {
+export function SheetTitle({
+  title,
+  detail,
+  children,
+}: {
+  title: string;
+  detail?: string;
+  children?: ReactNode;
+}) {
   return (
     <View className="min-h-12 flex-row items-center gap-2">
       <View className="flex-1">

@@ -30,7 +30,10 @@ export function SurfaceBar({ surfaces }: { surfaces: { surface: Surface; lengthM
         {surfaces.map(({ surface, lengthM }) => (
           <View key={surface} className="flex-row items-center gap-1.5">
             <View className={`h-2.5 w-2.5 rounded-full ${FILLS[surface]}`} />
-            <Text variant="caption" color="body">{`${t(`surfaces.${surface}`)} ${format.distance(lengthM)}`}</Text>
+            <Text
+              variant="caption"
+              color="body"
+            >{`${t(`surfaces.${surface}`)} ${format.distance(lengthM)}`}</Text>
           </View>
         ))}
       </View>

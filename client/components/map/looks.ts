@@ -28,7 +28,11 @@ export const CATEGORY_ICONS: Record<MapCategory, IconName> = {
   store: 'storefront',
 };
 
-export const SAVED_PLACE_ICONS: Record<SavedPlace['kind'], IconName> = { home: 'home', yard: 'barn', other: 'bookmark' };
+export const SAVED_PLACE_ICONS: Record<SavedPlace['kind'], IconName> = {
+  home: 'home',
+  yard: 'barn',
+  other: 'bookmark',
+};
 
 export const MODE_ICONS = { horse: 'horse-human', foot: 'walk' } as const;
 

@@ -14,7 +14,9 @@ export function useAddPractitioner(place: Place) {
   const navigation = useAppNavigation();
   const labels = useLabels();
   const trade = TRADES.find((each) => each === place.category) ?? 'other';
-  const known = useRecordsWhere('practitioners', 'placeId', place.sourceId).find((each) => each.trade === trade);
+  const known = useRecordsWhere('practitioners', 'placeId', place.sourceId).find(
+    (each) => each.trade === trade,
+  );
 
   const action = useAction(async () => {
     const practitionerId =

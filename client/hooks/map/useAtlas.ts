@@ -44,7 +44,10 @@ export function useNameSearch(typed: string, near: LatLng | null) {
   const text = useSettled(typed.trim());
   const from = near && { lat: near.lat, lng: near.lng };
   const asked = searchKey(text) !== '';
-  return { asked, ...useAnswer([text, from], asked ? (source, signal) => source.search(text, from, signal) : null) };
+  return {
+    asked,
+    ...useAnswer([text, from], asked ? (source, signal) => source.search(text, from, signal) : null),
+  };
 }
 
 export const useMapData = () => useQuery(useStores().atlas.mapDataQuery);

@@ -14,14 +14,18 @@ export function useLabels() {
   function pathKind({ kind, surface }: Path) {
     const base = BY_SURFACE.find((each) => each === kind);
     const plain = t(`kinds.${kind}`);
-    return base && surface !== 'unknown' ? t(`withSurface.${surface}`, { kind: plain, lower: plain.toLowerCase() }) : plain;
+    return base && surface !== 'unknown'
+      ? t(`withSurface.${surface}`, { kind: plain, lower: plain.toLowerCase() })
+      : plain;
   }
 
   return {
     pathKind,
-    loop: ({ mode, loop }: NamedLoop) => [format.distance(loop.distanceM), format.duration(loop.durationS), t(`modes.${mode}`)].join(' · '),
+    loop: ({ mode, loop }: NamedLoop) =>
+      [format.distance(loop.distanceM), format.duration(loop.durationS), t(`modes.${mode}`)].join(' · '),
     path: (path: NearbyPath) =>
       path.name ?? `${pathKind(path)}, ${format.distance(path.lengthM)}, ${t(`compass.${path.direction}`)}`,
-    place: ({ name, category, town }: Place) => name ?? [t(`unnamed.${category}`), town].filter(Boolean).join(', '),
+    place: ({ name, category, town }: Place) =>
+      name ?? [t(`unnamed.${category}`), town].filter(Boolean).join(', '),
   };
 }

@@ -16,7 +16,11 @@ export function useLocate(onFound: (position: LatLng) => void) {
     if (position) return onFound(position);
     if ((await devices.location.permission('foreground')) === 'granted')
       return feedback.toast({ tone: 'error', message: t('location.notFound') });
-    const question = { title: t('location.deniedTitle'), body: t('location.denied'), label: t('common:openSettings') };
+    const question = {
+      title: t('location.deniedTitle'),
+      body: t('location.denied'),
+      label: t('common:openSettings'),
+    };
     if (await confirm({ ...question, icon: 'locate' })) await openSettings();
   });
 }

@@ -6,7 +6,11 @@ import { useStores } from '../useStores';
 import { useNearby } from './useAtlas';
 import { useOrigin } from './useOrigin';
 
-const startOf = (category: MapCategory) => ({ category, radius: radiiOf(category)[0] as number, equine: false });
+const startOf = (category: MapCategory) => ({
+  category,
+  radius: radiiOf(category)[0] as number,
+  equine: false,
+});
 
 export type MapBrowser = ReturnType<typeof useMapBrowser>;
 
@@ -36,7 +40,9 @@ export function useMapBrowser() {
     features,
     filter,
     /** None when the answer was cut short: a wider one would hold the same. */
-    widerRadius: answer?.nextCursor ? undefined : radiiOf(search.category).find((radius) => radius > search.radius),
+    widerRadius: answer?.nextCursor
+      ? undefined
+      : radiiOf(search.category).find((radius) => radius > search.radius),
     setCategory: (category: MapCategory) => setSearch(startOf(category)),
     refine: (changes: { radius?: number; equine?: boolean }) => setSearch({ ...search, ...changes }),
     setFilter: (next: PathFilter) => mapView.setState({ filter: next }),

@@ -55,7 +55,8 @@ export function useMapStage(browser: MapBrowser) {
   const lookAt = (next: MapFocus) => setFocus({ ...next, visit: (focus?.visit ?? browser.visit) + 1 });
 
   function open(target: Feature | 'legend') {
-    if (target !== 'legend' && target.category !== 'paths') return navigation.navigate('PlaceDetail', { place: target });
+    if (target !== 'legend' && target.category !== 'paths')
+      return navigation.navigate('PlaceDetail', { place: target });
     setPanel(target);
     level[1]('half');
   }

@@ -20,7 +20,9 @@ export function usePosition() {
     async queryFn({ client, queryKey }): Promise<LatLng | null> {
       const found = await location.current();
       const last = client.getQueryData<LatLng | null>(queryKey) ?? null;
-      return !found || (last && haversineM(last, found) < DRIFT_M) ? last : { lat: found.lat, lng: found.lng };
+      return !found || (last && haversineM(last, found) < DRIFT_M)
+        ? last
+        : { lat: found.lat, lng: found.lng };
     },
     enabled: granted,
   });

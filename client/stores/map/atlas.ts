@@ -75,13 +75,18 @@ export function createAtlas({ api, saved, queries, onStop }: Core, features: Fea
       },
     },
     phone: {
-      near: async (query: NearbyQuery): Promise<NearbyPage> => ({ items: await features.near(query), nextCursor: null }),
+      near: async (query: NearbyQuery): Promise<NearbyPage> => ({
+        items: await features.near(query),
+        nextCursor: null,
+      }),
       async search(q: string, from: LatLng | null): Promise<{ items: SearchResult[] }> {
         const results = (await features.named(q)).map((found) => ({
           ...asResult(found),
           distanceM: from && haversineM(from, found),
         }));
-        return { items: sortBy(results, [({ kind }) => kind === 'place', 'distanceM', 'name']).slice(0, MOST_FOUND) };
+        return {
+          items: sortBy(results, [({ kind }) => kind === 'place', 'distanceM', 'name']).slice(0, MOST_FOUND),
+        };
       },
     },
   };

@@ -72,7 +72,9 @@ export function createFeatureCache({ devices: { database, clock }, ownerKey }: C
       return nearestOf(await newest<Feature>(inBox, [query.category, minX, minY, maxX, maxY]), query);
     },
     named(text: string) {
-      const starts = searchKey(text).split(' ').map((word) => ` ${word}`);
+      const starts = searchKey(text)
+        .split(' ')
+        .map((word) => ` ${word}`);
       const condition = ['search_key IS NOT NULL', ...starts.map(() => 'instr(search_key, ?)')].join(' AND ');
       return newest<Place | SearchResult>(condition, starts);
     },
@@ -86,7 +88,12 @@ export function createFeatureCache({ devices: { database, clock }, ownerKey }: C
     },
     drop: (areaId: string, exceptStamp: number | null = null) =>
       database.write([
-        ['DELETE FROM map_features WHERE account_id = ? AND area_id = ? AND stamp IS NOT ?', ownerKey, areaId, exceptStamp],
+        [
+          'DELETE FROM map_features WHERE account_id = ? AND area_id = ? AND stamp IS NOT ?',
+          ownerKey,
+          areaId,
+          exceptStamp,
+        ],
       ]),
   };
 }

@@ -19,9 +19,14 @@ interface MapView {
 
 export async function createMapView({ saved, devices }: Core) {
   // A guest who signs up finds the map where they left it.
-  const last = (await saved.read<MapView>(KEY)) ?? (await createSavedValues(devices.database, 'guest').read<MapView>(KEY));
+  const last =
+    (await saved.read<MapView>(KEY)) ??
+    (await createSavedValues(devices.database, 'guest').read<MapView>(KEY));
   const view = createStore<MapView>(() => last ?? { origin: null, visit: 0, filter: {} });
   // The map goes on working on a phone too full to remember it.
   view.subscribe((state) => void saved.write(KEY, state).catch(noop));
-  return { ...view, choose: (origin: OriginChoice) => view.setState(({ visit }) => ({ origin, visit: visit + 1 })) };
+  return {
+    ...view,
+    choose: (origin: OriginChoice) => view.setState(({ visit }) => ({ origin, visit: visit + 1 })),
+  };
 }

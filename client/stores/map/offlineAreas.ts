@@ -46,7 +46,7 @@ export async function createOfflineAreas(core: Core, atlas: Atlas, features: Fea
 
     for (const category of difference(MAP_CATEGORIES, categories)) {
       const query = { ...centre, category, radius: AREA_RADIUS_M, limit: MAX_PLACES_PER_PAGE };
-      for (let cursor: string | null | undefined; cursor !== null; ) {
+      for (let cursor: string | null | undefined; cursor !== null;) {
         const page = await atlas.page({ ...query, cursor }, signal);
         await features.put(shelf, page.items);
         cursor = page.nextCursor;

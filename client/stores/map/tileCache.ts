@@ -32,7 +32,14 @@ export function createTileCache({ devices: { database, files, clock }, api, owne
     await inTurn(async () => {
       await files.write(`${folder}/${name}`, new Uint8Array(data));
       await database.write([
-        ['INSERT OR REPLACE INTO map_tiles VALUES (?, ?, ?, ?, ?)', ownerKey, areaId, stamp, name, data.byteLength],
+        [
+          'INSERT OR REPLACE INTO map_tiles VALUES (?, ?, ?, ?, ?)',
+          ownerKey,
+          areaId,
+          stamp,
+          name,
+          data.byteLength,
+        ],
       ]);
     });
   }
@@ -57,21 +64,30 @@ export function createTileCache({ devices: { database, files, clock }, api, owne
         value,
       );
       if (doomed.length === 0) return;
-      await database.write([[`DELETE FROM map_tiles WHERE rowid IN (SELECT rowid ${chosen})`, ownerKey, areaId, value]]);
+      await database.write([
+        [`DELETE FROM map_tiles WHERE rowid IN (SELECT rowid ${chosen})`, ownerKey, areaId, value],
+      ]);
       for (const { tile, shelves } of doomed) if (shelves === 1) await files.remove(`${folder}/${tile}`);
     });
 
   return {
     folder,
     download,
-    missingFrom: ({ areaId, stamp }: Shelf, tiles: Tile[]) => lacking(tiles, 'area_id = ? AND stamp = ?', areaId, stamp),
+    missingFrom: ({ areaId, stamp }: Shelf, tiles: Tile[]) =>
+      lacking(tiles, 'area_id = ? AND stamp = ?', areaId, stamp),
     async remember({ box, zoom }: Viewport, signal: AbortSignal) {
       const shelf = { areaId: BROWSED, stamp: clock.now() };
       const tiles = tilesIn(box, Math.min(CLOSEST_KEPT_ZOOM, wholeZoom(zoom)));
       const inView = 'tile IN (SELECT value FROM json_each(?))';
       const names = JSON.stringify(tiles.map(nameOf));
       await database.write([
-        [`UPDATE map_tiles SET stamp = ? WHERE account_id = ? AND area_id = ? AND ${inView}`, shelf.stamp, ownerKey, BROWSED, names],
+        [
+          `UPDATE map_tiles SET stamp = ? WHERE account_id = ? AND area_id = ? AND ${inView}`,
+          shelf.stamp,
+          ownerKey,
+          BROWSED,
+          names,
+        ],
       ]);
       const missing = await lacking(tiles, inView, names);
       await forget(BROWSED, 'ORDER BY stamp DESC LIMIT -1 OFFSET ?3', MOST_BROWSED_TILES - missing.length);
@@ -85,6 +101,7 @@ export function createTileCache({ devices: { database, files, clock }, api, owne
       );
       return sum!.bytes;
     },
-    drop: (areaId: string, exceptStamp: number | null = null) => forget(areaId, 'AND stamp IS NOT ?3', exceptStamp),
+    drop: (areaId: string, exceptStamp: number | null = null) =>
+      forget(areaId, 'AND stamp IS NOT ?3', exceptStamp),
   };
 }

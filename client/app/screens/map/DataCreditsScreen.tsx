@@ -1,5 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ErrorState, LoadingCards, OfflineBanner, Screen, Section, SettingsRow, Text } from '../../../components/kit';
+import {
+  Button,
+  Card,
+  ErrorState,
+  LoadingCards,
+  OfflineBanner,
+  Screen,
+  Section,
+  SettingsRow,
+  Text,
+} from '../../../components/kit';
 import { useMapData } from '../../../hooks/map/useAtlas';
 import { useShowOnMap } from '../../../hooks/map/useOrigin';
 import { useFormat } from '../../../hooks/useFormat';
@@ -46,7 +56,13 @@ export function DataCreditsScreen() {
         </>
       )}
       <Text color="subtle">{t('credits.osm')}</Text>
-      <Button variant="quiet" small icon="open-outline" label={t('credits.osmLink')} onPress={() => openLink(OSM_COPYRIGHT)} />
+      <Button
+        variant="quiet"
+        small
+        icon="open-outline"
+        label={t('credits.osmLink')}
+        onPress={() => openLink(OSM_COPYRIGHT)}
+      />
     </Screen>
   );
 }

@@ -33,7 +33,9 @@ export function LoopsScreen({ start, wish, chosen = 0 }: LoopsParams) {
   const loops = search.data?.items ?? [];
   const loop = loops[chosen] ?? loops[0];
   const length = format.distance(loop?.distanceM ?? wish.distance);
-  const name = start.name ? t('loop.nameFrom', { length, start: start.name.slice(0, 50) }) : t('loop.name', { length });
+  const name = start.name
+    ? t('loop.nameFrom', { length, start: start.name.slice(0, 50) })
+    : t('loop.name', { length });
 
   function onPress(at: LatLng) {
     const touched = lineAt(loops, at, zoom);
@@ -44,17 +46,32 @@ export function LoopsScreen({ start, wish, chosen = 0 }: LoopsParams) {
   return (
     <MapWithSheet
       map={(insets) => (
-        <MapCanvas focus={loop ? { fit: loop.geometry.coordinates } : waiting} insets={insets} onViewport={(viewport) => setZoom(viewport.zoom)} onPress={onPress}>
+        <MapCanvas
+          focus={loop ? { fit: loop.geometry.coordinates } : waiting}
+          insets={insets}
+          onViewport={(viewport) => setZoom(viewport.zoom)}
+          onPress={onPress}
+        >
           <Fragment key={search.dataUpdatedAt}>
             {loops.map(({ geometry }, index) => (
               <MapLine key={index} points={geometry.coordinates} color="faint" width={4} />
             ))}
-            {loop ? <LoopLine key={`chosen ${chosen}`} loop={loop} /> : <MapMarker at={start} icon="flag" label={t('loop.startPoint')} />}
+            {loop ? (
+              <LoopLine key={`chosen ${chosen}`} loop={loop} />
+            ) : (
+              <MapMarker at={start} icon="flag" label={t('loop.startPoint')} />
+            )}
           </Fragment>
         </MapCanvas>
       )}
       top={<LoopWishBar wish={wish} onChange={(next) => setParams({ wish: next, chosen: 0 })} />}
-      header={loop ? <LoopChoices loops={loops} chosen={loop} onChoose={(index) => setParams({ chosen: index })} /> : <SheetTitle title={t('loop.title')} />}
+      header={
+        loop ? (
+          <LoopChoices loops={loops} chosen={loop} onChoose={(index) => setParams({ chosen: index })} />
+        ) : (
+          <SheetTitle title={t('loop.title')} />
+        )
+      }
       footer={
         loop && (
           <LoopActions name={name} loop={loop}>
@@ -63,7 +80,15 @@ export function LoopsScreen({ start, wish, chosen = 0 }: LoopsParams) {
         )
       }
     >
-      {loop ? <LoopFacts loop={loop} mode={wish.mode} /> : <NoLoop search={search} distance={wish.distance} onDistance={(distance) => setParams({ wish: { ...wish, distance } })} />}
+      {loop ? (
+        <LoopFacts loop={loop} mode={wish.mode} />
+      ) : (
+        <NoLoop
+          search={search}
+          distance={wish.distance}
+          onDistance={(distance) => setParams({ wish: { ...wish, distance } })}
+        />
+      )}
       {search.data && <Text variant="caption">{t('loop.moveStart')}</Text>}
     </MapWithSheet>
   );

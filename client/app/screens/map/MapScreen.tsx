@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button, Column, IconButton } from '../../../components/kit';
+import { Column, IconButton } from '../../../components/kit';
 import { MapWithSheet } from '../../../components/map';
 import { Legend } from '../../../components/map/Legend';
 import { MapBar } from '../../../components/map/MapBar';
@@ -28,7 +28,9 @@ export function MapScreen() {
       title={path ? (path.name ?? labels.pathKind(path)) : t('legend.title')}
       detail={path?.name ? labels.pathKind(path) : undefined}
     >
-      {path && <IconButton variant="dark" icon="navigate" label={t('directions')} onPress={() => directions(path)} />}
+      {path && (
+        <IconButton variant="dark" icon="navigate" label={t('directions')} onPress={() => directions(path)} />
+      )}
       <IconButton icon="close" label={t('common:close')} onPress={stage.closePanel} />
     </SheetTitle>
   );

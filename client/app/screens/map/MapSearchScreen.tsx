@@ -22,11 +22,23 @@ export function MapSearchScreen() {
       <NameSearch
         autoFocus
         near={origin}
-        onChoose={({ lat, lng, name, place }) => (place ? navigation.navigate('PlaceDetail', { place }) : show({ lat, lng, name }))}
+        onChoose={({ lat, lng, name, place }) =>
+          place ? navigation.navigate('PlaceDetail', { place }) : show({ lat, lng, name })
+        }
       >
-        <Row leading={<IconTile name="locate" tone="info" />} title={t('nearMe')} details={[locate.busy && t('location.finding')]} onPress={locate.run} />
+        <Row
+          leading={<IconTile name="locate" tone="info" />}
+          title={t('nearMe')}
+          details={[locate.busy && t('location.finding')]}
+          onPress={locate.run}
+        />
         {savedPlaces.map(({ id, name, kind }) => (
-          <Row key={id} leading={<IconTile name={SAVED_PLACE_ICONS[kind]} tone="brand" />} title={name} onPress={() => show({ savedPlaceId: id })} />
+          <Row
+            key={id}
+            leading={<IconTile name={SAVED_PLACE_ICONS[kind]} tone="brand" />}
+            title={name}
+            onPress={() => show({ savedPlaceId: id })}
+          />
         ))}
       </NameSearch>
     </Screen>

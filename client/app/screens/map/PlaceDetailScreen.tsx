@@ -36,20 +36,47 @@ export function PlaceDetailScreen({ place }: { place: Place }) {
         <>
           <Notice message={add.error} />
           <View className="flex-row gap-2">
-            <Button small variant="quiet" icon="navigate" label={t('directions')} onPress={() => directions(place)} />
-            <Button small className="flex-1" label={t(add.isKnown ? 'place.book' : 'place.add')} busy={add.busy} onPress={asMember(add.run)} />
+            <Button
+              small
+              variant="quiet"
+              icon="navigate"
+              label={t('directions')}
+              onPress={() => directions(place)}
+            />
+            <Button
+              small
+              className="flex-1"
+              label={t(add.isKnown ? 'place.book' : 'place.add')}
+              busy={add.busy}
+              onPress={asMember(add.run)}
+            />
           </View>
         </>
       }
     >
       {!!phone && (
-        <Row leading={<IconTile name="call" tone="success" />} title={phone} details={[t('place.call')]} onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)} />
+        <Row
+          leading={<IconTile name="call" tone="success" />}
+          title={phone}
+          details={[t('place.call')]}
+          onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+        />
       )}
-      <Row leading={<IconTile name="location" />} title={address ?? town ?? t('place.noAddress')} details={[!address && town && t('place.noAddress')]} />
+      <Row
+        leading={<IconTile name="location" />}
+        title={address ?? town ?? t('place.noAddress')}
+        details={[!address && town && t('place.noAddress')]}
+      />
       {category === 'vet' && (
-        <Row leading={<IconTile name={equine ? 'horse-variant' : 'help'} tone={equine ? 'brand' : 'neutral'} />} title={t(`place.${evidence}`)} details={[t(`place.${evidence}Why`)]} />
+        <Row
+          leading={<IconTile name={equine ? 'horse-variant' : 'help'} tone={equine ? 'brand' : 'neutral'} />}
+          title={t(`place.${evidence}`)}
+          details={[t(`place.${evidence}Why`)]}
+        />
       )}
-      <Text variant="caption">{place.sample ? t('sampleNote') : t('place.source', { source: place.source })}</Text>
+      <Text variant="caption">
+        {place.sample ? t('sampleNote') : t('place.source', { source: place.source })}
+      </Text>
     </MapWithSheet>
   );
 }

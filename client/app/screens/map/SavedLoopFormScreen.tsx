@@ -30,7 +30,12 @@ export function SavedLoopFormScreen({ loopId }: { loopId: string }) {
   return (
     <FormScreen title={t('loop.edit')} form={form}>
       <FormText control={form.control} name="name" label={t('saved.name')} />
-      <Button variant="destructive" icon="trash-outline" label={t('loop.delete')} onPress={() => remove().catch(failed)} />
+      <Button
+        variant="destructive"
+        icon="trash-outline"
+        label={t('loop.delete')}
+        onPress={() => remove().catch(failed)}
+      />
     </FormScreen>
   );
 }

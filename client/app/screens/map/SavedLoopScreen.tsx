@@ -28,7 +28,11 @@ export function SavedLoopScreen({ loopId }: { loopId: string }) {
       top={<FloatingBack />}
       header={
         <SheetTitle title={name} detail={labels.loop(saved)}>
-          <IconButton icon="pencil" label={t('common:edit')} onPress={() => navigation.navigate('SavedLoopForm', { loopId })} />
+          <IconButton
+            icon="pencil"
+            label={t('common:edit')}
+            onPress={() => navigation.navigate('SavedLoopForm', { loopId })}
+          />
         </SheetTitle>
       }
       footer={<LoopActions name={name} loop={loop} />}

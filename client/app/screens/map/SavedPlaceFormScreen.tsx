@@ -41,7 +41,11 @@ export function SavedPlaceFormScreen({ placeId }: { placeId?: string }) {
   const [lat, lng, kind = 'other'] = useWatch({ control, name: ['lat', 'lng', 'kind'] });
 
   async function remove(id: string) {
-    const question = { title: t('saved.deleteTitle'), body: t('saved.deleteBody'), label: t('common:delete') };
+    const question = {
+      title: t('saved.deleteTitle'),
+      body: t('saved.deleteBody'),
+      label: t('common:delete'),
+    };
     if (!(await confirm({ ...question, destructive: true }))) return;
     await savedPlaces.remove(id);
     navigation.goBack();
@@ -54,7 +58,11 @@ export function SavedPlaceFormScreen({ placeId }: { placeId?: string }) {
         name="kind"
         label={t('saved.kind')}
         hideLabel
-        options={SAVED_PLACE_KINDS.map((value) => ({ value, label: t(`saved.kinds.${value}`), icon: SAVED_PLACE_ICONS[value] }))}
+        options={SAVED_PLACE_KINDS.map((value) => ({
+          value,
+          label: t(`saved.kinds.${value}`),
+          icon: SAVED_PLACE_ICONS[value],
+        }))}
       />
       <FormText control={control} name="name" label={t('saved.name')} />
       <PointPicker
@@ -66,7 +74,14 @@ export function SavedPlaceFormScreen({ placeId }: { placeId?: string }) {
           setValue('lng', point.lng, AS_TYPED);
         }}
       />
-      {place && <Button variant="destructive" icon="trash-outline" label={t('saved.delete')} onPress={() => remove(place.id).catch(failed)} />}
+      {place && (
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label={t('saved.delete')}
+          onPress={() => remove(place.id).catch(failed)}
+        />
+      )}
     </FormScreen>
   );
 }

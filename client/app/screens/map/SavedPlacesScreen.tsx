@@ -2,7 +2,18 @@ import { SAVED_PLACE_KINDS } from '@licol/domain/map/savedPlace';
 import { orderBy, sortBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, EmptyState, IconButton, IconTile, List, OfflineBanner, Screen, Section, SettingsRow, Text } from '../../../components/kit';
+import {
+  Card,
+  EmptyState,
+  IconButton,
+  IconTile,
+  List,
+  OfflineBanner,
+  Screen,
+  Section,
+  SettingsRow,
+  Text,
+} from '../../../components/kit';
 import { MODE_ICONS, SAVED_PLACE_ICONS } from '../../../components/map/looks';
 import { OfflineAreaPanel } from '../../../components/map/OfflineAreaPanel';
 import { Row } from '../../../components/map/Row';
@@ -17,7 +28,10 @@ export function SavedPlacesScreen() {
   const navigation = useAppNavigation();
   const labels = useLabels();
   const show = useShowOnMap();
-  const places = sortBy(useRecords('savedPlaces'), [({ kind }) => SAVED_PLACE_KINDS.indexOf(kind), 'createdAt']);
+  const places = sortBy(useRecords('savedPlaces'), [
+    ({ kind }) => SAVED_PLACE_KINDS.indexOf(kind),
+    'createdAt',
+  ]);
   const loops = orderBy(useRecords('savedLoops'), ['createdAt'], ['desc']);
   const add = useMemberAction()(() => navigation.navigate('SavedPlaceForm'));
 
@@ -25,15 +39,29 @@ export function SavedPlacesScreen() {
     <>
       <OfflineBanner />
       {places.length === 0 && (
-        <EmptyState icon="home-outline" title={t('saved.emptyTitle')} body={t('saved.emptyBody')} action={{ label: t('saved.setHome'), onPress: add }} />
+        <EmptyState
+          icon="home-outline"
+          title={t('saved.emptyTitle')}
+          body={t('saved.emptyBody')}
+          action={{ label: t('saved.setHome'), onPress: add }}
+        />
       )}
       {places.map((place) => (
         <Card key={place.id} className="gap-3">
           <View className="flex-row items-center gap-2 border-b border-hairline pb-3">
             <View className="flex-1">
-              <Row leading={<IconTile name={SAVED_PLACE_ICONS[place.kind]} tone="brand" />} title={place.name} details={[t('saved.show')]} onPress={() => show({ savedPlaceId: place.id })} />
+              <Row
+                leading={<IconTile name={SAVED_PLACE_ICONS[place.kind]} tone="brand" />}
+                title={place.name}
+                details={[t('saved.show')]}
+                onPress={() => show({ savedPlaceId: place.id })}
+              />
             </View>
-            <IconButton icon="pencil" label={t('saved.editNamed', { name: place.name })} onPress={() => navigation.navigate('SavedPlaceForm', { placeId: place.id })} />
+            <IconButton
+              icon="pencil"
+              label={t('saved.editNamed', { name: place.name })}
+              onPress={() => navigation.navigate('SavedPlaceForm', { placeId: place.id })}
+            />
           </View>
           <OfflineAreaPanel place={place} />
         </Card>
@@ -43,12 +71,21 @@ export function SavedPlacesScreen() {
   );
 
   return (
-    <Screen scroll={false} title={t('saved.title')} action={<IconButton variant="dark" icon="add" label={t('saved.add')} onPress={add} />}>
+    <Screen
+      scroll={false}
+      title={t('saved.title')}
+      action={<IconButton variant="dark" icon="add" label={t('saved.add')} onPress={add} />}
+    >
       <List
         items={loops}
         keyOf={({ id }) => id}
         renderItem={(saved) => (
-          <SettingsRow icon={MODE_ICONS[saved.mode]} label={saved.name} detail={labels.loop(saved)} onPress={() => navigation.navigate('SavedLoop', { loopId: saved.id })} />
+          <SettingsRow
+            icon={MODE_ICONS[saved.mode]}
+            label={saved.name}
+            detail={labels.loop(saved)}
+            onPress={() => navigation.navigate('SavedLoop', { loopId: saved.id })}
+          />
         )}
         header={header}
         empty={<Text color="subtle">{t('saved.noLoops')}</Text>}
