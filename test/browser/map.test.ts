@@ -1,0 +1,207 @@
+import { afterAll, test } from 'vitest';
+import { loadSampleMap } from '../../dev/server/sampleMap';
+import { SAMPLE_YARD } from '../../dev/standIns/samplePosition';
+import { expect, openPhone } from '../support/browser';
+import { startTestServer } from '../support/server';
+
+const server = await startTestServer();
+await loadSampleMap(server.services);
+afterAll(() => server.close());
+
+async function openMap(options = {}) {
+  const phone = await openPhone(server, options);
+  await phone.goTo('Home', { screen: 'Map' });
+  return phone;
+}
+
+async function listedDistances(phone) {
+  const rows = await phone.button(/ away$/).evaluateAll((buttons) =>
+    buttons.sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y).map((row) => row.innerText),
+  );
+  return rows.map((row) => {
+    const [, figure, unit] = row.match(/([\d.]+)\s(k?m) away/);
+    return Number(figure) * (unit === 'km' ? 1000 : 1);
+  });
+}
+
+const lastHandedOver = async (phone, kind) => (await phone.state()).handedOver.findLast((each) => each.kind === kind)?.detail;
+
+async function signUp(phone) {
+  await phone.tab('New here').click();
+  await phone.field('Your name').fill('Sample rider');
+  await phone.field('Email').fill(`${crypto.randomUUID()}@sample.example`);
+  await phone.field('Password').fill('sample-password');
+  await phone.button('Create my account').click();
+}
+
+test('a guest sees the paths around them, judges one and filters the rest', async () => {
+  const phone = await openMap();
+  await expect(phone.button(/^Allée des Cavaliers/)).toContainText('Horses allowed');
+  await expect(phone.text('Sample data')).toBeVisible();
+  await expect(phone.text('© OpenStreetMap contributors')).toBeVisible();
+  await phone.inspect('map-paths');
+
+  await phone.button('Legend').click();
+  await expect(phone.text('Private, banned')).toBeVisible();
+  await phone.inspect('map-legend');
+
+  // The rider stands where paths meet, so a tap beside them touches one.
+  const rider = await phone.field('Your position').boundingBox();
+  await phone.page.mouse.click(rider.x - 3, rider.y + rider.height / 2);
+  await expect(phone.text('It is mapped as a bridleway.')).toBeVisible();
+  await phone.button('Close').click();
+
+  await phone.button(/^Chemin du Gué/).first().click();
+  await expect(phone.text('A waymarked horse route follows it.')).toBeVisible();
+  await expect(phone.text('Boucle des Deux Gués')).toBeVisible();
+  await expect(phone.text(/^Ford$/)).toBeVisible();
+  await phone.inspect('map-path');
+  await phone.button('Directions').click();
+  expect(await lastHandedOver(phone, 'link')).toMatch(/^geo:47\.5\d+,1\.8\d+\?q=/);
+  await phone.button('Close').click();
+
+  await phone.button('Show more').click();
+  await expect(phone.button(/^Allée du Château/)).toContainText('No horses');
+  const distances = await listedDistances(phone);
+  expect(distances).toEqual(distances.toSorted((a, b) => a - b));
+  await phone.inspect('map-list');
+  await phone.checkbox('On horseback').click();
+  await expect(phone.button(/^Allée du Château/)).toBeHidden();
+});
+
+test('acceptance 11: the Vet chip lists vets by distance, and one becomes a practitioner', async () => {
+  const phone = await openMap({ permissions: { location: 'granted' } });
+  await expect(phone.page.getByRole('radio')).toHaveCount(9);
+  await phone.radio('Vet').click();
+  await expect(phone.button(/^Veterinary practice, Saint-Éloi/)).toBeVisible();
+  const distances = await listedDistances(phone);
+  expect(distances).toHaveLength(3);
+  expect(distances).toEqual(distances.toSorted((a, b) => a - b));
+  await phone.inspect('map-vets');
+
+  await phone.checkbox('Equine only').click();
+  await expect(phone.button(/ away$/)).toHaveText([/Clinique équine des Fougères/]);
+  await phone.button(/ away$/).click();
+  await phone.button(/Tap to call/).click();
+  expect(await lastHandedOver(phone, 'link')).toBe('tel:+33261910002');
+  await phone.inspect('place-detail');
+
+  await phone.button('Add as practitioner').click();
+  await signUp(phone);
+  await phone.button('Add as practitioner').click();
+  await phone.page.waitForFunction(() => window.licol.navigation.getCurrentRoute().name === 'CareEventForm');
+  const { params, practitioners } = await phone.page.evaluate(async () => ({
+    params: window.licol.navigation.getCurrentRoute().params,
+    practitioners: (await window.licol.runtime()).account.getState().stores.records.list('practitioners'),
+  }));
+  expect(practitioners).toMatchObject([{ name: 'Clinique équine des Fougères', trade: 'vet' }]);
+  expect(params).toEqual({ practitionerId: practitioners[0].id, type: 'vet' });
+});
+
+test('far from the data, the map says so, and an empty chip offers a wider radius', async () => {
+  const phone = await openMap({ position: { lat: SAMPLE_YARD.lat + 0.7, lng: SAMPLE_YARD.lng } });
+  await expect(phone.text('No path data here')).toBeVisible();
+  await phone.radio('Vet').click();
+  await expect(phone.button('Add your own practitioner')).toBeVisible();
+  await phone.inspect('map-empty-chip');
+  await phone.button(/Search within 50/).click();
+  await phone.button(/Search within 100/).click();
+  await phone.button('3 places').click();
+  await expect(phone.button('3 places')).toBeHidden();
+
+  await phone.radio('Paths').click();
+  await phone.button('See the regions covered').click();
+  await expect(phone.text('Licol sample data')).toBeVisible();
+  await phone.inspect('data-credits');
+  await phone.button(/^Sample countryside/).click();
+  await expect(phone.button(/ away$/).first()).toBeVisible();
+});
+
+test('with location denied, a rider sets home by town name and pin, and the map then opens there', async () => {
+  const rider = await server.signUp();
+  const phone = await openMap({ as: rider, permissions: { location: 'denied' } });
+  await expect(phone.button('Open settings')).toBeVisible();
+  await phone.inspect('map-denied');
+
+  await phone.button('Set home').click();
+  await phone.button('Save').click();
+  await expect(phone.text('Search for a town, tap the map')).toBeVisible();
+  await phone.field('Town, village or place').fill('vaucoeur');
+  await phone.button(/^Vaucœur/).click();
+  await phone.page.getByTestId('map').filter({ visible: true }).click({ position: { x: 40, y: 40 } });
+  await phone.inspect('place-form');
+  await phone.button('Save').click();
+
+  await expect.poll(async () => (await rider.get('/api/me')).body.homeLat).not.toBeNull();
+  const [home] = (await rider.get('/api/saved-places')).body.items;
+  const [village] = (await rider.get('/api/places/search?q=vaucoeur')).body.items;
+  expect((await rider.get('/api/me')).body).toMatchObject({ homeLat: home.lat, homeLng: home.lng });
+  expect(home.lat).toBeGreaterThan(village.lat);
+  expect(home.lat).toBeCloseTo(village.lat, 2);
+
+  await phone.reopen();
+  await phone.tab('Map').click();
+  await expect(phone.button('Search for a town')).toContainText('Home');
+  await phone.button('Search for a town').click();
+  await phone.field('Town, village or place').fill('st malo');
+  await expect(phone.button(/^Saint-Malo /).first()).toBeVisible();
+  await phone.inspect('map-search');
+  await phone.button(/^Saint-Malo /).first().click();
+  await expect(phone.text('No path data here')).toBeVisible();
+});
+
+test('a guest finds a loop, signs up to save it, exports it and starts it', async () => {
+  const phone = await openMap();
+  await phone.button('Find a loop').click();
+  await phone.checkbox('By time').click();
+  await phone.button('Longer').click();
+  await expect(phone.text(/7\.5\skm at a walk/)).toBeVisible();
+  await phone.tab(/km/).nth(1).click();
+  await expect(phone.text('Busy-road crossings')).toBeVisible();
+  await phone.inspect('loops');
+  const [length] = (await phone.tab(/km/).nth(1).innerText()).split('\n');
+
+  await phone.button('Save this loop').click();
+  await signUp(phone);
+  await phone.button('Save this loop').click();
+  await phone.button('Open the saved loop').click();
+  await expect(phone.text(`${length} loop`)).toBeVisible();
+  await phone.button('Edit').click();
+  await phone.field('Name').fill('Tour des étangs');
+  await phone.inspect('saved-loop-form');
+  await phone.button('Save').click();
+  await phone.button('Export as GPX').click();
+  await expect.poll(() => lastHandedOver(phone, 'file')).toBe('tour-des-etangs.gpx');
+  await phone.button('Start this ride').click();
+  await expect(phone.button('Start this ride')).toBeHidden();
+  await expect(phone.text('Tour des étangs')).toBeVisible();
+});
+
+test('a kept area and a saved loop work after a cold start with no network', async () => {
+  const rider = await server.signUp();
+  await rider.create('saved-places', { name: 'La Licolière', kind: 'home', ...SAMPLE_YARD });
+  const { lat, lng } = SAMPLE_YARD;
+  const [loop] = (await rider.get(`/api/loops?lat=${lat}&lng=${lng}&distance=8000`)).body.items;
+  await rider.create('saved-loops', { name: 'Sunday loop', loop });
+  const phone = await openPhone(server, { as: rider });
+  await phone.goTo('SavedPlaces');
+  await phone.button('Keep this area').click();
+  await expect(phone.page.getByRole('progressbar', { name: 'Downloading' })).toBeVisible();
+  await expect(phone.text('Works offline')).toBeVisible({ timeout: 150_000 });
+  await phone.inspect('saved-places');
+
+  await phone.set({ online: false });
+  await phone.reopen();
+  await phone.tab('Map').click();
+  await expect(phone.text('Offline. Showing what is on this phone.')).toBeVisible();
+  await expect(phone.page.locator('canvas.leaflet-tile[width="512"]').first()).toBeVisible();
+  await phone.inspect('map-offline');
+  await phone.button(/^Allée des Cavaliers/).click();
+  await expect(phone.text('It is mapped as a bridleway.')).toBeVisible();
+  await phone.radio('Farrier').click();
+  await expect(phone.button(/^Maréchalerie de Vaucœur.* away$/)).toBeVisible();
+  await phone.button('Places and loops').click();
+  await phone.button(/^Sunday loop/).click();
+  await expect(phone.text('On roads')).toBeVisible();
+  await phone.inspect('saved-loop');
+});
