@@ -15,16 +15,21 @@ async function openMap(options = {}) {
 }
 
 async function listedDistances(phone) {
-  const rows = await phone.button(/ away$/).evaluateAll((buttons) =>
-    buttons.sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y).map((row) => row.innerText),
-  );
+  const rows = await phone
+    .button(/ away$/)
+    .evaluateAll((buttons) =>
+      buttons
+        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+        .map((row) => row.innerText),
+    );
   return rows.map((row) => {
     const [, figure, unit] = row.match(/([\d.]+)\s(k?m) away/);
     return Number(figure) * (unit === 'km' ? 1000 : 1);
   });
 }
 
-const lastHandedOver = async (phone, kind) => (await phone.state()).handedOver.findLast((each) => each.kind === kind)?.detail;
+const lastHandedOver = async (phone, kind) =>
+  (await phone.state()).handedOver.findLast((each) => each.kind === kind)?.detail;
 
 async function signUp(phone) {
   await phone.tab('New here').click();
@@ -51,7 +56,10 @@ test('a guest sees the paths around them, judges one and filters the rest', asyn
   await expect(phone.text('It is mapped as a bridleway.')).toBeVisible();
   await phone.button('Close').click();
 
-  await phone.button(/^Chemin du Gué/).first().click();
+  await phone
+    .button(/^Chemin du Gué/)
+    .first()
+    .click();
   await expect(phone.text('A waymarked horse route follows it.')).toBeVisible();
   await expect(phone.text('Boucle des Deux Gués')).toBeVisible();
   await expect(phone.text(/^Ford$/)).toBeVisible();
@@ -128,7 +136,10 @@ test('with location denied, a rider sets home by town name and pin, and the map 
   await expect(phone.text('Search for a town, tap the map')).toBeVisible();
   await phone.field('Town, village or place').fill('vaucoeur');
   await phone.button(/^Vaucœur/).click();
-  await phone.page.getByTestId('map').filter({ visible: true }).click({ position: { x: 40, y: 40 } });
+  await phone.page
+    .getByTestId('map')
+    .filter({ visible: true })
+    .click({ position: { x: 40, y: 40 } });
   await phone.inspect('place-form');
   await phone.button('Save').click();
 
@@ -146,7 +157,10 @@ test('with location denied, a rider sets home by town name and pin, and the map 
   await phone.field('Town, village or place').fill('st malo');
   await expect(phone.button(/^Saint-Malo /).first()).toBeVisible();
   await phone.inspect('map-search');
-  await phone.button(/^Saint-Malo /).first().click();
+  await phone
+    .button(/^Saint-Malo /)
+    .first()
+    .click();
   await expect(phone.text('No path data here')).toBeVisible();
 });
 

@@ -37,11 +37,24 @@ test('a viewport gives back the centre and zoom that the camera was set to', () 
   );
 });
 
-const line = (lng, lengthM = 100) => ({ lengthM, geometry: { coordinates: [[lng, 47], [lng, 47.01]] } });
+const line = (lng, lengthM = 100) => ({
+  lengthM,
+  geometry: {
+    coordinates: [
+      [lng, 47],
+      [lng, 47.01],
+    ],
+  },
+});
 
 test('only the longest lines in view are drawn', () => {
   const lines = [line(3, 9999), ...Array.from({ length: 2000 }, (_, index) => line(2, index))];
-  const drawn = linePicker(lines)(boxOf([[1.9, 47.004], [2.1, 47.006]]));
+  const drawn = linePicker(lines)(
+    boxOf([
+      [1.9, 47.004],
+      [2.1, 47.006],
+    ]),
+  );
   expect(drawn).toHaveLength(MAX_DRAWN_PATHS);
   expect([drawn[0].lengthM, drawn.at(-1).lengthM]).toEqual([1999, 2000 - MAX_DRAWN_PATHS]);
 });
@@ -64,11 +77,20 @@ test('an area holds the tile of every point within its radius, at every kept zoo
 });
 
 test('no run of taps asks for a loop that the server would refuse', () => {
-  const tap = fc.constantFrom<any>('shorter', 'longer', { byTime: true }, { byTime: false }, ...LOOP_MODES.map((mode) => ({ mode })));
+  const tap = fc.constantFrom<any>(
+    'shorter',
+    'longer',
+    { byTime: true },
+    { byTime: false },
+    ...LOOP_MODES.map((mode) => ({ mode })),
+  );
   fc.assert(
     fc.property(fc.constantFrom(2000, 6000, 40_000), fc.array(tap), (distance, taps) => {
       const wish = taps.reduce(
-        (last, each) => (typeof each === 'string' ? { ...last, distance: stepsFrom(last)[each] ?? last.distance } : changeWish(last, each)),
+        (last, each) =>
+          typeof each === 'string'
+            ? { ...last, distance: stepsFrom(last)[each] ?? last.distance }
+            : changeWish(last, each),
         { ...FIRST_WISH, distance },
       );
       return loopQuerySchema.safeParse({ lat: 0, lng: 0, ...wish }).success;
@@ -78,7 +100,9 @@ test('no run of taps asks for a loop that the server would refuse', () => {
 
 test('going on foot keeps the time for a rider who chose a time, and else the length', () => {
   expect(changeWish({ distance: 12_000, mode: 'horse', byTime: true }, { mode: 'foot' }).distance).toBe(8000);
-  expect(changeWish({ distance: 12_000, mode: 'horse', byTime: false }, { mode: 'foot' }).distance).toBe(12_000);
+  expect(changeWish({ distance: 12_000, mode: 'horse', byTime: false }, { mode: 'foot' }).distance).toBe(
+    12_000,
+  );
 });
 
 test('directions go to each system’s own maps app', () => {

@@ -1,0 +1,74 @@
+import { lineLengthM, METRES_PER_DEGREE, toRadians } from '@licol/domain/common/geo';
+import { locatePath } from '@licol/domain/paths/path';
+import { ACCESS_VALUES } from '@licol/domain/paths/way';
+import { range } from 'es-toolkit/math';
+import { SAMPLE_YARD } from '../../dev/standIns/samplePosition';
+
+/** Invented winding paths of 20 points, spread evenly over a disc. */
+export function samplePaths(centre, count: number, radiusM: number) {
+  const degrees = (east, north) => [
+    centre.lng + east / METRES_PER_DEGREE / Math.cos(toRadians(centre.lat)),
+    centre.lat + north / METRES_PER_DEGREE,
+  ];
+  return range(count).map((index) => {
+    const [away, angle] = [radiusM * Math.sqrt(index / count), index * 2.4];
+    const coordinates: any = range(20).map((step) =>
+      degrees(
+        away * Math.cos(angle) + step * (8 + (index % 20)) * Math.cos(index),
+        away * Math.sin(angle) + step * (8 + (index % 20)) * Math.sin(index) + 20 * Math.sin(step),
+      ),
+    );
+    const lengthM = lineLengthM(coordinates);
+    return locatePath(centre, {
+      sourceId: `way/-${index}`,
+      category: 'paths',
+      kind: 'track',
+      name: null,
+      geometry: { type: 'LineString', coordinates },
+      lengthM,
+      wayIds: [-index],
+      horseAccess: ACCESS_VALUES[index % 4],
+      accessReason: { rule: 'default', kind: 'track' },
+      footAccess: 'allowed',
+      surface: 'gravel',
+      surfaces: [{ surface: 'gravel', lengthM }],
+      terrain: 'easy',
+      routes: [],
+      obstacles: [],
+      noWayThrough: false,
+      dataDate: null,
+      sample: true,
+    });
+  });
+}
+
+export const SAMPLE_LOOP = {
+  geometry: { type: 'LineString', coordinates: [[1.85, 47.55], [1.86, 47.55], [1.86, 47.56], [1.85, 47.55]] },
+  distanceM: 3200,
+  durationS: 1920,
+  approachM: 0,
+  roadShare: 0.2,
+  unstatedShare: 0.7,
+  repeatedShare: 0,
+  surfaces: [{ surface: 'dirt', lengthM: 3200 }],
+  busyRoadM: 0,
+  difficultM: 0,
+  gates: 1,
+  fords: 0,
+  busyCrossings: 0,
+  wayIds: [-1],
+};
+
+export const SAMPLE_VET = {
+  ...SAMPLE_YARD,
+  sourceId: 'node/-1',
+  category: 'vet',
+  categories: ['vet'],
+  name: null,
+  address: null,
+  town: 'Bellefougère',
+  phone: null,
+  equine: false,
+  source: 'Licol sample data',
+  sample: true,
+};
