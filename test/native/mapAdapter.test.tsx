@@ -3,23 +3,50 @@ import { act, render, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform } from 'react-native';
 import { mapDevices } from '../../client/device/phone/mapDevices';
 
-jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker', Polyline: 'Polyline', UrlTile: 'UrlTile' }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Polyline: 'Polyline',
+  UrlTile: 'UrlTile',
+}));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasAndroidMapKey: true } } }));
-jest.mock('expo-file-system', () => ({ Paths: { document: 'file:///documents', join: (...parts) => parts.join('/') } }));
+jest.mock('expo-file-system', () => ({
+  Paths: { document: 'file:///documents', join: (...parts) => parts.join('/') },
+}));
 
 const isAndroid = Platform.OS === 'android';
 const { Surface, Stroke } = mapDevices.map;
 const propsOf = (type) => screen.UNSAFE_getAllByType(type).map(({ props }) => props);
-const closeTo = (figures) => Object.fromEntries(Object.entries(figures).map(([key, value]: any) => [key, expect.closeTo(value, 8)]));
+const closeTo = (figures) =>
+  Object.fromEntries(Object.entries(figures).map(([key, value]: any) => [key, expect.closeTo(value, 8)]));
 
-const CAMERA = boxOf([[1.8, 47.5], [1.9, 47.7]]);
+const CAMERA = boxOf([
+  [1.8, 47.5],
+  [1.9, 47.7],
+]);
 const REGION = { latitude: 47.6, longitude: 1.85, latitudeDelta: 0.2, longitudeDelta: 0.1 };
 
 function renderSurface() {
   const calls = { animateToRegion: jest.fn(), onMoved: jest.fn(), onPress: jest.fn() };
   render(
-    <Surface tileUrl="http://localhost/tiles/{z}/{x}/{y}.png" tileFolder="guest/tiles" online camera={CAMERA} {...calls}>
-      <Stroke points={[[1.8, 47.5], [1.9, 47.6]]} color="blue" width={3} dash={[8, 4]} layer={0} />
+    <Surface
+      tileUrl="http://localhost/tiles/{z}/{x}/{y}.png"
+      tileFolder="guest/tiles"
+      online
+      camera={CAMERA}
+      {...calls}
+    >
+      <Stroke
+        points={[
+          [1.8, 47.5],
+          [1.9, 47.6],
+        ]}
+        color="blue"
+        width={3}
+        dash={[8, 4]}
+        layer={0}
+      />
     </Surface>,
     { createNodeMock: () => calls },
   );
@@ -30,7 +57,11 @@ test('our tiles replace the vendor’s map, and the library never writes to the 
   renderSurface();
   const [stored, served] = propsOf('UrlTile');
   expect(propsOf('MapView')[0].mapType).toBe(isAndroid ? 'none' : 'standard');
-  expect(stored).toMatchObject({ tileCachePath: 'file:///documents/guest/tiles', offlineMode: true, shouldReplaceMapContent: true });
+  expect(stored).toMatchObject({
+    tileCachePath: 'file:///documents/guest/tiles',
+    offlineMode: true,
+    shouldReplaceMapContent: true,
+  });
   expect(served).toMatchObject({ tileSize: 512, maximumNativeZ: 17, offlineMode: false });
   expect(served.tileCachePath).toBeUndefined();
   expect(stored.zIndex).toBeLessThan(served.zIndex);
@@ -55,7 +86,10 @@ test('a dash has the same length on both systems, and is not turned into dots', 
   renderSurface();
   const scale = isAndroid ? PixelRatio.get() : 1;
   expect(propsOf('Polyline')[0]).toMatchObject({
-    coordinates: [{ latitude: 47.5, longitude: 1.8 }, { latitude: 47.6, longitude: 1.9 }],
+    coordinates: [
+      { latitude: 47.5, longitude: 1.8 },
+      { latitude: 47.6, longitude: 1.9 },
+    ],
     lineDashPattern: [8 * scale, 4 * scale],
     lineCap: 'butt',
   });

@@ -8,8 +8,16 @@ import { renderApp } from './renderApp';
 /** Nothing is laid out here, and the map waits for its size and the sheet's. */
 async function layOut() {
   for (let pass = 0; pass < 2; pass++) {
-    const views = screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.onLayout?.name === 'onSizeLayout');
-    await act(async () => views.forEach(({ props }) => props.onLayout({ nativeEvent: { layout: { width: 390, height: props.className?.includes('flex-1') ? 780 : 80 } } })));
+    const views = screen.UNSAFE_root.findAll(
+      ({ type, props }) => type === 'View' && props.onLayout?.name === 'onSizeLayout',
+    );
+    await act(async () =>
+      views.forEach(({ props }) =>
+        props.onLayout({
+          nativeEvent: { layout: { width: 390, height: props.className?.includes('flex-1') ? 780 : 80 } },
+        }),
+      ),
+    );
   }
 }
 
@@ -47,5 +55,7 @@ test('every other map screen renders, and with no map key says why there is no m
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
   fireEvent.press(screen.getByRole('button', { name: 'Add as practitioner' }));
-  await waitFor(() => expect(records.list('practitioners')).toMatchObject([{ name: 'Veterinary practice, Bellefougère' }]));
+  await waitFor(() =>
+    expect(records.list('practitioners')).toMatchObject([{ name: 'Veterinary practice, Bellefougère' }]),
+  );
 });

@@ -72,13 +72,24 @@ test('a loop saved with no signal reaches a second phone whole, and a broken one
   await other.sync();
   expect(other.stores.records.get('savedLoops', id).loop).toEqual(loop);
 
-  const geometry = { type: 'LineString', coordinates: [[0, 0], [0, 91]] };
-  const refused = await rider.put(`/api/saved-loops/${randomUUID()}`, { name: 'Off the map', loop: { ...loop, geometry } });
+  const geometry = {
+    type: 'LineString',
+    coordinates: [
+      [0, 0],
+      [0, 91],
+    ],
+  };
+  const refused = await rider.put(`/api/saved-loops/${randomUUID()}`, {
+    name: 'Off the map',
+    loop: { ...loop, geometry },
+  });
   expect(refused.body.error.fields).toBeDefined();
 });
 
 test('a download cut by the signal goes on after a restart, and then answers offline as the server does', async () => {
-  const { app, tiles, files, areaOf, keep, kept } = await startApp((count) => void (count === 200 && app.setOnline(false)));
+  const { app, tiles, files, areaOf, keep, kept } = await startApp(
+    (count) => void (count === 200 && app.setOnline(false)),
+  );
   const id = await keep();
   await until(() => app.stores.offlineAreas.faults.getState()[id]);
   expect(areaOf(id).share).toBeCloseTo(200 / AREA_TILES, 1);
@@ -93,11 +104,16 @@ test('a download cut by the signal goes on after a restart, and then answers off
   app.setOnline(false);
   await app.reopen();
   const { phone } = app.stores.atlas;
-  const summary = ({ items }) => items.map((path) => [path.sourceId, path.distanceM, path.direction].join()).sort();
+  const summary = ({ items }) =>
+    items.map((path) => [path.sourceId, path.distanceM, path.direction].join()).sort();
   expect(expected.items.length).toBeGreaterThan(10);
   expect(summary(await phone.near(elsewhere))).toEqual(summary(expected));
-  expect((await phone.near({ ...PATHS, category: 'vet', equine: true })).items).toMatchObject([{ name: 'Clinique équine des Fougères' }]);
-  expect((await phone.search('MARECHAL vaucoeur', null)).items).toMatchObject([{ name: 'Maréchalerie de Vaucœur' }]);
+  expect((await phone.near({ ...PATHS, category: 'vet', equine: true })).items).toMatchObject([
+    { name: 'Clinique équine des Fougères' },
+  ]);
+  expect((await phone.search('MARECHAL vaucoeur', null)).items).toMatchObject([
+    { name: 'Maréchalerie de Vaucœur' },
+  ]);
 });
 
 test('areas share tiles, a refresh follows a moved place, and deleting a place frees its area', async () => {
@@ -134,17 +150,28 @@ test('browsing fills a bounded cache, oldest out first, and never pushes out a k
   await kept(await keep());
   const areaFiles = [...files.keys()];
   for (const lng of range(10, 20)) {
-    await app.stores.mapTiles.remember({ box: boxAround({ lat: 45, lng }, 4000), zoom: 15 }, new AbortController().signal);
+    await app.stores.mapTiles.remember(
+      { box: boxAround({ lat: 45, lng }, 4000), zoom: 15 },
+      new AbortController().signal,
+    );
   }
   expect(files.size).toBe(AREA_TILES + MOST_BROWSED_TILES);
   expect(areaFiles.every((file) => files.has(file))).toBe(true);
 
   const cache = createFeatureCache(app.stores);
-  const vet = (index) => ({ sourceId: `sample/${index}`, category: 'vet', name: `Vet ${index}`, lat: 10, lng: 10 });
+  const vet = (index) => ({
+    sourceId: `sample/${index}`,
+    category: 'vet',
+    name: `Vet ${index}`,
+    lat: 10,
+    lng: 10,
+  });
   await cache.remember([vet('oldest')]);
   app.advanceClock(1000);
   await cache.remember(range(MOST_BROWSED_FEATURES).map(vet));
-  expect(await cache.near({ lat: 10, lng: 10, category: 'vet', radius: 10 })).toHaveLength(MOST_BROWSED_FEATURES);
+  expect(await cache.near({ lat: 10, lng: 10, category: 'vet', radius: 10 })).toHaveLength(
+    MOST_BROWSED_FEATURES,
+  );
   expect(await cache.named('oldest')).toEqual([]);
   expect(await cache.near(PATHS)).not.toEqual([]);
 });

@@ -43,7 +43,15 @@ export function samplePaths(centre, count: number, radiusM: number) {
 }
 
 export const SAMPLE_LOOP = {
-  geometry: { type: 'LineString', coordinates: [[1.85, 47.55], [1.86, 47.55], [1.86, 47.56], [1.85, 47.55]] },
+  geometry: {
+    type: 'LineString',
+    coordinates: [
+      [1.85, 47.55],
+      [1.86, 47.55],
+      [1.86, 47.56],
+      [1.85, 47.55],
+    ],
+  },
   distanceM: 3200,
   durationS: 1920,
   approachM: 0,
