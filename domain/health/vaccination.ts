@@ -33,7 +33,7 @@ export interface Standing {
 export const ATTESTED_FIELD = { influenza: 'influenzaAttestedOn', ehv: 'ehvAttestedOn' } as const;
 export type RuledDisease = keyof typeof ATTESTED_FIELD;
 
-export function ruledDiseases(profile: CompetitionProfile | undefined): RuledDisease[] {
+export function ruledDiseases(profile?: Pick<CompetitionProfile, 'ruleSet' | 'needsEhv'>): RuledDisease[] {
   if (!profile?.ruleSet) return [];
   return profile.ruleSet === 'ffe' && profile.needsEhv ? ['influenza', 'ehv'] : ['influenza'];
 }

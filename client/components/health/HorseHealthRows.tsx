@@ -1,3 +1,40 @@
-export function HorseHealthRows(_props: { horseId: string }) {
-  return null;
+import { phaseOn } from '@licol/domain/health/doses';
+import { VERDICTS } from '@licol/domain/health/vaccination';
+import { useTranslation } from 'react-i18next';
+import { useVaccinations } from '../../hooks/health/useVaccinations';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useNow';
+import { useRecordsWhere } from '../../hooks/useRecords';
+import { Tile } from '../kit';
+import { VERDICT_LOOKS } from './looks';
+
+export function HorseHealthRows({ horseId }: { horseId: string }) {
+  const { t } = useTranslation('health');
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const { given, courses } = useVaccinations(horseId);
+  const treatments = useRecordsWhere('treatments', 'horseId', horseId);
+  const count = treatments.filter((treatment) => phaseOn(treatment, today) === 'current').length;
+  const verdict = VERDICTS.find((each) => courses.some(({ standing }) => standing.verdict === each));
+  const last = given[0] ? t('vaccines.last', { day: format.date(given[0].scheduledAt) }) : t('vaccines.none');
+  return (
+    <>
+      <Tile
+        icon="needle"
+        label={t('vaccines.tile')}
+        detail={verdict ? t(`vaccines.verdicts.${verdict}`) : last}
+        tone={verdict && VERDICT_LOOKS[verdict].tone}
+        onPress={() => navigation.navigate('Vaccinations', { horseId })}
+      />
+      <Tile
+        icon="pill"
+        label={t('treatments.title')}
+        detail={count > 0 ? t('treatments.current', { count }) : t('treatments.none')}
+        tone={count > 0 ? 'info' : 'neutral'}
+        onPress={() => navigation.navigate('Treatments', { horseId })}
+      />
+    </>
+  );
 }

@@ -20,7 +20,7 @@ const TEST_DELAY = 5 * SECOND;
 interface ReminderState extends Restrictions {
   permission: Permission;
   upcoming: ScheduledNotice[];
-  /** The phone refused some of the schedule. */
+  /** Some of the plan is not on the phone. */
   failed: boolean;
 }
 
@@ -39,7 +39,13 @@ export async function createReminders(core: Core) {
     failed: false,
   }));
   const matchSchedule = createScheduleMatcher(devices);
-  const { wake: replan, stop } = createLane(applyPlan);
+  const { wake: replan, stop } = createLane(() =>
+    applyPlan().catch((error: unknown) => {
+      state.setState({ failed: true });
+      // The lane tries a failed pass again.
+      throw error;
+    }),
+  );
   let waiting: { since: number; timer: ReturnType<typeof setTimeout> } | undefined;
 
   async function applyPlan() {
@@ -48,6 +54,7 @@ export async function createReminders(core: Core) {
     clearTimeout(waiting?.timer);
     waiting = undefined;
     const access = { permission: await notifications.permission(), ...(await notifications.restrictions()) };
+    state.setState(access);
     const open = tasksAt(core, since);
     const limit = notifications.pendingLimit() - SPARE_SLOTS;
     const plan = planReminders(open, { ...settings.getState(), ...memory.getState(), limit });
@@ -58,11 +65,12 @@ export async function createReminders(core: Core) {
       // An alarm's kind follows the permissions, and iOS ties it to the time zone.
       conditions: [access, open.zone],
     });
-    state.setState({ ...access, upcoming, failed: !!refusal });
-    if (access.permission === 'granted') {
-      // The lane tries a failed pass again.
-      if (refusal) throw refusal;
-    } else if (plan.length > 0 && !memory.getState().asked && system.isInFront()) await askPermission();
+    // A phone may refuse to schedule for as long as notifications are off.
+    const isAllowed = access.permission === 'granted';
+    if (refusal && isAllowed) throw refusal;
+    state.setState({ upcoming, failed: false });
+    if (!isAllowed && plan.length > 0 && !memory.getState().asked && system.isInFront())
+      await askPermission();
   }
 
   async function askPermission() {

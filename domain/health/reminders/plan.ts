@@ -1,5 +1,5 @@
 import { difference, groupBy, sortBy, uniqBy } from 'es-toolkit/array';
-import { addToDay, DAY, MINUTE, momentAt } from '../../common/time';
+import { addToDay, DAY, MINUTE, momentAt, SECOND } from '../../common/time';
 import { doseCalls, dueCalls, visitCalls, type Call } from './calls';
 import { keyOf, type OpenTasks, type Task, type TaskKey } from './tasks';
 

@@ -1,0 +1,92 @@
+import { dayOf } from '@licol/domain/common/time';
+import { invalidFields } from '@licol/domain/common/validation';
+import { competitionProfileSchema, RULE_SETS } from '@licol/domain/health/competitionProfile';
+import { ATTESTED_FIELD, ruledDiseases } from '@licol/domain/health/vaccination';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, FormChoice, FormDate, FormScreen, Section, SwitchRow, Text } from '../../../components/kit';
+import { useVaccinations } from '../../../hooks/health/useVaccinations';
+import { useAppForm } from '../../../hooks/useAppForm';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormat } from '../../../hooks/useFormat';
+import { useToday } from '../../../hooks/useNow';
+import { useStores } from '../../../hooks/useStores';
+
+export function CompetitionFormScreen({ horseId }: { horseId: string }) {
+  const { t } = useTranslation('health');
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const { saveCompetitionProfile } = useStores();
+  const { profile, given } = useVaccinations(horseId);
+
+  const form = useAppForm({
+    schema: competitionProfileSchema,
+    defaultValues: profile ?? competitionProfileSchema.parse({ horseId }),
+    async onSubmit(values, edited) {
+      const ahead = Object.values(ATTESTED_FIELD).find((field) => (values[field] ?? '') > today);
+      if (ahead) throw invalidFields({ [ahead]: t('vaccines.future') });
+      await saveCompetitionProfile(values, edited);
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  const values = useWatch({ control });
+  const needsEhv = useController({ control, name: 'needsEhv' }).field;
+  const ruleSet = values.ruleSet || null;
+
+  const passportFields = ruledDiseases({ ruleSet, needsEhv: !!needsEhv.value }).map((disease) => {
+    const name = ATTESTED_FIELD[disease];
+    const last = given.find(({ diseases }) => diseases.includes(disease));
+    return (
+      <View key={disease} className="gap-2">
+        <FormDate
+          control={control}
+          name={name}
+          label={t(`vaccines.attested.${disease}`)}
+          maximumDay={today}
+          clearable
+        />
+        {last && !values[name] && (
+          <Button
+            small
+            variant="quiet"
+            className="self-start"
+            label={t('vaccines.useLast', { day: format.date(last.scheduledAt) })}
+            onPress={() => form.setValue(name, dayOf(last.scheduledAt, format.zone), { shouldDirty: true })}
+          />
+        )}
+      </View>
+    );
+  });
+
+  return (
+    <FormScreen title={t('vaccines.rules')} form={form}>
+      <FormChoice
+        control={control}
+        name="ruleSet"
+        label={t('vaccines.ruleSet')}
+        hint={t(`vaccines.ruleHints.${ruleSet ?? 'none'}`)}
+        options={[null, ...RULE_SETS].map((value) => ({
+          value,
+          label: t(`vaccines.ruleSets.${value ?? 'none'}`),
+        }))}
+      />
+      {ruleSet === 'ffe' && (
+        <SwitchRow
+          label={t('vaccines.needsEhv')}
+          detail={t('vaccines.needsEhvDetail')}
+          value={!!needsEhv.value}
+          onChange={needsEhv.onChange}
+        />
+      )}
+      {ruleSet && (
+        <Section title={t('vaccines.passport')}>
+          <Text color="subtle">{t('vaccines.passportBody')}</Text>
+          {passportFields}
+        </Section>
+      )}
+    </FormScreen>
+  );
+}

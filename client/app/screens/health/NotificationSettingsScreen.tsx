@@ -1,0 +1,87 @@
+import type { ReminderSettings } from '@licol/domain/health/reminderSettings';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LeadTimesField } from '../../../components/health/LeadTimesField';
+import { NotificationsOffNotice } from '../../../components/health/NotificationsOffNotice';
+import { Button, Card, DateField, IconTile, Notice, Screen, Section, Text } from '../../../components/kit';
+import { useReminderSettings, useReminderState } from '../../../hooks/health/useReminders';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useFormat } from '../../../hooks/useFormat';
+import { useStores } from '../../../hooks/useStores';
+
+const NEXT_SHOWN = 5;
+
+export function NotificationSettingsScreen() {
+  const { t } = useTranslation('health');
+  const { reminders, devices } = useStores();
+  const { done, failed } = useFeedback();
+  const format = useFormat();
+  const { permission, inexact, upcoming } = useReminderState();
+  const { leadMinutes, dueTime } = useReminderSettings();
+  const save = (changes: Partial<ReminderSettings>) => reminders.settings.save(changes).catch(failed);
+  const sendTest = () => reminders.sendTest().then(() => done(t('settings.testSent')), failed);
+
+  return (
+    <Screen title={t('settings.title')}>
+      <NotificationsOffNotice />
+      <Notice
+        tone="info"
+        icon="notifications"
+        message={permission === 'undetermined' && t('settings.notAsked')}
+        action={{ label: t('settings.allow'), onPress: () => reminders.askPermission().catch(failed) }}
+      />
+      {permission === 'granted' && (
+        <>
+          <Notice
+            tone="warning"
+            icon="alarm"
+            message={inexact && t('settings.inexact')}
+            action={{ label: t('settings.allow'), onPress: devices.notifications.openAlarmSettings }}
+          />
+          <Card className="gap-3">
+            <View className="flex-row items-center gap-3">
+              <IconTile name="notifications" tone="brand" />
+              <Text variant="strong" className="flex-1">
+                {t('settings.on')}
+              </Text>
+            </View>
+            <Button small label={t('settings.test')} onPress={sendTest} />
+          </Card>
+        </>
+      )}
+      <Section title={t('settings.appointments')}>
+        <Card>
+          <LeadTimesField
+            value={leadMinutes}
+            onChange={(chosen) => save({ leadMinutes: chosen })}
+            hint={t('settings.leadHint')}
+          />
+        </Card>
+      </Section>
+      <Section title={t('settings.routines')}>
+        <Card>
+          <DateField
+            mode="time"
+            label={t('settings.dueTime')}
+            hint={t('settings.dueHint')}
+            value={dueTime}
+            onChange={(time) => time && save({ dueTime: time })}
+          />
+        </Card>
+      </Section>
+      <Section title={t('settings.next')}>
+        <Card className="gap-3">
+          {upcoming.length === 0 && <Text color="subtle">{t('settings.none')}</Text>}
+          {upcoming.slice(0, NEXT_SHOWN).map(({ id, at, title }) => (
+            <View key={id} accessible>
+              <Text variant="label">{`${format.date(at, 'weekday')} · ${format.time(at)}`}</Text>
+              <Text variant="strong" numberOfLines={2}>
+                {title}
+              </Text>
+            </View>
+          ))}
+        </Card>
+      </Section>
+    </Screen>
+  );
+}
