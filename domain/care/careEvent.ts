@@ -38,3 +38,7 @@ export const careEventSchema = z.object({
 });
 
 export type CareEvent = z.output<typeof careEventSchema> & { id: string; createdAt: string };
+
+/** How many minutes ahead each of an event's reminders comes. */
+export const leadsOf = ({ reminderMinutes, extraReminderMinutes }: CareEvent) =>
+  [reminderMinutes, ...extraReminderMinutes].filter((minutes) => minutes !== null);

@@ -3,10 +3,13 @@ import { derivedId } from '../common/derivedId';
 import { day, id, whole } from '../common/fields';
 import { DISEASES, type CareEvent, type Disease } from './careEvent';
 
-export const ROUTINE_KINDS = ['farrier', 'deworming', 'dentist', 'osteopath', 'vet', ...DISEASES] as const;
+export const ROUTINE_KINDS = ['farrier', 'deworming', 'dentist', 'osteopath', ...DISEASES, 'vet'] as const;
 export const INTERVAL_UNITS = ['weeks', 'months'] as const;
 
 export type RoutineKind = (typeof ROUTINE_KINDS)[number];
+
+/** Most horses do without these. */
+export const RARER_KINDS: readonly RoutineKind[] = ['rabies', 'west_nile', 'strangles', 'vet'];
 
 export const routineSchema = z.object({
   horseId: id,

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { fromCents, toCents } from '../common/money';
 import type { CareEvent } from './careEvent';
 
@@ -34,3 +35,7 @@ export function shareCost(total: string, horses: number): string[] {
     fromCents(Math.floor(cents / horses) + (index < cents % horses ? 1 : 0)),
   );
 }
+
+/** Null when no cost was given. */
+export const totalCost = (events: readonly CareEvent[]) =>
+  events.some(({ cost }) => cost) ? fromCents(sumBy(events, ({ cost }) => toCents(cost ?? '0'))) : null;

@@ -1,30 +1,43 @@
-import type { CareType, Disease } from '@licol/domain/care/careEvent';
-import type { Trade } from '@licol/domain/care/practitioner';
-import { HorsesScreen } from '../screens/care/HorsesScreen';
+import type { RoutineKind } from '@licol/domain/care/routine';
+import type { PractitionerDraft } from '../../hooks/care/usePractitionerForm';
+import type { VisitDraft } from '../../hooks/care/useVisitForm';
+import { AgendaScreen } from '../screens/care/AgendaScreen';
+import { ArchivedHorsesScreen } from '../screens/care/ArchivedHorsesScreen';
+import { CareEventFormScreen } from '../screens/care/CareEventFormScreen';
+import { CareEventScreen } from '../screens/care/CareEventScreen';
+import { HorseDetailScreen } from '../screens/care/HorseDetailScreen';
+import { HorseFormScreen } from '../screens/care/HorseFormScreen';
+import { PractitionerFormScreen } from '../screens/care/PractitionerFormScreen';
+import { PractitionerScreen } from '../screens/care/PractitionerScreen';
+import { PractitionersScreen } from '../screens/care/PractitionersScreen';
+import { RoutinesScreen } from '../screens/care/RoutinesScreen';
+import { VisitDoneScreen } from '../screens/care/VisitDoneScreen';
 import type { ScreenTable } from './screenTable';
 
 export type CareParams = {
-  HorseDetail: { horseId: string };
+  Agenda: undefined;
+  ArchivedHorses: undefined;
+  CareEventForm: (VisitDraft & { eventId?: string }) | undefined;
   CareEvent: { eventId: string };
-  CareEventForm:
-    | {
-        eventId?: string;
-        horseIds?: string[];
-        type?: CareType;
-        practitionerId?: string;
-        status?: 'planned' | 'done';
-        day?: string;
-        diseases?: Disease[];
-      }
-    | undefined;
+  HorseDetail: { horseId: string };
+  HorseForm: { horseId?: string } | undefined;
+  PractitionerForm: (PractitionerDraft & { practitionerId?: string }) | undefined;
+  Practitioner: { practitionerId: string };
   Practitioners: undefined;
-  PractitionerForm: { practitionerId?: string; trade?: Trade } | undefined;
+  Routines: { horseId: string; kind?: RoutineKind };
+  VisitDone: { eventId: string };
 };
 
 export const careScreens: ScreenTable<CareParams> = {
-  HorseDetail: { screen: HorsesScreen, link: 'horses/:horseId' },
-  CareEvent: { screen: HorsesScreen, link: 'care-events/:eventId' },
-  CareEventForm: { screen: HorsesScreen },
-  Practitioners: { screen: HorsesScreen },
-  PractitionerForm: { screen: HorsesScreen },
+  Agenda: { screen: AgendaScreen },
+  ArchivedHorses: { screen: ArchivedHorsesScreen },
+  CareEventForm: { screen: CareEventFormScreen },
+  CareEvent: { screen: CareEventScreen, link: 'care-events/:eventId' },
+  HorseDetail: { screen: HorseDetailScreen, link: 'horses/:horseId' },
+  HorseForm: { screen: HorseFormScreen },
+  PractitionerForm: { screen: PractitionerFormScreen },
+  Practitioner: { screen: PractitionerScreen },
+  Practitioners: { screen: PractitionersScreen },
+  Routines: { screen: RoutinesScreen },
+  VisitDone: { screen: VisitDoneScreen },
 };

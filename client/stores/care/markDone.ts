@@ -6,7 +6,7 @@ import type { Core } from '../core';
 import type { Batch, Records } from '../sync/records';
 import { usualPractitioner } from './practitioners';
 
-type Sources = Pick<Core, 'records' | 'devices'>;
+export type Sources = Pick<Core, 'records' | 'devices'>;
 
 /** The event and those of the other horses in its visit. */
 export function eventsOfVisit(records: Records, event: CareEvent): CareEvent[] {
@@ -17,7 +17,7 @@ export function eventsOfVisit(records: Records, event: CareEvent): CareEvent[] {
 }
 
 /** Care that is done before its time was done now. */
-export function markEventDone(batch: Batch, { devices }: Sources, { id, scheduledAt }: CareEvent) {
+function markEventDone(batch: Batch, { devices }: Sources, { id, scheduledAt }: CareEvent) {
   const now = toInstant(devices.clock.now());
   batch.update('careEvents', id, { status: 'done', scheduledAt: scheduledAt < now ? scheduledAt : now });
 }

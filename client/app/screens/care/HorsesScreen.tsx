@@ -1,11 +1,77 @@
+import { needsOf } from '@licol/domain/care/agenda';
+import { fold } from '@licol/domain/common/text';
+import { toInstant } from '@licol/domain/common/time';
+import { countBy, sortBy } from 'es-toolkit/array';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HeroHeader, HeroScreen } from '../../../components/kit';
+import { HorseCard } from '../../../components/care/HorseCard';
+import { NeedsCard } from '../../../components/care/NeedsCard';
+import { NoHorses } from '../../../components/care/NoHorses';
+import { YardTiles } from '../../../components/care/YardTiles';
+import { DosesToday } from '../../../components/health/DosesToday';
+import { Button, HeroHeader, HeroScreen, IconButton, List, Notice, OfflineBanner, Section, TextField } from '../../../components/kit';
+import { useHorses } from '../../../hooks/care/useHorses';
+import { useYard } from '../../../hooks/care/useYard';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormat } from '../../../hooks/useFormat';
+import { useNow } from '../../../hooks/useNow';
+import { useRefresh } from '../../../hooks/useOutbox';
+import { useUser } from '../../../hooks/useStores';
+
+const NEEDS_SHOWN = 4;
+const SEARCH_FROM = 9;
 
 export function HorsesScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('care');
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const user = useUser();
+  const now = toInstant(useNow());
+  const { horses, archived } = useHorses();
+  const { today, agenda, planned, dues } = useYard();
+  const [search, setSearch] = useState('');
+
+  const hasHorses = horses.length > 0;
+  const { pressing, ...needs } = needsOf(agenda, today, NEEDS_SHOWN);
+  const upcoming = sortBy(planned.filter(({ scheduledAt }) => scheduledAt >= now), ['scheduledAt']);
+  const overdue = countBy(dues.filter(({ state }) => state === 'overdue'), ({ routine }) => routine.horseId);
+  const headline = pressing > 0 ? t('home.pressing', { count: pressing }) : t('home.calm');
+
+  const hero = (
+    <HeroHeader
+      greeting={format.day(today, 'weekday')}
+      name={user?.displayName ?? t('home.guest')}
+      headline={hasHorses ? headline : t('home.promise')}
+      action={hasHorses && <IconButton variant="floating" icon="calendar" label={t('agenda.title')} onPress={() => navigation.navigate('Agenda')} />}
+    >
+      {hasHorses && <NeedsCard {...needs} />}
+    </HeroHeader>
+  );
+  const header = (
+    <>
+      <OfflineBanner />
+      <DosesToday />
+      {hasHorses && (
+        <Section title={t('home.horses')} action={<Button small variant="quiet" icon="add" label={t('home.add')} spokenLabel={t('horse.add')} onPress={() => navigation.navigate('HorseForm')} />} />
+      )}
+      {(horses.length >= SEARCH_FROM || !!search) && (
+        <TextField hideLabel icon="search" label={t('home.search')} placeholder={t('home.search')} autoCorrect={false} value={search} onChangeText={setSearch} />
+      )}
+    </>
+  );
+
   return (
     <HeroScreen>
-      <HeroHeader greeting="Licol" name={t('tabs.Horses')} />
+      <List
+        {...useRefresh()}
+        hero={hero}
+        header={header}
+        items={horses.filter(({ name }) => fold(name).includes(fold(search)))}
+        keyOf={({ id }) => id}
+        renderItem={(horse) => <HorseCard horse={horse} next={upcoming.find(({ horseId }) => horseId === horse.id)} overdue={overdue[horse.id]} />}
+        empty={hasHorses ? <Notice tone="neutral" message={t('home.noMatch')} /> : <NoHorses />}
+        footer={(hasHorses || archived.length > 0) && <YardTiles />}
+      />
     </HeroScreen>
   );
 }

@@ -1,0 +1,80 @@
+import { leadsOf } from '@licol/domain/care/careEvent';
+import { dayOf } from '@licol/domain/common/time';
+import { partition } from 'es-toolkit/array';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Rows } from '../../../components/care/CareRow';
+import { EventHeadline, EventHorseRow } from '../../../components/care/EventHeadline';
+import { FactsCard } from '../../../components/care/FactsCard';
+import { NextVisitOffer } from '../../../components/care/NextVisitOffer';
+import { PractitionerRow } from '../../../components/care/PractitionerRow';
+import { DoseWindowWarning } from '../../../components/health/DoseWindowWarning';
+import { NotificationsOffNotice } from '../../../components/health/NotificationsOffNotice';
+import { EventPapers } from '../../../components/history/EventPapers';
+import { Button, Card, GoneScreen, IconButton, Screen, Section } from '../../../components/kit';
+import { useCareActions } from '../../../hooks/care/useCareActions';
+import { useCareWords } from '../../../hooks/care/useCareWords';
+import { useVisitEvents } from '../../../hooks/care/useVisitEvents';
+import { useLeadLabel } from '../../../hooks/health/useReminders';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormat } from '../../../hooks/useFormat';
+import { useRecord } from '../../../hooks/useRecords';
+
+export function CareEventScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation(['care', 'common']);
+  const navigation = useAppNavigation();
+  const { zone } = useFormat();
+  const words = useCareWords();
+  const leadLabel = useLeadLabel();
+  const { setStatus, remove } = useCareActions();
+  const event = useRecord('careEvents', eventId);
+  const practitioner = useRecord('practitioners', event?.practitionerId);
+  const isPlanned = event?.status === 'planned';
+  // A booked visit is handled as one. Afterwards each horse has its own notes, cost and papers.
+  const [events, others] = partition(useVisitEvents(event), ({ id }) => isPlanned || id === eventId);
+  if (!event) return <GoneScreen title={t('event.title')} />;
+
+  const leads = isPlanned ? leadsOf(event) : [];
+  function deleteEvents() {
+    navigation.goBack();
+    return remove(events);
+  }
+
+  return (
+    <Screen
+      title={t('event.title')}
+      action={<IconButton icon="pencil" label={t('event.edit')} onPress={() => navigation.navigate('CareEventForm', { eventId })} />}
+      footer={isPlanned && <Button icon="checkmark" label={t('event.markDone')} onPress={() => navigation.navigate('VisitDone', { eventId })} />}
+    >
+      <EventHeadline event={event} events={events} />
+      {leads.length > 0 && <NotificationsOffNotice />}
+      {isPlanned && events.map(({ id, horseId, scheduledAt, diseases }) => (
+        <DoseWindowWarning key={id} eventId={id} horseId={horseId} day={dayOf(scheduledAt, zone)} diseases={diseases} />
+      ))}
+      {event.status === 'done' && <NextVisitOffer event={event} events={[...events, ...others]} />}
+      {practitioner && <Card flush><PractitionerRow practitioner={practitioner} /></Card>}
+      <FactsCard
+        facts={[
+          { label: t('event.practitioner'), value: !practitioner && event.practitionerName },
+          { label: t('event.diseases'), value: words.diseases(event.diseases) },
+          { label: t('event.product'), value: event.product, shape: 'short' },
+          { label: t('event.batch'), value: event.batch, shape: 'short' },
+          { label: t('event.reminders'), value: leads.map((minutes) => leadLabel(minutes)).join(', '), shape: 'prose' },
+          { label: t('notes'), value: event.notes, shape: 'prose' },
+        ]}
+      />
+      {others.length > 0 && (
+        <Section title={t('event.sameVisit')}>
+          <Rows>
+            {others.map((other) => <EventHorseRow key={other.id} event={other} onPress={() => navigation.replace('CareEvent', { eventId: other.id })} />)}
+          </Rows>
+        </Section>
+      )}
+      <EventPapers eventId={eventId} horseId={event.horseId} />
+      <View className="flex-row flex-wrap gap-3 pt-2">
+        <Button small variant="quiet" label={t(`event.turn.${event.status}`)} onPress={() => setStatus(events, isPlanned ? 'cancelled' : 'planned')} className="grow" />
+        <Button small variant="destructive" label={t('common:delete')} onPress={deleteEvents} className="grow" />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { DueGroup } from '@licol/domain/care/agenda';
+import type { DueState } from '@licol/domain/care/due';
+import { useTranslation } from 'react-i18next';
+import { useCareActions } from '../../hooks/care/useCareActions';
+import { dotted, useCareWords } from '../../hooks/care/useCareWords';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { Tone } from '../kit';
+import { CareRow, RowAction } from './CareRow';
+import { CARE_ICONS } from './icons';
+
+const STATE_TONES: Record<DueState, Tone> = { overdue: 'danger', soon: 'warning', booked: 'info', fine: 'success' };
+
+/** `ofHorse` is for a horse's own page, where the row gives the interval in place of names. */
+export function DueRow({ group, ofHorse }: { group: DueGroup; ofHorse?: boolean }) {
+  const { t } = useTranslation('care');
+  const navigation = useAppNavigation();
+  const words = useCareWords();
+  const { book, finishDue } = useCareActions();
+  const { first, kinds, care, horseIds } = group;
+  const { routine, state, booking } = first;
+  const { horseId, kind } = routine;
+  const title = kinds.length > 1 ? words.diseases(care.diseases) : t(`kinds.${kind}`);
+  const horses = words.horses(horseIds);
+  const subject = dotted(title, horses);
+
+  function open() {
+    if (ofHorse) navigation.navigate('Routines', { horseId, kind });
+    else if (horseIds.length > 1) book(group);
+    else navigation.navigate('HorseDetail', { horseId });
+  }
+
+  return (
+    <CareRow icon={CARE_ICONS[care.type]} title={title} detail={ofHorse ? words.interval(routine) : horses} status={words.due(first)} tone={STATE_TONES[state]} onPress={open}>
+      {booking ? (
+        <RowAction icon="eye-outline" label={t('actions.view')} subject={subject} onPress={() => navigation.navigate('CareEvent', { eventId: booking.id })} />
+      ) : (
+        <RowAction icon="calendar-outline" label={t('actions.book')} subject={subject} main={state !== 'fine'} onPress={() => book(group)} />
+      )}
+      <RowAction icon="checkmark" label={t('actions.done')} subject={subject} onPress={() => finishDue(group)} />
+    </CareRow>
+  );
+}

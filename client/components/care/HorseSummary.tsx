@@ -1,0 +1,48 @@
+import type { Horse } from '@licol/domain/care/horse';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { dotted, useCareWords } from '../../hooks/care/useCareWords';
+import { useChooseUsual, usePhoneLink, usePractitioners } from '../../hooks/care/usePractitioners';
+import { useArchive } from '../../hooks/care/useRemoval';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Avatar, Button, Card, Notice, Text } from '../kit';
+
+function CallVetButton({ horseId }: { horseId: string }) {
+  const { t } = useTranslation('care');
+  const navigation = useAppNavigation();
+  const phoneLink = usePhoneLink();
+  const chooseUsual = useChooseUsual(horseId);
+  const vet = usePractitioners().usualFor([horseId], 'vet');
+
+  function press() {
+    if (vet?.phone) return phoneLink('tel', vet.phone);
+    return vet ? navigation.navigate('PractitionerForm', { practitionerId: vet.id }) : chooseUsual('vet');
+  }
+
+  return <Button small variant="quiet" icon={vet?.phone ? 'call' : 'call-outline'} label={vet?.phone ? t('book.callName', { name: vet.name }) : t('horse.addVetNumber')} onPress={press} />;
+}
+
+export function HorseSummary({ horse }: { horse: Horse }) {
+  const { t } = useTranslation('care');
+  const words = useCareWords();
+  const { restore } = useArchive(horse);
+  const hasAge = !!(horse.birthDate ?? horse.birthYear);
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={horse.name} photoUrl={horse.photoUrl} size="large" />
+        <View className="flex-1 gap-0.5">
+          <Text variant={horse.name.length > 9 ? 'title' : 'hero'}>{horse.name}</Text>
+          <Text variant="strong">{dotted(t(`sexes.${horse.sex}`), hasAge && words.age(horse))}</Text>
+          {!!horse.breed && <Text variant="caption">{horse.breed}</Text>}
+        </View>
+      </View>
+      <Notice tone="warning" message={horse.allergies && t('horse.allergicTo', { allergies: horse.allergies })} />
+      {horse.archiveReason ? (
+        <Notice tone="neutral" icon="archive" message={t('archive.notice')} action={{ label: t('archive.restore'), onPress: restore }} />
+      ) : (
+        <CallVetButton horseId={horse.id} />
+      )}
+    </Card>
+  );
+}

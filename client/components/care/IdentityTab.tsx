@@ -1,0 +1,49 @@
+import type { Horse } from '@licol/domain/care/horse';
+import { MAIN_TRADES } from '@licol/domain/care/practitioner';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCareWords } from '../../hooks/care/useCareWords';
+import { useChooseUsual, usePractitioners } from '../../hooks/care/usePractitioners';
+import { useArchive } from '../../hooks/care/useRemoval';
+import { useFormat } from '../../hooks/useFormat';
+import { Button, Section } from '../kit';
+import { CareRow, Rows } from './CareRow';
+import { FactsCard } from './FactsCard';
+import { CARE_ICONS } from './icons';
+
+export function IdentityTab({ horse }: { horse: Horse }) {
+  const { t } = useTranslation('care');
+  const format = useFormat();
+  const words = useCareWords();
+  const { usualFor } = usePractitioners();
+  const chooseUsual = useChooseUsual(horse.id);
+  const { archive } = useArchive(horse);
+  const born = horse.birthDate ? format.day(horse.birthDate) : horse.birthYear?.toString();
+
+  return (
+    <View className="gap-3">
+      <FactsCard
+        facts={[
+          { label: t('horse.sex'), value: t(`sexes.${horse.sex}`), shape: 'short' },
+          { label: t('horse.age'), value: words.age(horse), shape: 'short' },
+          { label: t('horse.born'), value: born, shape: 'short' },
+          { label: t('horse.height'), value: !!horse.heightCm && `${horse.heightCm} cm`, shape: 'short' },
+          { label: t('horse.breed'), value: horse.breed, shape: 'short' },
+          { label: t('horse.colour'), value: horse.colour, shape: 'short' },
+          { label: t('horse.microchip'), value: horse.microchipNumber?.replace(/\d{3}(?=\d)/g, '$& ') },
+          { label: t('horse.registryId'), value: horse.registryId },
+          { label: t('horse.ueln'), value: horse.ueln },
+          { label: t('notes'), value: horse.notes, shape: 'prose' },
+        ]}
+      />
+      <Section title={t('book.usual')}>
+        <Rows>
+          {MAIN_TRADES.map((trade) => (
+            <CareRow key={trade} icon={CARE_ICONS[trade]} title={t(`trades.${trade}`)} detail={usualFor([horse.id], trade)?.name ?? t('book.notChosen')} onPress={() => chooseUsual(trade)} />
+          ))}
+        </Rows>
+      </Section>
+      {!horse.archiveReason && <Button small variant="quiet" icon="archive-outline" label={t('archive.action')} onPress={archive} />}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import type { CareEvent } from '@licol/domain/care/careEvent';
+import { nextVisit } from '@licol/domain/care/nextVisit';
+import { useTranslation } from 'react-i18next';
+import { useHorseCare } from '../../hooks/care/useHorseCare';
+import { useHorses } from '../../hooks/care/useHorses';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormat } from '../../hooks/useFormat';
+import { OfferCard } from './OfferCard';
+
+export function NextVisitOffer({ event, events }: { event: CareEvent; events: readonly CareEvent[] }) {
+  const { t } = useTranslation('care');
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const { horses } = useHorses();
+  const care = useHorseCare(event.horseId);
+  const next = nextVisit(event, care.events, care.dues, format.zone);
+  const horseIds = horses.map(({ id }) => id).filter((id) => events.some(({ horseId }) => horseId === id));
+  if (!next || horseIds.length === 0) return null;
+
+  const draft = { ...next, horseIds, time: format.time(event.scheduledAt), practitionerId: event.practitionerId ?? undefined };
+  return (
+    <OfferCard
+      icon="calendar"
+      title={t('event.nextTitle')}
+      body={t('event.nextBody', { day: format.day(next.day, 'full') })}
+      action={{ label: t('event.bookNext'), onPress: () => navigation.navigate('CareEventForm', draft) }}
+    />
+  );
+}

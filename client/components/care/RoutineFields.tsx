@@ -1,0 +1,73 @@
+import { careFor, INTERVAL_UNITS, kindsMetBy, RARER_KINDS } from '@licol/domain/care/routine';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCareWords } from '../../hooks/care/useCareWords';
+import type { RoutinesFormState } from '../../hooks/care/useRoutinesForm';
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useNow';
+import { useRecordsWhere } from '../../hooks/useRecords';
+import { DateField, FormChoice, FormText, IconTile, SwitchRow } from '../kit';
+import { CARE_ICONS } from './icons';
+
+interface Props extends Pick<RoutinesFormState, 'control'> {
+  horseId: string;
+  index: number;
+}
+
+export function RoutineFields({ control, horseId, index }: Props) {
+  const { t } = useTranslation('care');
+  const format = useFormat();
+  const words = useCareWords();
+  const today = useToday();
+  const path = `routines.${index}` as const;
+  const { kind, every, unit } = useWatch({ control, name: path });
+  const { field: active } = useController({ control, name: `${path}.active` });
+  const { field: lastDoneOn, fieldState } = useController({ control, name: `${path}.lastDoneOn` });
+  const intervalState = useController({ control, name: `${path}.every` }).fieldState;
+  const logged = useRecordsWhere('careEvents', 'horseId', horseId)
+    .filter((event) => event.status === 'done' && kindsMetBy(event).includes(kind))
+    .map(({ scheduledAt }) => scheduledAt)
+    .sort()
+    .at(-1);
+  const whenOn = logged && t('routines.lastDoneOn', { day: format.date(logged) });
+
+  function setLastDone(day: string) {
+    lastDoneOn.onChange(day);
+    if (day) active.onChange(true);
+  }
+
+  return (
+    <View role="group" aria-label={t(`kinds.${kind}`)} className="gap-3 rounded-3xl border border-line p-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile name={CARE_ICONS[careFor(kind).type]} tone={active.value ? 'brand' : 'neutral'} />
+        <View className="flex-1">
+          <SwitchRow
+            label={t(`kinds.${kind}`)}
+            detail={active.value ? whenOn : words.interval({ every: Number(every), unit })}
+            value={!!active.value}
+            onChange={active.onChange}
+          />
+        </View>
+      </View>
+      {!logged && (active.value || !RARER_KINDS.includes(kind)) && (
+        <DateField
+          clearable
+          hideLabel={!active.value}
+          label={t('routines.lastDone')}
+          hint={active.value && !lastDoneOn.value ? t('routines.noDateHint') : undefined}
+          error={fieldState.error?.message}
+          maximumDay={today}
+          value={lastDoneOn.value ?? ''}
+          onChange={setLastDone}
+        />
+      )}
+      {(active.value || intervalState.invalid) && (
+        <View className="flex-row gap-2">
+          <FormText control={control} name={`${path}.every`} label={t('routines.every')} keyboardType="number-pad" className="flex-1" />
+          <FormChoice control={control} name={`${path}.unit`} label={t('routines.unit')} options={INTERVAL_UNITS.map((value) => ({ value, label: t(`routines.${value}`) }))} />
+        </View>
+      )}
+    </View>
+  );
+}

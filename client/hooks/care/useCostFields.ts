@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../useStores';
+
+/** Props for a field that takes an amount, and for the choice of how it falls on several horses. */
+export function useCostFields() {
+  const { t } = useTranslation('care');
+  return {
+    input: { unit: useUser()?.currency, keyboardType: 'decimal-pad', icon: 'wallet-outline' } as const,
+    sharing: {
+      label: t('event.costSharing'),
+      options: [
+        { value: false, label: t('event.costEach') },
+        { value: true, label: t('event.costShared') },
+      ],
+    },
+  };
+}

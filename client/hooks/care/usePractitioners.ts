@@ -1,0 +1,46 @@
+import type { CareType } from '@licol/domain/care/careEvent';
+import { numberToDial, type Trade } from '@licol/domain/care/practitioner';
+import { useTranslation } from 'react-i18next';
+import { setUsualPractitioner, usualForHorses } from '../../stores/care/practitioners';
+import { useAppNavigation } from '../useAppNavigation';
+import { useFeedback } from '../useFeedback';
+import { useOpenLink } from '../useOpenLink';
+import { useRecords } from '../useRecords';
+import { useStores } from '../useStores';
+import { byName } from './useHorses';
+
+export function usePractitioners() {
+  const { records } = useStores();
+  const book = byName(useRecords('practitioners'));
+  useRecords('usualPractitioners');
+  return {
+    book,
+    usualFor: (horseIds: readonly string[], type: CareType) => usualForHorses(records, horseIds, type),
+    /** Those of the trade, then the vets, who also do teeth and backs. */
+    ableIn: (trade: Trade) => [
+      ...book.filter((each) => each.trade === trade),
+      ...(trade === 'vet' || trade === 'farrier' ? [] : book.filter((each) => each.trade === 'vet')),
+    ],
+  };
+}
+
+export function usePhoneLink() {
+  const openLink = useOpenLink();
+  return (scheme: 'tel' | 'sms', phone: string) => openLink(`${scheme}:${numberToDial(phone)}`);
+}
+
+export function useChooseUsual(horseId: string) {
+  const { t } = useTranslation('care');
+  const { records } = useStores();
+  const navigation = useAppNavigation();
+  const { ask, failed } = useFeedback();
+  const { ableIn } = usePractitioners();
+
+  return async (trade: Trade) => {
+    const known = ableIn(trade).map(({ id, name }) => ({ answer: id, label: name }));
+    const choices = [...known, { answer: 'new', label: t('book.someoneNew') }, { answer: '', label: t('book.nobody'), destructive: true }];
+    const answer = known.length > 0 ? await ask({ title: t(`trades.${trade}`), icon: 'person', choices }) : 'new';
+    if (answer === 'new') navigation.navigate('PractitionerForm', { trade, horseId });
+    else if (answer !== null) await records.save((batch) => setUsualPractitioner(batch, horseId, trade, answer || null)).catch(failed);
+  };
+}

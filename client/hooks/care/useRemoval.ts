@@ -1,0 +1,32 @@
+import { ARCHIVE_REASONS, type Horse } from '@licol/domain/care/horse';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../useFeedback';
+import { useStores } from '../useStores';
+
+/** Asks first, and resolves to whether the record was deleted. `dropEdits` spares its form a second question. */
+export function useDelete(collection: 'horses' | 'practitioners') {
+  const { t } = useTranslation(['care', 'common']);
+  const { records } = useStores();
+  const { confirm, failed } = useFeedback();
+  return async ({ id, name }: { id: string; name: string }, dropEdits: () => void) => {
+    const question = { title: t('deletion.title', { name }), body: t(`deletion.${collection}`), label: t('common:delete') };
+    if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return false;
+    dropEdits();
+    return records.remove(collection, id).then(() => true, failed);
+  };
+}
+
+export function useArchive({ id, name }: Horse) {
+  const { t } = useTranslation('care');
+  const { records } = useStores();
+  const { ask, failed } = useFeedback();
+  const save = (archiveReason: Horse['archiveReason']) => records.update('horses', id, { archiveReason }).catch(failed);
+  return {
+    restore: () => save(null),
+    async archive() {
+      const choices = ARCHIVE_REASONS.map((answer) => ({ answer, label: t(`archive.reasons.${answer}`) }));
+      const reason = await ask({ title: t('archive.question', { name }), body: t('archive.effect'), icon: 'archive', choices });
+      if (reason) await save(reason);
+    },
+  };
+}

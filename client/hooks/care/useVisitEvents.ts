@@ -1,0 +1,20 @@
+import type { CareEvent } from '@licol/domain/care/careEvent';
+import { eventsOfVisit } from '../../stores/care/markDone';
+import { useRecords } from '../useRecords';
+import { useStores } from '../useStores';
+import { byName } from './useHorses';
+
+/** The events of a visit, each with its horse's name and photo, in the order of those names. */
+export function useVisitEvents(event: CareEvent | undefined) {
+  const { records } = useStores();
+  useRecords('careEvents');
+  const events = event ? eventsOfVisit(records, event) : [];
+  return byName(
+    events.map((each) => {
+      const { name = '', photoUrl } = records.get('horses', each.horseId) ?? {};
+      return { ...each, name, photoUrl };
+    }),
+  );
+}
+
+export type VisitEvent = ReturnType<typeof useVisitEvents>[number];

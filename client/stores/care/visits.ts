@@ -1,0 +1,90 @@
+import type { CareEvent } from '@licol/domain/care/careEvent';
+import type { VisitForm, VisitOutcome } from '@licol/domain/care/forms';
+import { TRADE_FOR } from '@licol/domain/care/practitioner';
+import { shareCost } from '@licol/domain/care/visit';
+import { fold } from '@licol/domain/common/text';
+import { momentAt, toInstant } from '@licol/domain/common/time';
+import { wallClock } from '@licol/domain/history/wallClock';
+import { partition } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
+import type { Batch, Records } from '../sync/records';
+import type { Sources } from './markDone';
+import { setUsualPractitioner, usualForHorses, usualPractitioner } from './practitioners';
+
+const WHO = ['practitionerId', 'practitionerName', 'placeId'] as const;
+
+/** The event's fields that an edit to each of the form's fields changes. */
+const FIELDS_BEHIND = {
+  type: ['type', 'diseases', 'product', 'batch'],
+  day: ['scheduledAt'],
+  time: ['scheduledAt'],
+  practitionerId: WHO,
+  practitionerName: WHO,
+  leads: ['reminderMinutes', 'extraReminderMinutes'],
+  horseIds: ['visitId'],
+  isCostShared: ['cost'],
+  cost: ['cost'],
+  status: ['status'],
+  notes: ['notes'],
+  diseases: ['diseases'],
+  product: ['product'],
+  batch: ['batch'],
+} as const satisfies Record<keyof VisitForm, readonly (keyof CareEvent)[]>;
+
+/** A name that the book lacks is added to it. */
+function practitionerOf(batch: Batch, records: Records, form: VisitForm) {
+  const { practitionerId, practitionerName: name, horseIds, type } = form;
+  if (name === null) return usualForHorses(records, horseIds, type);
+  if (name === '') return undefined;
+  const known = records.get('practitioners', practitionerId) ?? records.list('practitioners').find((each) => fold(each.name) === fold(name));
+  return known ?? { id: batch.create('practitioners', { name, trade: TRADE_FOR[type] }), name, placeId: null };
+}
+
+interface VisitEdit {
+  events: readonly CareEvent[];
+  changes: Partial<VisitForm>;
+}
+
+/** Gives each horse its own event. A horse that is taken off a visit keeps its event, cancelled. */
+export function saveVisit(batch: Batch, { records, devices }: Sources, form: VisitForm, { events, changes }: VisitEdit = { events: [], changes: {} }) {
+  const { horseIds, type, status, notes, cost, leads } = form;
+  const practitioner = practitionerOf(batch, records, form);
+  const shares = cost && form.isCostShared ? shareCost(cost, horseIds.length) : [];
+  const visit = {
+    type,
+    status,
+    notes,
+    scheduledAt: toInstant(momentAt(form.day, form.time, devices.clock.zone())),
+    visitId: events[0]?.visitId ?? (horseIds.length > 1 ? devices.system.newId() : null),
+    practitionerId: practitioner?.id ?? null,
+    practitionerName: practitioner?.name ?? null,
+    placeId: practitioner?.placeId ?? null,
+    reminderMinutes: leads[0] ?? null,
+    extraReminderMinutes: leads.slice(1),
+    ...(type === 'vaccination' ? pick(form, ['diseases', 'product', 'batch']) : { diseases: [], product: null, batch: null }),
+  };
+  const changed = (Object.keys(changes) as (keyof VisitForm)[]).flatMap((name) => FIELDS_BEHIND[name]);
+
+  horseIds.forEach((horseId, index) => {
+    const fields = { ...visit, horseId, cost: shares[index] ?? cost };
+    const event = events.find((each) => each.horseId === horseId);
+    if (event) batch.update('careEvents', event.id, pick(fields, changed));
+    else batch.create('careEvents', fields);
+    if (practitioner && !usualPractitioner(records, horseId, type)) setUsualPractitioner(batch, horseId, TRADE_FOR[type], practitioner.id);
+  });
+  for (const { id, horseId } of events) {
+    if (!horseIds.includes(horseId)) batch.update('careEvents', id, { status: 'cancelled' });
+  }
+}
+
+/** A horse that was not seen has its event cancelled, so its routine stays due. */
+export function finishVisit(batch: Batch, { devices: { clock } }: Sources, events: readonly CareEvent[], { day, seenIds, isCostShared, sharedCost, costs }: VisitOutcome) {
+  const booked = momentAt(day, wallClock(clock.zone()).read(events[0]!.scheduledAt).time, clock.zone());
+  const scheduledAt = toInstant(Math.min(booked, clock.now()));
+  const [seen, missed] = partition(events, ({ id }) => seenIds.includes(id));
+  const shares = sharedCost ? shareCost(sharedCost, seen.length) : [];
+  seen.forEach(({ id }, index) =>
+    batch.update('careEvents', id, { status: 'done', scheduledAt, cost: (isCostShared ? shares[index] : costs[id]) ?? null }),
+  );
+  for (const { id } of missed) batch.update('careEvents', id, { status: 'cancelled' });
+}
