@@ -16,7 +16,9 @@ export interface DueGroup {
   care: Care;
 }
 
-export type AgendaItem = { key: string; day: Day } & ({ visit: Visit; due?: never } | { due: DueGroup; visit?: never });
+export type AgendaItem = { key: string; day: Day } & (
+  { visit: Visit; due?: never } | { due: DueGroup; visit?: never }
+);
 
 export function dueGroupOf(dues: readonly Due[]): DueGroup {
   const first = dues[0]!;
@@ -29,15 +31,33 @@ export function dueGroupOf(dues: readonly Due[]): DueGroup {
 /** Joins a horse's vaccines, then the horses that want the same care. Only pressing care is joined across days. */
 function groupDues(dues: readonly Due[], byDay: boolean): DueGroup[] {
   const when = ({ state, dueOn }: Due) => (byDay || state === 'fine' ? dueOn : state);
-  const byHorse = groupBy(dues, (due) => `${due.routine.horseId} ${careFor(due.routine.kind).type} ${when(due)}`);
-  const byCare = groupBy(Object.values(byHorse), (each) => `${dueGroupOf(each).kinds.join()} ${when(each[0]!)}`);
+  const byHorse = groupBy(
+    dues,
+    (due) => `${due.routine.horseId} ${careFor(due.routine.kind).type} ${when(due)}`,
+  );
+  const byCare = groupBy(
+    Object.values(byHorse),
+    (each) => `${dueGroupOf(each).kinds.join()} ${when(each[0]!)}`,
+  );
   return Object.values(byCare).map((horses) => dueGroupOf(horses.flat()));
 }
 
 /** Visits, and the routines that nobody has booked, soonest first. */
-export function agendaOf(events: readonly CareEvent[], dues: readonly Due[], zone: string, { byDay = false } = {}): AgendaItem[] {
-  const visits = groupVisits(events).map((visit) => ({ key: visit.lead.id, day: wallClock(zone).read(visit.lead.scheduledAt).day, visit }));
-  const unbooked = groupDues(dues.filter(({ booking }) => !booking), byDay).map((due) => ({ key: due.first.routine.id, day: due.first.dueOn, due }));
+export function agendaOf(
+  events: readonly CareEvent[],
+  dues: readonly Due[],
+  zone: string,
+  { byDay = false } = {},
+): AgendaItem[] {
+  const visits = groupVisits(events).map((visit) => ({
+    key: visit.lead.id,
+    day: wallClock(zone).read(visit.lead.scheduledAt).day,
+    visit,
+  }));
+  const unbooked = groupDues(
+    dues.filter(({ booking }) => !booking),
+    byDay,
+  ).map((due) => ({ key: due.first.routine.id, day: due.first.dueOn, due }));
   return sortBy<AgendaItem>([...visits, ...unbooked], ['day']);
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { amount, day, id, optional, text, timeOfDay } from '../common/fields';
 import { bilingual } from '../common/language';
 import type { Day } from '../common/time';
-import { careEventSchema, leadMinutes } from './careEvent';
+import { careEventSchema } from './careEvent';
 import { horseSchema } from './horse';
 import { practitionerSchema } from './practitioner';
 import { routineSchema } from './routine';
@@ -22,14 +22,23 @@ export const horseFormSchema = (today: Day) =>
 
 export const visitFormSchema = (today: Day) =>
   careEventSchema
-    .pick({ type: true, status: true, practitionerId: true, notes: true, cost: true, diseases: true, product: true, batch: true })
+    .pick({
+      type: true,
+      status: true,
+      practitionerId: true,
+      notes: true,
+      cost: true,
+      diseases: true,
+      product: true,
+      batch: true,
+    })
     .extend({
       horseIds: z.array(id).min(1, NO_HORSE),
       day,
       time: timeOfDay,
       /** Null stands for the horses' usual practitioner, and an empty name for nobody. */
       practitionerName: text(0, 120).nullable(),
-      leads: z.array(leadMinutes),
+      leads: z.array(z.number()),
       isCostShared: z.boolean(),
     })
     .refine((visit) => visit.status !== 'done' || visit.day <= today, { error: NOT_YET, path: ['day'] });
@@ -46,7 +55,9 @@ export const visitOutcomeSchema = (today: Day) =>
 export const routinesFormSchema = (today: Day) =>
   z.object({
     routines: z.array(
-      routineSchema.pick({ kind: true, every: true, unit: true, active: true }).extend({ lastDoneOn: optional(dayUpTo(today)) }),
+      routineSchema
+        .pick({ kind: true, every: true, unit: true, active: true })
+        .extend({ lastDoneOn: optional(dayUpTo(today)) }),
     ),
   });
 

@@ -4,7 +4,12 @@ import { dueAfter, type Due } from './due';
 import { kindsMetBy, suggestedInterval, type RoutineKind } from './routine';
 
 /** The visit to offer after a done one. There is none once it has a successor, or for care that does not recur. */
-export function nextVisit(done: CareEvent, horseEvents: readonly CareEvent[], dues: readonly Due[], zone: string) {
+export function nextVisit(
+  done: CareEvent,
+  horseEvents: readonly CareEvent[],
+  dues: readonly Due[],
+  zone: string,
+) {
   const followed = horseEvents
     .filter(({ status, scheduledAt }) => status !== 'cancelled' && scheduledAt > done.scheduledAt)
     .flatMap(kindsMetBy);

@@ -20,16 +20,36 @@ interface Props {
 export function CareRow({ icon, title, detail, status, tone = 'neutral', figure, onPress, children }: Props) {
   return (
     <View className="flex-row items-center gap-1.5 px-3">
-      <Pressable role="button" onPress={() => onPress()} className="min-h-[68px] flex-1 flex-row items-center gap-2.5 py-3 active:opacity-70">
+      <Pressable
+        role="button"
+        onPress={() => onPress()}
+        className="min-h-[68px] flex-1 flex-row items-center gap-2.5 py-3 active:opacity-70"
+      >
         <View className={children ? 'hidden roomy:flex' : 'flex'}>
           <IconTile name={icon} tone={tone} />
         </View>
         <View className="flex-1 pl-0.5">
-          <Text variant="strong" color="ink">{title}</Text>
-          {!!detail && <Text variant="caption" numberOfLines={2}>{detail}</Text>}
-          {!!status && <Text variant="caption" color={TONES[tone].text} style={{ fontWeight: '700' }}>{status}</Text>}
+          <Text variant="strong" color="ink">
+            {title}
+          </Text>
+          {!!detail && (
+            <Text variant="caption" numberOfLines={2}>
+              {detail}
+            </Text>
+          )}
+          {!!status && (
+            <Text variant="caption" color={TONES[tone].text} style={{ fontWeight: '700' }}>
+              {status}
+            </Text>
+          )}
         </View>
-        {figure ? <Text variant="strong" color="ink">{figure}</Text> : !children && <Icon name="chevron-forward" color="muted" />}
+        {figure ? (
+          <Text variant="strong" color="ink">
+            {figure}
+          </Text>
+        ) : (
+          !children && <Icon name="chevron-forward" color="muted" />
+        )}
       </Pressable>
       {children}
     </View>
@@ -56,7 +76,9 @@ export function RowAction({ icon, label, subject, main, onPress }: ActionProps) 
       className={`min-h-[52px] min-w-[50px] items-center justify-center rounded-2xl px-1 active:opacity-70 ${main ? 'bg-ink' : 'bg-hairline'}`}
     >
       <Icon name={icon} size={18} color={color} />
-      <Text variant="strong" color={color} maxFontSizeMultiplier={1.3} style={{ fontSize: 11 }}>{label}</Text>
+      <Text variant="strong" color={color} maxFontSizeMultiplier={1.3} style={{ fontSize: 11 }}>
+        {label}
+      </Text>
     </Pressable>
   );
 }

@@ -8,7 +8,12 @@ import type { Tone } from '../kit';
 import { CareRow, RowAction } from './CareRow';
 import { CARE_ICONS } from './icons';
 
-const STATE_TONES: Record<DueState, Tone> = { overdue: 'danger', soon: 'warning', booked: 'info', fine: 'success' };
+const STATE_TONES: Record<DueState, Tone> = {
+  overdue: 'danger',
+  soon: 'warning',
+  booked: 'info',
+  fine: 'success',
+};
 
 /** `ofHorse` is for a horse's own page, where the row gives the interval in place of names. */
 export function DueRow({ group, ofHorse }: { group: DueGroup; ofHorse?: boolean }) {
@@ -30,13 +35,36 @@ export function DueRow({ group, ofHorse }: { group: DueGroup; ofHorse?: boolean 
   }
 
   return (
-    <CareRow icon={CARE_ICONS[care.type]} title={title} detail={ofHorse ? words.interval(routine) : horses} status={words.due(first)} tone={STATE_TONES[state]} onPress={open}>
+    <CareRow
+      icon={CARE_ICONS[care.type]}
+      title={title}
+      detail={ofHorse ? words.interval(routine) : horses}
+      status={words.due(first)}
+      tone={STATE_TONES[state]}
+      onPress={open}
+    >
       {booking ? (
-        <RowAction icon="eye-outline" label={t('actions.view')} subject={subject} onPress={() => navigation.navigate('CareEvent', { eventId: booking.id })} />
+        <RowAction
+          icon="eye-outline"
+          label={t('actions.view')}
+          subject={subject}
+          onPress={() => navigation.navigate('CareEvent', { eventId: booking.id })}
+        />
       ) : (
-        <RowAction icon="calendar-outline" label={t('actions.book')} subject={subject} main={state !== 'fine'} onPress={() => book(group)} />
+        <RowAction
+          icon="calendar-outline"
+          label={t('actions.book')}
+          subject={subject}
+          main={state !== 'fine'}
+          onPress={() => book(group)}
+        />
       )}
-      <RowAction icon="checkmark" label={t('actions.done')} subject={subject} onPress={() => finishDue(group)} />
+      <RowAction
+        icon="checkmark"
+        label={t('actions.done')}
+        subject={subject}
+        onPress={() => finishDue(group)}
+      />
     </CareRow>
   );
 }

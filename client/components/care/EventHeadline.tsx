@@ -13,9 +13,15 @@ import { CARE_ICONS } from './icons';
 export function EventHorseRow({ event, onPress }: { event: VisitEvent; onPress(): void }) {
   const format = useFormat();
   return (
-    <Pressable role="button" onPress={onPress} className="flex-row items-center gap-3 px-4 py-2.5 active:opacity-70">
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="flex-row items-center gap-3 px-4 py-2.5 active:opacity-70"
+    >
       <Avatar name={event.name} photoUrl={event.photoUrl} size="small" />
-      <Text variant="strong" color="ink" className="flex-1">{event.name}</Text>
+      <Text variant="strong" color="ink" className="flex-1">
+        {event.name}
+      </Text>
       {!!event.cost && <Text variant="value">{format.money(event.cost)}</Text>}
       <Icon name="chevron-forward" color="muted" />
     </Pressable>
@@ -34,17 +40,29 @@ export function EventHeadline({ event, events }: { event: CareEvent; events: Vis
         <View className="flex-row items-center gap-3">
           <IconTile name={CARE_ICONS[event.type]} tone="dark" />
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-            <Text variant="title" role="heading">{t(`types.${event.type}`)}</Text>
-            <View><Badge tone={tone} label={label} /></View>
+            <Text variant="title" role="heading">
+              {t(`types.${event.type}`)}
+            </Text>
+            <View>
+              <Badge tone={tone} label={label} />
+            </View>
           </View>
         </View>
         <View className="flex-row gap-3">
-          <Figure label={t('event.day')} value={upperFirst(format.date(event.scheduledAt, 'full'))} className="flex-1" />
+          <Figure
+            label={t('event.day')}
+            value={upperFirst(format.date(event.scheduledAt, 'full'))}
+            className="flex-1"
+          />
           <Figure label={t('event.time')} value={format.time(event.scheduledAt)} className="items-end" />
         </View>
       </View>
       {events.map((each) => (
-        <EventHorseRow key={each.id} event={each} onPress={() => navigation.navigate('HorseDetail', { horseId: each.horseId })} />
+        <EventHorseRow
+          key={each.id}
+          event={each}
+          onPress={() => navigation.navigate('HorseDetail', { horseId: each.horseId })}
+        />
       ))}
     </Rows>
   );

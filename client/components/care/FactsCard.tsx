@@ -15,9 +15,14 @@ export function FactsCard({ facts }: { facts: Fact[] }) {
   return (
     <Card className="flex-row flex-wrap gap-y-4">
       {known.map(({ label, value, shape }) => (
-        <View key={label} className={`gap-0.5 ${shape === 'short' ? 'min-w-[50%] max-w-full pr-3' : 'w-full'}`}>
+        <View
+          key={label}
+          className={`gap-0.5 ${shape === 'short' ? 'min-w-[50%] max-w-full pr-3' : 'w-full'}`}
+        >
           <Text variant="label">{label}</Text>
-          <Text selectable variant={shape === 'prose' ? 'body' : 'value'}>{value}</Text>
+          <Text selectable variant={shape === 'prose' ? 'body' : 'value'}>
+            {value}
+          </Text>
         </View>
       ))}
     </Card>

@@ -23,8 +23,12 @@ export const HorseCard = memo(function HorseCard({ horse, next, overdue = 0 }: P
       <View className="flex-row items-center gap-3">
         <Avatar name={horse.name} photoUrl={horse.photoUrl} />
         <View className="flex-1 gap-0.5">
-          <Text variant="title" numberOfLines={2}>{horse.name}</Text>
-          <Text variant="caption" numberOfLines={2}>{horse.breed ?? t(`sexes.${horse.sex}`)}</Text>
+          <Text variant="title" numberOfLines={2}>
+            {horse.name}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {horse.breed ?? t(`sexes.${horse.sex}`)}
+          </Text>
           {overdue > 0 && <Badge tone="danger" label={t('home.overdue', { count: overdue })} />}
           {horse.archiveReason && <Badge label={t(`archive.reasons.${horse.archiveReason}`)} />}
         </View>
@@ -32,7 +36,11 @@ export const HorseCard = memo(function HorseCard({ horse, next, overdue = 0 }: P
       </View>
       {!horse.archiveReason && (
         <View className="flex-row items-center gap-2 border-t border-hairline pt-3">
-          <Icon name={next ? CARE_ICONS[next.type] : 'calendar-clear-outline'} size={18} color={next ? 'info' : 'muted'} />
+          <Icon
+            name={next ? CARE_ICONS[next.type] : 'calendar-clear-outline'}
+            size={18}
+            color={next ? 'info' : 'muted'}
+          />
           <Text variant="caption" color={next ? 'ink' : 'subtle'} className="flex-1">
             {next ? dotted(t(`types.${next.type}`), words.moment(next.scheduledAt)) : t('home.nothingBooked')}
           </Text>

@@ -19,7 +19,15 @@ function CallVetButton({ horseId }: { horseId: string }) {
     return vet ? navigation.navigate('PractitionerForm', { practitionerId: vet.id }) : chooseUsual('vet');
   }
 
-  return <Button small variant="quiet" icon={vet?.phone ? 'call' : 'call-outline'} label={vet?.phone ? t('book.callName', { name: vet.name }) : t('horse.addVetNumber')} onPress={press} />;
+  return (
+    <Button
+      small
+      variant="quiet"
+      icon={vet?.phone ? 'call' : 'call-outline'}
+      label={vet?.phone ? t('book.callName', { name: vet.name }) : t('horse.addVetNumber')}
+      onPress={press}
+    />
+  );
 }
 
 export function HorseSummary({ horse }: { horse: Horse }) {
@@ -37,9 +45,17 @@ export function HorseSummary({ horse }: { horse: Horse }) {
           {!!horse.breed && <Text variant="caption">{horse.breed}</Text>}
         </View>
       </View>
-      <Notice tone="warning" message={horse.allergies && t('horse.allergicTo', { allergies: horse.allergies })} />
+      <Notice
+        tone="warning"
+        message={horse.allergies && t('horse.allergicTo', { allergies: horse.allergies })}
+      />
       {horse.archiveReason ? (
-        <Notice tone="neutral" icon="archive" message={t('archive.notice')} action={{ label: t('archive.restore'), onPress: restore }} />
+        <Notice
+          tone="neutral"
+          icon="archive"
+          message={t('archive.notice')}
+          action={{ label: t('archive.restore'), onPress: restore }}
+        />
       ) : (
         <CallVetButton horseId={horse.id} />
       )}

@@ -25,10 +25,27 @@ export function HorsesField({ label, value, onChange, error }: Props) {
     <Field label={label} error={error}>
       <ChipRow label={label}>
         {[...shown, ...archived.filter(isPinned)].map(({ id, name }) => (
-          <Chip key={id} role="checkbox" label={name} chosen={value.includes(id)} onPress={() => onChange(xor(value, [id]))} />
+          <Chip
+            key={id}
+            role="checkbox"
+            label={name}
+            chosen={value.includes(id)}
+            onPress={() => onChange(xor(value, [id]))}
+          />
         ))}
-        {shown.length < horses.length && <Chip label={t('home.more', { count: horses.length - shown.length })} onPress={() => setRoom(Infinity)} />}
-        {horses.length > 2 && !hasAll && <Chip icon="checkmark-done" label={t('agenda.allHorses')} onPress={() => onChange(horses.map(({ id }) => id))} />}
+        {shown.length < horses.length && (
+          <Chip
+            label={t('home.more', { count: horses.length - shown.length })}
+            onPress={() => setRoom(Infinity)}
+          />
+        )}
+        {horses.length > 2 && !hasAll && (
+          <Chip
+            icon="checkmark-done"
+            label={t('agenda.allHorses')}
+            onPress={() => onChange(horses.map(({ id }) => id))}
+          />
+        )}
       </ChipRow>
     </Field>
   );

@@ -39,11 +39,19 @@ export function IdentityTab({ horse }: { horse: Horse }) {
       <Section title={t('book.usual')}>
         <Rows>
           {MAIN_TRADES.map((trade) => (
-            <CareRow key={trade} icon={CARE_ICONS[trade]} title={t(`trades.${trade}`)} detail={usualFor([horse.id], trade)?.name ?? t('book.notChosen')} onPress={() => chooseUsual(trade)} />
+            <CareRow
+              key={trade}
+              icon={CARE_ICONS[trade]}
+              title={t(`trades.${trade}`)}
+              detail={usualFor([horse.id], trade)?.name ?? t('book.notChosen')}
+              onPress={() => chooseUsual(trade)}
+            />
           ))}
         </Rows>
       </Section>
-      {!horse.archiveReason && <Button small variant="quiet" icon="archive-outline" label={t('archive.action')} onPress={archive} />}
+      {!horse.archiveReason && (
+        <Button small variant="quiet" icon="archive-outline" label={t('archive.action')} onPress={archive} />
+      )}
     </View>
   );
 }

@@ -46,9 +46,13 @@ export function MonthCalendar({ day, onChange, itemsByDay }: Props) {
         onPress={() => onChange(dateString)}
         className={`min-h-12 w-full items-center justify-center gap-0.5 rounded-2xl border-2 active:opacity-70 ${ring} ${dateString === day ? 'bg-brand' : 'bg-white'}`}
       >
-        <Text variant="strong" color="ink" maxFontSizeMultiplier={1.3}>{number}</Text>
+        <Text variant="strong" color="ink" maxFontSizeMultiplier={1.3}>
+          {number}
+        </Text>
         <View className="h-2 flex-row gap-0.5">
-          {items.slice(0, MOST_DOTS).map((item) => <View key={item.key} className={`h-2 w-2 rounded-full ${dotLook(item)}`} />)}
+          {items.slice(0, MOST_DOTS).map((item) => (
+            <View key={item.key} className={`h-2 w-2 rounded-full ${dotLook(item)}`} />
+          ))}
         </View>
       </Pressable>
     );
@@ -58,15 +62,27 @@ export function MonthCalendar({ day, onChange, itemsByDay }: Props) {
     <Card flush className="pb-2">
       <View className="flex-row items-center gap-2 p-3">
         <IconButton icon="chevron-back" label={t('agenda.previousMonth')} onPress={turn(-1)} />
-        <Text variant="value" role="heading" className="flex-1 text-center">{upperFirst(format.day(day, 'monthYear'))}</Text>
+        <Text variant="value" role="heading" className="flex-1 text-center">
+          {upperFirst(format.day(day, 'monthYear'))}
+        </Text>
         <IconButton icon="chevron-forward" label={t('agenda.nextMonth')} onPress={turn(1)} />
       </View>
       <View aria-hidden className="flex-row px-[5px] pb-1">
         {[...t('agenda.weekdayInitials')].map((initial, index) => (
-          <Text key={index} variant="label" className="flex-1 text-center">{initial}</Text>
+          <Text key={index} variant="label" className="flex-1 text-center">
+            {initial}
+          </Text>
         ))}
       </View>
-      <Calendar key={firstDay} initialDate={firstDay} firstDay={1} hideExtraDays theme={THEME} customHeader={NoHeader} dayComponent={renderDay} />
+      <Calendar
+        key={firstDay}
+        initialDate={firstDay}
+        firstDay={1}
+        hideExtraDays
+        theme={THEME}
+        customHeader={NoHeader}
+        dayComponent={renderDay}
+      />
     </Card>
   );
 }

@@ -12,11 +12,36 @@ export function NeedsCard({ shown, more }: { shown: AgendaItem[]; more: number }
   const openAgenda = () => navigation.navigate('Agenda');
   return (
     <Rows>
-      {shown.map((item) => <AgendaRow key={item.key} item={item} />)}
-      {shown.length === 0 && <CareRow icon="checkmark-done" tone="success" title={t('home.nothingDue')} detail={t('home.seeAhead')} onPress={openAgenda} />}
+      {shown.map((item) => (
+        <AgendaRow key={item.key} item={item} />
+      ))}
+      {shown.length === 0 && (
+        <CareRow
+          icon="checkmark-done"
+          tone="success"
+          title={t('home.nothingDue')}
+          detail={t('home.seeAhead')}
+          onPress={openAgenda}
+        />
+      )}
       <View className="flex-row flex-wrap gap-2 p-3">
-        {more > 0 && <Button small variant="quiet" label={t('home.more', { count: more })} onPress={openAgenda} className="grow" />}
-        <Button small variant="quiet" icon="add" label={t('actions.addCare')} onPress={() => navigation.navigate('CareEventForm')} className="grow" />
+        {more > 0 && (
+          <Button
+            small
+            variant="quiet"
+            label={t('home.more', { count: more })}
+            onPress={openAgenda}
+            className="grow"
+          />
+        )}
+        <Button
+          small
+          variant="quiet"
+          icon="add"
+          label={t('actions.addCare')}
+          onPress={() => navigation.navigate('CareEventForm')}
+          className="grow"
+        />
       </View>
     </Rows>
   );

@@ -17,7 +17,12 @@ export function NextVisitOffer({ event, events }: { event: CareEvent; events: re
   const horseIds = horses.map(({ id }) => id).filter((id) => events.some(({ horseId }) => horseId === id));
   if (!next || horseIds.length === 0) return null;
 
-  const draft = { ...next, horseIds, time: format.time(event.scheduledAt), practitionerId: event.practitionerId ?? undefined };
+  const draft = {
+    ...next,
+    horseIds,
+    time: format.time(event.scheduledAt),
+    practitionerId: event.practitionerId ?? undefined,
+  };
   return (
     <OfferCard
       icon="calendar"

@@ -11,5 +11,12 @@ export function NoHorses() {
   const addHorse = useMemberAction()(() => navigation.navigate('HorseForm'));
   const online = useOnline();
   if (!useHasSynced() && online) return <LoadingCards />;
-  return <EmptyState icon="horse-variant" title={t('home.emptyTitle')} body={t('home.emptyBody')} action={{ icon: 'add', label: t('horse.add'), onPress: addHorse }} />;
+  return (
+    <EmptyState
+      icon="horse-variant"
+      title={t('home.emptyTitle')}
+      body={t('home.emptyBody')}
+      action={{ icon: 'add', label: t('horse.add'), onPress: addHorse }}
+    />
+  );
 }

@@ -15,7 +15,9 @@ export function OfferCard({ icon, title, body, action }: Props) {
     <View className="gap-3 rounded-3xl border border-brand bg-brand-tint p-4">
       <View className="flex-row items-center gap-3">
         <IconTile name={icon} tone="brand" />
-        <Text variant="value" className="flex-1">{title}</Text>
+        <Text variant="value" className="flex-1">
+          {title}
+        </Text>
       </View>
       <Text>{body}</Text>
       <Button small variant="gold" {...action} />

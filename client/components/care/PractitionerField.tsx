@@ -14,7 +14,8 @@ export function PractitionerField({ control }: Pick<VisitFormState, 'control'>) 
   const [type, horseIds] = useWatch({ control, name: ['type', 'horseIds'] });
   const { field: id } = useController({ control, name: 'practitionerId' });
   const { field: name, fieldState } = useController({ control, name: 'practitionerName' });
-  const chosen = name.value === null ? type && usualFor(horseIds, type) : book.find((each) => each.id === id.value);
+  const chosen =
+    name.value === null ? type && usualFor(horseIds, type) : book.find((each) => each.id === id.value);
   const typed = chosen ? '' : (name.value ?? '');
 
   function choose(practitioner: { id: string | null; name: string }) {
@@ -32,7 +33,11 @@ export function PractitionerField({ control }: Pick<VisitFormState, 'control'>) 
         onChangeText={(text) => choose({ id: null, name: text })}
         error={fieldState.error?.message}
       />
-      <Suggestions items={typed ? book : type ? ableIn(TRADE_FOR[type]).filter((each) => each !== chosen) : []} typed={typed} onPick={choose} />
+      <Suggestions
+        items={typed ? book : type ? ableIn(TRADE_FOR[type]).filter((each) => each !== chosen) : []}
+        typed={typed}
+        onPick={choose}
+      />
     </View>
   );
 }

@@ -5,16 +5,35 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { CareRow, RowAction } from './CareRow';
 import { CARE_ICONS } from './icons';
 
-export function PractitionerRow({ practitioner: { id, name, trade, phone } }: { practitioner: Practitioner }) {
+export function PractitionerRow({
+  practitioner: { id, name, trade, phone },
+}: {
+  practitioner: Practitioner;
+}) {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const phoneLink = usePhoneLink();
   return (
-    <CareRow icon={CARE_ICONS[trade]} title={name} detail={t(`trades.${trade}`)} onPress={() => navigation.navigate('Practitioner', { practitionerId: id })}>
+    <CareRow
+      icon={CARE_ICONS[trade]}
+      title={name}
+      detail={t(`trades.${trade}`)}
+      onPress={() => navigation.navigate('Practitioner', { practitionerId: id })}
+    >
       {!!phone && (
         <>
-          <RowAction icon="chatbubble-outline" label={t('book.text')} subject={name} onPress={() => phoneLink('sms', phone)} />
-          <RowAction icon="call" label={t('book.call')} subject={name} onPress={() => phoneLink('tel', phone)} />
+          <RowAction
+            icon="chatbubble-outline"
+            label={t('book.text')}
+            subject={name}
+            onPress={() => phoneLink('sms', phone)}
+          />
+          <RowAction
+            icon="call"
+            label={t('book.call')}
+            subject={name}
+            onPress={() => phoneLink('tel', phone)}
+          />
         </>
       )}
     </CareRow>

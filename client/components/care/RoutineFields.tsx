@@ -64,8 +64,19 @@ export function RoutineFields({ control, horseId, index }: Props) {
       )}
       {(active.value || intervalState.invalid) && (
         <View className="flex-row gap-2">
-          <FormText control={control} name={`${path}.every`} label={t('routines.every')} keyboardType="number-pad" className="flex-1" />
-          <FormChoice control={control} name={`${path}.unit`} label={t('routines.unit')} options={INTERVAL_UNITS.map((value) => ({ value, label: t(`routines.${value}`) }))} />
+          <FormText
+            control={control}
+            name={`${path}.every`}
+            label={t('routines.every')}
+            keyboardType="number-pad"
+            className="flex-1"
+          />
+          <FormChoice
+            control={control}
+            name={`${path}.unit`}
+            label={t('routines.unit')}
+            options={INTERVAL_UNITS.map((value) => ({ value, label: t(`routines.${value}`) }))}
+          />
         </View>
       )}
     </View>

@@ -13,11 +13,15 @@ interface Props<Item> {
 /** Chips under a free-text field, narrowed by what is typed. */
 export function Suggestions<Item extends { name: string }>({ items, typed, onPick }: Props<Item>) {
   const { t } = useTranslation('care');
-  const shown = items.filter(({ name }) => name !== typed && fold(name).includes(fold(typed))).slice(0, MOST_SHOWN);
+  const shown = items
+    .filter(({ name }) => name !== typed && fold(name).includes(fold(typed)))
+    .slice(0, MOST_SHOWN);
   if (shown.length === 0) return null;
   return (
     <ChipRow scroll label={t('suggestions')}>
-      {shown.map((item, index) => <Chip key={index} label={item.name} onPress={() => onPick(item)} />)}
+      {shown.map((item, index) => (
+        <Chip key={index} label={item.name} onPress={() => onPick(item)} />
+      ))}
     </ChipRow>
   );
 }

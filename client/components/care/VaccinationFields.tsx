@@ -7,19 +7,43 @@ import type { VisitFormState } from '../../hooks/care/useVisitForm';
 import { DoseWindowWarning } from '../health/DoseWindowWarning';
 import { FormChoice, FormText } from '../kit';
 
-export function VaccinationFields({ control, event }: Pick<VisitFormState, 'control'> & { event?: CareEvent }) {
+export function VaccinationFields({
+  control,
+  event,
+}: Pick<VisitFormState, 'control'> & { event?: CareEvent }) {
   const { t } = useTranslation('care');
   const [horseIds, day, diseases = []] = useWatch({ control, name: ['horseIds', 'day', 'diseases'] });
   const events = useVisitEvents(event);
   return (
     <>
-      <FormChoice multiple control={control} name="diseases" label={t('event.diseases')} hint={diseases.length === 0 ? t('event.diseasesHint') : undefined} options={DISEASES.map((value) => ({ value, label: t(`diseases.${value}`) }))} />
-      {!!day && horseIds.map((horseId) => (
-        <DoseWindowWarning key={horseId} horseId={horseId} day={day} diseases={diseases} eventId={events.find((each) => each.horseId === horseId)?.id} />
-      ))}
+      <FormChoice
+        multiple
+        control={control}
+        name="diseases"
+        label={t('event.diseases')}
+        hint={diseases.length === 0 ? t('event.diseasesHint') : undefined}
+        options={DISEASES.map((value) => ({ value, label: t(`diseases.${value}`) }))}
+      />
+      {!!day &&
+        horseIds.map((horseId) => (
+          <DoseWindowWarning
+            key={horseId}
+            horseId={horseId}
+            day={day}
+            diseases={diseases}
+            eventId={events.find((each) => each.horseId === horseId)?.id}
+          />
+        ))}
       <View className="flex-row gap-3">
         <FormText control={control} name="product" label={t('event.product')} className="flex-1" />
-        <FormText control={control} name="batch" label={t('event.batch')} autoCapitalize="characters" autoCorrect={false} className="flex-1" />
+        <FormText
+          control={control}
+          name="batch"
+          label={t('event.batch')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          className="flex-1"
+        />
       </View>
     </>
   );

@@ -26,13 +26,23 @@ export function VisitRow({ visit: { lead, events }, ofHorse }: { visit: Visit; o
       icon={CARE_ICONS[lead.type]}
       title={title}
       detail={ofHorse ? dotted(words.diseases(lead.diseases), lead.practitionerName) : horses}
-      status={isAhead ? words.moment(lead.scheduledAt) : dotted(words.day(lead.scheduledAt), standing !== 'done' && label)}
+      status={
+        isAhead
+          ? words.moment(lead.scheduledAt)
+          : dotted(words.day(lead.scheduledAt), standing !== 'done' && label)
+      }
       tone={standing === 'done' ? 'neutral' : tone}
       figure={cost && format.money(cost)}
       onPress={() => navigation.navigate('CareEvent', { eventId: lead.id })}
     >
       {(standing === 'today' || standing === 'unconfirmed') && (
-        <RowAction icon="checkmark" label={t('actions.done')} subject={dotted(title, horses)} main={!isAhead} onPress={() => finishVisit(lead)} />
+        <RowAction
+          icon="checkmark"
+          label={t('actions.done')}
+          subject={dotted(title, horses)}
+          main={!isAhead}
+          onPress={() => finishVisit(lead)}
+        />
       )}
     </CareRow>
   );

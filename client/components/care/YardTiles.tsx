@@ -13,10 +13,20 @@ export function YardTiles() {
   return (
     <Section title={t('home.yard')}>
       <Tiles>
-        <Tile icon="people-outline" label={t('book.title')} detail={t('book.contacts', { count: contacts })} onPress={() => navigation.navigate('Practitioners')} />
+        <Tile
+          icon="people-outline"
+          label={t('book.title')}
+          detail={t('book.contacts', { count: contacts })}
+          onPress={() => navigation.navigate('Practitioners')}
+        />
         <YardHistoryRows />
         {archived.length > 0 && (
-          <Tile icon="archive-outline" label={t('archive.title')} detail={t('horseCount', { count: archived.length })} onPress={() => navigation.navigate('ArchivedHorses')} />
+          <Tile
+            icon="archive-outline"
+            label={t('archive.title')}
+            detail={t('horseCount', { count: archived.length })}
+            onPress={() => navigation.navigate('ArchivedHorses')}
+          />
         )}
       </Tiles>
     </Section>

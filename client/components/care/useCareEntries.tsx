@@ -19,12 +19,28 @@ export function useCareEntries(horseId: string) {
   if (horse?.archiveReason) return [...ahead, ...past];
 
   const editRoutines = () => navigation.navigate('Routines', { horseId });
-  const routines = section(t('routines.title'), dues, ({ routine }) => routine.id, (due) => <DueRow ofHorse group={dueGroupOf([due])} />);
+  const routines = section(
+    t('routines.title'),
+    dues,
+    ({ routine }) => routine.id,
+    (due) => <DueRow ofHorse group={dueGroupOf([due])} />,
+  );
   const wayToRoutines =
     dues.length > 0 ? (
-      <Button small variant="quiet" icon="options-outline" label={t('routines.edit')} onPress={editRoutines} />
+      <Button
+        small
+        variant="quiet"
+        icon="options-outline"
+        label={t('routines.edit')}
+        onPress={editRoutines}
+      />
     ) : (
-      <OfferCard icon="repeat" title={t('routines.offerTitle')} body={t('routines.offerBody')} action={{ label: t('routines.setUp'), onPress: editRoutines }} />
+      <OfferCard
+        icon="repeat"
+        title={t('routines.offerTitle')}
+        body={t('routines.offerBody')}
+        action={{ label: t('routines.setUp'), onPress: editRoutines }}
+      />
     );
 
   return [...ahead, ...routines, block('routines', wayToRoutines), ...past];

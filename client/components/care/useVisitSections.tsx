@@ -16,7 +16,12 @@ export function useVisitSections(events: readonly CareEvent[], { ofHorse = false
   const [planned, past] = partition(visits, ({ lead }) => lead.status === 'planned');
   const [unconfirmed, upcoming] = partition(planned, ({ lead }) => lead.scheduledAt < now);
   const entries = (title: string, list: Visit[]) =>
-    section(title, list, ({ lead }) => lead.id, (visit) => <VisitRow visit={visit} ofHorse={ofHorse} />);
+    section(
+      title,
+      list,
+      ({ lead }) => lead.id,
+      (visit) => <VisitRow visit={visit} ofHorse={ofHorse} />,
+    );
   return {
     ahead: [...entries(t('sections.unconfirmed'), unconfirmed), ...entries(t('sections.upcoming'), upcoming)],
     past: entries(t('sections.past'), past.reverse()),

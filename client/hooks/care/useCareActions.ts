@@ -17,7 +17,8 @@ export function useCareActions() {
     stores.records.saveUndoable(describe).then((undo) => done(message, undo), failed);
 
   return {
-    book: ({ care, horseIds, first }: DueGroup) => navigation.navigate('CareEventForm', { ...care, horseIds, day: first.dueOn }),
+    book: ({ care, horseIds, first }: DueGroup) =>
+      navigation.navigate('CareEventForm', { ...care, horseIds, day: first.dueOn }),
     finishDue: ({ care, horseIds, kinds, first }: DueGroup) =>
       horseIds.length > 1 || kinds.length > 1
         ? navigation.navigate('CareEventForm', { ...care, horseIds, status: 'done' })
@@ -27,7 +28,9 @@ export function useCareActions() {
         ? navigation.navigate('VisitDone', { eventId: event.id })
         : withUndo(t('toasts.done'), (batch) => markVisitDone(batch, stores, event.id)),
     setStatus: (events: readonly CareEvent[], status: 'planned' | 'cancelled') =>
-      withUndo(t(`toasts.${status}`), (batch) => events.forEach(({ id }) => batch.update('careEvents', id, { status }))),
+      withUndo(t(`toasts.${status}`), (batch) =>
+        events.forEach(({ id }) => batch.update('careEvents', id, { status })),
+      ),
     remove: (events: readonly CareEvent[]) =>
       withUndo(t('toasts.deleted'), (batch) => events.forEach(({ id }) => batch.remove('careEvents', id))),
   };

@@ -23,7 +23,8 @@ export function useCareWords() {
   const today = useToday();
   const horses = useRecords('horses');
 
-  const date = (value: Day, style: 'weekday' | 'short') => format.day(value, value.slice(0, 4) === today.slice(0, 4) ? style : 'medium');
+  const date = (value: Day, style: 'weekday' | 'short') =>
+    format.day(value, value.slice(0, 4) === today.slice(0, 4) ? style : 'medium');
 
   function day(instant: string) {
     const value = dayOf(instant, format.zone);
@@ -35,7 +36,8 @@ export function useCareWords() {
     day,
     moment: (instant: string) => `${day(instant)}, ${format.time(instant)}`,
     interval: ({ every, unit }: Interval) => t(`every.${unit}`, { count: every }),
-    diseases: (diseases: readonly Disease[]) => diseases.map((disease) => t(`diseases.${disease}`)).join(', '),
+    diseases: (diseases: readonly Disease[]) =>
+      diseases.map((disease) => t(`diseases.${disease}`)).join(', '),
     age(horse: Horse) {
       const count = ageOf(horse, today);
       return count === null ? '—' : t('horse.years', { count });
@@ -47,7 +49,8 @@ export function useCareWords() {
     due({ state, dueOn, booking }: Due) {
       if (booking) return t('due.booked', { day: date(dayOf(booking.scheduledAt, format.zone), 'short') });
       const days = daysBetween(today, dueOn);
-      if (state === 'fine' || days < -DAYS_COUNTED) return t(days < 0 ? 'due.lateSince' : 'due.fineUntil', { day: date(dueOn, 'short') });
+      if (state === 'fine' || days < -DAYS_COUNTED)
+        return t(days < 0 ? 'due.lateSince' : 'due.fineUntil', { day: date(dueOn, 'short') });
       return days === 0 ? t('due.today') : t(days < 0 ? 'due.late' : 'due.in', { count: Math.abs(days) });
     },
   };

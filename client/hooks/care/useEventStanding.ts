@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../useFormat';
 import { useNow } from '../useNow';
 
-const TONES = { planned: 'info', today: 'info', unconfirmed: 'warning', done: 'success', cancelled: 'neutral' } as const;
+const TONES = {
+  planned: 'info',
+  today: 'info',
+  unconfirmed: 'warning',
+  done: 'success',
+  cancelled: 'neutral',
+} as const;
 
 function standingOf({ status, scheduledAt }: CareEvent, now: number, zone: string): keyof typeof TONES {
   if (status !== 'planned') return status;

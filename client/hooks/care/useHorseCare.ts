@@ -11,6 +11,9 @@ export function useHorseCare(horseId: string) {
   const profiles = useRecords('competitionProfiles');
   const today = useToday();
   const { zone } = useFormat();
-  const dues = useMemo(() => duesOf({ horses, routines, events, profiles }, today, zone), [horses, routines, events, profiles, today, zone]);
+  const dues = useMemo(
+    () => duesOf({ horses, routines, events, profiles }, today, zone),
+    [horses, routines, events, profiles, today, zone],
+  );
   return { routines, events, dues };
 }

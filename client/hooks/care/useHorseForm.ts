@@ -12,7 +12,8 @@ export function useHorseForm(horse: Horse | undefined) {
     schema: horseFormSchema(useToday()),
     defaultValues: horse ?? { name: '' },
     async onSubmit(values, changes) {
-      if (!horse) return navigation.replace('HorseDetail', { horseId: await records.create('horses', values) });
+      if (!horse)
+        return navigation.replace('HorseDetail', { horseId: await records.create('horses', values) });
       await records.update('horses', horse.id, changes);
       navigation.goBack();
     },

@@ -4,7 +4,10 @@ import { useMemo } from 'react';
 import { useRecords } from '../useRecords';
 
 export const byName = <Named extends { name: string }>(list: readonly Named[]) =>
-  sortBy(list.map((item) => ({ item, key: fold(item.name) })), ['key']).map(({ item }) => item);
+  sortBy(
+    list.map((item) => ({ item, key: fold(item.name) })),
+    ['key'],
+  ).map(({ item }) => item);
 
 export function useHorses() {
   const all = useRecords('horses');

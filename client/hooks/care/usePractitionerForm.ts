@@ -11,11 +11,17 @@ export interface PractitionerDraft {
   horseId?: string;
 }
 
-export function usePractitionerForm(practitioner: Practitioner | undefined, { trade = 'vet', horseId }: PractitionerDraft) {
+export function usePractitionerForm(
+  practitioner: Practitioner | undefined,
+  { trade = 'vet', horseId }: PractitionerDraft,
+) {
   const { records } = useStores();
   const navigation = useAppNavigation();
   const horseIdsOf = (known: Practitioner) =>
-    records.where('usualPractitioners', 'practitionerId', known.id).filter((usual) => usual.trade === known.trade).map((usual) => usual.horseId);
+    records
+      .where('usualPractitioners', 'practitionerId', known.id)
+      .filter((usual) => usual.trade === known.trade)
+      .map((usual) => usual.horseId);
 
   return useAppForm({
     schema: practitionerFormSchema,
@@ -23,7 +29,9 @@ export function usePractitionerForm(practitioner: Practitioner | undefined, { tr
       ? { ...practitioner, usualFor: horseIdsOf(practitioner) }
       : { name: '', trade, phone: '', email: '', notes: '', usualFor: horseId ? [horseId] : [] },
     async onSubmit(values, changes) {
-      await records.save((batch) => savePractitioner(batch, records, values, practitioner && { practitioner, changes }));
+      await records.save((batch) =>
+        savePractitioner(batch, records, values, practitioner && { practitioner, changes }),
+      );
       navigation.goBack();
     },
   });

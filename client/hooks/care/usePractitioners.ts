@@ -38,9 +38,17 @@ export function useChooseUsual(horseId: string) {
 
   return async (trade: Trade) => {
     const known = ableIn(trade).map(({ id, name }) => ({ answer: id, label: name }));
-    const choices = [...known, { answer: 'new', label: t('book.someoneNew') }, { answer: '', label: t('book.nobody'), destructive: true }];
-    const answer = known.length > 0 ? await ask({ title: t(`trades.${trade}`), icon: 'person', choices }) : 'new';
+    const choices = [
+      ...known,
+      { answer: 'new', label: t('book.someoneNew') },
+      { answer: '', label: t('book.nobody'), destructive: true },
+    ];
+    const answer =
+      known.length > 0 ? await ask({ title: t(`trades.${trade}`), icon: 'person', choices }) : 'new';
     if (answer === 'new') navigation.navigate('PractitionerForm', { trade, horseId });
-    else if (answer !== null) await records.save((batch) => setUsualPractitioner(batch, horseId, trade, answer || null)).catch(failed);
+    else if (answer !== null)
+      await records
+        .save((batch) => setUsualPractitioner(batch, horseId, trade, answer || null))
+        .catch(failed);
   };
 }

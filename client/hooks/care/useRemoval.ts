@@ -9,7 +9,11 @@ export function useDelete(collection: 'horses' | 'practitioners') {
   const { records } = useStores();
   const { confirm, failed } = useFeedback();
   return async ({ id, name }: { id: string; name: string }, dropEdits: () => void) => {
-    const question = { title: t('deletion.title', { name }), body: t(`deletion.${collection}`), label: t('common:delete') };
+    const question = {
+      title: t('deletion.title', { name }),
+      body: t(`deletion.${collection}`),
+      label: t('common:delete'),
+    };
     if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return false;
     dropEdits();
     return records.remove(collection, id).then(() => true, failed);
@@ -20,12 +24,18 @@ export function useArchive({ id, name }: Horse) {
   const { t } = useTranslation('care');
   const { records } = useStores();
   const { ask, failed } = useFeedback();
-  const save = (archiveReason: Horse['archiveReason']) => records.update('horses', id, { archiveReason }).catch(failed);
+  const save = (archiveReason: Horse['archiveReason']) =>
+    records.update('horses', id, { archiveReason }).catch(failed);
   return {
     restore: () => save(null),
     async archive() {
       const choices = ARCHIVE_REASONS.map((answer) => ({ answer, label: t(`archive.reasons.${answer}`) }));
-      const reason = await ask({ title: t('archive.question', { name }), body: t('archive.effect'), icon: 'archive', choices });
+      const reason = await ask({
+        title: t('archive.question', { name }),
+        body: t('archive.effect'),
+        icon: 'archive',
+        choices,
+      });
       if (reason) await save(reason);
     },
   };

@@ -26,9 +26,14 @@ export function useVisitOutcomeForm(event: CareEvent, events: readonly CareEvent
       costs: Object.fromEntries(events.map(({ id, cost }) => [id, cost])),
     },
     async onSubmit(outcome) {
-      done(t('toasts.done'), await stores.records.saveUndoable((batch) => finishVisit(batch, stores, events, outcome)));
+      done(
+        t('toasts.done'),
+        await stores.records.saveUndoable((batch) => finishVisit(batch, stores, events, outcome)),
+      );
       // The event's screen offers the next visit.
-      navigation.popTo('CareEvent', { eventId: outcome.seenIds.includes(event.id) ? event.id : outcome.seenIds[0]! });
+      navigation.popTo('CareEvent', {
+        eventId: outcome.seenIds.includes(event.id) ? event.id : outcome.seenIds[0]!,
+      });
     },
   });
 }

@@ -15,7 +15,9 @@ export function useYard() {
   const { zone } = useFormat();
   return useMemo(() => {
     const archivedIds = horses.filter(({ archiveReason }) => archiveReason).map(({ id }) => id);
-    const planned = events.filter(({ status, horseId }) => status === 'planned' && !archivedIds.includes(horseId));
+    const planned = events.filter(
+      ({ status, horseId }) => status === 'planned' && !archivedIds.includes(horseId),
+    );
     const dues = duesOf({ horses, routines, events, profiles }, today, zone);
     return { today, zone, events, planned, dues, agenda: agendaOf(planned, dues, zone) };
   }, [horses, routines, events, profiles, today, zone]);

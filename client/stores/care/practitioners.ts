@@ -33,7 +33,12 @@ interface PractitionerEdit {
 }
 
 /** Booked visits take a new name, and past ones keep the name of their day. */
-export function savePractitioner(batch: Batch, records: Records, form: PractitionerForm, edit?: PractitionerEdit) {
+export function savePractitioner(
+  batch: Batch,
+  records: Records,
+  form: PractitionerForm,
+  edit?: PractitionerEdit,
+) {
   const id = edit?.practitioner.id ?? batch.create('practitioners', form);
   if (edit) batch.update('practitioners', id, edit.changes);
   for (const event of records.where('careEvents', 'practitionerId', id)) {

@@ -6,7 +6,12 @@ import type { Batch } from '../sync/records';
 import type { Sources } from './markDone';
 
 /** Each "last done" becomes a done event, so that the log alone decides due days. Vaccines of one day share one. */
-export function saveRoutines(batch: Batch, { records, devices: { clock } }: Sources, horseId: string, choices: readonly RoutineChoice[]) {
+export function saveRoutines(
+  batch: Batch,
+  { records, devices: { clock } }: Sources,
+  horseId: string,
+  choices: readonly RoutineChoice[],
+) {
   const startedOn = dayOf(clock.now(), clock.zone());
   for (const choice of choices) {
     const id = routineId(horseId, choice.kind);
@@ -14,7 +19,9 @@ export function saveRoutines(batch: Batch, { records, devices: { clock } }: Sour
     else if (choice.active) batch.create('routines', { ...choice, horseId, startedOn }, id);
   }
 
-  const done = choices.flatMap(({ kind, active, lastDoneOn: day }) => (active && day ? { ...careFor(kind), day } : []));
+  const done = choices.flatMap(({ kind, active, lastDoneOn: day }) =>
+    active && day ? { ...careFor(kind), day } : [],
+  );
   for (const cares of Object.values(groupBy(done, ({ type, day }) => type + day))) {
     const { type, day } = cares[0]!;
     batch.create('careEvents', {

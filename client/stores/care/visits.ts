@@ -36,8 +36,12 @@ function practitionerOf(batch: Batch, records: Records, form: VisitForm) {
   const { practitionerId, practitionerName: name, horseIds, type } = form;
   if (name === null) return usualForHorses(records, horseIds, type);
   if (name === '') return undefined;
-  const known = records.get('practitioners', practitionerId) ?? records.list('practitioners').find((each) => fold(each.name) === fold(name));
-  return known ?? { id: batch.create('practitioners', { name, trade: TRADE_FOR[type] }), name, placeId: null };
+  const known =
+    records.get('practitioners', practitionerId) ??
+    records.list('practitioners').find((each) => fold(each.name) === fold(name));
+  return (
+    known ?? { id: batch.create('practitioners', { name, trade: TRADE_FOR[type] }), name, placeId: null }
+  );
 }
 
 interface VisitEdit {
@@ -46,7 +50,12 @@ interface VisitEdit {
 }
 
 /** Gives each horse its own event. A horse that is taken off a visit keeps its event, cancelled. */
-export function saveVisit(batch: Batch, { records, devices }: Sources, form: VisitForm, { events, changes }: VisitEdit = { events: [], changes: {} }) {
+export function saveVisit(
+  batch: Batch,
+  { records, devices }: Sources,
+  form: VisitForm,
+  { events, changes }: VisitEdit = { events: [], changes: {} },
+) {
   const { horseIds, type, status, notes, cost, leads } = form;
   const practitioner = practitionerOf(batch, records, form);
   const shares = cost && form.isCostShared ? shareCost(cost, horseIds.length) : [];
@@ -61,7 +70,9 @@ export function saveVisit(batch: Batch, { records, devices }: Sources, form: Vis
     placeId: practitioner?.placeId ?? null,
     reminderMinutes: leads[0] ?? null,
     extraReminderMinutes: leads.slice(1),
-    ...(type === 'vaccination' ? pick(form, ['diseases', 'product', 'batch']) : { diseases: [], product: null, batch: null }),
+    ...(type === 'vaccination'
+      ? pick(form, ['diseases', 'product', 'batch'])
+      : { diseases: [], product: null, batch: null }),
   };
   const changed = (Object.keys(changes) as (keyof VisitForm)[]).flatMap((name) => FIELDS_BEHIND[name]);
 
@@ -70,7 +81,8 @@ export function saveVisit(batch: Batch, { records, devices }: Sources, form: Vis
     const event = events.find((each) => each.horseId === horseId);
     if (event) batch.update('careEvents', event.id, pick(fields, changed));
     else batch.create('careEvents', fields);
-    if (practitioner && !usualPractitioner(records, horseId, type)) setUsualPractitioner(batch, horseId, TRADE_FOR[type], practitioner.id);
+    if (practitioner && !usualPractitioner(records, horseId, type))
+      setUsualPractitioner(batch, horseId, TRADE_FOR[type], practitioner.id);
   });
   for (const { id, horseId } of events) {
     if (!horseIds.includes(horseId)) batch.update('careEvents', id, { status: 'cancelled' });
@@ -78,13 +90,22 @@ export function saveVisit(batch: Batch, { records, devices }: Sources, form: Vis
 }
 
 /** A horse that was not seen has its event cancelled, so its routine stays due. */
-export function finishVisit(batch: Batch, { devices: { clock } }: Sources, events: readonly CareEvent[], { day, seenIds, isCostShared, sharedCost, costs }: VisitOutcome) {
+export function finishVisit(
+  batch: Batch,
+  { devices: { clock } }: Sources,
+  events: readonly CareEvent[],
+  { day, seenIds, isCostShared, sharedCost, costs }: VisitOutcome,
+) {
   const booked = momentAt(day, wallClock(clock.zone()).read(events[0]!.scheduledAt).time, clock.zone());
   const scheduledAt = toInstant(Math.min(booked, clock.now()));
   const [seen, missed] = partition(events, ({ id }) => seenIds.includes(id));
   const shares = sharedCost ? shareCost(sharedCost, seen.length) : [];
   seen.forEach(({ id }, index) =>
-    batch.update('careEvents', id, { status: 'done', scheduledAt, cost: (isCostShared ? shares[index] : costs[id]) ?? null }),
+    batch.update('careEvents', id, {
+      status: 'done',
+      scheduledAt,
+      cost: (isCostShared ? shares[index] : costs[id]) ?? null,
+    }),
   );
   for (const { id } of missed) batch.update('careEvents', id, { status: 'cancelled' });
 }

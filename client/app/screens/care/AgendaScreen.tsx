@@ -41,17 +41,34 @@ export function AgendaScreen() {
       ...(isMonth && { day, status: day < today ? 'done' : 'planned' }),
     });
 
-  const listed = groupBy(items.filter((item) => !isMonth || item.day === day), (item) => headingFor(item.day));
-  const entries = Object.entries(listed).flatMap(([heading, group]) => section(heading, group, ({ key }) => key, (item) => <AgendaRow item={item} />));
+  const listed = groupBy(
+    items.filter((item) => !isMonth || item.day === day),
+    (item) => headingFor(item.day),
+  );
+  const entries = Object.entries(listed).flatMap(([heading, group]) =>
+    section(
+      heading,
+      group,
+      ({ key }) => key,
+      (item) => <AgendaRow item={item} />,
+    ),
+  );
   const add = { label: t('actions.addCare'), onPress: addCare };
   const header = (
     <>
-      <Segments options={VIEWS.map((value) => ({ value, label: t(`agenda.${value}`) }))} value={view} onChange={setView} />
+      <Segments
+        options={VIEWS.map((value) => ({ value, label: t(`agenda.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
       {horses.length > 1 && (
         <ChoiceChips
           scroll
           label={t('event.horses')}
-          options={[{ value: undefined, label: t('agenda.allHorses') }, ...horses.map(({ id, name }) => ({ value: id, label: name }))]}
+          options={[
+            { value: undefined, label: t('agenda.allHorses') },
+            ...horses.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
           value={horseId}
           onChange={(value) => setFilter({ horseId: value, type })}
         />
@@ -59,21 +76,35 @@ export function AgendaScreen() {
       <ChoiceChips
         scroll
         label={t('event.type')}
-        options={[{ value: undefined, label: t('agenda.allCare') }, ...CARE_TYPES.map((value) => ({ value, label: t(`types.${value}`), icon: CARE_ICONS[value] }))]}
+        options={[
+          { value: undefined, label: t('agenda.allCare') },
+          ...CARE_TYPES.map((value) => ({ value, label: t(`types.${value}`), icon: CARE_ICONS[value] })),
+        ]}
         value={type}
         onChange={(value) => setFilter({ horseId, type: value })}
       />
-      {isMonth && <MonthCalendar day={day} onChange={setDay} itemsByDay={groupBy(items, (item) => item.day)} />}
+      {isMonth && (
+        <MonthCalendar day={day} onChange={setDay} itemsByDay={groupBy(items, (item) => item.day)} />
+      )}
     </>
   );
   const empty = isMonth ? (
     <Notice tone="neutral" icon="calendar-clear-outline" message={t('agenda.emptyDay')} action={add} />
   ) : (
-    <EmptyState icon="calendar-clear-outline" title={t('agenda.emptyTitle')} body={t('agenda.emptyBody')} action={add} />
+    <EmptyState
+      icon="calendar-clear-outline"
+      title={t('agenda.emptyTitle')}
+      body={t('agenda.emptyBody')}
+      action={add}
+    />
   );
 
   return (
-    <Screen title={t('agenda.title')} scroll={false} action={<IconButton variant="dark" icon="add" {...add} />}>
+    <Screen
+      title={t('agenda.title')}
+      scroll={false}
+      action={<IconButton variant="dark" icon="add" {...add} />}
+    >
       <SectionedList header={header} entries={entries} empty={empty} />
     </Screen>
   );

@@ -11,7 +11,9 @@ export function ArchivedHorsesScreen() {
         items={useHorses().archived}
         keyOf={({ id }) => id}
         renderItem={(horse) => <HorseCard horse={horse} />}
-        empty={<EmptyState icon="archive-outline" title={t('archive.emptyTitle')} body={t('archive.emptyBody')} />}
+        empty={
+          <EmptyState icon="archive-outline" title={t('archive.emptyTitle')} body={t('archive.emptyBody')} />
+        }
       />
     </Screen>
   );

@@ -44,20 +44,44 @@ function CareEventForm({ eventId, ...draft }: Props) {
 
   return (
     <FormScreen title={t(event ? 'event.edit' : 'actions.addCare')} form={form}>
-      {!event && <Segments options={NEW_STATUSES.map((value) => ({ value, label: t(`event.as.${value}`) }))} value={status} onChange={chooseStatus} />}
-      <FormChoice control={control} name="type" label={t('event.type')} options={CARE_TYPES.map((value) => ({ value, label: t(`types.${value}`), icon: CARE_ICONS[value] }))} />
+      {!event && (
+        <Segments
+          options={NEW_STATUSES.map((value) => ({ value, label: t(`event.as.${value}`) }))}
+          value={status}
+          onChange={chooseStatus}
+        />
+      )}
+      <FormChoice
+        control={control}
+        name="type"
+        label={t('event.type')}
+        options={CARE_TYPES.map((value) => ({ value, label: t(`types.${value}`), icon: CARE_ICONS[value] }))}
+      />
       {horses.length > 1 && (!event || status === 'planned') && (
-        <HorsesField label={t('event.horses')} value={horseIds.value} onChange={horseIds.onChange} error={horsesState.error?.message} />
+        <HorsesField
+          label={t('event.horses')}
+          value={horseIds.value}
+          onChange={horseIds.onChange}
+          error={horsesState.error?.message}
+        />
       )}
       <View className="flex-row gap-3">
-        <FormDate control={control} name="day" label={t('event.day')} maximumDay={status === 'done' ? today : undefined} className="flex-[4]" />
+        <FormDate
+          control={control}
+          name="day"
+          label={t('event.day')}
+          maximumDay={status === 'done' ? today : undefined}
+          className="flex-[4]"
+        />
         <FormDate control={control} name="time" mode="time" label={t('event.time')} className="flex-[3]" />
       </View>
       <PractitionerField control={control} />
       {type === 'vaccination' && <VaccinationFields control={control} event={event} />}
       {status === 'planned' && <LeadTimesField value={leads.value} onChange={leads.onChange} />}
       <FormText {...cost.input} control={control} name="cost" label={t('event.cost')} />
-      {horseIds.value.length > 1 && !!typedCost && <FormChoice {...cost.sharing} hideLabel control={control} name="isCostShared" />}
+      {horseIds.value.length > 1 && !!typedCost && (
+        <FormChoice {...cost.sharing} hideLabel control={control} name="isCostShared" />
+      )}
       <FormText multiline control={control} name="notes" label={t('notes')} />
     </FormScreen>
   );

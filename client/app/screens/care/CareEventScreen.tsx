@@ -43,37 +43,84 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
   return (
     <Screen
       title={t('event.title')}
-      action={<IconButton icon="pencil" label={t('event.edit')} onPress={() => navigation.navigate('CareEventForm', { eventId })} />}
-      footer={isPlanned && <Button icon="checkmark" label={t('event.markDone')} onPress={() => navigation.navigate('VisitDone', { eventId })} />}
+      action={
+        <IconButton
+          icon="pencil"
+          label={t('event.edit')}
+          onPress={() => navigation.navigate('CareEventForm', { eventId })}
+        />
+      }
+      footer={
+        isPlanned && (
+          <Button
+            icon="checkmark"
+            label={t('event.markDone')}
+            onPress={() => navigation.navigate('VisitDone', { eventId })}
+          />
+        )
+      }
     >
       <EventHeadline event={event} events={events} />
       {leads.length > 0 && <NotificationsOffNotice />}
-      {isPlanned && events.map(({ id, horseId, scheduledAt, diseases }) => (
-        <DoseWindowWarning key={id} eventId={id} horseId={horseId} day={dayOf(scheduledAt, zone)} diseases={diseases} />
-      ))}
+      {isPlanned &&
+        events.map(({ id, horseId, scheduledAt, diseases }) => (
+          <DoseWindowWarning
+            key={id}
+            eventId={id}
+            horseId={horseId}
+            day={dayOf(scheduledAt, zone)}
+            diseases={diseases}
+          />
+        ))}
       {event.status === 'done' && <NextVisitOffer event={event} events={[...events, ...others]} />}
-      {practitioner && <Card flush><PractitionerRow practitioner={practitioner} /></Card>}
+      {practitioner && (
+        <Card flush>
+          <PractitionerRow practitioner={practitioner} />
+        </Card>
+      )}
       <FactsCard
         facts={[
           { label: t('event.practitioner'), value: !practitioner && event.practitionerName },
           { label: t('event.diseases'), value: words.diseases(event.diseases) },
           { label: t('event.product'), value: event.product, shape: 'short' },
           { label: t('event.batch'), value: event.batch, shape: 'short' },
-          { label: t('event.reminders'), value: leads.map((minutes) => leadLabel(minutes)).join(', '), shape: 'prose' },
+          {
+            label: t('event.reminders'),
+            value: leads.map((minutes) => leadLabel(minutes)).join(', '),
+            shape: 'prose',
+          },
           { label: t('notes'), value: event.notes, shape: 'prose' },
         ]}
       />
       {others.length > 0 && (
         <Section title={t('event.sameVisit')}>
           <Rows>
-            {others.map((other) => <EventHorseRow key={other.id} event={other} onPress={() => navigation.replace('CareEvent', { eventId: other.id })} />)}
+            {others.map((other) => (
+              <EventHorseRow
+                key={other.id}
+                event={other}
+                onPress={() => navigation.replace('CareEvent', { eventId: other.id })}
+              />
+            ))}
           </Rows>
         </Section>
       )}
       <EventPapers eventId={eventId} horseId={event.horseId} />
       <View className="flex-row flex-wrap gap-3 pt-2">
-        <Button small variant="quiet" label={t(`event.turn.${event.status}`)} onPress={() => setStatus(events, isPlanned ? 'cancelled' : 'planned')} className="grow" />
-        <Button small variant="destructive" label={t('common:delete')} onPress={deleteEvents} className="grow" />
+        <Button
+          small
+          variant="quiet"
+          label={t(`event.turn.${event.status}`)}
+          onPress={() => setStatus(events, isPlanned ? 'cancelled' : 'planned')}
+          className="grow"
+        />
+        <Button
+          small
+          variant="destructive"
+          label={t('common:delete')}
+          onPress={deleteEvents}
+          className="grow"
+        />
       </View>
     </Screen>
   );

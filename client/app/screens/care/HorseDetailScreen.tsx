@@ -8,7 +8,15 @@ import { DosesToday } from '../../../components/health/DosesToday';
 import { HorseHealthRows } from '../../../components/health/HorseHealthRows';
 import { NotificationsOffNotice } from '../../../components/health/NotificationsOffNotice';
 import { HorseHistoryRows } from '../../../components/history/HorseHistoryRows';
-import { Button, GoneScreen, IconButton, OfflineBanner, Screen, Segments, Tiles } from '../../../components/kit';
+import {
+  Button,
+  GoneScreen,
+  IconButton,
+  OfflineBanner,
+  Screen,
+  Segments,
+  Tiles,
+} from '../../../components/kit';
 import { HorseRides } from '../../../components/rides/HorseRides';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRecord } from '../../../hooks/useRecords';
@@ -30,12 +38,20 @@ export function HorseDetailScreen({ horseId }: { horseId: string }) {
       <HorseRides horseId={horseId} />
     </Tiles>
   );
-  const entries = { care, records: [block('records', records)], identity: [block('identity', <IdentityTab horse={horse} />)] };
+  const entries = {
+    care,
+    records: [block('records', records)],
+    identity: [block('identity', <IdentityTab horse={horse} />)],
+  };
   const header = (
     <>
       <OfflineBanner />
       <HorseSummary horse={horse} />
-      <Segments options={TABS.map((value) => ({ value, label: t(`horse.tabs.${value}`) }))} value={tab} onChange={setTab} />
+      <Segments
+        options={TABS.map((value) => ({ value, label: t(`horse.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
       {tab === 'care' && <NotificationsOffNotice />}
       {tab === 'care' && <DosesToday horseId={horseId} />}
     </>
@@ -45,8 +61,23 @@ export function HorseDetailScreen({ horseId }: { horseId: string }) {
     <Screen
       title={horse.name}
       scroll={false}
-      action={<IconButton icon="pencil" label={t('horse.edit')} onPress={() => navigation.navigate('HorseForm', { horseId })} />}
-      footer={tab === 'care' && !horse.archiveReason && <Button icon="add" label={t('actions.addCare')} onPress={() => navigation.navigate('CareEventForm', { horseIds: [horseId] })} />}
+      action={
+        <IconButton
+          icon="pencil"
+          label={t('horse.edit')}
+          onPress={() => navigation.navigate('HorseForm', { horseId })}
+        />
+      }
+      footer={
+        tab === 'care' &&
+        !horse.archiveReason && (
+          <Button
+            icon="add"
+            label={t('actions.addCare')}
+            onPress={() => navigation.navigate('CareEventForm', { horseIds: [horseId] })}
+          />
+        )
+      }
     >
       <SectionedList header={header} entries={entries[tab]} />
     </Screen>

@@ -4,7 +4,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Suggestions } from '../../../components/care/Suggestions';
-import { Button, FormChoice, FormDate, FormScreen, FormText, IconButton, PhotoField } from '../../../components/kit';
+import {
+  Button,
+  FormChoice,
+  FormDate,
+  FormScreen,
+  FormText,
+  IconButton,
+  PhotoField,
+} from '../../../components/kit';
 import { useHorseForm } from '../../../hooks/care/useHorseForm';
 import { useDelete } from '../../../hooks/care/useRemoval';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -32,7 +40,9 @@ export function HorseFormScreen({ horseId }: { horseId?: string }) {
     <View className="gap-2">
       <FormText control={control} name={name} label={t(`horse.${name}`)} />
       <Suggestions
-        items={t(`suggested.${name}`).split(', ').map((each) => ({ name: each }))}
+        items={t(`suggested.${name}`)
+          .split(', ')
+          .map((each) => ({ name: each }))}
         typed={values[name] ?? ''}
         onPick={(picked) => setValue(name, picked.name, EDITED)}
       />
@@ -44,28 +54,92 @@ export function HorseFormScreen({ horseId }: { horseId?: string }) {
     <FormScreen
       title={t(horse ? 'horse.edit' : 'horse.new')}
       form={form}
-      action={horse && <IconButton icon="trash-outline" label={t('horse.delete')} onPress={() => remove(horse)} />}
+      action={
+        horse && <IconButton icon="trash-outline" label={t('horse.delete')} onPress={() => remove(horse)} />
+      }
     >
-      <PhotoField name={values.name || '?'} photoUrl={values.photoUrl} onChange={(photoUrl) => setValue('photoUrl', photoUrl, EDITED)} />
-      <FormText control={control} name="name" label={t('name')} icon="horse-variant" autoCapitalize="words" autoCorrect={false} />
-      <FormChoice control={control} name="sex" label={t('horse.sex')} options={SEXES.map((value) => ({ value, label: t(`sexes.${value}`) }))} />
+      <PhotoField
+        name={values.name || '?'}
+        photoUrl={values.photoUrl}
+        onChange={(photoUrl) => setValue('photoUrl', photoUrl, EDITED)}
+      />
+      <FormText
+        control={control}
+        name="name"
+        label={t('name')}
+        icon="horse-variant"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormChoice
+        control={control}
+        name="sex"
+        label={t('horse.sex')}
+        options={SEXES.map((value) => ({ value, label: t(`sexes.${value}`) }))}
+      />
       <View className="flex-row gap-3">
-        {!values.birthDate && <FormText control={control} name="birthYear" label={t('horse.birthYear')} keyboardType="number-pad" className="flex-1" />}
-        <FormDate clearable control={control} name="birthDate" label={t(values.birthDate ? 'horse.birthDate' : 'horse.orBirthDate')} maximumDay={today} className="flex-1" />
+        {!values.birthDate && (
+          <FormText
+            control={control}
+            name="birthYear"
+            label={t('horse.birthYear')}
+            keyboardType="number-pad"
+            className="flex-1"
+          />
+        )}
+        <FormDate
+          clearable
+          control={control}
+          name="birthDate"
+          label={t(values.birthDate ? 'horse.birthDate' : 'horse.orBirthDate')}
+          maximumDay={today}
+          className="flex-1"
+        />
       </View>
       {suggested('breed')}
       {suggested('colour')}
-      <FormText control={control} name="microchipNumber" label={t('horse.microchip')} icon="hardware-chip-outline" keyboardType="number-pad" />
-      <FormText {...code} name="registryId" label={t('horse.registryId')} hint={t('horse.registryHint')} icon="document-text-outline" />
+      <FormText
+        control={control}
+        name="microchipNumber"
+        label={t('horse.microchip')}
+        icon="hardware-chip-outline"
+        keyboardType="number-pad"
+      />
+      <FormText
+        {...code}
+        name="registryId"
+        label={t('horse.registryId')}
+        hint={t('horse.registryHint')}
+        icon="document-text-outline"
+      />
       {showsAll ? (
         <>
-          <FormText {...code} name="ueln" label={t('horse.ueln')} hint={t('horse.uelnHint')} icon="globe-outline" />
-          <FormText control={control} name="heightCm" label={t('horse.height')} icon="resize-outline" unit="cm" keyboardType="number-pad" />
+          <FormText
+            {...code}
+            name="ueln"
+            label={t('horse.ueln')}
+            hint={t('horse.uelnHint')}
+            icon="globe-outline"
+          />
+          <FormText
+            control={control}
+            name="heightCm"
+            label={t('horse.height')}
+            icon="resize-outline"
+            unit="cm"
+            keyboardType="number-pad"
+          />
           <FormText control={control} name="allergies" label={t('horse.allergies')} icon="warning-outline" />
           <FormText multiline control={control} name="notes" label={t('notes')} />
         </>
       ) : (
-        <Button small variant="quiet" icon="chevron-down" label={t('horse.more')} onPress={() => setShowsAll(true)} />
+        <Button
+          small
+          variant="quiet"
+          icon="chevron-down"
+          label={t('horse.more')}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </FormScreen>
   );

@@ -9,7 +9,17 @@ import { NeedsCard } from '../../../components/care/NeedsCard';
 import { NoHorses } from '../../../components/care/NoHorses';
 import { YardTiles } from '../../../components/care/YardTiles';
 import { DosesToday } from '../../../components/health/DosesToday';
-import { Button, HeroHeader, HeroScreen, IconButton, List, Notice, OfflineBanner, Section, TextField } from '../../../components/kit';
+import {
+  Button,
+  HeroHeader,
+  HeroScreen,
+  IconButton,
+  List,
+  Notice,
+  OfflineBanner,
+  Section,
+  TextField,
+} from '../../../components/kit';
 import { useHorses } from '../../../hooks/care/useHorses';
 import { useYard } from '../../../hooks/care/useYard';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -33,8 +43,14 @@ export function HorsesScreen() {
 
   const hasHorses = horses.length > 0;
   const { pressing, ...needs } = needsOf(agenda, today, NEEDS_SHOWN);
-  const upcoming = sortBy(planned.filter(({ scheduledAt }) => scheduledAt >= now), ['scheduledAt']);
-  const overdue = countBy(dues.filter(({ state }) => state === 'overdue'), ({ routine }) => routine.horseId);
+  const upcoming = sortBy(
+    planned.filter(({ scheduledAt }) => scheduledAt >= now),
+    ['scheduledAt'],
+  );
+  const overdue = countBy(
+    dues.filter(({ state }) => state === 'overdue'),
+    ({ routine }) => routine.horseId,
+  );
   const headline = pressing > 0 ? t('home.pressing', { count: pressing }) : t('home.calm');
 
   const hero = (
@@ -42,7 +58,16 @@ export function HorsesScreen() {
       greeting={format.day(today, 'weekday')}
       name={user?.displayName ?? t('home.guest')}
       headline={hasHorses ? headline : t('home.promise')}
-      action={hasHorses && <IconButton variant="floating" icon="calendar" label={t('agenda.title')} onPress={() => navigation.navigate('Agenda')} />}
+      action={
+        hasHorses && (
+          <IconButton
+            variant="floating"
+            icon="calendar"
+            label={t('agenda.title')}
+            onPress={() => navigation.navigate('Agenda')}
+          />
+        )
+      }
     >
       {hasHorses && <NeedsCard {...needs} />}
     </HeroHeader>
@@ -52,10 +77,30 @@ export function HorsesScreen() {
       <OfflineBanner />
       <DosesToday />
       {hasHorses && (
-        <Section title={t('home.horses')} action={<Button small variant="quiet" icon="add" label={t('home.add')} spokenLabel={t('horse.add')} onPress={() => navigation.navigate('HorseForm')} />} />
+        <Section
+          title={t('home.horses')}
+          action={
+            <Button
+              small
+              variant="quiet"
+              icon="add"
+              label={t('home.add')}
+              spokenLabel={t('horse.add')}
+              onPress={() => navigation.navigate('HorseForm')}
+            />
+          }
+        />
       )}
       {(horses.length >= SEARCH_FROM || !!search) && (
-        <TextField hideLabel icon="search" label={t('home.search')} placeholder={t('home.search')} autoCorrect={false} value={search} onChangeText={setSearch} />
+        <TextField
+          hideLabel
+          icon="search"
+          label={t('home.search')}
+          placeholder={t('home.search')}
+          autoCorrect={false}
+          value={search}
+          onChangeText={setSearch}
+        />
       )}
     </>
   );
@@ -68,7 +113,13 @@ export function HorsesScreen() {
         header={header}
         items={horses.filter(({ name }) => fold(name).includes(fold(search)))}
         keyOf={({ id }) => id}
-        renderItem={(horse) => <HorseCard horse={horse} next={upcoming.find(({ horseId }) => horseId === horse.id)} overdue={overdue[horse.id]} />}
+        renderItem={(horse) => (
+          <HorseCard
+            horse={horse}
+            next={upcoming.find(({ horseId }) => horseId === horse.id)}
+            overdue={overdue[horse.id]}
+          />
+        )}
         empty={hasHorses ? <Notice tone="neutral" message={t('home.noMatch')} /> : <NoHorses />}
         footer={(hasHorses || archived.length > 0) && <YardTiles />}
       />

@@ -11,7 +11,10 @@ import { useDelete } from '../../../hooks/care/useRemoval';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRecord } from '../../../hooks/useRecords';
 
-export function PractitionerFormScreen({ practitionerId, ...draft }: PractitionerDraft & { practitionerId?: string }) {
+export function PractitionerFormScreen({
+  practitionerId,
+  ...draft
+}: PractitionerDraft & { practitionerId?: string }) {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const { horses } = useHorses();
@@ -23,20 +26,53 @@ export function PractitionerFormScreen({ practitionerId, ...draft }: Practitione
   const deletePractitioner = useDelete('practitioners');
 
   async function remove(saved: Practitioner) {
-    if (await deletePractitioner(saved, form.reset)) navigation.pop(2);
+    const cameFromTheirPage = navigation.getState().routes.at(-2)?.name === 'Practitioner';
+    if (await deletePractitioner(saved, form.reset)) navigation.pop(cameFromTheirPage ? 2 : 1);
   }
 
   return (
     <FormScreen
       title={t(practitioner ? 'book.edit' : 'book.new')}
       form={form}
-      action={practitioner && <IconButton icon="trash-outline" label={t('book.delete')} onPress={() => remove(practitioner)} />}
+      action={
+        practitioner && (
+          <IconButton icon="trash-outline" label={t('book.delete')} onPress={() => remove(practitioner)} />
+        )
+      }
     >
-      <FormText control={control} name="name" label={t('name')} icon="person-outline" autoCapitalize="words" autoCorrect={false} />
-      <FormChoice control={control} name="trade" label={t('book.trade')} options={TRADES.map((value) => ({ value, label: t(`trades.${value}`), icon: CARE_ICONS[value] }))} />
-      <FormText control={control} name="phone" label={t('book.phone')} icon="call-outline" keyboardType="phone-pad" />
-      <FormText control={control} name="email" label={t('book.email')} icon="mail-outline" keyboardType="email-address" autoCapitalize="none" autoCorrect={false} />
-      {horses.length > 0 && trade !== 'other' && <HorsesField label={t('book.usualFor')} value={usualFor.value} onChange={usualFor.onChange} />}
+      <FormText
+        control={control}
+        name="name"
+        label={t('name')}
+        icon="person-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormChoice
+        control={control}
+        name="trade"
+        label={t('book.trade')}
+        options={TRADES.map((value) => ({ value, label: t(`trades.${value}`), icon: CARE_ICONS[value] }))}
+      />
+      <FormText
+        control={control}
+        name="phone"
+        label={t('book.phone')}
+        icon="call-outline"
+        keyboardType="phone-pad"
+      />
+      <FormText
+        control={control}
+        name="email"
+        label={t('book.email')}
+        icon="mail-outline"
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {horses.length > 0 && trade !== 'other' && (
+        <HorsesField label={t('book.usualFor')} value={usualFor.value} onChange={usualFor.onChange} />
+      )}
       <FormText multiline control={control} name="notes" label={t('notes')} />
     </FormScreen>
   );

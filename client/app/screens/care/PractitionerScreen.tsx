@@ -28,7 +28,12 @@ export function PractitionerScreen({ practitionerId }: { practitionerId: string 
 
   const { name, trade, phone, email, notes } = practitioner;
   const horseIds = horses.map(({ id }) => id).filter((id) => usual.some(({ horseId }) => horseId === id));
-  const book = () => navigation.navigate('CareEventForm', { practitionerId, type: trade, ...(horseIds.length > 0 && { horseIds }) });
+  const book = () =>
+    navigation.navigate('CareEventForm', {
+      practitionerId,
+      type: trade,
+      ...(horseIds.length > 0 && { horseIds }),
+    });
   const header = (
     <>
       <Card className="gap-3">
@@ -36,14 +41,37 @@ export function PractitionerScreen({ practitionerId }: { practitionerId: string 
           <IconTile name={CARE_ICONS[trade]} tone="brand" />
           <View className="flex-1">
             <Text variant="label">{t(`trades.${trade}`)}</Text>
-            <Text variant="title" role="heading">{name}</Text>
+            <Text variant="title" role="heading">
+              {name}
+            </Text>
           </View>
         </View>
         {!!(phone ?? email) && (
           <View className="flex-row flex-wrap gap-2">
-            {!!phone && <Button {...CONTACT} icon="call" label={t('book.call')} onPress={() => phoneLink('tel', phone)} />}
-            {!!phone && <Button {...CONTACT} icon="chatbubble-outline" label={t('book.text')} onPress={() => phoneLink('sms', phone)} />}
-            {!!email && <Button {...CONTACT} icon="mail-outline" label={t('book.email')} onPress={() => openLink(`mailto:${email}`)} />}
+            {!!phone && (
+              <Button
+                {...CONTACT}
+                icon="call"
+                label={t('book.call')}
+                onPress={() => phoneLink('tel', phone)}
+              />
+            )}
+            {!!phone && (
+              <Button
+                {...CONTACT}
+                icon="chatbubble-outline"
+                label={t('book.text')}
+                onPress={() => phoneLink('sms', phone)}
+              />
+            )}
+            {!!email && (
+              <Button
+                {...CONTACT}
+                icon="mail-outline"
+                label={t('book.email')}
+                onPress={() => openLink(`mailto:${email}`)}
+              />
+            )}
           </View>
         )}
       </Card>
@@ -62,7 +90,13 @@ export function PractitionerScreen({ practitionerId }: { practitionerId: string 
     <Screen
       title={t('event.practitioner')}
       scroll={false}
-      action={<IconButton icon="pencil" label={t('book.edit')} onPress={() => navigation.navigate('PractitionerForm', { practitionerId })} />}
+      action={
+        <IconButton
+          icon="pencil"
+          label={t('book.edit')}
+          onPress={() => navigation.navigate('PractitionerForm', { practitionerId })}
+        />
+      }
       footer={<Button icon="calendar-outline" label={t('book.bookVisit')} onPress={book} />}
     >
       <SectionedList header={header} entries={[...ahead, ...past]} />

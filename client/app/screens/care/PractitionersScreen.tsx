@@ -8,11 +8,21 @@ export function PractitionersScreen() {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   return (
-    <Screen title={t('book.title')} scroll={false} footer={<Button icon="add" label={t('book.add')} onPress={() => navigation.navigate('PractitionerForm')} />}>
+    <Screen
+      title={t('book.title')}
+      scroll={false}
+      footer={
+        <Button icon="add" label={t('book.add')} onPress={() => navigation.navigate('PractitionerForm')} />
+      }
+    >
       <List
         items={usePractitioners().book}
         keyOf={({ id }) => id}
-        renderItem={(practitioner) => <Card flush><PractitionerRow practitioner={practitioner} /></Card>}
+        renderItem={(practitioner) => (
+          <Card flush>
+            <PractitionerRow practitioner={practitioner} />
+          </Card>
+        )}
         empty={<EmptyState icon="people-outline" title={t('book.emptyTitle')} body={t('book.emptyBody')} />}
       />
     </Screen>

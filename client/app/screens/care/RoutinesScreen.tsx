@@ -14,7 +14,9 @@ export function RoutinesScreen({ horseId, kind }: { horseId: string; kind?: Rout
     <FormScreen title={t('routines.title')} form={form}>
       {!kind && (
         <View className="gap-1">
-          <Text variant="title" role="heading">{t('routines.question')}</Text>
+          <Text variant="title" role="heading">
+            {t('routines.question')}
+          </Text>
           <Text color="subtle">{t('routines.help')}</Text>
         </View>
       )}

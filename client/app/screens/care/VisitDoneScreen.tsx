@@ -22,7 +22,9 @@ function VisitDoneForm({ event }: { event: CareEvent }) {
 
   return (
     <FormScreen title={t('event.markDone')} form={form} submitLabel={t('event.markDone')}>
-      <Text variant="title" role="heading">{dotted(t(`types.${event.type}`), event.practitionerName)}</Text>
+      <Text variant="title" role="heading">
+        {dotted(t(`types.${event.type}`), event.practitionerName)}
+      </Text>
       {hasSeveral && (
         <FormChoice
           multiple
@@ -36,11 +38,25 @@ function VisitDoneForm({ event }: { event: CareEvent }) {
       <FormDate control={control} name="day" label={t('event.doneOn')} maximumDay={today} />
       {hasSeveral && <FormChoice {...cost.sharing} control={control} name="isCostShared" />}
       {isCostShared ? (
-        <FormText {...cost.input} control={control} name="sharedCost" label={t('event.totalCost')} hint={t('event.sharedHint')} />
+        <FormText
+          {...cost.input}
+          control={control}
+          name="sharedCost"
+          label={t('event.totalCost')}
+          hint={t('event.sharedHint')}
+        />
       ) : (
         events
           .filter(({ id }) => seenIds.includes(id))
-          .map(({ id, name }) => <FormText {...cost.input} key={id} control={control} name={`costs.${id}`} label={t('event.costFor', { name })} />)
+          .map(({ id, name }) => (
+            <FormText
+              {...cost.input}
+              key={id}
+              control={control}
+              name={`costs.${id}`}
+              label={t('event.costFor', { name })}
+            />
+          ))
       )}
     </FormScreen>
   );
