@@ -27,13 +27,15 @@ export const rideDetailsSchema = z.object({
   horseId: optional(id),
 });
 
-export const height = z.number().min(-100_000).max(100_000);
+/** Receivers mark an unknown height with an impossible one. */
+export const possibleHeight = (ele: number | null | undefined) =>
+  typeof ele === 'number' && ele > -500 && ele < 9000 ? Math.round(ele * 10) / 10 : undefined;
 
 const pointSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
-  at: z.iso.datetime({ offset: true }).transform((iso) => Date.parse(iso)),
-  ele: height.nullish(),
+  at: instant.transform((iso) => Date.parse(iso)),
+  ele: z.number().nullish().transform(possibleHeight),
 });
 
 export const rideSchema = rideDetailsSchema.extend({

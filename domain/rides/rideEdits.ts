@@ -16,7 +16,7 @@ export type RideEdit = { rideId: string } & (
 
 type AnyRide = RideSummary & { photos?: RidePhoto[] };
 
-export const withPhoto = (photos: RidePhoto[], photo: RidePhoto) =>
+const withPhoto = (photos: RidePhoto[], photo: RidePhoto) =>
   sortBy([...photos.filter(({ id }) => id !== photo.id), photo], ['takenAt', 'id']);
 
 function changesOf(ride: AnyRide, edit: RideEdit): Partial<Ride> | undefined {
@@ -43,12 +43,11 @@ export function editRides<Listed extends AnyRide>(rides: Listed[], edit: RideEdi
   return rides.map((ride) => (ride.id === edit.rideId ? { ...ride, ...changesOf(ride, edit) } : ride));
 }
 
-export const withRide = (rides: Ride[], ride: Ride) =>
-  sortBy([...rides.filter(({ id }) => id !== ride.id), ride], ['startedAt']).reverse();
-
 /** The same for the rider's own list, which a new ride joins. */
 export const editOwnRides = (rides: Ride[], edit: RideEdit) =>
-  edit.action === 'create' ? withRide(rides, edit.ride) : editRides(rides, edit);
+  edit.action === 'create'
+    ? [...rides.filter(({ id }) => id !== edit.rideId), edit.ride]
+    : editRides(rides, edit);
 
 /** One ride's comments, newest first. */
 export function editComments(comments: RideComment[], edit: RideEdit): RideComment[] {

@@ -1,6 +1,14 @@
-import type { Queryable } from '../config/db';
+import { row, type Queryable } from '../config/db';
 import type { Media } from './media';
+import { MAY_SEE_RIDE } from './rideAccess';
 
-export async function maySeeMedia(_db: Queryable, viewerId: string | null, media: Media): Promise<boolean> {
-  return media.ownerId === viewerId;
-}
+/** A file is seen by others only through a ride of its own owner. */
+export const maySeeMedia = async (db: Queryable, viewerId: string | null, media: Media): Promise<boolean> =>
+  media.ownerId === viewerId ||
+  (media.contentType.startsWith('image/') &&
+    !!(await row(
+      db,
+      `SELECT 1 FROM ride_photos AS photo JOIN rides AS ride ON ride.id = photo.ride_id
+       WHERE photo.owner_id = $2 AND photo.media_id = $3 AND ride.owner_id = $2 AND ${MAY_SEE_RIDE} LIMIT 1`,
+      [viewerId, media.ownerId, media.id],
+    )));

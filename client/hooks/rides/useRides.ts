@@ -1,7 +1,7 @@
 import type { Ride } from '@licol/domain/rides/ride';
 import { editComments, editOwnRides, editRides } from '@licol/domain/rides/rideEdits';
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit/array';
+import { orderBy, uniqBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { FeedFilters } from '../../stores/rides/rideQueries';
@@ -24,10 +24,10 @@ export function useOwnRides(horseId?: string) {
     queryFn: () => rideSync.pull().then(() => null),
     enabled: !!accountId,
   });
-  const rides = useMemo(
-    () => unsent.reduce(editOwnRides, confirmed).filter((ride) => !horseId || ride.horseId === horseId),
-    [confirmed, unsent, horseId],
-  );
+  const rides = useMemo(() => {
+    const own = unsent.reduce(editOwnRides, confirmed).filter((ride) => !horseId || ride.horseId === horseId);
+    return orderBy(own, ['startedAt'], ['desc']);
+  }, [confirmed, unsent, horseId]);
   return { rides, query };
 }
 

@@ -1,0 +1,41 @@
+import { id } from '@licol/domain/common/fields';
+import { createPool, migrate, type Db } from '../config/db';
+import { readSettings, SetupError } from '../config/settings';
+import { dismissReports, listReported, removeAnyRide } from '../models/moderation';
+import { removeComment } from '../models/rideReactions';
+import { runCommand } from '../utils/runCommand';
+
+const USAGE = 'Usage: npm run moderate [-- list | remove ID | dismiss ID]';
+const SHOWN_CHARACTERS = 500;
+
+async function list(db: Db) {
+  const entries = (await listReported(db)).map((each) =>
+    [
+      `${each.kind} ${each.id}${each.kind === 'comment' ? ` on ride ${each.rideId}` : ''}`,
+      `  by ${each.author}; reports: ${each.reports} (${each.reasons})`,
+      // Riders' text must not drive the operator's terminal.
+      `  ${each.text.slice(0, SHOWN_CHARACTERS).replace(/\p{C}+/gu, ' ')}`,
+    ].join('\n'),
+  );
+  return entries.join('\n\n') || 'Nothing is reported.';
+}
+
+async function settle(db: Db, action: string, typedId: string | undefined) {
+  const contentId = id.safeParse(typedId).data;
+  if (!contentId || !['remove', 'dismiss'].includes(action)) throw new SetupError(USAGE);
+  if (action === 'dismiss') {
+    if (await dismissReports(db, contentId)) return 'The reports are dismissed.';
+    throw new SetupError(`There is no report on ${contentId}.`);
+  }
+  if (await removeComment(db, contentId)) return 'The comment is removed.';
+  if (await removeAnyRide(db, contentId)) return 'The ride is removed.';
+  throw new SetupError(`There is no ride or comment ${contentId}.`);
+}
+
+await runCommand(async () => {
+  const [action = 'list', typedId] = process.argv.slice(2);
+  const db = createPool(readSettings(process.env).DATABASE_URL);
+  await migrate(db);
+  console.log(await (action === 'list' ? list(db) : settle(db, action, typedId)));
+  await db.end();
+});

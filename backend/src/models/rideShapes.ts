@@ -1,0 +1,57 @@
+import { toRadians, type LatLng } from '@licol/domain/common/geo';
+import { publicShapeOf, type PublicShape } from '@licol/domain/rides/privacy';
+import { outlineOf } from '@licol/domain/rides/shape';
+import type { Line } from '@licol/domain/rides/track';
+import { row, rows, type Db } from '../config/db';
+import { writeAsOwner, type AccountWrite } from './recordChanges';
+
+const UNCUT = `visibility = 'public' AND place IS NULL`;
+/** Bounds the work of one request. The rest stay out of the feed until the next. */
+const CUT_AT_ONCE = 25;
+
+export function onSphere({ lat, lng }: LatLng): string {
+  const [north, east] = [toRadians(lat), toRadians(lng)];
+  return `(${Math.cos(north) * Math.cos(east)},${Math.cos(north) * Math.sin(east)},${Math.sin(north)})`;
+}
+
+/** Values for a `lines` column and its `sketch`. */
+export const shapeValues = ({ lines, start }: PublicShape) => [
+  JSON.stringify(lines),
+  JSON.stringify({ startLat: start.lat, startLng: start.lng, outline: outlineOf(lines) }),
+];
+
+/** Values for `public_lines`, `public_sketch` and `place`. */
+export function publicValues(shape: PublicShape) {
+  // A few centimetres, so that no two rides are equally far and a distance can be the feed's cursor.
+  const nudged = (degrees: number) => degrees + Math.random() * 1e-6;
+  return [...shapeValues(shape), onSphere({ lat: nudged(shape.start.lat), lng: nudged(shape.start.lng) })];
+}
+
+/** Works out what others may see of a public ride. The owner's lock keeps their places from changing meanwhile. */
+export async function cutRide({ db, ownerId }: AccountWrite, rideId: string) {
+  const ride = await row<{ lines: Line[] }>(db, `SELECT lines FROM rides WHERE id = $1 AND ${UNCUT}`, [
+    rideId,
+  ]);
+  if (!ride) return;
+  const places = await rows<LatLng>(
+    db,
+    `SELECT lat, lng FROM saved_places WHERE owner_id = $1
+     UNION ALL SELECT home_lat, home_lng FROM users WHERE id = $1 AND (home_lat, home_lng) IS NOT NULL`,
+    [ownerId],
+  );
+  await rows(db, 'UPDATE rides SET public_lines = $2, public_sketch = $3, place = $4 WHERE id = $1', [
+    rideId,
+    ...publicValues(publicShapeOf(ride.lines, places)),
+  ]);
+}
+
+/** Cuts again the rides, or the one ride, withdrawn when a rider saved a place or moved home. */
+export async function cutWithdrawnRides(db: Db, rideId?: string) {
+  const withdrawn = await rows<{ id: string; ownerId: string }>(
+    db,
+    `SELECT id, owner_id AS "ownerId" FROM rides WHERE ${UNCUT} ${rideId ? 'AND id = $1' : ''}
+     ORDER BY id LIMIT ${CUT_AT_ONCE}`,
+    rideId ? [rideId] : [],
+  );
+  for (const { id, ownerId } of withdrawn) await writeAsOwner(db, ownerId, (write) => cutRide(write, id));
+}

@@ -1,0 +1,97 @@
+import { EARTH_RADIUS_M, type LatLng } from '@licol/domain/common/geo';
+import { publicPhotoPosition } from '@licol/domain/rides/privacy';
+import type { FeedSort, Ride, RidePhoto, RideSummary } from '@licol/domain/rides/ride';
+import { linesOf, trackOf } from '@licol/domain/rides/shape';
+import type { Line } from '@licol/domain/rides/track';
+import { groupBy } from 'es-toolkit';
+import { row, rows, type Db, type Queryable } from '../config/db';
+import { found } from '../utils/httpError';
+import { MAY_SEE_RIDE, notBlocked } from './rideAccess';
+import { listPhotos, photosOf } from './ridePhotos';
+import { cutWithdrawnRides, onSphere } from './rideShapes';
+
+type Row<Extra = unknown> = RideSummary & { sketch: Pick<Ride, 'startLat' | 'startLng' | 'outline'> } & Extra;
+
+const IS_OWNER = 'ride.owner_id = $1';
+
+/** `$1` is the viewer. Unless `asOwner` holds, the horse is left out and the shape is the public one. */
+const summary = (
+  asOwner: string,
+) => `ride.id, ride.owner_id AS "ownerId", title, visibility, activity, 'saved' AS status,
+  (SELECT display_name FROM users WHERE id = ride.owner_id) AS "ownerName",
+  (SELECT credit FROM datasets WHERE id = dataset_id), (SELECT licence FROM datasets WHERE id = dataset_id),
+  distance_m AS "distanceM", duration_s AS "durationS", duration_estimated AS "durationEstimated",
+  elevation_gain_m AS "elevationGainM", started_at AS "startedAt", ride.created_at AS "createdAt",
+  like_count AS "likeCount", comment_count AS "commentCount",
+  like_count > 0 AND EXISTS (SELECT FROM ride_likes WHERE ride_id = ride.id AND user_id = $1) AS liked,
+  (SELECT media_id ${photosOf('ride.id')} LIMIT 1) AS "coverMediaId",
+  CASE WHEN ${asOwner} THEN horse_id END AS "horseId",
+  CASE WHEN ${asOwner} THEN sketch ELSE public_sketch END AS sketch`;
+
+const flatten = <Extra>({ sketch, ...ride }: Row<Extra>) => ({ ...ride, ...sketch });
+
+/** A ride as this viewer may see it, with the points behind its track. */
+export async function viewRide(
+  db: Db,
+  viewerId: string | null,
+  id: string,
+): Promise<{ ride: Ride; lines: Line[] }> {
+  await cutWithdrawnRides(db, id);
+  const { lines, ...shown } = found(
+    await row<Row<{ description: string | null; lines: Line[] | null }>>(
+      db,
+      `SELECT ${summary(IS_OWNER)}, description, CASE WHEN ${IS_OWNER} THEN lines ELSE public_lines END AS lines
+       FROM rides AS ride WHERE id = $2 AND ${MAY_SEE_RIDE}`,
+      [viewerId, id],
+    ),
+  );
+  const track = trackOf(found(lines));
+  const placed = (photo: RidePhoto) =>
+    shown.ownerId === viewerId ? photo : { ...photo, ...publicPhotoPosition(photo, linesOf(track)) };
+  const photos = (await listPhotos(db, viewerId, [id])).map(placed);
+  return { ride: { ...flatten(shown), track, photos }, lines: found(lines) };
+}
+
+export async function listOwnRides(db: Queryable, ownerId: string, after: string | null, limit: number) {
+  const own = await rows<Row<{ description: string | null }>>(
+    db,
+    `SELECT ${summary('true')}, description FROM rides AS ride
+     WHERE ${IS_OWNER} AND ($2::uuid IS NULL OR id > $2) ORDER BY id LIMIT $3`,
+    [ownerId, after, limit],
+  );
+  const ids = own.map(({ id }) => id);
+  const photos = groupBy(await listPhotos(db, ownerId, ids), ({ rideId }) => rideId);
+  return own.map((ride) => ({ cursor: ride.id, item: { ...flatten(ride), photos: photos[ride.id] ?? [] } }));
+}
+
+interface FeedQuery extends LatLng {
+  sort: FeedSort;
+  radius: number;
+  minLength: number;
+  maxLength: number;
+  /** The `rank` of the last ride of the page before. */
+  after: number;
+}
+
+const POPULARITY = 'cube(place, -(like_count + freshness))';
+const AROUND = 'cube_enlarge($2::cube, $3, 3)';
+const ORDERS = {
+  nearby: { rank: 'place <-> $2::cube', inBox: `place <@ ${AROUND}` },
+  popular: { rank: `${POPULARITY} ~> 7`, inBox: `${POPULARITY} <@ cube(${AROUND}, $4, 0)` },
+};
+
+/** Everyone, a ride's owner too, gets the public shapes. */
+export async function listFeed(db: Db, viewerId: string | null, query: FeedQuery, limit: number) {
+  await cutWithdrawnRides(db);
+  const { rank, inBox } = ORDERS[query.sort];
+  const chord = 2 * Math.sin(Math.min(Math.PI, query.radius / EARTH_RADIUS_M) / 2);
+  const listed = await rows<Row<{ rank: number }>>(
+    db,
+    `SELECT ${summary('false')}, ${rank} AS rank FROM rides AS ride
+     WHERE place IS NOT NULL AND ${inBox} AND place <-> $2::cube <= $3 AND ${rank} > $4
+       AND distance_m BETWEEN $5 AND $6 AND ${notBlocked('ride.owner_id')}
+     ORDER BY ${rank} LIMIT ${limit}`,
+    [viewerId, onSphere(query), chord, query.after, query.minLength, query.maxLength],
+  );
+  return listed.map(({ rank: cursor, ...ride }) => ({ cursor, item: flatten(ride) }));
+}

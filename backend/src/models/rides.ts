@@ -1,0 +1,61 @@
+import { toInstant } from '@licol/domain/common/time';
+import type { Activity, Figures } from '@licol/domain/rides/figures';
+import type { RideDetails } from '@licol/domain/rides/ride';
+import type { Line } from '@licol/domain/rides/track';
+import { row } from '../config/db';
+import { found } from '../utils/httpError';
+import type { AccountWrite } from './recordChanges';
+import { cutRide, shapeValues } from './rideShapes';
+
+/** A ride or a catalogue route, measured and ready to store. */
+export interface MeasuredRide extends Figures, Pick<RideDetails, 'title' | 'description'> {
+  activity: Activity;
+  lines: Line[];
+}
+
+export const MEASURED_COLUMNS =
+  'title, description, activity, distance_m, duration_s, duration_estimated, elevation_gain_m';
+
+export const measuredValues = (ride: MeasuredRide) => [
+  ...[ride.title, ride.description, ride.activity],
+  ...[ride.distanceM, ride.durationS, ride.durationEstimated, ride.elevationGainM],
+];
+
+export const findDetails = ({ db, ownerId }: AccountWrite, id: string) =>
+  row<RideDetails>(
+    db,
+    'SELECT title, description, visibility, horse_id AS "horseId" FROM rides WHERE id = $1 AND owner_id = $2',
+    [id, ownerId],
+  );
+
+/** A horse that is gone, or is someone else's, is left out. A route ridden with a horse is a horse route. */
+export async function saveDetails(write: AccountWrite, id: string, details: RideDetails) {
+  await row(
+    write.db,
+    `WITH horse AS (SELECT id FROM horses WHERE id = $6 AND owner_id = $2)
+     UPDATE rides SET title = $3, description = $4, visibility = $5, place = CASE WHEN $5 = 'public' THEN place END,
+       horse_id = (SELECT id FROM horse), activity = coalesce((SELECT 'horse' FROM horse), activity)
+     WHERE id = $1 AND owner_id = $2`,
+    [id, write.ownerId, details.title, details.description, details.visibility, details.horseId],
+  );
+  await cutRide(write, id);
+}
+
+export async function saveRide(write: AccountWrite, id: string, ride: MeasuredRide & RideDetails) {
+  const { lines } = ride;
+  const start = lines[0]![0]!;
+  const startedAt = start.at ? toInstant(start.at) : null;
+  const columns = `visibility, place, started_at, lines, sketch, ${MEASURED_COLUMNS}`;
+  const values = `'private', NULL, coalesce($3, now()), $4, $5, $6, $7, $8, $9, $10, $11, $12`;
+  const saved = await row(
+    write.db,
+    `INSERT INTO rides AS known (id, owner_id, ${columns}) VALUES ($1, $2, ${values})
+     ON CONFLICT (id) DO UPDATE SET (${columns}) = (${values}) WHERE known.owner_id = $2 RETURNING 1`,
+    [id, write.ownerId, startedAt, ...shapeValues({ lines, start }), ...measuredValues(ride)],
+  );
+  found(saved);
+  await saveDetails(write, id, ride);
+}
+
+export const deleteRide = ({ db, ownerId }: AccountWrite, id: string) =>
+  row(db, 'DELETE FROM rides WHERE id = $1 AND owner_id = $2 RETURNING 1', [id, ownerId]);

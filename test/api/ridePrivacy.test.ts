@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { haversineM, toLatLng } from '@licol/domain/common/geo';
+import { linesOf } from '@licol/domain/rides/shape';
+import fc from 'fast-check';
+import { afterAll, expect, test } from 'vitest';
+import { offset } from '../../dev/standIns/routeReplay';
+import { addPhoto, comment, pathFrom, publishRide, samplePhoto, YARD } from '../support/rides';
+import { startTestServer } from '../support/server';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+const { guest } = server;
+const [rider, other] = await Promise.all([server.signUp(), server.signUp()]);
+
+const feedAround = async ({ lat, lng }, radius = 20_000, viewer = guest) =>
+  (await viewer.get(`/api/rides?lat=${lat}&lng=${lng}&radius=${radius}`)).body.items;
+
+/** Every coordinate of a ride that a guest can get: from the feed, the detail, its photos and its GPX. */
+async function publicCoordinates(id: string, near) {
+  const listed = (await feedAround(near)).find((ride) => ride.id === id);
+  const detail = (await guest.get(`/api/rides/${id}`)).body;
+  const gpx = String((await guest.get(`/api/rides/${id}/gpx`)).body);
+  return [
+    ...[listed, detail].map(({ startLat, startLng }) => ({ lat: startLat, lng: startLng })),
+    ...[...listed.outline, ...detail.outline, ...linesOf(detail.track)].flat().map(toLatLng),
+    ...detail.photos.filter(({ lat }) => lat !== null),
+    ...[...gpx.matchAll(/lat="(.+?)" lon="(.+?)"/g)].map(([, lat, lng]) => ({ lat: +lat, lng: +lng })),
+  ];
+}
+
+const nearestM = (points, secret) => Math.min(...points.map((point) => haversineM(point, secret)));
+
+test('no public coordinate is within 200 m of the ends of a ride', async () => {
+  const metres = fc.integer({ min: -700, max: 700 });
+  const yards = fc.record({
+    lat: fc.integer({ min: -60, max: 70 }),
+    lng: fc.integer({ min: -179, max: 179 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(yards, fc.array(fc.tuple(metres, metres), { maxLength: 5 }), async (yard, corners) => {
+      const path = pathFrom(yard, [0, 0], [150, 0], ...corners);
+      const { id } = await publishRide(rider, path);
+      await Promise.all([path[0], path.at(-2), path.at(-1)].map((place) => addPhoto(rider, id, place)));
+      const shown = await publicCoordinates(id, yard);
+      expect(Math.min(nearestM(shown, path[0]), nearestM(shown, path.at(-1)))).toBeGreaterThan(200);
+      await rider.delete(`/api/rides/${id}`);
+    }),
+    { numRuns: 25 },
+  );
+});
+
+test('a private ride is a 404 with all its parts, also straight after it was public', async () => {
+  const { id } = await publishRide(rider);
+  const { mediaId } = await addPhoto(rider, id);
+  const urls = [
+    `/api/rides/${id}`,
+    `/api/rides/${id}/gpx`,
+    `/api/rides/${id}/comments`,
+    `/api/media/${mediaId}`,
+  ];
+  const statuses = (viewer) => Promise.all(urls.map(async (url) => (await viewer.get(url)).status));
+  expect(await statuses(guest)).toEqual([200, 200, 200, 200]);
+
+  await rider.patch(`/api/rides/${id}`, { visibility: 'private' });
+  for (const viewer of [guest, other]) {
+    expect(await statuses(viewer)).toEqual([404, 404, 404, 404]);
+    expect((await feedAround(YARD, 20_000, viewer)).map((ride) => ride.id)).not.toContain(id);
+  }
+  expect((await other.put(`/api/rides/${id}/like`)).status).toBe(404);
+  expect((await comment(other, id, 'Hello')).status).toBe(404);
+  expect(await statuses(rider)).toEqual([200, 200, 200, 200]);
+});
+
+test('a place saved or a home moved after publishing is hidden at once', async () => {
+  const mover = await server.signUp();
+  const from = { lat: 45, lng: 1 };
+  const [field, home, newField] = pathFrom(from, [1000, 30], [2000, -30], [3000, 0]);
+  const { id } = await publishRide(mover, pathFrom(from, [0, 0], [4000, 0]));
+  await addPhoto(mover, id, offset(from, 1000, 0));
+  expect(nearestM(await publicCoordinates(id, from), field)).toBeLessThan(40);
+
+  const saved = await mover.create('saved-places', { name: 'Sample field', kind: 'other', ...field });
+  expect(nearestM(await publicCoordinates(id, from), field)).toBeGreaterThan(200);
+  await mover.patch('/api/me', { homeLat: home.lat, homeLng: home.lng });
+  expect((await guest.get(`/api/rides/${id}`)).body.track.coordinates).toHaveLength(3);
+  expect(nearestM(await publicCoordinates(id, from), home)).toBeGreaterThan(200);
+  await mover.patch(`/api/saved-places/${saved.id}`, newField);
+  expect(nearestM(await publicCoordinates(id, from), newField)).toBeGreaterThan(200);
+});
+
+test('the radius measures from what remains, and an arena session has no line', async () => {
+  const yard = { lat: 43.1234, lng: 0.4321 };
+  await publishRide(rider, pathFrom(yard, [0, 0], [1000, 0]));
+  const arena = await publishRide(rider, pathFrom(yard, [0, 0], [60, 0], [60, 40], [0, 40], [0, 0]));
+  expect(await feedAround(yard, 199)).toEqual([]);
+  const shown = (await guest.get(`/api/rides/${arena.id}`)).body;
+  expect(shown).toMatchObject({ track: null, outline: [], startLat: 43.12, startLng: 0.43 });
+  expect(JSON.stringify(shown)).not.toMatch(/@sample|home/i);
+});
+
+test('naming the file of someone else in a public ride does not publish it', async () => {
+  const { id } = await publishRide(other);
+  const mediaId = randomUUID();
+  const name = () =>
+    other.put(`/api/rides/${id}/photos/${randomUUID()}`, { mediaId, takenAt: '2026-06-01T08:00:00Z' });
+  await name();
+  await rider.upload('/api/media', await samplePhoto(), { id: mediaId });
+  expect((await name()).status).toBe(404);
+  expect((await other.get(`/api/media/${mediaId}`)).status).toBe(404);
+  expect((await guest.get(`/api/rides/${id}`)).body).toMatchObject({ photos: [], coverMediaId: null });
+});

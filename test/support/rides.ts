@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { offset, stepsAlong } from '../../dev/standIns/routeReplay';
+
+export const YARD = { lat: 48, lng: 2 };
+const START = Date.parse('2026-06-01T08:00:00Z');
+
+/** A path through corners given as metres north and east of `from`. */
+export const pathFrom = (from, ...corners: number[][]) =>
+  corners.map(([north, east]) => offset(from, north, east));
+
+/** A sample segment as the API takes it: a point every 20 m, at a walk. */
+export const segmentAlong = (path) =>
+  stepsAlong(path, 20).map((point, index) => ({
+    ...point,
+    at: new Date(START + index * 12_000).toISOString(),
+  }));
+
+export const publishRide = (rider, path = pathFrom(YARD, [0, 0], [1000, 0]), fields = {}) =>
+  rider.create('rides', {
+    title: 'Sample ride',
+    visibility: 'public',
+    segments: [segmentAlong(path)],
+    ...fields,
+  });
+
+export const samplePhoto = () =>
+  sharp({ create: { width: 64, height: 48, channels: 3, background: 'seagreen' } })
+    .jpeg()
+    .toBuffer();
+
+export async function addPhoto(rider, rideId: string, fields = {}) {
+  const { mediaId } = (await rider.upload('/api/media', await samplePhoto())).body;
+  return rider.create(`rides/${rideId}/photos`, {
+    mediaId,
+    takenAt: new Date(START).toISOString(),
+    ...fields,
+  });
+}
+
+export const comment = (rider, rideId: string, body: string, id = randomUUID()) =>
+  rider.put(`/api/rides/${rideId}/comments/${id}`, { body });
