@@ -26,6 +26,7 @@ export interface FallAlert extends Pick<FallReport, 'detectedAt' | 'lat' | 'lng'
   /** When the server began to tell the contacts. Null if it never did. */
   raisedAt: string | null;
   sentTo: ContactDelivery[];
+  allClearTo: ContactDelivery[];
 }
 
 /** With no linked contact the server has sent nothing, so that is a failure too. */

@@ -21,11 +21,11 @@ export const fileNotice = (db: Queryable, now: number, notice: NewNotice) =>
 export const recordDelivery = (db: Queryable, id: string, status: Delivery) =>
   rows(db, `UPDATE safety_notices SET status = $2 WHERE id = $1 AND status = 'failed'`, [id, status]);
 
-export const deliveriesOf = (db: Queryable, alertId: string) =>
+export const deliveriesOf = (db: Queryable, alertId: string, kind: NoticeKind) =>
   rows<ContactDelivery>(
     db,
-    `SELECT contact_id AS "contactId", status FROM safety_notices WHERE subject_id = $1 AND kind = 'fall'`,
-    [alertId],
+    `SELECT contact_id AS "contactId", status FROM safety_notices WHERE subject_id = $1 AND kind = $2`,
+    [alertId, kind],
   );
 
 /** Falls first. An all-clear takes the place of its alert, and a share leaves with its session. */

@@ -1,5 +1,19 @@
+import { EmergencyContactFormScreen } from '../screens/safety/EmergencyContactFormScreen';
+import { EmergencyContactsScreen } from '../screens/safety/EmergencyContactsScreen';
+import { InvitationScreen } from '../screens/safety/InvitationScreen';
+import { LiveShareScreen } from '../screens/safety/LiveShareScreen';
 import type { ScreenTable } from './screenTable';
 
-export type SafetyParams = Record<never, never>;
+export type SafetyParams = {
+  EmergencyContacts: undefined;
+  EmergencyContactForm: { contactId?: string };
+  Invitation: { token: string };
+  LiveShare: undefined;
+};
 
-export const safetyScreens: ScreenTable<SafetyParams> = {};
+export const safetyScreens: ScreenTable<SafetyParams> = {
+  EmergencyContacts: { screen: EmergencyContactsScreen },
+  EmergencyContactForm: { screen: EmergencyContactFormScreen },
+  Invitation: { screen: InvitationScreen, link: 'invitations/:token' },
+  LiveShare: { screen: LiveShareScreen },
+};

@@ -1,3 +1,63 @@
-export function RideSafetyControls(_props: object) {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFallWatchSwitch, usePocket } from '../../hooks/safety/useFallWatch';
+import { useLiveShare } from '../../hooks/safety/useLiveShare';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMemberAction } from '../../hooks/useMemberAction';
+import { IconButton, Notice, SwitchRow } from '../kit';
+
+function FallDetectionRow() {
+  const { t } = useTranslation(['safety', 'common']);
+  const asMember = useMemberAction();
+  const { status, isOn, setOn, cannotNotify, openSettings } = useFallWatchSwitch();
+  const pocket = usePocket();
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        {pocket.isNeeded && (
+          <IconButton variant="onDark" icon="lock-closed" label={t('pocket.title')} onPress={() => pocket.setInPocket(true)} />
+        )}
+        <View className="flex-1">
+          <SwitchRow onDark label={t('watch.label')} detail={t(`watch.status.${status}`)} value={isOn} onChange={asMember(setOn)} />
+        </View>
+      </View>
+      <Notice message={status === 'paused' && t('watch.paused')} />
+      <Notice
+        tone="warning"
+        message={cannotNotify && t('watch.cannotNotify')}
+        action={{ label: t('common:openSettings'), onPress: openSettings }}
+      />
+    </>
+  );
+}
+
+function LiveShareRow() {
+  const { t } = useTranslation('safety');
+  const asMember = useMemberAction();
+  const navigation = useAppNavigation();
+  const { share, description, start, stop } = useLiveShare();
+  const showLink = () => navigation.navigate('LiveShare');
+  return (
+    <View className="flex-row items-center gap-3">
+      {share && <IconButton variant="onDark" icon="link" label={t('share.showLink')} onPress={showLink} />}
+      <View className="flex-1">
+        <SwitchRow
+          onDark
+          label={t('share.title')}
+          detail={description}
+          value={!!share}
+          onChange={asMember((on: boolean) => (on ? start().then(showLink) : stop()))}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function RideSafetyControls() {
+  return (
+    <View className="gap-2">
+      <FallDetectionRow />
+      <LiveShareRow />
+    </View>
+  );
 }

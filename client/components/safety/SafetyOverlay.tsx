@@ -1,3 +1,19 @@
-export function SafetyOverlay(_props: object) {
-  return null;
+import { useCurrentAlarm } from '../../hooks/safety/useFallAlarm';
+import { usePocket } from '../../hooks/safety/useFallWatch';
+import { useInbox } from '../../hooks/safety/useInbox';
+import { CountdownCard } from './CountdownCard';
+import { InboxCard } from './InboxCard';
+import { OutcomeCard } from './OutcomeCard';
+import { PocketCover } from './PocketCover';
+
+/** The one thing, if any, that matters more than the screen underneath. */
+export function SafetyOverlay() {
+  const alarm = useCurrentAlarm();
+  const { notice, dismiss } = useInbox();
+  const { inPocket, setInPocket } = usePocket();
+
+  if (alarm?.phase === 'countdown') return <CountdownCard alarm={alarm} />;
+  if (alarm) return <OutcomeCard alarm={alarm} />;
+  if (notice && (!inPocket || notice.kind === 'fall')) return <InboxCard notice={notice} onClose={() => dismiss(notice.id)} />;
+  return inPocket ? <PocketCover onUnlock={() => setInPocket(false)} /> : null;
 }

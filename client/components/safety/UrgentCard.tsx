@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, Text, type IconName } from '../kit';
+import { Cover } from './Cover';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  body: string;
+  /** How much of the gold bar along the top is left, from 0 to 1. */
+  remaining?: number;
+  children: ReactNode;
+}
+
+export function UrgentCard({ icon, title, body, remaining, children }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Cover label={title} className="bg-ink/80">
+      <ScrollView style={{ marginTop: top, marginBottom: bottom }} contentContainerClassName="grow items-center justify-center p-3 roomy:p-5">
+        <View className="w-full max-w-[420px] overflow-hidden rounded-[32px] border border-edge bg-ink">
+          {remaining !== undefined && (
+            <View className="h-2.5 bg-edge">
+              <View className="h-full bg-brand" style={{ width: `${remaining * 100}%` }} />
+            </View>
+          )}
+          <View className="gap-3 p-4 roomy:p-6">
+            <View className="flex-row items-center gap-3">
+              <View className="h-12 w-12 items-center justify-center rounded-full bg-brand">
+                <Icon name={icon} size={24} />
+              </View>
+              <Text variant="title" color="white" role="heading" aria-live="assertive" className="flex-1">
+                {title}
+              </Text>
+            </View>
+            <Text color="skeleton">{body}</Text>
+            {children}
+          </View>
+        </View>
+      </ScrollView>
+    </Cover>
+  );
+}

@@ -1,0 +1,37 @@
+import { contactSchema, type EmergencyContact } from '@licol/domain/safety/contact';
+import { formatPhone } from '@licol/domain/common/phone';
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAppForm } from '../useAppForm';
+import { useAppNavigation } from '../useAppNavigation';
+import { useFeedback } from '../useFeedback';
+import { useStores } from '../useStores';
+
+export function useContactForm(contact?: EmergencyContact) {
+  const { t } = useTranslation(['safety', 'common']);
+  const { records, devices } = useStores();
+  const navigation = useAppNavigation();
+  const { confirm, failed } = useFeedback();
+  const schema = useMemo(() => contactSchema(devices.sms.region()), [devices]);
+
+  const form = useAppForm({
+    schema,
+    defaultValues: { name: contact?.name ?? '', phoneE164: contact ? formatPhone(contact.phoneE164) : '' },
+    async onSubmit(values, edited) {
+      if (contact) await records.update('emergencyContacts', contact.id, edited);
+      else await records.create('emergencyContacts', values);
+      navigation.goBack();
+    },
+  });
+  const { data: number } = schema.shape.phoneE164.safeParse(useWatch({ control: form.control, name: 'phoneE164' }));
+
+  async function remove({ id, name }: EmergencyContact) {
+    const question = { title: t('form.deleteTitle', { name }), body: t('form.deleteBody'), label: t('common:delete') };
+    if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return;
+    await records.remove('emergencyContacts', id).then(navigation.goBack, failed);
+  }
+
+  /** `understoodNumber` lets the rider see which country a short number was taken to be in. */
+  return { form, remove, understoodNumber: number && formatPhone(number) };
+}

@@ -1,0 +1,55 @@
+import { createStore } from 'zustand/vanilla';
+import type { Unsubscribe } from '../../utils/listeners';
+import type { Core } from '../core';
+import type { RideStores } from '../rides';
+import type { FallAlarm } from './fallAlarm';
+import { watchSensor } from './sensorWatch';
+
+interface FallWatchState {
+  /** `ready` is switched on with no ride recording. Only `watching` protects: samples are really coming. */
+  status: 'off' | 'ready' | 'starting' | 'watching' | 'paused';
+  /** Android's screen has to stay on, so it is blacked out and guarded against touches. */
+  inPocket: boolean;
+}
+
+/** Keeps the sensor watched while the rider wants it, has a contact and is recording. The choice lasts between rides. */
+export async function createFallWatch(core: Core, { recorder }: RideStores, fallAlarm: FallAlarm) {
+  const { devices, records, saved, onStop } = core;
+  const choice = await saved.store('fallWatch', { wanted: false });
+  const state = createStore<FallWatchState>(() => ({ status: 'off', inPocket: false }));
+  const hasContact = () => records.list('emergencyContacts').length > 0;
+  let stopWatching: Unsubscribe | undefined;
+
+  function follow() {
+    const isOn = choice.getState().wanted && hasContact();
+    if (!isOn || recorder.state.getState().status !== 'recording') {
+      stopWatching?.();
+      stopWatching = undefined;
+      state.setState({ status: isOn ? 'ready' : 'off', inPocket: false });
+    } else if (!stopWatching) {
+      state.setState({ status: 'starting', inPocket: devices.system.os() === 'android' });
+      stopWatching = watchSensor(core, fallAlarm, (isSampling) =>
+        state.setState({ status: isSampling ? 'watching' : 'paused' }),
+      );
+    }
+  }
+
+  follow();
+  for (const source of [choice, records, recorder.state]) onStop(source.subscribe(follow));
+  onStop(() => stopWatching?.());
+
+  return {
+    state,
+    setInPocket: (inPocket: boolean) => state.setState({ inPocket }),
+    turnOff: () => choice.save({ wanted: false }),
+    /** Resolves to what stands in the way, if anything does. */
+    async turnOn() {
+      if (!hasContact()) return 'noContact';
+      const sensor = await devices.motion.request();
+      if (sensor !== 'granted') return sensor;
+      await devices.notifications.requestPermission();
+      await choice.save({ wanted: true });
+      return null;
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import type { Page } from '@licol/domain/common/page';
+import type { Push, SafetyNotice } from '@licol/domain/safety/notice';
+import { noop } from 'es-toolkit/function';
+import { createStore } from 'zustand/vanilla';
+import type { AppSocket } from '../../utils/socket';
+import type { Core } from '../core';
+import { createLane } from '../sync/lane';
+
+/** What the riders who count on this account have sent it, whether or not the app was open at the time. */
+export function createInbox({ api, devices, accountId, onStop, onWake }: Core, socket: AppSocket) {
+  const { notifications, system, links } = devices;
+  const state = createStore<{ notices: SafetyNotice[] }>(() => ({ notices: [] }));
+  const dismissed = new Set<string>();
+  const publish = (notices: SafetyNotice[]) =>
+    state.setState({ notices: notices.filter(({ id }) => !dismissed.has(id)) });
+
+  const pulling = createLane(async () => {
+    if (accountId) publish((await api.get<Page<SafetyNotice>>('/api/safety-notices')).data.items);
+  });
+
+  /** The rider is told "delivered" on the strength of this answer. */
+  async function show({ title, body, link }: Push) {
+    void pulling.wake();
+    if ((await notifications.permission()) !== 'granted') return system.isInFront();
+    // One id for each link, so that an all-clear takes the place of its alert.
+    await notifications.show({ id: link, channel: 'safety', title, body: `${body}\n${link}`, data: { viewerUrl: link } });
+    return true;
+  }
+
+  socket.on('push', (push, answer) => void show(push).then(answer, () => answer(false)));
+  socket.on('connect', pulling.wake);
+  onStop(notifications.onResponse(({ notice: { data } }) => data?.viewerUrl && links.open(data.viewerUrl).catch(noop)));
+  onStop(pulling.stop);
+  onWake(pulling.wake);
+  void pulling.wake();
+
+  return {
+    state,
+    /** If the server does not hear of it, the notice comes back at the next launch. */
+    dismiss(id: string) {
+      dismissed.add(id);
+      publish(state.getState().notices);
+      api.delete(`/api/safety-notices/${id}`).catch(noop);
+    },
+  };
+}
