@@ -13,7 +13,11 @@ export function SafetySection({ controls }: SectionProps) {
       <button onClick={controls.simulateFall}>Simulate a fall</button>
       <label>
         Motion sensor
-        <select onChange={({ target }) => controls.setSensor(target.value as Parameters<typeof controls.setSensor>[0])}>
+        <select
+          onChange={({ target }) =>
+            controls.setSensor(target.value as Parameters<typeof controls.setSensor>[0])
+          }
+        >
           <option>working</option>
           <option>silent</option>
           <option>missing</option>
@@ -33,7 +37,11 @@ export function SafetySection({ controls }: SectionProps) {
         </select>
       </label>
       <label>
-        <input type="checkbox" defaultChecked onChange={({ target }) => controls.setCanText(target.checked)} />
+        <input
+          type="checkbox"
+          defaultChecked
+          onChange={({ target }) => controls.setCanText(target.checked)}
+        />
         SMS composer
       </label>
     </section>

@@ -17,7 +17,8 @@ export function safetyStandIns(phone: Phone, _clock?: unknown) {
   function sample(g = 1) {
     const { os, inFront } = phone.getState();
     sensorTime += SAMPLE_EVERY_MS;
-    if (sensor === 'working' && (inFront || os === 'ios')) void listeners.emit({ at: sensorTime, x: 0, y: 0, z: g });
+    if (sensor === 'working' && (inFront || os === 'ios'))
+      void listeners.emit({ at: sensorTime, x: 0, y: 0, z: g });
   }
 
   /** Notes that something was switched on, and returns the function that switches it off. */
@@ -35,7 +36,11 @@ export function safetyStandIns(phone: Phone, _clock?: unknown) {
       watch(listener) {
         const timer = setInterval(() => sample(), SAMPLE_EVERY_MS);
         // A real sensor would have gone on through the time that the clock skips.
-        const stops = [listeners.add(listener), watch(phone, 'clockOffset', () => sample()), () => clearInterval(timer)];
+        const stops = [
+          listeners.add(listener),
+          watch(phone, 'clockOffset', () => sample()),
+          () => clearInterval(timer),
+        ];
         return () => stops.forEach((stop) => stop());
       },
     },

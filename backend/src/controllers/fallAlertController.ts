@@ -17,7 +17,11 @@ export function fallAlertController({ db, clock, live }: Services) {
 
   async function read(request: Request, response: Response) {
     const alert = found(await findAlert(db, memberId(response), idParam(request)));
-    response.json({ ...alert, sentTo: await deliveriesOf(db, alert.id, 'fall'), allClearTo: await deliveriesOf(db, alert.id, 'all_clear') });
+    response.json({
+      ...alert,
+      sentTo: await deliveriesOf(db, alert.id, 'fall'),
+      allClearTo: await deliveriesOf(db, alert.id, 'all_clear'),
+    });
   }
 
   return {

@@ -29,7 +29,11 @@ export function ContactCard({ contact: { id, name, phoneE164 }, links, onEdit }:
         <IconButton icon="pencil" label={t('contacts.edit', { name })} onPress={onEdit} />
       </View>
       <View className="gap-2 border-t border-hairline pt-3">
-        <Badge tone={reach === 'automatic' ? 'success' : 'warning'} icon={link ? 'notifications' : 'chatbubble'} label={t(`reach.${reach}.label`)} />
+        <Badge
+          tone={reach === 'automatic' ? 'success' : 'warning'}
+          icon={link ? 'notifications' : 'chatbubble'}
+          label={t(`reach.${reach}.label`)}
+        />
         <Text variant="caption">{t(`reach.${reach}.detail`, { name: link?.displayName })}</Text>
       </View>
       <Notice message={invite.error} />

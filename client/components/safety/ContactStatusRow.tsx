@@ -11,10 +11,21 @@ const LOOKS: Record<ContactStatus, { tone: Tone; icon: IconName }> = {
   failed: { tone: 'danger', icon: 'close-circle' },
 };
 
-export function ContactStatusRow({ name, status, onDark }: { name: string; status: ContactStatus; onDark?: boolean }) {
+export function ContactStatusRow({
+  name,
+  status,
+  onDark,
+}: {
+  name: string;
+  status: ContactStatus;
+  onDark?: boolean;
+}) {
   const { t } = useTranslation('safety');
   return (
-    <View accessible className={`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 border-t pt-3 ${onDark ? 'border-edge' : 'border-hairline'}`}>
+    <View
+      accessible
+      className={`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 border-t pt-3 ${onDark ? 'border-edge' : 'border-hairline'}`}
+    >
       <Text variant="strong" color={onDark ? 'white' : 'ink'} className="shrink">
         {name}
       </Text>

@@ -17,9 +17,18 @@ export function CountdownCard({ alarm }: { alarm: Alarm }) {
   const count = Math.ceil(secondsLeft);
 
   return (
-    <UrgentCard icon="warning" title={t('alarm.countdown.title')} body={t('alarm.countdown.body')} remaining={secondsLeft / COUNTDOWN_S}>
+    <UrgentCard
+      icon="warning"
+      title={t('alarm.countdown.title')}
+      body={t('alarm.countdown.body')}
+      remaining={secondsLeft / COUNTDOWN_S}
+    >
       <View accessible role="timer" className="items-center pb-2">
-        <Text variant="figure" color="brand" style={{ fontSize: 72, lineHeight: 80, fontVariant: ['tabular-nums'] }}>
+        <Text
+          variant="figure"
+          color="brand"
+          style={{ fontSize: 72, lineHeight: 80, fontVariant: ['tabular-nums'] }}
+        >
           {count}
         </Text>
         <Text variant="label" color="faint">
@@ -27,7 +36,13 @@ export function CountdownCard({ alarm }: { alarm: Alarm }) {
         </Text>
       </View>
       <View className="min-h-20">
-        <Button variant="gold" icon="checkmark-circle" label={t('alarm.imOk')} onPress={cancel} className="grow" />
+        <Button
+          variant="gold"
+          icon="checkmark-circle"
+          label={t('alarm.imOk')}
+          onPress={cancel}
+          className="grow"
+        />
       </View>
       <Button variant="quietOnDark" label={t('alarm.sendNow')} onPress={raise} />
       <RescuePanel alarm={alarm} />

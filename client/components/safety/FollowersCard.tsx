@@ -30,10 +30,7 @@ export function FollowersCard({ share, contacts }: { share: Share; contacts: Eme
         onPress={() => toContacts.run(picked).then(() => setPickedIds([]))}
       />
       {contacts.map(
-        ({ id, name }) =>
-          statuses[id] && (
-            <ContactStatusRow key={id} name={name} status={statuses[id]} />
-          ),
+        ({ id, name }) => statuses[id] && <ContactStatusRow key={id} name={name} status={statuses[id]} />,
       )}
     </Card>
   );

@@ -7,12 +7,20 @@ import { UrgentCard } from './UrgentCard';
 
 const ICONS = { fall: 'warning', all_clear: 'checkmark', share: 'radio' } as const;
 
-export function InboxCard({ notice: { kind, title, body, link }, onClose }: { notice: SafetyNotice; onClose(): void }) {
+export function InboxCard({
+  notice: { kind, title, body, link },
+  onClose,
+}: {
+  notice: SafetyNotice;
+  onClose(): void;
+}) {
   const { t } = useTranslation(['safety', 'common']);
   const openLink = useOpenLink();
   return (
     <UrgentCard icon={ICONS[kind]} title={title} body={body}>
-      {kind !== 'all_clear' && <Button variant="gold" icon="map" label={t('inbox.open')} onPress={() => openLink(link)} />}
+      {kind !== 'all_clear' && (
+        <Button variant="gold" icon="map" label={t('inbox.open')} onPress={() => openLink(link)} />
+      )}
       {kind === 'fall' && <EmergencyCallButton />}
       <Button variant="quietOnDark" label={t('common:close')} onPress={onClose} />
     </UrgentCard>

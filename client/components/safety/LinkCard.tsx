@@ -13,7 +13,11 @@ export function LinkCard({ share }: { share: Share }) {
 
   return (
     <View className="gap-3 rounded-[32px] bg-ink p-5">
-      {isLive ? <Badge tone="danger" icon="radio" label={t('share.live')} /> : <Badge icon="time" label={t('status.waiting')} />}
+      {isLive ? (
+        <Badge tone="danger" icon="radio" label={t('share.live')} />
+      ) : (
+        <Badge icon="time" label={t('status.waiting')} />
+      )}
       <Text variant="title" color="white">
         {description}
       </Text>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAlarmActions, useAlarmOutcome } from '../../hooks/safety/useFallAlarm';
 import type { Alarm } from '../../stores/safety/fallAlarm';
-import { Button, Text } from '../kit';
+import { Button } from '../kit';
 import { RescuePanel } from './RescuePanel';
 import { ContactStatusRow } from './ContactStatusRow';
 import { UrgentCard } from './UrgentCard';
@@ -23,7 +23,11 @@ export function OutcomeCard({ alarm }: { alarm: Alarm }) {
   const isRaised = alarm.phase === 'raised';
 
   return (
-    <UrgentCard icon={ICONS[headline]} title={t(`alarm.${headline}.title`)} body={t(`alarm.${headline}.body`)}>
+    <UrgentCard
+      icon={ICONS[headline]}
+      title={t(`alarm.${headline}.title`)}
+      body={t(`alarm.${headline}.body`)}
+    >
       {recipients.map(({ id, name, status }) => (
         <ContactStatusRow key={id} onDark name={name} status={status} />
       ))}
@@ -38,7 +42,9 @@ export function OutcomeCard({ alarm }: { alarm: Alarm }) {
       )}
       {isRaised && <RescuePanel alarm={alarm} />}
       <View className="flex-row gap-3">
-        {isRaised && <Button small variant="quietOnDark" label={t('alarm.imOk')} onPress={cancel} className="flex-1" />}
+        {isRaised && (
+          <Button small variant="quietOnDark" label={t('alarm.imOk')} onPress={cancel} className="flex-1" />
+        )}
         <Button small variant="quietOnDark" label={t('common:close')} onPress={dismiss} className="flex-1" />
       </View>
     </UrgentCard>

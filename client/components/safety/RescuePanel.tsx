@@ -23,7 +23,12 @@ export function RescuePanel({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation('safety');
   return (
     <View className="gap-3 rounded-3xl bg-body p-3">
-      <Figure onDark className="items-center" label={t('alarm.position')} value={formatCoordinates(alarm) ?? t('alarm.unknown')} />
+      <Figure
+        onDark
+        className="items-center"
+        label={t('alarm.position')}
+        value={formatCoordinates(alarm) ?? t('alarm.unknown')}
+      />
       <EmergencyCallButton />
     </View>
   );

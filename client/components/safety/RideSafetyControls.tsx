@@ -15,10 +15,21 @@ function FallDetectionRow() {
     <>
       <View className="flex-row items-center gap-3">
         {pocket.isNeeded && (
-          <IconButton variant="onDark" icon="lock-closed" label={t('pocket.title')} onPress={() => pocket.setInPocket(true)} />
+          <IconButton
+            variant="onDark"
+            icon="lock-closed"
+            label={t('pocket.title')}
+            onPress={() => pocket.setInPocket(true)}
+          />
         )}
         <View className="flex-1">
-          <SwitchRow onDark label={t('watch.label')} detail={t(`watch.status.${status}`)} value={isOn} onChange={asMember(setOn)} />
+          <SwitchRow
+            onDark
+            label={t('watch.label')}
+            detail={t(`watch.status.${status}`)}
+            value={isOn}
+            onChange={asMember(setOn)}
+          />
         </View>
       </View>
       <Notice message={status === 'paused' && t('watch.paused')} />

@@ -14,6 +14,7 @@ export function SafetyOverlay() {
 
   if (alarm?.phase === 'countdown') return <CountdownCard alarm={alarm} />;
   if (alarm) return <OutcomeCard alarm={alarm} />;
-  if (notice && (!inPocket || notice.kind === 'fall')) return <InboxCard notice={notice} onClose={() => dismiss(notice.id)} />;
+  if (notice && (!inPocket || notice.kind === 'fall'))
+    return <InboxCard notice={notice} onClose={() => dismiss(notice.id)} />;
   return inPocket ? <PocketCover onUnlock={() => setInPocket(false)} /> : null;
 }

@@ -17,7 +17,10 @@ export function UrgentCard({ icon, title, body, remaining, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Cover label={title} className="bg-ink/80">
-      <ScrollView style={{ marginTop: top, marginBottom: bottom }} contentContainerClassName="grow items-center justify-center p-3 roomy:p-5">
+      <ScrollView
+        style={{ marginTop: top, marginBottom: bottom }}
+        contentContainerClassName="grow items-center justify-center p-3 roomy:p-5"
+      >
         <View className="w-full max-w-[420px] overflow-hidden rounded-[32px] border border-edge bg-ink">
           {remaining !== undefined && (
             <View className="h-2.5 bg-edge">

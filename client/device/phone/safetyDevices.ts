@@ -38,7 +38,11 @@ const sms: Sms = {
 
 async function playAlarm() {
   // iOS lets an app start a sound from the background only if it mixes with the others.
-  await setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'duckOthers' });
+  await setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'duckOthers',
+  });
   const player = createAudioPlayer(alarmSound);
   player.loop = true;
   player.play();

@@ -24,10 +24,16 @@ export function useContactForm(contact?: EmergencyContact) {
       navigation.goBack();
     },
   });
-  const { data: number } = schema.shape.phoneE164.safeParse(useWatch({ control: form.control, name: 'phoneE164' }));
+  const { data: number } = schema.shape.phoneE164.safeParse(
+    useWatch({ control: form.control, name: 'phoneE164' }),
+  );
 
   async function remove({ id, name }: EmergencyContact) {
-    const question = { title: t('form.deleteTitle', { name }), body: t('form.deleteBody'), label: t('common:delete') };
+    const question = {
+      title: t('form.deleteTitle', { name }),
+      body: t('form.deleteBody'),
+      label: t('common:delete'),
+    };
     if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return;
     await records.remove('emergencyContacts', id).then(navigation.goBack, failed);
   }

@@ -7,7 +7,8 @@ import { useFeedback } from '../useFeedback';
 import { useRecords } from '../useRecords';
 import { useStores } from '../useStores';
 
-export const useContacts = (): EmergencyContact[] => sortBy(useRecords('emergencyContacts'), ['createdAt', 'id']);
+export const useContacts = (): EmergencyContact[] =>
+  sortBy(useRecords('emergencyContacts'), ['createdAt', 'id']);
 
 /** Asked again while it is on screen, since the rider may be waiting for an invitation to be accepted. */
 export function useContactLinks() {
@@ -21,7 +22,12 @@ export function useUnlink(side: 'unlink' | 'withdraw') {
   const { contactLinks } = useStores();
   const { confirm, failed } = useFeedback();
   return async ({ contactId, displayName: name }: ContactLink) => {
-    const question = { title: t(`${side}.title`, { name }), body: t(`${side}.body`), label: t(`${side}.action`) };
-    if (await confirm({ ...question, icon: 'unlink', destructive: true })) await contactLinks.unlink(contactId).catch(failed);
+    const question = {
+      title: t(`${side}.title`, { name }),
+      body: t(`${side}.body`),
+      label: t(`${side}.action`),
+    };
+    if (await confirm({ ...question, icon: 'unlink', destructive: true }))
+      await contactLinks.unlink(contactId).catch(failed);
   };
 }

@@ -15,7 +15,8 @@ export function useCurrentAlarm() {
   const { fallAlarm } = useStores();
   const { done } = useFeedback();
   const alarm = useStore(fallAlarm.state, ({ current }) => current);
-  const cameToNothing = alarm?.answer?.state === 'cancelled' && alarm.answer.sentTo.length === 0 && !alarm.composer;
+  const cameToNothing =
+    alarm?.answer?.state === 'cancelled' && alarm.answer.sentTo.length === 0 && !alarm.composer;
 
   useEffect(() => {
     if (!cameToNothing) return;
@@ -34,7 +35,13 @@ export function useAlarmActions({ id }: Alarm) {
 /** Who has got the alert or, once it is cancelled, the all-clear. */
 export function useAlarmOutcome({ id, phase, answer, composer }: Alarm) {
   const { fallAlarm } = useStores();
-  useQuery({ queryKey: ['fall-alert', id], queryFn: () => fallAlarm.refresh(id), enabled: !!answer, refetchInterval: 2 * SECOND, gcTime: 0 });
+  useQuery({
+    queryKey: ['fall-alert', id],
+    queryFn: () => fallAlarm.refresh(id),
+    enabled: !!answer,
+    refetchInterval: 2 * SECOND,
+    gcTime: 0,
+  });
 
   const isCancelled = phase === 'cancelled';
   const isSettled = !!answer && (isCancelled ? answer.state === 'cancelled' : answer.state !== 'countdown');

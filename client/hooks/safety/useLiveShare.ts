@@ -23,7 +23,9 @@ export function useLiveShare() {
     if (!share) return t(isStopUnsent ? 'share.stopUnsent' : 'share.off');
     if (!share.confirmed) return t('share.unconfirmed');
     if (!online) return t('share.noSignal');
-    return share.lastSentAt ? t('share.lastSent', { time: format.time(share.lastSentAt) }) : t('share.noPosition');
+    return share.lastSentAt
+      ? t('share.lastSent', { time: format.time(share.lastSentAt) })
+      : t('share.noPosition');
   }
 
   return {

@@ -15,7 +15,8 @@ export const safety = {
   reach: {
     automatic: {
       label: 'Alerted automatically',
-      detail: 'Linked to the account of {{name}}. Told by email, and in Licol if it is open, without a tap from you.',
+      detail:
+        'Linked to the account of {{name}}. Told by email, and in Licol if it is open, without a tap from you.',
     },
     appOnly: {
       label: 'Only if Licol is open',
@@ -50,7 +51,8 @@ export const safety = {
   },
   invitation: {
     title: 'Invitation',
-    message: 'Will you be my emergency contact on Licol? You would be alerted if I fall while riding. {{url}}',
+    message:
+      'Will you be my emergency contact on Licol? You would be alerted if I fall while riding. {{url}}',
     question: '{{name}} asks you to be their emergency contact',
     alerts: 'If they fall while riding, you get an alert with their position.',
     rides: 'They can invite you to follow a ride live.',
@@ -104,14 +106,20 @@ export const safety = {
       title: 'Alert not sent yet',
       body: 'Licol keeps trying to reach the server. An SMS may get through first: press Send in it.',
     },
-    sent: { title: 'Alert sent', body: 'Your contacts have a link to find you. If you are hurt, stay where you are.' },
+    sent: {
+      title: 'Alert sent',
+      body: 'Your contacts have a link to find you. If you are hurt, stay where you are.',
+    },
     partlySent: { title: 'Alert sent to some contacts', body: 'To reach the others, press Send in the SMS.' },
     failed: { title: 'Nobody was reached automatically', body: 'Press Send in the SMS, or call for help.' },
     cancelling: {
       title: 'Cancelling the alert',
       body: 'The server has not heard yet. Anyone it alerts meanwhile gets an all-clear once you have a signal.',
     },
-    cancelled: { title: 'Alert cancelled', body: 'It may have been read already, so an all-clear follows it.' },
+    cancelled: {
+      title: 'Alert cancelled',
+      body: 'It may have been read already, so an all-clear follows it.',
+    },
   },
   status: {
     delivered: 'Delivered',
@@ -130,7 +138,8 @@ export const safety = {
     noSignal: 'No signal: positions are kept for later',
     noPosition: 'No position sent yet',
     lastSent: 'Last position sent: {{time}}',
-    terms: 'Anyone with this link can follow you while you record, with no account. It ends with your ride, or at {{time}}.',
+    terms:
+      'Anyone with this link can follow you while you record, with no account. It ends with your ride, or at {{time}}.',
     showLink: 'Show the link',
     shareLink: 'Share the link',
     contacts: 'Tell your contacts',

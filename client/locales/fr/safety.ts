@@ -3,7 +3,8 @@ import type { safety as english } from '../en/safety';
 export const safety: typeof english = {
   contacts: {
     title: 'Contacts d’urgence',
-    intro: 'Si vous tombez en balade avec la détection de chute activée, Licol tente de joindre ces personnes.',
+    intro:
+      'Si vous tombez en balade avec la détection de chute activée, Licol tente de joindre ces personnes.',
     emptyTitle: 'Qui prévenir en cas de chute\u00a0?',
     emptyBody: 'Ajoutez jusqu’à {{max}} personnes. Il en faut au moins une pour la détection de chute.',
     add: 'Ajouter un contact',
@@ -17,7 +18,8 @@ export const safety: typeof english = {
   reach: {
     automatic: {
       label: 'Alerte automatique',
-      detail: 'Compte associé\u00a0: {{name}}. L’alerte part toute seule, par e-mail et dans Licol si l’appli est ouverte.',
+      detail:
+        'Compte associé\u00a0: {{name}}. L’alerte part toute seule, par e-mail et dans Licol si l’appli est ouverte.',
     },
     appOnly: {
       label: 'Si Licol est ouvert',
@@ -25,7 +27,8 @@ export const safety: typeof english = {
     },
     sms: {
       label: 'SMS à envoyer vous-même',
-      detail: 'Licol rédige le SMS, mais c’est à vous de l’envoyer. Invitez ce contact pour que l’alerte parte toute seule.',
+      detail:
+        'Licol rédige le SMS, mais c’est à vous de l’envoyer. Invitez ce contact pour que l’alerte parte toute seule.',
     },
   },
   form: {
@@ -52,7 +55,8 @@ export const safety: typeof english = {
   },
   invitation: {
     title: 'Invitation',
-    message: 'Je cherche un contact d’urgence sur Licol, à prévenir si je tombe de cheval. Pour accepter\u00a0: {{url}}',
+    message:
+      'Je cherche un contact d’urgence sur Licol, à prévenir si je tombe de cheval. Pour accepter\u00a0: {{url}}',
     question: '{{name}} vous demande d’être son contact d’urgence',
     alerts: 'En cas de chute à cheval, vous recevez une alerte avec sa position.',
     rides: 'Vous pourrez suivre en direct les balades partagées avec vous.',
@@ -106,14 +110,26 @@ export const safety: typeof english = {
       title: 'Alerte pas encore envoyée',
       body: 'Licol continue d’essayer de joindre le serveur. Le SMS passera peut-être avant\u00a0: envoyez-le.',
     },
-    sent: { title: 'Alerte envoyée', body: 'Vos contacts ont un lien pour vous retrouver. En cas de blessure, restez sur place.' },
-    partlySent: { title: 'Alerte envoyée à certains contacts', body: 'Pour joindre les autres, envoyez le SMS.' },
-    failed: { title: 'Personne n’a été joint automatiquement', body: 'Envoyez le SMS, ou appelez les secours.' },
+    sent: {
+      title: 'Alerte envoyée',
+      body: 'Vos contacts ont un lien pour vous retrouver. En cas de blessure, restez sur place.',
+    },
+    partlySent: {
+      title: 'Alerte envoyée à certains contacts',
+      body: 'Pour joindre les autres, envoyez le SMS.',
+    },
+    failed: {
+      title: 'Personne n’a été joint automatiquement',
+      body: 'Envoyez le SMS, ou appelez les secours.',
+    },
     cancelling: {
       title: 'Annulation en cours',
       body: 'Le serveur ne le sait pas encore. S’il alerte vos contacts, ils seront rassurés dès le retour du réseau.',
     },
-    cancelled: { title: 'Alerte annulée', body: 'Elle a peut-être déjà été lue\u00a0: un message de fin d’alerte la suit.' },
+    cancelled: {
+      title: 'Alerte annulée',
+      body: 'Elle a peut-être déjà été lue\u00a0: un message de fin d’alerte la suit.',
+    },
   },
   status: {
     delivered: 'Reçu',
@@ -132,7 +148,8 @@ export const safety: typeof english = {
     noSignal: 'Pas de réseau\u00a0: les positions partiront plus tard',
     noPosition: 'Aucune position envoyée',
     lastSent: 'Dernière position envoyée\u00a0: {{time}}',
-    terms: 'Toute personne ayant ce lien peut vous suivre pendant l’enregistrement, sans compte. Il expire à la fin de la balade, ou à {{time}}.',
+    terms:
+      'Toute personne ayant ce lien peut vous suivre pendant l’enregistrement, sans compte. Il expire à la fin de la balade, ou à {{time}}.',
     showLink: 'Afficher le lien',
     shareLink: 'Partager le lien',
     contacts: 'Prévenir vos contacts',
@@ -143,9 +160,18 @@ export const safety: typeof english = {
   },
   inbox: { open: 'Voir sur la carte' },
   notification: {
-    countdown: { title: 'Avez-vous chuté\u00a0?', body: 'Sans réponse, l’alerte se déclenche d’ici 30 secondes.' },
-    raised: { title: 'Alerte de chute déclenchée', body: 'Ouvrez Licol pour voir qui a été joint et envoyer le SMS.' },
-    paused: { title: 'Détection de chute interrompue', body: 'Une chute passerait inaperçue. Ouvrez Licol pour la relancer.' },
+    countdown: {
+      title: 'Avez-vous chuté\u00a0?',
+      body: 'Sans réponse, l’alerte se déclenche d’ici 30 secondes.',
+    },
+    raised: {
+      title: 'Alerte de chute déclenchée',
+      body: 'Ouvrez Licol pour voir qui a été joint et envoyer le SMS.',
+    },
+    paused: {
+      title: 'Détection de chute interrompue',
+      body: 'Une chute passerait inaperçue. Ouvrez Licol pour la relancer.',
+    },
   },
   sms: {
     fall: 'Alerte Licol\u00a0: j’ai peut-être fait une chute de cheval à {{time}}. Position\u00a0: {{position}}. Appelez-moi, ou le 112 si je ne réponds pas. {{url}}',

@@ -48,7 +48,9 @@ export function signalAlarms({ devices, i18n, records, onStop }: Core, fallAlarm
     if (alarm?.composer !== 'waiting' || !system.isInFront()) return;
     const numbers = records.list('emergencyContacts').map(({ phoneE164 }) => phoneE164);
     await fallAlarm.amend(alarm.id, { composer: 'opened' });
-    await devices.sms.compose(numbers, smsText(alarm)).catch(() => fallAlarm.amend(alarm.id, { composer: 'failed' }));
+    await devices.sms
+      .compose(numbers, smsText(alarm))
+      .catch(() => fallAlarm.amend(alarm.id, { composer: 'failed' }));
   }
 
   /** The deadline's timer sleeps on a locked Android phone, so every other event looks at the clock too. */

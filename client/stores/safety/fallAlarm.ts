@@ -78,13 +78,18 @@ export async function createFallAlarm(core: Core, { recorder }: RideStores, live
 
     async raise() {
       const alarm = alarms.current();
-      if (alarm?.phase === 'countdown') await alarms.report({ ...alarm, phase: 'raised', composer: 'waiting' });
+      if (alarm?.phase === 'countdown')
+        await alarms.report({ ...alarm, phase: 'raised', composer: 'waiting' });
     },
 
     async cancel() {
       const alarm = alarms.current();
       if (!alarm || alarm.phase === 'cancelled') return;
-      await alarms.report({ ...alarm, phase: 'cancelled', composer: alarm.composer === 'opened' ? 'waiting' : null });
+      await alarms.report({
+        ...alarm,
+        phase: 'cancelled',
+        composer: alarm.composer === 'opened' ? 'waiting' : null,
+      });
       if (alarm.openedShare && alarm.phase === 'countdown') await liveShare.stop();
     },
 

@@ -23,13 +23,23 @@ export function createInbox({ api, devices, accountId, onStop, onWake }: Core, s
     void pulling.wake();
     if ((await notifications.permission()) !== 'granted') return system.isInFront();
     // One id for each link, so that an all-clear takes the place of its alert.
-    await notifications.show({ id: link, channel: 'safety', title, body: `${body}\n${link}`, data: { viewerUrl: link } });
+    await notifications.show({
+      id: link,
+      channel: 'safety',
+      title,
+      body: `${body}\n${link}`,
+      data: { viewerUrl: link },
+    });
     return true;
   }
 
   socket.on('push', (push, answer) => void show(push).then(answer, () => answer(false)));
   socket.on('connect', pulling.wake);
-  onStop(notifications.onResponse(({ notice: { data } }) => data?.viewerUrl && links.open(data.viewerUrl).catch(noop)));
+  onStop(
+    notifications.onResponse(
+      ({ notice: { data } }) => data?.viewerUrl && links.open(data.viewerUrl).catch(noop),
+    ),
+  );
   onStop(pulling.stop);
   onWake(pulling.wake);
   void pulling.wake();

@@ -19,7 +19,8 @@ export async function createSafetyStores(core: Core, rides: RideStores) {
   feedPositions(core, rides, liveShare, socket);
   signalAlarms(core, fallAlarm);
 
-  if (token) onStop(devices.network.onChange((connected) => (connected ? socket.connect() : socket.disconnect())));
+  if (token)
+    onStop(devices.network.onChange((connected) => (connected ? socket.connect() : socket.disconnect())));
   onStop(() => socket.disconnect());
 
   return { liveShare, fallAlarm, fallWatch, safetyInbox, contactLinks: createContactLinks(core) };

@@ -73,7 +73,10 @@ export async function createLiveShare(core: Core, { recorder }: RideStores) {
   }
 
   /** Linked contacts get a notice. Those whom it does not reach get the SMS composer. */
-  async function sendLink({ id, url }: Share, contacts: EmergencyContact[]): Promise<Record<string, ContactStatus>> {
+  async function sendLink(
+    { id, url }: Share,
+    contacts: EmergencyContact[],
+  ): Promise<Record<string, ContactStatus>> {
     const sentTo = await api
       .post<{ sentTo: ContactDelivery[] }>(`/api/live-sessions/${id}/notices`, {
         contactIds: contacts.map((contact) => contact.id),
@@ -82,9 +85,13 @@ export async function createLiveShare(core: Core, { recorder }: RideStores) {
       .catch(() => []);
     let composer: ComposerState = 'opened';
     const statusOf = (contact: EmergencyContact) => contactStatus(contact.id, sentTo, composer);
-    const numbers = contacts.filter((contact) => !wasReached(statusOf(contact))).map(({ phoneE164 }) => phoneE164);
+    const numbers = contacts
+      .filter((contact) => !wasReached(statusOf(contact)))
+      .map(({ phoneE164 }) => phoneE164);
     if (numbers.length > 0) {
-      await devices.sms.compose(numbers, i18n.t('safety:sms.share', { url })).catch(() => (composer = 'failed'));
+      await devices.sms
+        .compose(numbers, i18n.t('safety:sms.share', { url }))
+        .catch(() => (composer = 'failed'));
     }
     return Object.fromEntries(contacts.map((contact) => [contact.id, statusOf(contact)]));
   }

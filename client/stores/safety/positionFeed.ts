@@ -30,7 +30,8 @@ export function feedPositions(
   async function deliver({ id, token }: Share, positions: LivePosition[]) {
     if (positions.length === 1 && socket.connected && system.isInFront()) {
       const event = { token, ...positions[0]! };
-      if ((await socket.timeout(ACKNOWLEDGE_WITHIN).emitWithAck('position', event).catch(noop)) === 'stored') return;
+      if ((await socket.timeout(ACKNOWLEDGE_WITHIN).emitWithAck('position', event).catch(noop)) === 'stored')
+        return;
     }
     await api.post(`/api/live-sessions/${id}/positions`, { positions });
   }
@@ -50,7 +51,9 @@ export function feedPositions(
         if (isRefusal(error)) return liveShare.stop();
         throw error;
       }
-      await database.write([['DELETE FROM unsent_positions WHERE session_id = ? AND at <= ?', share.id, lastSentAt]]);
+      await database.write([
+        ['DELETE FROM unsent_positions WHERE session_id = ? AND at <= ?', share.id, lastSentAt],
+      ]);
       await liveShare.amend(share.id, { lastSentAt });
     }
   }, POSITION_EVERY);
@@ -62,7 +65,14 @@ export function feedPositions(
     for (const { at, lat, lng } of fixes) {
       if (Math.abs(at - queuedAt) < POSITION_EVERY) continue;
       queuedAt = at;
-      statements.push(['INSERT OR IGNORE INTO unsent_positions VALUES (?, ?, ?, ?, ?)', ownerKey, share.id, toInstant(at), lat, lng]);
+      statements.push([
+        'INSERT OR IGNORE INTO unsent_positions VALUES (?, ?, ?, ?, ?)',
+        ownerKey,
+        share.id,
+        toInstant(at),
+        lat,
+        lng,
+      ]);
     }
     // On a full phone nothing is sent, and the time of the last position says so at both ends.
     if (statements.length > 0) await database.write(statements).then(lane.wake, noop);

@@ -33,7 +33,9 @@ export async function createReported<Value extends { id: string }>(
 
   // A job sends the value as it is now. Replaying its history would raise an alert that was cancelled long ago.
   async function send({ id }: Value): Promise<void> {
-    const latest = [...queue.pending().map(({ payload }) => payload), current()].findLast((each) => each?.id === id);
+    const latest = [...queue.pending().map(({ payload }) => payload), current()].findLast(
+      (each) => each?.id === id,
+    );
     if (latest) await amend(id, await tellServer(latest));
   }
   const queue = outbox.channel<Value>(kind, { lane: 'safety', send });

@@ -13,7 +13,13 @@ function ContactForm({ contact }: { contact?: EmergencyContact }) {
 
   return (
     <FormScreen title={t(contact ? 'form.editTitle' : 'form.newTitle')} form={form}>
-      <FormText control={form.control} name="name" label={t('form.name')} icon="person-outline" autoCapitalize="words" />
+      <FormText
+        control={form.control}
+        name="name"
+        label={t('form.name')}
+        icon="person-outline"
+        autoCapitalize="words"
+      />
       <FormText
         control={form.control}
         name="phoneE164"
@@ -30,7 +36,15 @@ function ContactForm({ contact }: { contact?: EmergencyContact }) {
           action={{ label: t('unlink.action'), onPress: () => unlink(link) }}
         />
       )}
-      {contact && <Button variant="destructive" icon="trash-outline" label={t('form.delete')} onPress={() => remove(contact)} className="mt-4" />}
+      {contact && (
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label={t('form.delete')}
+          onPress={() => remove(contact)}
+          className="mt-4"
+        />
+      )}
     </FormScreen>
   );
 }
@@ -38,5 +52,9 @@ function ContactForm({ contact }: { contact?: EmergencyContact }) {
 export function EmergencyContactFormScreen({ contactId }: { contactId?: string }) {
   const { t } = useTranslation('safety');
   const contact = useRecord('emergencyContacts', contactId);
-  return contactId && !contact ? <GoneScreen title={t('form.editTitle')} /> : <ContactForm contact={contact} />;
+  return contactId && !contact ? (
+    <GoneScreen title={t('form.editTitle')} />
+  ) : (
+    <ContactForm contact={contact} />
+  );
 }

@@ -1,6 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, Card, EmptyState, ErrorState, IconTile, LoadingCards, Notice, Screen, Text } from '../../../components/kit';
+import {
+  Avatar,
+  Button,
+  Card,
+  EmptyState,
+  ErrorState,
+  IconTile,
+  LoadingCards,
+  Notice,
+  Screen,
+  Text,
+} from '../../../components/kit';
 import { useInvitation } from '../../../hooks/safety/useInvitation';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFeedback } from '../../../hooks/useFeedback';
@@ -25,7 +36,13 @@ export function InvitationScreen({ token }: { token: string }) {
   if (!riderName) {
     return (
       <Screen title={t('invitation.title')}>
-        {isGone && <EmptyState icon="mail-open-outline" title={t('invitation.goneTitle')} body={t('invitation.goneBody')} />}
+        {isGone && (
+          <EmptyState
+            icon="mail-open-outline"
+            title={t('invitation.goneTitle')}
+            body={t('invitation.goneBody')}
+          />
+        )}
         {!isGone && (error ? <ErrorState error={error} onRetry={retry} /> : <LoadingCards />)}
       </Screen>
     );

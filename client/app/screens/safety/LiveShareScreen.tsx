@@ -15,12 +15,24 @@ export function LiveShareScreen() {
   if (!share) {
     return (
       <Screen title={t('share.title')}>
-        <EmptyState icon="radio-outline" title={t('share.offTitle')} body={description} action={{ label: t('share.start'), onPress: start }} />
+        <EmptyState
+          icon="radio-outline"
+          title={t('share.offTitle')}
+          body={description}
+          action={{ label: t('share.start'), onPress: start }}
+        />
       </Screen>
     );
   }
 
-  const footer = <Button variant="destructive" icon="stop-circle" label={t('share.stop')} onPress={() => stop().then(navigation.goBack)} />;
+  const footer = (
+    <Button
+      variant="destructive"
+      icon="stop-circle"
+      label={t('share.stop')}
+      onPress={() => stop().then(navigation.goBack)}
+    />
+  );
   return (
     <Screen title={t('share.title')} footer={footer}>
       <LinkCard share={share} />
@@ -28,7 +40,11 @@ export function LiveShareScreen() {
         {contacts.length > 0 ? (
           <FollowersCard share={share} contacts={contacts} />
         ) : (
-          <SettingsRow icon="person-add" label={t('contacts.add')} onPress={() => navigation.navigate('EmergencyContacts')} />
+          <SettingsRow
+            icon="person-add"
+            label={t('contacts.add')}
+            onPress={() => navigation.navigate('EmergencyContacts')}
+          />
         )}
       </Section>
     </Screen>
