@@ -4,6 +4,8 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { PoolClient } from 'pg';
 import { createPool } from '../config/db';
 
+const CLOSE_WITHIN_MS = 2000;
+
 /** Socket.IO's PostgreSQL adapter. One connection listens and one sends, which keeps messages in order. */
 export async function openSharedRooms(databaseUrl: string, errorHandler: (error: Error) => void) {
   const pool = createPool(databaseUrl, 2);
@@ -21,10 +23,12 @@ export async function openSharedRooms(databaseUrl: string, errorHandler: (error:
   await setImmediate();
 
   async function close() {
-    // Queues behind the adapter's goodbye, without which the others would wait for this process's answers.
-    await pool.query('SELECT').catch(errorHandler);
-    for (const connection of lent) connection.release(true);
+    // Lets the adapter's goodbye set off, without which the others would wait for this process's answers.
+    await setImmediate();
+    // An adapter that was reconnecting as it closed would keep its new connection for ever.
+    const giveUp = setTimeout(() => lent.forEach((connection) => void connection.end()), CLOSE_WITHIN_MS);
     await pool.end();
+    clearTimeout(giveUp);
   }
 
   return { adapter, close };

@@ -1,6 +1,7 @@
 import { contactLinkController } from '../controllers/contactLinkController';
 import { fallAlertController } from '../controllers/fallAlertController';
 import { liveController } from '../controllers/liveController';
+import { viewerController } from '../controllers/viewerController';
 import { jsonBody } from '../middleware/bodies';
 import type { Services } from '../services';
 import { route, type Route } from './route';
@@ -9,6 +10,7 @@ export function safetyRoutes(services: Services): Route[] {
   const links = contactLinkController(services);
   const live = liveController(services);
   const alerts = fallAlertController(services);
+  const viewer = viewerController();
   return [
     route('get', '/api/contact-links', 'member', links.list),
     route('delete', '/api/contact-links/:id', 'member', links.unlink),
@@ -26,5 +28,9 @@ export function safetyRoutes(services: Services): Route[] {
     route('get', '/api/fall-alerts/:id', 'member', alerts.read),
     route('get', '/api/safety-notices', 'member', alerts.inbox),
     route('delete', '/api/safety-notices/:id', 'member', alerts.dismiss),
+
+    route('get', '/live', 'open', viewer.page('live')),
+    route('get', '/invite', 'open', viewer.page('invite')),
+    route('get', '/viewer/:file', 'open', viewer.asset),
   ];
 }

@@ -1,0 +1,76 @@
+import type { Language } from '@licol/domain/common/language';
+import { EMERGENCY_NUMBER } from '@licol/domain/safety/rescue';
+
+const en = {
+  connecting: { title: 'Connecting…' },
+  ended: {
+    title: 'Sharing ended',
+    body: 'This link shows no position.',
+    hint: 'If you have only just received it, the rider’s phone may have no data signal yet. Keep this page open: it checks again by itself.',
+  },
+  live: 'Live',
+  stale: 'No recent position',
+  reconnecting: 'Reconnecting…',
+  lastSeen: (ago: string) => `Last seen ${ago} ago`,
+  notSeen: 'Waiting for a first position',
+  position: 'Last position',
+  directions: 'Directions',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  credit: '© OpenStreetMap contributors, GeoNames',
+  fall: (rider: string) => `${rider} may have fallen`,
+  fallDetail: (time: string, place: string | null) =>
+    `Detected at ${time}. Position: ${place ?? 'unknown'}. Call them first.`,
+  call: `No answer? Call ${EMERGENCY_NUMBER}`,
+  allClear: (rider: string) => `${rider} is OK`,
+  allClearDetail: (time: string) => `The fall alert of ${time} was cancelled.`,
+  invitation: (rider: string) => ({
+    title: `${rider} asks you to be their emergency contact`,
+    body: 'If they fall while riding, you get an alert with their position.',
+    hint: 'To accept, open this link on a phone that has the Licol app. Without it, they can still reach you by SMS.',
+  }),
+  openApp: 'Open in Licol',
+  invitationGone: {
+    title: 'This invitation is no longer valid',
+    body: 'It has been used, or is over a week old. Ask for a new one.',
+  },
+  unreachable: { title: 'That didn’t work', body: 'Check your signal and reload this page.' },
+};
+
+const fr: typeof en = {
+  connecting: { title: 'Connexion…' },
+  ended: {
+    title: 'Partage terminé',
+    body: 'Ce lien n’affiche aucune position.',
+    hint: 'Si vous venez de le recevoir, le téléphone du cavalier n’a peut-être pas encore accès à Internet. Gardez cette page ouverte\u00a0: elle s’actualise toute seule.',
+  },
+  live: 'En direct',
+  stale: 'Pas de position récente',
+  reconnecting: 'Reconnexion…',
+  lastSeen: (ago) => `Dernier signal il y a ${ago}`,
+  notSeen: 'En attente d’une première position',
+  position: 'Dernière position',
+  directions: 'Itinéraire',
+  zoomIn: 'Zoomer',
+  zoomOut: 'Dézoomer',
+  credit: '© les contributeurs d’OpenStreetMap, GeoNames',
+  fall: (rider) => `${rider} a peut-être fait une chute`,
+  fallDetail: (time, place) =>
+    `Détectée à ${time}. Position\u00a0: ${place ?? 'inconnue'}. Appelez d’abord son téléphone.`,
+  call: `Sans réponse, appeler le ${EMERGENCY_NUMBER}`,
+  allClear: (rider) => `${rider} va bien`,
+  allClearDetail: (time) => `L’alerte de chute de ${time} a été annulée.`,
+  invitation: (rider) => ({
+    title: `${rider} vous demande d’être son contact d’urgence`,
+    body: 'En cas de chute à cheval, vous recevez une alerte avec sa position.',
+    hint: 'Pour accepter, ouvrez ce lien sur un téléphone équipé de l’appli Licol. Sans elle, vous restez joignable par SMS.',
+  }),
+  openApp: 'Ouvrir dans Licol',
+  invitationGone: {
+    title: 'Cette invitation n’est plus valable',
+    body: 'Elle a déjà servi, ou date de plus d’une semaine. Demandez-en une nouvelle.',
+  },
+  unreachable: { title: 'Cela n’a pas fonctionné', body: 'Vérifiez votre réseau et rechargez la page.' },
+};
+
+export const TEXTS: Record<Language, typeof en> = { en, fr };
