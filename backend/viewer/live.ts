@@ -13,7 +13,8 @@ const REDRAW_EVERY = 5 * SECOND;
 const ASK_AGAIN_AFTER = MINUTE / 2;
 const STALE_MINUTES = 2;
 
-const os = /iPhone|iPad|Macintosh/.test(navigator.userAgent) ? 'ios' : 'android';
+// Anywhere but on Android, the link that works is Apple's, which opens in a browser too.
+const os = navigator.userAgent.includes('Android') ? 'android' : 'ios';
 const drawMap = createTrailMap(element('map'));
 const socket: Socket<EventsFromServer, EventsToServer> = io({
   transports: ['websocket', 'polling'],
