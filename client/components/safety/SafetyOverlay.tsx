@@ -1,6 +1,6 @@
 import { useCurrentAlarm } from '../../hooks/safety/useFallAlarm';
 import { usePocket } from '../../hooks/safety/useFallWatch';
-import { useInbox } from '../../hooks/safety/useInbox';
+import { useInbox } from '../../hooks/safety/useOverlay';
 import { CountdownCard } from './CountdownCard';
 import { InboxCard } from './InboxCard';
 import { OutcomeCard } from './OutcomeCard';
