@@ -4,9 +4,11 @@ import { inLanguage } from '@licol/domain/common/language';
 import { InvalidInput } from '@licol/domain/common/validation';
 import type { Db, Queryable } from '../config/db';
 import { SetupError } from '../config/settings';
+import { replaceCatalogue } from '../models/catalogue';
 import { listDatasets, type Dataset } from '../models/datasets';
 import { replacePlaces } from '../models/placeRecords';
 import { fillInTowns } from '../utils/nearestTown';
+import { readCatalogueFile } from './catalogue';
 import { creditOf } from './credits';
 import { importSource, type Counts } from './importSource';
 import { loadOsmFile } from './osm/osmFile';
@@ -19,12 +21,20 @@ async function loadPlaceList(transaction: Queryable, dataset: Dataset, file: str
   return { places: new Set(places.map(({ sourceId }) => sourceId)).size };
 }
 
+async function loadRides(transaction: Queryable, dataset: Dataset, file: string): Promise<Counts> {
+  const { routes, skipped } = readCatalogueFile(path.basename(file), await readFile(file));
+  const rides = await replaceCatalogue(transaction, dataset.id, routes);
+  return { rides, [`skipped (${skipped.slice(0, 3).join('; ')})`]: skipped.length };
+}
+
 const LOADERS: Record<string, typeof loadOsmFile> = {
   '.pbf': loadOsmFile,
   '.osm': loadOsmFile,
   '.osm.gz': loadOsmFile,
   '.osm.bz2': loadOsmFile,
   '.csv': loadPlaceList,
+  '.gpx': loadRides,
+  '.geojson': loadRides,
 };
 
 export const loaderOf = (file: string) =>

@@ -71,13 +71,14 @@ export async function createExtractTables(
   };
 }
 
-/** The lines of some ways of the extract that is being imported. */
-export async function importedLines(transaction: Queryable, wayIds: number[]): Promise<Map<number, Shape>> {
-  const found = await transaction.query<{ id: number; geometry: Buffer }>(
-    `SELECT id, geometry FROM unnest($1::bigint[]) id, LATERAL (SELECT geometry FROM unsorted_ways WHERE way_id = id LIMIT 1) way`,
+/** The lines of those of these ways that the extract being imported holds, in the same order. */
+export async function importedLines(transaction: Queryable, wayIds: number[]): Promise<Shape[]> {
+  const found = await rows<{ geometry: Buffer | null }>(
+    transaction,
+    'SELECT (SELECT geometry FROM unsorted_ways WHERE way_id = id LIMIT 1) FROM unnest($1::bigint[]) id',
     [wayIds],
   );
-  return new Map(found.rows.map(({ id, geometry }) => [id, decodeShapes(geometry)[0]!]));
+  return found.flatMap(({ geometry }) => (geometry ? decodeShapes(geometry) : []));
 }
 
 /** Readers wait from here to the commit, so this is an import's last step. */

@@ -7,11 +7,20 @@ export const WORLD_UNITS = 2 ** 30;
 /** A point, a line or a ring, as x, y, x, y… on that grid. */
 export type Shape = Int32Array;
 
+export const gridX = (lng: number) => Math.round(worldX(lng) * WORLD_UNITS);
+export const gridY = (lat: number) => Math.round(worldY(lat) * WORLD_UNITS);
+
+/** To be filled. It comes from Node's pool of buffers, since an allocation of its own is several times slower. */
+export function newShape(vertices: number): Shape {
+  const { buffer, byteOffset } = Buffer.allocUnsafe(vertices * 8);
+  return new Int32Array(buffer, byteOffset, vertices * 2);
+}
+
 export function toShape(positions: readonly Position[]): Shape {
-  const shape = new Int32Array(positions.length * 2);
-  positions.forEach((position, index) => {
-    shape[index * 2] = Math.round(worldX(position[0]) * WORLD_UNITS);
-    shape[index * 2 + 1] = Math.round(worldY(position[1]) * WORLD_UNITS);
+  const shape = newShape(positions.length);
+  positions.forEach(([lng, lat], index) => {
+    shape[index * 2] = gridX(lng);
+    shape[index * 2 + 1] = gridY(lat);
   });
   return shape;
 }

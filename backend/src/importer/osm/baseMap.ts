@@ -1,8 +1,8 @@
 import { TILE_POINTS } from '@licol/domain/common/mercator';
 import type { Tags } from '@licol/domain/paths/way';
 import simplify from 'simplify-js';
-import { boundsOf, toShape, WORLD_UNITS, type Shape } from '../../utils/shapes';
-import type { OsmFeature, OsmGeometry } from './extract';
+import { boundsOf, newShape, WORLD_UNITS, type Shape } from '../../utils/shapes';
+import type { OsmFeature } from './extract';
 import { AREA_KINDS, LEVELS, LINE_KINDS, POINT_KINDS } from './featureKinds';
 import type { Drawing } from './packer';
 
@@ -31,18 +31,12 @@ const FIND_KIND = {
   MultiPolygon: kindFinder(AREA_KINDS),
 };
 
-export function shapesOf({ type, coordinates }: OsmGeometry): Shape[] {
-  if (type === 'MultiPolygon')
-    return (coordinates.length > 1 ? coordinates.flat() : coordinates[0]!).map(toShape);
-  return [toShape(type === 'Point' ? [coordinates] : coordinates)];
-}
-
 function simplified(shape: Shape, zoom: number): Shape {
   if (shape.length <= 4) return shape;
   const points = [];
   for (let at = 0; at < shape.length; at += 2) points.push({ x: shape[at]!, y: shape[at + 1]! });
   const kept = simplify(points, (TOLERANCE_POINTS * WORLD_UNITS) / (TILE_POINTS * 2 ** zoom));
-  const result = new Int32Array(kept.length * 2);
+  const result = newShape(kept.length);
   kept.forEach(({ x, y }, index) => {
     result[index * 2] = x;
     result[index * 2 + 1] = y;
@@ -51,7 +45,7 @@ function simplified(shape: Shape, zoom: number): Shape {
 }
 
 /** What the base map draws of a feature, at each level of detail. */
-export function drawingsOf({ geometry: { type }, properties: tags }: OsmFeature, shapes: Shape[]): Drawing[] {
+export function drawingsOf({ type, tags, shapes }: OsmFeature): Drawing[] {
   const rule = FIND_KIND[type](tags);
   const isCulvert = tags.waterway !== undefined && (tags.tunnel ?? 'no') !== 'no';
   if (!rule || isCulvert || (type === 'Point' && !tags.name)) return [];

@@ -1,21 +1,22 @@
-import type { Position } from '@licol/domain/common/geo';
 import type { Tags } from '@licol/domain/paths/way';
+import type { Shape } from '../../utils/shapes';
 
-export type OsmGeometry =
-  | { type: 'Point'; coordinates: Position }
-  | { type: 'LineString'; coordinates: Position[] }
-  | { type: 'MultiPolygon'; coordinates: Position[][][] };
-
-/** As `osmium export` writes it. */
 export interface OsmFeature {
-  geometry: OsmGeometry;
-  properties: Tags & { '@type': 'node' | 'way' | 'relation'; '@id': number };
+  /** `node`, `way` or `relation`. */
+  osmType: string;
+  id: number;
+  tags: Tags;
+  type: 'Point' | 'LineString' | 'MultiPolygon';
+  /** One point, one line, or all the rings of an area. */
+  shapes: Shape[];
 }
 
 export interface RouteRelation {
   id: number;
   tags: Tags;
   wayIds: number[];
+  /** Those of them that are not on the main line, such as a variant or a detour. */
+  sideWayIds?: number[];
 }
 
 export interface Extract {

@@ -1,17 +1,29 @@
 import { toLatLng } from '@licol/domain/common/geo';
 import { LOCALITY_KINDS } from '@licol/domain/places/search';
+import { difference, uniq } from 'es-toolkit';
 import type { Queryable } from '../../config/db';
 import { SetupError } from '../../config/settings';
+import { replaceCatalogue } from '../../models/catalogue';
 import type { Dataset } from '../../models/datasets';
-import { createExtractTables } from '../../models/extractTables';
+import { createExtractTables, importedLines } from '../../models/extractTables';
 import { replacePlaces } from '../../models/placeRecords';
 import { fillInTowns, type NamedPoint } from '../../utils/nearestTown';
+import { positionAt, positionsOf } from '../../utils/shapes';
+import { isWholeRoute, routeOfRelation } from '../catalogue';
 import type { Counts } from '../importSource';
-import { drawingsOf, shapesOf } from './baseMap';
-import type { Extract, OsmFeature } from './extract';
+import { drawingsOf } from './baseMap';
+import type { Extract, OsmFeature, RouteRelation } from './extract';
 import { mergeAreasIntoNodes, placeOf, type OsmPlace } from './osmPlaces';
 import { createPacker } from './packer';
 import { createWayReader } from './wayReader';
+
+async function* ridesOf(transaction: Queryable, routes: RouteRelation[]) {
+  for (const { id, tags, wayIds, sideWayIds = [] } of routes.filter((route) => isWholeRoute(route.tags))) {
+    const lines = await importedLines(transaction, difference(uniq(wayIds), sideWayIds));
+    const ride = routeOfRelation({ id, tags, lines: lines.map(positionsOf) });
+    if (ride) yield ride;
+  }
+}
 
 export async function loadExtract(
   transaction: Queryable,
@@ -27,23 +39,22 @@ export async function loadExtract(
   const counts = { 'map features': 0, 'pieces of path': 0, 'pieces of road': 0 };
 
   function add(feature: OsmFeature) {
-    const { geometry, properties: tags } = feature;
-    const shapes = shapesOf(geometry);
-    const drawings = drawingsOf(feature, shapes);
+    const { type, id, tags, shapes } = feature;
+    const drawings = drawingsOf(feature);
     drawings.forEach(packer.add);
     if (drawings.length > 0) counts['map features']++;
-    const place = placeOf(feature, shapes);
+    const place = placeOf(feature);
     if (place) places.push(place);
 
-    if (geometry.type === 'Point') {
+    if (type === 'Point') {
       wayReader.noteNode(tags, shapes[0]!);
       const kind = LOCALITY_KINDS.find((known) => known === tags.place);
       if (!kind || !tags.name) return;
-      const locality = { nodeId: tags['@id'], kind, name: tags.name, ...toLatLng(geometry.coordinates) };
+      const locality = { nodeId: id, kind, name: tags.name, ...toLatLng(positionAt(shapes[0]!, 0)) };
       tables.addLocality(locality);
       if (kind !== 'hamlet') towns.push(locality);
-    } else if (geometry.type === 'LineString') {
-      const way = wayReader.read(tags['@id'], tags, shapes[0]!);
+    } else if (type === 'LineString') {
+      const way = wayReader.read(id, tags, shapes[0]!);
       if (!way) return;
       tables.addWay(way);
       counts[way.isPath ? 'pieces of path' : 'pieces of road']++;
@@ -68,5 +79,6 @@ export async function loadExtract(
     ...counts,
     'towns and villages': towns.length,
     places: places.filter(({ absorbed }) => !absorbed).length,
+    rides: await replaceCatalogue(transaction, dataset.id, ridesOf(transaction, routes)),
   };
 }

@@ -2,12 +2,13 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { ROUTE_KINDS } from '@licol/domain/paths/wayFacts';
+import { once } from 'es-toolkit';
 import type { Queryable } from '../../config/db';
 import type { Dataset } from '../../models/datasets';
 import type { Counts } from '../importSource';
-import type { OsmFeature, RouteRelation } from './extract';
 import { loadExtract } from './loadExtract';
 import { osmium, osmiumLines } from './osmium';
+import { parseFeature, parseRelation } from './osmiumOutput';
 
 /** Files stripped of their dates carry 1970 instead. */
 const FIRST_YEAR_OF_OSM = '2004';
@@ -15,19 +16,6 @@ const FIRST_YEAR_OF_OSM = '2004';
 interface FileInfo {
   header: { option: { osmosis_replication_timestamp?: string } };
   data: { objects_ordered: boolean; multiple_versions?: boolean; timestamp?: { last: string } };
-}
-
-const unescapeOpl = (text: string) =>
-  text.replace(/%([0-9a-f]+)%/g, (_, code: string) => String.fromCodePoint(parseInt(code, 16)));
-
-/** Reads a line such as `r7 Troute=horse,name=Le%20%Tour Mw1@,n2@guidepost`. */
-function parseRelation(line: string): RouteRelation {
-  const [id, tags, members] = line.split(' ').map((field) => field.slice(1).split(','));
-  return {
-    id: Number(id),
-    tags: Object.fromEntries(tags!.map((tag) => tag.split('=').map(unescapeOpl))),
-    wayIds: members!.filter((member) => member.startsWith('w')).map((member) => parseInt(member.slice(1))),
-  };
 }
 
 /** Reads the whole file, which also proves that it is not cut. */
@@ -62,18 +50,21 @@ export async function loadOsmFile(
 ): Promise<Counts> {
   const { isTidy, dataDate, routes } = await survey(file);
   const scratch = await mkdtemp(path.join(tmpdir(), 'licol-import-'));
+  const removeScratch = once(() => rm(scratch, { recursive: true }));
   let skipped = 0;
 
   async function* features() {
     const options = [
-      ...['--output-format', 'geojsonseq', '--verbose'],
+      ...['--output-format', 'pg', '--verbose'],
       ...['--config', path.join(import.meta.dirname, 'osmiumExport.json')],
       ...['--index-type', `sparse_file_array,${path.join(scratch, 'nodes')}`],
     ];
     const countErrors = (log: string) => (skipped = Number(/Encountered (\d+) errors/.exec(log)?.[1] ?? 0));
     const input = isTidy ? file : await tidy(file, scratch);
     for await (const lines of osmiumLines(['export', ...options, input], countErrors)) {
-      yield lines.map((line) => JSON.parse(line) as OsmFeature);
+      // osmium now holds its files open. Without their names, a killed import leaves nothing on the disk.
+      await removeScratch();
+      yield lines.map(parseFeature);
     }
   }
 
@@ -86,6 +77,6 @@ export async function loadOsmFile(
     );
     return { ...counts, 'skipped for missing nodes or broken outlines': skipped };
   } finally {
-    await rm(scratch, { recursive: true, force: true });
+    await removeScratch();
   }
 }

@@ -6,7 +6,7 @@ import { categoriesOf, hasEquineEvidence } from '@licol/domain/places/placeRules
 import { intersection, partition, union } from 'es-toolkit';
 import Flatbush from 'flatbush';
 import type { PlaceRecord } from '../../models/placeRecords';
-import { boundsOf, centreOf, type Shape } from '../../utils/shapes';
+import { boundsOf, centreOf } from '../../utils/shapes';
 import type { OsmFeature } from './extract';
 
 /** A node is often put at the gate, just outside the grounds of the same name. */
@@ -14,12 +14,12 @@ const SAME_NAME_WITHIN_M = 300;
 
 export type OsmPlace = PlaceRecord & { bounds: WorldBox };
 
-export function placeOf({ properties: tags }: OsmFeature, shapes: Shape[]): OsmPlace | null {
+export function placeOf({ osmType, id, tags, shapes }: OsmFeature): OsmPlace | null {
   const categories = categoriesOf(tags);
   if (categories.length === 0) return null;
   const bounds = boundsOf(shapes);
   return {
-    sourceId: `${tags['@type']}/${tags['@id']}`,
+    sourceId: `${osmType}/${id}`,
     categories,
     name: tags.name ?? null,
     equine: !categories.includes('vet') || hasEquineEvidence(tags),

@@ -1,0 +1,64 @@
+import { gridX, gridY, newShape, type Shape } from '../../utils/shapes';
+import type { OsmFeature, RouteRelation } from './extract';
+
+const WKB_TYPES: Record<number, OsmFeature['type']> = { 1: 'Point', 2: 'LineString', 6: 'MultiPolygon' };
+const HAS_SRID = 0x2000_0000;
+const COUNT_BYTES = 4;
+const SIDE_ROLE = /@(alternat|excursion|approach|connection)/;
+
+const afterHeader = (wkb: DataView, at: number) => at + (wkb.getUint32(at + 1, true) & HAS_SRID ? 9 : 5);
+
+function readShape(wkb: DataView, start: number, vertices: number): Shape {
+  const shape = newShape(vertices);
+  for (let index = 0; index < shape.length; index += 2) {
+    shape[index] = gridX(wkb.getFloat64(start + index * 8, true));
+    shape[index + 1] = gridY(wkb.getFloat64(start + index * 8 + 8, true));
+  }
+  return shape;
+}
+
+const readLine = (wkb: DataView, at: number) => readShape(wkb, at + COUNT_BYTES, wkb.getUint32(at, true));
+
+/** Straight into shapes: GeoJSON, with its array for each vertex, took half of an import's time. */
+function readShapes(wkb: DataView, type: OsmFeature['type']): Shape[] {
+  const start = afterHeader(wkb, 0);
+  if (type !== 'MultiPolygon') return [type === 'Point' ? readShape(wkb, start, 1) : readLine(wkb, start)];
+  const shapes = [];
+  let at = start + COUNT_BYTES;
+  while (at < wkb.byteLength) {
+    at = afterHeader(wkb, at);
+    let rings = wkb.getUint32(at, true);
+    for (at += COUNT_BYTES; rings > 0; rings--) {
+      const ring = readLine(wkb, at);
+      shapes.push(ring);
+      at += COUNT_BYTES + ring.length * 8;
+    }
+  }
+  return shapes;
+}
+
+/** Reads a line of `osmium export -f pg`: geometry in hexadecimal, type, id, and tags with their backslashes doubled. */
+export function parseFeature(line: string): OsmFeature {
+  const [geometry, osmType, id, tags] = line.split('\t') as [string, string, string, string];
+  const wkb = Buffer.from(geometry, 'hex');
+  const type = WKB_TYPES[wkb[1]!]!;
+  const shapes = readShapes(new DataView(wkb.buffer, wkb.byteOffset, wkb.length), type);
+  return { osmType, id: Number(id), tags: JSON.parse(tags.replaceAll('\\\\', '\\')), type, shapes };
+}
+
+const unescapeOpl = (text: string) =>
+  text.replace(/%([0-9a-f]+)%/g, (_, code: string) => String.fromCodePoint(parseInt(code, 16)));
+
+const wayIdsOf = (members: string[]) =>
+  members.filter((member) => member.startsWith('w')).map((member) => parseInt(member.slice(1)));
+
+/** Reads an OPL line, such as `r7 Troute=horse,name=Le%20%Tour Mw1@,n2@guidepost`. */
+export function parseRelation(line: string): RouteRelation {
+  const [id, tags, members] = line.split(' ').map((field) => field.slice(1).split(','));
+  return {
+    id: Number(id),
+    tags: Object.fromEntries(tags!.map((tag) => tag.split('=').map(unescapeOpl))),
+    wayIds: wayIdsOf(members!),
+    sideWayIds: wayIdsOf(members!.filter((member) => SIDE_ROLE.test(member))),
+  };
+}
