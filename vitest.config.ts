@@ -19,6 +19,7 @@ export default defineConfig({
       project('node', ['test/{domain,api,stores}/**/*.test.ts']),
       project('browser', ['test/browser/**/*.test.ts'], ['test/support/serveApp.ts']),
       project('data', ['test/data/**/*.test.ts']),
+      project('build', ['test/build/**/*.test.ts']),
     ],
   },
 });

@@ -44,7 +44,7 @@ test('what is not a photo, or is too large, is refused', async () => {
 test('an upload can be repeated, but its id cannot be taken by another account', async () => {
   const [owner, stranger] = await Promise.all([server.signUp(), server.signUp()]);
   const fields = { id: randomUUID(), kind: 'document' };
-  for (const _ of [1, 2])
+  for (let times = 0; times < 2; times++)
     expect((await owner.upload('/api/media', '%PDF-1.7', fields)).body).toEqual({ mediaId: fields.id });
   expect((await stranger.upload('/api/media', photo, fields)).status).toBe(404);
   expect(String((await owner.get(`/api/media/${fields.id}`)).body)).toBe('%PDF-1.7');

@@ -11,7 +11,7 @@ export type IconName = IonName | MaterialName;
 export const iconFonts = { ...Ionicons.font, ...MaterialCommunityIcons.font };
 
 export function Icon({ name, size = 20, color = 'ink' }: { name: IconName; size?: number; color?: Color }) {
-  const props = { size, color: colors[color], 'aria-hidden': true };
+  const props = { size, color: colors[color], 'aria-hidden': true, style: { lineHeight: size } };
   return name in Ionicons.glyphMap ? (
     <Ionicons name={name as IonName} {...props} />
   ) : (

@@ -4,7 +4,7 @@ export const account: typeof english = {
   email: 'E-mail',
   name: 'Votre nom',
   welcome: {
-    tagline: 'Des soins à jour. Des chemins à votre porte.',
+    tagline: 'Des soins à jour.\nDes chemins à votre porte.',
     prompt: 'Connectez-vous pour continuer. Vous reviendrez ici aussitôt.',
     expired: 'Votre session a pris fin. Reconnectez-vous : rien n’est perdu sur ce téléphone.',
     signIn: 'Connexion',

@@ -15,7 +15,7 @@ export const common: typeof english = {
   retry: 'Réessayer',
   save: 'Enregistrer',
   undo: 'Annuler',
-  tabs: { Horses: 'Mes chevaux', Rides: 'Balades', Map: 'Carte', Profile: 'Profil' },
+  tabs: { Horses: 'Chevaux', Rides: 'Balades', Map: 'Carte', Profile: 'Profil' },
   offline: 'Hors ligne. Voici ce qui est sur ce téléphone.',
   errors: {
     title: 'Cela n’a pas fonctionné',
