@@ -12,7 +12,7 @@ export function createStandIns(phone: Phone) {
   const clock = clockStandIn(phone);
   const notifications = notificationsStandIn(phone, clock);
   const location = locationStandIn(phone, clock);
-  const safety = safetyStandIns(phone, clock);
+  const safety = safetyStandIns(phone);
   const incoming = createListeners<string>();
 
   return {

@@ -31,32 +31,48 @@ async function serverProcess(settings) {
 }
 
 test('wrong settings are named', () => {
-  expect(() => readSettings({ PORT: 'eighty', OIDC_PROVIDERS: '{' })).toThrow(/^DATABASE_URL must be set like .*; PORT must be .*; OIDC_PROVIDERS must be/);
+  expect(() => readSettings({ PORT: 'eighty', OIDC_PROVIDERS: '{' })).toThrow(
+    /^DATABASE_URL must be set like .*; PORT must be .*; OIDC_PROVIDERS must be/,
+  );
 });
 
-test.each(['backend/src/server.ts', 'dev/server/start.ts'])('%s says in one line what is in its way', async (script) => {
-  const server = await startTestServer();
-  onTestFinished(server.close);
-  const start = (settings) => run(process.execPath, ['--import', 'tsx', script], { env: { ...process.env, PORT: '0', APP_PORT: '0', ...settings } }).catch((error) => error);
-  const { DATABASE_URL } = server.services.settings;
-  const [noDatabase, busyPort] = await Promise.all([
-    start({ DATABASE_URL: Object.assign(new URL(DATABASE_URL), { username: 'nobody', password: 'secret' }).href }),
-    start({ DATABASE_URL, PORT: server.port }),
-  ]);
-  expect(noDatabase).toMatchObject({ code: 1, stderr: expect.stringMatching(/^Cannot reach PostgreSQL .*\n$/) });
-  expect(noDatabase.stderr).not.toContain('secret');
-  expect(busyPort).toMatchObject({ code: 1, stderr: `Port ${server.port} is already in use.\n` });
-});
+test.each(['backend/src/server.ts', 'dev/server/start.ts'])(
+  '%s says in one line what is in its way',
+  async (script) => {
+    const server = await startTestServer();
+    onTestFinished(server.close);
+    const start = (settings) =>
+      run(process.execPath, ['--import', 'tsx', script], {
+        env: { ...process.env, PORT: '0', APP_PORT: '0', ...settings },
+      }).catch((error) => error);
+    const { DATABASE_URL } = server.services.settings;
+    const [noDatabase, busyPort] = await Promise.all([
+      start({
+        DATABASE_URL: Object.assign(new URL(DATABASE_URL), { username: 'nobody', password: 'secret' }).href,
+      }),
+      start({ DATABASE_URL, PORT: server.port }),
+    ]);
+    expect(noDatabase).toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/^Cannot reach PostgreSQL .*\n$/),
+    });
+    expect(noDatabase.stderr).not.toContain('secret');
+    expect(busyPort).toMatchObject({ code: 1, stderr: `Port ${server.port} is already in use.\n` });
+  },
+);
 
 test('a killed server and cut database connections lose and double nothing', async () => {
   const { settings, db } = await scratchDatabase();
   const first = await serverProcess(settings);
   const rider = await first.signUp();
   const app = await startHeadlessApp(first, { as: rider });
-  const ids = await app.stores.records.save((batch) => Array.from({ length: 400 }, () => batch.create('horses', HORSE)));
+  const ids = await app.stores.records.save((batch) =>
+    Array.from({ length: 400 }, () => batch.create('horses', HORSE)),
+  );
   const unsent = () => app.stores.outbox.state.getState().jobs.length;
   async function sendUntil(left: number) {
-    while (unsent() > left) await Promise.race([app.sync(), new Promise((resolve) => setTimeout(resolve, 3))]);
+    while (unsent() > left)
+      await Promise.race([app.sync(), new Promise((resolve) => setTimeout(resolve, 3))]);
   }
 
   await sendUntil(350);
@@ -64,7 +80,9 @@ test('a killed server and cut database connections lose and double nothing', asy
   const second = await serverProcess({ ...settings, PORT: first.port });
   for (const left of [300, 250, 200, 150, 100]) {
     await sendUntil(left);
-    await db.query('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND usename = user AND pid <> pg_backend_pid()');
+    await db.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND usename = user AND pid <> pg_backend_pid()',
+    );
   }
   await sendUntil(0);
 
@@ -80,7 +98,12 @@ test('on SIGTERM, a request under way is finished first', async () => {
   const rider = await server.signUp();
   await db.query('BEGIN; LOCK horses');
   const saving = rider.put(`/api/horses/${randomUUID()}`, HORSE);
-  await expect.poll(async () => (await db.query(`SELECT FROM pg_locks WHERE relation = 'horses'::regclass AND NOT granted`)).rowCount).toBe(1);
+  await expect
+    .poll(
+      async () =>
+        (await db.query(`SELECT FROM pg_locks WHERE relation = 'horses'::regclass AND NOT granted`)).rowCount,
+    )
+    .toBe(1);
   const exited = server.stop();
   await expect.poll(() => server.guest.get('/healthz').catch(() => 'refused')).toBe('refused');
   await db.query('COMMIT');
@@ -94,8 +117,17 @@ test('a backup opens whole in an empty database, and a phone that was ahead of i
   const photoUrl = `/api/media/${(await rider.upload('/api/media', await sidewaysPhoto())).body.mediaId}`;
   await rider.create('horses', { ...HORSE, photoUrl });
   const here = `lat=${SAMPLE_YARD.lat}&lng=${SAMPLE_YARD.lng}`;
-  const routes = ['/api/me', '/api/horses', photoUrl, `/api/places?${here}&category=vet`, `/api/places?${here}&category=paths`, `/api/loops?${here}&distance=6000`, `/api/rides?${here}`];
-  const readAll = () => Promise.all(routes.map((route) => rider.get(route).then(({ status, body }) => ({ status, body }))));
+  const routes = [
+    '/api/me',
+    '/api/horses',
+    photoUrl,
+    `/api/places?${here}&category=vet`,
+    `/api/places?${here}&category=paths`,
+    `/api/loops?${here}&distance=6000`,
+    `/api/rides?${here}`,
+  ];
+  const readAll = () =>
+    Promise.all(routes.map((route) => rider.get(route).then(({ status, body }) => ({ status, body }))));
   const before = await readAll();
   expect(before.filter(({ status }) => status !== 200)).toEqual([]);
 
@@ -124,12 +156,24 @@ test('logs hold no token or position, and only listed origins may call from a br
   const { token } = await server.signUp();
   const rider = httpClient(server.url, token);
   const live = (await rider.put(`/api/live-sessions/${randomUUID()}`, {})).body;
-  for (const route of [`/api/live/${live.token}`, new URL(live.url).pathname, `/nowhere/${live.token}`, '/api/places?lat=48.7358&lng=-3.4531&category=vet']) await rider.get(route);
+  for (const route of [
+    `/api/live/${live.token}`,
+    new URL(live.url).pathname,
+    `/nowhere/${live.token}`,
+    '/api/places?lat=48.7358&lng=-3.4531&category=vet',
+  ])
+    await rider.get(route);
 
   const from = async (Origin) => (await rider.get('/api/me', undefined, { Origin })).headers;
-  expect((await from('https://licol.example')).get('access-control-allow-origin')).toBe('https://licol.example');
+  expect((await from('https://licol.example')).get('access-control-allow-origin')).toBe(
+    'https://licol.example',
+  );
   const headers = await from('https://elsewhere.example');
-  expect(['access-control-allow-origin', 'x-content-type-options', 'referrer-policy'].map((name) => headers.get(name))).toEqual([null, 'nosniff', 'no-referrer']);
+  expect(
+    ['access-control-allow-origin', 'x-content-type-options', 'referrer-policy'].map((name) =>
+      headers.get(name),
+    ),
+  ).toEqual([null, 'nosniff', 'no-referrer']);
   expect(lines.map((line) => JSON.parse(line).route)).toContain('/api/live/:token');
   for (const secret of [token, live.token, '48.7358']) expect(lines.join()).not.toContain(secret);
 });

@@ -65,7 +65,8 @@ test('deleting a horse deletes its care, tells other phones, and is for good', a
   const horse = await rider.create('horses', HORSE);
   const event = await rider.create('care-events', visitTo(horse.id));
   const { cursor } = (await rider.get('/api/sync')).body;
-  for (let times = 0; times < 2; times++) expect((await rider.delete(`/api/horses/${horse.id}`)).status).toBe(204);
+  for (let times = 0; times < 2; times++)
+    expect((await rider.delete(`/api/horses/${horse.id}`)).status).toBe(204);
   expect((await rider.get(`/api/sync?cursor=${cursor}`)).body.deleted.map(({ id }) => id).sort()).toEqual(
     [horse.id, event.id].sort(),
   );

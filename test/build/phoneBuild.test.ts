@@ -7,7 +7,8 @@ import { runExpo } from '../../dev/server/expo';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
 // Node and Chromium have these, so no other test would miss them.
-const NOT_IN_HERMES = /\.toSorted\(|(Object|Map)\.groupBy|Array\.fromAsync|Promise\.withResolvers|\bcrypto\.|Intl\.(RelativeTimeFormat|ListFormat|Segmenter|DisplayNames)|\.(values|keys|entries)\(\)\s*\.(?!next)\w+\(/;
+const NOT_IN_HERMES =
+  /\.toSorted\(|(Object|Map)\.groupBy|Array\.fromAsync|Promise\.withResolvers|\bcrypto\.|Intl\.(RelativeTimeFormat|ListFormat|Segmenter|DisplayNames)|\.(values|keys|entries)\(\)\s*\.(?!next)\w+\(/;
 
 const scratch = await mkdtemp(path.join(tmpdir(), 'licol-build-'));
 afterAll(() => rm(scratch, { recursive: true }));
@@ -45,12 +46,23 @@ test('prebuild asks for what the app uses, and not for the microphone or Face ID
 
   const manifest = await read('android/app/src/main/AndroidManifest.xml');
   const asked = [...manifest.matchAll(/permission\.(\w+)"\/>/g)].map(([, name]) => name);
-  expect(asked).toEqual(expect.arrayContaining(['ACCESS_FINE_LOCATION', 'ACCESS_BACKGROUND_LOCATION', 'FOREGROUND_SERVICE_LOCATION', 'HIGH_SAMPLING_RATE_SENSORS', 'POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM']));
+  expect(asked).toEqual(
+    expect.arrayContaining([
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_BACKGROUND_LOCATION',
+      'FOREGROUND_SERVICE_LOCATION',
+      'HIGH_SAMPLING_RATE_SENSORS',
+      'POST_NOTIFICATIONS',
+      'SCHEDULE_EXACT_ALARM',
+    ]),
+  );
   expect(asked).not.toContain('RECORD_AUDIO');
   expect(manifest).toContain('android:scheme="licol"');
   expect(manifest).not.toContain('geo.API_KEY');
   expect(await read('android/gradle.properties')).toContain('@notifee/react-native/android/libs');
-  expect(await readdir(path.join(scratch, 'android/app/src/main/res/drawable'))).toContain('notification_icon.png');
+  expect(await readdir(path.join(scratch, 'android/app/src/main/res/drawable'))).toContain(
+    'notification_icon.png',
+  );
 
   const plist = await read('ios/Licol/Info.plist');
   expect(plist).toContain('<string>location</string>');

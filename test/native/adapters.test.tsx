@@ -15,12 +15,24 @@ import { secrets } from '../../client/device/phone/secrets';
 import { clock, network, system } from '../../client/device/phone/system';
 import { createI18n } from '../../client/utils/i18n';
 
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker', DateTimePickerAndroid: { open: jest.fn() } }));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK: 'after-first-unlock', setItemAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'br' }, { languageCode: 'fr' }, { languageCode: 'en' }] }));
-jest.mock('expo-image-picker', () => ({ ...jest.requireActual('expo-image-picker'), requestCameraPermissionsAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'br' }, { languageCode: 'fr' }, { languageCode: 'en' }],
+}));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  requestCameraPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
 // As documented: one connection, on which a transaction takes in every query that runs meanwhile.
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync() {
@@ -41,7 +53,10 @@ jest.mock('expo-sqlite', () => ({
 test('a write that fails takes no other write with it', async () => {
   await database.write([['CREATE TABLE notes (text TEXT NOT NULL)']]);
   const insert = (text) => ['INSERT INTO notes VALUES (?)', text];
-  const outcomes = await Promise.allSettled([database.write([insert('half'), insert(null)]), database.write([insert('whole')])]);
+  const outcomes = await Promise.allSettled([
+    database.write([insert('half'), insert(null)]),
+    database.write([insert('whole')]),
+  ]);
   expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
   expect(await database.read('SELECT text FROM notes')).toEqual([{ text: 'whole' }]);
 });
@@ -58,7 +73,9 @@ test('files are written, replaced and removed by relative path', async () => {
 
 test('the token can be read while an iPhone is locked', async () => {
   await secrets.set('session', 'sample');
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'sample', { keychainAccessible: 'after-first-unlock' });
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'sample', {
+    keychainAccessible: 'after-first-unlock',
+  });
 });
 
 test('only the camera asks for a permission, and cancelling picks nothing', async () => {
@@ -96,11 +113,21 @@ test.each(['cancel', 'dismiss'])('a sign-in browser that ends with "%s" hands no
   expect(await authBrowser.open('https://licol.example')).toBeNull();
 });
 
-test.each([['date', '2015-04-01', '2015-04-02'], ['time', '08:00', '00:30']])('the %s field speaks in the phone’s own time zone', async (mode, value, expected) => {
+test.each([
+  ['date', '2015-04-01', '2015-04-02'],
+  ['time', '08:00', '00:30'],
+])('the %s field speaks in the phone’s own time zone', async (mode, value, expected) => {
   const onChange = jest.fn();
-  render(<I18nextProvider i18n={createI18n('en')}><DateInput {...{ mode, value, onChange }} label="When" /></I18nextProvider>);
+  render(
+    <I18nextProvider i18n={createI18n('en')}>
+      <DateInput {...{ mode, value, onChange }} label="When" />
+    </I18nextProvider>,
+  );
   fireEvent.press(screen.getByLabelText('When'));
-  const picker = Platform.OS === 'ios' ? screen.UNSAFE_getByType('DateTimePicker').props : DateTimePickerAndroid.open.mock.lastCall[0];
+  const picker =
+    Platform.OS === 'ios'
+      ? screen.UNSAFE_getByType('DateTimePicker').props
+      : DateTimePickerAndroid.open.mock.lastCall[0];
   expect(mode === 'date' ? picker.value.getDate() : picker.value.getHours()).toBe(mode === 'date' ? 1 : 8);
   act(() => picker.onValueChange({}, new Date(2015, 3, 2, 0, 30)));
   if (Platform.OS === 'ios') fireEvent.press(screen.getByText('OK'));

@@ -42,6 +42,12 @@ async function photograph(page, name: string) {
   await page.setViewportSize(original);
 }
 
+/** Checks what is on screen with axe-core and, when SCREENSHOT_DIR is set, saves it at three widths. */
+const inspecting = (page) => async (name: string) => {
+  if (SCREENSHOT_DIR) await photograph(page, name);
+  expect(await seriousFaults(page), name).toEqual([]);
+};
+
 /** Opens a phone for one test, which fails if the page throws. */
 export async function openPhone(server, options = {}) {
   const phone = await openPhoneIn(browser, server, options);
@@ -54,12 +60,12 @@ export async function openPhone(server, options = {}) {
     await phone.close();
     expect(phone.errors).toEqual([]);
   });
-  return {
-    ...phone,
-    /** Checks what is on screen with axe-core and, when SCREENSHOT_DIR is set, saves it at three widths. */
-    async inspect(name: string) {
-      if (SCREENSHOT_DIR) await photograph(phone.page, name);
-      expect(await seriousFaults(phone.page), name).toEqual([]);
-    },
-  };
+  return { ...phone, inspect: inspecting(phone.page) };
+}
+
+/** A plain browser page for one test, with no app in it. */
+export async function openPage(contextOptions = {}) {
+  const page = await browser.newPage({ viewport: SCREENSHOT_SIZES[1], ...contextOptions });
+  onTestFinished(() => page.close());
+  return { page, inspect: inspecting(page) };
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, Text, type IconName } from '../../components/kit';
+import { OngoingRideBanner } from '../../components/rides/OngoingRideBanner';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { HorsesScreen } from '../screens/care/HorsesScreen';
 import { MapScreen } from '../screens/map/MapScreen';
@@ -49,15 +50,17 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 export function HomeTabs() {
   return (
-    <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
-      screenOptions={{ headerShown: false }}
-    >
-      <Tabs.Screen name="Horses" component={HorsesScreen} />
-      <Tabs.Screen name="Rides" component={RidesScreen} />
-      <Tabs.Screen name="Map" component={MapScreen} />
-      <Tabs.Screen name="Profile" component={ProfileScreen} />
-    </Tabs.Navigator>
+    <OngoingRideBanner>
+      <Tabs.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tabs.Screen name="Horses" component={HorsesScreen} />
+        <Tabs.Screen name="Rides" component={RidesScreen} />
+        <Tabs.Screen name="Map" component={MapScreen} />
+        <Tabs.Screen name="Profile" component={ProfileScreen} />
+      </Tabs.Navigator>
+    </OngoingRideBanner>
   );
 }

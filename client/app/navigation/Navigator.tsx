@@ -12,9 +12,9 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Dialog } from '../../components/kit/Dialog';
 import { Toast } from '../../components/kit/Toast';
-import { OngoingRideBanner } from '../../components/rides/OngoingRideBanner';
 import { SafetyOverlay } from '../../components/safety/SafetyOverlay';
 import { colors } from '../../constants/tokens';
+import { useIsCovered } from '../../hooks/safety/useOverlay';
 import { useRuntime, useStores } from '../../hooks/useStores';
 import { HomeTabs } from './HomeTabs';
 import { screens } from './routes';
@@ -64,6 +64,7 @@ function useIncomingLinks(ready: boolean) {
 export function Navigator() {
   const { accountId } = useStores();
   const isAsking = useStore(useRuntime().feedback.state, ({ question }) => !!question);
+  const isCovered = useIsCovered();
   const [ready, setReady] = useState(false);
   useSessionRouting();
   useIncomingLinks(ready);
@@ -75,7 +76,7 @@ export function Navigator() {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <View aria-hidden={isAsking} className="flex-1">
+      <View aria-hidden={isAsking || isCovered} className="flex-1">
         <Stack.Navigator
           initialRouteName={accountId ? 'Home' : 'Welcome'}
           screenOptions={{ headerShown: false }}
@@ -91,7 +92,6 @@ export function Navigator() {
             </Stack.Screen>
           ))}
         </Stack.Navigator>
-        {ready && <OngoingRideBanner />}
       </View>
       <Toast />
       <Dialog />

@@ -56,6 +56,7 @@ export const account = {
     MyRides: 'My rides',
     Practitioners: 'Practitioners',
     SavedPlaces: 'Places and offline maps',
+    BlockedRiders: 'Blocked riders',
     ChangePassword: 'Change password',
     YourData: 'Your data and export',
     DataCredits: 'Data credits',

@@ -60,6 +60,7 @@ export const account: typeof english = {
     MyRides: 'Mes balades',
     Practitioners: 'Praticiens',
     SavedPlaces: 'Lieux et cartes hors ligne',
+    BlockedRiders: 'Cavaliers bloqués',
     ChangePassword: 'Changer le mot de passe',
     YourData: 'Vos données et leur export',
     DataCredits: 'Sources des données',

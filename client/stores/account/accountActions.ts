@@ -39,6 +39,7 @@ export function accountActions({ setSession, setLanguage }: Runtime, stores: Sto
     },
 
     async signOut() {
+      if (stores.liveShare.active()) await stores.liveShare.stop().then(stores.outbox.wake);
       await setSession(null);
       // With no signal the server is not told. The phone has forgotten the token, which then expires unused.
       api.post('/api/auth/sign-out').catch(() => {});

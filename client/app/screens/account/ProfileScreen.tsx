@@ -24,6 +24,7 @@ const ICONS = {
   MyRides: 'trail-sign-outline',
   Practitioners: 'people-outline',
   SavedPlaces: 'home-outline',
+  BlockedRiders: 'ban-outline',
   ChangePassword: 'key-outline',
   YourData: 'shield-checkmark-outline',
   DataCredits: 'library-outline',
@@ -38,7 +39,7 @@ export function ProfileScreen() {
     <SettingsRow
       icon={ICONS[screen]}
       label={t(`rows.${screen}`)}
-      onPress={() => navigation.navigate(screen as never)}
+      onPress={() => navigation.navigate(screen)}
     />
   );
 
@@ -86,6 +87,7 @@ export function ProfileScreen() {
           </Section>
           <Section title={t(user ? 'profile.account' : 'profile.about')}>
             {user?.hasPassword && rowTo('ChangePassword')}
+            {user && rowTo('BlockedRiders')}
             {rowTo('YourData')}
             {rowTo('DataCredits')}
             {user && (
