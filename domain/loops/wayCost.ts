@@ -24,7 +24,10 @@ export const blocks = (obstacle: Obstacle, mode: LoopMode) =>
   mode === 'horse' ? obstacle.blocksHorse : obstacle.blocksFoot;
 
 /** How many metres of good track one metre of this way is worth going round. Null where a loop may not go. */
-export function wayCost({ facts, isPath }: { facts: WayFacts; isPath: boolean }, mode: LoopMode): number | null {
+export function wayCost(
+  { facts, isPath }: { facts: WayFacts; isPath: boolean },
+  mode: LoopMode,
+): number | null {
   const access = accessFor(facts, mode);
   if (access === 'forbidden' || access === 'restricted') return null;
   if (facts.terrain === 'dangerous') return mode === 'horse' ? null : COST_PER_METRE.busy_road;

@@ -36,7 +36,9 @@ function countObstacles({ points }: Mesh, strides: Stride[], kinds: ObstacleKind
   const standsAt = (end: number, { obstacles, line }: Way) =>
     obstacles.some(
       ({ kind, vertex }) =>
-        kinds.includes(kind) && line[2 * vertex] === points[2 * end] && line[2 * vertex + 1] === points[2 * end + 1],
+        kinds.includes(kind) &&
+        line[2 * vertex] === points[2 * end] &&
+        line[2 * vertex + 1] === points[2 * end + 1],
     );
   return strides.filter(
     ({ end, way }, index) => standsAt(end, way) || standsAt(end, strides[(index + 1) % strides.length]!.way),
@@ -46,16 +48,15 @@ function countObstacles({ points }: Mesh, strides: Stride[], kinds: ObstacleKind
 export function describeLoop(mesh: Mesh, steps: number[], query: LoopQuery): Loop {
   const coordinates = [steps.at(-1)!, ...steps].map((step) => positionAt(mesh.points, mesh.target[step]!));
   const places = coordinates.map(toLatLng);
-  const strides = steps.map(
-    (step, index): Stride => ({
-      step,
-      way: mesh.wayOf(step),
-      lengthM: haversineM(places[index]!, places[index + 1]!),
-      end: mesh.target[step]!,
-    }),
-  );
+  const strides = steps.map((step, index): Stride => ({
+    step,
+    way: mesh.wayOf(step),
+    lengthM: haversineM(places[index]!, places[index + 1]!),
+    end: mesh.target[step]!,
+  }));
   const lengthOf = (some: Stride[]) => Math.round(sumBy(some, (stride) => stride.lengthM));
-  const lengthOn = (isCounted: (way: Way) => boolean) => lengthOf(strides.filter(({ way }) => isCounted(way)));
+  const lengthOn = (isCounted: (way: Way) => boolean) =>
+    lengthOf(strides.filter(({ way }) => isCounted(way)));
   const distanceM = lengthOf(strides);
   const share = (lengthM: number) => round(lengthM / distanceM, 3);
   const ways = uniq(strides.map(({ way }) => way));

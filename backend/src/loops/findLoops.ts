@@ -1,5 +1,12 @@
 import { boxAround, worldSideM } from '@licol/domain/common/mercator';
-import { LOOP_TOLERANCE, MAX_APPROACH_M, MAX_LOOP_M, MIN_LOOP_M, type LoopAnswer, type LoopQuery } from '@licol/domain/loops/loop';
+import {
+  LOOP_TOLERANCE,
+  MAX_APPROACH_M,
+  MAX_LOOP_M,
+  MIN_LOOP_M,
+  type LoopAnswer,
+  type LoopQuery,
+} from '@licol/domain/loops/loop';
 import { minBy } from 'es-toolkit';
 import type { Way } from '../models/ways';
 import { WORLD_UNITS } from '../utils/shapes';

@@ -80,7 +80,8 @@ export function buildNetwork(mesh: Mesh, part: number[], metresPerUnit: number):
       const there = target[step]!;
       const stepM = lengthOf(xOf(there) - xOf(here), yOf(there) - yOf(here));
       lengthM += stepM;
-      cost += stepM * mesh.costOf(step) + (isOnBusyRoad[here] === isOnBusyRoad[there] ? 0 : BUSY_ROAD_COST / 2);
+      cost +=
+        stepM * mesh.costOf(step) + (isOnBusyRoad[here] === isOnBusyRoad[there] ? 0 : BUSY_ROAD_COST / 2);
       area += (xOf(here) * yOf(there) - xOf(there) * yOf(here)) / 2;
       last = step;
     }

@@ -45,7 +45,9 @@ function createFinisher(network: Network, home: RouteTree, wantedM: number) {
       }
     }
     if (!best) return [];
-    return [measure([...links, ...onward.routeTo(best.from), best, ...reversed(network, home.routeTo(best.to))])];
+    return [
+      measure([...links, ...onward.routeTo(best.from), best, ...reversed(network, home.routeTo(best.to))]),
+    ];
   };
 }
 
@@ -64,7 +66,8 @@ function openings({ junctions }: Network, home: RouteTree, wantedM: number): Lin
     const lengthM = home.lengthM[junction]!;
     const direction = Math.floor((Math.atan2(y, x) / (2 * Math.PI)) * DIRECTIONS);
     const fault =
-      2 * Math.abs(lengthM / (FIRST_LEG * wantedM) - 1) + (0.3 * home.cost[junction]! - lengthOf(x, y)) / lengthM;
+      2 * Math.abs(lengthM / (FIRST_LEG * wantedM) - 1) +
+      (0.3 * home.cost[junction]! - lengthOf(x, y)) / lengthM;
     if (fault < (best.get(direction)?.fault ?? Infinity)) best.set(direction, { junction, fault });
   }
   return [[], ...[...best.values()].map(({ junction }) => home.routeTo(junction))];
@@ -76,12 +79,16 @@ export function searchCircuits(network: Network, wantedM: number): Circuit[] {
   home.grow(undefined, new Uint8Array(network.links.length / 2));
   const finish = createFinisher(network, home, wantedM);
   const bestFirst = (circuits: Circuit[]) =>
-    sortBy(circuits, [({ lengthM, repeatedM, cost, area }) => faultOf(wantedM, lengthM, repeatedM, cost, area)]);
+    sortBy(circuits, [
+      ({ lengthM, repeatedM, cost, area }) => faultOf(wantedM, lengthM, repeatedM, cost, area),
+    ]);
 
   let circuits = bestFirst(openings(network, home, wantedM).flatMap(finish));
   for (const share of KEPT_SHARES) {
     const mended = firstDifferent(circuits, KEPT_FOR_MENDING).flatMap(({ links, lengthM }) =>
-      [links, reversed(network, links)].flatMap((way) => finish(firstPart(way, share * Math.min(lengthM, wantedM)))),
+      [links, reversed(network, links)].flatMap((way) =>
+        finish(firstPart(way, share * Math.min(lengthM, wantedM))),
+      ),
     );
     circuits = bestFirst([...circuits, ...mended]);
   }

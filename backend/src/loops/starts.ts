@@ -31,7 +31,7 @@ export function* partsNear(mesh: Mesh, { lat, lng }: LatLng, metresPerUnit: numb
   }
 
   const isReached = new Uint8Array(firstStep.length);
-  for (let parts = 0; parts < MAX_SPLITS && nearby.length > 0; ) {
+  for (let parts = 0; parts < MAX_SPLITS && nearby.length > 0;) {
     const { step, x, y, end } = nearby.pop()!;
     if (isReached[end]) continue;
     const toEndM = lengthOf(x - points[2 * end]!, y - points[2 * end + 1]!) * metresPerUnit;

@@ -4,5 +4,8 @@ import { route, type Route } from './route';
 
 export function mapRoutes(services: Services): Route[] {
   const map = mapController(services);
-  return [route('get', '/tiles/:z/:x/:y.png', 'open', map.tile), route('get', '/api/loops', 'open', map.loops)];
+  return [
+    route('get', '/tiles/:z/:x/:y.png', 'open', map.tile),
+    route('get', '/api/loops', 'open', map.loops),
+  ];
 }
