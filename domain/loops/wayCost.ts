@@ -15,7 +15,7 @@ const COST_PER_METRE: Record<WayKind, number> = {
 };
 const PAVEMENT_COST = 3;
 const PAVED_PATH_EXTRA = 0.3;
-const DEMANDING_EXTRA = 1.5;
+const DEMANDING_EXTRA = 2.5;
 
 export const accessFor = (facts: WayFacts, mode: LoopMode) =>
   mode === 'horse' ? facts.horseAccess : facts.footAccess;

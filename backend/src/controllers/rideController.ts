@@ -13,7 +13,7 @@ import { claimEdit, writeAsOwner, type AccountWrite } from '../models/recordChan
 import { deleteRide, findDetails, saveDetails, saveRide } from '../models/rides';
 import { listFeed, listOwnRides, viewRide } from '../models/rideViews';
 import type { Services } from '../services';
-import { createWorkerPool } from '../tiles/workerPool';
+import { createWorkerPool } from '../utils/workerPool';
 import { found } from '../utils/httpError';
 import { pageOf } from '../utils/pageOf';
 import { idParam, parseId } from '../utils/request';

@@ -1,6 +1,6 @@
 import type { LoopQuery } from '@licol/domain/loops/loop';
 import { waysIn } from '../models/ways';
-import { workerDb } from '../tiles/workerDb';
+import { workerDb } from '../utils/workerDb';
 import { findLoops, searchBox } from './findLoops';
 
 /** Answers in JSON text, which costs the main thread far less than thousands of cloned positions. */

@@ -1,4 +1,4 @@
-import type { WorldBox } from '@licol/domain/common/mercator';
+import { MAX_TILE_ZOOM, type WorldBox } from '@licol/domain/common/mercator';
 import { rows, type Queryable } from '../config/db';
 import { LEVELS, type FeatureKind } from '../importer/osm/featureKinds';
 import { boxText, decodeShapes, type Shape } from '../utils/shapes';
@@ -34,8 +34,9 @@ async function select(db: Queryable, zoom: number, box: WorldBox, condition: str
 export const featuresIn = (db: Queryable, zoom: number, box: WorldBox) =>
   select(db, zoom, box, `kind <> 'coastline'`);
 
-export const coastlineIn = (db: Queryable, zoom: number, box: WorldBox) =>
-  select(db, zoom, box, `kind = 'coastline'`);
+/** Always in full detail, because a simplified coast may cross itself, which swaps land and sea. */
+export const coastlineIn = (db: Queryable, box: WorldBox) =>
+  select(db, MAX_TILE_ZOOM, box, `kind = 'coastline'`);
 
 export const namedFeaturesIn = (db: Queryable, zoom: number, box: WorldBox, kinds: string[]) =>
   select(db, zoom, box, 'name IS NOT NULL AND kind = ANY($3)', kinds);

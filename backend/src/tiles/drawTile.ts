@@ -2,17 +2,20 @@ import { TILE_PIXELS, TILE_POINTS, type Tile } from '@licol/domain/common/mercat
 import { createCanvas } from '@napi-rs/canvas';
 import { groupBy } from 'es-toolkit';
 import type { Shape } from '../utils/shapes';
+import { pointsPerMetre } from './frame';
 import { drawLabels } from './labels/lettering';
-import { toPalette } from './palette';
-import { createPen, type Pen } from './pen';
+import { showsColour, toPalette } from './palette';
+import { createPen, STROKE_REACH, type Pen } from './pen';
 import { indexedPng } from './png';
 import { drawCoast } from './sea';
-import { atZoom, BORDER, BUILDING, GROUND, LAND, ROADS, WATER, WATERWAYS } from './style';
+import { atZoom, BORDER, BUILDING, BUILDING_EDGE, GROUND, LAND, ROADS, WATER, WATERWAYS } from './style';
 import type { TileContent } from './tileContent';
 import { worldOutlines } from './worldOutlines';
 
 /** Closer than this, the world's borders are visibly off. */
-const LAST_BORDER_ZOOM = 10;
+const LAST_BORDER_ZOOM = 9;
+const OUTLINED_BUILDINGS_ZOOM = 17;
+const DRY_VERGE_M = 200;
 const THINNEST_CASED_ROAD = 1;
 const CASING_WIDTH = { 10: 0.8, 14: 1, 17: 1.6 };
 
@@ -47,12 +50,18 @@ export function drawTile(tile: Tile, { features, coastline, labels }: TileConten
   context.fillStyle = WATER;
   context.fillRect(0, 0, TILE_POINTS, TILE_POINTS);
   pen.fill([world.land()], LAND);
+  // Where an extract has no coastline to correct the world's outline, its ways still stand on land.
+  if (features.length > 0 && showsColour(canvas.data(), WATER)) {
+    const verge = Math.min(STROKE_REACH, DRY_VERGE_M * pointsPerMetre(tile));
+    pen.stroke(Object.keys(ROADS).flatMap(shapesOf).flat(), LAND, 2 * verge);
+  }
   drawCoast(context, pen, tile, coastline);
 
   for (const [kind, colour] of Object.entries(GROUND)) pen.fill(shapesOf(kind), colour);
   drawLines(pen, tile.z, WATERWAYS, shapesOf);
   pen.fill(shapesOf('water'), WATER);
   pen.fill(shapesOf('building'), BUILDING);
+  if (tile.z >= OUTLINED_BUILDINGS_ZOOM) pen.stroke(shapesOf('building').flat(), BUILDING_EDGE, 0.5);
   if (tile.z <= LAST_BORDER_ZOOM) pen.stroke(world.borders(), BORDER, atZoom({ 1: 0.4, 8: 1 }, tile.z));
   drawLines(pen, tile.z, ROADS, shapesOf);
   drawLabels(context, tile, labels);

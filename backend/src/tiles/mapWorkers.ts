@@ -1,7 +1,7 @@
 import type { LoopQuery } from '@licol/domain/loops/loop';
 import type { CoreServices } from '../services';
 import { createTileSource } from './tileSource';
-import { createWorkerPool } from './workerPool';
+import { createWorkerPool } from '../utils/workerPool';
 
 export const MAX_LOOP_JOBS = 64;
 

@@ -1,6 +1,6 @@
 import { range, uniq, uniqBy } from 'es-toolkit';
 import { HALO, INKS } from './labels/typefaces';
-import { BORDER, BUILDING, GROUND, LAND, ROADS, WATER } from './style';
+import { BORDER, BUILDING, GROUND, LAND, ROADS, WATER, WATERWAYS } from './style';
 
 type Rgb = number[];
 
@@ -16,7 +16,7 @@ function blends(from: string, to: string, count: number): Rgb[] {
 }
 
 const grounds = [LAND, WATER, BUILDING, ...Object.values(GROUND)];
-const roads = Object.values(ROADS);
+const roads = Object.values({ ...ROADS, ...WATERWAYS });
 const edges = uniq([BORDER, ...roads.map((road) => road.casing ?? road.colour)]);
 const flats = uniq([...grounds, ...edges, ...roads.map((road) => road.colour), HALO, ...INKS]).map(toRgb);
 
@@ -69,8 +69,13 @@ export interface IndexedImage {
 
 const palette = Uint8Array.from(PALETTE.flat());
 
+const pixelsOf = (rgba: Uint8Array) => new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
+
+export const showsColour = (rgba: Uint8Array, colour: string) =>
+  pixelsOf(rgba).includes(pixelsOf(Uint8Array.of(...toRgb(colour), 255))[0]!);
+
 export function toPalette(rgba: Uint8Array): IndexedImage {
-  const source = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
+  const source = pixelsOf(rgba);
   const pixels = new Uint8Array(source.length);
   for (let at = 0; at < source.length; at++) {
     pixels[at] = (entries[keyOf(source[at]!)] ||= nearestEntry(source[at]!) + 1) - 1;

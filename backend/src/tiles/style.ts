@@ -24,7 +24,8 @@ export const GROUND = {
   glacier: '#EDF6FA',
 } satisfies Record<Exclude<keyof typeof AREA_KINDS, 'water' | 'building'>, string>;
 
-export const BUILDING = '#DAD4CB';
+export const BUILDING = '#DFD9D0';
+export const BUILDING_EDGE = '#C7C0B2';
 
 /** A value at some zooms. Between them it is interpolated. */
 export type ByZoom = Record<number, number>;
@@ -42,7 +43,7 @@ export interface LineStyle {
 type LineStyles = Partial<Record<keyof typeof LINE_KINDS, LineStyle>>;
 
 export const WATERWAYS: LineStyles = {
-  stream: { colour: WATER, width: { 13: 0.8, 15: 1.5, 17: 3 } },
+  stream: { colour: '#9CC6E0', width: { 13: 0.6, 15: 1.3, 17: 3 } },
   river: { colour: WATER, width: { 8: 0.7, 12: 1.8, 15: 4.5, 17: 9 } },
 };
 
@@ -51,8 +52,9 @@ const STREET = { colour: '#FFFFFF', casing: '#D3CDC1' };
 
 /** In drawing order. */
 export const ROADS: LineStyles = {
+  tunnel: { colour: '#B3B5BA', width: { 11: 0.7, 14: 1.5, 17: 3 }, dash: [2, 1] },
   footway: { colour: '#C2B8A8', width: { 14: 0.5, 15: 0.8, 17: 1.3 }, dash: [2, 1.6] },
-  path: { colour: TRAIL, width: { 13: 0.5, 15: 0.9, 17: 1.4 }, dash: [3, 2] },
+  path: { colour: TRAIL, width: { 12: 0.4, 13: 0.5, 15: 0.9, 17: 1.4 }, dash: [3, 2] },
   track: { colour: TRAIL, width: { 12: 0.4, 13: 0.5, 14: 0.9, 17: 2 }, dash: [6, 2] },
   service: { ...STREET, width: { 14: 1.1, 15: 1.8, 17: 5 } },
   street: { ...STREET, width: { 12: 0.5, 13: 1.2, 14: 2.2, 15: 3.8, 16: 6.5, 17: 11 } },

@@ -4,11 +4,11 @@ import { coastlineIn, featuresIn, namedFeaturesIn, type MapFeature } from '../mo
 import type { Shape } from '../utils/shapes';
 import { pointsPerMetre, tileBox } from './frame';
 import { lineLabels } from './labels/lineLabels';
-import { placeNames, SAME_TOWN_M } from './labels/placeNames';
-import { chooseLabels, LINE_LABEL_REACH, POINT_LABEL_REACH, type Label } from './labels/placement';
+import { placeNames, placesBox } from './labels/placeNames';
+import { chooseLabels, LINE_LABEL_REACH, type Label } from './labels/placement';
 import { LINE_TYPE, POINT_TYPE } from './labels/typefaces';
 import { STROKE_REACH } from './pen';
-import { COAST_REACH_M } from './sea';
+import { COAST_REACH_M, FIRST_COAST_ZOOM } from './sea';
 
 export interface TileContent {
   features: MapFeature[];
@@ -22,8 +22,8 @@ export async function readTileContent(db: Queryable, tile: Tile): Promise<TileCo
   const namedLineKinds = Object.entries(LINE_TYPE).flatMap(([kind, { from }]) => (from <= z ? kind : []));
   const [features, coastline, places, namedLines] = await Promise.all([
     featuresIn(db, z, around(STROKE_REACH)),
-    coastlineIn(db, z, around(STROKE_REACH, COAST_REACH_M)),
-    namedFeaturesIn(db, z, around(POINT_LABEL_REACH, SAME_TOWN_M), Object.keys(POINT_TYPE)),
+    z >= FIRST_COAST_ZOOM ? coastlineIn(db, around(STROKE_REACH, COAST_REACH_M)) : [],
+    namedFeaturesIn(db, z, placesBox(tile), Object.keys(POINT_TYPE)),
     namedLineKinds.length > 0 ? namedFeaturesIn(db, z, around(LINE_LABEL_REACH), namedLineKinds) : [],
   ]);
   return {

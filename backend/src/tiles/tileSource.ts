@@ -9,7 +9,7 @@ import { POINT_LABEL_REACH } from './labels/placement';
 import { STYLE_VERSION } from './style';
 import { createTileCache } from './tileCache';
 import type { TileJob } from './tileWorker';
-import { createWorkerPool } from './workerPool';
+import { createWorkerPool } from '../utils/workerPool';
 
 const MAX_JOBS = 256;
 const DISK_BYTES = 1e9;

@@ -2,7 +2,7 @@ import type { Tile } from '@licol/domain/common/mercator';
 import type { RegionBox } from '../models/mapFeatures';
 import { drawTile } from './drawTile';
 import { readTileContent } from './tileContent';
-import { workerDb } from './workerDb';
+import { workerDb } from '../utils/workerDb';
 
 export interface TileJob {
   tile: Tile;

@@ -1,13 +1,18 @@
-import { TILE_POINTS } from '@licol/domain/common/mercator';
+import { TILE_POINTS, type WorldBox } from '@licol/domain/common/mercator';
 import type { Tags } from '@licol/domain/paths/way';
 import simplify from 'simplify-js';
 import { boundsOf, newShape, WORLD_UNITS, type Shape } from '../../utils/shapes';
 import type { OsmFeature } from './extract';
-import { AREA_KINDS, LEVELS, LINE_KINDS, POINT_KINDS } from './featureKinds';
+import { AREA_KINDS, AREA_LABELS, LEVELS, LINE_KINDS, POINT_KINDS } from './featureKinds';
+import { labelPoint } from './labelPoint';
 import type { Drawing } from './packer';
 
 /** An area shows from the zoom at which it is this many points across. */
 const SMALLEST_AREA_POINTS = 3;
+const NAMED_AREA_POINTS = 40;
+/** At the closest level. A shorter tunnel is an underpass, and is drawn as its road. */
+const LONG_TUNNEL_POINTS = 15;
+const NUMBERED_ROADS = ['motorway', 'primary', 'secondary', 'tertiary'];
 const TOLERANCE_POINTS = 0.4;
 const CLOSEST = LEVELS.at(-1)!;
 
@@ -44,32 +49,72 @@ function simplified(shape: Shape, zoom: number): Shape {
   return result;
 }
 
-/** What the base map draws of a feature, at each level of detail. */
-export function drawingsOf({ type, tags, shapes }: OsmFeature): Drawing[] {
-  const rule = FIND_KIND[type](tags);
-  const isCulvert = tags.waterway !== undefined && (tags.tunnel ?? 'no') !== 'no';
-  if (!rule || isCulvert || (type === 'Point' && !tags.name)) return [];
+/** The first zoom at which something is this many points across. */
+const zoomAtSize = ({ minX, minY, maxX, maxY }: WorldBox, points: number) =>
+  Math.ceil(Math.log2(points / TILE_POINTS / Math.max(maxX - minX, maxY - minY)));
 
-  const { kind } = rule;
-  const isArea = type === 'MultiPolygon';
-  const bounds = boundsOf(shapes);
-  const size = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
-  const visibleFrom = isArea ? Math.ceil(Math.log2(SMALLEST_AREA_POINTS / TILE_POINTS / size)) : 0;
-  const firstZoom = Math.max(rule.minZoom, Math.min(visibleFrom, CLOSEST.minZoom));
-
+/** A drawing for each level from `firstZoom` on. `draw` is given the zoom to simplify for, if any. */
+function atEachLevel(
+  kind: string,
+  firstZoom: number,
+  bounds: WorldBox,
+  draw: (zoom?: number) => Pick<Drawing, 'name' | 'shapes'>,
+) {
   const drawings: Drawing[] = [];
   LEVELS.forEach((zooms, level) => {
     if (firstZoom > zooms.maxZoom) return;
-    const isClosest = zooms === CLOSEST;
-    const drawn = isClosest
-      ? shapes
-      : shapes
-          .map((shape) => simplified(shape, zooms.maxZoom))
-          .filter((shape) => !isArea || shape.length >= 8);
-    const isLabelled = type === 'Point' || kind === 'river' || (isClosest && kind !== 'building');
-    const name = (isLabelled && tags.name) || null;
+    const { name, shapes } = draw(zooms === CLOSEST ? undefined : zooms.maxZoom);
     const minZoom = Math.max(firstZoom, zooms.minZoom);
-    if (drawn.length > 0) drawings.push({ level, minZoom, kind, name, bounds, shapes: drawn });
+    if (shapes.length > 0) drawings.push({ level, minZoom, kind, name, bounds, shapes });
   });
   return drawings;
+}
+
+const pointDrawings = (kind: string, firstZoom: number, name: string, shapes: Shape[]) =>
+  atEachLevel(kind, firstZoom, boundsOf(shapes), () => ({ name, shapes }));
+
+function lineDrawings(kind: string, firstZoom: number, tags: Tags, shapes: Shape[]) {
+  const bounds = boundsOf(shapes);
+  if ((tags.tunnel ?? 'no') !== 'no') {
+    if (tags.waterway) return [];
+    const isLong = zoomAtSize(bounds, LONG_TUNNEL_POINTS) <= CLOSEST.minZoom;
+    if (isLong)
+      return atEachLevel('tunnel', Math.max(firstZoom, LINE_KINDS.tunnel[0]), bounds, () => ({
+        name: null,
+        shapes,
+      }));
+  }
+  const roadNumber = NUMBERED_ROADS.includes(kind) ? tags.ref?.split(';')[0] : undefined;
+  const fromAfar = kind === 'river' ? tags.name : roadNumber;
+  return atEachLevel(kind, firstZoom, bounds, (zoom) =>
+    zoom
+      ? { name: fromAfar || null, shapes: shapes.map((shape) => simplified(shape, zoom)) }
+      : { name: tags.name || roadNumber || null, shapes },
+  );
+}
+
+function areaDrawings(kind: string, firstZoom: number, { name }: Tags, shapes: Shape[]) {
+  const bounds = boundsOf(shapes);
+  const visibleFrom = Math.min(zoomAtSize(bounds, SMALLEST_AREA_POINTS), CLOSEST.minZoom);
+  const drawings = atEachLevel(kind, Math.max(firstZoom, visibleFrom), bounds, (zoom) => ({
+    name: null,
+    shapes: zoom ? shapes.map((ring) => simplified(ring, zoom)).filter((ring) => ring.length >= 8) : shapes,
+  }));
+  const labelKind = AREA_LABELS[kind];
+  if (!labelKind || !name) return drawings;
+  const namedFrom = Math.max(POINT_KINDS[labelKind][0], zoomAtSize(bounds, NAMED_AREA_POINTS));
+  const point = labelPoint(shapes, ((bounds.minY + bounds.maxY) / 2) * WORLD_UNITS);
+  return [...drawings, ...pointDrawings(labelKind, namedFrom, name, [point])];
+}
+
+/** What the base map draws of a feature, at each level of detail. */
+export function drawingsOf({ type, tags, shapes }: OsmFeature): Drawing[] {
+  const rule = FIND_KIND[type](tags);
+  if (!rule) return [];
+  const { kind, minZoom } = rule;
+  if (type === 'MultiPolygon') return areaDrawings(kind, minZoom, tags, shapes);
+  if (type === 'LineString') return lineDrawings(kind, minZoom, tags, shapes);
+  if (!tags.name) return [];
+  const heightM = kind === 'peak' && Math.round(Number(tags.ele));
+  return pointDrawings(kind, minZoom, heightM ? `${tags.name}\n${heightM} m` : tags.name, shapes);
 }

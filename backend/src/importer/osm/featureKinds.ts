@@ -31,8 +31,8 @@ export const AREA_KINDS = {
 } as const satisfies Record<string, Rule>;
 
 export const LINE_KINDS = {
-  /** Keeps its direction and its ends. The land is on its left as one walks it. */
-  coastline: [7, 'natural=coastline'],
+  /** The land is on its left. Kept at the closest level alone, which every zoom reads it from. */
+  coastline: [14, 'natural=coastline'],
   motorway: [7, 'highway=motorway,motorway_link,trunk,trunk_link'],
   primary: [8, 'highway=primary,primary_link'],
   secondary: [10, 'highway=secondary,secondary_link'],
@@ -40,9 +40,11 @@ export const LINE_KINDS = {
   street: [12, 'highway=unclassified,residential,living_street,road'],
   service: [14, 'highway=service,pedestrian'],
   track: [12, 'highway=track'],
-  path: [13, 'highway=path,bridleway'],
+  path: [12, 'highway=path,bridleway'],
   footway: [14, 'highway=footway,cycleway,steps'],
   railway: [10, 'railway=rail,narrow_gauge'],
+  /** Any of the above, for a long way under ground. */
+  tunnel: [11],
   river: [8, 'waterway=river,canal'],
   stream: [13, 'waterway=stream'],
 } as const satisfies Record<string, Rule>;
@@ -55,7 +57,16 @@ export const POINT_KINDS = {
   suburb: [13, 'place=suburb,quarter'],
   hamlet: [13, 'place=hamlet'],
   locality: [15, 'place=isolated_dwelling,farm,locality,neighbourhood'],
-  peak: [13, 'natural=peak'],
+  peak: [12, 'natural=peak'],
+  pass: [13, 'natural=saddle'],
+  lake: [10],
+  forest: [12],
 } as const satisfies Record<string, Rule>;
+
+/** The kind of point that carries an area's name. */
+export const AREA_LABELS: Record<string, keyof typeof POINT_KINDS | undefined> = {
+  water: 'lake',
+  wood: 'forest',
+};
 
 export type FeatureKind = keyof typeof AREA_KINDS | keyof typeof LINE_KINDS | keyof typeof POINT_KINDS;

@@ -1,24 +1,27 @@
 import { createRequire } from 'node:module';
-import { TILE_POINTS, type Tile } from '@licol/domain/common/mercator';
+import { TILE_POINTS, type Tile, type WorldPoint } from '@licol/domain/common/mercator';
 import { createCanvas, GlobalFonts, type SKRSContext2D } from '@napi-rs/canvas';
-import { memoize, minBy, sumBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import { atZoom } from '../style';
 import type { Label } from './placement';
 import { FACES, HALO, type Typeface } from './typefaces';
 
-/** A name set in type. Sizes are in points. */
+/** A name and the type it is set in. Sizes are in points. */
 export interface Lettering {
   text: string;
-  lines: string[];
   type: Typeface;
   size: number;
-  width: number;
-  height: number;
+  widthOf(text: string): number;
 }
 
-/** From a mark's centre to the foot of its text. */
-export const MARK_GAP = 4;
-const LINE_HEIGHT = 1.15;
+/** A straight run of text, by its centre. */
+export interface Phrase extends WorldPoint {
+  text: string;
+  angle: number;
+}
+
+/** From the middle of a line of text down to its baseline, in ems. */
+const BASELINE = 0.34;
 const CAPITAL_SPACING = 0.08;
 const HALO_WIDTH = 2.4;
 const MEASURING_SIZE = 100;
@@ -39,30 +42,18 @@ const letterWidths = memoize((face: Typeface['face']) => {
   return memoize((letter: string) => ruler.measureText(letter).width / MEASURING_SIZE);
 });
 
-/** Breaks after the space or hyphen nearest the middle. */
-function inTwoLines(text: string): string[] {
-  const breaks = [...text.matchAll(/[ -](?=.)/g)].map((match) => match.index + 1);
-  const at = minBy(breaks, (index) => Math.abs(index - text.length / 2));
-  return at ? [text.slice(0, at).trim(), text.slice(at)] : [text];
-}
-
 export const isDrawable = (name: string | null): name is string => name !== null && DRAWABLE.test(name);
 
-export function setInType(name: string, type: Typeface, zoom: number, wrapAtEms = Infinity): Lettering {
+export function setInType(name: string, type: Typeface, zoom: number): Lettering {
   const size = Math.round(atZoom(type.size, zoom) * 2) / 2;
-  const text = type.spacedCapitals ? name.toUpperCase() : name;
-  const widthOf = letterWidths(type.face);
+  const letterWidth = letterWidths(type.face);
   const spacing = type.spacedCapitals ? CAPITAL_SPACING : 0;
-  const ems = (line: string) => sumBy([...line], (letter) => widthOf(letter) + spacing);
-  const lines = ems(text) > wrapAtEms ? inTwoLines(text) : [text];
-  return {
-    text,
-    lines,
-    type,
-    size,
-    width: Math.max(...lines.map(ems)) * size,
-    height: lines.length * size * LINE_HEIGHT,
-  };
+  function widthOf(text: string) {
+    let ems = 0;
+    for (const letter of text) ems += letterWidth(letter) + spacing;
+    return ems * size;
+  }
+  return { text: type.spacedCapitals ? name.toUpperCase() : name, type, size, widthOf };
 }
 
 function drawMark(context: SKRSContext2D, mark: Label['mark']) {
@@ -80,24 +71,26 @@ function drawMark(context: SKRSContext2D, mark: Label['mark']) {
 }
 
 export function drawLabels(context: SKRSContext2D, tile: Tile, labels: Label[]) {
+  function at({ x, y, angle = 0 }: WorldPoint & { angle?: number }, draw: () => void) {
+    context.save();
+    context.translate(x - tile.x * TILE_POINTS, y - tile.y * TILE_POINTS);
+    context.rotate(angle);
+    draw();
+    context.restore();
+  }
+
   context.setLineDash([]);
   context.strokeStyle = HALO;
   context.lineWidth = HALO_WIDTH;
   context.lineJoin = 'round';
   context.textAlign = 'center';
-  for (const { x, y, angle, mark, lettering } of labels) {
-    const { lines, type, size, height } = lettering;
-    context.save();
-    context.translate(x - tile.x * TILE_POINTS, y - tile.y * TILE_POINTS);
-    context.rotate(angle);
+  for (const label of labels) {
+    const { type, size } = label.lettering;
     context.font = fontOf(type.face, size);
     context.letterSpacing = `${type.spacedCapitals ? CAPITAL_SPACING * size : 0}px`;
     context.fillStyle = type.ink;
-    if (mark) drawMark(context, mark);
-    const top = mark ? -MARK_GAP - height : -height / 2;
-    const baseline = (index: number) => top + (index * LINE_HEIGHT + 0.9) * size;
-    lines.forEach((line, index) => context.strokeText(line, 0, baseline(index)));
-    lines.forEach((line, index) => context.fillText(line, 0, baseline(index)));
-    context.restore();
+    if (label.mark) at(label, () => drawMark(context, label.mark));
+    for (const phrase of label.phrases) at(phrase, () => context.strokeText(phrase.text, 0, BASELINE * size));
+    for (const phrase of label.phrases) at(phrase, () => context.fillText(phrase.text, 0, BASELINE * size));
   }
 }

@@ -1,11 +1,11 @@
 import type { Tile, WorldBox, WorldPoint } from '@licol/domain/common/mercator';
 import { overlaps, tileBox, worldPoints } from '../frame';
-import type { Lettering } from './lettering';
+import type { Lettering, Phrase } from './lettering';
 
 /** Positions are in points from the corner of the whole map, so that every tile works out the very same label. */
 export interface Label extends WorldPoint {
   lettering: Lettering;
-  angle: number;
+  phrases: Phrase[];
   /** Drawn at the position, with the text above it. */
   mark?: 'dot' | 'summit';
   /** The lowest wins. */

@@ -33,8 +33,11 @@ export const POINT_TYPE = {
   town: { face: '600SemiBold', size: { 6: 10, 10: 11.5, 14: 15 }, ink: SLATE },
   village: { face: '600SemiBold', size: { 9: 9.5, 12: 10.5, 15: 13.5 }, ink: SLATE },
   suburb: { face: '600SemiBold', size: { 13: 8.5, 16: 10.5 }, ink: GREY, spacedCapitals: true },
+  lake: { face: '500Medium_Italic', size: { 10: 9.5, 16: 11 }, ink: BLUE },
   peak: { face: '500Medium', size: { 13: 9, 16: 10.5 }, ink: BROWN },
   hamlet: { face: '600SemiBold', size: { 13: 9, 16: 11.5 }, ink: GREY },
+  forest: { face: '500Medium_Italic', size: { 12: 9.5, 16: 11.5 }, ink: GREEN },
+  pass: { face: '500Medium_Italic', size: { 13: 9, 16: 10.5 }, ink: BROWN },
   locality: { face: '500Medium_Italic', size: { 15: 9.5, 17: 11 }, ink: GREY },
 } satisfies Partial<Record<FeatureKind, Typeface>>;
 
@@ -45,12 +48,13 @@ const WATERWAY: Typeface = { face: '500Medium_Italic', size: { 13: 9, 17: 11 }, 
 /** Names along lines, from a zoom on. The kind listed first wins. */
 export const LINE_TYPE: Partial<Record<FeatureKind, Typeface & { from: number }>> = {
   river: { ...WATERWAY, from: 12 },
-  motorway: { ...ROAD, from: 14 },
-  primary: { ...ROAD, from: 14 },
-  secondary: { ...ROAD, from: 14 },
-  tertiary: { ...ROAD, from: 15 },
-  track: { ...TRAIL, from: 15 },
+  motorway: { ...ROAD, from: 12 },
+  primary: { ...ROAD, from: 12 },
+  secondary: { ...ROAD, from: 13 },
+  tertiary: { ...ROAD, from: 14 },
+  track: { ...TRAIL, from: 14 },
   path: { ...TRAIL, from: 15 },
-  stream: { ...WATERWAY, from: 15 },
+  stream: { ...WATERWAY, from: 14 },
   street: { ...ROAD, from: 16 },
+  service: { ...ROAD, from: 17 },
 };

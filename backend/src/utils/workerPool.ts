@@ -6,8 +6,8 @@ import { HttpError } from '../utils/httpError';
 const MAX_THREADS = Math.min(4, Math.ceil(availableParallelism() / 2));
 const IDLE_MS = 15 * 60_000;
 const BUSY = bilingual(
-  'The map server is busy. Try again in a moment.',
-  'Le serveur de cartes est occupé. Réessayez dans un instant.',
+  'The server is busy. Try again in a moment.',
+  'Le serveur est occupé. Réessayez dans un instant.',
 );
 
 /** Threads start with the first job. Past `maxJobs` under way or waiting, a job is refused at once. */
