@@ -1,14 +1,28 @@
 import { TILE_PIXELS, TILE_POINTS, type Tile } from '@licol/domain/common/mercator';
 import { createCanvas } from '@napi-rs/canvas';
 import { groupBy } from 'es-toolkit';
-import type { Shape } from '../utils/shapes';
 import { pointsPerMetre } from './frame';
 import { drawLabels } from './labels/lettering';
+import { lineLabels } from './labels/lineLabels';
+import { chooseLabels } from './labels/placement';
+import { placeNames } from './labels/placeNames';
 import { showsColour, toPalette } from './palette';
-import { createPen, STROKE_REACH, type Pen } from './pen';
+import { createPen, STROKE_REACH } from './pen';
 import { indexedPng } from './png';
 import { drawCoast } from './sea';
-import { atZoom, BORDER, BUILDING, BUILDING_EDGE, GROUND, LAND, ROADS, WATER, WATERWAYS } from './style';
+import {
+  atZoom,
+  BORDER,
+  BUILDING,
+  BUILDING_EDGE,
+  GROUND,
+  LAND,
+  ROADS,
+  strokesAt,
+  WATER,
+  WATERWAYS,
+  type LineStyles,
+} from './style';
 import type { TileContent } from './tileContent';
 import { worldOutlines } from './worldOutlines';
 
@@ -16,33 +30,19 @@ import { worldOutlines } from './worldOutlines';
 const LAST_BORDER_ZOOM = 9;
 const OUTLINED_BUILDINGS_ZOOM = 17;
 const DRY_VERGE_M = 200;
-const THINNEST_CASED_ROAD = 1;
-const CASING_WIDTH = { 10: 0.8, 14: 1, 17: 1.6 };
 
 const canvas = createCanvas(TILE_PIXELS, TILE_PIXELS);
 const context = canvas.getContext('2d');
 
-function drawLines(pen: Pen, zoom: number, styles: typeof ROADS, shapesOf: (kind: string) => Shape[][]) {
-  const layers = Object.entries(styles).map(([kind, style]) => ({
-    ...style,
-    width: atZoom(style.width, zoom),
-    lines: shapesOf(kind).flat(),
-  }));
-  // All casings go under all fills, so that roads open into each other.
-  for (const { lines, casing, width } of layers) {
-    if (casing && width > THINNEST_CASED_ROAD) pen.stroke(lines, casing, width + atZoom(CASING_WIDTH, zoom));
-  }
-  for (const { lines, colour, casing = colour, width, dash } of layers) {
-    const dashes = dash?.map((length) => length * Math.max(width, 0.8));
-    pen.stroke(lines, width > THINNEST_CASED_ROAD ? colour : casing, width, dashes);
-  }
-}
-
 /** The tile as a PNG. */
-export function drawTile(tile: Tile, { features, coastline, labels }: TileContent): Uint8Array {
+export function drawTile(tile: Tile, { features, coastline, places, namedLines }: TileContent): Uint8Array {
   const pen = createPen(context, tile);
   const byKind = groupBy(features, (feature): string => feature.kind);
   const shapesOf = (kind: string) => byKind[kind]?.map((feature) => feature.shapes) ?? [];
+  const drawLines = (styles: LineStyles) =>
+    strokesAt(styles, tile.z).forEach(({ kind, colour, width, dash }) =>
+      pen.stroke(shapesOf(kind).flat(), colour, width, dash),
+    );
   const world = worldOutlines(tile);
 
   context.reset();
@@ -58,13 +58,13 @@ export function drawTile(tile: Tile, { features, coastline, labels }: TileConten
   drawCoast(context, pen, tile, coastline);
 
   for (const [kind, colour] of Object.entries(GROUND)) pen.fill(shapesOf(kind), colour);
-  drawLines(pen, tile.z, WATERWAYS, shapesOf);
+  drawLines(WATERWAYS);
   pen.fill(shapesOf('water'), WATER);
   pen.fill(shapesOf('building'), BUILDING);
   if (tile.z >= OUTLINED_BUILDINGS_ZOOM) pen.stroke(shapesOf('building').flat(), BUILDING_EDGE, 0.5);
   if (tile.z <= LAST_BORDER_ZOOM) pen.stroke(world.borders(), BORDER, atZoom({ 1: 0.4, 8: 1 }, tile.z));
-  drawLines(pen, tile.z, ROADS, shapesOf);
-  drawLabels(context, tile, labels);
+  drawLines(ROADS);
+  drawLabels(context, tile, chooseLabels(tile, placeNames(tile, places), lineLabels(tile, namedLines)));
 
   return indexedPng(TILE_PIXELS, toPalette(canvas.data()));
 }

@@ -40,7 +40,7 @@ export interface LineStyle {
   dash?: number[];
 }
 
-type LineStyles = Partial<Record<keyof typeof LINE_KINDS, LineStyle>>;
+export type LineStyles = Partial<Record<keyof typeof LINE_KINDS, LineStyle>>;
 
 export const WATERWAYS: LineStyles = {
   stream: { colour: '#9CC6E0', width: { 13: 0.6, 15: 1.3, 17: 3 } },
@@ -64,6 +64,23 @@ export const ROADS: LineStyles = {
   primary: { colour: '#FCE7C6', casing: '#DFC197', width: { 8: 0.6, 10: 1.3, 14: 4.4, 16: 10, 17: 15 } },
   motorway: { colour: '#F6D3BC', casing: '#DBAE92', width: { 7: 0.8, 10: 1.7, 14: 4.4, 16: 10, 17: 15 } },
 };
+
+const THINNEST_CASED_ROAD = 1;
+const CASING_WIDTH = { 10: 0.8, 14: 1, 17: 1.6 };
+
+/** In drawing order. All casings go under all fills, so that roads open into each other. */
+export function strokesAt(styles: LineStyles, zoom: number) {
+  const casings = [];
+  const fills = [];
+  for (const [kind, { colour, casing, ...style }] of Object.entries(styles)) {
+    const width = atZoom(style.width, zoom);
+    const dash = style.dash?.map((length) => length * Math.max(width, 0.8));
+    const isCased = casing && width > THINNEST_CASED_ROAD;
+    if (isCased) casings.push({ kind, colour: casing, width: width + atZoom(CASING_WIDTH, zoom), dash });
+    fills.push({ kind, colour: isCased ? colour : (casing ?? colour), width, dash });
+  }
+  return [...casings, ...fills];
+}
 
 export function atZoom(values: ByZoom, zoom: number): number {
   const zooms = Object.keys(values).map(Number);

@@ -3,9 +3,8 @@ import type { Queryable } from '../config/db';
 import { coastlineIn, featuresIn, namedFeaturesIn, type MapFeature } from '../models/mapFeatures';
 import type { Shape } from '../utils/shapes';
 import { pointsPerMetre, tileBox } from './frame';
-import { lineLabels } from './labels/lineLabels';
-import { placeNames, placesBox } from './labels/placeNames';
-import { chooseLabels, LINE_LABEL_REACH, type Label } from './labels/placement';
+import { placesBox } from './labels/placeNames';
+import { LINE_LABEL_REACH } from './labels/placement';
 import { LINE_TYPE, POINT_TYPE } from './labels/typefaces';
 import { STROKE_REACH } from './pen';
 import { COAST_REACH_M, FIRST_COAST_ZOOM } from './sea';
@@ -13,7 +12,8 @@ import { COAST_REACH_M, FIRST_COAST_ZOOM } from './sea';
 export interface TileContent {
   features: MapFeature[];
   coastline: Shape[];
-  labels: Label[];
+  places: MapFeature[];
+  namedLines: MapFeature[];
 }
 
 export async function readTileContent(db: Queryable, tile: Tile): Promise<TileContent> {
@@ -29,6 +29,7 @@ export async function readTileContent(db: Queryable, tile: Tile): Promise<TileCo
   return {
     features,
     coastline: coastline.flatMap((feature) => feature.shapes),
-    labels: chooseLabels(tile, placeNames(tile, places), lineLabels(tile, namedLines)),
+    places,
+    namedLines,
   };
 }
