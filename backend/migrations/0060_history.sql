@@ -26,3 +26,14 @@ CREATE TABLE papers (
 CREATE INDEX ON papers (owner_id, id);
 CREATE INDEX ON papers (horse_id);
 CREATE INDEX ON papers (care_event_id);
+
+CREATE TABLE stable_sheets (
+  id uuid PRIMARY KEY,
+  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  horse_id uuid NOT NULL REFERENCES horses ON DELETE CASCADE,
+  phone text,
+  instructions text
+);
+CREATE INDEX ON stable_sheets (owner_id, id);
+CREATE INDEX ON stable_sheets (horse_id);

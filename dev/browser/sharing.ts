@@ -1,13 +1,24 @@
-import type { Sharing } from '../../client/device/sharing';
+import type { Printable, SharedFile, Sharing } from '../../client/device/sharing';
 import { handOver, type Phone } from '../standIns/phoneState';
 
-export const browserSharing = (phone: Phone): Sharing => ({
-  shareText: async (message) => handOver(phone, 'share', message),
-  async shareFile({ name, mimeType, content }) {
-    handOver(phone, 'file', name);
-    const blob = new Blob([typeof content === 'string' ? content : new Uint8Array(content)], {
-      type: mimeType,
-    });
-    Object.assign(document.createElement('a'), { download: name, href: URL.createObjectURL(blob) }).click();
-  },
-});
+const addressOf = ({ content, mimeType }: SharedFile) =>
+  URL.createObjectURL(new Blob([typeof content === 'string' ? content : new Uint8Array(content)], { type: mimeType }));
+
+export function browserSharing(phone: Phone): Sharing {
+  async function openFile(file: SharedFile) {
+    handOver(phone, 'file', file.name);
+    window.open(addressOf(file));
+  }
+  // The browser's own Print turns that tab into paper or a PDF.
+  const showPages = ({ name, html }: Printable) => openFile({ name, mimeType: 'text/html', content: html });
+  return {
+    openFile,
+    print: showPages,
+    sharePdf: showPages,
+    shareText: async (message) => handOver(phone, 'share', message),
+    async shareFile(file) {
+      handOver(phone, 'file', file.name);
+      Object.assign(document.createElement('a'), { download: file.name, href: addressOf(file) }).click();
+    },
+  };
+}

@@ -1,6 +1,7 @@
 import { defineCollection } from '../records/collection';
 import { checkMeasurement, measurementSchema } from './measurement';
 import { paperSchema } from './paper';
+import { stableSheetSchema } from './stableSheet';
 
 const horseId = { collection: 'horses', onDelete: 'delete' } as const;
 
@@ -16,4 +17,5 @@ export const historyCollections = {
     limit: 50_000,
     references: { horseId, careEventId: { collection: 'careEvents', onDelete: 'clear' } },
   }),
+  stableSheets: defineCollection({ schema: stableSheetSchema, limit: 1000, references: { horseId } }),
 };

@@ -1,3 +1,31 @@
-export function HorseHistoryRows(_props: { horseId: string }) {
-  return null;
+import { maxBy } from 'es-toolkit/array';
+import { useWording } from '../../hooks/history/useWording';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRecordsWhere } from '../../hooks/useRecords';
+import { Tile } from '../kit/Tile';
+import { KIND_ICONS } from './icons';
+import { YardHistoryRows } from './YardHistoryRows';
+
+export function HorseHistoryRows({ horseId }: { horseId: string }) {
+  const { t, reading } = useWording();
+  const { navigate } = useAppNavigation();
+  const latest = maxBy(useRecordsWhere('measurements', 'horseId', horseId), ({ takenAt }) => Date.parse(takenAt));
+  const count = useRecordsWhere('papers', 'horseId', horseId).length;
+  return (
+    <>
+      <Tile
+        icon={KIND_ICONS.measurement}
+        label={t('measurements.title')}
+        detail={latest ? reading(latest) : t('tiles.measurements')}
+        onPress={() => navigate('Measurements', { horseId, kind: latest?.kind })}
+      />
+      <Tile
+        icon={KIND_ICONS.paper}
+        label={t('papers.title')}
+        detail={count > 0 ? t('papers.count', { count }) : t('tiles.papers')}
+        onPress={() => navigate('Papers', { horseId })}
+      />
+      <YardHistoryRows horseId={horseId} />
+    </>
+  );
 }

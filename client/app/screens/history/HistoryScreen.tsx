@@ -1,11 +1,95 @@
-import { useTranslation } from 'react-i18next';
-import { Screen, TextField } from '../../../components/kit';
+import type { TimelineFilter } from '@licol/domain/history/timeline';
+import { useState } from 'react';
+import { EntryCard } from '../../../components/history/EntryCard';
+import { TimelineFilters } from '../../../components/history/TimelineFilters';
+import { EmptyState, IconButton, List, Screen, Section, Text, TextField } from '../../../components/kit';
+import { useTimeline } from '../../../hooks/history/useTimeline';
+import { useWording } from '../../../hooks/history/useWording';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { dotted } from '../../../utils/history/wording';
 
-export function HistoryScreen(_props: { horseId?: string }) {
-  const { t } = useTranslation('history');
+export function HistoryScreen(opened: TimelineFilter) {
+  const wording = useWording();
+  const { t } = wording;
+  const { navigate } = useAppNavigation();
+  const [filter, setFilter] = useState(opened);
+  const [query, setQuery] = useState('');
+  const [expanded, setExpanded] = useState(false);
+  const { all, rows, count } = useTimeline(filter, query);
+  const { horseId, kind, period } = filter;
+
+  function clear() {
+    setFilter({});
+    setQuery('');
+  }
+
+  const header = (
+    <>
+      <TextField
+        hideLabel
+        icon="search"
+        label={t('timeline.search')}
+        placeholder={t('timeline.searchHint')}
+        returnKeyType="search"
+        autoCorrect={false}
+        maxLength={100}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <TimelineFilters entries={all} filter={filter} onChange={setFilter} expanded={expanded} />
+      <Text variant="label" aria-live="polite" className="px-1 pt-1">
+        {dotted(
+          t('timeline.count', { count }),
+          horseId && wording.horse({ horseId }),
+          kind && wording.kind(kind),
+          period && wording.period(period),
+        )}
+      </Text>
+    </>
+  );
+
+  if (all.length === 0) {
+    return (
+      <Screen title={t('timeline.title')}>
+        <EmptyState
+          icon="time-outline"
+          title={t('timeline.emptyTitle')}
+          body={t('timeline.emptyBody')}
+          action={{ label: t('import.title'), onPress: () => navigate('CareImport') }}
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen title={t('timeline.title')}>
-      <TextField hideLabel icon="search" label={t('timeline.search')} />
+    <Screen
+      title={t('timeline.title')}
+      scroll={false}
+      action={
+        <IconButton
+          icon="options-outline"
+          label={t(expanded ? 'timeline.fewerFilters' : 'timeline.moreFilters')}
+          variant={expanded ? 'dark' : 'pale'}
+          onPress={() => setExpanded(!expanded)}
+        />
+      }
+    >
+      <List
+        items={rows}
+        header={header}
+        keyOf={(row) => (typeof row === 'string' ? row : row.record.id)}
+        getItemType={(row) => typeof row}
+        renderItem={(row) =>
+          typeof row === 'string' ? <Section title={wording.period(row)} /> : <EntryCard entry={row} wording={wording} namesHorse={!horseId} />
+        }
+        empty={
+          <EmptyState
+            icon="search-outline"
+            title={t('timeline.noMatchTitle')}
+            body={t('timeline.noMatchBody')}
+            action={{ label: t('timeline.showAll'), onPress: clear }}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,0 +1,18 @@
+import type { Yard } from '@licol/domain/history/yard';
+import { useMemo } from 'react';
+import { useRecords } from '../useRecords';
+
+/** Every horse and its care, or one horse's alone. */
+export function useYard(horseId?: string): Yard {
+  const horses = useRecords('horses');
+  const practitioners = useRecords('practitioners');
+  const careEvents = useRecords('careEvents');
+  return useMemo(
+    () => ({
+      practitioners,
+      horses: horses.filter(({ id }) => !horseId || id === horseId).sort((a, b) => a.name.localeCompare(b.name)),
+      careEvents: horseId ? careEvents.filter((event) => event.horseId === horseId) : careEvents,
+    }),
+    [horses, practitioners, careEvents, horseId],
+  );
+}

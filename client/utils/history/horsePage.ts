@@ -1,0 +1,39 @@
+import { ageOf } from '@licol/domain/care/age';
+import { seriesOf } from '@licol/domain/history/measurement';
+import type { HorseFile } from '../../stores/history/horseFile';
+import { markup, type Content } from './html';
+import { facts, page, paragraph, withDetail, type Author } from './page';
+import { dotted } from './wording';
+
+/** A document that opens with who the horse is and what it must not be given. */
+export function horsePage(
+  kind: 'healthRecord' | 'stableSheet',
+  { horse, photo, measurements }: HorseFile,
+  author: Author,
+  ...body: Content[]
+) {
+  const { t, format, today } = author;
+  const age = ageOf(horse, today);
+  const [weight] = seriesOf(measurements, 'weight');
+  const subtitle = dotted(
+    t(`care:sexes.${horse.sex}`),
+    !!age && t('print.age', { count: age }),
+    horse.breed,
+    horse.colour,
+  );
+  return page(
+    author,
+    { label: t(`${kind}.title`), title: horse.name, subtitle, photo, footnote: t(`${kind}.footnote`) },
+    facts([
+      [t('print.born'), horse.birthDate ? format.day(horse.birthDate) : horse.birthYear?.toString()],
+      [t('columns.microchip'), horse.microchipNumber],
+      [t('columns.registry'), horse.registryId],
+      [t('columns.ueln'), horse.ueln],
+      [t('print.height'), !!horse.heightCm && `${horse.heightCm}\u00a0cm`],
+      [author.measurement('weight'), weight && withDetail(author.reading(weight), format.date(weight.takenAt))],
+    ]),
+    horse.allergies &&
+      markup`<div class="alert"><p class="label">${t('print.allergies')}</p>${paragraph(horse.allergies)}</div>`,
+    body,
+  );
+}

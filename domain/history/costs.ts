@@ -1,0 +1,35 @@
+import { range } from 'es-toolkit/math';
+import type { CareEvent, CareType } from '../care/careEvent';
+import { toCents } from '../common/money';
+import { wallClock } from './wallClock';
+
+const add = <Key>(totals: Map<Key, number>, key: Key, cents: number) => totals.set(key, (totals.get(key) ?? 0) + cents);
+
+/** What care that was done has cost, in cents. All but `byYear` cover the one year. */
+export function costsOf(events: readonly CareEvent[], year: string, zone: string) {
+  const clock = wallClock(zone);
+  const byYear = new Map<string, number>();
+  const byMonth = new Map(range(1, 13).map((month) => [`${year}-${String(month).padStart(2, '0')}`, 0]));
+  const byHorse = new Map<string, number>();
+  const byKind = new Map<CareType, number>();
+  let unpriced = 0;
+
+  for (const { status, scheduledAt, cost, horseId, type } of events) {
+    if (status !== 'done') continue;
+    const month = clock.month(scheduledAt);
+    const itsYear = month.slice(0, 4);
+    if (cost === null) {
+      if (itsYear === year) unpriced++;
+      continue;
+    }
+    const cents = toCents(cost);
+    add(byYear, itsYear, cents);
+    if (itsYear !== year) continue;
+    add(byMonth, month, cents);
+    add(byHorse, horseId, cents);
+    add(byKind, type, cents);
+  }
+  return { total: byYear.get(year) ?? 0, byYear, byMonth, byHorse, byKind, unpriced };
+}
+
+export type Costs = ReturnType<typeof costsOf>;

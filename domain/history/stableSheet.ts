@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { derivedId } from '../common/derivedId';
+import { id, optional, text } from '../common/fields';
+
+/** What the owner adds to the page for whoever looks after the horse. */
+export const stableSheetSchema = z.object({
+  horseId: id,
+  phone: optional(text(1, 40)),
+  instructions: optional(text(1, 1000)),
+});
+
+export type StableSheet = z.output<typeof stableSheetSchema>;
+
+export const stableSheetId = (horseId: string) => derivedId('stable-sheet', horseId);
