@@ -2,7 +2,9 @@ import type { Printable, SharedFile, Sharing } from '../../client/device/sharing
 import { handOver, type Phone } from '../standIns/phoneState';
 
 const addressOf = ({ content, mimeType }: SharedFile) =>
-  URL.createObjectURL(new Blob([typeof content === 'string' ? content : new Uint8Array(content)], { type: mimeType }));
+  URL.createObjectURL(
+    new Blob([typeof content === 'string' ? content : new Uint8Array(content)], { type: mimeType }),
+  );
 
 export function browserSharing(phone: Phone): Sharing {
   async function openFile(file: SharedFile) {

@@ -90,11 +90,13 @@ export function readSpreadsheet<Column extends string>(bytes: Uint8Array, layout
   const header = findHeader(text, layout);
   const rows: SheetRow<Column>[] = [];
   let line = 0;
+  let lastWidth = 0;
 
   Papa.parse<string[]>(text, {
     delimiter: header.delimiter,
     newline: '\n',
     step({ data, errors }) {
+      lastWidth = data.length;
       if (line++ <= header.row || !data.some(isFilled)) return;
       if (header.found.every(({ at }) => data[at] === header.cells[at])) return;
       const cells = {} as Record<Column, string>;
@@ -115,5 +117,10 @@ export function readSpreadsheet<Column extends string>(bytes: Uint8Array, layout
   const ignoredHeadings = header.cells.filter(
     (cell, index) => isFilled(cell) && !header.found.some(({ at }) => at === index),
   );
-  return { rows, ignoredHeadings };
+  return {
+    rows,
+    ignoredHeadings,
+    /** The text stops in the middle of a row, as a broken download does. So may a file typed by hand. */
+    endsMidRow: !text.endsWith('\n') && lastWidth < header.cells.length,
+  };
 }

@@ -16,25 +16,31 @@ const duration = (name: string, value: string) => [name, {}, 'duration', value];
 /** The booked visits as an .ics file: one entry a visit, with its reminders. */
 export function careCalendar(yard: Yard, labelOf: (type: CareType) => string, now: number): string {
   const names = namesIn(yard);
-  const visits = groupVisits(yard.careEvents.filter(({ status }) => status === 'planned')).map(({ lead, events }) => {
-    const summary = `${labelOf(lead.type)} · ${events.map(names.horse).sort().join(', ')}`;
-    const details = uniq(compact([names.practitioner(lead), ...events.map(({ notes }) => notes)]));
-    const alarms = uniq([lead.reminderMinutes, ...lead.extraReminderMinutes])
-      .filter((minutes) => minutes !== null)
-      .map((minutes) => [
-        'valarm',
-        [text('action', 'DISPLAY'), text('description', summary), duration('trigger', `-PT${minutes}M`)],
-        [],
-      ]);
-    const properties = [
-      text('uid', lead.id),
-      time('dtstamp', toInstant(now)),
-      time('dtstart', lead.scheduledAt),
-      duration('duration', VISIT_LENGTH),
-      text('summary', summary),
-      text('description', details.join('\n')),
-    ];
-    return ['vevent', properties, alarms];
-  });
-  return ICAL.stringify(['vcalendar', [text('version', '2.0'), text('prodid', '-//Licol//Care//EN')], visits]);
+  const visits = groupVisits(yard.careEvents.filter(({ status }) => status === 'planned')).map(
+    ({ lead, events }) => {
+      const summary = `${labelOf(lead.type)} · ${events.map(names.horse).sort().join(', ')}`;
+      const details = uniq(compact([names.practitioner(lead), ...events.map(({ notes }) => notes)]));
+      const alarms = uniq([lead.reminderMinutes, ...lead.extraReminderMinutes])
+        .filter((minutes) => minutes !== null)
+        .map((minutes) => [
+          'valarm',
+          [text('action', 'DISPLAY'), text('description', summary), duration('trigger', `-PT${minutes}M`)],
+          [],
+        ]);
+      const properties = [
+        text('uid', lead.id),
+        time('dtstamp', toInstant(now)),
+        time('dtstart', lead.scheduledAt),
+        duration('duration', VISIT_LENGTH),
+        text('summary', summary),
+        text('description', details.join('\n')),
+      ];
+      return ['vevent', properties, alarms];
+    },
+  );
+  return ICAL.stringify([
+    'vcalendar',
+    [text('version', '2.0'), text('prodid', '-//Licol//Care//EN')],
+    visits,
+  ]);
 }

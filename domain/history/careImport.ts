@@ -8,7 +8,8 @@ import { dayOf } from '../common/time';
 import { InvalidInput } from '../common/validation';
 import { careRowReader, cellFault } from './careRow';
 import { HEADINGS, MAX_IMPORT_ROWS, withoutFormulaGuard, type CareCells } from './careSheet';
-import { DATE_ORDERS, readDate, type DateOrder, type TypedDate } from './typedDate';
+import { dateOrderOf } from './dateOrder';
+import { readDate, type DateOrder } from './typedDate';
 import { wallClock } from './wallClock';
 import { namesIn, type Yard } from './yard';
 
@@ -24,7 +25,6 @@ interface ImportOptions {
   dateOrder?: DateOrder | null;
 }
 
-const USUAL_ORDER: Record<Language, DateOrder> = { en: 'month-first', fr: 'day-first' };
 const TOTAL = /^(?:grand |sous.|sub.?)?tota(?:l|ls|ux)\b/i;
 const NO_SUCH_HORSE = bilingual(
   'None of your horses has this name. Add the horse, or correct the name.',
@@ -41,12 +41,6 @@ export const readCareSheet = (bytes: Uint8Array) =>
     required: ['horse', 'type', 'date'],
     maxRows: MAX_IMPORT_ROWS,
   });
-
-/** One date such as 25/03/2026 settles the order for its whole file. */
-const ordersProvenBy = (dates: (TypedDate | null)[]) =>
-  DATE_ORDERS.filter((order) =>
-    dates.some((date) => date?.[order] && DATE_ORDERS.some((each) => !date[each])),
-  );
 
 /** The sum under a table is no care. */
 const isTotal = ({ horse, type, date, practitioner, notes }: CareCells) =>
@@ -71,12 +65,8 @@ export function planCareImport(
 ) {
   const today = dayOf(now, zone);
   const dateOf = memoize((typed: string) => readDate(typed, Number(today.slice(0, 4))));
-  const dates = rows.map(({ cells }) => dateOf(cells.date));
-  const proven = ordersProvenBy(dates);
-  const order = proven[0] ?? dateOrder ?? USUAL_ORDER[language];
-  const doubtful =
-    proven.length > 0 ? -1 : dates.findIndex((date) => date?.['day-first'] !== date?.['month-first']);
-  const readRow = careRowReader({ today, zone, dateOf, order: proven.length > 1 ? null : order });
+  const { order, doubt } = dateOrderOf(rows.map(({ cells }) => cells.date), dateOf, language, dateOrder);
+  const readRow = careRowReader({ today, zone, dateOf, order });
 
   const names = namesIn(yard);
   const horsesNamed = finderByName(yard.horses);
@@ -126,7 +116,6 @@ export function planCareImport(
     /** How many rows the yard already has. */
     skipped,
     faults,
-    /** Set when nothing in the file says which of day and month comes first. */
-    doubt: doubtful < 0 ? null : { order, typed: rows[doubtful]!.cells.date, date: dates[doubtful]! },
+    doubt,
   };
 }

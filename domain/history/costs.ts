@@ -3,7 +3,8 @@ import type { CareEvent, CareType } from '../care/careEvent';
 import { toCents } from '../common/money';
 import { wallClock } from './wallClock';
 
-const add = <Key>(totals: Map<Key, number>, key: Key, cents: number) => totals.set(key, (totals.get(key) ?? 0) + cents);
+const add = <Key>(totals: Map<Key, number>, key: Key, cents: number) =>
+  totals.set(key, (totals.get(key) ?? 0) + cents);
 
 /** What care that was done has cost, in cents. All but `byYear` cover the one year. */
 export function costsOf(events: readonly CareEvent[], year: string, zone: string) {

@@ -12,7 +12,8 @@ export type RegisterSources = Yard & { treatments: readonly Treatment[] };
 export function registerOf({ horses, careEvents, treatments }: RegisterSources, year: string, zone: string) {
   const horseIds = new Set(horses.map(({ id }) => id));
   const given = treatments.filter(
-    ({ horseId, firstDay, lastDay }) => horseIds.has(horseId) && firstDay.slice(0, 4) <= year && (!lastDay || lastDay > year),
+    ({ horseId, firstDay, lastDay }) =>
+      horseIds.has(horseId) && firstDay.slice(0, 4) <= year && (!lastDay || lastDay > year),
   );
   const visits = careEvents.filter(
     ({ status, type, scheduledAt }) =>

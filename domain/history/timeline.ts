@@ -80,7 +80,8 @@ function mentions(pattern: RegExp, labels: Labels) {
       record.diseases.some((disease) => hasName(labels.disease(disease)))
     );
   }
-  return (entry: Entry) => hasName(labels.horse(entry.record)) || hasName(labels.kind(entry.kind)) || inDetails(entry);
+  return (entry: Entry) =>
+    hasName(labels.horse(entry.record)) || hasName(labels.kind(entry.kind)) || inDetails(entry);
 }
 
 /** The entries that pass the filter and mention every word of the query. */

@@ -33,7 +33,10 @@ function Shares<Key extends string>({ totals, labelOf, onPress }: SharesProps<Ke
             <Text variant="value">{cents(total)}</Text>
           </View>
           <View className="h-2 rounded-full bg-hairline">
-            <View style={{ width: `${(100 * total) / largest}%` }} className="h-2 min-w-2 rounded-full bg-brand" />
+            <View
+              style={{ width: `${(100 * total) / largest}%` }}
+              className="h-2 min-w-2 rounded-full bg-brand"
+            />
           </View>
         </View>
         <Icon name="chevron-forward" color="muted" />
@@ -56,7 +59,10 @@ export function CostBreakdown({ costs, horseId, year, onYear }: Props) {
   const { push } = useAppNavigation();
   const [chosen, setChosen] = useState<(typeof VIEWS)[number]>('byKind');
   const view = costs.total > 0 ? chosen : 'byYear';
-  const options = VIEWS.filter((value) => !horseId || value !== 'byHorse').map((value) => ({ value, label: t(`costs.${value}`) }));
+  const options = VIEWS.filter((value) => !horseId || value !== 'byHorse').map((value) => ({
+    value,
+    label: t(`costs.${value}`),
+  }));
 
   return (
     <>
@@ -77,9 +83,15 @@ export function CostBreakdown({ costs, horseId, year, onYear }: Props) {
           />
         )}
         {view === 'byMonth' && (
-          <Shares totals={[...costs.byMonth]} labelOf={period} onPress={(month) => push('History', { horseId, period: month })} />
+          <Shares
+            totals={[...costs.byMonth]}
+            labelOf={period}
+            onPress={(month) => push('History', { horseId, period: month })}
+          />
         )}
-        {view === 'byYear' && <Shares totals={[...costs.byYear].sort().reverse()} labelOf={period} onPress={onYear} />}
+        {view === 'byYear' && (
+          <Shares totals={[...costs.byYear].sort().reverse()} labelOf={period} onPress={onYear} />
+        )}
       </Card>
     </>
   );

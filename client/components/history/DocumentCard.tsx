@@ -9,8 +9,24 @@ export function OutputButtons({ busy, onPress }: { busy: boolean; onPress(output
   const { t } = useTranslation('history');
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button small variant="quiet" icon="print-outline" label={t('export.print')} disabled={busy} onPress={() => onPress('print')} className="grow" />
-      <Button small icon="share-outline" label="PDF" spokenLabel={t('export.sharePdf')} busy={busy} onPress={() => onPress('sharePdf')} className="grow" />
+      <Button
+        small
+        variant="quiet"
+        icon="print-outline"
+        label={t('export.print')}
+        disabled={busy}
+        onPress={() => onPress('print')}
+        className="grow"
+      />
+      <Button
+        small
+        icon="share-outline"
+        label="PDF"
+        spokenLabel={t('export.sharePdf')}
+        busy={busy}
+        onPress={() => onPress('sharePdf')}
+        className="grow"
+      />
     </View>
   );
 }
@@ -31,7 +47,9 @@ export function DocumentCard({ icon, title, purpose, onOutput, children }: Props
         <View className="flex-row gap-3">
           <IconTile name={icon} tone="brand" />
           <View className="flex-1">
-            <Text variant="strong" color="ink">{title}</Text>
+            <Text variant="strong" color="ink">
+              {title}
+            </Text>
             <Text variant="caption">{purpose}</Text>
           </View>
         </View>

@@ -64,6 +64,11 @@ export const EntryCard = memo(function EntryCard({ entry, wording, namesHorse }:
         />
       );
     default:
-      return <RecordCard {...careLook(record, wording, caption)} onPress={() => navigate('CareEvent', { eventId: record.id })} />;
+      return (
+        <RecordCard
+          {...careLook(record, wording, caption)}
+          onPress={() => navigate('CareEvent', { eventId: record.id })}
+        />
+      );
   }
 });

@@ -9,7 +9,9 @@ import { YardHistoryRows } from './YardHistoryRows';
 export function HorseHistoryRows({ horseId }: { horseId: string }) {
   const { t, reading } = useWording();
   const { navigate } = useAppNavigation();
-  const latest = maxBy(useRecordsWhere('measurements', 'horseId', horseId), ({ takenAt }) => Date.parse(takenAt));
+  const latest = maxBy(useRecordsWhere('measurements', 'horseId', horseId), ({ takenAt }) =>
+    Date.parse(takenAt),
+  );
   const count = useRecordsWhere('papers', 'horseId', horseId).length;
   return (
     <>

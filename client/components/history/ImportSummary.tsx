@@ -23,7 +23,12 @@ export function ImportSummary({ name, sheet, plan, onDateOrder, onChooseAgain }:
           <Text variant="value" color="brand" numberOfLines={2} className="flex-1">
             {name}
           </Text>
-          <IconButton variant="onDark" icon="folder-open-outline" label={t('import.chooseAgain')} onPress={onChooseAgain} />
+          <IconButton
+            variant="onDark"
+            icon="folder-open-outline"
+            label={t('import.chooseAgain')}
+            onPress={onChooseAgain}
+          />
         </View>
         <View className="flex-row flex-wrap justify-between gap-3">
           <Figure large onDark label={t('import.new')} value={format.number(events.length)} />
@@ -43,9 +48,17 @@ export function ImportSummary({ name, sheet, plan, onDateOrder, onChooseAgain }:
           <Text variant="caption">{t('import.sameOrder')}</Text>
         </Card>
       )}
-      <Notice tone="neutral" message={ignored.length > 0 && t('import.ignored', { count: ignored.length, names: ignored.join(', ') })} />
+      <Notice
+        tone="neutral"
+        message={
+          ignored.length > 0 && t('import.ignored', { count: ignored.length, names: ignored.join(', ') })
+        }
+      />
       <Notice tone="warning" message={faults.length > 0 && t('import.faultsAdvice')} />
-      <Notice tone="info" message={events.length + faults.length === 0 && t(skipped > 0 ? 'import.allKnown' : 'import.noRows')} />
+      <Notice
+        tone="info"
+        message={events.length + faults.length === 0 && t(skipped > 0 ? 'import.allKnown' : 'import.noRows')}
+      />
     </>
   );
 }

@@ -27,7 +27,13 @@ export function MeasurementChart({ series }: { series: readonly Measurement[] })
     return (
       <>
         {usual && (
-          <Rect y={yOf(usual[1])} width={width} height={yOf(usual[0]) - yOf(usual[1])} fill={colors.success} opacity={0.12} />
+          <Rect
+            y={yOf(usual[1])}
+            width={width}
+            height={yOf(usual[0]) - yOf(usual[1])}
+            fill={colors.success}
+            opacity={0.12}
+          />
         )}
         <Polyline
           points={points.map(({ cx, cy }) => `${cx},${cy}`).join(' ')}
@@ -36,8 +42,16 @@ export function MeasurementChart({ series }: { series: readonly Measurement[] })
           strokeWidth={2.5}
           strokeLinejoin="round"
         />
-        {points.length <= MOST_DOTS && points.map(({ id, ...centre }) => <Circle key={id} {...centre} r={3.5} fill={colors.ink} />)}
-        <Circle cx={points[0]!.cx} cy={points[0]!.cy} r={6.5} fill={colors.brand} stroke={colors.ink} strokeWidth={2.5} />
+        {points.length <= MOST_DOTS &&
+          points.map(({ id, ...centre }) => <Circle key={id} {...centre} r={3.5} fill={colors.ink} />)}
+        <Circle
+          cx={points[0]!.cx}
+          cy={points[0]!.cy}
+          r={6.5}
+          fill={colors.brand}
+          stroke={colors.ink}
+          strokeWidth={2.5}
+        />
       </>
     );
   }

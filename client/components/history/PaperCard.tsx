@@ -9,7 +9,10 @@ import { Card, Icon, MediaImage, Text } from '../kit';
 export function PaperThumbnail({ paper: { format, mediaId } }: { paper: Paper }) {
   const isPdf = format === 'pdf';
   return (
-    <View aria-hidden className={`h-16 w-16 items-center justify-center overflow-hidden rounded-2xl ${isPdf ? 'bg-ink' : 'bg-hairline'}`}>
+    <View
+      aria-hidden
+      className={`h-16 w-16 items-center justify-center overflow-hidden rounded-2xl ${isPdf ? 'bg-ink' : 'bg-hairline'}`}
+    >
       <Icon name={isPdf ? 'file-pdf-box' : 'image-outline'} size={32} color={isPdf ? 'brand' : 'muted'} />
       {!isPdf && <MediaImage key={mediaId} mediaId={mediaId} label="" />}
     </View>
@@ -29,7 +32,10 @@ export function PaperCard({ paper }: { paper: Paper }) {
           {wording.paperTitle(paper)}
         </Text>
         <Text variant="caption">
-          {dotted(wording.format.date(event?.scheduledAt ?? paper.createdAt), event && wording.kind(event.type))}
+          {dotted(
+            wording.format.date(event?.scheduledAt ?? paper.createdAt),
+            event && wording.kind(event.type),
+          )}
         </Text>
       </View>
       <Icon name="chevron-forward" color="muted" />

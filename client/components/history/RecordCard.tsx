@@ -11,7 +11,15 @@ export interface RecordLook {
   warning?: string | null;
 }
 
-export function RecordCard({ icon, title, figure, caption, notes, warning, onPress }: RecordLook & { onPress?(): void }) {
+export function RecordCard({
+  icon,
+  title,
+  figure,
+  caption,
+  notes,
+  warning,
+  onPress,
+}: RecordLook & { onPress?(): void }) {
   return (
     <Card onPress={onPress} className="flex-row gap-3">
       <IconTile name={icon} />

@@ -17,7 +17,10 @@ interface Props {
 export const TimelineFilters = memo(function TimelineFilters({ entries, filter, onChange, expanded }: Props) {
   const { t, kind, period } = useWording();
   const { horses } = useYard();
-  const periods = () => compact(uniq([filter.period?.includes('-') && filter.period, ...entries.map(({ month }) => month.slice(0, 4))]));
+  const periods = () =>
+    compact(
+      uniq([filter.period?.includes('-') && filter.period, ...entries.map(({ month }) => month.slice(0, 4))]),
+    );
 
   const chips = (field: keyof TimelineFilter, options: Option<string | undefined>[]) => (
     <ChoiceChips
@@ -31,9 +34,20 @@ export const TimelineFilters = memo(function TimelineFilters({ entries, filter, 
 
   return (
     <>
-      {chips('kind', ENTRY_KINDS.map((value) => ({ value, label: kind(value), icon: KIND_ICONS[value] })))}
-      {expanded && chips('horseId', horses.map(({ id, name }) => ({ value: id, label: name })))}
-      {expanded && chips('period', periods().map((value) => ({ value, label: period(value) })))}
+      {chips(
+        'kind',
+        ENTRY_KINDS.map((value) => ({ value, label: kind(value), icon: KIND_ICONS[value] })),
+      )}
+      {expanded &&
+        chips(
+          'horseId',
+          horses.map(({ id, name }) => ({ value: id, label: name })),
+        )}
+      {expanded &&
+        chips(
+          'period',
+          periods().map((value) => ({ value, label: period(value) })),
+        )}
     </>
   );
 });

@@ -52,7 +52,10 @@ export function TrendCard({ series }: { series: readonly Measurement[] }) {
       )}
       {usual && kind !== 'weight' && (
         <Text variant="caption">
-          {t(`measurements.usual.${kind}`, { low: format.number(usual[0], 1), high: reading({ kind, value: usual[1] }) })}
+          {t(`measurements.usual.${kind}`, {
+            low: format.number(usual[0], 1),
+            high: reading({ kind, value: usual[1] }),
+          })}
         </Text>
       )}
     </Card>

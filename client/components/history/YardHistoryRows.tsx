@@ -8,8 +8,18 @@ export function YardHistoryRows({ horseId }: { horseId?: string }) {
   const { navigate } = useAppNavigation();
   return (
     <>
-      <Tile icon="time-outline" label={t('timeline.title')} detail={t('tiles.history')} onPress={() => navigate('History', { horseId })} />
-      <Tile icon="wallet-outline" label={t('costs.title')} detail={t('tiles.costs')} onPress={() => navigate('Costs', { horseId })} />
+      <Tile
+        icon="time-outline"
+        label={t('timeline.title')}
+        detail={t('tiles.history')}
+        onPress={() => navigate('History', { horseId })}
+      />
+      <Tile
+        icon="wallet-outline"
+        label={t('costs.title')}
+        detail={t('tiles.costs')}
+        onPress={() => navigate('Costs', { horseId })}
+      />
       <Tile
         icon="print-outline"
         label={t(horseId ? 'export.title' : 'export.yardTitle')}

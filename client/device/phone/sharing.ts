@@ -34,7 +34,11 @@ export const sharing: Sharing = {
     // Expo has no Quick Look. The iPhone's print sheet shows every page of a PDF, and zooms.
     if (Platform.OS === 'ios')
       return file.mimeType === PDF ? showPrintSheet({ uri: writeToCache(file).uri }) : shareFile(file);
-    const intent = { data: writeToCache(file).contentUri, type: file.mimeType, flags: FLAG_GRANT_READ_URI_PERMISSION };
+    const intent = {
+      data: writeToCache(file).contentUri,
+      type: file.mimeType,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    };
     // With no viewer installed, the share sheet still offers somewhere to put it.
     await startActivityAsync('android.intent.action.VIEW', intent).catch(() => shareFile(file));
   },

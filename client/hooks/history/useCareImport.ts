@@ -11,7 +11,13 @@ import { useWording } from './useWording';
 import { useYard } from './useYard';
 
 // Android labels a CSV file by where it came from.
-const CSV_TYPES = ['text/*', 'text/csv', 'application/csv', 'application/vnd.ms-excel', 'application/octet-stream'];
+const CSV_TYPES = [
+  'text/*',
+  'text/csv',
+  'application/csv',
+  'application/vnd.ms-excel',
+  'application/octet-stream',
+];
 
 export function useCareImport() {
   const { t, format } = useWording();
@@ -21,7 +27,10 @@ export function useCareImport() {
   const yard = useYard();
   const [file, setFile] = useState<{ name: string; sheet: CareSheet; now: number; dateOrder?: DateOrder }>();
 
-  const plan = useMemo(() => file && planCareImport(file.sheet, yard, { ...format, ...file }), [file, yard, format]);
+  const plan = useMemo(
+    () => file && planCareImport(file.sheet, yard, { ...format, ...file }),
+    [file, yard, format],
+  );
 
   const choose = useAction(async () => {
     // Another phone may have imported the same file.
@@ -36,10 +45,18 @@ export function useCareImport() {
 
   const save = useAction(async () => {
     const events = plan?.events ?? [];
-    const undo = await records.saveUndoable((batch) => events.forEach((event) => batch.create('careEvents', event)));
+    const undo = await records.saveUndoable((batch) =>
+      events.forEach((event) => batch.create('careEvents', event)),
+    );
     navigation.replace('History', {});
     done(t('import.done', { count: events.length }), undo);
   });
 
-  return { file, plan, choose, save, setDateOrder: (dateOrder: DateOrder) => setFile(file && { ...file, dateOrder }) };
+  return {
+    file,
+    plan,
+    choose,
+    save,
+    setDateOrder: (dateOrder: DateOrder) => setFile(file && { ...file, dateOrder }),
+  };
 }

@@ -39,7 +39,8 @@ export function useExports(horseId?: string) {
         content: careCsv(yard, format.language, format.zone),
       }),
     async calendar() {
-      if (!yard.careEvents.some(({ status }) => status === 'planned')) throw new InvalidInput(t('export.nothingBooked'));
+      if (!yard.careEvents.some(({ status }) => status === 'planned'))
+        throw new InvalidInput(t('export.nothingBooked'));
       await sharing.shareFile({
         name: `${fileName(today)}.ics`,
         mimeType: 'text/calendar',

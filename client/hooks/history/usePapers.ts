@@ -58,8 +58,16 @@ export function usePaperActions({ id, mediaId, format }: Paper, title: string) {
 
   return useAction(async (action: 'openFile' | 'shareFile' | 'delete') => {
     if (action !== 'delete')
-      return devices.sharing[action]({ name: `${title}.${extension}`, mimeType, content: await media.bytes(mediaId) });
-    const question = { title: t('papers.deleteTitle'), body: t('papers.deleteBody'), label: t('common:delete') };
+      return devices.sharing[action]({
+        name: `${title}.${extension}`,
+        mimeType,
+        content: await media.bytes(mediaId),
+      });
+    const question = {
+      title: t('papers.deleteTitle'),
+      body: t('papers.deleteBody'),
+      label: t('common:delete'),
+    };
     if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return;
     await records.remove('papers', id);
     navigation.goBack();

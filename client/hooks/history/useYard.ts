@@ -10,7 +10,9 @@ export function useYard(horseId?: string): Yard {
   return useMemo(
     () => ({
       practitioners,
-      horses: horses.filter(({ id }) => !horseId || id === horseId).sort((a, b) => a.name.localeCompare(b.name)),
+      horses: horses
+        .filter(({ id }) => !horseId || id === horseId)
+        .sort((a, b) => a.name.localeCompare(b.name)),
       careEvents: horseId ? careEvents.filter((event) => event.horseId === horseId) : careEvents,
     }),
     [horses, practitioners, careEvents, horseId],

@@ -115,7 +115,8 @@ export const history = {
     title: 'Import past care',
     detail: 'From a spreadsheet’s CSV file',
     guideTitle: 'Bring in your spreadsheet',
-    guideBody: 'Save it as “CSV UTF-8”, with these headings in any order. You check everything before it is added.',
+    guideBody:
+      'Save it as “CSV UTF-8”, with these headings in any order. You check everything before it is added.',
     required: 'Needed',
     optional: 'If you have them',
     columns: {
@@ -136,7 +137,8 @@ export const history = {
     sameOrder: 'Every date in the file is read the same way.',
     ignored_one: 'This column is not imported: {{names}}.',
     ignored_other: 'These columns are not imported: {{names}}.',
-    faultsAdvice: 'Rows to correct are left out. Mend them and import the file again: nothing is added twice.',
+    faultsAdvice:
+      'Rows to correct are left out. Mend them and import the file again: nothing is added twice.',
     allKnown: 'Everything in this file is already in your history.',
     noRows: 'This file has headings, but no row under them.',
     lines_one: 'Row {{lines}}',
@@ -199,7 +201,8 @@ export const history = {
   stableSheet: {
     title: 'Stable sheet',
     purpose: 'One page for whoever looks after your horse.',
-    intro: 'The sheet already shows {{horse}}’s allergies, medicines, vet, farrier and next visits. Add what only you know.',
+    intro:
+      'The sheet already shows {{horse}}’s allergies, medicines, vet, farrier and next visits. Add what only you know.',
     phone: 'Your phone number',
     instructions: 'Daily instructions',
     example: 'Feed, turnout, rugs, habits…',
@@ -224,6 +227,7 @@ export const history = {
     ongoing: 'Ongoing',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
-    footnote: 'File these pages in your keeper’s register with the prescriptions, and keep them for five years. Fill in any blank by hand.',
+    footnote:
+      'File these pages in your keeper’s register with the prescriptions, and keep them for five years. Fill in any blank by hand.',
   },
 };

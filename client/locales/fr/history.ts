@@ -52,7 +52,11 @@ export const history: typeof english = {
     kinds: { weight: 'Poids', temperature: 'Température', egg_count: 'Coproscopie' },
     tabs: { weight: 'Poids', temperature: 'Température', egg_count: 'Copro' },
     units: { weight: 'kg', temperature: '°C', egg_count: 'œufs/g' },
-    add: { weight: 'Noter un poids', temperature: 'Noter une température', egg_count: 'Noter une coproscopie' },
+    add: {
+      weight: 'Noter un poids',
+      temperature: 'Noter une température',
+      egg_count: 'Noter une coproscopie',
+    },
     time: 'Heure',
     change: '{{change}} depuis le {{day}}',
     steady: 'Stable depuis le {{day}}',
@@ -93,8 +97,10 @@ export const history: typeof english = {
     open: 'Ouvrir',
     share: 'Partager',
     kept: 'Ce PDF est sur votre téléphone et s’ouvre sans réseau.',
-    fetching: 'Téléchargement en cours. Si le fichier vient d’un autre téléphone, celui-ci doit d’abord l’envoyer.',
-    needsSignal: 'Ce fichier n’est pas encore sur ce téléphone. Ouvrez-le une fois avec du réseau, il y restera.',
+    fetching:
+      'Téléchargement en cours. Si le fichier vient d’un autre téléphone, celui-ci doit d’abord l’envoyer.',
+    needsSignal:
+      'Ce fichier n’est pas encore sur ce téléphone. Ouvrez-le une fois avec du réseau, il y restera.',
     deleteTitle: 'Supprimer ce document ?',
     deleteBody: 'Il sera retiré de tous vos téléphones.',
     emptyTitle: 'Pas encore de document',
@@ -117,7 +123,8 @@ export const history: typeof english = {
     title: 'Importer des soins',
     detail: 'Depuis le fichier CSV d’un tableur',
     guideTitle: 'Reprenez votre tableur',
-    guideBody: 'Enregistrez-le en « CSV UTF-8 », avec ces en-têtes dans l’ordre de votre choix. Vous vérifiez tout avant l’ajout.',
+    guideBody:
+      'Enregistrez-le en « CSV UTF-8 », avec ces en-têtes dans l’ordre de votre choix. Vous vérifiez tout avant l’ajout.',
     required: 'Obligatoires',
     optional: 'Si vous les avez',
     columns: {
@@ -138,7 +145,8 @@ export const history: typeof english = {
     sameOrder: 'Toutes les dates du fichier sont lues de la même façon.',
     ignored_one: 'Cette colonne n’est pas importée : {{names}}.',
     ignored_other: 'Ces colonnes ne sont pas importées : {{names}}.',
-    faultsAdvice: 'Les lignes à revoir sont laissées de côté. Corrigez-les puis réimportez le fichier : rien n’est ajouté en double.',
+    faultsAdvice:
+      'Les lignes à revoir sont laissées de côté. Corrigez-les puis réimportez le fichier : rien n’est ajouté en double.',
     allKnown: 'Tout ce fichier est déjà dans votre historique.',
     noRows: 'Ce fichier a des en-têtes, mais aucune ligne en dessous.',
     lines_one: 'Ligne {{lines}}',
@@ -196,12 +204,14 @@ export const history: typeof english = {
     care: 'Visites et soins',
     measurements: 'Dernières mesures',
     practitioners: 'Praticiens habituels',
-    footnote: 'Tenu par le propriétaire. Ne remplace ni le document d’identification ni un certificat vétérinaire.',
+    footnote:
+      'Tenu par le propriétaire. Ne remplace ni le document d’identification ni un certificat vétérinaire.',
   },
   stableSheet: {
     title: 'Fiche de consignes',
     purpose: 'Une page pour la personne qui s’occupe de votre cheval.',
-    intro: 'Pour {{horse}}, la fiche indique déjà allergies, traitements, vétérinaire, maréchal et prochains rendez-vous. Ajoutez vos consignes.',
+    intro:
+      'Pour {{horse}}, la fiche indique déjà allergies, traitements, vétérinaire, maréchal et prochains rendez-vous. Ajoutez vos consignes.',
     phone: 'Votre numéro de téléphone',
     instructions: 'Consignes au quotidien',
     example: 'Rations, sorties, couvertures, habitudes…',
@@ -226,6 +236,7 @@ export const history: typeof english = {
     ongoing: 'En cours',
     days_one: '{{count}} jour',
     days_other: '{{count}} jours',
-    footnote: 'À classer dans votre registre d’élevage avec les ordonnances, et à conserver cinq ans. Complétez les cases vides à la main.',
+    footnote:
+      'À classer dans votre registre d’élevage avec les ordonnances, et à conserver cinq ans. Complétez les cases vides à la main.',
   },
 };

@@ -19,7 +19,8 @@ export async function horseFile({ records, media, devices }: Core, horse: Horse,
   const events = records.where('careEvents', 'horseId', id);
   const routines = records.where('routines', 'horseId', id);
   const profiles = records.where('competitionProfiles', 'horseId', id);
-  const photo = photoUrl && (await withTimeout(() => media.bytes(mediaIdOf(photoUrl)), PHOTO_WAIT).catch(() => null));
+  const photo =
+    photoUrl && (await withTimeout(() => media.bytes(mediaIdOf(photoUrl)), PHOTO_WAIT).catch(() => null));
   return {
     horse,
     // The iPhone's printer cannot load a file.

@@ -12,7 +12,9 @@ export function healthRecord(file: HorseFile, author: Author) {
   const { t, format } = author;
   const done = file.events.filter(({ status }) => status === 'done');
   const [vaccinations, otherCare] = partition(done, ({ type }) => type === 'vaccination');
-  const readings = MEASUREMENT_KINDS.flatMap((kind) => seriesOf(file.measurements, kind).slice(0, READINGS_OF_EACH_KIND));
+  const readings = MEASUREMENT_KINDS.flatMap((kind) =>
+    seriesOf(file.measurements, kind).slice(0, READINGS_OF_EACH_KIND),
+  );
 
   const sections = {
     notes: paragraph(file.horse.notes),
@@ -20,7 +22,12 @@ export function healthRecord(file: HorseFile, author: Author) {
       ['care', 34, ({ routine }) => t(`care:kinds.${routine.kind}`)],
       ['lastDone', 20, ({ lastDone }) => (lastDone ? format.date(lastDone.scheduledAt) : '—')],
       ['nextDue', 20, ({ dueOn }) => format.day(dueOn)],
-      ['state', 26, ({ state, booking }) => dotted(t(`care:states.${state}`), booking && format.date(booking.scheduledAt))],
+      [
+        'state',
+        26,
+        ({ state, booking }) =>
+          dotted(t(`care:states.${state}`), booking && format.date(booking.scheduledAt)),
+      ],
     ]),
     vaccinations: table(author, vaccinations, [
       ['date', 16, (event) => format.date(event.scheduledAt)],
@@ -52,5 +59,10 @@ export function healthRecord(file: HorseFile, author: Author) {
     ]),
   };
   const names = Object.keys(sections) as (keyof typeof sections)[];
-  return horsePage('healthRecord', file, author, names.map((name) => section(t(`healthRecord.${name}`), sections[name])));
+  return horsePage(
+    'healthRecord',
+    file,
+    author,
+    names.map((name) => section(t(`healthRecord.${name}`), sections[name])),
+  );
 }

@@ -30,7 +30,10 @@ export function horsePage(
       [t('columns.registry'), horse.registryId],
       [t('columns.ueln'), horse.ueln],
       [t('print.height'), !!horse.heightCm && `${horse.heightCm}\u00a0cm`],
-      [author.measurement('weight'), weight && withDetail(author.reading(weight), format.date(weight.takenAt))],
+      [
+        author.measurement('weight'),
+        weight && withDetail(author.reading(weight), format.date(weight.takenAt)),
+      ],
     ]),
     horse.allergies &&
       markup`<div class="alert"><p class="label">${t('print.allergies')}</p>${paragraph(horse.allergies)}</div>`,

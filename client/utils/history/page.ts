@@ -42,7 +42,10 @@ export const section = (title: string, content: Content) => content && markup`<h
 
 export const paragraph = (text: string | null | undefined) => text && markup`<p class="text">${text}</p>`;
 
-export const withDetail = (main: Content, detail: Content) => [main, detail && markup`<small>${detail}</small>`];
+export const withDetail = (main: Content, detail: Content) => [
+  main,
+  detail && markup`<small>${detail}</small>`,
+];
 
 export const facts = (pairs: [label: string, value: Content][]) =>
   markup`<dl>${pairs.map(([label, value]) => value && markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
@@ -53,6 +56,8 @@ export function table<Row>({ t }: Wording, rows: readonly Row[], columns: Column
   const headings = columns.map(
     ([heading, percent]) => markup`<th style="width: ${String(percent)}%">${t(`columns.${heading}`)}</th>`,
   );
-  const lines = rows.map((row) => markup`<tr>${columns.map(([, , cell]) => markup`<td>${cell(row)}</td>`)}</tr>`);
+  const lines = rows.map(
+    (row) => markup`<tr>${columns.map(([, , cell]) => markup`<td>${cell(row)}</td>`)}</tr>`,
+  );
   return rows.length > 0 && markup`<table><thead><tr>${headings}</tr></thead><tbody>${lines}</tbody></table>`;
 }

@@ -21,7 +21,12 @@ export function registerPages(sources: RegisterSources, year: string, author: Au
     ['ueln', 22, (horse) => horse.ueln],
   ]);
   const given = table(author, treatments, [
-    ['firstAndLastDay', 15, ({ firstDay, lastDay }) => withDetail(format.day(firstDay), lastDay ? format.day(lastDay) : t('register.ongoing'))],
+    [
+      'firstAndLastDay',
+      15,
+      ({ firstDay, lastDay }) =>
+        withDetail(format.day(firstDay), lastDay ? format.day(lastDay) : t('register.ongoing')),
+    ],
     ['horse', 14, author.horse],
     ['productAndPrescription', 19, ({ product, prescription }) => withDetail(product, prescription)],
     ['doseAndRoute', 22, (each) => withDetail(author.dailyDose(each), t(`health:routes.${each.route}`))],

@@ -20,26 +20,28 @@ export function createWording(i18n: I18n, format: Format, names: Names) {
   const t = i18n.getFixedT(format.language, ['history', 'care', 'health', 'common']);
   const disease = (code: Disease) => t(`care:diseases.${code}`);
   const paper = (kind: Paper['kind']) => t(`papers.kinds.${kind}`);
-  const kinds = { ...t('care:types', { returnObjects: true }), ...t('timeline.kinds', { returnObjects: true }) };
   return {
     ...names,
     t,
     format,
     disease: memoize(disease),
     paper: memoize(paper),
-    kind: (kind: EntryKind) => kinds[kind],
+    kind: memoize((kind: EntryKind) => kind === 'treatment' || kind === 'measurement' || kind === 'paper' ? t(`timeline.kinds.${kind}`) : t(`care:types.${kind}`)),
     measurement: memoize((kind: MeasurementKind) => t(`measurements.kinds.${kind}`)),
     diseases: ({ diseases }: Pick<CareEvent, 'diseases'>) => diseases.map(disease).join(', '),
     paperTitle: ({ title, kind }: Paper) => title ?? paper(kind),
     cents: (cents: number) => format.money(fromCents(cents)),
     /** A year, or a month given as `YYYY-MM`. */
-    period: (period: string) => (period.length > 4 ? upperFirst(format.day(`${period}-01`, 'monthYear')) : period),
+    period: (period: string) =>
+      period.length > 4 ? upperFirst(format.day(`${period}-01`, 'monthYear')) : period,
     reading: ({ kind, value }: Pick<Measurement, 'kind' | 'value'>) =>
       `${format.number(value, 2)}\u00a0${t(`measurements.units.${kind}`)}`,
     dailyDose: ({ dose, times }: Treatment) => t('treatment.daily', { dose, count: times.length }),
     course: ({ firstDay, lastDay }: Treatment) =>
       lastDay
-        ? uniq([firstDay, lastDay]).map((day) => format.day(day)).join(' – ')
+        ? uniq([firstDay, lastDay])
+            .map((day) => format.day(day))
+            .join(' – ')
         : t('treatment.since', { day: format.day(firstDay) }),
   };
 }

@@ -17,7 +17,11 @@ function FaultCard({ message, lines }: { message: string; lines: number[] }) {
   const named = lines.slice(0, LINES_NAMED).join(', ') + (lines.length > LINES_NAMED ? '…' : '');
   return (
     <Card className="gap-2">
-      <Badge tone="danger" icon="alert-circle" label={t('import.lines', { count: lines.length, lines: named })} />
+      <Badge
+        tone="danger"
+        icon="alert-circle"
+        label={t('import.lines', { count: lines.length, lines: named })}
+      />
       <Text>{inLanguage(message, format.language)}</Text>
     </Card>
   );
@@ -43,7 +47,12 @@ export function CareImportScreen() {
       {count > 0 ? (
         <Button label={t('import.save', { count })} busy={save.busy} onPress={save.run} />
       ) : (
-        <Button icon="folder-open-outline" label={t('import.choose')} busy={choose.busy} onPress={choose.run} />
+        <Button
+          icon="folder-open-outline"
+          label={t('import.choose')}
+          busy={choose.busy}
+          onPress={choose.run}
+        />
       )}
     </>
   );
@@ -54,10 +63,18 @@ export function CareImportScreen() {
           items={rows}
           keyOf={({ key }) => key}
           getItemType={(row) => ('event' in row ? 'event' : 'fault')}
-          header={<ImportSummary {...file} plan={plan} onDateOrder={setDateOrder} onChooseAgain={choose.run} />}
+          header={
+            <ImportSummary {...file} plan={plan} onDateOrder={setDateOrder} onChooseAgain={choose.run} />
+          }
           renderItem={(row) =>
             'event' in row ? (
-              <RecordCard {...careLook(row.event, wording, dotted(format.date(row.event.scheduledAt), wording.horse(row.event)))} />
+              <RecordCard
+                {...careLook(
+                  row.event,
+                  wording,
+                  dotted(format.date(row.event.scheduledAt), wording.horse(row.event)),
+                )}
+              />
             ) : (
               <FaultCard message={row.key} lines={row.lines} />
             )

@@ -29,7 +29,11 @@ export function CostsScreen({ horseId, year: openedYear }: { horseId?: string; y
       <Card className="gap-4">
         <YearStepper year={year} onChange={setYear} />
         <View>
-          <Figure large label={horseId ? horse({ horseId }) : t('timeline.any.horseId')} value={cents(costs.total)} />
+          <Figure
+            large
+            label={horseId ? horse({ horseId }) : t('timeline.any.horseId')}
+            value={cents(costs.total)}
+          />
           <Text variant="strong" color="subtle">
             {costs.total > 0
               ? t('costs.average', { amount: cents(Math.round(costs.total / monthsSoFar)) })
@@ -37,7 +41,9 @@ export function CostsScreen({ horseId, year: openedYear }: { horseId?: string; y
           </Text>
         </View>
         {costs.total > 0 && <MonthBars byMonth={costs.byMonth} />}
-        {costs.unpriced > 0 && <Text variant="caption">{t('costs.unpriced', { count: costs.unpriced })}</Text>}
+        {costs.unpriced > 0 && (
+          <Text variant="caption">{t('costs.unpriced', { count: costs.unpriced })}</Text>
+        )}
       </Card>
       <CostBreakdown costs={costs} horseId={horseId} year={year} onYear={setYear} />
     </Screen>

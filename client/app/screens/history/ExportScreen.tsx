@@ -49,9 +49,24 @@ export function ExportScreen({ horseId }: { horseId?: string }) {
         </DocumentCard>
       </Section>
       <Section title={t('export.files')}>
-        <SettingsRow icon="grid-outline" label={t('export.csv')} detail={t('export.csvDetail')} onPress={() => spreadsheet().catch(failed)} />
-        <SettingsRow icon="calendar-outline" label={t('export.ics')} detail={t('export.icsDetail')} onPress={() => calendar().catch(failed)} />
-        <SettingsRow icon="download-outline" label={t('import.title')} detail={t('import.detail')} onPress={() => navigate('CareImport')} />
+        <SettingsRow
+          icon="grid-outline"
+          label={t('export.csv')}
+          detail={t('export.csvDetail')}
+          onPress={() => spreadsheet().catch(failed)}
+        />
+        <SettingsRow
+          icon="calendar-outline"
+          label={t('export.ics')}
+          detail={t('export.icsDetail')}
+          onPress={() => calendar().catch(failed)}
+        />
+        <SettingsRow
+          icon="download-outline"
+          label={t('import.title')}
+          detail={t('import.detail')}
+          onPress={() => navigate('CareImport')}
+        />
       </Section>
     </Screen>
   );

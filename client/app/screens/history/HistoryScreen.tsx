@@ -79,7 +79,11 @@ export function HistoryScreen(opened: TimelineFilter) {
         keyOf={(row) => (typeof row === 'string' ? row : row.record.id)}
         getItemType={(row) => typeof row}
         renderItem={(row) =>
-          typeof row === 'string' ? <Section title={wording.period(row)} /> : <EntryCard entry={row} wording={wording} namesHorse={!horseId} />
+          typeof row === 'string' ? (
+            <Section title={wording.period(row)} />
+          ) : (
+            <EntryCard entry={row} wording={wording} namesHorse={!horseId} />
+          )
         }
         empty={
           <EmptyState

@@ -33,7 +33,13 @@ function MeasurementForm({ horseId, kind, saved }: Props & { saved?: Measurement
         autoFocus={!saved}
       />
       <View className="flex-row flex-wrap gap-3">
-        <FormDate control={control} name="day" label={t('columns.date')} maximumDay={today} className="grow" />
+        <FormDate
+          control={control}
+          name="day"
+          label={t('columns.date')}
+          maximumDay={today}
+          className="grow"
+        />
         <FormDate control={control} name="time" mode="time" label={t('measurements.time')} className="grow" />
       </View>
       <FormText control={control} name="notes" label={t('columns.notes')} multiline />

@@ -1,4 +1,10 @@
-import { MEASUREMENT_KINDS, outsideUsual, seriesOf, type Measurement, type MeasurementKind } from '@licol/domain/history/measurement';
+import {
+  MEASUREMENT_KINDS,
+  outsideUsual,
+  seriesOf,
+  type Measurement,
+  type MeasurementKind,
+} from '@licol/domain/history/measurement';
 import { useMemo, useState } from 'react';
 import { MEASUREMENT_ICONS } from '../../../components/history/icons';
 import { RecordCard } from '../../../components/history/RecordCard';
@@ -9,7 +15,13 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
 import { dotted } from '../../../utils/history/wording';
 
-export function MeasurementsScreen({ horseId, kind: openedKind = 'weight' }: { horseId: string; kind?: MeasurementKind }) {
+export function MeasurementsScreen({
+  horseId,
+  kind: openedKind = 'weight',
+}: {
+  horseId: string;
+  kind?: MeasurementKind;
+}) {
   const { t, format, reading } = useWording();
   const { navigate } = useAppNavigation();
   const [kind, setKind] = useState(openedKind);
@@ -53,7 +65,13 @@ export function MeasurementsScreen({ horseId, kind: openedKind = 'weight' }: { h
             {series.length > 0 && <TrendCard key={kind} series={series} />}
           </>
         }
-        empty={<EmptyState icon={MEASUREMENT_ICONS[kind]} title={t('measurements.emptyTitle')} body={t(`measurements.empty.${kind}`)} />}
+        empty={
+          <EmptyState
+            icon={MEASUREMENT_ICONS[kind]}
+            title={t('measurements.emptyTitle')}
+            body={t(`measurements.empty.${kind}`)}
+          />
+        }
       />
     </Screen>
   );

@@ -36,7 +36,13 @@ export function PaperFormScreen({ paperId }: { paperId: string }) {
         label={t('papers.kind')}
         options={PAPER_KINDS.map((value) => ({ value, label: labelOf(value) }))}
       />
-      <FormText control={form.control} name="title" label={t('papers.name')} returnKeyType="done" onSubmitEditing={form.submit} />
+      <FormText
+        control={form.control}
+        name="title"
+        label={t('papers.name')}
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
     </FormScreen>
   );
 }

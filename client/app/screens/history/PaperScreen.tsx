@@ -1,6 +1,14 @@
 import type { Paper } from '@licol/domain/history/paper';
 import { ScrollView, View } from 'react-native';
-import { Button, EmptyState, GoneScreen, IconButton, MediaImage, Notice, Screen } from '../../../components/kit';
+import {
+  Button,
+  EmptyState,
+  GoneScreen,
+  IconButton,
+  MediaImage,
+  Notice,
+  Screen,
+} from '../../../components/kit';
 import { usePaperActions } from '../../../hooks/history/usePapers';
 import { useWording } from '../../../hooks/history/useWording';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -24,7 +32,13 @@ function PaperView({ paper }: { paper: Paper }) {
       <View className="flex-row items-center gap-2">
         <IconButton icon="trash-outline" label={t('common:delete')} onPress={() => run('delete')} />
         <IconButton icon="share-outline" label={t('papers.share')} onPress={() => run('shareFile')} />
-        <Button icon="open-outline" label={t('papers.open')} onPress={() => run('openFile')} disabled={busy} className="flex-1" />
+        <Button
+          icon="open-outline"
+          label={t('papers.open')}
+          onPress={() => run('openFile')}
+          disabled={busy}
+          className="flex-1"
+        />
       </View>
     </>
   );
@@ -33,7 +47,13 @@ function PaperView({ paper }: { paper: Paper }) {
       title={title}
       scroll={!showsImage}
       footer={footer}
-      action={<IconButton icon="pencil" label={t('common:edit')} onPress={() => navigate('PaperForm', { paperId: paper.id })} />}
+      action={
+        <IconButton
+          icon="pencil"
+          label={t('common:edit')}
+          onPress={() => navigate('PaperForm', { paperId: paper.id })}
+        />
+      }
     >
       {showsImage ? (
         // An iPhone zooms here with two fingers. On Android, Open leads to a viewer that does.

@@ -40,13 +40,18 @@ export function PapersScreen({ horseId }: { horseId: string }) {
             <ChoiceChips
               scroll
               label={t('papers.kind')}
-              options={[undefined, ...kinds].map((value) => ({ value, label: value ? labelOf(value) : t('timeline.any.kind') }))}
+              options={[undefined, ...kinds].map((value) => ({
+                value,
+                label: value ? labelOf(value) : t('timeline.any.kind'),
+              }))}
               value={kind}
               onChange={setChosen}
             />
           )
         }
-        empty={<EmptyState icon={KIND_ICONS.paper} title={t('papers.emptyTitle')} body={t('papers.emptyBody')} />}
+        empty={
+          <EmptyState icon={KIND_ICONS.paper} title={t('papers.emptyTitle')} body={t('papers.emptyBody')} />
+        }
       />
     </Screen>
   );

@@ -18,7 +18,11 @@ export function StableSheetScreen({ horseId }: { horseId: string }) {
 
   const { control, submit, reset, getValues, busy, error } = useAppForm({
     schema: stableSheetSchema,
-    defaultValues: { horseId, phone: (saved ?? sheets[0])?.phone ?? '', instructions: saved?.instructions ?? '' },
+    defaultValues: {
+      horseId,
+      phone: (saved ?? sheets[0])?.phone ?? '',
+      instructions: saved?.instructions ?? '',
+    },
     async onSubmit(values) {
       await records.create('stableSheets', values, stableSheetId(horseId));
       reset(getValues());
@@ -43,7 +47,14 @@ export function StableSheetScreen({ horseId }: { horseId: string }) {
       }
     >
       <Text color="subtle">{t('stableSheet.intro', { horse: horse({ horseId }) })}</Text>
-      <FormText control={control} name="phone" label={t('stableSheet.phone')} icon="call-outline" inputMode="tel" autoComplete="tel" />
+      <FormText
+        control={control}
+        name="phone"
+        label={t('stableSheet.phone')}
+        icon="call-outline"
+        inputMode="tel"
+        autoComplete="tel"
+      />
       <FormText
         control={control}
         name="instructions"
