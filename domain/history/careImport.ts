@@ -65,7 +65,12 @@ export function planCareImport(
 ) {
   const today = dayOf(now, zone);
   const dateOf = memoize((typed: string) => readDate(typed, Number(today.slice(0, 4))));
-  const { order, doubt } = dateOrderOf(rows.map(({ cells }) => cells.date), dateOf, language, dateOrder);
+  const { order, doubt } = dateOrderOf(
+    rows.map(({ cells }) => cells.date),
+    dateOf,
+    language,
+    dateOrder,
+  );
   const readRow = careRowReader({ today, zone, dateOf, order });
 
   const names = namesIn(yard);

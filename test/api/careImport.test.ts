@@ -12,16 +12,26 @@ async function owner(profile = {}) {
   return {
     ...rider,
     horse,
-    send: (body?: string | Buffer, query = '') => rider.post(`/api/care-events/import${query}`, body, { 'Content-Type': 'text/csv' }),
-    events: async () => (await rider.get('/api/care-events')).body.items.toSorted((a, b) => a.type.localeCompare(b.type)),
+    send: (body?: string | Buffer, query = '') =>
+      rider.post(`/api/care-events/import${query}`, body, { 'Content-Type': 'text/csv' }),
+    events: async () =>
+      (await rider.get('/api/care-events')).body.items.toSorted((a, b) => a.type.localeCompare(b.type)),
   };
 }
 
 test('two imports of one file at once store it once, and phones hear of it', async () => {
   const rider = await owner({ language: 'fr' });
   const answers = await Promise.all([rider.send(SHEET), rider.send(SHEET)]);
-  expect(answers.map(({ body }) => body)).toEqual(expect.arrayContaining([{ imported: 2, skipped: 0 }, { imported: 0, skipped: 2 }]));
-  expect(await rider.events()).toMatchObject([{ scheduledAt: '2026-04-03T10:00:00.000Z', cost: '85.50' }, { cost: null }]);
+  expect(answers.map(({ body }) => body)).toEqual(
+    expect.arrayContaining([
+      { imported: 2, skipped: 0 },
+      { imported: 0, skipped: 2 },
+    ]),
+  );
+  expect(await rider.events()).toMatchObject([
+    { scheduledAt: '2026-04-03T10:00:00.000Z', cost: '85.50' },
+    { cost: null },
+  ]);
   expect((await rider.get('/api/sync')).body.records.careEvents).toHaveLength(2);
 });
 
@@ -39,7 +49,10 @@ test('bad rows are named, another account’s horse among them, and nothing is s
   const rider = await owner();
   const { status, body } = await rider.send(`${SHEET}Tornado;véto;06/04/2026;\nComète;véto;31/04/2026;`);
   expect(status).toBe(422);
-  expect(body.error.fields).toEqual({ 'rows.4': expect.stringContaining('Tornado'), 'rows.5': expect.stringContaining('31/04/2026') });
+  expect(body.error.fields).toEqual({
+    'rows.4': expect.stringContaining('Tornado'),
+    'rows.5': expect.stringContaining('31/04/2026'),
+  });
   expect(await rider.events()).toEqual([]);
 });
 
@@ -60,7 +73,12 @@ test('a paper outlives its event, but not its horse', async () => {
   const rider = await owner();
   await rider.send(SHEET);
   const [event] = await rider.events();
-  await rider.create('papers', { horseId: rider.horse.id, careEventId: event.id, mediaId: event.id, format: 'pdf' });
+  await rider.create('papers', {
+    horseId: rider.horse.id,
+    careEventId: event.id,
+    mediaId: event.id,
+    format: 'pdf',
+  });
   await rider.delete(`/api/care-events/${event.id}`);
   expect((await rider.get('/api/papers')).body.items).toMatchObject([{ careEventId: null }]);
   await rider.delete(`/api/horses/${rider.horse.id}`);

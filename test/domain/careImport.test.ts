@@ -12,8 +12,13 @@ const horses = ['Comète', '=Éclair'].map((name) => sample('horses', { name, se
 const OPTIONS = { language: 'fr', zone: 'Europe/Paris', now: Date.parse('2027-01-08T09:00Z') };
 
 const plan = (text: string, yard = {}, options = {}) =>
-  planCareImport(readCareSheet(Buffer.from(text)), { horses, practitioners: [], careEvents: [], ...yard }, { ...OPTIONS, ...options });
-const withDates = (...dates: string[]) => ['cheval;type;date', ...dates.map((date) => `Comète;véto;${date}`)].join('\n');
+  planCareImport(
+    readCareSheet(Buffer.from(text)),
+    { horses, practitioners: [], careEvents: [], ...yard },
+    { ...OPTIONS, ...options },
+  );
+const withDates = (...dates: string[]) =>
+  ['cheval;type;date', ...dates.map((date) => `Comète;véto;${date}`)].join('\n');
 const daysOf = ({ events }) => events.map(({ scheduledAt }) => scheduledAt.slice(0, 10));
 const reasonsOf = ({ faults }) => faults.map(({ line, message }) => `${line} ${inLanguage(message, 'en')}`);
 
@@ -26,15 +31,39 @@ test('a French sheet with a title and a total reads like a clean one', () => {
   );
   expect(faults).toEqual([]);
   expect(events).toMatchObject([
-    { horseId: horses[0].id, type: 'farrier', status: 'done', cost: '1200.00', practitionerId: farrier.id, scheduledAt: '2026-03-25T11:00:00.000Z' },
+    {
+      horseId: horses[0].id,
+      type: 'farrier',
+      status: 'done',
+      cost: '1200.00',
+      practitionerId: farrier.id,
+      scheduledAt: '2026-03-25T11:00:00.000Z',
+    },
     { type: 'vaccination', status: 'planned', cost: null, diseases: ['influenza', 'tetanus'] },
   ]);
 });
 
 describe('dates', () => {
   test.each([
-    ...['2026-03-05', '2026/3/5', '20260305', '05/03/2026', '5/3/26', '05.03.2026', '05-03-2026', '05/03/2026 00:00:00'],
-    ...['5 mars 2026', '05-mars-26', 'jeudi 5 mars 2026', '5-Mar-26', 'Mar 5, 26', 'Thursday, March 5, 2026', '5th of March 2026'],
+    ...[
+      '2026-03-05',
+      '2026/3/5',
+      '20260305',
+      '05/03/2026',
+      '5/3/26',
+      '05.03.2026',
+      '05-03-2026',
+      '05/03/2026 00:00:00',
+    ],
+    ...[
+      '5 mars 2026',
+      '05-mars-26',
+      'jeudi 5 mars 2026',
+      '5-Mar-26',
+      'Mar 5, 26',
+      'Thursday, March 5, 2026',
+      '5th of March 2026',
+    ],
   ])('%s is 5 March at midday', (typed) => {
     expect(plan(withDates(typed)).events[0].scheduledAt).toBe('2026-03-05T11:00:00.000Z');
   });
@@ -49,9 +78,12 @@ describe('dates', () => {
     expect(plan(withDates(typed)).events[0].scheduledAt).toBe(`${instant}:00.000Z`);
   });
 
-  test.each(['30/02/2026', '05/03', 'mars-26', '46086', '5/3/202', '5 jui 2026', '05/03/2026 25:00', 'hier'])('%s is refused', (typed) => {
-    expect(reasonsOf(plan(withDates(typed)))).toEqual([expect.stringContaining(`2 Date “${typed}”`)]);
-  });
+  test.each(['30/02/2026', '05/03', 'mars-26', '46086', '5/3/202', '5 jui 2026', '05/03/2026 25:00', 'hier'])(
+    '%s is refused',
+    (typed) => {
+      expect(reasonsOf(plan(withDates(typed)))).toEqual([expect.stringContaining(`2 Date “${typed}”`)]);
+    },
+  );
 
   test('one that could be either follows the language or the choice, and the plan says so', () => {
     const text = withDates('03/04/2026');
@@ -65,20 +97,38 @@ describe('dates', () => {
   test('one that can only be read one way settles its file', () => {
     const settled = plan(withDates('03/04/2026', '25/04/2026'), {}, { language: 'en' });
     expect([daysOf(settled), settled.doubt]).toEqual([['2026-04-03', '2026-04-25'], null]);
-    expect(reasonsOf(plan(withDates('03/04/2026', '25/04/2026', '04/26/2026')))).toEqual([expect.stringMatching(/^2 .*either/)]);
+    expect(reasonsOf(plan(withDates('03/04/2026', '25/04/2026', '04/26/2026')))).toEqual([
+      expect.stringMatching(/^2 .*either/),
+    ]);
   });
 });
 
 test('each bad row gets its reason', () => {
-  const rows = ['Tornado,vet,2026-01-01,', 'Comète,reiki,2026-01-01,', 'Comète,vet,,', 'Comète,vet,2026-01-01,"1,200"', 'Comète,vet,2026-01-01,-5', ',vet,2026-01-01,'];
+  const rows = [
+    'Tornado,vet,2026-01-01,',
+    'Comète,reiki,2026-01-01,',
+    'Comète,vet,,',
+    'Comète,vet,2026-01-01,"1,200"',
+    'Comète,vet,2026-01-01,-5',
+    ',vet,2026-01-01,',
+  ];
   expect(reasonsOf(plan(['horse,type,date,cost', ...rows].join('\n')))).toEqual(
-    [/^2 Horse “Tornado”: None/, /^3 Type “reiki”: Use one of: Vet, /, /^4 Date: This is required/, /^5 Cost “1,200”/, /^6 Cost/, /^7 Horse: This is required/].map((reason) => expect.stringMatching(reason)),
+    [
+      /^2 Horse “Tornado”: None/,
+      /^3 Type “reiki”: Use one of: Vet, /,
+      /^4 Date: This is required/,
+      /^5 Cost “1,200”/,
+      /^6 Cost/,
+      /^7 Horse: This is required/,
+    ].map((reason) => expect.stringMatching(reason)),
   );
 });
 
 test('a name that two horses share is never guessed', () => {
   const twins = [...horses, sample('horses', { name: 'Comète', sex: 'mare' })];
-  expect(reasonsOf(plan(withDates('2026-01-01'), { horses: twins }))).toEqual([expect.stringContaining('Several')]);
+  expect(reasonsOf(plan(withDates('2026-01-01'), { horses: twins }))).toEqual([
+    expect.stringContaining('Several'),
+  ]);
 });
 
 test('like visits on one day are each kept, once', () => {
@@ -95,7 +145,9 @@ test('an export holds no formula, and imports back unchanged in any language and
     horseId: fc.constantFrom(...horses.map(({ id }) => id)),
     type: fc.constantFrom(...CARE_TYPES),
     status: fc.constantFrom(...CARE_STATUSES),
-    scheduledAt: fc.integer({ min: 2e7, max: 3.2e7 }).map((minutes) => new Date(minutes * 60_000).toISOString()),
+    scheduledAt: fc
+      .integer({ min: 2e7, max: 3.2e7 })
+      .map((minutes) => new Date(minutes * 60_000).toISOString()),
     cost: fc.option(fc.nat(999_999_999).map((cents) => cents / 100)),
     diseases: fc.subarray([...DISEASES]),
     ...{ notes: words, practitionerName: words, product: words, batch: words },
@@ -105,7 +157,8 @@ test('an export holds no formula, and imports back unchanged in any language and
     fc.property(fc.array(event), fc.constantFrom('en', 'fr'), zone, (inputs, language, exportZone) => {
       const careEvents = inputs.map((input) => sample('careEvents', input));
       const csv = careCsv({ horses, practitioners: [], careEvents }, language, exportZone);
-      const essence = (events) => events.map((each) => JSON.stringify(pick(each, Object.keys(inputs[0])))).sort();
+      const essence = (events) =>
+        events.map((each) => JSON.stringify(pick(each, Object.keys(inputs[0])))).sort();
 
       const cells = Papa.parse(csv, { delimiter: language === 'fr' ? ';' : ',' }).data.flat();
       expect(cells.filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([]);

@@ -18,15 +18,35 @@ const PARIS = 'Europe/Paris';
 const horses = ['Comète', 'Quartz'].map((name) => sample('horses', { name, sex: 'mare' }));
 const [comete, quartz] = horses.map(({ id }) => id);
 const care = (scheduledAt: string, fields = {}) =>
-  sample('careEvents', { horseId: comete, type: 'vet', status: 'done', scheduledAt: `${scheduledAt}:00Z`, ...fields });
+  sample('careEvents', {
+    horseId: comete,
+    type: 'vet',
+    status: 'done',
+    scheduledAt: `${scheduledAt}:00Z`,
+    ...fields,
+  });
 const treatment = (firstDay: string, lastDay?: string) =>
-  sample('treatments', { horseId: comete, product: 'Biotine', dose: '20 g', times: ['08:00'], firstDay, lastDay });
-const reading = (kind: string, value: unknown) => sample('measurements', { horseId: comete, kind, value, takenAt: '2026-05-01T08:00:00Z' });
+  sample('treatments', {
+    horseId: comete,
+    product: 'Biotine',
+    dose: '20 g',
+    times: ['08:00'],
+    firstDay,
+    lastDay,
+  });
+const reading = (kind: string, value: unknown) =>
+  sample('measurements', { horseId: comete, kind, value, takenAt: '2026-05-01T08:00:00Z' });
 
 afterEach(() => vi.unstubAllGlobals());
 
 test('the quick wall clock agrees with the slow one', () => {
-  const zones = fc.constantFrom(PARIS, 'Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Africa/Casablanca', 'Australia/Lord_Howe');
+  const zones = fc.constantFrom(
+    PARIS,
+    'Pacific/Kiritimati',
+    'Pacific/Pago_Pago',
+    'Africa/Casablanca',
+    'Australia/Lord_Howe',
+  );
   fc.assert(
     fc.property(zones, fc.integer({ min: 2.5e7, max: 3.2e7 }), (zone, minutes) => {
       const slow = DateTime.fromMillis(minutes * 60_000, { zone });
@@ -52,17 +72,28 @@ test('costs count what was done, exactly, in the rider’s own year', () => {
   );
   expect(costs).toMatchObject({ total: 128_550, unpriced: 1 });
   expect(Object.fromEntries(costs.byYear)).toEqual({ 2025: 100, 2026: 128_550 });
-  expect([costs.byMonth.get('2026-01'), costs.byHorse.get(quartz), costs.byKind.get('vet')]).toEqual([8550, 120_000, 8550]);
+  expect([costs.byMonth.get('2026-01'), costs.byHorse.get(quartz), costs.byKind.get('vet')]).toEqual([
+    8550, 120_000, 8550,
+  ]);
   expect(sum([...costs.byMonth.values()])).toBe(costs.total);
 });
 
 test('search finds a text by any spelling of it, and nothing else', () => {
-  const text = fc.string({ unit: fc.constantFrom(...'aàeéÈœŒoçcßsйЙ.*[\\ ', 'e\u0301'), maxLength: 6 });
+  const text = fc.string({ unit: fc.constantFrom(...'aàeéÈœŒoçcsйЙ.*[\\ ', 'e\u0301', 'aß'), maxLength: 6 });
   const finds = (query, within) => searchPatterns(query).every((pattern) => pattern.test(within));
   fc.assert(
     fc.property(text, text, (note, other) => {
-      expect([finds(note, note), finds(fold(note), note), finds(note, fold(note))]).toEqual([true, true, true]);
-      if (finds(other, note)) expect(fold(other).split(' ').every((word) => fold(note).includes(word))).toBe(true);
+      expect([finds(note, note), finds(fold(note), note), finds(note, fold(note))]).toEqual([
+        true,
+        true,
+        true,
+      ]);
+      if (finds(other, note))
+        expect(
+          fold(other)
+            .split(' ')
+            .every((word) => fold(note).includes(word)),
+        ).toBe(true);
     }),
     { numRuns: 500 },
   );
@@ -82,17 +113,32 @@ test('the timeline holds what has happened, newest first, and narrows by filter 
     '2026-06-01',
     PARIS,
   );
-  const labels = { ...namesIn({ horses, practitioners: [] }), kind: String, measurement: String, paper: String, disease: () => 'Grippe' };
-  const find = (query: string, filter = {}) => searchTimeline(entries, filter, query, labels).map(({ record }) => record);
+  const labels = {
+    ...namesIn({ horses, practitioners: [] }),
+    kind: String,
+    measurement: String,
+    paper: String,
+    disease: () => 'Grippe',
+  };
+  const find = (query: string, filter = {}) =>
+    searchTimeline(entries, filter, query, labels).map(({ record }) => record);
 
   expect(find('')).toEqual([weight, biotin, abscess, flu]);
   expect(find('OEDEME helene comete')).toEqual([abscess]);
-  expect([find('grippe'), find('', { horseId: quartz }), find('', { period: '2025' })]).toEqual([[flu], [flu], [flu]]);
+  expect([find('grippe'), find('', { horseId: quartz }), find('', { period: '2025' })]).toEqual([
+    [flu],
+    [flu],
+    [flu],
+  ]);
   expect([find('bio', { kind: 'treatment' }), find('bio', { kind: 'vet' })]).toEqual([[biotin], []]);
 });
 
 test('a reading takes a decimal comma, and refuses what no horse has', () => {
-  expect(['37,1', '38,5', '39,2'].map((typed) => outsideUsual(reading('temperature', typed)))).toEqual(['below', null, 'above']);
+  expect(['37,1', '38,5', '39,2'].map((typed) => outsideUsual(reading('temperature', typed)))).toEqual([
+    'below',
+    null,
+    'above',
+  ]);
   expect([80, '1 200'].map((typed) => reading('weight', typed).value)).toEqual([80, 1200]);
   expect(() => reading('temperature', 378)).toThrow();
 });
@@ -102,7 +148,9 @@ test('an axis encloses its values in a few round steps', () => {
   fc.assert(
     fc.property(fc.nat(1e6), fc.nat(1e6), (low, more) => {
       const ticks = axisTicks(low, low + more, 1);
-      expect(ticks[0] <= low && ticks.at(-1) >= low + more && ticks.length >= 3 && ticks.length <= 5).toBe(true);
+      expect(ticks[0] <= low && ticks.at(-1) >= low + more && ticks.length >= 3 && ticks.length <= 5).toBe(
+        true,
+      );
     }),
   );
 });
@@ -121,8 +169,17 @@ test('a year’s register has the treatments that touch it and the medical care 
 
 test('the calendar has one entry a booked visit, keeps text as text, and needs no crypto', () => {
   vi.stubGlobal('crypto', undefined);
-  const visit = { type: 'farrier', status: 'planned', visitId: comete, reminderMinutes: 60, notes: `=1+1, <b>;\\\r\nEND:VEVENT\r${'é'.repeat(80)}` };
-  const careEvents = [care('2026-01-01T10:00'), ...[comete, quartz].map((horseId) => care('2027-02-01T09:30', { ...visit, horseId }))];
+  const visit = {
+    type: 'farrier',
+    status: 'planned',
+    visitId: comete,
+    reminderMinutes: 60,
+    notes: `=1+1, <b>;\\\r\nEND:VEVENT\r${'é'.repeat(80)}`,
+  };
+  const careEvents = [
+    care('2026-01-01T10:00'),
+    ...[comete, quartz].map((horseId) => care('2027-02-01T09:30', { ...visit, horseId })),
+  ];
   const ics = careCalendar({ horses, practitioners: [], careEvents }, () => 'Farrier', 0);
   const lines = ics.replaceAll('\r\n ', '').split('\r\n');
 

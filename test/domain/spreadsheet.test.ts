@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
 import { readSpreadsheet } from '../../domain/common/spreadsheet';
 
-const LAYOUT = { headings: { name: ['Name', 'Nom'], cost: ['Cost', 'Coût'], note: ['Note'] }, required: ['name', 'cost'], maxRows: 3 };
+const LAYOUT = {
+  headings: { name: ['Name', 'Nom'], cost: ['Cost', 'Coût'], note: ['Note'] },
+  required: ['name', 'cost'],
+  maxRows: 3,
+};
 const read = (text: string | Buffer) => readSpreadsheet(Buffer.from(text), LAYOUT);
 
 test.each([
@@ -16,14 +20,20 @@ test.each([
 
 test('numbers rows as a spreadsheet does, and names the columns that it leaves out', () => {
   const { rows, ignoredHeadings } = read('name,cost,note,Paid\na,1,"two\r\nlines",yes\nb,2');
-  expect(rows.map(({ line, cells }) => [line, cells.note])).toEqual([[2, 'two\nlines'], [3, '']]);
+  expect(rows.map(({ line, cells }) => [line, cells.note])).toEqual([
+    [2, 'two\nlines'],
+    [3, ''],
+  ]);
   expect(ignoredHeadings).toEqual(['Paid']);
 });
 
 test('marks a row whose cells cannot be trusted', () => {
   expect(read('name,cost\na,1,5\n').rows[0].fault).toMatch(/more cells/);
   expect(read('name,cost\n"a,1\nb,2\n').rows[0].fault).toMatch(/quotation mark/);
-  expect(['name,cost,note\na,1', 'name,cost\na,1'].map((text) => read(text).endsMidRow)).toEqual([true, false]);
+  expect(['name,cost,note\na,1', 'name,cost\na,1'].map((text) => read(text).endsMidRow)).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test.each([

@@ -26,7 +26,11 @@ export function createWording(i18n: I18n, format: Format, names: Names) {
     format,
     disease: memoize(disease),
     paper: memoize(paper),
-    kind: memoize((kind: EntryKind) => kind === 'treatment' || kind === 'measurement' || kind === 'paper' ? t(`timeline.kinds.${kind}`) : t(`care:types.${kind}`)),
+    kind: memoize((kind: EntryKind) =>
+      kind === 'treatment' || kind === 'measurement' || kind === 'paper'
+        ? t(`timeline.kinds.${kind}`)
+        : t(`care:types.${kind}`),
+    ),
     measurement: memoize((kind: MeasurementKind) => t(`measurements.kinds.${kind}`)),
     diseases: ({ diseases }: Pick<CareEvent, 'diseases'>) => diseases.map(disease).join(', '),
     paperTitle: ({ title, kind }: Paper) => title ?? paper(kind),
