@@ -47,16 +47,26 @@ test('with no signal, an owner searches the history, reads the costs and notes a
 test('papers added with no signal survive a restart, then reach the server', async () => {
   const { phone, horseId, rider } = await openWithHistory();
   const pdf = Buffer.from('%PDF-1.4 sample');
-  const photo = await sharp({ create: { width: 60, height: 80, channels: 3, background: 'tan' } }).jpeg().toBuffer();
+  const photo = await sharp({ create: { width: 60, height: 80, channels: 3, background: 'tan' } })
+    .jpeg()
+    .toBuffer();
 
   await phone.goTo('Papers', { horseId });
   await phone.button('Add a photo or PDF').click();
-  await phone.pickFile(() => phone.button('Choose a PDF').click(), { name: 'Clinic 418.pdf', mimeType: 'application/pdf', buffer: pdf });
+  await phone.pickFile(() => phone.button('Choose a PDF').click(), {
+    name: 'Clinic 418.pdf',
+    mimeType: 'application/pdf',
+    buffer: pdf,
+  });
   await phone.radio('Invoice').click();
   await phone.inspect('paper-form');
   await phone.button('Save').click();
   await phone.button('Add a photo or PDF').click();
-  await phone.pickFile(() => phone.button('Take a photo').click(), { name: 'a.jpg', mimeType: 'image/jpeg', buffer: photo });
+  await phone.pickFile(() => phone.button('Take a photo').click(), {
+    name: 'a.jpg',
+    mimeType: 'image/jpeg',
+    buffer: photo,
+  });
   await phone.radio('Passport').click();
   await phone.button('Save').click();
   await expect(phone.button(/Invoice.*Clinic 418/)).toBeVisible();
@@ -82,35 +92,50 @@ test('the three documents are made on the phone, and the stable sheet is one pag
     const [tab] = await Promise.all([phone.page.waitForEvent('popup'), button.click()]);
     const text = await tab.locator('body:has(footer)').innerText();
     const { SCREENSHOT_DIR } = process.env;
-    const pdf = await tab.pdf({ preferCSSPageSize: true, path: SCREENSHOT_DIR && path.join(SCREENSHOT_DIR, `${name}.pdf`) });
+    const pdf = await tab.pdf({
+      preferCSSPageSize: true,
+      path: SCREENSHOT_DIR && path.join(SCREENSHOT_DIR, `${name}.pdf`),
+    });
     await tab.close();
     return { text, pages: pdf.toString('latin1').match(/\/Type \/Page\b/g).length };
   }
-  const printButton = (name: string) => phone.page.getByRole('group', { name }).getByRole('button', { name: 'Print' });
+  const printButton = (name: string) =>
+    phone.page.getByRole('group', { name }).getByRole('button', { name: 'Print' });
 
   await phone.goTo('Export', { horseId });
   await phone.inspect('export');
   const record = await print('health-record', printButton('Health record'));
-  for (const fact of ['250259600123456', 'Pénicilline', 'A412B01', '<b>œdème</b>']) expect(record.text).toContain(fact);
+  for (const fact of ['250259600123456', 'Pénicilline', 'A412B01', '<b>œdème</b>'])
+    expect(record.text).toContain(fact);
   expect(record.text).not.toContain('264.90');
   const register = await print('register', printButton('Care pages for your register'));
-  for (const fact of ['1 sachet, 2 times a day', 'N° 2026-418', '28 days', '19 Nov 2026']) expect(register.text).toContain(fact);
+  for (const fact of ['1 sachet, 2 times a day', 'N° 2026-418', '28 days', '19 Nov 2026'])
+    expect(register.text).toContain(fact);
 
   await phone.button(/^Stable sheet/).click();
   await phone.field('Your phone number').fill('06 39 98 12 34');
   await phone.field('Daily instructions').fill('Hay morning and night, then out until dusk. '.repeat(22));
   await phone.inspect('stable-sheet');
   const sheet = await print('stable-sheet', phone.button('Share as PDF'));
-  for (const fact of ['06 39 98 12 34', 'Dr Hélène Exemple', 'Biotine', '16 Dec 2026']) expect(sheet.text).toContain(fact);
+  for (const fact of ['06 39 98 12 34', 'Dr Hélène Exemple', 'Biotine', '16 Dec 2026'])
+    expect(sheet.text).toContain(fact);
   expect(sheet).toMatchObject({ pages: 1, text: expect.not.stringContaining('Anti-inflammatoire') });
 });
 
 test('an import is previewed and syncs later, and our own export adds nothing', async () => {
   const { phone, rider } = await openWithHistory();
-  const choose = (buffer: Buffer) => phone.pickFile(() => phone.button('Choose a CSV file').click(), { name: 'soins.csv', mimeType: 'text/csv', buffer });
+  const choose = (buffer: Buffer) =>
+    phone.pickFile(() => phone.button('Choose a CSV file').click(), {
+      name: 'soins.csv',
+      mimeType: 'text/csv',
+      buffer,
+    });
 
   await phone.goTo('Export', {});
-  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.button(/^Export a spreadsheet/).click()]);
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.button(/^Export a spreadsheet/).click(),
+  ]);
   await phone.button(/^Import past care/).click();
   await phone.inspect('import-guide');
   await choose(await readFile(await download.path()));
@@ -129,6 +154,7 @@ test('an import is previewed and syncs later, and our own export adds nothing', 
 
   await phone.set({ online: true });
   await phone.reopen();
-  const imported = async () => (await rider.get('/api/care-events')).body.items.find(({ cost }) => cost === '90.50');
+  const imported = async () =>
+    (await rider.get('/api/care-events')).body.items.find(({ cost }) => cost === '90.50');
   await expect.poll(imported).toMatchObject({ type: 'osteopath', scheduledAt: '2024-04-03T10:00:00.000Z' });
 });

@@ -44,7 +44,11 @@ export async function addSampleHistory(rider) {
     'Comète;dentist;2025-09-02;;85;',
     'Quartz du Moulin de la Grande Écurie;osteopath;2026-11-06;;1 200,00 €;',
   ];
-  const rows = ['status;horse;type;date;practitioner;cost;notes;product;batch', ...done.map((row) => `done;${row}`), 'booked;Comète;farrier;2026-12-16 09:30;Paul Exemple'];
+  const rows = [
+    'status;horse;type;date;practitioner;cost;notes;product;batch',
+    ...done.map((row) => `done;${row}`),
+    'booked;Comète;farrier;2026-12-16 09:30;Paul Exemple',
+  ];
   await rider.post('/api/care-events/import', rows.join('\n'));
   const treatment = { horseId, dose: '1 sachet', times: ['08:00', '19:00'], firstDay: '2026-10-18' };
   await rider.create('treatments', {
