@@ -1,5 +1,5 @@
 import { minBy, sortBy } from 'es-toolkit/array';
-import { addToDay, daysBetween, HOUR, momentAt, type Day } from '../common/time';
+import { daysBetween, HOUR, momentAt, type Day } from '../common/time';
 import type { Dose, Treatment } from './treatment';
 
 /** A dose is due for this long, and then missed. */
@@ -45,11 +45,4 @@ export function doseStatus({ treatment, day, time, state }: DoseSlot, now: numbe
   if (now < at) return 'later';
   if (now < at + GRACE) return 'due';
   return treatment.trackedFrom && at < Date.parse(treatment.trackedFrom) ? 'unrecorded' : 'missed';
-}
-
-/** The treatment's latest days up to today, newest first. */
-export function recentDays({ firstDay, lastDay }: Treatment, today: Day, most: number): Day[] {
-  const newest = lastDay && lastDay < today ? lastDay : today;
-  const length = Math.min(most, daysBetween(firstDay, newest) + 1);
-  return Array.from({ length }, (_, back) => addToDay(newest, { days: -back }));
 }

@@ -94,9 +94,11 @@ export function vaccineDueDay(
   return windowOf(history.ruleSet, coursesOn(history, lastDose).latest!, lastDose).suggested;
 }
 
-export interface WindowFault {
-  fault: 'early' | 'doubtful' | 'late';
-  window: DoseWindow;
+interface WindowFault {
+  /** With a `gap` the course holds, but the horse may not compete for a while. */
+  fault: 'early' | 'gap' | 'doubtful' | 'late';
+  /** The day that the dose misses. */
+  limit: Day;
 }
 
 /** What is wrong with giving the next dose on `day`, if anything. */
@@ -105,8 +107,10 @@ export function windowFault(history: VaccineHistory, day: Day): WindowFault | nu
   const earlier = { ...history, doses: history.doses.filter((dose) => dose < day) };
   const { latest, current = latest } = coursesOn(earlier, day);
   if (!current) return null;
-  const window = windowOf(history.ruleSet, current, day);
-  if (window.from && day < window.from) return { fault: 'early', window };
-  if (day <= window.until) return null;
-  return { fault: day <= window.possibleUntil ? 'doubtful' : 'late', window };
+  const { from, until, possibleUntil } = windowOf(history.ruleSet, current, day);
+  if (from && day < from) return { fault: 'early', limit: from };
+  if (day > possibleUntil) return { fault: 'late', limit: possibleUntil };
+  if (day > until) return { fault: 'doubtful', limit: until };
+  const coveredUntil = addToDay(current.lastDose, VACCINATION_RULES[history.ruleSet].competeWithin);
+  return day > coveredUntil ? { fault: 'gap', limit: coveredUntil } : null;
 }

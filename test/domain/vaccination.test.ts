@@ -101,6 +101,7 @@ test('a booked dose outside its window is warned of', () => {
   expect(faults(fei(['2027-01-10']))).toEqual(['early', undefined, undefined, 'late']);
   expect(faults(ffe(['2027-01-10']))).toEqual(['early', undefined, undefined, 'doubtful']);
   expect(faults(fei(['2027-01-10'], '2027-01-10'))).toEqual([undefined, undefined, undefined, undefined]);
+  expect(windowFault(fei([], '2027-04-01'), '2027-10-23')).toEqual({ fault: 'gap', limit: '2027-10-22' });
 });
 
 test('the due day follows the course, from doses that were given against that disease', () => {

@@ -25,12 +25,10 @@ export function DoseWindowWarning({ horseId, day, diseases, eventId }: Props) {
   const warnings = courses.flatMap(({ disease, expected }) => {
     const found = diseases.includes(disease) && windowFault(expected, day);
     if (!found) return [];
-    const { from, until, possibleUntil } = found.window;
     return t(`vaccines.faults.${found.fault}`, {
       disease: `${horse?.name}, ${t(`care:diseases.${disease}`)}`,
       rules: t(`vaccines.ruleSets.${expected.ruleSet}`),
-      from: from && format.day(from),
-      until: format.day(found.fault === 'late' ? possibleUntil : until),
+      day: format.day(found.limit),
     });
   });
   return <Notice tone="warning" message={warnings.join('\n')} />;

@@ -151,8 +151,8 @@ export const health = {
     passport: 'What the passport shows',
     passportBody:
       'No need to copy years of doses. If the passport shows a valid course, give the date of its latest booster.',
-    attested: { influenza: 'Influenza valid up to', ehv: 'EHV valid up to' },
-    attestedOn: 'Passport valid up to {{day}}',
+    attested: { influenza: 'Latest influenza booster', ehv: 'Latest EHV booster' },
+    attestedOn: 'passport checked up to {{day}}',
     useLast: 'Use the dose of {{day}}',
     future: 'This day has not come yet.',
     showDay: 'Check a show day',
@@ -182,9 +182,10 @@ export const health = {
     booked: 'Booked {{day}}',
     faults: {
       early:
-        '{{disease}}: too early to count as the second dose under {{rules}} rules. Its window opens on {{from}}.',
-      doubtful: '{{disease}}: after {{until}}, this dose may not count under {{rules}} rules. Ask your vet.',
-      late: '{{disease}}: after {{until}}, this dose starts the course again under {{rules}} rules.',
+        '{{disease}}: too early to count as the second dose under {{rules}} rules. Its window opens on {{day}}.',
+      gap: '{{disease}}: no {{rules}} shows after {{day}}, until a week after this dose.',
+      doubtful: '{{disease}}: after {{day}}, this dose may not count under {{rules}} rules. Ask your vet.',
+      late: '{{disease}}: after {{day}}, this dose starts the course again under {{rules}} rules.',
     },
     disclaimer: 'A guide only: rules change, and the passport and your vet decide.',
   },

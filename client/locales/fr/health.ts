@@ -160,8 +160,8 @@ export const health: typeof english = {
     passport: 'Ce qu’indique le livret',
     passportBody:
       'Inutile de recopier des années d’injections. Si le protocole est en règle dans le livret, indiquez la date du dernier rappel.',
-    attested: { influenza: 'Grippe en règle au', ehv: 'Rhino en règle au' },
-    attestedOn: 'Livret en règle au {{day}}',
+    attested: { influenza: 'Dernier rappel grippe', ehv: 'Dernier rappel rhino' },
+    attestedOn: 'livret en règle au {{day}}',
     useLast: 'Injection du {{day}}',
     future: 'Ce jour n’est pas encore arrivé.',
     showDay: 'Vérifier un jour de concours',
@@ -205,10 +205,11 @@ export const health: typeof english = {
     booked: 'Prévu le {{day}}',
     faults: {
       early:
-        '{{disease}} : trop tôt pour compter comme deuxième injection en {{rules}}. Elle est possible à partir du {{from}}.',
+        '{{disease}} : trop tôt pour compter comme deuxième injection en {{rules}}. Elle est possible à partir du {{day}}.',
+      gap: '{{disease}} : pas de concours {{rules}} entre le {{day}} et la semaine qui suit cette injection.',
       doubtful:
-        '{{disease}} : après le {{until}}, cette injection risque de ne pas compter en {{rules}}. Parlez-en à votre vétérinaire.',
-      late: '{{disease}} : après le {{until}}, la primovaccination est à refaire en {{rules}}.',
+        '{{disease}} : après le {{day}}, cette injection risque de ne pas compter en {{rules}}. Parlez-en à votre vétérinaire.',
+      late: '{{disease}} : après le {{day}}, la primovaccination est à refaire en {{rules}}.',
     },
     disclaimer: 'À titre indicatif : les règlements évoluent, seuls le livret et votre vétérinaire font foi.',
   },

@@ -1,6 +1,6 @@
-import { dayOf } from '@licol/domain/common/time';
-import { doseCount, dosesOn, phaseOn, recentDays } from '@licol/domain/health/doses';
-import { useState } from 'react';
+import { addToDay, dayOf, daysBetween } from '@licol/domain/common/time';
+import { doseCount, dosesOn, phaseOn } from '@licol/domain/health/doses';
+import { range } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DoseDayRow } from '../../../components/health/DoseDayRow';
@@ -23,8 +23,6 @@ import { useNow } from '../../../hooks/useNow';
 import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
 import { useStores } from '../../../hooks/useStores';
 
-const DAYS_AT_A_TIME = 30;
-
 export function TreatmentScreen({ treatmentId }: { treatmentId: string }) {
   const { t } = useTranslation('health');
   const navigation = useAppNavigation();
@@ -34,7 +32,6 @@ export function TreatmentScreen({ treatmentId }: { treatmentId: string }) {
   const treatment = useRecord('treatments', treatmentId);
   const horse = useRecord('horses', treatment?.horseId);
   const ticks = useRecordsWhere('doses', 'treatmentId', treatmentId);
-  const [days, setDays] = useState(DAYS_AT_A_TIME);
   if (!treatment || !horse) return <GoneScreen title={t('treatments.title')} />;
 
   const today = dayOf(now, devices.clock.zone());
@@ -43,6 +40,7 @@ export function TreatmentScreen({ treatmentId }: { treatmentId: string }) {
   const given = ticks.filter(
     ({ state, day }) => state === 'given' && phaseOn(treatment, day) === 'current',
   ).length;
+  const newestDay = lastDay && lastDay < today ? lastDay : today;
   const total = doseCount(treatment);
   const facts = [
     ['given', total ? t('doses.progress', { given, total }) : String(given)],
@@ -113,10 +111,12 @@ export function TreatmentScreen({ treatmentId }: { treatmentId: string }) {
     <Screen title={horse.name} scroll={false} action={actions}>
       <List
         header={header}
-        items={recentDays(treatment, today, days)}
-        keyOf={(day) => day}
-        renderItem={(day) => <DoseDayRow day={day} doses={dosesOn(treatment, day, ticks)} now={now} />}
-        onEndReached={() => setDays(days + DAYS_AT_A_TIME)}
+        items={range(Math.max(0, daysBetween(treatment.firstDay, newestDay) + 1))}
+        keyOf={String}
+        renderItem={(daysBack) => {
+          const day = addToDay(newestDay, { days: -daysBack });
+          return <DoseDayRow day={day} doses={dosesOn(treatment, day, ticks)} now={now} />;
+        }}
       />
     </Screen>
   );

@@ -1,0 +1,122 @@
+import { DAY, SECOND } from '@licol/domain/common/time';
+import { afterAll, test } from 'vitest';
+import { expect, openPhone } from '../support/browser';
+import { startTestServer } from '../support/server';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+const now = '2027-04-12T07:00:00+02:00';
+
+async function riderWithHorse() {
+  const rider = await server.signUp();
+  const { id: horseId } = await rider.create('horses', { name: 'Comète', sex: 'mare' });
+  return { rider, horseId };
+}
+
+test('a treatment reminds of each dose, shows a missed one, and can be stopped', async () => {
+  const { rider, horseId } = await riderWithHorse();
+  const phone = await openPhone(server, { as: rider, now });
+  const scheduled = async () => (await phone.state()).scheduled;
+  await phone.goTo('Treatments', { horseId });
+  await phone.button('Add a treatment').click();
+  await phone.set({ online: false });
+  await phone.field('Product').fill('Sample paste');
+  await phone.field('Dose').fill('10 ml');
+  await phone.button('Add a time').click();
+  await phone.field('Last day').fill('2027-04-11');
+  await phone.button('Save').click();
+  await expect(phone.text('The last day cannot be before the first.')).toBeVisible();
+  await phone.field('Last day').fill('2027-04-16');
+  await expect(phone.text('10 doses in all')).toBeVisible();
+  await phone.inspect('treatment-form');
+  await phone.button('Withdrawal, prescription, notes').click();
+  await phone.field('Withdrawal period').fill('14');
+  await phone.button('Save').click();
+  await expect(phone.text('Withdrawal until 30 Apr 2027')).toBeVisible();
+  await phone.inspect('treatments');
+  await expect.poll(scheduled).toHaveLength(10);
+
+  await phone.control('setClock', Date.parse('2027-04-12T20:00:00+02:00'));
+  await phone.control('tapNotification', (await phone.state()).fired.at(-1).id);
+  await expect(phone.button(/08:00 Missed/)).toBeVisible();
+  await phone.button(/20:00 Due now/).click();
+  await phone.button('Mark as given').click();
+  await expect(phone.text('1 of 10')).toBeVisible();
+  await phone.inspect('treatment');
+
+  await phone.control('advanceClock', DAY / 2);
+  await phone.goTo('Doses');
+  await expect(phone.checkbox(/Yesterday 08:00.*Missed/)).toBeVisible();
+  await phone.checkbox(/08:00.*Due now/).click();
+  await expect(phone.checkbox(/08:00.*Given/)).toBeChecked();
+  await phone.inspect('doses');
+  await phone.button('Back').click();
+  await phone.button('Stop the treatment').click();
+  await expect.poll(scheduled).toEqual([]);
+});
+
+test('a horse may compete only once its course is proven, and a show day counts the booked dose', async () => {
+  const { rider, horseId } = await riderWithHorse();
+  const shot = { horseId, type: 'vaccination', diseases: ['influenza', 'tetanus'] };
+  const given = {
+    status: 'done',
+    scheduledAt: '2027-04-01T09:00:00Z',
+    product: 'Sample vaccine',
+    batch: 'L123',
+  };
+  await rider.create('care-events', { ...shot, ...given });
+  await rider.create('care-events', { ...shot, scheduledAt: '2027-10-25T09:00:00Z' });
+  const phone = await openPhone(server, { as: rider, now });
+  await phone.goTo('Vaccinations', { horseId });
+  await expect(phone.text('Sample vaccine · Batch L123')).toBeVisible();
+  await phone.button(/^Competition rules/).click();
+  await phone.radio('FEI').click();
+  await phone.button('Save').click();
+  await expect(phone.text('do not prove a valid course')).toBeVisible();
+  await expect(phone.text(/after 31 May 2027, this dose starts the course again/)).toBeVisible();
+  await phone.inspect('vaccinations-unknown');
+
+  await phone.button('The passport shows a valid course').click();
+  await phone.inspect('competition-form');
+  await phone.button('Use the dose of 1 Apr 2027').click();
+  await phone.button('Save').click();
+  await expect(phone.text('8 Apr 2027')).toBeVisible();
+  await expect(phone.text('22 Oct 2027')).toBeVisible();
+  await phone.field('Check a show day').fill('2027-10-23');
+  await expect(phone.text('One booster is enough')).toBeVisible();
+  await phone.field('Check a show day').fill('2027-10-30');
+  await expect(phone.text('No dose may be given in the 7 days before a show.')).toBeVisible();
+  await phone.inspect('vaccinations');
+  await expect
+    .poll(async () => (await rider.get('/api/routines')).body.items)
+    .toMatchObject([{ kind: 'influenza' }]);
+});
+
+test('the settings say what holds reminders back, move their hour and send a test', async () => {
+  const { rider, horseId } = await riderWithHorse();
+  await rider.create('routines', {
+    horseId,
+    kind: 'farrier',
+    every: 6,
+    unit: 'weeks',
+    startedOn: '2027-04-13',
+  });
+  const phone = await openPhone(server, { as: rider, now, permissions: { notifications: 'denied' } });
+  const handedOver = async () => (await phone.state()).handedOver;
+  await phone.goTo('NotificationSettings');
+  await phone.button('Open settings').click();
+  await expect.poll(handedOver).toContainEqual({ kind: 'settings', detail: '' });
+  await phone.set({ inFront: false });
+  await phone.set({ inFront: true, permissions: { notifications: 'granted', exactAlarms: 'denied' } });
+  await phone.button('Allow').click();
+  await expect.poll(handedOver).toContainEqual({ kind: 'settings', detail: 'alarms' });
+
+  await phone.field('Remind me at').fill('18:30');
+  await expect(phone.text('Tue 13 Apr · 18:30')).toBeVisible();
+  await phone.inspect('notification-settings');
+  await phone.button('Send a test reminder').click();
+  await expect(phone.text('comes in a few seconds')).toBeVisible();
+  await phone.control('advanceClock', 5 * SECOND);
+  expect((await phone.state()).fired).toMatchObject([{ title: 'Test reminder' }]);
+});
