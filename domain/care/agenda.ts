@@ -42,7 +42,7 @@ function groupDues(dues: readonly Due[], byDay: boolean): DueGroup[] {
   return Object.values(byCare).map((horses) => dueGroupOf(horses.flat()));
 }
 
-/** Visits, and the routines that nobody has booked, soonest first. */
+/** Visits, and the routines that no visit stands for, soonest first. */
 export function agendaOf(
   events: readonly CareEvent[],
   dues: readonly Due[],
@@ -55,7 +55,7 @@ export function agendaOf(
     visit,
   }));
   const unbooked = groupDues(
-    dues.filter(({ booking }) => !booking),
+    dues.filter(({ booking, unconfirmed }) => !booking && !unconfirmed),
     byDay,
   ).map((due) => ({ key: due.first.routine.id, day: due.first.dueOn, due }));
   return sortBy<AgendaItem>([...visits, ...unbooked], ['day']);

@@ -19,6 +19,8 @@ export interface Due {
   lastDone?: CareEvent;
   /** The next planned event, today or later. One that has passed books nothing, so it cannot hide missed care. */
   booking?: CareEvent;
+  /** A planned event since the last done one, which has passed with nobody saying whether it took place. */
+  unconfirmed?: CareEvent;
 }
 
 export interface Yard {
@@ -28,12 +30,14 @@ export interface Yard {
   profiles: readonly CompetitionProfile[];
 }
 
-type Progress = Pick<Due, 'routine' | 'lastDone' | 'booking'>;
+type Progress = Pick<Due, 'routine' | 'lastDone' | 'booking' | 'unconfirmed'>;
 
 export const dueAfter = (doneOn: Day, { every, unit }: Interval) => addToDay(doneOn, { [unit]: every });
 
 const noticeDaysFor = ({ every, unit }: Interval) =>
   Math.min(LONGEST_NOTICE_DAYS, Math.floor((every * (unit === 'weeks' ? 7 : 30)) / 3));
+
+const isAfter = (event: CareEvent, other?: CareEvent) => !other || event.scheduledAt > other.scheduledAt;
 
 function progressOf({ horses, routines, events }: Yard, startOfToday: string): Progress[] {
   const kept = horses.filter(({ archiveReason }) => !archiveReason);
@@ -46,10 +50,11 @@ function progressOf({ horses, routines, events }: Yard, startOfToday: string): P
     for (const kind of kindsMetBy(event)) {
       const progress = byHorse.get(horseId)?.get(kind);
       if (!progress) continue;
-      const { lastDone, booking } = progress;
-      if (status === 'done' && (!lastDone || scheduledAt > lastDone.scheduledAt)) progress.lastDone = event;
-      const isAhead = status === 'planned' && scheduledAt >= startOfToday;
-      if (isAhead && (!booking || scheduledAt < booking.scheduledAt)) progress.booking = event;
+      if (status === 'done' && isAfter(event, progress.lastDone)) progress.lastDone = event;
+      if (status !== 'planned') continue;
+      if (scheduledAt >= startOfToday) {
+        if (!progress.booking || isAfter(progress.booking, event)) progress.booking = event;
+      } else if (isAfter(event, progress.unconfirmed)) progress.unconfirmed = event;
     }
   }
   return [...byHorse.values()].flatMap((byKind) => [...byKind.values()]);
@@ -72,13 +77,20 @@ export function duesOf(yard: Yard, today: Day, zone: string): Due[] {
 
   return progressOf(yard, toInstant(momentAt(today, '00:00', zone)))
     .map((progress): Due => {
-      const { routine, lastDone, booking } = progress;
+      const { routine, lastDone, booking, unconfirmed } = progress;
       const dueByInterval = lastDone && dueAfter(dayOf(lastDone.scheduledAt, zone), routine);
       const dueOn = compact([dueByInterval, dueByRules(routine)]).sort()[0] ?? routine.startedOn;
       const noticeDays = noticeDaysFor(routine);
       const daysLeft = daysBetween(today, dueOn);
       const unbooked = daysLeft < 0 ? 'overdue' : daysLeft <= noticeDays ? 'soon' : 'fine';
-      return { ...progress, dueOn, noticeDays, state: booking ? 'booked' : unbooked };
+      const isOpen = unconfirmed && isAfter(unconfirmed, lastDone);
+      return {
+        ...progress,
+        unconfirmed: isOpen ? unconfirmed : undefined,
+        dueOn,
+        noticeDays,
+        state: booking ? 'booked' : unbooked,
+      };
     })
     .sort((a, b) => daysBetween(b.dueOn, a.dueOn));
 }

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object';
 import { z } from 'zod';
 import { amount, day, id, optional, text, timeOfDay } from '../common/fields';
 import { bilingual } from '../common/language';
@@ -43,14 +44,22 @@ export const visitFormSchema = (today: Day) =>
     })
     .refine((visit) => visit.status !== 'done' || visit.day <= today, { error: NOT_YET, path: ['day'] });
 
-export const visitOutcomeSchema = (today: Day) =>
-  z.object({
+/** Amounts that the form has hidden are dropped unchecked, so that no unseen error blocks the save. */
+export function visitOutcomeSchema(today: Day) {
+  const outcome = z.object({
     day: dayUpTo(today),
     seenIds: z.array(id).min(1, NO_HORSE),
     isCostShared: z.boolean(),
-    sharedCost: optional(amount),
-    costs: z.record(id, optional(amount)),
   });
+  return outcome
+    .extend({ sharedCost: z.string(), costs: z.record(z.string(), z.string().nullable()) })
+    .transform((typed): unknown =>
+      typed.isCostShared
+        ? { ...typed, costs: {} }
+        : { ...typed, sharedCost: null, costs: pick(typed.costs, typed.seenIds) },
+    )
+    .pipe(outcome.extend({ sharedCost: optional(amount), costs: z.record(id, optional(amount)) }));
+}
 
 export const routinesFormSchema = (today: Day) =>
   z.object({

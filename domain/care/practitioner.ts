@@ -23,7 +23,7 @@ export const TRADE_FOR: Record<CareType, Trade> = {
 
 /** The first number in what was typed, as a phone dials it. Empty when there is none. */
 export const numberToDial = (typed: string) =>
-  /\+?\d(?:[\d\s().-]|\/(?=\d))+/.exec(typed.replace('(0)', ''))?.[0].replace(/[^\d+]/g, '') ?? '';
+  /\+?\d(?:[\d\s().]|[/-](?=\d))+/.exec(typed.replace('(0)', ''))?.[0].replace(/[^\d+]/g, '') ?? '';
 
 const phone = text(1, 40).refine(
   numberToDial,

@@ -24,6 +24,7 @@ export function DueRow({ group, ofHorse }: { group: DueGroup; ofHorse?: boolean 
   const { first, kinds, care, horseIds } = group;
   const { routine, state, booking } = first;
   const { horseId, kind } = routine;
+  const visit = first.unconfirmed ?? booking;
   const title = kinds.length > 1 ? words.diseases(care.diseases) : t(`kinds.${kind}`);
   const horses = words.horses(horseIds);
   const subject = dotted(title, horses);
@@ -63,7 +64,7 @@ export function DueRow({ group, ofHorse }: { group: DueGroup; ofHorse?: boolean 
         icon="checkmark"
         label={t('actions.done')}
         subject={subject}
-        onPress={() => finishDue(group)}
+        onPress={() => (visit ? navigation.navigate('VisitDone', { eventId: visit.id }) : finishDue(group))}
       />
     </CareRow>
   );

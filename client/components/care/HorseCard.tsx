@@ -3,18 +3,31 @@ import type { Horse } from '@licol/domain/care/horse';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Color } from '../../constants/tokens';
 import { dotted, useCareWords } from '../../hooks/care/useCareWords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Avatar, Badge, Card, Figure, Icon, Text } from '../kit';
+import { Avatar, Badge, Card, Figure, Icon, Text, type IconName } from '../kit';
 import { CARE_ICONS } from './icons';
+
+function Line({ icon, color, text }: { icon: IconName; color: Color; text: string }) {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon name={icon} size={18} color={color} />
+      <Text variant="caption" color={color} className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 interface Props {
   horse: Horse;
   next?: CareEvent;
-  overdue?: number;
+  /** The names of its overdue routines. */
+  overdue?: string;
 }
 
-export const HorseCard = memo(function HorseCard({ horse, next, overdue = 0 }: Props) {
+export const HorseCard = memo(function HorseCard({ horse, next, overdue }: Props) {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const words = useCareWords();
@@ -29,22 +42,25 @@ export const HorseCard = memo(function HorseCard({ horse, next, overdue = 0 }: P
           <Text variant="caption" numberOfLines={2}>
             {horse.breed ?? t(`sexes.${horse.sex}`)}
           </Text>
-          {overdue > 0 && <Badge tone="danger" label={t('home.overdue', { count: overdue })} />}
+
           {horse.archiveReason && <Badge label={t(`archive.reasons.${horse.archiveReason}`)} />}
         </View>
         <Figure label={t('horse.age')} value={words.age(horse)} className="items-end" />
       </View>
       {!horse.archiveReason && (
-        <View className="flex-row items-center gap-2 border-t border-hairline pt-3">
-          <Icon
-            name={next ? CARE_ICONS[next.type] : 'calendar-clear-outline'}
-            size={18}
-            color={next ? 'info' : 'muted'}
-          />
-          <Text variant="caption" color={next ? 'ink' : 'subtle'} className="flex-1">
-            {next ? dotted(t(`types.${next.type}`), words.moment(next.scheduledAt)) : t('home.nothingBooked')}
-          </Text>
-          <Icon name="chevron-forward" size={18} color="muted" />
+        <View className="gap-1.5 border-t border-hairline pt-3">
+          {!!overdue && (
+            <Line icon="alert-circle" color="danger" text={t('home.overdue', { kinds: overdue })} />
+          )}
+          {next ? (
+            <Line
+              icon={CARE_ICONS[next.type]}
+              color="ink"
+              text={dotted(t(`types.${next.type}`), words.moment(next.scheduledAt))}
+            />
+          ) : (
+            <Line icon="calendar-clear-outline" color="subtle" text={t('home.nothingBooked')} />
+          )}
         </View>
       )}
     </Card>

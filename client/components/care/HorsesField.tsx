@@ -40,11 +40,7 @@ export function HorsesField({ label, value, onChange, error }: Props) {
           />
         )}
         {horses.length > 2 && !hasAll && (
-          <Chip
-            icon="checkmark-done"
-            label={t('agenda.allHorses')}
-            onPress={() => onChange(horses.map(({ id }) => id))}
-          />
+          <Chip label={t('event.all')} onPress={() => onChange(horses.map(({ id }) => id))} />
         )}
       </ChipRow>
     </Field>

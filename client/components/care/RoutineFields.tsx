@@ -2,7 +2,7 @@ import { careFor, INTERVAL_UNITS, kindsMetBy, RARER_KINDS } from '@licol/domain/
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCareWords } from '../../hooks/care/useCareWords';
+import { dotted, useCareWords } from '../../hooks/care/useCareWords';
 import type { RoutinesFormState } from '../../hooks/care/useRoutinesForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
@@ -30,7 +30,7 @@ export function RoutineFields({ control, horseId, index }: Props) {
     .map(({ scheduledAt }) => scheduledAt)
     .sort()
     .at(-1);
-  const whenOn = logged && t('routines.lastDoneOn', { day: format.date(logged) });
+  const lastDone = logged && t('routines.lastDoneOn', { day: format.date(logged) });
 
   function setLastDone(day: string) {
     lastDoneOn.onChange(day);
@@ -44,7 +44,7 @@ export function RoutineFields({ control, horseId, index }: Props) {
         <View className="flex-1">
           <SwitchRow
             label={t(`kinds.${kind}`)}
-            detail={active.value ? whenOn : words.interval({ every: Number(every), unit })}
+            detail={dotted(Number(every) > 0 && words.interval({ every: Number(every), unit }), lastDone)}
             value={!!active.value}
             onChange={active.onChange}
           />
@@ -53,7 +53,7 @@ export function RoutineFields({ control, horseId, index }: Props) {
       {!logged && (active.value || !RARER_KINDS.includes(kind)) && (
         <DateField
           clearable
-          hideLabel={!active.value}
+
           label={t('routines.lastDone')}
           hint={active.value && !lastDoneOn.value ? t('routines.noDateHint') : undefined}
           error={fieldState.error?.message}
@@ -63,8 +63,10 @@ export function RoutineFields({ control, horseId, index }: Props) {
         />
       )}
       {(active.value || intervalState.invalid) && (
-        <View className="flex-row gap-2">
+        <View className="flex-row items-center gap-2">
           <FormText
+            hideLabel
+            icon="repeat"
             control={control}
             name={`${path}.every`}
             label={t('routines.every')}
@@ -72,6 +74,7 @@ export function RoutineFields({ control, horseId, index }: Props) {
             className="flex-1"
           />
           <FormChoice
+            hideLabel
             control={control}
             name={`${path}.unit`}
             label={t('routines.unit')}

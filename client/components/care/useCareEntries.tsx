@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useHorseCare } from '../../hooks/care/useHorseCare';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRecord } from '../../hooks/useRecords';
-import { Button } from '../kit';
+import { IconButton, Section } from '../kit';
+import { Rows } from './CareRow';
 import { DueRow } from './DueRow';
 import { OfferCard } from './OfferCard';
-import { block, section } from './SectionedList';
+import { block } from './SectionedList';
 import { useVisitSections } from './useVisitSections';
 
 /** A horse's Care tab: what is booked, its routines, then its past. */
@@ -19,21 +20,18 @@ export function useCareEntries(horseId: string) {
   if (horse?.archiveReason) return [...ahead, ...past];
 
   const editRoutines = () => navigation.navigate('Routines', { horseId });
-  const routines = section(
-    t('routines.title'),
-    dues,
-    ({ routine }) => routine.id,
-    (due) => <DueRow ofHorse group={dueGroupOf([due])} />,
-  );
-  const wayToRoutines =
+  const routines =
     dues.length > 0 ? (
-      <Button
-        small
-        variant="quiet"
-        icon="options-outline"
-        label={t('routines.edit')}
-        onPress={editRoutines}
-      />
+      <Section
+        title={t('routines.title')}
+        action={<IconButton icon="options-outline" label={t('routines.edit')} onPress={editRoutines} />}
+      >
+        <Rows>
+          {dues.map((due) => (
+            <DueRow key={due.routine.id} ofHorse group={dueGroupOf([due])} />
+          ))}
+        </Rows>
+      </Section>
     ) : (
       <OfferCard
         icon="repeat"
@@ -43,5 +41,5 @@ export function useCareEntries(horseId: string) {
       />
     );
 
-  return [...ahead, ...routines, block('routines', wayToRoutines), ...past];
+  return [...ahead, block('routines', routines), ...past];
 }

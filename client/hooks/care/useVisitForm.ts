@@ -1,9 +1,10 @@
 import { leadsOf, type CareEvent, type CareType, type Disease } from '@licol/domain/care/careEvent';
 import { visitFormSchema } from '@licol/domain/care/forms';
-import { addToDay, momentAt, type Day } from '@licol/domain/common/time';
+import { addToDay, HOUR, momentAt, toInstant, type Day } from '@licol/domain/common/time';
 import { wallClock } from '@licol/domain/history/wallClock';
 import { useTranslation } from 'react-i18next';
 import { saveVisit } from '../../stores/care/visits';
+import type { Batch } from '../../stores/sync/records';
 import { useDefaultLeadMinutes } from '../health/useReminders';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
@@ -27,20 +28,23 @@ export interface VisitDraft {
   diseases?: Disease[];
 }
 
-function useNewVisit({ status = 'planned', ...draft }: VisitDraft) {
+function useNewVisit({ status = 'planned', horseIds = [], ...draft }: VisitDraft) {
   const { records } = useStores();
   const { horses } = useHorses();
   const now = useNow();
   const today = useToday();
-  const format = useFormat();
-  const { day = today, time = status === 'done' ? format.time(now) : USUAL_TIME } = draft;
-  const isPast = momentAt(day, time, format.zone) < now;
+  const { zone } = useFormat();
+  const { day, time = USUAL_TIME } = draft;
+  const dayToBook = day && day >= today ? day : addToDay(today, { days: 1 });
+  const moment =
+    status === 'planned'
+      ? Math.max(momentAt(dayToBook, time, zone), Math.ceil(now / HOUR) * HOUR)
+      : Math.min(day ? momentAt(day, time, zone) : now, now);
   return {
+    ...wallClock(zone).read(toInstant(moment)),
     status,
     type: draft.type,
-    horseIds: draft.horseIds ?? (horses.length === 1 ? horses.map(({ id }) => id) : []),
-    day: status === 'planned' && isPast ? addToDay(today, { days: 1 }) : day,
-    time,
+    horseIds: horses.length === 1 && horseIds.length === 0 ? horses.map(({ id }) => id) : horseIds,
     practitionerId: draft.practitionerId ?? null,
     practitionerName: records.get('practitioners', draft.practitionerId)?.name ?? null,
     diseases: draft.diseases ?? [],
@@ -68,9 +72,11 @@ export function useVisitForm(event: CareEvent | undefined, draft: VisitDraft) {
     schema: visitFormSchema(useToday()),
     defaultValues: { ...(saved ?? newVisit), isCostShared: false },
     async onSubmit(values, changes) {
-      await stores.records.save((batch) => saveVisit(batch, stores, values, { events, changes }));
+      const describe = (batch: Batch) => saveVisit(batch, stores, values, { events, changes });
+      const marksDone = !event && values.status === 'done';
+      if (marksDone) done(t('toasts.done'), await stores.records.saveUndoable(describe));
+      else await stores.records.save(describe).then(() => event ?? done(t('toasts.planned')));
       navigation.goBack();
-      if (!event) done(t(`toasts.${values.status}`));
     },
   });
 }

@@ -23,6 +23,7 @@ export function useVisitOutcomeForm(event: CareEvent, events: readonly CareEvent
       day: bookedDay < today ? bookedDay : today,
       seenIds: events.map(({ id }) => id),
       isCostShared: false,
+      sharedCost: '',
       costs: Object.fromEntries(events.map(({ id, cost }) => [id, cost])),
     },
     async onSubmit(outcome) {

@@ -1,12 +1,14 @@
 import type { CareEvent } from '@licol/domain/care/careEvent';
 import type { VisitForm, VisitOutcome } from '@licol/domain/care/forms';
 import { TRADE_FOR } from '@licol/domain/care/practitioner';
+import type { Care } from '@licol/domain/care/routine';
 import { shareCost } from '@licol/domain/care/visit';
 import { fold } from '@licol/domain/common/text';
-import { momentAt, toInstant } from '@licol/domain/common/time';
+import { dayOf, momentAt, toInstant } from '@licol/domain/common/time';
 import { wallClock } from '@licol/domain/history/wallClock';
-import { partition } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { isSubset, partition } from 'es-toolkit/array';
+import { omitBy, pick } from 'es-toolkit/object';
+import { isNull } from 'es-toolkit/predicate';
 import type { Batch, Records } from '../sync/records';
 import type { Sources } from './markDone';
 import { setUsualPractitioner, usualForHorses, usualPractitioner } from './practitioners';
@@ -44,6 +46,24 @@ function practitionerOf(batch: Batch, records: Records, form: VisitForm) {
   );
 }
 
+/** The same care, booked for the same day: logging it as done must not leave that booking open beside a twin. */
+function bookingMetBy(
+  records: Records,
+  done: Care & Pick<CareEvent, 'horseId' | 'scheduledAt'>,
+  zone: string,
+) {
+  return records
+    .where('careEvents', 'horseId', done.horseId)
+    .find(
+      ({ status, type, diseases, scheduledAt }) =>
+        status === 'planned' &&
+        type === done.type &&
+        type !== 'other' &&
+        isSubset(done.diseases, diseases) &&
+        dayOf(scheduledAt, zone) === dayOf(done.scheduledAt, zone),
+    );
+}
+
 interface VisitEdit {
   events: readonly CareEvent[];
   changes: Partial<VisitForm>;
@@ -57,13 +77,14 @@ export function saveVisit(
   { events, changes }: VisitEdit = { events: [], changes: {} },
 ) {
   const { horseIds, type, status, notes, cost, leads } = form;
+  const zone = devices.clock.zone();
   const practitioner = practitionerOf(batch, records, form);
   const shares = cost && form.isCostShared ? shareCost(cost, horseIds.length) : [];
   const visit = {
     type,
     status,
     notes,
-    scheduledAt: toInstant(momentAt(form.day, form.time, devices.clock.zone())),
+    scheduledAt: toInstant(momentAt(form.day, form.time, zone)),
     visitId: events[0]?.visitId ?? (horseIds.length > 1 ? devices.system.newId() : null),
     practitionerId: practitioner?.id ?? null,
     practitionerName: practitioner?.name ?? null,
@@ -79,7 +100,9 @@ export function saveVisit(
   horseIds.forEach((horseId, index) => {
     const fields = { ...visit, horseId, cost: shares[index] ?? cost };
     const event = events.find((each) => each.horseId === horseId);
+    const booking = status === 'done' && bookingMetBy(records, fields, zone);
     if (event) batch.update('careEvents', event.id, pick(fields, changed));
+    else if (booking) batch.update('careEvents', booking.id, omitBy(fields, isNull));
     else batch.create('careEvents', fields);
     if (practitioner && !usualPractitioner(records, horseId, type))
       setUsualPractitioner(batch, horseId, TRADE_FOR[type], practitioner.id);

@@ -4,7 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HorsesField } from '../../../components/care/HorsesField';
-import { CARE_ICONS } from '../../../components/care/icons';
+import { KindField } from '../../../components/care/KindField';
 import { NoHorses } from '../../../components/care/NoHorses';
 import { PractitionerField } from '../../../components/care/PractitionerField';
 import { VaccinationFields } from '../../../components/care/VaccinationFields';
@@ -51,11 +51,11 @@ function CareEventForm({ eventId, ...draft }: Props) {
           onChange={chooseStatus}
         />
       )}
-      <FormChoice
+      <KindField
         control={control}
         name="type"
         label={t('event.type')}
-        options={CARE_TYPES.map((value) => ({ value, label: t(`types.${value}`), icon: CARE_ICONS[value] }))}
+        options={CARE_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))}
       />
       {horses.length > 1 && (!event || status === 'planned') && (
         <HorsesField
@@ -71,9 +71,9 @@ function CareEventForm({ eventId, ...draft }: Props) {
           name="day"
           label={t('event.day')}
           maximumDay={status === 'done' ? today : undefined}
-          className="flex-[4]"
+          className="flex-[3]"
         />
-        <FormDate control={control} name="time" mode="time" label={t('event.time')} className="flex-[3]" />
+        <FormDate control={control} name="time" mode="time" label={t('event.time')} className="flex-[2]" />
       </View>
       <PractitionerField control={control} />
       {type === 'vaccination' && <VaccinationFields control={control} event={event} />}

@@ -30,8 +30,11 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
   const event = useRecord('careEvents', eventId);
   const practitioner = useRecord('practitioners', event?.practitionerId);
   const isPlanned = event?.status === 'planned';
-  // A booked visit is handled as one. Afterwards each horse has its own notes, cost and papers.
-  const [events, others] = partition(useVisitEvents(event), ({ id }) => isPlanned || id === eventId);
+  // A visit is handled as one until it is done. Then each horse has its own notes, cost and papers.
+  const [events, others] = partition(
+    useVisitEvents(event),
+    ({ id, status }) => status !== 'done' || id === eventId,
+  );
   if (!event) return <GoneScreen title={t('event.title')} />;
 
   const leads = isPlanned ? leadsOf(event) : [];

@@ -1,13 +1,13 @@
 import { SEXES, type Horse } from '@licol/domain/care/horse';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Suggestions } from '../../../components/care/Suggestions';
 import {
   Button,
+  DateField,
   FormChoice,
-  FormDate,
   FormScreen,
   FormText,
   IconButton,
@@ -29,8 +29,14 @@ export function HorseFormScreen({ horseId }: { horseId?: string }) {
   const form = useHorseForm(horse);
   const { control, setValue } = form;
   const values = useWatch({ control });
+  const { field: birthDate, fieldState } = useController({ control, name: 'birthDate' });
   const deleteHorse = useDelete('horses');
   const [showsAll, setShowsAll] = useState(!!horse);
+
+  function setBirthDate(day: string) {
+    birthDate.onChange(day);
+    setValue('birthYear', null, { ...EDITED, shouldValidate: true });
+  }
 
   async function remove(saved: Horse) {
     if (await deleteHorse(saved, form.reset)) navigation.popToTop();
@@ -87,10 +93,11 @@ export function HorseFormScreen({ horseId }: { horseId?: string }) {
             className="flex-1"
           />
         )}
-        <FormDate
+        <DateField
           clearable
-          control={control}
-          name="birthDate"
+          value={birthDate.value ?? ''}
+          onChange={setBirthDate}
+          error={fieldState.error?.message}
           label={t(values.birthDate ? 'horse.birthDate' : 'horse.orBirthDate')}
           maximumDay={today}
           className="flex-1"

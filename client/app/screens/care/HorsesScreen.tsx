@@ -1,7 +1,7 @@
 import { needsOf } from '@licol/domain/care/agenda';
 import { fold } from '@licol/domain/common/text';
 import { toInstant } from '@licol/domain/common/time';
-import { countBy, sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HorseCard } from '../../../components/care/HorseCard';
@@ -47,10 +47,11 @@ export function HorsesScreen() {
     planned.filter(({ scheduledAt }) => scheduledAt >= now),
     ['scheduledAt'],
   );
-  const overdue = countBy(
-    dues.filter(({ state }) => state === 'overdue'),
-    ({ routine }) => routine.horseId,
-  );
+  const overdueFor = (horseId: string) =>
+    dues
+      .filter(({ state, routine }) => state === 'overdue' && routine.horseId === horseId)
+      .map(({ routine }) => t(`kinds.${routine.kind}`))
+      .join(', ');
   const headline = pressing > 0 ? t('home.pressing', { count: pressing }) : t('home.calm');
 
   const hero = (
@@ -117,7 +118,7 @@ export function HorsesScreen() {
           <HorseCard
             horse={horse}
             next={upcoming.find(({ horseId }) => horseId === horse.id)}
-            overdue={overdue[horse.id]}
+            overdue={overdueFor(horse.id)}
           />
         )}
         empty={hasHorses ? <Notice tone="neutral" message={t('home.noMatch')} /> : <NoHorses />}

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { HorsesField } from '../../../components/care/HorsesField';
-import { CARE_ICONS } from '../../../components/care/icons';
-import { FormChoice, FormScreen, FormText, IconButton } from '../../../components/kit';
+import { KindField } from '../../../components/care/KindField';
+import { FormScreen, FormText, IconButton } from '../../../components/kit';
 import { useHorses } from '../../../hooks/care/useHorses';
 import { usePractitionerForm, type PractitionerDraft } from '../../../hooks/care/usePractitionerForm';
 import { useDelete } from '../../../hooks/care/useRemoval';
@@ -48,11 +48,11 @@ export function PractitionerFormScreen({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <FormChoice
+      <KindField
         control={control}
         name="trade"
         label={t('book.trade')}
-        options={TRADES.map((value) => ({ value, label: t(`trades.${value}`), icon: CARE_ICONS[value] }))}
+        options={TRADES.map((value) => ({ value, label: t(`trades.${value}`) }))}
       />
       <FormText
         control={control}

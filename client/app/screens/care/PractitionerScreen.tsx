@@ -32,7 +32,7 @@ export function PractitionerScreen({ practitionerId }: { practitionerId: string 
     navigation.navigate('CareEventForm', {
       practitionerId,
       type: trade,
-      ...(horseIds.length > 0 && { horseIds }),
+      horseIds,
     });
   const header = (
     <>

@@ -1,0 +1,206 @@
+import { duesOf } from '@licol/domain/care/due';
+import { practitionerFormSchema, visitFormSchema } from '@licol/domain/care/forms';
+import { routineId } from '@licol/domain/care/routine';
+import { afterAll, expect, test } from 'vitest';
+import { markRoutineDone, markVisitDone } from '../../client/stores/care/markDone';
+import { savePractitioner, usualPractitioner } from '../../client/stores/care/practitioners';
+import { saveRoutines } from '../../client/stores/care/routines';
+import { finishVisit, saveVisit } from '../../client/stores/care/visits';
+import { startHeadlessApp } from '../support/headlessApp';
+import { signUpWithYard, YARD_NOW } from '../support/sampleYard';
+import { startTestServer } from '../support/server';
+
+const TODAY = '2027-03-10';
+const server = await startTestServer();
+afterAll(() => server.close());
+
+async function openYard(account?) {
+  const rider = account ?? (await signUpWithYard(server));
+  const app = await startHeadlessApp(server, { as: rider, now: YARD_NOW });
+  await app.sync();
+  const { records } = app.stores;
+  const horseIds = rider.yard.horses.map(({ id }) => id);
+  const run = (change, ...args) => records.save((batch) => change(batch, app.stores, ...args));
+  const form = (fields = {}) =>
+    visitFormSchema(TODAY).parse({
+      horseIds,
+      type: 'farrier',
+      day: TODAY,
+      time: '15:00',
+      practitionerName: null,
+      leads: [60, 1440],
+      isCostShared: false,
+      ...fields,
+    });
+  const planned = () =>
+    horseIds.flatMap((id) =>
+      records.where('careEvents', 'horseId', id).filter(({ status }) => status === 'planned'),
+    );
+  function farrier(field = 'state') {
+    const yard = {
+      horses: records.list('horses'),
+      routines: records.list('routines'),
+      events: records.list('careEvents'),
+      profiles: [],
+    };
+    return horseIds.map(
+      (id) =>
+        duesOf(yard, TODAY, 'Europe/Paris').find(({ routine }) => routine.id === routineId(id, 'farrier'))[
+          field
+        ],
+    );
+  }
+  const edit = (changes) => run(saveVisit, form(changes), { events: planned(), changes });
+  return {
+    rider,
+    app,
+    records,
+    horseIds,
+    run,
+    planned,
+    farrier,
+    edit,
+    book: (fields?) => run(saveVisit, form(fields)),
+  };
+}
+
+test('the farrier is booked for three horses, two are shod, and the third stays due', async () => {
+  const { records, run, book, planned, farrier } = await openYard();
+  await book();
+  const events = planned();
+  const shared = {
+    visitId: events[0].visitId,
+    practitionerName: 'Yann Morvan',
+    reminderMinutes: 60,
+    extraReminderMinutes: [1440],
+  };
+  expect(events).toMatchObject([shared, shared, shared]);
+  expect(farrier()).toEqual(['booked', 'booked', 'booked']);
+
+  await run(finishVisit, events, {
+    day: TODAY,
+    seenIds: [events[0].id, events[1].id],
+    isCostShared: true,
+    sharedCost: '100.01',
+    costs: {},
+  });
+  expect(farrier()).toEqual(['fine', 'fine', 'overdue']);
+  expect(events.map(({ id }) => records.get('careEvents', id).cost)).toEqual(['50.01', '50.00', null]);
+});
+
+test('a routine marked done twice in a day is logged once, and Undo or deletion brings its due day back', async () => {
+  const { app, records, horseIds, run, farrier } = await openYard();
+  const id = routineId(horseIds[0], 'farrier');
+  const undo = await records.saveUndoable((batch) => markRoutineDone(batch, app.stores, id));
+  expect(farrier('dueOn')[0]).toBe('2027-04-21');
+  await undo();
+  expect(farrier('dueOn')[0]).toBe('2027-03-07');
+
+  await run(markRoutineDone, id);
+  await run(markRoutineDone, id);
+  await records.remove('careEvents', farrier('lastDone')[0].id);
+  expect(farrier('dueOn')[0]).toBe('2027-03-07');
+});
+
+test('a visit marked done ahead of its day counts from today', async () => {
+  const { run, book, planned, farrier } = await openYard();
+  await book({ day: '2027-03-20' });
+  await run(markVisitDone, planned()[0].id);
+  expect(farrier('dueOn')).toEqual(['2027-04-21', '2027-04-21', '2027-04-21']);
+});
+
+test('care logged as done on the day of its booking completes that booking', async () => {
+  const { records, horseIds, book, planned, farrier } = await openYard();
+  await book({ horseIds: [horseIds[0]], notes: 'Front shoes only' });
+  const [{ id }] = planned();
+  await book({ status: 'done', time: '08:30', cost: '80' });
+  expect(farrier()).toEqual(['fine', 'fine', 'fine']);
+  expect(records.get('careEvents', id)).toMatchObject({
+    status: 'done',
+    cost: '80.00',
+    notes: 'Front shoes only',
+  });
+});
+
+test('one phone moves a visit while another adds a note, and both edits survive', async () => {
+  const first = await openYard();
+  await first.book();
+  await first.app.sync();
+  const second = await openYard(first.rider);
+  second.app.setOnline(false);
+  await second.edit({ notes: 'Bring studs' });
+  await first.edit({ day: '2027-03-12' });
+  await first.app.sync();
+  second.app.setOnline(true);
+  await second.app.sync();
+  const merged = { scheduledAt: '2027-03-12T14:00:00.000Z', notes: 'Bring studs' };
+  expect(second.planned()).toMatchObject([merged, merged, merged]);
+});
+
+test('horses join and leave a booked visit', async () => {
+  const { horseIds, book, edit, planned, farrier } = await openYard();
+  await book({ horseIds: [horseIds[0]] });
+  await edit({ horseIds });
+  expect(new Set(planned().map(({ visitId }) => visitId))).toEqual(new Set([expect.any(String)]));
+  await edit({ horseIds: horseIds.slice(1) });
+  expect(farrier()).toEqual(['overdue', 'booked', 'booked']);
+});
+
+test('a new name joins the book once, and becomes usual only where there was nobody', async () => {
+  const { records, horseIds, book } = await openYard();
+  await book({ type: 'dentist', practitionerName: 'Élise Roux' });
+  await book({ type: 'dentist', practitionerName: 'elise roux' });
+  await book({ practitionerName: 'A stand-in' });
+  expect(records.list('practitioners')).toHaveLength(4);
+  expect(usualPractitioner(records, horseIds[2], 'dentist').name).toBe('Élise Roux');
+  expect(usualPractitioner(records, horseIds[2], 'farrier').name).toBe('Yann Morvan');
+});
+
+test('a renamed practitioner is renamed on booked visits, and a deleted one leaves the name there', async () => {
+  const { app, rider, records, horseIds, book, planned } = await openYard();
+  await book();
+  const practitioner = usualPractitioner(records, horseIds[0], 'farrier');
+  const changes = { name: 'Yann Le Morvan', usualFor: [horseIds[0]] };
+  await records.save((batch) =>
+    savePractitioner(batch, records, practitionerFormSchema.parse({ ...practitioner, ...changes }), {
+      practitioner,
+      changes,
+    }),
+  );
+  expect(horseIds.map((id) => usualPractitioner(records, id, 'farrier')?.name)).toEqual([
+    'Yann Le Morvan',
+    undefined,
+    undefined,
+  ]);
+
+  await records.remove('practitioners', practitioner.id);
+  await app.sync();
+  const { body } = await rider.get(`/api/horses/${horseIds[0]}/care-events`);
+  expect(body.items.find(({ id }) => id === planned()[0].id)).toMatchObject({
+    practitionerId: null,
+    practitionerName: 'Yann Le Morvan',
+  });
+});
+
+test('a vaccine’s fields are not kept on another kind of care', async () => {
+  const { book, edit, planned } = await openYard();
+  await book({ type: 'vaccination', diseases: ['tetanus'], product: 'Sample vaccine', batch: 'A1' });
+  expect(planned()[0]).toMatchObject({ diseases: ['tetanus'], batch: 'A1', practitionerName: 'Dr Le Gall' });
+  await edit({ type: 'vet' });
+  expect(planned()[0]).toMatchObject({ diseases: [], product: null, batch: null });
+});
+
+test('two phones that add the same routine make one, and vaccines of one day make one injection', async () => {
+  const first = await openYard();
+  const second = await openYard(first.rider);
+  const [horseId] = first.horseIds;
+  const choice = (kind, lastDoneOn = null) => ({ kind, every: 12, unit: 'months', active: true, lastDoneOn });
+  await first.run(saveRoutines, horseId, [choice('ehv', '2026-06-01'), choice('rabies', '2026-06-01')]);
+  await second.run(saveRoutines, horseId, [choice('ehv')]);
+  await first.app.sync();
+  await second.app.sync();
+  expect(second.records.where('routines', 'kind', 'ehv')).toHaveLength(1);
+  expect(second.records.where('careEvents', 'scheduledAt', '2026-06-01T10:00:00.000Z')).toMatchObject([
+    { status: 'done', diseases: ['ehv', 'rabies'] },
+  ]);
+});
