@@ -28,6 +28,7 @@ async function bookFarrierInTwoHours(phone) {
   await phone.checkbox(/^1 day/).click();
   await expect(phone.checkbox(/^1 h/)).toBeChecked();
   await phone.button('Save').click();
+  await expect.poll(async () => (await phone.state()).permissions.notifications).toBeDefined();
 }
 
 test('acceptance 1, 2 and 3: a new horse, a short microchip number, and a reminder an hour before the farrier', async () => {
@@ -134,14 +135,12 @@ test('a horse saved in Paris is edited in Martinique, archived, brought back and
   await phone.button('Save').click();
   await phone.tab('Identity').click();
   await expect(phone.text('1 Apr 2015')).toBeVisible();
-  await expect
-    .poll(saved)
-    .toMatchObject({
-      ueln: '25000115123456X',
-      heightCm: 168,
-      colour: 'Dark bay',
-      photoUrl: expect.any(String),
-    });
+  await expect.poll(saved).toMatchObject({
+    ueln: '25000115123456X',
+    heightCm: 168,
+    colour: 'Dark bay',
+    photoUrl: expect.any(String),
+  });
   await phone.inspect('horse-identity');
 
   await reminders.toContain('Comète');

@@ -51,7 +51,11 @@ export function sampleYard({ horses: horseCount = 3, events: eventCount = 0 } = 
     const { horseId, kind } = routines[index % routines.length];
     const care = careFor(kind);
     const practitioner = practitioners.find(({ trade }) => trade === TRADE_FOR[care.type]);
-    const earlier = index < routines.length ? 0 : Math.ceil((index / eventCount) * 5 * 365);
+    // Past the first three, horses have their own dates, so that a large yard has a long agenda.
+    const earlier =
+      index < routines.length
+        ? Math.max(0, Math.floor(index / kinds.length) - 2)
+        : Math.ceil((index / eventCount) * 5 * 365);
     return {
       id: randomUUID(),
       ...care,

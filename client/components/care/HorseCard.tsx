@@ -59,7 +59,7 @@ export const HorseCard = memo(function HorseCard({ horse, next, overdue }: Props
               text={dotted(t(`types.${next.type}`), words.moment(next.scheduledAt))}
             />
           ) : (
-            <Line icon="calendar-clear-outline" color="subtle" text={t('home.nothingBooked')} />
+            !overdue && <Line icon="calendar-clear-outline" color="subtle" text={t('home.nothingBooked')} />
           )}
         </View>
       )}
