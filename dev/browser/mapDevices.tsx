@@ -1,4 +1,5 @@
 import 'leaflet/dist/leaflet.css';
+import './map.css';
 import { toLatLng } from '@licol/domain/common/geo';
 import { MAX_TILE_ZOOM, toWorld } from '@licol/domain/common/mercator';
 import { centreOf, MAX_ZOOM, MIN_ZOOM, zoomOf } from '@licol/domain/map/camera';
@@ -42,6 +43,7 @@ function Surface({
       zoomControl: false,
       attributionControl: false,
       keyboard: false,
+      trackResize: false,
       preferCanvas: true,
       // Leaflet drops a move asked for during this animation, and throws if the map is removed under it.
       zoomAnimation: false,
@@ -49,8 +51,13 @@ function Surface({
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
     });
-    setMap(created);
-    return () => void created.remove();
+    // A screen under another has no size, and keeps the one that it had.
+    const sizes = new ResizeObserver(() => element.clientWidth > 0 && setMap(created.invalidateSize()));
+    sizes.observe(element);
+    return () => {
+      sizes.disconnect();
+      created.remove();
+    };
   }, []);
 
   useEffect(() => {
@@ -68,7 +75,10 @@ function Surface({
     return () => void map.off(handlers);
   }, [map, onPress, onDrag, onMoved]);
 
-  useEffect(() => void map?.setView(centreOf(camera), zoomOf(camera, map.getSize().x)), [map, camera]);
+  useEffect(() => {
+    const animate = matchMedia('(prefers-reduced-motion)').matches ? false : undefined;
+    map?.setView(centreOf(camera), zoomOf(camera, map.getSize().x), { animate });
+  }, [map, camera]);
 
   useLayer(
     map,

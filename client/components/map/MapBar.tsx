@@ -16,8 +16,7 @@ export function MapBar({ browser: { origin, isOnRider, category, setCategory } }
       <View className="flex-row gap-2">
         <Pressable
           role="button"
-          aria-label={t('search.open')}
-          accessibilityHint={around ?? undefined}
+          aria-label={[t('search.open'), around].filter(Boolean).join('. ')}
           onPress={() => navigation.navigate('MapSearch')}
           style={shadows.floating}
           className="min-h-12 flex-1 flex-row items-center gap-2 rounded-full bg-white px-4 active:bg-hairline"

@@ -9,7 +9,13 @@ import { useRecords } from '../../hooks/useRecords';
 import { Button, IconButton } from '../kit';
 
 /** "Near me", beside the next step for this spot: save it, then keep it for when there is no signal. */
-export function MapControls({ browser: { origin, choose } }: { browser: MapBrowser }) {
+export function MapControls({
+  browser: { origin, choose, features },
+  onLegend,
+}: {
+  browser: MapBrowser;
+  onLegend(): void;
+}) {
   const { t } = useTranslation('map');
   const navigation = useAppNavigation();
   const locate = useLocate(() => choose('rider'));
@@ -34,6 +40,9 @@ export function MapControls({ browser: { origin, choose } }: { browser: MapBrows
           label={t('area.open')}
           onPress={() => navigation.navigate('SavedPlaces')}
         />
+      )}
+      {features[0]?.category === 'paths' && (
+        <IconButton variant="floating" icon="layers-outline" label={t('legend.title')} onPress={onLegend} />
       )}
       <IconButton
         variant="floating"

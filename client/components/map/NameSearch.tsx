@@ -43,7 +43,7 @@ export function NameSearch({ near, autoFocus, onChoose, children }: Props) {
           title={name}
           details={[
             kind === 'place' ? place && t(`unnamed.${place.category}`) : t(`localities.${kind}`),
-            area,
+            area && (place ? area : t('search.near', { town: area })),
             country,
           ]}
           trailing={distanceM === null ? null : format.distance(distanceM)}

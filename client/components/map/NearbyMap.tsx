@@ -3,11 +3,10 @@ import type { Insets, Viewport } from '@licol/domain/map/camera';
 import { lineAt, linePicker } from '@licol/domain/map/linesInView';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { MapBrowser } from '../../hooks/map/useMapBrowser';
 import type { MapStage } from '../../hooks/map/useMapStage';
 import { useRecords } from '../../hooks/useRecords';
-import { Badge, Chip, Column, IconButton } from '../kit';
+import { Badge, Button, Column } from '../kit';
 import { SAVED_PLACE_ICONS } from './looks';
 import { MapCanvas } from './MapCanvas';
 import { MapMarker, RiderMarker } from './MapMarker';
@@ -76,29 +75,16 @@ export function NearbyMap({
           />
         )}
       </MapCanvas>
-      <Column
-        pointerEvents="box-none"
-        style={{ top: insets.top }}
-        className="absolute flex-row items-start gap-2"
-      >
-        <View pointerEvents="box-none" className="flex-1 items-start gap-2">
-          {viewport && draggedIn === stage.scene && !stage.hasPanel && (
-            <Chip
-              icon="refresh"
-              label={t('searchHere')}
-              onPress={() => choose({ ...viewport.centre, name: null })}
-            />
-          )}
-          {features.some(({ sample }) => sample) && <Badge tone="warning" label={t('sample')} />}
-        </View>
-        {browser.category === 'paths' && !stage.hasPanel && (
-          <IconButton
-            variant="floating"
-            icon="map-legend"
-            label={t('legend.title')}
-            onPress={() => stage.open('legend')}
+      <Column pointerEvents="box-none" style={{ top: insets.top }} className="absolute items-center gap-2">
+        {viewport && draggedIn === stage.scene && !stage.hasPanel && (
+          <Button
+            small
+            icon="refresh"
+            label={t('searchHere')}
+            onPress={() => choose({ ...viewport.centre, name: null, zoom: viewport.zoom })}
           />
         )}
+        {features.some(({ sample }) => sample) && <Badge tone="warning" label={t('sample')} />}
       </Column>
     </>
   );

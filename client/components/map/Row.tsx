@@ -24,7 +24,7 @@ export function Row({ leading, title, details = [], trailing, onPress }: Props) 
         {!!detail && <Text variant="caption">{detail}</Text>}
       </View>
       {!!trailing && (
-        <Text variant="caption" color="ink" style={{ fontWeight: 900 }}>
+        <Text variant="caption" color="ink" className="text-right" style={{ fontWeight: 900 }}>
           {trailing}
         </Text>
       )}

@@ -22,7 +22,7 @@ export function useCamera(focus: MapFocus | null, size: Size | null, insets: Ins
   const positions = !focus ? [] : 'fit' in focus ? focus.fit : [toPosition(focus.centre)];
   if (focus && size && positions.length > 0) {
     const target = boxOf(positions);
-    const key = JSON.stringify([target, 'zoom' in focus && focus.zoom, focus.visit]);
+    const key = JSON.stringify([target, size, 'zoom' in focus && focus.zoom, focus.visit]);
     if (key !== move?.key) {
       const zoom =
         'fit' in focus ? undefined : (focus.zoom ?? (shown ? zoomOf(shown, size.width) : FIRST_ZOOM));

@@ -10,6 +10,8 @@ import { usePosition } from './usePosition';
 export interface Origin extends LatLng {
   name: string | null;
   savedPlace?: SavedPlace;
+  /** Set when the rider panned there. */
+  zoom?: number;
 }
 
 /** What the map lists things around: the place last chosen, else home, else the rider. */

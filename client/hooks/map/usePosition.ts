@@ -17,12 +17,11 @@ export function usePosition() {
   const granted = permission.data === 'granted';
   const fix = useQuery({
     queryKey: ['location', 'position'],
-    async queryFn({ client, queryKey }): Promise<LatLng | null> {
+    async queryFn({ client, queryKey }): Promise<LatLng> {
       const found = await location.current();
-      const last = client.getQueryData<LatLng | null>(queryKey) ?? null;
-      return !found || (last && haversineM(last, found) < DRIFT_M)
-        ? last
-        : { lat: found.lat, lng: found.lng };
+      if (!found) throw new Error('The phone found no position.');
+      const last = client.getQueryData<LatLng>(queryKey);
+      return last && haversineM(last, found) < DRIFT_M ? last : { lat: found.lat, lng: found.lng };
     },
     enabled: granted,
   });
@@ -36,7 +35,9 @@ export function usePosition() {
     async locate() {
       const answer = await location.requestPermission('foreground');
       await permission.refetch();
-      return answer === 'granted' ? ((await fix.refetch({ cancelRefetch: false })).data ?? null) : null;
+      if (answer !== 'granted') return null;
+      const { isSuccess, data } = await fix.refetch({ cancelRefetch: false });
+      return isSuccess ? data : null;
     },
     openSettings: system.openSettings,
   };

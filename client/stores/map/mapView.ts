@@ -8,7 +8,8 @@ import { createSavedValues } from '../savedValues';
 const KEY = 'map.view';
 
 /** What the map lists things around. */
-export type OriginChoice = 'rider' | { savedPlaceId: string } | (LatLng & { name: string | null });
+export type OriginChoice =
+  'rider' | { savedPlaceId: string } | (LatLng & { name: string | null; zoom?: number });
 
 interface MapView {
   origin: OriginChoice | null;

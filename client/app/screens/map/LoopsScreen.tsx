@@ -15,6 +15,7 @@ import { NoLoop } from '../../../components/map/NoLoop';
 import { SaveLoopButton } from '../../../components/map/SaveLoopButton';
 import { SheetTitle } from '../../../components/map/SheetTitle';
 import { useLoops } from '../../../hooks/map/useLoops';
+import { useFeedback } from '../../../hooks/useFeedback';
 import { useFormat } from '../../../hooks/useFormat';
 
 /** All in the route, so that a guest who signs in to save a loop comes back to it. */
@@ -28,6 +29,7 @@ export function LoopsScreen({ start, wish, chosen = 0 }: LoopsParams) {
   const { t } = useTranslation('map');
   const format = useFormat();
   const { setParams } = useNavigation<NavigationProp<{ Loops: LoopsParams }>>();
+  const { done } = useFeedback();
   const [zoom, setZoom] = useState(0);
   const search = useLoops({ lat: start.lat, lng: start.lng, distance: wish.distance, mode: wish.mode });
   const loops = search.data?.items ?? [];
@@ -39,7 +41,9 @@ export function LoopsScreen({ start, wish, chosen = 0 }: LoopsParams) {
 
   function onPress(at: LatLng) {
     const touched = lineAt(loops, at, zoom);
-    setParams(touched ? { chosen: loops.indexOf(touched) } : { start: { ...at, name: null }, chosen: 0 });
+    if (touched) return setParams({ chosen: loops.indexOf(touched) });
+    setParams({ start: { ...at, name: null }, chosen: 0 });
+    done(t('loop.startMoved'), async () => setParams({ start, chosen }));
   }
 
   const waiting = search.isPending && zoom > 0 ? null : { centre: start, zoom: 13 };

@@ -42,11 +42,11 @@ export function MapScreen() {
       level={stage.level}
       map={(insets) => <NearbyMap browser={browser} stage={stage} insets={insets} />}
       top={<MapBar browser={browser} />}
-      controls={!hasPanel && <MapControls browser={browser} />}
+      controls={!hasPanel && <MapControls browser={browser} onLegend={() => stage.open('legend')} />}
       header={hasPanel ? panelTitle : <NearbyTitle browser={browser} />}
     >
       {/* The list stays mounted under a panel, so that it keeps its place. */}
-      <View aria-hidden={hasPanel} className={`flex-1 ${hasPanel ? 'web:invisible' : ''}`}>
+      <View aria-hidden={hasPanel} className={`-mt-4 flex-1 ${hasPanel ? 'web:invisible' : ''}`}>
         <NearbyList key={stage.scene} browser={browser} onOpen={stage.openFromList} />
       </View>
       {hasPanel && (
