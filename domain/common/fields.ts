@@ -71,7 +71,7 @@ export const decimal = (min: number, max: number) =>
       typeof value === 'string' && !isBlank(value)
         ? Number(value.replace(/\s/g, '').replace(',', '.'))
         : value,
-    z.number(unlessBlank(BAD_NUMBER)).min(min).max(max),
+    z.number(unlessBlank(BAD_NUMBER)).pipe(z.number().min(min).max(max)),
   );
 
 export const whole = (min: number, max: number) =>

@@ -1,0 +1,79 @@
+import { readdir } from 'node:fs/promises';
+import { unzipSync } from 'fflate';
+import { afterAll, expect, test } from 'vitest';
+import { fullAccount, linkAndTell } from '../support/fullAccount';
+import { comment, publishRide } from '../support/rides';
+import { watchLive } from '../support/safety';
+import { startTestServer } from '../support/server';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+const { db, settings } = server.services;
+
+async function tablesMentioning(traces: string[]) {
+  const { rows } = await db.query(`SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`);
+  const found = [];
+  for (const { tablename } of rows) {
+    const { rowCount } = await db.query(`SELECT FROM ${tablename} AS each WHERE each::text LIKE ANY($1)`, [
+      traces.map((trace) => `%${trace}%`),
+    ]);
+    if (rowCount) found.push(tablename);
+  }
+  return found;
+}
+
+/** Two full accounts that have liked, commented on, reported, linked to and blocked each other. */
+async function entangledRiders() {
+  const riders: any[] = [await fullAccount(server), await fullAccount(server)];
+  for (const [one, other] of [riders, riders.toReversed()]) {
+    one.ids.publicRide = (await publishRide(one)).id;
+    await other.put(`/api/rides/${one.ids.publicRide}/like`);
+    await comment(other, one.ids.publicRide, 'Superb trail');
+    await other.post(`/api/rides/${one.ids.publicRide}/reports`, { reason: 'spam' });
+    await linkAndTell(one, other);
+  }
+  for (const [one, other] of [riders, riders.toReversed()]) await one.put(`/api/blocks/${other.user.id}`);
+  return riders;
+}
+
+test('an export holds every table that knows the account, its files, and no secret or stranger', async () => {
+  const [rider, other] = await entangledRiders();
+  const { url } = (await rider.post('/api/me/export')).body;
+  const zip = (await server.guest.get(new URL(url).pathname)).body;
+  const files = unzipSync(zip);
+
+  const bookkeeping = ['record_changes', 'record_counts', 'sessions', 'tickets'];
+  for (const table of await tablesMentioning([rider.user.id])) {
+    if (!bookkeeping.includes(table))
+      expect(JSON.parse(Buffer.from(files[`${table}.json`] ?? '[]').toString()), table).not.toEqual([]);
+  }
+  expect(Buffer.from(files[`media/${rider.ids.media}.jpg`])).toEqual(
+    (await rider.get(`/api/media/${rider.ids.media}`)).body,
+  );
+  for (const secret of ['argon2', rider.liveToken, other.user.email, other.ids.horses])
+    expect(zip.includes(secret), secret).toBe(false);
+});
+
+test('after a deletion, no row and no file of the account is left, and others’ counts are right', async () => {
+  const [rider, other] = await entangledRiders();
+  const traces = [rider.user.id, rider.user.email, rider.liveToken, ...Object.values<string>(rider.ids)];
+  const ownFiles = async () =>
+    (await readdir(settings.STORAGE_DIR, { recursive: true })).filter((file) =>
+      traces.some((trace) => file.includes(trace)),
+    );
+  const othersRide = async () => (await other.get(`/api/rides/${other.ids.publicRide}`)).body;
+  const viewer = await watchLive(server, rider.liveToken);
+  expect((await tablesMentioning(traces)).length).toBeGreaterThan(25);
+  expect(await ownFiles()).not.toEqual([]);
+  expect(await othersRide()).toMatchObject({ likeCount: 1, commentCount: 1 });
+
+  expect((await rider.delete('/api/me')).status).toBe(204);
+
+  expect(await tablesMentioning(traces)).toEqual([]);
+  expect(await ownFiles()).toEqual([]);
+  expect((await rider.get('/api/me')).status).toBe(401);
+  await expect.poll(() => viewer.received('ended')).toHaveLength(1);
+  expect(await othersRide()).toMatchObject({ likeCount: 0, commentCount: 0 });
+  expect((await other.get('/api/contact-links')).body).toMatchObject({ contacts: [], riders: [] });
+  expect((await other.get('/api/emergency-contacts')).body.items).toHaveLength(1);
+});
