@@ -18,7 +18,7 @@ export interface Region {
 
 /** What `GET /api/map-data` answers. */
 export interface MapData {
-  /** Grows with each import, so that copies can be refreshed. */
+  /** Changes with each import or removal, so that copies can be refreshed. */
   revision: number;
   regions: Region[];
   credits: Credit[];

@@ -35,7 +35,8 @@ export const hasEquineEvidence = (tags: Tags) =>
     ([key, value]) => value !== 'no' && DESCRIBING_KEY.test(key) && HORSES.test(fold(`${key} ${value}`)),
   );
 
-const isCraft = (tags: Tags) => 'craft' in tags || ['company', 'yes'].includes(tags.office ?? tags.shop ?? '');
+const isCraft = (tags: Tags) =>
+  'craft' in tags || ['company', 'yes'].includes(tags.office ?? tags.shop ?? '');
 const isPractice = (tags: Tags) => isCraft(tags) || 'healthcare' in tags || tags.amenity === 'veterinary';
 
 const RULES: Record<PlaceCategory, (tags: Tags) => boolean> = {

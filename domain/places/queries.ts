@@ -13,6 +13,8 @@ export const MAX_NEARBY = 20_000;
 const flag = z.stringbool().default(false);
 const around = { lat: latitude, lng: longitude, cursor: whole(0, MAX_NEARBY - 1).default(0) };
 
+export const categoryQuery = z.object({ category: z.enum([...PLACE_CATEGORIES, 'paths']) });
+
 export const placesQuery = z.object({
   ...around,
   category: z.enum(PLACE_CATEGORIES),

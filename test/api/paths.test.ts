@@ -18,7 +18,8 @@ const { db } = server.services;
 const { at, node, way } = sketchAround({ lat: 45, lng: 3 });
 const TRACK = { highway: 'track' };
 
-const ask = (query) => server.guest.get(`/api/places?${new URLSearchParams({ category: 'paths', ...at(0, 0), ...query })}`);
+const ask = (query) =>
+  server.guest.get(`/api/places?${new URLSearchParams({ category: 'paths', ...at(0, 0), ...query })}`);
 const paths = async (query = {}) => (await ask(query)).body.items;
 const wayIds = async (query = {}) => (await paths(query)).map((path) => path.wayIds);
 
@@ -34,7 +35,9 @@ describe('a path', () => {
       way(15, { highway: 'footway', footway: 'sidewalk' }, [5, 0], [5, 90]),
       way(16, { highway: 'steps' }, [9, 0], [9, 10]),
     ];
-    const routes = [{ id: 1, tags: { route: 'horse', name: 'Sample tour', ref: 'E9' }, wayIds: [11, 12, 13] }];
+    const routes = [
+      { id: 1, tags: { route: 'horse', name: 'Sample tour', ref: 'E9' }, wayIds: [11, 12, 13] },
+    ];
     await importExtract(db, 'region', features, { routes });
 
     expect(await paths(at(-200, 0))).toMatchObject([
@@ -51,7 +54,11 @@ describe('a path', () => {
         horseAccess: 'allowed',
         accessReason: { rule: 'horse_route' },
         surface: 'gravel',
-        surfaces: [{ surface: 'gravel', lengthM: 700 }, { surface: 'grass', lengthM: 470 }, { surface: 'paved', lengthM: 30 }],
+        surfaces: [
+          { surface: 'gravel', lengthM: 700 },
+          { surface: 'grass', lengthM: 470 },
+          { surface: 'paved', lengthM: 30 },
+        ],
         terrain: 'demanding',
         obstacles: [{ kind: 'gate', lng: 3 }, { kind: 'ford' }],
         noWayThrough: false,
@@ -64,8 +71,13 @@ describe('a path', () => {
 
   test('is no way through when a stile stands midway, even on a bridleway', async () => {
     const name = 'The "Old" Way, \\N\n\\.';
-    await importExtract(db, 'region', [node(1, { barrier: 'stile' }, [100, 0]), way(1, { highway: 'bridleway', name }, [0, 0], [100, 0], [200, 0])]);
-    expect(await paths()).toMatchObject([{ name, noWayThrough: true, obstacles: [{ kind: 'stile', blocksHorse: true }] }]);
+    await importExtract(db, 'region', [
+      node(1, { barrier: 'stile' }, [100, 0]),
+      way(1, { highway: 'bridleway', name }, [0, 0], [100, 0], [200, 0]),
+    ]);
+    expect(await paths()).toMatchObject([
+      { name, noWayThrough: true, obstacles: [{ kind: 'stile', blocksHorse: true }] },
+    ]);
   });
 
   test('goes straight on at a junction, and ends where its access, name or paving changes', async () => {
@@ -85,9 +97,19 @@ describe('a path', () => {
   });
 
   test('is whole however little of it lies within the radius', async () => {
-    await importExtract(db, 'region', range(40).map((id) => way(id + 1, TRACK, [id * 100, 0], [id * 100 + 100, 0])));
-    expect(await paths({ ...at(2050, 20), radius: 30 })).toMatchObject([{ sourceId: 'way/1', lengthM: 4000, distanceM: 20 }]);
-    expect((await ask({ ...at(2050, 40), radius: 30 })).body).toEqual({ items: [], nextCursor: null, covered: true });
+    await importExtract(
+      db,
+      'region',
+      range(40).map((id) => way(id + 1, TRACK, [id * 100, 0], [id * 100 + 100, 0])),
+    );
+    expect(await paths({ ...at(2050, 20), radius: 30 })).toMatchObject([
+      { sourceId: 'way/1', lengthM: 4000, distanceM: 20 },
+    ]);
+    expect((await ask({ ...at(2050, 40), radius: 30 })).body).toEqual({
+      items: [],
+      nextCursor: null,
+      covered: true,
+    });
     expect((await ask({ lat: 44 })).body).toEqual({ items: [], nextCursor: null, covered: false });
   });
 });
@@ -97,7 +119,9 @@ describe('importing', () => {
 
   test('an overlapping region gives no doubles, joins paths across, and the newer data wins', async () => {
     const closed = way(4, { ...TRACK, horse: 'no' }, [0, 50], [0, 150]);
-    await importExtract(db, 'neighbour', [old[1], way(3, TRACK, [200, 0], [300, 0]), closed], { dataDate: '2026-06-01' });
+    await importExtract(db, 'neighbour', [old[1], way(3, TRACK, [200, 0], [300, 0]), closed], {
+      dataDate: '2026-06-01',
+    });
     await importExtract(db, 'region', [...old, { ...closed, tags: TRACK }]);
     expect(await paths()).toMatchObject([{ wayIds: [1, 2, 3] }, { wayIds: [4], horseAccess: 'forbidden' }]);
     await removeSource(db, 'neighbour');
@@ -111,7 +135,8 @@ describe('importing', () => {
     const readers = range(3).map(async () => {
       while (!done) seen.add(String(await wayIds({ radius: 500 })));
     });
-    for (const features of [old, old, [way(9, TRACK, [0, 0], [0, 100])]]) await importExtract(db, 'region', features);
+    for (const features of [old, old, [way(9, TRACK, [0, 0], [0, 100])]])
+      await importExtract(db, 'region', features);
     done = true;
     await Promise.all(readers);
     expect([...seen.add(String(await wayIds()))]).toEqual(['1,2', '9']);
@@ -119,7 +144,8 @@ describe('importing', () => {
 
   test('that fails halfway leaves the old data, and no table behind', async () => {
     await importExtract(db, 'region', old);
-    const tables = async () => (await db.query("SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1")).rows;
+    const tables = async () =>
+      (await db.query("SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1")).rows;
     const before = await tables();
     function* features() {
       yield range(5000).map((id) => way(id, TRACK, [id, 0], [id, 100]));
@@ -127,7 +153,9 @@ describe('importing', () => {
     }
     await expect(importExtract(db, 'region', [], { features: features() })).rejects.toThrow('cut');
     await expect(importExtract(db, 'region', [])).rejects.toThrow('nothing to show');
-    await expect(importExtract(db, 'region', [node(1, { amenity: 'veterinary' }, [0, 0])])).rejects.toThrow('seems cut');
+    await expect(importExtract(db, 'region', [node(1, { amenity: 'veterinary' }, [0, 0])])).rejects.toThrow(
+      'seems cut',
+    );
     expect(await wayIds()).toEqual([[1, 2]]);
     expect(await tables()).toEqual(before);
   });
@@ -151,23 +179,33 @@ describe('the sample countryside', () => {
   test('has each way in one path, whose line is unbroken', () => {
     const ids = all.flatMap((path) => path.wayIds);
     expect(new Set(ids).size).toBe(ids.length);
-    for (const { geometry, lengthM } of all) expect(Math.round(lineLengthM(geometry.coordinates))).toBe(lengthM);
+    for (const { geometry, lengthM } of all)
+      expect(Math.round(lineLengthM(geometry.coordinates))).toBe(lengthM);
   });
 
   test('gives the same whole paths, nearest first, from any point and by any page size', async () => {
     const offset = fc.integer({ min: -6000, max: 6000 });
-    const search = fc.record({ east: offset, north: offset, radius: fc.integer({ min: 1, max: 2500 }), limit: fc.integer({ min: 5, max: 30 }) });
+    const search = fc.record({
+      east: offset,
+      north: offset,
+      radius: fc.integer({ min: 1, max: 2500 }),
+      limit: fc.integer({ min: 5, max: 30 }),
+    });
     await fc.assert(
       fc.asyncProperty(search, async ({ east, north, radius, limit }) => {
         const from = sketchAround(SAMPLE_YARD).at(east, north);
         const paged = [];
-        for (let cursor = '0'; cursor; ) {
+        for (let cursor = '0'; cursor;) {
           const { body } = await ask({ ...from, radius, limit, cursor });
           paged.push(...body.items);
           cursor = body.nextCursor;
         }
-        const expected = all.map((path) => locatePath(from, path)).filter(({ distanceM }) => distanceM <= radius);
-        expect(paged).toEqual(expected.sort((a, b) => a.distanceM - b.distanceM || a.wayIds[0] - b.wayIds[0]));
+        const expected = all
+          .map((path) => locatePath(from, path))
+          .filter(({ distanceM }) => distanceM <= radius);
+        expect(paged).toEqual(
+          expected.sort((a, b) => a.distanceM - b.distanceM || a.wayIds[0] - b.wayIds[0]),
+        );
       }),
       { numRuns: 25 },
     );
@@ -188,6 +226,9 @@ test.each([
   expect([status, body.error.fields[field]]).toEqual([422, expect.stringContaining(limit)]);
 });
 
-test.each([{ lat: 90, lng: 180 }, { lat: -90, lng: -180 }])('the ends of the earth have no paths: %o', async (pole) => {
+test.each([
+  { lat: 90, lng: 180 },
+  { lat: -90, lng: -180 },
+])('the ends of the earth have no paths: %o', async (pole) => {
   expect(await paths({ ...pole, radius: 50_000 })).toEqual([]);
 });

@@ -22,13 +22,20 @@ function write(name: string, text: string) {
   return path.join(folder, name);
 }
 write('list.csv', SAMPLE_LIST);
-write('credits.json', JSON.stringify({ 'list.csv': { credit: 'Sample register', licence: 'CC0-1.0' }, 'b.pbf': { credit: 'Sample mirror' } }));
+write(
+  'credits.json',
+  JSON.stringify({
+    'list.csv': { credit: 'Sample register', licence: 'CC0-1.0' },
+    'b.pbf': { credit: 'Sample mirror' },
+  }),
+);
 
 const server = await startTestServer({ settings: { DATA_DIR: folder } });
 afterAll(() => server.close().finally(() => rmSync(folder, { recursive: true })));
 
 const { db } = server.services;
-const get = async (route: string, query = {}) => (await server.guest.get(`/api/${route}?${new URLSearchParams(query)}`)).body;
+const get = async (route: string, query = {}) =>
+  (await server.guest.get(`/api/${route}?${new URLSearchParams(query)}`)).body;
 const page = (query = {}) => get('places', { lat: 60, lng: 3, category: 'vet', ...query });
 const places = async (query = {}) => (await page(query)).items.map(({ fetchedAt: _, ...place }) => place);
 const ids = async (query = {}) => (await places(query)).map(({ sourceId }) => sourceId);
@@ -55,15 +62,25 @@ describe('the data folder', () => {
         distanceM: 1112,
       },
     ]);
-    expect((await get('map-data')).credits).toContainEqual({ credit: 'Sample register', licence: 'CC0-1.0', files: ['list.csv'] });
+    expect((await get('map-data')).credits).toContainEqual({
+      credit: 'Sample register',
+      licence: 'CC0-1.0',
+      files: ['list.csv'],
+    });
   });
 
   test('is filtered and paged', async () => {
     expect(await ids({ equine: true })).toEqual(['a']);
     expect(await ids({ category: 'instructor' })).toEqual(['c']);
-    expect(await page({ radius: 1000, limit: 1 })).toMatchObject({ items: [{ sourceId: 'b' }], nextCursor: null });
+    expect(await page({ radius: 1000, limit: 1 })).toMatchObject({
+      items: [{ sourceId: 'b' }],
+      nextCursor: null,
+    });
     const { nextCursor } = await page({ limit: 1 });
-    expect(await page({ limit: 1, cursor: nextCursor })).toMatchObject({ items: [{ sourceId: 'a' }], nextCursor: null });
+    expect(await page({ limit: 1, cursor: nextCursor })).toMatchObject({
+      items: [{ sourceId: 'a' }],
+      nextCursor: null,
+    });
     expect(await page({ category: 'dentist' })).toEqual({ items: [], nextCursor: null });
   });
 
@@ -112,7 +129,9 @@ describe('a list of places', () => {
     ['new,vet,Another,45,3,,\n', 'line 3: Line 2 gives this source_id to a place elsewhere.'],
     ['x,vet,X,60,3.1', 'line 3'],
   ])('with the row %j is refused whole', async (row, message) => {
-    await expect(importList(`${HEADER}\nnew,vet,New,60,3,,\n${row}`)).rejects.toThrow(`list.csv was not imported: ${message}`);
+    await expect(importList(`${HEADER}\nnew,vet,New,60,3,,\n${row}`)).rejects.toThrow(
+      `list.csv was not imported: ${message}`,
+    );
     expect(await places()).toEqual(clean);
   });
 
@@ -132,19 +151,32 @@ describe('places of an extract', () => {
       node(3, { amenity: 'dentist', name: 'Dr Sample' }, [0, 9]),
       node(4, { place: 'village', name: 'Sainte-Œillère' }, [900, 0]),
       node(5, { place: 'hamlet', name: 'Paris' }, [90, 0]),
-      area(6, { leisure: 'horse_riding', name: 'Écurie de l’Œillère' }, [500, 0], [600, 0], [600, 99], [500, 0]),
+      area(
+        6,
+        { leisure: 'horse_riding', name: 'Écurie de l’Œillère' },
+        [500, 0],
+        [600, 0],
+        [600, 99],
+        [500, 0],
+      ),
       way(7, { highway: 'track' }, [0, 0], [100, 100]),
     ]),
   );
 
   test('merge a node with its area, take the nearest village, and leave out a human dentist', async () => {
-    expect(await places({ ...here, category: 'stable' })).toMatchObject([{ sourceId: 'node/2', name: 'Écurie de l’Œillère', town: 'Sainte-Œillère' }]);
+    expect(await places({ ...here, category: 'stable' })).toMatchObject([
+      { sourceId: 'node/2', name: 'Écurie de l’Œillère', town: 'Sainte-Œillère' },
+    ]);
     expect(await places({ ...here, category: 'dentist' })).toEqual([]);
   });
 
   test('are one place with a listed one of the same source id, until the list goes', async () => {
-    await importList(`${HEADER}\nnode/1,vet,Cabinet du Val,45,3,Vaucœur,\nway/6,stable,Écurie,45,3,Vaucœur,\n`);
-    expect(await places(here)).toMatchObject([{ name: 'Cabinet du Val', phone: '02 61 91 00 02', source: 'Sample map · Sample register' }]);
+    await importList(
+      `${HEADER}\nnode/1,vet,Cabinet du Val,45,3,Vaucœur,\nway/6,stable,Écurie,45,3,Vaucœur,\n`,
+    );
+    expect(await places(here)).toMatchObject([
+      { name: 'Cabinet du Val', phone: '02 61 91 00 02', source: 'Sample map · Sample register' },
+    ]);
     expect(await ids({ ...here, category: 'stable' })).toEqual(['node/2']);
     const { revision } = await get('map-data');
     await removeSource(db, 'list.csv');
@@ -153,8 +185,15 @@ describe('places of an extract', () => {
   });
 
   test('tell the app where there is data', async () => {
-    const bounds = { west: expect.closeTo(3, 4), south: expect.closeTo(45, 4), east: expect.closeTo(3.0013, 4), north: expect.closeTo(45.0009, 4) };
-    expect((await get('map-data')).regions).toEqual([{ name: 'region', bounds, dataDate: '2026-01-01', sample: true }]);
+    const bounds = {
+      west: expect.closeTo(3, 4),
+      south: expect.closeTo(45, 4),
+      east: expect.closeTo(3.0013, 4),
+      north: expect.closeTo(45.0009, 4),
+    };
+    expect((await get('map-data')).regions).toEqual([
+      { name: 'region', bounds, dataDate: '2026-01-01', sample: true },
+    ]);
   });
 
   test.each([
@@ -174,8 +213,13 @@ describe('places of an extract', () => {
 });
 
 test('OpenStreetMap is credited whatever credits.json says', async () => {
-  expect(await creditOf(path.join(folder, 'a.pbf'), true)).toEqual({ credit: '© OpenStreetMap contributors', licence: 'ODbL-1.0' });
-  expect(await creditOf(path.join(folder, 'b.pbf'), true)).toMatchObject({ credit: '© OpenStreetMap contributors, Sample mirror' });
+  expect(await creditOf(path.join(folder, 'a.pbf'), true)).toEqual({
+    credit: '© OpenStreetMap contributors',
+    licence: 'ODbL-1.0',
+  });
+  expect(await creditOf(path.join(folder, 'b.pbf'), true)).toMatchObject({
+    credit: '© OpenStreetMap contributors, Sample mirror',
+  });
 });
 
 test('the operator is told in one line what is missing', async () => {
@@ -183,5 +227,7 @@ test('the operator is told in one line what is missing', async () => {
   await expect(importFile(db, path.join(folder, 'gone.csv'))).rejects.toThrow('no such file');
   expect(() => refuseNamesakes(['north/vets.csv', 'south/vets.csv'])).toThrow('same name');
   vi.stubEnv('PATH', folder);
-  await expect(importFile(db, write('a.pbf', '')).finally(vi.unstubAllEnvs)).rejects.toThrow('apt install osmium-tool');
+  await expect(importFile(db, write('a.pbf', '')).finally(vi.unstubAllEnvs)).rejects.toThrow(
+    'apt install osmium-tool',
+  );
 });

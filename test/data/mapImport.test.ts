@@ -20,7 +20,8 @@ const { db, settings } = server.services;
 const LANNION = { lat: 48.7358, lng: -3.4531 };
 const VADUZ = { lat: 47.1461, lng: 9.5395 };
 
-const nearby = async (query) => (await server.guest.get(`/api/places?${new URLSearchParams(query)}`)).body.items;
+const nearby = async (query) =>
+  (await server.guest.get(`/api/places?${new URLSearchParams(query)}`)).body.items;
 const pathsAround = (centre) => nearby({ ...centre, category: 'paths', radius: 50_000, limit: 2000 });
 
 function scratchFile(name: string, content: string | Buffer) {
@@ -38,7 +39,11 @@ function runImport(...typed: string[]) {
 test('the French vets come in the order of a brute-force search, around 50 towns', async () => {
   const file = outsideData('starter', 'vets-france.csv');
   await importFile(db, file);
-  const vets = Papa.parse<any>(readFileSync(file, 'utf8'), { header: true, dynamicTyping: true, skipEmptyLines: true }).data;
+  const vets = Papa.parse<any>(readFileSync(file, 'utf8'), {
+    header: true,
+    dynamicTyping: true,
+    skipEmptyLines: true,
+  }).data;
   const towns = worldTowns().filter(({ country }) => country === 'FR');
   for (const index of fc.sample(fc.noBias(fc.nat(towns.length - 1)), { seed: 7, numRuns: 50 })) {
     const { lat, lng } = towns[index];
@@ -57,8 +62,12 @@ test('the command imports whole folders, from where it was typed, and sums each 
   expect(summary).toMatch(/^fr-redon-unsorted.osm: .*skipped for missing nodes or broken outlines \d+/m);
   const { regions, credits } = (await server.guest.get('/api/map-data')).body;
   expect(regions).toHaveLength(6);
-  expect(regions).toContainEqual(expect.objectContaining({ name: 'fr-lannion.osm.pbf', dataDate: '2026-03-15', sample: false }));
-  expect(regions).toContainEqual(expect.objectContaining({ name: 'fr-haute-maurienne.osm.pbf', dataDate: null }));
+  expect(regions).toContainEqual(
+    expect.objectContaining({ name: 'fr-lannion.osm.pbf', dataDate: '2026-03-15', sample: false }),
+  );
+  expect(regions).toContainEqual(
+    expect.objectContaining({ name: 'fr-haute-maurienne.osm.pbf', dataDate: null }),
+  );
   expect(credits[0]).toMatchObject({ credit: '© OpenStreetMap contributors', files: { length: 6 } });
 });
 
@@ -78,11 +87,23 @@ test.each([
 });
 
 test.each([
-  ['fr-lannion.osm.pbf', 'cut', readFileSync(outsideData('starter', 'fr-lannion.osm.pbf')).subarray(0, 900_000)],
+  [
+    'fr-lannion.osm.pbf',
+    'cut',
+    readFileSync(outsideData('starter', 'fr-lannion.osm.pbf')).subarray(0, 900_000),
+  ],
   ['fr-lannion.osm.pbf', 'foreign', '<html>Not found</html>'],
   ['fr-lannion.osm.pbf', 'empty', ''],
-  ['fr-pont-de-veyle.osm.gz', 'cut', readFileSync(outsideData('osm', 'fr-pont-de-veyle.osm.gz')).subarray(0, 200_000)],
-  ['fr-redon-unsorted.osm', 'cut', readFileSync(outsideData('osm', 'fr-redon-unsorted.osm')).subarray(0, 900_000)],
+  [
+    'fr-pont-de-veyle.osm.gz',
+    'cut',
+    readFileSync(outsideData('osm', 'fr-pont-de-veyle.osm.gz')).subarray(0, 200_000),
+  ],
+  [
+    'fr-redon-unsorted.osm',
+    'cut',
+    readFileSync(outsideData('osm', 'fr-redon-unsorted.osm')).subarray(0, 900_000),
+  ],
   ['fr-redon-unsorted.osm', 'foreign', '<gpx/>'],
 ])('%s, %s, gives a one-line cause and changes nothing', async (name, _fault, content) => {
   const before = await server.guest.get('/api/map-data');
@@ -92,11 +113,22 @@ test.each([
 
 test('an editor’s export, with doubled and negative ids and a name in capitals, imports', async () => {
   const nodes = '<node id="-2" lat="10.001" lon="10"/><node id="7" lat="10" lon="10"/>';
-  const way = '<way id="5"><nd ref="7"/><nd ref="-2"/><tag k="highway" v="track"/><tag k="name" v="A &quot;b&quot;\\n&#9;é"/></way>';
-  const route = '<relation id="1"><member type="way" ref="5" role=""/><tag k="route" v="horse"/><tag k="name" v="a=b, 100% é"/></relation>';
-  await importFile(db, scratchFile('EXPORT.OSM', `<osm version="0.6">${route}${way}${nodes}${nodes}${way}</osm>`));
+  const way =
+    '<way id="5"><nd ref="7"/><nd ref="-2"/><tag k="highway" v="track"/><tag k="name" v="A &quot;b&quot;\\n&#9;é"/></way>';
+  const route =
+    '<relation id="1"><member type="way" ref="5" role=""/><tag k="route" v="horse"/><tag k="name" v="a=b, 100% é"/></relation>';
+  await importFile(
+    db,
+    scratchFile('EXPORT.OSM', `<osm version="0.6">${route}${way}${nodes}${nodes}${way}</osm>`),
+  );
   expect(await pathsAround({ lat: 10, lng: 10 })).toMatchObject([
-    { name: 'A "b"\\n\té', wayIds: [5], lengthM: 111, horseAccess: 'allowed', routes: [{ name: 'a=b, 100% é' }] },
+    {
+      name: 'A "b"\\n\té',
+      wayIds: [5],
+      lengthM: 111,
+      horseAccess: 'allowed',
+      routes: [{ name: 'a=b, 100% é' }],
+    },
   ]);
 });
 

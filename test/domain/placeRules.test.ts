@@ -28,7 +28,14 @@ test.each([
   [{ amenity: 'dentist', name: 'White Horse Dental', description: 'Opposite the Black Horse' }, []],
   [{ healthcare: 'dentist', name: 'Dentiste équin du Val' }, ['dentist']],
   [{ healthcare: 'alternative', 'healthcare:speciality': 'osteopathy', name: 'Ostéo Équilibre' }, []],
-  [{ healthcare: 'alternative', 'healthcare:speciality': 'osteopathy', description: 'Pour chiens et chevaux' }, ['osteopath']],
+  [
+    {
+      healthcare: 'alternative',
+      'healthcare:speciality': 'osteopathy',
+      description: 'Pour chiens et chevaux',
+    },
+    ['osteopath'],
+  ],
 ])('%o is %o', (tags, categories) => expect(categoriesOf(tags)).toEqual(categories));
 
 test.each([
@@ -57,7 +64,16 @@ test.each([
 ])('the town in "%s" is %s', (address, town) => expect(townIn(address)).toBe(town));
 
 test('an address and the first phone number come from either family of tags', () => {
-  const tags = { 'contact:housenumber': '3', 'contact:street': 'Rue des Prés', 'addr:city': 'Villechêne', 'contact:phone': '02 61 91 00 01; 06 39 98 00 01' };
-  expect(contactOf(tags)).toEqual({ address: '3 Rue des Prés, Villechêne', town: 'Villechêne', phone: '02 61 91 00 01' });
+  const tags = {
+    'contact:housenumber': '3',
+    'contact:street': 'Rue des Prés',
+    'addr:city': 'Villechêne',
+    'contact:phone': '02 61 91 00 01; 06 39 98 00 01',
+  };
+  expect(contactOf(tags)).toEqual({
+    address: '3 Rue des Prés, Villechêne',
+    town: 'Villechêne',
+    phone: '02 61 91 00 01',
+  });
   expect(contactOf({ 'addr:housenumber': '3' })).toEqual({ address: null, town: null, phone: null });
 });

@@ -8,13 +8,33 @@ const HORSE_ROUTE = [{ kind: 'horse' as const, name: null, ref: null }];
 
 describe('horse access', () => {
   test.each([
-    ...['yes', 'designated', 'permissive', 'official'].map((value) => [`footway horse=${value}`, 'allowed', 'allowed']),
-    ...['no', 'private'].flatMap((value) => ['horse', 'access'].map((key) => [`bridleway ${key}=${value}`, 'forbidden', 'forbidden'])),
-    ...['destination', 'permit', 'customers', 'forestry', 'agricultural', 'dismount', 'agricultural;forestry'].flatMap((value) =>
+    ...['yes', 'designated', 'permissive', 'official'].map((value) => [
+      `footway horse=${value}`,
+      'allowed',
+      'allowed',
+    ]),
+    ...['no', 'private'].flatMap((value) =>
+      ['horse', 'access'].map((key) => [`bridleway ${key}=${value}`, 'forbidden', 'forbidden']),
+    ),
+    ...[
+      'destination',
+      'permit',
+      'customers',
+      'forestry',
+      'agricultural',
+      'dismount',
+      'agricultural;forestry',
+    ].flatMap((value) =>
       ['horse', 'access'].map((key) => [`track ${key}=${value}`, 'restricted', 'restricted']),
     ),
-    ...['footway', 'pedestrian', 'cycleway', 'steps', 'footway access=yes'].map((way) => [way, 'forbidden', 'forbidden']),
-    ...['track', 'path', 'track access=yes', 'track vehicle=no motor_vehicle=no', 'path horse=unknown'].map((way) => [way, 'unstated', 'allowed']),
+    ...['footway', 'pedestrian', 'cycleway', 'steps', 'footway access=yes'].map((way) => [
+      way,
+      'forbidden',
+      'forbidden',
+    ]),
+    ...['track', 'path', 'track access=yes', 'track vehicle=no motor_vehicle=no', 'path horse=unknown'].map(
+      (way) => [way, 'unstated', 'allowed'],
+    ),
     ['bridleway', 'allowed', 'allowed'],
     ['track access=no horse=designated', 'allowed', 'allowed'],
     ['track access=yes horse=no', 'forbidden', 'forbidden'],
@@ -34,8 +54,16 @@ describe('horse access', () => {
   test('is never "allowed" unless the data speaks of horses', () => {
     const value = fc.oneof(fc.constantFrom('yes', 'designated', 'permissive', 'no'), fc.string());
     const highway = fc.constantFrom('track', 'path', 'footway', 'cycleway', 'service', 'residential');
-    const tags = fc.record({ highway, access: value, foot: value, bicycle: value, vehicle: value }, { requiredKeys: ['highway'] });
-    fc.assert(fc.property(tags, (some) => wayFactsOf(some, [{ kind: 'hiking', name: null, ref: null }]).horseAccess !== 'allowed'));
+    const tags = fc.record(
+      { highway, access: value, foot: value, bicycle: value, vehicle: value },
+      { requiredKeys: ['highway'] },
+    );
+    fc.assert(
+      fc.property(
+        tags,
+        (some) => wayFactsOf(some, [{ kind: 'hiking', name: null, ref: null }]).horseAccess !== 'allowed',
+      ),
+    );
   });
 });
 
@@ -44,7 +72,11 @@ test.each([
   ['highway=footway footway=sidewalk', 'footway', false],
   ['highway=footway footway=crossing', 'footway', false],
   ['highway=service', 'service', false],
-  ...['residential', 'living_street', 'unclassified', 'tertiary'].map((road) => [`highway=${road}`, 'quiet_road', false]),
+  ...['residential', 'living_street', 'unclassified', 'tertiary'].map((road) => [
+    `highway=${road}`,
+    'quiet_road',
+    false,
+  ]),
   ...['secondary', 'primary'].map((road) => [`highway=${road}`, 'busy_road', false]),
 ])('%s is a %s; listed as a path: %s', (text: string, kind, listed) => {
   const facts = wayFactsOf(tagsOf(text));
@@ -54,7 +86,10 @@ test.each([
 test('fast roads and unbuilt ones are never used', () => {
   for (const highway of ['motorway', 'construction', 'proposed']) expect(wayFactsOf({ highway })).toBeNull();
   for (const text of ['highway=trunk horse=yes', 'highway=primary motorroad=yes']) {
-    expect(wayFactsOf(tagsOf(text), HORSE_ROUTE)).toMatchObject({ horseAccess: 'forbidden', footAccess: 'forbidden' });
+    expect(wayFactsOf(tagsOf(text), HORSE_ROUTE)).toMatchObject({
+      horseAccess: 'forbidden',
+      footAccess: 'forbidden',
+    });
   }
 });
 
@@ -93,7 +128,10 @@ describe('barriers', () => {
     expect(obstacleOf(tagsOf(text))).toEqual({ kind, blocksHorse, blocksFoot });
   });
 
-  test.each(['barrier=bollard', 'barrier=kerb', 'ford=no', 'highway=crossing'])('%s is no obstacle', (text) => {
-    expect(obstacleOf(tagsOf(text))).toBeNull();
-  });
+  test.each(['barrier=bollard', 'barrier=kerb', 'ford=no', 'highway=crossing'])(
+    '%s is no obstacle',
+    (text) => {
+      expect(obstacleOf(tagsOf(text))).toBeNull();
+    },
+  );
 });

@@ -11,7 +11,13 @@ export function sketchAround({ lat, lng }) {
   ];
   const feature =
     (osmType: string, type: string) =>
-    (id: number, tags: object, ...spots: number[][]) => ({ osmType, type, id, tags, shapes: [toShape(spots.map(position))] });
+    (id: number, tags: object, ...spots: number[][]) => ({
+      osmType,
+      type,
+      id,
+      tags,
+      shapes: [toShape(spots.map(position))],
+    });
   return {
     at: (east: number, north: number) => toLatLng(position([east, north])),
     node: feature('node', 'Point'),
@@ -22,6 +28,14 @@ export function sketchAround({ lat, lng }) {
 
 /** Imports features, nodes first, as if osmium had read them from a file of this name. */
 export const importExtract = (db, name: string, features, extract = {}) =>
-  importSource(db, { name, fingerprint: '', credit: 'Sample map', licence: null, sample: true }, (transaction, dataset) =>
-    loadExtract(transaction, dataset, { dataDate: '2026-01-01', routes: [], features: [features], ...extract }),
+  importSource(
+    db,
+    { name, fingerprint: '', credit: 'Sample map', licence: null, sample: true },
+    (transaction, dataset) =>
+      loadExtract(transaction, dataset, {
+        dataDate: '2026-01-01',
+        routes: [],
+        features: [features],
+        ...extract,
+      }),
   );

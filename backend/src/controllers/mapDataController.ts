@@ -1,6 +1,6 @@
 import { fromWorld, type WorldBox } from '@licol/domain/common/mercator';
 import type { Credit, MapData } from '@licol/domain/places/dataset';
-import { groupBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 import type { RequestHandler } from 'express';
 import { listDatasets } from '../models/datasets';
 import type { Services } from '../services';
@@ -27,7 +27,7 @@ export const mapDataController =
       return { credit, licence, files: files.map(({ name }) => name) };
     });
     response.json({
-      revision: Math.max(0, ...datasets.map(({ revision }) => revision)),
+      revision: sumBy(datasets, ({ revision }) => revision),
       regions: datasets.flatMap(({ name, bounds, dataDate, sample }) =>
         bounds ? [{ name, bounds: inDegrees(bounds), dataDate, sample }] : [],
       ),

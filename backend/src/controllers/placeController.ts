@@ -2,6 +2,7 @@ import { boxAround } from '@licol/domain/common/mercator';
 import { parseInput } from '@licol/domain/common/validation';
 import type { PathPage } from '@licol/domain/paths/path';
 import {
+  categoryQuery,
   MAX_NEARBY,
   pathsQuery,
   placesQuery,
@@ -39,7 +40,8 @@ export function placeController({ db }: Services) {
 
   return {
     async nearby({ query }, response) {
-      if (query.category === 'paths') response.json(await pathPage(parseInput(pathsQuery, query)));
+      const { category } = parseInput(categoryQuery, query);
+      if (category === 'paths') response.json(await pathPage(parseInput(pathsQuery, query)));
       else response.type('json').send(await placePageJson(parseInput(placesQuery, query)));
     },
     async search({ query }, response) {

@@ -1,4 +1,5 @@
 import { latitude, longitude, optional, text } from '@licol/domain/common/fields';
+import { haversineM } from '@licol/domain/common/geo';
 import { inLanguage } from '@licol/domain/common/language';
 import { readSpreadsheet } from '@licol/domain/common/spreadsheet';
 import { townIn } from '@licol/domain/places/address';
@@ -9,6 +10,8 @@ import { SetupError } from '../config/settings';
 import type { PlaceRecord } from '../models/placeRecords';
 
 const FAULTS_TOLD = 5;
+const SAME_PLACE_WITHIN_M = 500;
+const SPLIT_NUMBER = 'This is a number. Between commas, a decimal comma needs quotation marks.';
 
 const LAYOUT = {
   headings: {
@@ -32,7 +35,7 @@ const rowSchema = z.object({
   name: optional(text(1, 300)),
   lat: latitude,
   lng: longitude,
-  address: optional(text(1, 500)),
+  address: optional(text(1, 500).regex(/^(?!-?\d{1,3}$)/, SPLIT_NUMBER)),
   phone: optional(text(1, 100)),
   town: optional(text(1, 100)),
   equine: optional(
@@ -59,15 +62,26 @@ function recordOf({
 
 /** Reads a CSV list of places. One bad row refuses the whole file. */
 export function readPlaceList(bytes: Uint8Array): PlaceRecord[] {
+  const { rows, endsMidRow } = readSpreadsheet(bytes, LAYOUT);
+  const seen = new Map<string, { line: number; lat: number; lng: number }>();
   const records = [];
   const faults = [];
-  for (const { line, cells, fault } of readSpreadsheet(bytes, LAYOUT).rows) {
+  for (const { line, cells, fault } of rows) {
     const { data, error } = rowSchema.safeParse(cells);
-    const issue = error?.issues[0];
-    if (fault) faults.push(`line ${line}: ${inLanguage(fault, 'en')}`);
-    else if (issue) faults.push(`line ${line}, ${String(issue.path[0])}: ${inLanguage(issue.message, 'en')}`);
-    else records.push(recordOf(data!));
+    const earlier = seen.get(cells.source_id);
+    if (fault) {
+      faults.push(`line ${line}: ${inLanguage(fault, 'en')}`);
+    } else if (error) {
+      const { path, message } = error.issues[0]!;
+      faults.push(`line ${line}, ${String(path[0])}: ${inLanguage(message, 'en')}`);
+    } else if (earlier && haversineM(earlier, data) > SAME_PLACE_WITHIN_M) {
+      faults.push(`line ${line}: Line ${earlier.line} gives this source_id to a place elsewhere.`);
+    } else {
+      seen.set(cells.source_id, { line, lat: data.lat, lng: data.lng });
+      records.push(recordOf(data));
+    }
   }
+  if (endsMidRow) faults.push(`line ${rows.at(-1)!.line}: The file seems cut in the middle of this row.`);
   if (faults.length > FAULTS_TOLD)
     faults.splice(FAULTS_TOLD, Infinity, `(${faults.length} bad rows in all.)`);
   if (faults.length > 0) throw new SetupError(faults.join(' '));

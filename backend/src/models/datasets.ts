@@ -15,6 +15,8 @@ export interface Source {
 export interface Dataset {
   id: number;
   revision: number;
+  /** An earlier import of this name had paths or roads. */
+  hadWays: boolean;
 }
 
 /** One import at a time, each in one transaction. */
@@ -32,7 +34,7 @@ export async function reviseDataset(db: Queryable, { name, fingerprint, credit, 
     `INSERT INTO datasets (name, fingerprint, credit, licence, sample) VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (name) DO UPDATE SET (fingerprint, credit, licence, sample, revision, imported_at)
        = ($2, $3, $4, $5, excluded.revision, now())
-     RETURNING id, revision`,
+     RETURNING id, revision, bounds IS NOT NULL AS "hadWays"`,
     [name, fingerprint, credit, licence, sample],
   );
   return dataset!;
@@ -42,7 +44,7 @@ export const deleteDataset = (db: Queryable, id: number) =>
   rows(db, 'DELETE FROM datasets WHERE id = $1', [id]);
 
 export const listDatasets = (db: Queryable) =>
-  rows<Source & Dataset & { dataDate: string | null; bounds: WorldBox | null }>(
+  rows<Source & { id: number; revision: number; dataDate: string | null; bounds: WorldBox | null }>(
     db,
     `SELECT id, revision, name, fingerprint, credit, licence, sample, data_date AS "dataDate",
        CASE WHEN bounds IS NOT NULL THEN json_build_object(

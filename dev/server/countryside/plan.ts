@@ -84,7 +84,7 @@ export const VILLAGES = [
   village('0.45,0', 'hamlet', 'La Licolière'),
   village('-1,5', 'hamlet', 'Les Alezans'),
   village('3,-8', 'hamlet', 'La Martingale'),
-  village('-7,-1', 'hamlet', 'Le Pas-de-Côté'),
+  village('-7,-1', 'village', 'La Ferté-Sellier'),
   village('7,-6', 'hamlet', 'Les Étriers'),
   village('8,4', 'hamlet', 'La Pommelée'),
   village('5,9', 'hamlet', 'Haute-Avoine'),

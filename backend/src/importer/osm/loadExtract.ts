@@ -68,6 +68,9 @@ export async function loadExtract(
   }
   if (counts['map features'] + places.length === 0)
     throw new SetupError('it holds nothing to show on a map.');
+  // A PBF file that is cut between two blocks reads without an error.
+  if (dataset.hadWays && counts['pieces of path'] + counts['pieces of road'] === 0)
+    throw new SetupError('it seems cut, since it no longer holds any path or road.');
   packer.finish();
 
   onProgress?.('building indexes');

@@ -12,23 +12,40 @@ import { parseFeature, parseRelation } from './osmiumOutput';
 
 /** Files stripped of their dates carry 1970 instead. */
 const FIRST_YEAR_OF_OSM = '2004';
+/** Beyond this, their positions wait on disk, at 16 bytes each. */
+const MAX_NODES_IN_MEMORY = 8_000_000;
 
 interface FileInfo {
   header: { option: { osmosis_replication_timestamp?: string } };
-  data: { objects_ordered: boolean; multiple_versions?: boolean; timestamp?: { last: string } };
+  data: {
+    objects_ordered: boolean;
+    multiple_versions?: boolean;
+    timestamp?: { last: string };
+    count: { nodes: number };
+    minid: { nodes: number };
+  };
 }
+
+/** osmium does not know an ending in capitals. */
+const asInput = (file: string) => [
+  '--input-format',
+  /(pbf|osm(\.gz|\.bz2)?)$/.exec(file.toLowerCase())![0],
+  file,
+];
 
 /** Reads the whole file, which also proves that it is not cut. */
 async function survey(file: string) {
   const routeFilter = `r/route=${[...ROUTE_KINDS.keys()].join(',')}`;
   const [info, relations] = await Promise.all([
-    osmium('fileinfo', '--extended', '--json', '--no-crc', file),
-    osmium('tags-filter', '--omit-referenced', '-f', 'opl,add_metadata=false', file, routeFilter),
+    osmium('fileinfo', '--extended', '--json', '--no-crc', ...asInput(file)),
+    osmium('tags-filter', '--omit-referenced', '-f', 'opl,add_metadata=false', ...asInput(file), routeFilter),
   ]);
   const { header, data } = JSON.parse(info.join('')) as FileInfo;
   const date = header.option.osmosis_replication_timestamp ?? data.timestamp?.last ?? '';
   return {
     isTidy: data.objects_ordered && !data.multiple_versions,
+    // On disk, osmium would write the nodes with negative ids over the others.
+    nodesOnDisk: data.count.nodes > MAX_NODES_IN_MEMORY && data.minid.nodes > 0,
     dataDate: date > FIRST_YEAR_OF_OSM ? date.slice(0, 10) : null,
     routes: [...new Set(relations)].map(parseRelation),
   };
@@ -37,7 +54,7 @@ async function survey(file: string) {
 /** Sorts the file, and keeps one copy of each object. */
 async function tidy(file: string, scratch: string) {
   const [sorted, single] = [path.join(scratch, 'sorted.pbf'), path.join(scratch, 'single.pbf')];
-  await osmium('sort', '--strategy', 'multipass', '--output', sorted, file);
+  await osmium('sort', '--strategy', 'multipass', '--output', sorted, ...asInput(file));
   await osmium('time-filter', '--output', single, sorted);
   return single;
 }
@@ -48,7 +65,7 @@ export async function loadOsmFile(
   file: string,
   onProgress?: (step: string) => void,
 ): Promise<Counts> {
-  const { isTidy, dataDate, routes } = await survey(file);
+  const { isTidy, nodesOnDisk, dataDate, routes } = await survey(file);
   const scratch = await mkdtemp(path.join(tmpdir(), 'licol-import-'));
   const removeScratch = once(() => rm(scratch, { recursive: true }));
   let skipped = 0;
@@ -57,11 +74,14 @@ export async function loadOsmFile(
     const options = [
       ...['--output-format', 'pg', '--verbose'],
       ...['--config', path.join(import.meta.dirname, 'osmiumExport.json')],
-      ...['--index-type', `sparse_file_array,${path.join(scratch, 'nodes')}`],
+      ...[
+        '--index-type',
+        nodesOnDisk ? `sparse_file_array,${path.join(scratch, 'nodes')}` : 'sparse_mem_array',
+      ],
     ];
     const countErrors = (log: string) => (skipped = Number(/Encountered (\d+) errors/.exec(log)?.[1] ?? 0));
     const input = isTidy ? file : await tidy(file, scratch);
-    for await (const lines of osmiumLines(['export', ...options, input], countErrors)) {
+    for await (const lines of osmiumLines(['export', ...options, ...asInput(input)], countErrors)) {
       // osmium now holds its files open. Without their names, a killed import leaves nothing on the disk.
       await removeScratch();
       yield lines.map(parseFeature);
