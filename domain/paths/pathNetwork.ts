@@ -95,6 +95,8 @@ export function createPathNetwork() {
   return {
     add: (piece: Piece) => void endsOf.set(piece.id, [addEnd(piece, true), addEnd(piece, false)]),
 
+    joinedTo: ({ id }: Piece) => endsOf.get(id)!.flatMap((end) => continuationOf(end)?.piece ?? []),
+
     /** Each chain that holds one of these pieces, once. */
     chainsThrough(pieces: readonly Piece[]): Chain[] {
       const chained = new Set<Piece>();

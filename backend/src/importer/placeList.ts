@@ -11,7 +11,6 @@ import type { PlaceRecord } from '../models/placeRecords';
 
 const FAULTS_TOLD = 5;
 const SAME_PLACE_WITHIN_M = 500;
-const SPLIT_NUMBER = 'This is a number. Between commas, a decimal comma needs quotation marks.';
 
 const LAYOUT = {
   headings: {
@@ -35,7 +34,7 @@ const rowSchema = z.object({
   name: optional(text(1, 300)),
   lat: latitude,
   lng: longitude,
-  address: optional(text(1, 500).regex(/^(?!-?\d{1,3}$)/, SPLIT_NUMBER)),
+  address: optional(text(1, 500)),
   phone: optional(text(1, 100)),
   town: optional(text(1, 100)),
   equine: optional(
@@ -54,6 +53,8 @@ function recordOf({
   return {
     ...place,
     sourceId,
+    // A house number alone leads nowhere.
+    address: /^\d{1,3}$/.test(place.address ?? '') ? null : place.address,
     categories: category === 'stable' && isRidingSchool(tags) ? [category, 'instructor'] : [category],
     town: town ?? (place.address && townIn(place.address)),
     equine: category !== 'vet' || (equine ?? hasEquineEvidence(tags)),
@@ -71,6 +72,8 @@ export function readPlaceList(bytes: Uint8Array): PlaceRecord[] {
     const earlier = seen.get(cells.source_id);
     if (fault) {
       faults.push(`line ${line}: ${inLanguage(fault, 'en')}`);
+    } else if ([cells.lat, cells.lng, cells.address].every((cell) => /^-?\d+$/.test(cell))) {
+      faults.push(`line ${line}: Between commas, a number with a decimal comma needs quotation marks.`);
     } else if (error) {
       const { path, message } = error.issues[0]!;
       faults.push(`line ${line}, ${String(path[0])}: ${inLanguage(message, 'en')}`);

@@ -4,7 +4,7 @@ import { describePath } from '@licol/domain/paths/describePath';
 import { locatePath, matchesPathFilter, type NearbyPath, type Path } from '@licol/domain/paths/path';
 import { createPathNetwork, type Chain, type Piece } from '@licol/domain/paths/pathNetwork';
 import type { PathsQuery } from '@licol/domain/places/queries';
-import { clamp } from 'es-toolkit';
+import { clamp, uniq } from 'es-toolkit';
 import type { Queryable } from '../config/db';
 import { pathWaysIn, type DatedWay } from '../models/ways';
 import { positionsOf } from '../utils/shapes';
@@ -22,10 +22,7 @@ function toPiece({ line: shape, obstacles, ...way }: DatedWay): Piece {
   return { ...way, line, lengthM: lineLengthM(line), obstacles: located };
 }
 
-function tipsOf(chain: Chain): Position[] {
-  const [first, last] = [chain[0]!, chain.at(-1)!];
-  return [first.piece.line.at(first.reversed ? -1 : 0)!, last.piece.line.at(last.reversed ? 0 : -1)!];
-}
+const endsOf = ({ line }: Piece) => [line[0]!, line.at(-1)!];
 
 function isInside(position: Position, { minX, minY, maxX, maxY }: WorldBox): boolean {
   const { x, y } = toWorld(toLatLng(position));
@@ -37,44 +34,36 @@ const isWorthListing = (path: Path) => path.name !== null || path.lengthM >= SHO
 /** Returns a function that gives the whole paths within a distance, and remembers what it has read. */
 function createExplorer(db: Queryable, query: PathsQuery) {
   const network = createPathNetwork();
-  const known = new Map<number, { piece: Piece; distanceM: number }>();
-  const exploredTips = new Set<Position>();
+  const knownIds = new Set<number>();
+  const distances = new Map<Piece, number>();
+  /** The pieces at whose ends every other way is known, so that how they join is certain. */
+  const settled = new Set<Piece>();
   let searched: WorldBox | null = null;
 
   async function read(boxes: WorldBox[]) {
     for (const way of await pathWaysIn(db, boxes, searched)) {
-      if (known.has(way.id)) continue;
+      if (knownIds.has(way.id)) continue;
       const piece = toPiece(way);
-      known.set(way.id, { piece, distanceM: nearestOnLine(query, piece.line).distanceM });
+      knownIds.add(way.id);
+      distances.set(piece, Math.round(nearestOnLine(query, piece.line).distanceM));
       network.add(piece);
     }
   }
 
   return async function chainsWithin(reachM: number): Promise<Chain[]> {
-    const box = boxAround(query, reachM + JUNCTION_RADIUS_M);
-    await read([box]);
-    searched = box;
-    const inner = boxAround(query, reachM);
-    const near = [...known.values()]
-      .filter(({ distanceM }) => Math.round(distanceM) <= reachM)
-      .map(({ piece }) => piece);
-    const whole = [];
-    let chains = network.chainsThrough(near);
-    for (let step = 0; step < MAX_WAYS_BEYOND && chains.length > 0; step++) {
-      const unexplored = [];
-      const unfinished = [];
-      for (const chain of chains) {
-        const tips = tipsOf(chain).filter((tip) => !exploredTips.has(tip) && !isInside(tip, inner));
-        if (tips.length === 0) whole.push(chain);
-        else unfinished.push(chain[0]!.piece);
-        unexplored.push(...tips);
-      }
-      for (const tip of unexplored) exploredTips.add(tip);
-      if (unexplored.length > 0)
-        await read(unexplored.map((tip) => boxAround(toLatLng(tip), JUNCTION_RADIUS_M)));
-      chains = network.chainsThrough(unfinished);
+    const [inner, outer] = [boxAround(query, reachM), boxAround(query, reachM + JUNCTION_RADIUS_M)];
+    await read([outer]);
+    searched = outer;
+    const near = [...distances.keys()].filter((piece) => distances.get(piece)! <= reachM);
+
+    let unsettled = near.filter((piece) => !settled.has(piece));
+    for (let step = 0; step < MAX_WAYS_BEYOND && unsettled.length > 0; step++) {
+      const beyond = unsettled.flatMap(endsOf).filter((end) => !isInside(end, inner));
+      if (beyond.length > 0) await read(beyond.map((end) => boxAround(toLatLng(end), JUNCTION_RADIUS_M)));
+      for (const piece of unsettled) settled.add(piece);
+      unsettled = uniq(unsettled.flatMap(network.joinedTo)).filter((piece) => !settled.has(piece));
     }
-    return [...whole, ...chains];
+    return network.chainsThrough(near);
   };
 }
 

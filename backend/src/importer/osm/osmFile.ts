@@ -26,19 +26,12 @@ interface FileInfo {
   };
 }
 
-/** osmium does not know an ending in capitals. */
-const asInput = (file: string) => [
-  '--input-format',
-  /(pbf|osm(\.gz|\.bz2)?)$/.exec(file.toLowerCase())![0],
-  file,
-];
-
 /** Reads the whole file, which also proves that it is not cut. */
 async function survey(file: string) {
   const routeFilter = `r/route=${[...ROUTE_KINDS.keys()].join(',')}`;
   const [info, relations] = await Promise.all([
-    osmium('fileinfo', '--extended', '--json', '--no-crc', ...asInput(file)),
-    osmium('tags-filter', '--omit-referenced', '-f', 'opl,add_metadata=false', ...asInput(file), routeFilter),
+    osmium('fileinfo', '--extended', '--json', '--no-crc', file),
+    osmium('tags-filter', '--omit-referenced', '-f', 'opl,add_metadata=false', file, routeFilter),
   ]);
   const { header, data } = JSON.parse(info.join('')) as FileInfo;
   const date = header.option.osmosis_replication_timestamp ?? data.timestamp?.last ?? '';
@@ -54,7 +47,7 @@ async function survey(file: string) {
 /** Sorts the file, and keeps one copy of each object. */
 async function tidy(file: string, scratch: string) {
   const [sorted, single] = [path.join(scratch, 'sorted.pbf'), path.join(scratch, 'single.pbf')];
-  await osmium('sort', '--strategy', 'multipass', '--output', sorted, ...asInput(file));
+  await osmium('sort', '--strategy', 'multipass', '--output', sorted, file);
   await osmium('time-filter', '--output', single, sorted);
   return single;
 }
@@ -81,7 +74,7 @@ export async function loadOsmFile(
     ];
     const countErrors = (log: string) => (skipped = Number(/Encountered (\d+) errors/.exec(log)?.[1] ?? 0));
     const input = isTidy ? file : await tidy(file, scratch);
-    for await (const lines of osmiumLines(['export', ...options, ...asInput(input)], countErrors)) {
+    for await (const lines of osmiumLines(['export', ...options, input], countErrors)) {
       // osmium now holds its files open. Without their names, a killed import leaves nothing on the disk.
       await removeScratch();
       yield lines.map(parseFeature);
