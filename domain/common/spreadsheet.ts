@@ -1,10 +1,12 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, uniq } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { bilingual } from './language';
 import { fold } from './text';
 import { InvalidInput } from './validation';
 
 const SEPARATORS = [',', ';', '\t', '|'];
+/** Excel saves every row of a column that was formatted to its end. */
+const MAX_EMPTY_ROWS = 2 ** 20;
 const HEADER_SEARCH = { rows: 50, characters: 50_000 };
 
 export interface SheetLayout<Column extends string> {
@@ -35,6 +37,8 @@ const TOO_MANY_CELLS = bilingual(
   'This row has more cells than there are headings.',
   'Cette ligne a plus de cellules qu’il n’y a d’en-têtes.',
 );
+const tooLong = (maxRows: number) =>
+  new InvalidInput(bilingual(`This file has more than ${maxRows} rows. Split it.`, `Ce fichier dépasse ${maxRows} lignes. Scindez-le.`));
 
 const isFilled = (cell: string) => cell.trim() !== '';
 /** "Coût (€)" is the heading "cout". */
@@ -69,7 +73,7 @@ function findHeader<Column extends string>(text: string, { headings, required }:
 
   const missing = required.filter((column) => !header?.found.some(({ name }) => name === column));
   if (!header || missing.length > 0) {
-    const names = missing.map((column) => headings[column].slice(0, 2).join(' / ')).join(', ');
+    const names = missing.map((column) => uniq(headings[column].slice(0, 2)).join(' / ')).join(', ');
     throw new InvalidInput(
       bilingual(`Missing column headings: ${names}.`, `En-têtes de colonne manquants : ${names}.`),
     );
@@ -96,6 +100,7 @@ export function readSpreadsheet<Column extends string>(bytes: Uint8Array, layout
     delimiter: header.delimiter,
     newline: '\n',
     step({ data, errors }) {
+      if (line - rows.length > MAX_EMPTY_ROWS) throw tooLong(layout.maxRows);
       lastWidth = data.length;
       if (line++ <= header.row || !data.some(isFilled)) return;
       if (header.found.every(({ at }) => data[at] === header.cells[at])) return;
@@ -103,14 +108,7 @@ export function readSpreadsheet<Column extends string>(bytes: Uint8Array, layout
       for (const { name, at } of header.columns) cells[name] = at < 0 ? '' : (data[at]?.trim() ?? '');
       const spills = data.slice(header.cells.length).some(isFilled);
       rows.push({ line, cells, fault: errors.length > 0 ? BAD_QUOTES : spills ? TOO_MANY_CELLS : undefined });
-      if (rows.length > layout.maxRows) {
-        throw new InvalidInput(
-          bilingual(
-            `This file has more than ${layout.maxRows} rows. Split it.`,
-            `Ce fichier dépasse ${layout.maxRows} lignes. Scindez-le.`,
-          ),
-        );
-      }
+      if (rows.length > layout.maxRows) throw tooLong(layout.maxRows);
     },
   });
 

@@ -1,6 +1,6 @@
 import { compact, uniq } from 'es-toolkit/array';
 import ICAL from 'ical.js';
-import type { CareType } from '../care/careEvent';
+import { leadsOf, type CareType } from '../care/careEvent';
 import { groupVisits } from '../care/visit';
 import { toInstant } from '../common/time';
 import { namesIn, type Yard } from './yard';
@@ -20,13 +20,11 @@ export function careCalendar(yard: Yard, labelOf: (type: CareType) => string, no
     ({ lead, events }) => {
       const summary = `${labelOf(lead.type)} · ${events.map(names.horse).sort().join(', ')}`;
       const details = uniq(compact([names.practitioner(lead), ...events.map(({ notes }) => notes)]));
-      const alarms = uniq([lead.reminderMinutes, ...lead.extraReminderMinutes])
-        .filter((minutes) => minutes !== null)
-        .map((minutes) => [
-          'valarm',
-          [text('action', 'DISPLAY'), text('description', summary), duration('trigger', `-PT${minutes}M`)],
-          [],
-        ]);
+      const alarms = uniq(leadsOf(lead)).map((minutes) => [
+        'valarm',
+        [text('action', 'DISPLAY'), text('description', summary), duration('trigger', `-PT${minutes}M`)],
+        [],
+      ]);
       const properties = [
         text('uid', lead.id),
         time('dtstamp', toInstant(now)),

@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { bilingual, inLanguage, type Language } from '../common/language';
 import { fold } from '../common/text';
-import { momentAt, toInstant, type Day } from '../common/time';
+import { toInstant, type Day } from '../common/time';
 import { InvalidInput, REQUIRED } from '../common/validation';
 import { careEventSchema } from '../care/careEvent';
 import {
@@ -18,15 +18,17 @@ import {
   type Words,
 } from './careSheet';
 import { readTime, type DateOrder, type TypedDate } from './typedDate';
+import { wallClock } from './wallClock';
 
 const TYPES = meaningsOf(TYPE_WORDS);
 const STATUSES = meaningsOf(STATUS_WORDS);
 const DISEASES = meaningsOf(DISEASE_WORDS);
 const DISEASE = new RegExp(`\\b(?:${[...DISEASES.keys()].join('|')})\\b`, 'g');
+const UTC_OFFSET = /^UTC(?:[+-][01]?\d(?::[0-5]\d)?)?$/i;
 /** Care with no time stays on its day in the zones around. */
 const MIDDAY = '12:00';
-/** How an accounting format shows nothing. */
-const NO_AMOUNT = /^[\s€$£–—-]*$/;
+/** How people, and accounting formats, show no cost. */
+const NO_AMOUNT = /^(?:[\s€$£/–—-]*|n\/?[ac])$/i;
 
 const inBoth = (say: (language: Language) => string) => bilingual(say('en'), say('fr'));
 
@@ -41,8 +43,8 @@ const REASONS = {
   status: oneOf(STATUS_WORDS),
   diseases: oneOf(DISEASE_WORDS),
   date: bilingual(
-    'Write a real date with its day, month and year, such as 2026-03-25.',
-    'Écrivez une date réelle avec son jour, son mois et son année, comme 25/03/2026.',
+    'Write a real date with its day, month and year, such as 2026-03-25, or give the column a date format.',
+    'Écrivez une date réelle avec son jour, son mois et son année, comme 25/03/2026, ou mettez la colonne au format date.',
   ),
   dateOrder: bilingual(
     'The file has both day-first and month-first dates, so this one could be either.',
@@ -50,8 +52,8 @@ const REASONS = {
   ),
   time: bilingual('Write a time such as 14:30.', 'Écrivez une heure comme 14:30.'),
   zone: bilingual(
-    'Write a zone such as UTC+1 or Europe/Paris.',
-    'Écrivez un fuseau comme UTC+1 ou Europe/Paris.',
+    'Write a zone such as UTC+1.',
+    'Écrivez un fuseau comme UTC+1.',
   ),
 };
 
@@ -88,7 +90,6 @@ interface Reading {
 export function careRowReader({ today, zone, order, dateOf }: Reading) {
   const split = memoize(splitDiseases);
   const statusOf = memoize((typed: string) => STATUSES.get(fold(typed)));
-  const momentOf = memoize((when: Parameters<typeof momentAt>) => momentAt(...when), { getCacheKey: String });
 
   return (cells: CareCells) => {
     function refuse(column: CareColumn, reason: string): never {
@@ -97,16 +98,15 @@ export function careRowReader({ today, zone, order, dateOf }: Reading) {
 
     const named = split(cells.type);
     const listed = split(cells.diseases);
-    const isOnlyDiseases = !named.rest && named.diseases.length > 0;
-    const type = isOnlyDiseases ? 'vaccination' : (TYPES.get(named.rest) ?? refuse('type', REASONS.type));
+    const type = TYPES.get(named.rest) ?? refuse('type', REASONS.type);
     if (listed.rest) refuse('diseases', REASONS.diseases);
 
     const date = dateOf(cells.date) ?? refuse('date', REASONS.date);
     const days = uniq([date['day-first'], date['month-first']]).filter((each) => each !== undefined);
     const day = days.length === 1 ? days[0]! : date[order ?? refuse('date', REASONS.dateOrder)]!;
     const clock = cells.time ? (readTime(cells.time) ?? refuse('time', REASONS.time)) : date;
-    const moment = momentOf([day, clock.time ?? MIDDAY, clock.zone ?? (cells.zone || zone)]);
-    if (Number.isNaN(moment)) refuse('zone', REASONS.zone);
+    if (cells.zone && !UTC_OFFSET.test(cells.zone)) refuse('zone', REASONS.zone);
+    const moment = wallClock(clock.zone ?? (cells.zone || zone)).momentAt(day, clock.time ?? MIDDAY);
 
     const usualStatus = day > today ? 'planned' : 'done';
     const { data, error } = rowSchema.safeParse({

@@ -5,7 +5,7 @@ import { fold } from '../common/text';
 /** The English and French words that an export writes, then the others that an import also takes. */
 export type Words<Value extends string> = Record<Value, readonly [en: string, fr: string, ...string[]]>;
 
-export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 50_000;
 
 export const HEADINGS = {
@@ -72,7 +72,16 @@ export const TYPE_WORDS: Words<CareType> = {
   ],
   osteopath: ['Osteopath', 'Ostéopathe', 'ostéo', 'osteopathy', 'ostéopathie'],
   dentist: ['Dentist', 'Dentiste', 'dentiste équin', 'dentisterie', 'dents', 'dental', 'teeth'],
-  vaccination: ['Vaccination', 'Vaccination', 'vaccin', 'vaccins', 'vaccine', 'rappel vaccin', 'booster'],
+  vaccination: [
+    'Vaccination',
+    'Vaccination',
+    'vaccin',
+    'vaccins',
+    'vaccine',
+    'rappel',
+    'rappel vaccin',
+    'booster',
+  ],
   deworming: [
     'Worming',
     'Vermifuge',

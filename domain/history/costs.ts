@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit/math';
 import type { CareEvent, CareType } from '../care/careEvent';
 import { toCents } from '../common/money';
+import { toInstant } from '../common/time';
 import { wallClock } from './wallClock';
 
 const add = <Key>(totals: Map<Key, number>, key: Key, cents: number) =>
@@ -31,6 +32,13 @@ export function costsOf(events: readonly CareEvent[], year: string, zone: string
     add(byKind, type, cents);
   }
   return { total: byYear.get(year) ?? 0, byYear, byMonth, byHorse, byKind, unpriced };
+}
+
+export function latestYearWithCosts(events: readonly CareEvent[], zone: string) {
+  let latest = toInstant(0);
+  for (const { status, cost, scheduledAt } of events)
+    if (status === 'done' && cost && scheduledAt > latest) latest = scheduledAt;
+  return wallClock(zone).month(latest).slice(0, 4);
 }
 
 export type Costs = ReturnType<typeof costsOf>;

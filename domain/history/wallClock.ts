@@ -1,18 +1,23 @@
 import { memoize } from 'es-toolkit/function';
 import { FixedOffsetZone, Info } from 'luxon';
-import { DAY, MINUTE, toInstant } from '../common/time';
+import { DAY, MINUTE, momentAt, toInstant, type Day } from '../common/time';
 
-const FORTNIGHT = 14 * DAY;
+/** No zone changes its clocks twice within the longest of these. */
+const SPANS = [14 * DAY, DAY];
 
-/** Reads a zone's clocks for thousands of instants. Asking Intl is slow, so it is asked once a fortnight. */
+/** A zone's clocks, for thousands of instants. Asking Intl is slow, so it is asked only at the ends of a span. */
 export const wallClock = memoize((zoneName: string) => {
   const zone = Info.normalizeZone(zoneName);
-  const offsetOfFortnight = memoize((fortnight: number) => zone.offset(fortnight * FORTNIGHT));
+  const offsetOnDay = memoize((days: number) => zone.offset(days * DAY));
+  const nameOf = memoize((offset: number) => FixedOffsetZone.instance(offset).name);
 
   function offsetAt(moment: number) {
-    const fortnight = Math.floor(moment / FORTNIGHT);
-    const offset = offsetOfFortnight(fortnight);
-    return offset === offsetOfFortnight(fortnight + 1) ? offset : zone.offset(moment);
+    for (const span of SPANS) {
+      const start = Math.floor(moment / span) * span;
+      const offset = offsetOnDay(start / DAY);
+      if (offset === offsetOnDay((start + span) / DAY)) return offset;
+    }
+    return zone.offset(moment);
   }
 
   function read(instant: string) {
@@ -23,8 +28,13 @@ export const wallClock = memoize((zoneName: string) => {
 
   return {
     read,
+    momentAt(day: Day, time: string) {
+      const shown = Date.parse(`${day}T${time}:00Z`);
+      const offset = offsetAt(shown - DAY);
+      return offset === offsetAt(shown + DAY) ? shown - offset * MINUTE : momentAt(day, time, zoneName);
+    },
     /** As in "UTC+2". */
-    offsetName: (instant: string) => FixedOffsetZone.instance(offsetAt(Date.parse(instant))).name,
+    offsetName: (instant: string) => nameOf(offsetAt(Date.parse(instant))),
     /** `YYYY-MM` */
     month(instant: string) {
       const date = instant.slice(8, 10);

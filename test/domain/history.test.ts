@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { afterEach, expect, test, vi } from 'vitest';
 import { fold } from '../../domain/common/text';
+import { momentAt } from '../../domain/common/time';
 import { axisTicks } from '../../domain/history/axis';
 import { careCalendar } from '../../domain/history/careCalendar';
 import { costsOf } from '../../domain/history/costs';
@@ -52,6 +53,7 @@ test('the quick wall clock agrees with the slow one', () => {
       const slow = DateTime.fromMillis(minutes * 60_000, { zone });
       const instant = slow.toUTC().toISO();
       expect(wallClock(zone).read(instant)).toEqual({ day: slow.toISODate(), time: slow.toFormat('HH:mm') });
+      expect(wallClock(zone).momentAt(slow.toISODate(), '02:30')).toBe(momentAt(slow.toISODate(), '02:30', zone));
       expect(wallClock(zone).month(instant)).toBe(slow.toFormat('yyyy-MM'));
     }),
     { numRuns: 1000 },

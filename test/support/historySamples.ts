@@ -38,7 +38,7 @@ export async function addSampleHistory(rider) {
   const shoeings = ['01-12', '02-24', '04-08', '05-20', '07-01', '08-12', '09-23', '11-04'];
   const done = [
     ...shoeings.map((day) => `Comète;farrier;2026-${day};Paul Exemple;92;`),
-    'Comète;flu + tetanus;2026-03-14;Dr Hélène Exemple;78,40;;Vaccin exemple;A412B01',
+    'Comète;flu + tetanus vaccine;2026-03-14;Dr Hélène Exemple;78,40;;Vaccin exemple;A412B01',
     'Comète;vet;2026-10-18;Dr Hélène Exemple;264,90;Abcès à l’antérieur gauche, <b>œdème</b> jusqu’au boulet',
     'Comète;worming;2026-11-10;;18,50;;Pâte exemple',
     'Comète;dentist;2025-09-02;;85;',

@@ -2,7 +2,8 @@ import type { ImportedEvent } from '@licol/domain/history/careImport';
 import type { Entry } from '@licol/domain/history/timeline';
 import { memo } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { dotted, type Wording } from '../../utils/history/wording';
+import { dotted } from '../../utils/dotted';
+import type { Wording } from '../../utils/history/wording';
 import { KIND_ICONS, MEASUREMENT_ICONS } from './icons';
 import { RecordCard, type RecordLook } from './RecordCard';
 

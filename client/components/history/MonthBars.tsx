@@ -33,7 +33,7 @@ export function MonthBars({ byMonth }: { byMonth: ReadonlyMap<string, number> })
                 y={yOf(0) - height}
                 width={slot * BAR_SHARE}
                 height={height}
-                rx={4}
+                rx={2.5}
                 fill={month === dearestMonth ? colors.brand : colors.ink}
                 stroke={colors.ink}
                 strokeWidth={1.5}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useWording } from '../../hooks/history/useWording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRecord } from '../../hooks/useRecords';
-import { dotted } from '../../utils/history/wording';
+import { dotted } from '../../utils/dotted';
 import { Card, Icon, MediaImage, Text } from '../kit';
 
 export function PaperThumbnail({ paper: { format, mediaId } }: { paper: Paper }) {

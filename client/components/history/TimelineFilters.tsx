@@ -2,7 +2,7 @@ import { ENTRY_KINDS, type Entry, type TimelineFilter } from '@licol/domain/hist
 import { compact, uniq } from 'es-toolkit/array';
 import { memo } from 'react';
 import { useWording } from '../../hooks/history/useWording';
-import { useYard } from '../../hooks/history/useYard';
+import { useCareLog } from '../../hooks/history/useCareLog';
 import { ChoiceChips, type Option } from '../kit';
 import { KIND_ICONS } from './icons';
 
@@ -16,7 +16,7 @@ interface Props {
 
 export const TimelineFilters = memo(function TimelineFilters({ entries, filter, onChange, expanded }: Props) {
   const { t, kind, period } = useWording();
-  const { horses } = useYard();
+  const { horses } = useCareLog();
   const periods = () =>
     compact(
       uniq([filter.period?.includes('-') && filter.period, ...entries.map(({ month }) => month.slice(0, 4))]),

@@ -8,7 +8,7 @@ import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
 import { useStores } from '../useStores';
 import { useWording } from './useWording';
-import { useYard } from './useYard';
+import { useCareLog } from './useCareLog';
 
 // Android labels a CSV file by where it came from.
 const CSV_TYPES = [
@@ -24,7 +24,7 @@ export function useCareImport() {
   const navigation = useAppNavigation();
   const { records, devices, outbox } = useStores();
   const { done } = useFeedback();
-  const yard = useYard();
+  const yard = useCareLog();
   const [file, setFile] = useState<{ name: string; sheet: CareSheet; now: number; dateOrder?: DateOrder }>();
 
   const plan = useMemo(

@@ -8,7 +8,7 @@ import { stableSheet } from '../../utils/history/stableSheet';
 import { useToday } from '../useNow';
 import { useStores, useUser } from '../useStores';
 import { useWording } from './useWording';
-import { useYard } from './useYard';
+import { useCareLog } from './useCareLog';
 
 export type Output = 'print' | 'sharePdf';
 
@@ -16,7 +16,7 @@ export type Output = 'print' | 'sharePdf';
 export function useExports(horseId?: string) {
   const stores = useStores();
   const { sharing, clock } = stores.devices;
-  const yard = useYard(horseId);
+  const yard = useCareLog(horseId);
   const today = useToday();
   const author = { ...useWording(), today, owner: useUser()?.displayName ?? '' };
   const { t, format } = author;

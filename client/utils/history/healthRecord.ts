@@ -3,7 +3,7 @@ import { compact, partition } from 'es-toolkit/array';
 import type { HorseFile } from '../../stores/history/horseFile';
 import { horsePage } from './horsePage';
 import { paragraph, section, table, withDetail, type Author } from './page';
-import { dotted } from './wording';
+import { dotted } from '../dotted';
 
 const READINGS_OF_EACH_KIND = 6;
 

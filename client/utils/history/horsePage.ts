@@ -3,7 +3,7 @@ import { seriesOf } from '@licol/domain/history/measurement';
 import type { HorseFile } from '../../stores/history/horseFile';
 import { markup, type Content } from './html';
 import { facts, page, paragraph, withDetail, type Author } from './page';
-import { dotted } from './wording';
+import { dotted } from '../dotted';
 
 /** A document that opens with who the horse is and what it must not be given. */
 export function horsePage(

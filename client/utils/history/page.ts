@@ -1,7 +1,7 @@
 import type { Day } from '@licol/domain/common/time';
 import type { history } from '../../locales/en/history';
 import { markup, type Content } from './html';
-import { PRINT_STYLE } from './printStyle';
+import { printStyle } from './printStyle';
 import type { Wording } from './wording';
 
 export interface Author extends Wording {
@@ -19,11 +19,12 @@ interface Frame {
 
 export function page({ t, format, owner, today }: Author, frame: Frame, ...body: Content[]): string {
   const { label, title, subtitle, photo, footnote } = frame;
+  const fullTitle = `${title} · ${label}`;
   return markup`<!doctype html>
 <html lang="${format.language}">
 <head>
   <meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-  <title>${title} · ${label}</title><style>${{ markup: PRINT_STYLE }}</style>
+  <title>${fullTitle}</title><style>${{ markup: printStyle(fullTitle) }}</style>
 </head>
 <body>
   <header>

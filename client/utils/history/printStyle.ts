@@ -1,14 +1,18 @@
 import { colors } from '../../constants/tokens';
 import { PAGE } from '../../device/sharing';
 
-export const PRINT_STYLE = `
+const cssText = (text: string) =>
+  `"${[...text].map((each) => `\\${each.codePointAt(0)!.toString(16)}`).join('')}"`;
+
+export const printStyle = (runningTitle: string) => `
 @page {
   size: A4; margin: ${PAGE.margin}pt;
+  @bottom-left { content: ${cssText(runningTitle)}; font: 8pt sans-serif; color: ${colors.subtle}; }
   @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: ${colors.subtle}; }
 }
 @media screen { html { max-width: ${PAGE.width}pt; margin: auto; padding: ${PAGE.margin}pt; } }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { font: 9.5pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${colors.ink}; overflow-wrap: break-word; }
+body { padding: 0 1pt; font: 9.5pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${colors.ink}; overflow-wrap: break-word; }
 header { display: flex; align-items: center; gap: 14pt; padding-bottom: 12pt; border-bottom: 3pt solid ${colors.brand}; }
 header div { flex: 1; min-width: 0; }
 header img { width: 68pt; height: 68pt; border-radius: 20pt; object-fit: cover; }
@@ -19,15 +23,16 @@ h2 { margin: 16pt 0 5pt; font-size: 12.5pt; font-weight: 900; break-after: avoid
 .label, dt, th { font-size: 7pt; font-weight: 800; letter-spacing: 0.7pt; text-transform: uppercase; color: ${colors.subtle}; }
 header .label { font-size: 9pt; letter-spacing: 1.4pt; }
 small { display: block; font-size: 8.5pt; font-weight: 400; color: ${colors.subtle}; }
-dl { display: grid; grid-template-columns: repeat(4, minmax(0, 1fr)); gap: 8pt 12pt; margin-top: 12pt; }
+dl { display: flex; flex-wrap: wrap; gap: 8pt 20pt; margin-top: 12pt; }
 dd { font-size: 10.5pt; font-weight: 700; }
-.contacts dl { grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 8pt; margin: 0; }
-.contacts dl div { padding: 8pt 10pt; border: 0.75pt solid ${colors.skeleton}; border-radius: 10pt; }
+.contacts dl { gap: 8pt; margin: 0; }
+.contacts dl div { flex: 1; min-width: 0; padding: 8pt 10pt; border: 0.75pt solid ${colors.skeleton}; border-radius: 10pt; }
 .contacts dd { font-size: 13pt; font-weight: 900; }
 .blank { display: block; height: 18pt; border-bottom: 0.75pt dotted ${colors.faint}; }
 .alert { margin-top: 12pt; padding: 8pt 12pt; border: 1pt solid ${colors.danger}; border-radius: 10pt; background: ${colors['danger-tint']}; font-weight: 700; break-inside: avoid; }
 .alert .label { color: ${colors.danger}; }
 .text { font-size: 10.5pt; }
+.columns { columns: 2; column-gap: 20pt; }
 .text, td { white-space: pre-line; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 4.5pt 6pt; text-align: left; vertical-align: top; }

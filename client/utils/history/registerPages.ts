@@ -1,7 +1,7 @@
 import { withdrawalEnd, type Treatment } from '@licol/domain/health/treatment';
 import { registerOf, type RegisterSources } from '@licol/domain/history/register';
 import { page, paragraph, section, table, withDetail, type Author } from './page';
-import { dotted } from './wording';
+import { dotted } from '../dotted';
 
 export function registerPages(sources: RegisterSources, year: string, author: Author) {
   const { t, format } = author;

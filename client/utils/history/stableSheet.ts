@@ -3,10 +3,17 @@ import type { HorseFile } from '../../stores/history/horseFile';
 import { horsePage } from './horsePage';
 import { markup } from './html';
 import { facts, paragraph, section, table, withDetail, type Author } from './page';
-import { dotted } from './wording';
+import { dotted } from '../dotted';
 
 const VISITS_SHOWN = 3;
+const LINES_IN_A_COLUMN = 8;
 const LINE_TO_FILL = markup`<span class="blank"></span>`;
+
+function instructions(text: string | null | undefined) {
+  if (!text) return Array.from({ length: LINES_IN_A_COLUMN }, () => LINE_TO_FILL);
+  const isLongList = text.split('\n').length > LINES_IN_A_COLUMN;
+  return markup`<div class="${isLongList && 'columns'}">${paragraph(text)}</div>`;
+}
 
 /** One page for the stable door: who to call, what to give and who is coming. */
 export function stableSheet(file: HorseFile, author: Author) {
@@ -40,7 +47,7 @@ export function stableSheet(file: HorseFile, author: Author) {
     author,
     section(t('stableSheet.contacts'), markup`<div class="contacts">${contacts}</div>`),
     section(t('stableSheet.medicines'), medicines || paragraph(t('stableSheet.noMedicine'))),
-    section(t('stableSheet.instructions'), paragraph(sheet?.instructions) ?? Array(6).fill(LINE_TO_FILL)),
+    section(t('stableSheet.instructions'), instructions(sheet?.instructions)),
     section(t('stableSheet.visits'), visits),
   );
 }

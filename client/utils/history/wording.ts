@@ -13,8 +13,6 @@ import type { Format } from '../format';
 
 export type Wording = ReturnType<typeof createWording>;
 
-export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
-
 /** How records are put into words, the same on screen and on paper. */
 export function createWording(i18n: I18n, format: Format, names: Names) {
   const t = i18n.getFixedT(format.language, ['history', 'care', 'health', 'common']);

@@ -8,7 +8,7 @@ import { RecordCard } from '../../../components/history/RecordCard';
 import { Badge, Button, Card, List, Notice, Screen, Text } from '../../../components/kit';
 import { useCareImport } from '../../../hooks/history/useCareImport';
 import { useWording } from '../../../hooks/history/useWording';
-import { dotted } from '../../../utils/history/wording';
+import { dotted } from '../../../utils/dotted';
 
 const LINES_NAMED = 12;
 

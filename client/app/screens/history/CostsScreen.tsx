@@ -1,4 +1,4 @@
-import { costsOf } from '@licol/domain/history/costs';
+import { costsOf, latestYearWithCosts } from '@licol/domain/history/costs';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { CostBreakdown } from '../../../components/history/CostBreakdown';
@@ -6,14 +6,18 @@ import { MonthBars } from '../../../components/history/MonthBars';
 import { YearStepper } from '../../../components/history/YearStepper';
 import { Card, EmptyState, Figure, Screen, Text } from '../../../components/kit';
 import { useWording } from '../../../hooks/history/useWording';
-import { useYard } from '../../../hooks/history/useYard';
+import { useCareLog } from '../../../hooks/history/useCareLog';
 import { useToday } from '../../../hooks/useNow';
 
 export function CostsScreen({ horseId, year: openedYear }: { horseId?: string; year?: string }) {
   const { t, format, cents, horse } = useWording();
   const today = useToday();
-  const [year, setYear] = useState(openedYear ?? today.slice(0, 4));
-  const { careEvents } = useYard(horseId);
+  const { careEvents } = useCareLog(horseId);
+  const [chosenYear, setYear] = useState(openedYear);
+  const year = useMemo(
+    () => chosenYear ?? latestYearWithCosts(careEvents, format.zone),
+    [chosenYear, careEvents, format.zone],
+  );
   const costs = useMemo(() => costsOf(careEvents, year, format.zone), [careEvents, year, format.zone]);
   const monthsSoFar = today.startsWith(year) ? Number(today.slice(5, 7)) : 12;
 

@@ -8,7 +8,6 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
-import { dotted } from '../../../utils/history/wording';
 
 export function ExportScreen({ horseId }: { horseId?: string }) {
   const { t } = useWording();
@@ -20,7 +19,7 @@ export function ExportScreen({ horseId }: { horseId?: string }) {
 
   if (horseId && !horse) return <GoneScreen title={t('export.title')} />;
   return (
-    <Screen title={horse ? dotted(t('export.title'), horse.name) : t('export.yardTitle')}>
+    <Screen title={horse?.name ?? t('export.yardTitle')}>
       <Section title={t('export.documents')}>
         {horse && (
           <>

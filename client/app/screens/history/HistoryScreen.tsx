@@ -6,7 +6,7 @@ import { EmptyState, IconButton, List, Screen, Section, Text, TextField } from '
 import { useTimeline } from '../../../hooks/history/useTimeline';
 import { useWording } from '../../../hooks/history/useWording';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { dotted } from '../../../utils/history/wording';
+import { dotted } from '../../../utils/dotted';
 
 export function HistoryScreen(opened: TimelineFilter) {
   const wording = useWording();

@@ -13,7 +13,7 @@ import { Button, EmptyState, GoneScreen, List, Screen, Segments } from '../../..
 import { useWording } from '../../../hooks/history/useWording';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
-import { dotted } from '../../../utils/history/wording';
+import { dotted } from '../../../utils/dotted';
 
 export function MeasurementsScreen({
   horseId,

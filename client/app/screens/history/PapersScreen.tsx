@@ -7,7 +7,7 @@ import { Button, ChoiceChips, EmptyState, GoneScreen, List, Notice, Screen } fro
 import { useAddPaper } from '../../../hooks/history/usePapers';
 import { useWording } from '../../../hooks/history/useWording';
 import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
-import { dotted } from '../../../utils/history/wording';
+import { dotted } from '../../../utils/dotted';
 
 export function PapersScreen({ horseId }: { horseId: string }) {
   const { t, paper: labelOf } = useWording();
