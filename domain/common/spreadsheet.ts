@@ -38,7 +38,12 @@ const TOO_MANY_CELLS = bilingual(
   'Cette ligne a plus de cellules qu’il n’y a d’en-têtes.',
 );
 const tooLong = (maxRows: number) =>
-  new InvalidInput(bilingual(`This file has more than ${maxRows} rows. Split it.`, `Ce fichier dépasse ${maxRows} lignes. Scindez-le.`));
+  new InvalidInput(
+    bilingual(
+      `This file has more than ${maxRows} rows. Split it.`,
+      `Ce fichier dépasse ${maxRows} lignes. Scindez-le.`,
+    ),
+  );
 
 const isFilled = (cell: string) => cell.trim() !== '';
 /** "Coût (€)" is the heading "cout". */

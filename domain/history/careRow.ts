@@ -51,10 +51,7 @@ const REASONS = {
     'Le fichier mêle des dates jour/mois et mois/jour : celle-ci peut se lire des deux façons.',
   ),
   time: bilingual('Write a time such as 14:30.', 'Écrivez une heure comme 14:30.'),
-  zone: bilingual(
-    'Write a zone such as UTC+1.',
-    'Écrivez un fuseau comme UTC+1.',
-  ),
+  zone: bilingual('Write a zone such as UTC+1.', 'Écrivez un fuseau comme UTC+1.'),
 };
 
 /** Names the column and what it holds, then the reason. */

@@ -53,7 +53,9 @@ test('the quick wall clock agrees with the slow one', () => {
       const slow = DateTime.fromMillis(minutes * 60_000, { zone });
       const instant = slow.toUTC().toISO();
       expect(wallClock(zone).read(instant)).toEqual({ day: slow.toISODate(), time: slow.toFormat('HH:mm') });
-      expect(wallClock(zone).momentAt(slow.toISODate(), '02:30')).toBe(momentAt(slow.toISODate(), '02:30', zone));
+      expect(wallClock(zone).momentAt(slow.toISODate(), '02:30')).toBe(
+        momentAt(slow.toISODate(), '02:30', zone),
+      );
       expect(wallClock(zone).month(instant)).toBe(slow.toFormat('yyyy-MM'));
     }),
     { numRuns: 1000 },
