@@ -52,7 +52,7 @@ await runCommand(async () => {
   console.log('Starting the server and the app…');
   const { services } = await startServer(settings, { choosePushSender: choosePushSender(tools) });
   await (settings.DATA_DIR ? removeSampleMap : loadSampleMap)(services);
-  const logins = await createTestLogins(serverUrl);
+  const logins = await createTestLogins(serverUrl, services.db);
   await startApp(toolsPort);
 
   console.log(

@@ -1,4 +1,4 @@
-import { act, configure, render, waitFor } from '@testing-library/react-native';
+import { act, cleanup, configure, render, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { navigationRef } from '../../client/app/navigation/Navigator';
 import { Root } from '../../client/app/Root';
@@ -20,7 +20,10 @@ const SAMPLE_USER = {
 };
 
 let runtime;
-afterEach(() => runtime?.stop());
+afterEach(async () => {
+  cleanup();
+  await runtime?.stop();
+});
 
 /** The whole app under the phone's own React Native, signed in and with no network. */
 export async function renderApp(state = {}) {

@@ -1,0 +1,130 @@
+import { TRADE_FOR } from '@licol/domain/care/practitioner';
+import { careFor, routineId, suggestedInterval, type RoutineKind } from '@licol/domain/care/routine';
+import { usualPractitionerId } from '@licol/domain/care/usualPractitioner';
+import { derivedId } from '@licol/domain/common/derivedId';
+import { addToDay, dayOf, momentAt, toInstant } from '@licol/domain/common/time';
+import type { ApiCaller } from './apiCaller';
+
+const ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+const dayAgo = (days: number) => addToDay(dayOf(Date.now(), ZONE), { days: -days });
+const timeAgo = (days: number, time = '10:00') => toInstant(momentAt(dayAgo(days), time, ZONE));
+
+// These numbers are in ranges that France keeps for fiction.
+const PRACTITIONERS = [
+  { trade: 'vet', name: 'Sample vet clinic', phone: '02 61 91 00 01' },
+  { trade: 'farrier', name: 'Sample forge', phone: '06 39 98 00 02' },
+] as const;
+
+const COSTS: Partial<Record<RoutineKind, number>> = {
+  farrier: 85,
+  dentist: 70,
+  osteopath: 90,
+  influenza: 58,
+  tetanus: 32,
+  deworming: 24.5,
+};
+const SHOEINGS = [339, 297, 255, 213, 171, 129, 87, 45];
+
+/** `care` holds how many days ago each routine was done. */
+const HORSES = [
+  {
+    horse: {
+      name: 'Comète',
+      sex: 'mare',
+      breed: 'Selle Français',
+      colour: 'Bay',
+      birthDate: '2015-04-01',
+      heightCm: 168,
+      microchipNumber: '250259600123456',
+    },
+    kilos: 560,
+    care: {
+      farrier: SHOEINGS,
+      influenza: [440, 405, 255, 80],
+      tetanus: [255],
+      dentist: [200],
+      osteopath: [140],
+      deworming: [250, 70],
+    },
+  },
+  {
+    horse: { name: 'Ulysse', sex: 'gelding', breed: 'Mérens', colour: 'Black', birthYear: 2018 },
+    kilos: 490,
+    care: { farrier: SHOEINGS, influenza: [255], tetanus: [255], dentist: [360], deworming: [250, 70] },
+  },
+  {
+    horse: {
+      name: 'Nougat',
+      sex: 'gelding',
+      breed: 'Connemara',
+      colour: 'Grey',
+      birthYear: 2001,
+      allergies: 'Penicillin',
+    },
+    kilos: 395,
+    care: { farrier: [150, 100, 55, 12], influenza: [255], dentist: [200], deworming: [355, 175] },
+  },
+];
+
+/** One horse that competes, one that hacks out and an old one on a daily tablet, with a year of invented care. */
+export async function addSampleHorses({ create }: ApiCaller) {
+  const book = await Promise.all(
+    PRACTITIONERS.map(async (each) => ({ ...each, id: await create('practitioners', each) })),
+  );
+  const horseIds: string[] = [];
+
+  for (const { horse, kilos, care } of HORSES) {
+    const horseId = await create('horses', { ...horse, notes: 'A sample horse.' });
+    horseIds.push(horseId);
+    for (const { id, trade } of book) {
+      await create(
+        'usual-practitioners',
+        { horseId, trade, practitionerId: id },
+        usualPractitionerId(horseId, trade),
+      );
+    }
+    for (const [kind, daysAgo] of Object.entries(care) as [RoutineKind, number[]][]) {
+      await create(
+        'routines',
+        { horseId, kind, startedOn: dayAgo(500), ...suggestedInterval(kind) },
+        routineId(horseId, kind),
+      );
+      const by = book.find(({ trade }) => trade === TRADE_FOR[careFor(kind).type]);
+      const done = {
+        ...careFor(kind),
+        horseId,
+        status: 'done',
+        cost: COSTS[kind],
+        practitionerId: by?.id,
+        practitionerName: by?.name,
+      };
+      for (const days of daysAgo)
+        await create('care-events', {
+          ...done,
+          scheduledAt: timeAgo(days),
+          visitId: derivedId(kind, String(days)),
+        });
+    }
+    for (let month = 0; month < 12; month++) {
+      const value = Math.round(kilos + 12 * Math.sin(month / 2));
+      await create('measurements', { horseId, kind: 'weight', takenAt: timeAgo(5 + month * 30), value });
+    }
+  }
+
+  const [competitor, hack, veteran] = horseIds as [string, string, string];
+  await create('competition-profiles', { horseId: competitor, ruleSet: 'fei' });
+  await create('care-events', {
+    horseId: hack,
+    type: 'dentist',
+    scheduledAt: timeAgo(-2, '14:30'),
+    reminderMinutes: 60,
+  });
+  await create('treatments', {
+    horseId: veteran,
+    product: 'Sample tablet',
+    dose: '1 tablet',
+    times: ['18:00'],
+    firstDay: dayAgo(120),
+    trackedFrom: timeAgo(0, '00:00'),
+  });
+}
