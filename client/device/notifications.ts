@@ -12,8 +12,8 @@ export interface Notice {
   body: string;
   /** The path in the app that a tap opens. */
   link?: string;
-  /** Buttons, which work without opening the app unless they ask to. */
-  actions?: { id: string; title: string; opensApp?: true }[];
+  /** Buttons, which work without opening the app. */
+  actions?: { id: string; title: string }[];
   data?: Record<string, string>;
 }
 

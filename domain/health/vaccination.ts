@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import type { CareEvent, Disease } from '../care/careEvent';
-import { addToDay, dayOf, type Day } from '../common/time';
+import { addToDay, type Day } from '../common/time';
+import { wallClock } from '../history/wallClock';
 import type { CompetitionProfile } from './competitionProfile';
 import { VACCINATION_RULES } from './vaccinationRules';
 import { coursesOn, isProven, windowOf, type DoseWindow, type VaccineHistory } from './vaccineCourse';
@@ -50,7 +51,7 @@ export function vaccineHistory(
   if (!ruled || !profile?.ruleSet) return null;
   const days = horseEvents
     .filter((event) => event.type === 'vaccination' && event.diseases.includes(disease) && counts(event))
-    .map(({ scheduledAt }) => dayOf(scheduledAt, zone));
+    .map(({ scheduledAt }) => wallClock(zone).read(scheduledAt).day);
   return { ruleSet: profile.ruleSet, doses: uniq(days).sort(), attestedOn: profile[ATTESTED_FIELD[ruled]] };
 }
 

@@ -5,20 +5,20 @@ import type { RuleSet } from './competitionProfile';
 // From national federations and vet practices, not from the rulebooks: the passport and the vet decide.
 
 /** Past `sure` and up to `possible` the sources disagree, and the answer is "check". */
-export interface Limit {
+interface Limit {
   sure: Period;
   possible?: Period;
 }
 
 /** Newest first. The oldest has no start. */
-export type DatedLimits = (Limit & { from?: Day })[];
+type DatedLimits = (Limit & { from?: Day })[];
 
 interface Rules {
-  secondDoseAfter: Period;
+  secondDoseAfter: { days: number };
   /** Dated by the course's first dose. */
-  secondDose: DatedLimits;
+  second: DatedLimits;
   /** Dated by the third dose itself. */
-  thirdDose: DatedLimits;
+  third: DatedLimits;
   /** A course begun before this day needs no third dose. */
   thirdDoseFrom: Day;
   booster: DatedLimits;
@@ -33,8 +33,8 @@ interface Rules {
 export const VACCINATION_RULES: Record<RuleSet, Rules> = {
   fei: {
     secondDoseAfter: { days: 21 },
-    secondDose: [{ from: '2024-01-01', sure: { days: 60 } }, { sure: { days: 92 } }],
-    thirdDose: [{ from: '2024-01-01', sure: { months: 6, days: 21 } }, { sure: { months: 7 } }],
+    second: [{ from: '2024-01-01', sure: { days: 60 } }, { sure: { days: 92 } }],
+    third: [{ from: '2024-01-01', sure: { months: 6, days: 21 } }, { sure: { months: 7 } }],
     thirdDoseFrom: '2005-01-01',
     booster: [{ sure: { months: 12 } }],
     competeWithin: { months: 6, days: 21 },
@@ -43,8 +43,8 @@ export const VACCINATION_RULES: Record<RuleSet, Rules> = {
   },
   ffe: {
     secondDoseAfter: { days: 21 },
-    secondDose: [{ sure: { days: 60 }, possible: { days: 92 } }],
-    thirdDose: [{ sure: { months: 6 }, possible: { months: 7 } }],
+    second: [{ sure: { days: 60 }, possible: { days: 92 } }],
+    third: [{ sure: { months: 6 }, possible: { months: 7 } }],
     thirdDoseFrom: '2013-01-01',
     booster: [{ sure: { months: 12 } }],
     competeWithin: { months: 12 },

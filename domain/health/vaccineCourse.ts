@@ -1,7 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
-import { addToDay, type Day } from '../common/time';
+import { addToDay, daysBetween, type Day } from '../common/time';
 import type { RuleSet } from './competitionProfile';
-import { VACCINATION_RULES, type DatedLimits } from './vaccinationRules';
+import { VACCINATION_RULES } from './vaccinationRules';
 
 const STEPS = ['booster', 'third', 'second'] as const;
 
@@ -30,15 +30,16 @@ export interface DoseWindow {
   possibleUntil: Day;
 }
 
-const inForce = (limits: DatedLimits, day: Day) => limits.find(({ from }) => !from || from <= day)!;
+/** The limit for a course's next dose, under the rules for a dose given on `day`. */
+function limitOf(ruleSet: RuleSet, { next, startedOn }: Course, day: Day) {
+  const datedBy = next === 'second' ? startedOn : day;
+  return VACCINATION_RULES[ruleSet][next].find(({ from }) => !from || from <= datedBy)!;
+}
 
-/** The window of a course's next dose, under the rules for a dose given on `day`. */
-export function windowOf(ruleSet: RuleSet, { next, startedOn, lastDose }: Course, day: Day): DoseWindow {
+export function windowOf(ruleSet: RuleSet, course: Course, day: Day): DoseWindow {
   const rules = VACCINATION_RULES[ruleSet];
-  const { sure, possible } =
-    next === 'second'
-      ? inForce(rules.secondDose, startedOn)
-      : inForce(next === 'third' ? rules.thirdDose : rules.booster, day);
+  const { next, lastDose } = course;
+  const { sure, possible } = limitOf(ruleSet, course, day);
   const until = addToDay(lastDose, sure);
   return {
     step: next,
@@ -51,6 +52,9 @@ export function windowOf(ruleSet: RuleSet, { next, startedOn, lastDose }: Course
 
 /** The course as it stands on `day`, or nothing once its limit has been missed. */
 function carriedTo(ruleSet: RuleSet, course: Course, day: Day): Course[] {
+  const { months = 0, days = 0 } = limitOf(ruleSet, course, day).sure;
+  // Most doses are in time even if every month were February, which spares the calendar sums.
+  if (daysBetween(course.lastDose, day) <= months * 28 + days) return [course];
   const { until, possibleUntil } = windowOf(ruleSet, course, day);
   return day > possibleUntil ? [] : [{ ...course, doubtful: course.doubtful || day > until }];
 }
@@ -58,7 +62,7 @@ function carriedTo(ruleSet: RuleSet, course: Course, day: Day): Course[] {
 function withDose(ruleSet: RuleSet, course: Course, dose: Day): Course {
   const rules = VACCINATION_RULES[ruleSet];
   if (course.next !== 'second') return { ...course, next: 'booster', lastDose: dose };
-  if (dose < addToDay(course.lastDose, rules.secondDoseAfter)) return course;
+  if (daysBetween(course.lastDose, dose) < rules.secondDoseAfter.days) return course;
   return { ...course, next: course.startedOn < rules.thirdDoseFrom ? 'booster' : 'third', lastDose: dose };
 }
 

@@ -56,10 +56,7 @@ export function androidNotification(notice: Notice): Notification {
       color: colors.ink,
       showTimestamp: true,
       pressAction: { id: 'default' },
-      actions: actions.map(({ id, title, opensApp }) => ({
-        title: asHtml(title),
-        pressAction: { id, launchActivity: opensApp && 'default' },
-      })),
+      actions: actions.map(({ id, title }) => ({ title: asHtml(title), pressAction: { id } })),
     },
   };
 }
@@ -67,7 +64,7 @@ export function androidNotification(notice: Notice): Notification {
 /** On iOS, buttons belong to a category that is declared beforehand. */
 export const iosCategory = ({ channel, actions = [] }: Notice): IOSNotificationCategory => ({
   id: [channel, ...actions.map(({ id }) => id)].join('.'),
-  actions: actions.map(({ id, title, opensApp = false }) => ({ id, title, foreground: opensApp })),
+  actions,
 });
 
 export const iosNotification = (notice: Notice): Notification => ({
