@@ -40,13 +40,12 @@ export interface PathPage extends Page<NearbyPath> {
 export function locatePath(from: LatLng, path: Path): NearbyPath {
   const { point, distanceM } = nearestOnLine(from, path.geometry.coordinates);
   const bearing = Math.atan2((point.lng - from.lng) * Math.cos(toRadians(from.lat)), point.lat - from.lat);
-  return {
-    ...path,
+  return Object.assign({}, path, {
     lat: Math.round(point.lat * 1e6) / 1e6,
     lng: Math.round(point.lng * 1e6) / 1e6,
     distanceM: Math.round(distanceM),
     direction: COMPASS[(Math.round((bearing * 4) / Math.PI) + 8) % 8]!,
-  };
+  });
 }
 
 export const TRAVEL_MODES = ['horse', 'foot'] as const;

@@ -3,12 +3,15 @@ import type { Tags } from '../paths/way';
 
 const AFTER_POSTCODE_OR_COMMA = /(?:\b\d{4,5}(?: ?[A-Z]{2}(?= [A-Z'][a-z]))? |, ?)([^\d,]{3,})$/;
 const BEFORE_COUNTRY = /\b\d{5} ([^\d,]{3,}),[^\d,]+$/;
+const STREET_IN_CAPITALS = /^.*[A-Z]{2} (?=.*[a-z])/;
 const STREET_WORD =
   /\b(rue|avenue|av|boulevard|bd|route|rte|chemin|che|place|allees?|impasse|quai|cours|chaussee|voie|square|faubourg|rond point|lieu dit|zone|za|zi|zac|road|street|lane)\b|(straat|weg|laan|plein|dreef|baan|strasse)\b/;
 
 /** The town that an address ends with, or that stands for the whole of it. */
 export function townIn(address: string): string | null {
-  const town = (BEFORE_COUNTRY.exec(address) ?? AFTER_POSTCODE_OR_COMMA.exec(address))?.[1] ?? address;
+  const town =
+    (BEFORE_COUNTRY.exec(address) ?? AFTER_POSTCODE_OR_COMMA.exec(address))?.[1] ??
+    address.replace(STREET_IN_CAPITALS, '');
   return /\d/.test(town) || STREET_WORD.test(fold(town)) ? null : town.trim();
 }
 

@@ -6,9 +6,9 @@ import { PLACE_CATEGORIES, type PlaceCategory } from './place';
 const EQUINE_WORDS = new RegExp(
   `\\b(${[
     'equin(e|s|es|o|a)?|equides?|equestres?|equestrian|hippiatr\\w+',
-    '(equi|hippo) ?vet\\w*|vet\\w? ?equi(ns?|nes?)?',
+    '(equi|hippo|horse) ?vet\\w*|vet\\w? ?equi(ns?|nes?)?',
     '(clinique|veterinaire|osteopathe|dentiste|medecine) du cheval(?! (blanc|noir|rouge))',
-    '(pour|et) (les )?chevaux|chevaux et|(for|and) horses',
+    '(pour|et|universitaire) (les )?chevaux|chevaux et|(for|and) horses',
     'pferde(klinik|praxis|tierarzt|zahn|osteo)\\w*|paard(en(kliniek|praktijk|arts|tandarts|osteo|dieren)\\w*|en)?',
   ].join('|')})\\b`,
 );

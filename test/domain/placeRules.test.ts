@@ -57,6 +57,7 @@ test.each([
   ['Rue des Prés 2, Saint-Éloi-des-Landes', 'Saint-Éloi-des-Landes'],
   ['Weistraat 18, 1234 AB Weidorp', 'Weidorp'],
   ['3 rue des Prés, 41000 Villechêne, France', 'Villechêne'],
+  ['DOMAINE DU VAL Vaucœur', 'Vaucœur'],
   ['La Licolière', 'La Licolière'],
   ['Rue des Prés', null],
   ['12, rue des Prés', null],

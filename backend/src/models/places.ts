@@ -3,8 +3,9 @@ import type { PlacesQuery } from '@licol/domain/places/queries';
 import { row, type Queryable } from '../config/db';
 
 /**
- * A page of NearbyPlace as JSON text, and whether there is more. The category is written out so that its own index
- * serves, and the radius is applied after the limit, or a search with few matches would read that whole index.
+ * A page of NearbyPlace as JSON text, and whether there is more. The category and a rounded-up limit are written out,
+ * so that one plan on that category's index serves every call. The radius is applied after the limit, or a search
+ * with few matches would read that whole index.
  */
 export async function nearestPlaces(
   db: Queryable,
@@ -19,8 +20,9 @@ export async function nearestPlaces(
        SELECT listing, row_number() OVER () AS rank, ${2 * EARTH_RADIUS_M}::float8 * asin(least(1, chord / 2)) AS metres
        FROM (
          SELECT listing, position <-> (SELECT unit_vector($1, $2)) AS chord FROM places
-         WHERE category = '${category}' ${equine ? 'AND equine' : ''} ORDER BY chord LIMIT $5 + 1
-       ) nearest
+         WHERE category = '${category}' ${equine ? 'AND equine' : ''}
+         ORDER BY chord LIMIT ${2 ** Math.ceil(Math.log2(cursor + limit + 1))}
+       ) nearest LIMIT $5 + 1
      ) ranked WHERE metres <= $3`,
     [lat, lng, radius, cursor, cursor + limit],
   );

@@ -16,10 +16,10 @@ const JUNCTION_RADIUS_M = 1;
 const MAX_WAYS_BEYOND = 100;
 const SHORTEST_UNNAMED_M = 40;
 
-function toPiece({ line: shape, obstacles, ...way }: DatedWay): Piece {
+function toPiece({ id, facts, line: shape, obstacles, dataDate, sample }: DatedWay): Piece {
   const line = positionsOf(shape);
   const located = obstacles.map(({ vertex, ...obstacle }) => ({ ...obstacle, ...toLatLng(line[vertex]!) }));
-  return { ...way, line, lengthM: lineLengthM(line), obstacles: located };
+  return { id, facts, line, lengthM: lineLengthM(line), obstacles: located, dataDate, sample };
 }
 
 const endsOf = ({ line }: Piece) => [line[0]!, line.at(-1)!];

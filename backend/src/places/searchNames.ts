@@ -52,9 +52,9 @@ async function findMatches(db: Queryable, key: string, from: LatLng): Promise<Ma
   ];
 }
 
-/** Lower is better. A whole name beats the start of one, unless the other is hundreds of times larger or nearer. */
+/** Lower is better. A town's whole name beats the start of one, unless the other is hundreds of times larger or nearer. */
 function rank(match: Match, key: string, from: LatLng): number {
-  const misfit = match.key === key ? 0 : match.key.startsWith(key) ? 3 : 4;
+  const misfit = match.key === key && !match.place ? 0 : match.key.startsWith(key) ? 3 : 4;
   const population = match.population || USUAL_POPULATION[match.kind];
   return misfit + 1.5 * Math.log10(haversineM(from, match) + 5000) - Math.log10(population);
 }
