@@ -32,12 +32,16 @@ export interface Standing {
 }
 
 export const ATTESTED_FIELD = { influenza: 'influenzaAttestedOn', ehv: 'ehvAttestedOn' } as const;
-export type RuledDisease = keyof typeof ATTESTED_FIELD;
+type RuledDisease = keyof typeof ATTESTED_FIELD;
 
 export function ruledDiseases(profile?: Pick<CompetitionProfile, 'ruleSet' | 'needsEhv'>): RuledDisease[] {
   if (!profile?.ruleSet) return [];
   return profile.ruleSet === 'ffe' && profile.needsEhv ? ['influenza', 'ehv'] : ['influenza'];
 }
+
+/** The booster that the owner read in the passport, which need not be in the log. */
+export const attestedOn = (kind: string, profile: CompetitionProfile | undefined): Day | null =>
+  profile?.ruleSet && kind in ATTESTED_FIELD ? profile[ATTESTED_FIELD[kind as RuledDisease]] : null;
 
 /** Null when the horse's rules say nothing of this disease. By default only doses that were given count. */
 export function vaccineHistory(
@@ -47,12 +51,11 @@ export function vaccineHistory(
   zone: string,
   counts = (event: CareEvent) => event.status === 'done',
 ): VaccineHistory | null {
-  const ruled = ruledDiseases(profile).find((each) => each === disease);
-  if (!ruled || !profile?.ruleSet) return null;
+  if (!profile?.ruleSet || !ruledDiseases(profile).some((each) => each === disease)) return null;
   const days = horseEvents
     .filter((event) => event.type === 'vaccination' && event.diseases.includes(disease) && counts(event))
     .map(({ scheduledAt }) => wallClock(zone).read(scheduledAt).day);
-  return { ruleSet: profile.ruleSet, doses: uniq(days).sort(), attestedOn: profile[ATTESTED_FIELD[ruled]] };
+  return { ruleSet: profile.ruleSet, doses: uniq(days).sort(), attestedOn: attestedOn(disease, profile) };
 }
 
 export function standingOn(history: VaccineHistory, day: Day): Standing {

@@ -30,11 +30,11 @@ test('the treatment, vaccination and notification screens render', async () => {
     ['Vaccinations', { horseId }, 'May compete from'],
     ['CompetitionForm', { horseId }, 'Latest EHV booster'],
     ['NotificationSettings', undefined, 'Send a test reminder'],
-    ['Doses', undefined, 'Missed'],
+    ['Doses', undefined, '08:00 · Missed'],
   ] as const) {
     await app.goTo(name, params);
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
   fireEvent.press(screen.getByRole('checkbox'));
-  expect(await screen.findByText('Given')).toBeOnTheScreen();
+  expect(await screen.findByText('08:00 · Given')).toBeOnTheScreen();
 });

@@ -226,6 +226,18 @@ describe('Done and Snooze, with the app in the background', () => {
     expect((await next()).seen).toEqual(['2027-04-06T16:30:00.000Z', 'Due Tue 20 Apr, and not booked yet.']);
   });
 
+  test('the nudge after a visit that nobody confirmed asks about it, and Done completes that visit', async () => {
+    const app = await inBackground();
+    await app.addRoutine('farrier', '2027-03-01');
+    await app.book({ reminderMinutes: null });
+    const nudge = await app.waitForNext();
+    expect(nudge.body).toBe('7 days overdue. Did the visit take place?');
+    await app.tapNotification(nudge.id, 'done');
+    expect(app.stores.records.list('careEvents')).toMatchObject([
+      { status: 'done', scheduledAt: utc('03-02T10:00') },
+    ]);
+  });
+
   test('doses of one moment share a reminder, and two phones that tick them make one tick each', async () => {
     const app = await inBackground();
     await app.prescribe();

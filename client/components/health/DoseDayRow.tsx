@@ -34,11 +34,14 @@ export function DoseDayRow({ day, doses, now }: { day: string; doses: DoseSlot[]
   }
 
   return (
-    <View className="gap-1.5">
-      <Text variant="label" className="px-1">
-        {dayName}
-      </Text>
-      <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row gap-2">
+      <View accessible className="min-h-14 min-w-[72px] justify-center self-start px-1">
+        <Text variant="strong" color="ink">
+          {format.day(day, 'short')}
+        </Text>
+        <Text variant="caption">{day.slice(0, 4)}</Text>
+      </View>
+      <View className="flex-1 flex-row flex-wrap gap-2">
         {doses.map((dose) => {
           const status = doseStatus(dose, now, format.zone);
           const { fill, text } = TONES[DOSE_LOOKS[status].tone];
@@ -48,9 +51,9 @@ export function DoseDayRow({ day, doses, now }: { day: string; doses: DoseSlot[]
               role="button"
               aria-label={`${dayName}, ${dose.time} ${t(`doses.status.${status}`)}`}
               onPress={() => mark(dose).catch(failed)}
-              className={`min-h-14 grow basis-[40%] flex-row items-center gap-2 rounded-2xl px-3 py-1.5 active:opacity-70 ${fill}`}
+              className={`min-h-14 grow basis-[126px] flex-row items-center gap-1.5 rounded-2xl px-2.5 py-1.5 active:opacity-70 ${fill}`}
             >
-              <Icon name={DOSE_LOOKS[status].icon} size={26} color={text} />
+              <Icon name={DOSE_LOOKS[status].icon} size={24} color={text} />
               <View className="flex-1">
                 <Text variant="strong" color="ink">
                   {dose.time}

@@ -4,6 +4,7 @@ import type { ShownDose } from '../../hooks/health/useDoses';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecord } from '../../hooks/useRecords';
 import { useStores } from '../../hooks/useStores';
+import { dotted } from '../../utils/dotted';
 import { Icon, Text } from '../kit';
 import { TONES } from '../kit/tones';
 import { DOSE_LOOKS } from './looks';
@@ -16,7 +17,6 @@ export function DoseRow({ dose, named, yesterday }: { dose: ShownDose; named: bo
   const { treatment, time, status } = dose;
   const horse = useRecord('horses', treatment.horseId);
   const { tone, icon } = DOSE_LOOKS[status];
-  const title = named ? `${treatment.product} · ${horse?.name}` : treatment.product;
   const when = yesterday ? t('doses.yesterday', { time }) : time;
 
   async function toggle() {
@@ -37,18 +37,13 @@ export function DoseRow({ dose, named, yesterday }: { dose: ShownDose; named: bo
         <Icon name={icon} size={36} color={TONES[tone].text} />
       </View>
       <View className="flex-1">
+        <Text variant="label" color={TONES[tone].text}>
+          {dotted(when, status !== 'later' && t(`doses.status.${status}`))}
+        </Text>
         <Text variant="strong" color="ink">
-          {title}
+          {treatment.product}
         </Text>
-        <Text variant="caption">
-          {when} · {treatment.dose}
-          {status !== 'later' && ' · '}
-          {status !== 'later' && (
-            <Text variant="caption" color={TONES[tone].text} className="font-black">
-              {t(`doses.status.${status}`)}
-            </Text>
-          )}
-        </Text>
+        <Text variant="caption">{dotted(named && horse?.name, treatment.dose)}</Text>
       </View>
     </Pressable>
   );

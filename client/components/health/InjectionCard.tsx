@@ -1,9 +1,9 @@
 import type { CareEvent } from '@licol/domain/care/careEvent';
-import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { dotted } from '../../utils/dotted';
 import { Card, Icon, IconTile, Text } from '../kit';
 
 export function InjectionCard({ event }: { event: CareEvent }) {
@@ -12,7 +12,7 @@ export function InjectionCard({ event }: { event: CareEvent }) {
   const format = useFormat();
   const { id, scheduledAt, diseases, product, batch, practitionerName } = event;
   const against = diseases.map((disease) => t(`care:diseases.${disease}`)).join(', ');
-  const details = compact([product, batch && t('vaccines.batch', { batch }), practitionerName]).join(' · ');
+  const details = dotted(product, batch && t('vaccines.batch', { batch }), practitionerName);
   return (
     <Card
       onPress={() => navigation.navigate('CareEvent', { eventId: id })}

@@ -70,8 +70,8 @@ export function StandingCard({ horseId, course }: { horseId: string; course: Rul
         ) : (
           <Button
             small
-            label={t('vaccines.book')}
-            spokenLabel={t('vaccines.bookSpoken', { step })}
+            label={t('care:actions.book')}
+            spokenLabel={`${t('care:actions.book')}, ${step}, ${t(`care:diseases.${disease}`)}`}
             onPress={book}
             className="min-w-20 grow"
           />

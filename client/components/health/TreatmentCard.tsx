@@ -28,7 +28,7 @@ export function TreatmentCard({ treatment, onPress, children }: Props) {
         <IconTile name="pill" tone={tone} />
         <View className="flex-1">
           <Text variant="value">{product}</Text>
-          <Text variant="caption">{`${dose} · ${times.join(', ')}`}</Text>
+          <Text variant="strong">{dose}</Text>
           <Text variant="caption">
             {lastDay
               ? t('treatments.between', { first, last: format.day(lastDay) })
@@ -38,6 +38,7 @@ export function TreatmentCard({ treatment, onPress, children }: Props) {
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Badge label={t(`treatments.phases.${phase}`)} tone={tone} />
+        <Badge icon="time-outline" label={times.join(' · ')} />
         {!!withdrawnUntil && withdrawnUntil >= today && (
           <Badge
             tone="warning"

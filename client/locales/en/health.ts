@@ -20,10 +20,8 @@ export const health = {
     tomorrow: 'Tomorrow at {{time}}',
     later: '{{day}} at {{time}}',
     dueSoon: 'Due {{day}}',
-    dueToday: 'Due today',
-    overdue_one: '{{count}} day overdue',
-    overdue_other: '{{count}} days overdue',
     unbooked: '{{state}}, and not booked yet.',
+    unconfirmed: '{{state}}. Did the visit take place?',
     toBook: 'Care to book',
     doses: '{{count}} doses to give',
     topUpTitle: 'Open Licol to keep your reminders coming',
@@ -157,7 +155,12 @@ export const health = {
     future: 'This day has not come yet.',
     showDay: 'Check a show day',
     countsBooked: 'This counts the doses that are booked.',
-    verdicts: { yes: 'May compete', check: 'To be checked', no: 'May not compete', unknown: 'Unknown' },
+    verdicts: {
+      yes: 'May compete',
+      check: 'To be checked',
+      no: 'May not compete',
+      unknown: 'Status unknown',
+    },
     reasons: {
       valid: 'The course is valid and the last dose is recent enough.',
       doubtfulInterval: 'Not every version of the rules allows one of the gaps between doses. Ask your vet.',
@@ -177,8 +180,6 @@ export const health = {
     by: 'By {{until}}',
     anyDay: 'On any day',
     suggested: 'Best around {{day}}',
-    book: 'Book',
-    bookSpoken: 'Book: {{step}}',
     booked: 'Booked {{day}}',
     faults: {
       early:

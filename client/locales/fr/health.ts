@@ -26,11 +26,9 @@ export const health: typeof english = {
     tomorrow: 'Demain à {{time}}',
     later: 'Le {{day}} à {{time}}',
     dueSoon: 'À faire pour le {{day}}',
-    dueToday: 'À faire aujourd’hui',
-    overdue_one: '{{count}} jour de retard',
-    overdue_other: '{{count}} jours de retard',
     unbooked: '{{state}}, pas encore de rendez-vous.',
-    toBook: 'Soins à planifier',
+    unconfirmed: '{{state}}. La visite a-t-elle eu lieu ?',
+    toBook: 'Soins à prévoir',
     doses: '{{count}} prises à donner',
     topUpTitle: 'Ouvrez Licol pour garder vos rappels',
     topUpBody:
@@ -200,8 +198,6 @@ export const health: typeof english = {
     by: 'D’ici le {{until}}',
     anyDay: 'Dès que possible',
     suggested: 'Idéalement vers le {{day}}',
-    book: 'Planifier',
-    bookSpoken: 'Planifier : {{step}}',
     booked: 'Prévu le {{day}}',
     faults: {
       early:

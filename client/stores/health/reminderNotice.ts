@@ -1,11 +1,14 @@
 import type { Due } from '@licol/domain/care/due';
+import type { RoutineKind } from '@licol/domain/care/routine';
 import type { Visit } from '@licol/domain/care/visit';
-import { dayOf, daysBetween } from '@licol/domain/common/time';
+import { dayOf, daysBetween, type Day } from '@licol/domain/common/time';
 import type { DoseSlot } from '@licol/domain/health/doses';
 import type { Reminder } from '@licol/domain/health/reminders/plan';
 import { keyOf, type TaskKey } from '@licol/domain/health/reminders/tasks';
-import { compact, groupBy, uniq } from 'es-toolkit/array';
+import { groupBy, uniq } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import type { Notice, ScheduledNotice } from '../../device/notifications';
+import { dotted } from '../../utils/dotted';
 import { createFormat } from '../../utils/format';
 import { languageOf } from '../../utils/i18n';
 import type { Core } from '../core';
@@ -22,6 +25,7 @@ export function reminderWriter({ i18n, records }: Core, zone: string) {
   const snooze = { id: 'snooze', title: t('notice.snooze') };
   const actions = [{ id: 'done', title: t('notice.done') }, snooze];
 
+  const kindName = memoize((kind: RoutineKind) => t(`care:kinds.${kind}`));
   const horsesOf = (owners: { horseId: string }[]) =>
     uniq(owners.map(({ horseId }) => horseId))
       .map((id) => records.get('horses', id)?.name)
@@ -37,48 +41,47 @@ export function reminderWriter({ i18n, records }: Core, zone: string) {
     });
     const practitioner = records.get('practitioners', lead.practitionerId)?.name ?? lead.practitionerName;
     return {
-      title: `${t(`care:types.${lead.type}`)} · ${horsesOf(events)}`,
-      body: compact([time, practitioner]).join(' · '),
+      title: dotted(t(`care:types.${lead.type}`), horsesOf(events)),
+      body: dotted(time, practitioner),
       link: `care-events/${lead.id}`,
       actions,
     };
   }
 
-  function ofDues(dues: Due[], at: number): Wording {
-    const day = dayOf(at, zone);
-    const lines = Object.values(groupBy(dues, ({ routine, dueOn }) => routine.kind + dueOn)).map((alike) => {
-      const { routine, dueOn } = alike[0]!;
-      const daysLeft = daysBetween(day, dueOn);
-      const values = { count: Math.abs(daysLeft), day: format.day(dueOn, 'weekday') };
-      return {
-        title: `${t(`care:kinds.${routine.kind}`)} · ${horsesOf(alike.map((due) => due.routine))}`,
-        state:
-          daysLeft === 0
-            ? t('notice.dueToday')
-            : t(daysLeft > 0 ? 'notice.dueSoon' : 'notice.overdue', values),
-      };
-    });
+  function lateness(dueOn: Day, day: Day) {
+    if (day < dueOn) return t('notice.dueSoon', { day: format.day(dueOn, 'weekday') });
+    return day === dueOn ? t('care:due.today') : t('care:due.late', { count: daysBetween(dueOn, day) });
+  }
+
+  function ofDues(dues: Due[], day: Day): Wording {
+    const lines = Object.values(groupBy(dues, ({ routine, dueOn }) => routine.kind + dueOn)).map((alike) => ({
+      title: dotted(kindName(alike[0]!.routine.kind), horsesOf(alike.map(({ routine }) => routine))),
+      state: lateness(alike[0]!.dueOn, day),
+    }));
     const horseIds = uniq(dues.map(({ routine }) => routine.horseId));
-    const link = horseIds.length === 1 ? `horses/${horseIds[0]}` : undefined;
-    if (lines.length === 1)
-      return { title: lines[0]!.title, body: t('notice.unbooked', lines[0]!), link, actions };
-    // One tap must not log several kinds of care, so a list has no Done.
-    const body = lines.map(({ title, state }) => `${title} · ${state}`).join('\n');
-    return { title: t('notice.toBook'), body, link, actions: [snooze] };
+    const link = horseIds.length === 1 ? `horses/${horseIds[0]}` : 'agenda';
+    if (lines.length > 1) {
+      // One tap must not log several kinds of care, so a list has no Done.
+      const body = lines.map(({ title, state }) => dotted(title, state)).join('\n');
+      return { title: t('notice.toBook'), body, link, actions: [snooze] };
+    }
+    const { title, state } = lines[0]!;
+    const wasBooked = dues.every(({ booking, unconfirmed }) => booking ?? unconfirmed);
+    return { title, body: t(wasBooked ? 'notice.unconfirmed' : 'notice.unbooked', { state }), link, actions };
   }
 
   function ofDoses(doses: DoseSlot[]): Wording {
     const { treatment, time } = doses[0]!;
     if (doses.length === 1) {
       return {
-        title: `${treatment.product} · ${horsesOf([treatment])}`,
-        body: [time, treatment.dose, t(`routes.${treatment.route}`)].join(' · '),
+        title: dotted(treatment.product, horsesOf([treatment])),
+        body: dotted(time, treatment.dose, t(`routes.${treatment.route}`)),
         link: `treatments/${treatment.id}`,
         actions,
       };
     }
     const lines = doses.map((each) =>
-      [horsesOf([each.treatment]), each.treatment.product, each.treatment.dose].join(' · '),
+      dotted(horsesOf([each.treatment]), each.treatment.product, each.treatment.dose),
     );
     return {
       title: t('notice.doses', { count: doses.length }),
@@ -92,11 +95,8 @@ export function reminderWriter({ i18n, records }: Core, zone: string) {
     const [first] = tasks;
     if (!first) return { title: t('notice.topUpTitle'), body: t('notice.topUpBody') };
     if (first.kind === 'visit') return ofVisit(first.visit, at);
-    if (first.kind === 'due')
-      return ofDues(
-        tasks.flatMap((task) => (task.kind === 'due' ? task.due : [])),
-        at,
-      );
+    const dues = tasks.flatMap((task) => (task.kind === 'due' ? task.due : []));
+    if (dues.length > 0) return ofDues(dues, dayOf(at, zone));
     return ofDoses(tasks.flatMap((task) => (task.kind === 'dose' ? task.dose : [])));
   }
 

@@ -21,7 +21,8 @@ export const markTasksDone = (core: Core, tasks: Task[]) =>
   core.records.save((batch) => {
     for (const task of tasks) {
       if (task.kind === 'visit') markVisitDone(batch, core, task.visit.lead.id);
-      else if (task.kind === 'due') markRoutineDone(batch, core, task.due.routine.id);
-      else markDose(batch, task.dose, 'given', core.devices.clock.now());
+      else if (task.kind === 'dose') markDose(batch, task.dose, 'given', core.devices.clock.now());
+      else if (task.due.unconfirmed) batch.update('careEvents', task.due.unconfirmed.id, { status: 'done' });
+      else markRoutineDone(batch, core, task.due.routine.id);
     }
   });

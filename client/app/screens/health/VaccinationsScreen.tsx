@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { InjectionCard } from '../../../components/health/InjectionCard';
 import { ShowDayCard } from '../../../components/health/ShowDayCard';
@@ -17,6 +16,7 @@ import { useVaccinations } from '../../../hooks/health/useVaccinations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecord } from '../../../hooks/useRecords';
+import { dotted } from '../../../utils/dotted';
 
 export function VaccinationsScreen({ horseId }: { horseId: string }) {
   const { t } = useTranslation('health');
@@ -29,10 +29,10 @@ export function VaccinationsScreen({ horseId }: { horseId: string }) {
   const { name } = horse;
   const attestedOn = profile?.influenzaAttestedOn;
   const rules = profile?.ruleSet
-    ? compact([
+    ? dotted(
         t(`vaccines.ruleSets.${profile.ruleSet}`),
         attestedOn && t('vaccines.attestedOn', { day: format.day(attestedOn) }),
-      ]).join(' · ')
+      )
     : t('vaccines.rulesOffer', { name });
   const log = () =>
     navigation.navigate('CareEventForm', { horseIds: [horseId], type: 'vaccination', status: 'done' });
