@@ -34,7 +34,7 @@ export const possibleHeight = (ele: number | null | undefined) =>
 const pointSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
-  at: instant.transform((iso) => Date.parse(iso)),
+  at: instant.in.transform((iso) => Date.parse(iso)),
   ele: z.number().nullish().transform(possibleHeight),
 });
 

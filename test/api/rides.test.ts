@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_POINTS } from '@licol/domain/rides/ride';
 import { range } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
-import { addPhoto, pathFrom, publishRide, segmentAlong, YARD } from '../support/rides';
+import { addPhoto, pathFrom, publishRide, segmentAlong, wholeFeed, YARD } from '../support/rides';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -12,16 +12,6 @@ const [rider, other] = await Promise.all([server.signUp(), server.signUp()]);
 const at = (minute: number) => `2026-06-01T08:${String(minute).padStart(2, '0')}:00Z`;
 const put = (body: unknown, id = randomUUID(), headers = {}) => rider.put(`/api/rides/${id}`, body, headers);
 const kilometre = [segmentAlong(pathFrom(YARD, [0, 0], [1000, 0]))];
-
-async function wholeFeed(query: string) {
-  const items = [];
-  for (let cursor = ''; cursor !== null;) {
-    const { body } = await server.guest.get(`/api/rides?${query}&cursor=${cursor}`);
-    items.push(...body.items);
-    cursor = body.nextCursor;
-  }
-  return items;
-}
 
 test('the server works out the figures itself, and a ride is private unless it says otherwise', async () => {
   const segment = (lat: number, minute: number) => [
@@ -108,14 +98,14 @@ test('the feed pages through equal starts, filters, sorts and carries no track',
     ['nearby', 42],
     ['popular', 0],
   ]) {
-    const feed = await wholeFeed(`${around}&sort=${sort}`);
+    const feed = await wholeFeed(server.guest, `${around}&sort=${sort}`);
     expect(feed.map(({ id }) => id).sort()).toEqual([...alike, far].map(({ id }) => id).sort());
     expect(feed[farIndex]).toMatchObject({ id: far.id, likeCount: 1, coverMediaId: mediaId });
     expect(feed[farIndex]).not.toHaveProperty('track');
   }
-  expect(await wholeFeed(`${around}&minLength=2000`)).toMatchObject([{ id: far.id }]);
-  expect(await wholeFeed(`${around}&maxLength=2000`)).toHaveLength(42);
-  expect((await wholeFeed(''))[0].id).toBe(far.id);
+  expect(await wholeFeed(server.guest, `${around}&minLength=2000`)).toMatchObject([{ id: far.id }]);
+  expect(await wholeFeed(server.guest, `${around}&maxLength=2000`)).toHaveLength(42);
+  expect((await wholeFeed(server.guest, ''))[0].id).toBe(far.id);
 });
 
 test.each(['lat=44', 'lat=x&lng=4', 'lat=44&lng=4&radius=-1', 'cursor=x', 'sort=best'])(

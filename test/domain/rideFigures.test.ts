@@ -11,8 +11,13 @@ import { describe, expect, test } from 'vitest';
 import { offset, stepsAlong, windingPath } from '../../dev/standIns/routeReplay';
 import { pathFrom, YARD } from '../support/rides';
 
-const timed = (points, everyS: number) => points.map((point, index) => ({ ...point, at: index * everyS * 1000 }));
-const northwards = (...lats: number[]) => timed(lats.map((lat) => ({ lat, lng: 2 })), 60);
+const timed = (points, everyS: number) =>
+  points.map((point, index) => ({ ...point, at: index * everyS * 1000 }));
+const northwards = (...lats: number[]) =>
+  timed(
+    lats.map((lat) => ({ lat, lng: 2 })),
+    60,
+  );
 
 function distanceOf(points) {
   const filter = createTrackFilter();
@@ -43,7 +48,11 @@ describe('figures', () => {
   test('a jump is left out, and so is a drive', () => {
     const walk = timed(stepsAlong(pathFrom(YARD, [0, 0], [500, 0]), 8), 5);
     expect(distanceOf(walk.with(30, { ...walk[30], lng: 2.01 }))).toBe(500);
-    const legs = [[0, 500, 8], [620, 20_000, 120], [20_000, 20_500, 8]];
+    const legs = [
+      [0, 500, 8],
+      [620, 20_000, 120],
+      [20_000, 20_500, 8],
+    ];
     const outing = legs.flatMap(([from, to, stepM]) => stepsAlong(pathFrom(YARD, [from, 0], [to, 0]), stepM));
     expect(distanceOf(timed(outing, 5))).toBe(1000);
   });
@@ -51,21 +60,30 @@ describe('figures', () => {
   test('240 fixes within 5 m of one spot go nowhere', () => {
     const random = seeded(7);
     for (let run = 0; run < 50; run++) {
-      const fixes = timed(range(240).map(() => moved(YARD, 5 * Math.sqrt(random()), random())), 5);
+      const fixes = timed(
+        range(240).map(() => moved(YARD, 5 * Math.sqrt(random()), random())),
+        5,
+      );
       expect(distanceOf(fixes)).toBe(0);
       expect(() => measureRide([fixes])).toThrow('100 m');
     }
   });
 
-  test.each([1, 5])('1 km with a fix every %i s and 3 m of noise on each axis is within a twentieth', (everyS) => {
-    const random = seeded(11);
-    const noisy = (point) => moved(point, 3 * Math.sqrt(-2 * Math.log(random())), random());
-    for (let run = 0; run < 30; run++) {
-      const fixes = timed(stepsAlong(windingPath(YARD, 1000), 1.5 * everyS).map(noisy), everyS);
-      const recorded = fixes.reduce((kept, fix) => (isWorthRecording(kept.at(-1), fix) ? [...kept, fix] : kept), []);
-      for (const points of [fixes, recorded]) expect(Math.abs(distanceOf(points) - 1000)).toBeLessThan(50);
-    }
-  });
+  test.each([1, 5])(
+    '1 km with a fix every %i s and 3 m of noise on each axis is within a twentieth',
+    (everyS) => {
+      const random = seeded(11);
+      const noisy = (point) => moved(point, 3 * Math.sqrt(-2 * Math.log(random())), random());
+      for (let run = 0; run < 30; run++) {
+        const fixes = timed(stepsAlong(windingPath(YARD, 1000), 1.5 * everyS).map(noisy), everyS);
+        const recorded = fixes.reduce(
+          (kept, fix) => (isWorthRecording(kept.at(-1), fix) ? [...kept, fix] : kept),
+          [],
+        );
+        for (const points of [fixes, recorded]) expect(Math.abs(distanceOf(points) - 1000)).toBeLessThan(50);
+      }
+    },
+  );
 
   test.each([
     [[100, 102, 99, 101, 100], 0],
@@ -74,7 +92,9 @@ describe('figures', () => {
     [[100, 103, 106, 104, 130, 150, 120, 140], 70],
   ])('heights %j climb %s', (heights, climb) => {
     const line = northwards(...heights.map((_, index) => 48 + index / 1000));
-    expect(measureRide([line.map((point, index) => ({ ...point, ele: heights[index] }))]).elevationGainM).toBe(climb);
+    expect(
+      measureRide([line.map((point, index) => ({ ...point, ele: heights[index] }))]).elevationGainM,
+    ).toBe(climb);
   });
 
   test('an outline stays small however long the ride', () => {
@@ -93,7 +113,8 @@ describe('privacy', () => {
         const shape = publicShapeOf(lines, places);
         for (const secret of [lines[0][0], lines.at(-1).at(-1), ...places]) {
           expect(haversineM(shape.start, secret)).toBeGreaterThan(200);
-          for (const line of shape.lines) expect(nearestOnLine(secret, line.map(toPosition)).distanceM).toBeGreaterThan(200);
+          for (const line of shape.lines)
+            expect(nearestOnLine(secret, line.map(toPosition)).distanceM).toBeGreaterThan(200);
         }
       }),
     );

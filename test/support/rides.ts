@@ -40,3 +40,13 @@ export async function addPhoto(rider, rideId: string, fields = {}) {
 
 export const comment = (rider, rideId: string, body: string, id = randomUUID()) =>
   rider.put(`/api/rides/${rideId}/comments/${id}`, { body });
+
+export async function wholeFeed(viewer, query: string) {
+  const items = [];
+  for (let cursor = ''; cursor !== null;) {
+    const { body } = await viewer.get(`/api/rides?${query}&cursor=${cursor}`);
+    items.push(...body.items);
+    cursor = body.nextCursor;
+  }
+  return items;
+}

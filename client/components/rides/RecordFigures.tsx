@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLiveFigures, useRecording } from '../../hooks/rides/useRecording';
 import { useFormat } from '../../hooks/useFormat';
-import { Badge, Figure, Notice } from '../kit';
+import { Badge, Figure, Icon, Notice, Text } from '../kit';
 
 const BADGES = {
   idle: { tone: 'neutral' },
@@ -17,21 +17,25 @@ export function RecordFigures() {
   const status = useRecording('status');
   const { elapsed, distanceM, speedKmh, lacksGps } = useLiveFigures();
   const photos = useRecording('photos');
+  const distance =
+    distanceM < 1000 ? format.distance(distanceM) : `${format.number(distanceM / 1000, 2)}\u00a0km`;
   return (
     <>
-      <View className="flex-row flex-wrap justify-between gap-2">
-        <Figure large onDark label={t('figures.distance')} value={format.distance(distanceM)} />
-        <Badge {...BADGES[status]} label={t(`record.${status}`)} />
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="flex-row gap-2">
+          <Badge {...BADGES[status]} label={t(`record.${status}`)} />
+          {photos.length > 0 && <Badge icon="camera" label={String(photos.length)} />}
+        </View>
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="speedometer" color="faint" />
+          <Text variant="title" color="brand">
+            {`${format.number(speedKmh, 1)}\u00a0km/h`}
+          </Text>
+        </View>
       </View>
-      <View className="flex-row flex-wrap justify-between gap-3 rounded-3xl bg-body px-4 py-3">
-        <Figure onDark label={t('figures.time')} value={elapsed} className="min-w-20" />
-        <Figure
-          onDark
-          label={t('figures.speed')}
-          value={`${format.number(speedKmh, 1)}\u00a0km/h`}
-          className="min-w-20"
-        />
-        <Figure onDark label={t('photos.title')} value={String(photos.length)} />
+      <View className="flex-row flex-wrap gap-x-3 border-b border-edge pb-3">
+        <Figure large onDark label={t('figures.distance')} value={distance} className="min-w-[50%]" />
+        <Figure large onDark label={t('figures.time')} value={elapsed} />
       </View>
       <Notice tone="warning" message={lacksGps && t('record.noGps')} />
     </>

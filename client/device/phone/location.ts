@@ -37,7 +37,11 @@ const PERMISSIONS = {
 };
 
 export const location: Location = {
-  permission: async (scope) => (await PERMISSIONS[scope].get()).status,
+  async permission(scope) {
+    const { status, canAskAgain } = await PERMISSIONS[scope].get();
+    // Android also says "denied" once a permission given for one time only has run out.
+    return status === 'denied' && canAskAgain ? 'undetermined' : status;
+  },
   requestPermission: async (scope) => (await PERMISSIONS[scope].request()).status,
   isOn: () => ExpoLocation.hasServicesEnabledAsync(),
   current: () =>

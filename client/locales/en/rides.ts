@@ -15,7 +15,6 @@ export const rides = {
     time: 'Time',
     estimatedTime: 'Estimated time',
     about: 'about {{duration}}',
-    speed: 'Speed',
     climb: 'Climb',
   },
   feed: {

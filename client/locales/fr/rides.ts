@@ -12,7 +12,6 @@ export const rides: typeof english = {
     time: 'Durée',
     estimatedTime: 'Durée estimée',
     about: 'env. {{duration}}',
-    speed: 'Vitesse',
     climb: 'Montée',
   },
   feed: {

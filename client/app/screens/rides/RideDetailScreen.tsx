@@ -40,11 +40,16 @@ function RideDetail({ ride }: { ride: Ride }) {
       )}
       top={<RideTopBar ride={ride} isOwn={isOwn} />}
       header={
-        <View className="gap-1">
-          <RideBadge ride={ride} isOwn={isOwn} />
+        <View className="gap-1.5">
           <Text variant="title" role="heading">
             {title}
           </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <RideBadge ride={ride} isOwn={isOwn} />
+            <Text variant="caption" className="shrink">
+              {[byline, ride.licence].filter(Boolean).join(' · ')}
+            </Text>
+          </View>
         </View>
       }
       footer={
@@ -73,7 +78,6 @@ function RideDetail({ ride }: { ride: Ride }) {
           value={elevationGainM === null ? '—' : `${format.number(elevationGainM)}\u00a0m`}
         />
       </View>
-      <Text variant="caption">{[byline, ride.licence].filter(Boolean).join(' · ')}</Text>
       <OfflineBanner />
       <Notice tone="warning" message={activity !== 'horse' && t(`detail.madeFor.${activity}`)} />
       <Notice tone="neutral" icon="eye-off" message={track === null && t('detail.hidden')} />

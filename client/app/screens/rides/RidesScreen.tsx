@@ -77,14 +77,16 @@ export function RidesScreen() {
           </>
         }
         empty={
-          <QueryState query={query}>
-            <EmptyState
-              icon="trail-sign-outline"
-              title={t('feed.emptyTitle')}
-              body={t(isNarrowed ? 'feed.emptyHere' : 'feed.emptyBody')}
-              action={isNarrowed ? widen : undefined}
-            />
-          </QueryState>
+          filters && (
+            <QueryState query={query}>
+              <EmptyState
+                icon="trail-sign-outline"
+                title={t('feed.emptyTitle')}
+                body={t(isNarrowed ? 'feed.emptyHere' : 'feed.emptyBody')}
+                action={isNarrowed ? widen : undefined}
+              />
+            </QueryState>
+          )
         }
         footer={query.isFetchingNextPage && <LoadingCards count={1} />}
       />

@@ -1,0 +1,29 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from './renderApp';
+
+const press = async (name: string) => fireEvent.press(await screen.findByLabelText(name));
+
+test('a ride is recorded, saved and looked at with no signal', async () => {
+  const app = await renderApp();
+  await app.goTo('Home', { screen: 'Rides' });
+  await press('Record a ride');
+  await press('Start');
+  await screen.findByLabelText('Pause');
+  await act(() => app.replay({ route: 150 }));
+  await act(() => app.stores.rides.addPhotoToRecording({ size: 1, bytes: async () => new Uint8Array(1) }));
+  const { rideId, photos } = app.stores.recorder.state.getState();
+  await press('Stop');
+  await press('Save ride');
+  expect(await screen.findByText('Start this ride')).toBeOnTheScreen();
+
+  for (const [name, text] of [
+    ['RidePhoto', 'Caption'],
+    ['EditRide', 'Delete ride'],
+    ['RideComments', 'Be the first'],
+    ['MyRides', 'Import a GPX file'],
+    ['BlockedRiders', 'Blocked riders'],
+  ]) {
+    await app.goTo(name, { rideId, photoId: photos[0].id });
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
