@@ -8,7 +8,7 @@ const SAMPLE_EVERY_MS = 100;
 
 type SensorState = 'working' | 'silent' | 'missing';
 
-export function safetyStandIns(phone: Phone, _clock?: unknown) {
+export function safetyStandIns(phone: Phone) {
   const listeners = createListeners<MotionSample>();
   let sensor: SensorState = 'working';
   let canText = true;
