@@ -45,7 +45,8 @@ function drawAlert(alert: ViewedAlert, rider: string) {
 }
 
 function drawRide({ riderName, lastLat, lastLng, lastAt, now, trail, fallAlert }: LiveView) {
-  const rider = pointAt(lastLat, lastLng);
+  const fall = fallAlert && !fallAlert.cancelled ? pointAt(fallAlert.lat, fallAlert.lng) : null;
+  const rider = pointAt(lastLat, lastLng) ?? fall;
   const minutes = lastAt ? minutesSince(lastAt, Date.parse(now) + Date.now() - heardAt) : null;
   const isLive = socket.connected && minutes !== null && minutes < STALE_MINUTES;
   element('badge').classList.toggle('live', isLive);
@@ -59,7 +60,7 @@ function drawRide({ riderName, lastLat, lastLng, lastAt, now, trail, fallAlert }
   }
   element('fall').hidden = !fallAlert;
   if (fallAlert) drawAlert(fallAlert, riderName ?? '');
-  drawMap(trail, rider, fallAlert && !fallAlert.cancelled ? pointAt(fallAlert.lat, fallAlert.lng) : null);
+  drawMap(trail, rider, fall);
 }
 
 // A backlog arrives as hundreds of events at once.

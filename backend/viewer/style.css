@@ -18,7 +18,8 @@
   --gutter: clamp(16px, 6vw, 24px);
 }
 
-* {
+*,
+::before {
   box-sizing: border-box;
   margin: 0;
 }
@@ -34,7 +35,9 @@ body {
   background: var(--page);
   color: var(--body);
   font:
-    500 15px/1.4 system-ui,
+    500 15px/1.4 -apple-system,
+    'Segoe UI',
+    Roboto,
     sans-serif;
   overflow-wrap: anywhere;
 }

@@ -20,8 +20,8 @@ const en = {
   credit: '© OpenStreetMap contributors, GeoNames',
   fall: (rider: string) => `${rider} may have fallen`,
   fallDetail: (time: string, place: string | null) =>
-    `Detected at ${time}. Position: ${place ?? 'unknown'}. Call them first.`,
-  call: `No answer? Call ${EMERGENCY_NUMBER}`,
+    `Detected at ${time}. Position: ${place ?? 'unknown'}. Call them, and then for help if there is no answer.`,
+  call: `Call ${EMERGENCY_NUMBER}`,
   allClear: (rider: string) => `${rider} is OK`,
   allClearDetail: (time: string) => `The fall alert of ${time} was cancelled.`,
   invitation: (rider: string) => ({
@@ -56,8 +56,8 @@ const fr: typeof en = {
   credit: '© les contributeurs d’OpenStreetMap, GeoNames',
   fall: (rider) => `${rider} a peut-être fait une chute`,
   fallDetail: (time, place) =>
-    `Détectée à ${time}. Position\u00a0: ${place ?? 'inconnue'}. Appelez d’abord son téléphone.`,
-  call: `Sans réponse, appeler le ${EMERGENCY_NUMBER}`,
+    `Détectée à ${time}. Position\u00a0: ${place ?? 'inconnue'}. Appelez son téléphone puis, sans réponse, les secours.`,
+  call: `Appeler le ${EMERGENCY_NUMBER}`,
   allClear: (rider) => `${rider} va bien`,
   allClearDetail: (time) => `L’alerte de chute de ${time} a été annulée.`,
   invitation: (rider) => ({

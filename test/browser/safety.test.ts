@@ -94,7 +94,8 @@ test('acceptance 8: "I\'m OK" cancels the alert and nothing is sent', async () =
   await phone.control('simulateFall');
   await expect(phone.text('Did you fall?')).toBeVisible();
   await phone.button("I'm OK").click();
-  await expect.poll(() => alertStates(rider)).toEqual(['cancelled']);
+  await expect(phone.text('Nothing was sent')).toBeVisible();
+  expect(await alertStates(rider)).toEqual(['cancelled']);
   expect(await handedOver(phone, 'alarm')).toEqual(['on', 'off']);
   clock.advance(30 * SECOND);
   await phone.control('advanceClock', 30 * SECOND);

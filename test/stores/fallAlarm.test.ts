@@ -64,6 +64,20 @@ test('on Android, leaving the front is told at once, and coming back resumes', a
   await expect.poll(() => [status(), app.notifications()]).toEqual(['watching', []]);
 });
 
+test('the pocket screen comes back after 30 s without a touch', async () => {
+  const { app } = await protectedRider();
+  const { state, uncover, noteTouch } = app.stores.fallWatch;
+  async function inPocketAfter(seconds: number) {
+    app.advanceClock(seconds * SECOND);
+    await new Promise((resolve) => app.devices.clock.at(app.now(), resolve));
+    return state.getState().inPocket;
+  }
+  uncover();
+  expect(await inPocketAfter(20)).toBe(false);
+  noteTouch();
+  expect([await inPocketAfter(20), await inPocketAfter(10)]).toEqual([false, true]);
+});
+
 test('an iPhone watches while locked, and says so when the samples stop', async () => {
   const { app, status } = await protectedRider({ os: 'ios' });
   app.phone.setState({ inFront: false });

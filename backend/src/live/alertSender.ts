@@ -11,11 +11,17 @@ import { allClearWording, fallWording } from './wording';
 export function createAlertSender({ db, clock, log }: CoreServices, relay: Relay, tell: TellContacts) {
   const underWay = new Set<Promise<unknown>>();
 
-  async function sessionFor({ id, userId, sessionId, state }: StoredAlert) {
-    const now = clock.now();
-    if (state === 'cancelled') return sessionId && findSession(db, now, userId, 'id', sessionId);
+  async function openSessionAt({ userId, lat, lng, detectedAt }: StoredAlert) {
+    const session = found(await openSession(db, clock.now(), userId));
+    if (lat !== null && lng !== null) await relay.publishNow(session, [{ lat, lng, at: detectedAt }]);
+    return session;
+  }
+
+  async function sessionFor(alert: StoredAlert) {
+    const { id, userId, sessionId, state } = alert;
+    if (state === 'cancelled') return sessionId && findSession(db, clock.now(), userId, 'id', sessionId);
     const session =
-      (await findActiveSession(db, now, userId, sessionId)) ?? found(await openSession(db, now, userId));
+      (await findActiveSession(db, clock.now(), userId, sessionId)) ?? (await openSessionAt(alert));
     await attachSession(db, id, session.id);
     return session;
   }
@@ -25,8 +31,6 @@ export function createAlertSender({ db, clock, log }: CoreServices, relay: Relay
     const cancelled = alert.state === 'cancelled';
     const session = await sessionFor(alert);
     if (!session) return settleAlert(db, alert, 'cancelled');
-    if (!cancelled && lat !== null && lng !== null)
-      await relay.publishNow(session, [{ lat, lng, at: detectedAt }]);
     relay.showAlert(session, { lat, lng, detectedAt, cancelled });
     const sentTo = await tell(
       cancelled

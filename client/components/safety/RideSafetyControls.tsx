@@ -10,16 +10,20 @@ function FallDetectionRow() {
   const { t } = useTranslation(['safety', 'common']);
   const asMember = useMemberAction();
   const { status, isOn, setOn, cannotNotify, openSettings } = useFallWatchSwitch();
+  const navigation = useAppNavigation();
   const pocket = usePocket();
   return (
     <>
+      <Notice message={status === 'paused' && t('watch.paused')} />
       <View className="flex-row items-center gap-3">
-        {pocket.isNeeded && (
+        {pocket.isNeeded ? (
+          <IconButton variant="onDark" icon="lock-closed" label={t('pocket.title')} onPress={pocket.cover} />
+        ) : (
           <IconButton
             variant="onDark"
-            icon="lock-closed"
-            label={t('pocket.title')}
-            onPress={() => pocket.setInPocket(true)}
+            icon="people"
+            label={t('contacts.title')}
+            onPress={asMember(() => navigation.navigate('EmergencyContacts'))}
           />
         )}
         <View className="flex-1">
@@ -32,7 +36,6 @@ function FallDetectionRow() {
           />
         </View>
       </View>
-      <Notice message={status === 'paused' && t('watch.paused')} />
       <Notice
         tone="warning"
         message={cannotNotify && t('watch.cannotNotify')}
@@ -50,7 +53,7 @@ function LiveShareRow() {
   const showLink = () => navigation.navigate('LiveShare');
   return (
     <View className="flex-row items-center gap-3">
-      {share && <IconButton variant="onDark" icon="link" label={t('share.showLink')} onPress={showLink} />}
+      <IconButton variant="onDark" icon="link" label={t('share.showLink')} onPress={asMember(showLink)} />
       <View className="flex-1">
         <SwitchRow
           onDark

@@ -10,11 +10,11 @@ import { PocketCover } from './PocketCover';
 export function SafetyOverlay() {
   const alarm = useCurrentAlarm();
   const { notice, dismiss } = useInbox();
-  const { inPocket, setInPocket } = usePocket();
+  const { inPocket, uncover } = usePocket();
 
   if (alarm?.phase === 'countdown') return <CountdownCard alarm={alarm} />;
   if (alarm) return <OutcomeCard alarm={alarm} />;
   if (notice && (!inPocket || notice.kind === 'fall'))
     return <InboxCard notice={notice} onClose={() => dismiss(notice.id)} />;
-  return inPocket ? <PocketCover onUnlock={() => setInPocket(false)} /> : null;
+  return inPocket ? <PocketCover onUnlock={uncover} /> : null;
 }

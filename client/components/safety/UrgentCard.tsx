@@ -16,7 +16,7 @@ interface Props {
 export function UrgentCard({ icon, title, body, remaining, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Cover label={title} className="bg-ink/80">
+    <Cover label={title} className="bg-black/85">
       <ScrollView
         style={{ marginTop: top, marginBottom: bottom }}
         contentContainerClassName="grow items-center justify-center p-3 roomy:p-5"

@@ -12,7 +12,7 @@ import { useContacts } from './useContacts';
 /** The alarm to show. One that was cancelled before anyone heard of it leaves with a toast. */
 export function useCurrentAlarm() {
   const { t } = useTranslation('safety');
-  const { fallAlarm } = useStores();
+  const { fallAlarm, fallWatch } = useStores();
   const { done } = useFeedback();
   const alarm = useStore(fallAlarm.state, ({ current }) => current);
   const cameToNothing =
@@ -21,8 +21,9 @@ export function useCurrentAlarm() {
   useEffect(() => {
     if (!cameToNothing) return;
     void fallAlarm.dismiss();
+    fallWatch.uncover();
     done(t('alarm.nothingSent'));
-  }, [cameToNothing, fallAlarm, done, t]);
+  }, [cameToNothing, fallAlarm, fallWatch, done, t]);
 
   return cameToNothing ? null : alarm;
 }

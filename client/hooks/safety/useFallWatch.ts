@@ -13,7 +13,8 @@ export function usePocket() {
   return {
     isNeeded: devices.system.os() === 'android' && status !== 'off' && status !== 'ready',
     inPocket: useStore(fallWatch.state, ({ inPocket }) => inPocket),
-    setInPocket: fallWatch.setInPocket,
+    cover: fallWatch.cover,
+    uncover: fallWatch.uncover,
   };
 }
 

@@ -14,3 +14,14 @@ export function useIsCovered() {
   const { notice } = useInbox();
   return usePocket().inPocket || hasAlarm || !!notice;
 }
+
+/** Props for the view around the screens, so that the pocket screen waits while the rider is using them. */
+export function useTouchWatch() {
+  const { fallWatch } = useStores();
+  return {
+    onStartShouldSetResponderCapture() {
+      fallWatch.noteTouch();
+      return false;
+    },
+  };
+}

@@ -3,7 +3,7 @@ export const safety = {
     title: 'Emergency contacts',
     intro: 'If you fall on a ride with fall detection on, these are the people Licol tries to reach.',
     emptyTitle: 'Who should know if you fall?',
-    emptyBody: 'Add up to {{max}} people. Fall detection needs at least one.',
+    emptyBody: 'Add up to {{max}} people to alert. Fall detection needs at least one of them.',
     add: 'Add a contact',
     full: 'You have {{max}} contacts, the most allowed. Delete one to add another.',
     edit: 'Edit {{name}}',
@@ -101,7 +101,10 @@ export const safety = {
     call: 'Call {{number}}',
     openSms: 'Open the SMS',
     nothingSent: 'Alert cancelled. Nothing was sent.',
-    countdown: { title: 'Did you fall?', body: 'The alert to your emergency contacts starts in' },
+    countdown: {
+      title: 'Did you fall?',
+      body: 'If you don’t answer, Licol raises the alarm with your emergency contacts.',
+    },
     unsent: {
       title: 'Alert not sent yet',
       body: 'Licol keeps trying to reach the server. An SMS may get through first: press Send in it.',

@@ -105,7 +105,10 @@ export const safety: typeof english = {
     call: 'Appeler le {{number}}',
     openSms: 'Ouvrir le SMS',
     nothingSent: 'Alerte annulée. Rien n’a été envoyé.',
-    countdown: { title: 'Avez-vous chuté\u00a0?', body: 'L’alerte à vos contacts se déclenche dans' },
+    countdown: {
+      title: 'Avez-vous chuté\u00a0?',
+      body: 'Sans réponse de votre part, Licol donne l’alerte à vos contacts d’urgence.',
+    },
     unsent: {
       title: 'Alerte pas encore envoyée',
       body: 'Licol continue d’essayer de joindre le serveur. Le SMS passera peut-être avant\u00a0: envoyez-le.',

@@ -2,7 +2,7 @@ import type { ContactLinks } from '@licol/domain/safety/contact';
 import type { Core } from '../core';
 
 /** The ties between emergency contacts and accounts. Only the server makes them, so changing one needs a signal. */
-export function createContactLinks({ api, devices, i18n, outbox, queries }: Core) {
+export function createContactLinks({ api, accountId, devices, i18n, outbox, queries }: Core) {
   const queryKey = ['contact-links'];
   const invitationRoute = (token: string) => `/api/invitations/${encodeURIComponent(token)}`;
 
@@ -10,6 +10,7 @@ export function createContactLinks({ api, devices, i18n, outbox, queries }: Core
     query: {
       queryKey,
       queryFn: async () => (await api.get<ContactLinks>('/api/contact-links')).data,
+      enabled: !!accountId,
       meta: { saved: true },
       staleTime: 0,
     },

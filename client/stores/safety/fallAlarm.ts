@@ -1,4 +1,4 @@
-import { SECOND, toInstant } from '@licol/domain/common/time';
+import { MINUTE, SECOND, toInstant } from '@licol/domain/common/time';
 import { COUNTDOWN_S, type FallAlert, type FallReport } from '@licol/domain/safety/fallAlert';
 import type { ComposerState } from '@licol/domain/safety/notice';
 import { clamp } from 'es-toolkit/math';
@@ -6,6 +6,8 @@ import type { Core } from '../core';
 import type { RideStores } from '../rides';
 import type { LiveShare } from './liveShare';
 import { createReported } from './reported';
+
+const STALE_FIX = MINUTE;
 
 export interface Alarm extends Pick<FallReport, 'lat' | 'lng' | 'detectedAt'> {
   id: string;
@@ -73,7 +75,7 @@ export async function createFallAlarm(core: Core, { recorder }: RideStores, live
         composer: null,
         answer: null,
       });
-      if (!lastFix) void locate(id);
+      if (!lastFix || clock.now() - lastFix.at > STALE_FIX) void locate(id);
     },
 
     async raise() {

@@ -1,9 +1,13 @@
+import { SECOND } from '@licol/domain/common/time';
 import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../utils/listeners';
 import type { Core } from '../core';
 import type { RideStores } from '../rides';
 import type { FallAlarm } from './fallAlarm';
 import { watchSensor } from './sensorWatch';
+
+/** In place of the screen's own timeout. */
+const BACK_IN_POCKET_AFTER = 30 * SECOND;
 
 interface FallWatchState {
   /** `ready` is switched on with no ride recording. Only `watching` protects: samples are really coming. */
@@ -19,28 +23,47 @@ export async function createFallWatch(core: Core, { recorder }: RideStores, fall
   const state = createStore<FallWatchState>(() => ({ status: 'off', inPocket: false }));
   const hasContact = () => records.list('emergencyContacts').length > 0;
   let stopWatching: Unsubscribe | undefined;
+  let cancelTimeout: Unsubscribe | undefined;
+
+  const cover = () => state.setState({ inPocket: !!stopWatching && devices.system.os() === 'android' });
+
+  function noteTouch() {
+    cancelTimeout?.();
+    if (stopWatching) cancelTimeout = devices.clock.at(devices.clock.now() + BACK_IN_POCKET_AFTER, cover);
+  }
+
+  function stop() {
+    cancelTimeout?.();
+    stopWatching?.();
+    stopWatching = undefined;
+  }
 
   function follow() {
     const isOn = choice.getState().wanted && hasContact();
     if (!isOn || recorder.state.getState().status !== 'recording') {
-      stopWatching?.();
-      stopWatching = undefined;
+      stop();
       state.setState({ status: isOn ? 'ready' : 'off', inPocket: false });
     } else if (!stopWatching) {
-      state.setState({ status: 'starting', inPocket: devices.system.os() === 'android' });
+      state.setState({ status: 'starting' });
       stopWatching = watchSensor(core, fallAlarm, (isSampling) =>
         state.setState({ status: isSampling ? 'watching' : 'paused' }),
       );
+      cover();
     }
   }
 
   follow();
   for (const source of [choice, records, recorder.state]) onStop(source.subscribe(follow));
-  onStop(() => stopWatching?.());
+  onStop(stop);
 
   return {
     state,
-    setInPocket: (inPocket: boolean) => state.setState({ inPocket }),
+    cover,
+    noteTouch,
+    uncover() {
+      state.setState({ inPocket: false });
+      noteTouch();
+    },
     turnOff: () => choice.save({ wanted: false }),
     /** Resolves to what stands in the way, if anything does. */
     async turnOn() {
