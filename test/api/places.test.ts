@@ -111,7 +111,7 @@ describe('a list of places', () => {
       '\uFEFFMes vétérinaires;;;;;;',
       ';;;;;;',
       'Name;LNG;LAT;Source ID;Category;Phone;Address',
-      'Clinique équine du Val;3;60,01;a;Vet;02 61 91 00 01;3 rue des Prés, Villechêne',
+      'Clinique équine du Val;3;60,01;a;Vétérinaire;02 61 91 00 01;3 rue des Prés, Villechêne',
       '',
       ';3,015;60; b ;VET;;Vaucœur',
     ];

@@ -2,9 +2,12 @@ import { latitude, longitude, optional, text } from '@licol/domain/common/fields
 import { haversineM } from '@licol/domain/common/geo';
 import { inLanguage } from '@licol/domain/common/language';
 import { readSpreadsheet } from '@licol/domain/common/spreadsheet';
+import { fold } from '@licol/domain/common/text';
+import { tagTable } from '@licol/domain/paths/tagTable';
 import { townIn } from '@licol/domain/places/address';
-import { PLACE_CATEGORIES } from '@licol/domain/places/place';
+import { PLACE_CATEGORIES, type PlaceCategory } from '@licol/domain/places/place';
 import { hasEquineEvidence, isRidingSchool } from '@licol/domain/places/placeRules';
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { SetupError } from '../config/settings';
 import type { PlaceRecord } from '../models/placeRecords';
@@ -28,9 +31,24 @@ const LAYOUT = {
   maxRows: 1_000_000,
 } as const;
 
+const IN_FRENCH = tagTable<PlaceCategory>({
+  vet: 'veterinaire',
+  osteopath: 'osteopathe',
+  farrier: 'marechalferrant',
+  dentist: 'dentiste',
+  boarding: 'pension',
+  stable: 'ecurie centreequestre',
+  instructor: 'moniteur enseignant',
+  store: 'magasin sellerie',
+});
+const categoryNamed = (typed: string) => IN_FRENCH.get(fold(typed).replaceAll(' ', '')) ?? fold(typed);
+
+/** Text pasted from a page brings line breaks, no-break spaces and the typographic minus. */
+const plain = (cell: string) => cell.replace(/\s+/g, ' ').replace('−', '-');
+
 const rowSchema = z.object({
   source_id: text(1, 200),
-  category: z.string().toLowerCase().pipe(z.enum(PLACE_CATEGORIES)),
+  category: z.string().transform(categoryNamed).pipe(z.enum(PLACE_CATEGORIES)),
   name: optional(text(1, 300)),
   lat: latitude,
   lng: longitude,
@@ -68,7 +86,7 @@ export function readPlaceList(bytes: Uint8Array): PlaceRecord[] {
   const records = [];
   const faults = [];
   for (const { line, cells, fault } of rows) {
-    const { data, error } = rowSchema.safeParse(cells);
+    const { data, error } = rowSchema.safeParse(mapValues(cells, plain));
     const earlier = seen.get(cells.source_id);
     if (fault) {
       faults.push(`line ${line}: ${inLanguage(fault, 'en')}`);

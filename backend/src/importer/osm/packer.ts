@@ -9,10 +9,13 @@ export interface Drawing extends Pack {
   bounds: WorldBox;
 }
 
-/** Like drawings share a key when they lie in the same cell of a grid that suits their level and their size. */
+/**
+ * Like drawings share a key when they lie in the same cell of a grid that suits their level and their size.
+ * Named ones get a coarser grid, since a label can only run along pieces that share a row.
+ */
 function packKey({ level, minZoom, kind, name, bounds: { minX, minY, maxX, maxY } }: Drawing): string {
   const zoom = Math.min(
-    LEVELS[level]!.minZoom + 1,
+    LEVELS[level]!.minZoom + (name ? -2 : 1),
     Math.floor(-Math.log2(Math.max(maxX - minX, maxY - minY))),
   );
   const cell = Math.floor((1 + minX) * 2 ** zoom) * 2 ** zoom + Math.floor(minY * 2 ** zoom);
