@@ -1,5 +1,6 @@
 import FlatQueue from 'flatqueue';
 import { lengthOf } from '../utils/segments';
+import type { Circuit } from './circuit';
 import { NONE } from './mesh';
 import type { Link, Network } from './network';
 
@@ -30,8 +31,9 @@ export class RouteTree {
     this.queue = new FlatQueue(network.links.length + 1);
   }
 
-  /** Goes on from the end of `last`, or from the start, without turning on the spot. */
-  grow(last: Link | undefined, isUsed: Uint8Array, maxM = Infinity) {
+  /** Goes on from the end of an opening, without turning on the spot, while the start is within `maxM` in all. */
+  grow({ links: opening, covers }: Circuit, maxM: number) {
+    const last = opening.at(-1);
     const { arrival, lengthM, cost, area, effort, queue, reached } = this;
     const root = last?.to ?? 0;
     effort.fill(Infinity);
@@ -46,7 +48,7 @@ export class RouteTree {
       if (lengthM[here]! + lengthOf(x, y) > maxM) continue;
       reached.push(here);
       for (const link of links) {
-        const total = soFar + link.cost + isUsed[link.id >> 1]! * link.lengthM * REUSE_COST;
+        const total = soFar + link.cost + covers[link.id >> 1]! * link.lengthM * REUSE_COST;
         if (total >= effort[link.to]! || (link.id ^ 1) === arrival[here]) continue;
         effort[link.to] = total;
         arrival[link.to] = link.id;
@@ -58,13 +60,13 @@ export class RouteTree {
     }
   }
 
-  /** Fills `reusedM`: how much of each route is on the links marked as used. */
-  countReuse(isUsed: Uint8Array) {
+  /** Fills `reusedM`: how much of each route an opening has already covered. */
+  countReuse({ covers }: Circuit) {
     const { arrival, reusedM, reached } = this;
     reusedM.fill(0);
     for (let index = 1; index < reached.length; index++) {
       const link = this.network.links[arrival[reached[index]!]!]!;
-      reusedM[link.to] = reusedM[link.from]! + isUsed[link.id >> 1]! * link.lengthM;
+      reusedM[link.to] = reusedM[link.from]! + covers[link.id >> 1]! * link.lengthM;
     }
   }
 

@@ -1,6 +1,7 @@
+import { LOOP_TOLERANCE } from '@licol/domain/loops/loop';
 import { sortBy } from 'es-toolkit';
 import { lengthOf } from '../utils/segments';
-import { faultOf, firstDifferent, measure, type Circuit } from './circuit';
+import { faultOf, firstDifferent, measure, UNFIT, type Circuit } from './circuit';
 import type { Link, Network } from './network';
 import { RouteTree } from './routeTree';
 
@@ -9,46 +10,42 @@ const FIRST_LEG = 0.3;
 const KEPT_FOR_MENDING = 4;
 /** For each round of mending, the share of a loop that stays as it is. */
 const KEPT_SHARES = [0.5, 0.7];
-/** Longer loops are no use, except to tell what length would do. */
-const LONGEST = 1.25;
 
-/** Finishes an opening the best way there is: by a cheapest route, then any one link, then the cheapest route home. */
-function createFinisher(network: Network, home: RouteTree, wantedM: number) {
-  const onward = new RouteTree(network);
-  const isUsed = new Uint8Array(network.links.length / 2);
-
-  return (links: Link[]): Circuit[] => {
-    const opening = measure(links);
-    isUsed.fill(0);
-    for (const pair of opening.covered) isUsed[pair] = 1;
-    onward.grow(links.at(-1), isUsed, links.length > 0 ? LONGEST * wantedM - opening.lengthM : Infinity);
-    onward.countReuse(isUsed);
-    home.countReuse(isUsed);
-
-    let best: Link | undefined;
-    let leastFault = Infinity;
-    for (const from of onward.reached) {
-      for (const link of network.junctions[from]!.links) {
-        const { id, to } = link;
-        const turnsOnTheSpot = (id ^ 1) === onward.arrival[from] || id === home.arrival[to];
-        if (turnsOnTheSpot) continue;
-        const fault = faultOf(
-          wantedM,
-          opening.lengthM + onward.lengthM[from]! + link.lengthM + home.lengthM[to]!,
-          opening.repeatedM + onward.reusedM[from]! + isUsed[id >> 1]! * link.lengthM + home.reusedM[to]!,
-          opening.cost + onward.cost[from]! + link.cost + home.cost[to]!,
-          opening.area + onward.area[from]! + link.area - home.area[to]!,
-        );
-        if (fault >= leastFault) continue;
-        leastFault = fault;
-        best = link;
-      }
+/** The link that best joins the onward routes to the routes home. Each is judged at once from the trees' totals. */
+function bestBridge(
+  { junctions }: Network,
+  opening: Circuit,
+  onward: RouteTree,
+  home: RouteTree,
+  wantedM: number,
+) {
+  let best: Link | undefined;
+  let leastFault = Infinity;
+  let slackM = Infinity;
+  for (const from of onward.reached) {
+    for (const link of junctions[from]!.links) {
+      const { id, to } = link;
+      const lengthM = opening.lengthM + onward.lengthM[from]! + link.lengthM + home.lengthM[to]!;
+      if (Math.abs(lengthM - wantedM) > slackM) continue;
+      const turnsOnTheSpot = (id ^ 1) === onward.arrival[from] || id === home.arrival[to];
+      if (turnsOnTheSpot) continue;
+      const fault = faultOf(
+        wantedM,
+        lengthM,
+        opening.repeatedM +
+          onward.reusedM[from]! +
+          opening.covers[id >> 1]! * link.lengthM +
+          home.reusedM[to]!,
+        opening.cost + onward.cost[from]! + link.cost + home.cost[to]!,
+        opening.area + onward.area[from]! + link.area - home.area[to]!,
+      );
+      if (fault >= leastFault) continue;
+      leastFault = fault;
+      best = link;
+      if (fault < UNFIT) slackM = LOOP_TOLERANCE * wantedM;
     }
-    if (!best) return [];
-    return [
-      measure([...links, ...onward.routeTo(best.from), best, ...reversed(network, home.routeTo(best.to))]),
-    ];
-  };
+  }
+  return best;
 }
 
 const reversed = (network: Network, links: Link[]) => links.map(({ id }) => network.links[id ^ 1]!).reverse();
@@ -76,8 +73,22 @@ function openings({ junctions }: Network, home: RouteTree, wantedM: number): Lin
 /** Circuits from the start and back, best first. */
 export function searchCircuits(network: Network, wantedM: number): Circuit[] {
   const home = new RouteTree(network);
-  home.grow(undefined, new Uint8Array(network.links.length / 2));
-  const finish = createFinisher(network, home, wantedM);
+  const onward = new RouteTree(network);
+  home.grow(measure(network, []), Infinity);
+
+  /** Finishes an opening by a cheapest route, then any one link, then the cheapest route home. */
+  function finish(links: Link[]): Circuit[] {
+    const opening = measure(network, links);
+    // With no opening there is no bound, so as to learn what length would do where this one does not.
+    onward.grow(opening, links.length > 0 ? (1 + LOOP_TOLERANCE) * wantedM - opening.lengthM : Infinity);
+    onward.countReuse(opening);
+    home.countReuse(opening);
+    const bridge = bestBridge(network, opening, onward, home, wantedM);
+    if (!bridge) return [];
+    const back = reversed(network, home.routeTo(bridge.to));
+    return [measure(network, [...links, ...onward.routeTo(bridge.from), bridge, ...back])];
+  }
+
   const bestFirst = (circuits: Circuit[]) =>
     sortBy(circuits, [
       ({ lengthM, repeatedM, cost, area }) => faultOf(wantedM, lengthM, repeatedM, cost, area),

@@ -26,7 +26,7 @@ export function createWorkerPool<Job, Result>(script: URL, databaseUrl: string, 
         idleTimeout: IDLE_MS,
         stricterFIFO: true,
         // The rest of the API gets the processor first.
-        niceIncrement: 10,
+        niceIncrement: 5,
         // A thread parked on Atomics would not notice that its database connection was cut.
         atomics: 'disabled',
       });
