@@ -1,11 +1,14 @@
 import { LOOP_TOLERANCE } from '@licol/domain/loops/loop';
-import { sortBy } from 'es-toolkit';
+import { clamp, sortBy } from 'es-toolkit';
 import { lengthOf } from '../utils/segments';
 import { faultOf, firstDifferent, measure, UNFIT, type Circuit } from './circuit';
 import type { Link, Network } from './network';
 import { RouteTree } from './routeTree';
 
 const DIRECTIONS = 12;
+/** In a larger network, such as a great city's, fewer loops are tried, so that the answer still comes in time. */
+const FULL_EFFORT_LINKS = 100_000;
+const LEAST_EFFORT = 0.25;
 const FIRST_LEG = 0.3;
 const KEPT_FOR_MENDING = 4;
 /** For each round of mending, the share of a loop that stays as it is. */
@@ -56,12 +59,12 @@ function firstPart(links: Link[], maxM: number): Link[] {
 }
 
 /** In each direction, the straightest and most pleasant way out of about the right length. */
-function openings({ junctions }: Network, home: RouteTree, wantedM: number): Link[][] {
+function openings({ junctions }: Network, home: RouteTree, wantedM: number, directions: number): Link[][] {
   const best = new Map<number, { junction: number; fault: number }>();
   for (const junction of home.reached.slice(1)) {
     const { x, y } = junctions[junction]!;
     const lengthM = home.lengthM[junction]!;
-    const direction = Math.floor((Math.atan2(y, x) / (2 * Math.PI)) * DIRECTIONS);
+    const direction = Math.floor((Math.atan2(y, x) / (2 * Math.PI)) * directions);
     const fault =
       2 * Math.abs(lengthM / (FIRST_LEG * wantedM) - 1) +
       (0.3 * home.cost[junction]! - lengthOf(x, y)) / lengthM;
@@ -94,9 +97,10 @@ export function searchCircuits(network: Network, wantedM: number): Circuit[] {
       ({ lengthM, repeatedM, cost, area }) => faultOf(wantedM, lengthM, repeatedM, cost, area),
     ]);
 
-  let circuits = bestFirst(openings(network, home, wantedM).flatMap(finish));
+  const effort = clamp(FULL_EFFORT_LINKS / network.links.length, LEAST_EFFORT, 1);
+  let circuits = bestFirst(openings(network, home, wantedM, effort * DIRECTIONS).flatMap(finish));
   for (const share of KEPT_SHARES) {
-    const mended = firstDifferent(circuits, KEPT_FOR_MENDING).flatMap(({ links, lengthM }) =>
+    const mended = firstDifferent(circuits, effort * KEPT_FOR_MENDING).flatMap(({ links, lengthM }) =>
       [links, reversed(network, links)].flatMap((way) =>
         finish(firstPart(way, share * Math.min(lengthM, wantedM))),
       ),

@@ -34,8 +34,12 @@ const DRY_VERGE_M = 200;
 const canvas = createCanvas(TILE_PIXELS, TILE_PIXELS);
 const context = canvas.getContext('2d');
 
+export const labelsOf = (tile: Tile, { places, namedLines }: TileContent) =>
+  chooseLabels(tile, placeNames(tile, places), lineLabels(tile, namedLines));
+
 /** The tile as a PNG. */
-export function drawTile(tile: Tile, { features, coastline, places, namedLines }: TileContent): Uint8Array {
+export function drawTile(tile: Tile, content: TileContent): Uint8Array {
+  const { features, coastline } = content;
   const pen = createPen(context, tile);
   const byKind = groupBy(features, (feature): string => feature.kind);
   const shapesOf = (kind: string) => byKind[kind]?.map((feature) => feature.shapes) ?? [];
@@ -64,7 +68,7 @@ export function drawTile(tile: Tile, { features, coastline, places, namedLines }
   if (tile.z >= OUTLINED_BUILDINGS_ZOOM) pen.stroke(shapesOf('building').flat(), BUILDING_EDGE, 0.5);
   if (tile.z <= LAST_BORDER_ZOOM) pen.stroke(world.borders(), BORDER, atZoom({ 1: 0.4, 8: 1 }, tile.z));
   drawLines(ROADS);
-  drawLabels(context, tile, chooseLabels(tile, placeNames(tile, places), lineLabels(tile, namedLines)));
+  drawLabels(context, tile, labelsOf(tile, content));
 
   return indexedPng(TILE_PIXELS, toPalette(canvas.data()));
 }

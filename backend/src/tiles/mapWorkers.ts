@@ -3,7 +3,7 @@ import type { CoreServices } from '../services';
 import { createTileSource } from './tileSource';
 import { createWorkerPool } from '../utils/workerPool';
 
-export const MAX_LOOP_JOBS = 64;
+export const MAX_LOOP_JOBS = 32;
 
 export type MapWorkers = Awaited<ReturnType<typeof startMapWorkers>>;
 

@@ -15,7 +15,6 @@ const OVERRULE_M = 3000;
 const TAPER_M = 1800;
 export const COAST_REACH_M = OVERRULE_M + TAPER_M;
 
-const LARGEST_SQUARE = 16;
 const SMALLEST_SQUARE = 1;
 const TIE = 1e-7;
 
@@ -35,9 +34,17 @@ function distanceTo(piece: Piece, x: number, y: number) {
 /** The pieces at most `slack` further from a point than the nearest. */
 function nearestPieces(pieces: Piece[], x: number, y: number, slack: number) {
   let distance = Infinity;
-  for (const piece of pieces) distance = Math.min(distance, distanceTo(piece, x, y));
-  return { distance, nearest: pieces.filter((piece) => distanceTo(piece, x, y) <= distance + slack) };
+  const near: Piece[] = [];
+  for (const piece of pieces) {
+    const toPiece = distanceTo(piece, x, y);
+    if (toPiece < distance) distance = toPiece;
+    if (toPiece <= distance + slack) near.push(piece);
+  }
+  return { distance, nearest: near.filter((piece) => distanceTo(piece, x, y) <= distance + slack) };
 }
+
+const corners = (x: number, y: number, side: number) =>
+  [0, 1, 2, 3].map((corner) => [x + (corner % 2) * side, y + (corner >> 1) * side] as const);
 
 function readCoast(tile: Tile, coastline: Shape[]) {
   const scale = pointsPerUnit(tile.z);
@@ -75,8 +82,8 @@ export function drawCoast(context: SKRSContext2D, pen: Pen, tile: Tile, coastlin
     if (distance > overrule) return undefined;
     // Off a corner, the pieces on both sides of it are nearest, and decide together.
     let seaward = 0;
-    for (const { stepX, stepY, ...start } of nearest) {
-      seaward += (stepX * (y - start.y) - stepY * (x - start.x)) / lengthOf(stepX, stepY);
+    for (const { x: fromX, y: fromY, stepX, stepY } of nearest) {
+      seaward += (stepX * (y - fromY) - stepY * (x - fromX)) / lengthOf(stepX, stepY);
     }
     const shore = nearest[0]!;
     const along = nearestShare(x - shore.x, y - shore.y, shore.stepX, shore.stepY);
@@ -91,17 +98,17 @@ export function drawCoast(context: SKRSContext2D, pen: Pen, tile: Tile, coastlin
 
   function paint(candidates: Piece[], x: number, y: number, side: number): void {
     const half = side / 2;
-    const { distance, nearest } = nearestPieces(candidates, x + half, y + half, side * Math.SQRT2);
+    const diagonal = side * Math.SQRT2;
+    const { distance, nearest } = nearestPieces(candidates, x + half, y + half, diagonal);
     if (distance > overrule + side) return;
+    const isClearOfCoast = distance > diagonal / 2 && side <= overrule / 4;
     const colour = colourAt(nearest, x + half, y + half);
-    const corners = (step: number) =>
-      [0, 1, 2, 3].map((corner) => [x + (corner % 2) * step, y + (corner >> 1) * step] as const);
+    const mayTaper = cuts.some((cut) => lengthOf(cut.x - x, cut.y - y) < distance + 2 * diagonal + taper);
     const isPlain =
       side === SMALLEST_SQUARE ||
-      (side <= LARGEST_SQUARE &&
-        distance > half * Math.SQRT2 &&
-        corners(side).every((corner) => colourAt(nearest, ...corner) === colour));
-    if (!isPlain) return corners(half).forEach((corner) => paint(nearest, ...corner, half));
+      (isClearOfCoast &&
+        (!mayTaper || corners(x, y, side).every((corner) => colourAt(nearest, ...corner) === colour)));
+    if (!isPlain) return corners(x, y, half).forEach((corner) => paint(nearest, ...corner, half));
     if (!colour) return;
     context.fillStyle = colour;
     context.fillRect(x, y, side, side);

@@ -16,15 +16,14 @@ const FIRST_FINE_ZOOM = 5;
 
 /** The atlas is drawn on a sphere, so a line may jump across the date line. Such a line is shown on both sides. */
 function flatten(line: number[][]): Shape[] {
-  let previous = line[0]![0]!;
-  const positions = line.map(([lng = 0, lat = 0]): Position => {
-    previous = lng + 360 * Math.round((previous - lng) / 360);
-    return [previous, lat];
-  });
+  const positions = line as Position[];
+  let previous = positions[0]![0];
+  for (const position of positions)
+    previous = position[0] += 360 * Math.round((previous - position[0]) / 360);
   const [first] = positions[0]!;
   const circlesThePole = Math.abs(previous - first) > 180;
   if (circlesThePole) positions.push([previous, -90], [first, -90]);
-  const beyond = positions.find(([lng]) => Math.abs(lng) > 180);
+  const beyond = positions.find((position) => Math.abs(position[0]) > 180);
   if (!beyond) return [toShape(positions)];
   return [positions, positions.map(([lng, lat]): Position => [lng - 360 * Math.sign(beyond[0]), lat])].map(
     toShape,

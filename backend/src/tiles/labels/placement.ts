@@ -15,7 +15,7 @@ export interface Label extends WorldPoint {
 }
 
 /** No label's room reaches further from its position, in points. */
-const LABEL_RADIUS = 72;
+export const LABEL_RADIUS = 84;
 const POINT_ROUNDS = 2;
 
 // A label that shows in a tile is within one radius of it. It depends on rivals two radii away,
