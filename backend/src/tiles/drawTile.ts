@@ -1,12 +1,12 @@
 import { TILE_PIXELS, TILE_POINTS, type Tile } from '@licol/domain/common/mercator';
 import { createCanvas } from '@napi-rs/canvas';
-import { groupBy } from 'es-toolkit';
+import { groupBy, range } from 'es-toolkit';
 import { pointsPerMetre } from './frame';
 import { drawLabels } from './labels/lettering';
 import { lineLabels } from './labels/lineLabels';
 import { chooseLabels } from './labels/placement';
 import { placeNames } from './labels/placeNames';
-import { showsColour, toPalette } from './palette';
+import { toPalette } from './palette';
 import { createPen, STROKE_REACH } from './pen';
 import { indexedPng } from './png';
 import { drawCoast } from './sea';
@@ -30,6 +30,8 @@ import { worldOutlines } from './worldOutlines';
 const LAST_BORDER_ZOOM = 9;
 const OUTLINED_BUILDINGS_ZOOM = 17;
 const DRY_VERGE_M = 200;
+/** Where a tile is tried for sea, in pixels across and down. */
+const PROBES = range(0, TILE_PIXELS + 1, TILE_PIXELS / 4);
 
 const canvas = createCanvas(TILE_PIXELS, TILE_PIXELS);
 const context = canvas.getContext('2d');
@@ -55,7 +57,7 @@ export function drawTile(tile: Tile, content: TileContent): Uint8Array {
   context.fillRect(0, 0, TILE_POINTS, TILE_POINTS);
   pen.fill([world.land()], LAND);
   // Where an extract has no coastline to correct the world's outline, its ways still stand on land.
-  if (features.length > 0 && showsColour(canvas.data(), WATER)) {
+  if (features.length > 0 && PROBES.some((x) => PROBES.some((y) => !context.isPointInPath(x, y)))) {
     const verge = Math.min(STROKE_REACH, DRY_VERGE_M * pointsPerMetre(tile));
     pen.stroke(Object.keys(ROADS).flatMap(shapesOf).flat(), LAND, 2 * verge);
   }

@@ -24,7 +24,7 @@ const flats = uniq([...grounds, ...edges, ...roads.map((road) => road.colour), H
  * The style's colours, and those that appear where two of them meet. One palette for all tiles keeps a colour
  * the same from tile to tile, and takes a tenth of the time of choosing a palette for each.
  */
-const PALETTE = uniqBy(
+const colours = uniqBy(
   [
     ...flats,
     ...INKS.flatMap((ink) => blends(ink, HALO, 7)),
@@ -39,7 +39,8 @@ const PALETTE = uniqBy(
     ...edges.flatMap((edge) => blends(edge, WATER, 1)),
   ],
   String,
-).slice(0, 255);
+);
+const palette = Uint8Array.from(colours.slice(0, 255).flat());
 
 /** Seven bits of each channel of a little-endian RGBA pixel. */
 const keyOf = (pixel: number) => ((pixel >> 1) & 0x7f) | ((pixel >> 2) & 0x3f80) | ((pixel >> 3) & 0x1fc000);
@@ -48,17 +49,18 @@ const keyOf = (pixel: number) => ((pixel >> 1) & 0x7f) | ((pixel >> 2) & 0x3f80)
 const entries = new Uint8Array(2 ** 21);
 
 function nearestEntry(pixel: number): number {
-  const [red, green, blue] = [0, 8, 16].map((shift) => ((pixel >> shift) & 0xfe) + 0.5) as [
-    number,
-    number,
-    number,
-  ];
-  let nearest = { entry: 0, gap: Infinity };
-  PALETTE.forEach((rgb, entry) => {
-    const gap = (rgb[0]! - red) ** 2 + (rgb[1]! - green) ** 2 + (rgb[2]! - blue) ** 2;
-    if (gap < nearest.gap) nearest = { entry, gap };
-  });
-  return nearest.entry;
+  // The middle of the colours that share its key, so that it does not matter which of them came first.
+  const red = (pixel & 0xfe) + 0.5;
+  const green = ((pixel >> 8) & 0xfe) + 0.5;
+  const blue = ((pixel >> 16) & 0xfe) + 0.5;
+  let nearest = 0;
+  for (let at = 0, leastGap = Infinity; at < palette.length; at += 3) {
+    const gap = (palette[at]! - red) ** 2 + (palette[at + 1]! - green) ** 2 + (palette[at + 2]! - blue) ** 2;
+    if (gap >= leastGap) continue;
+    leastGap = gap;
+    nearest = at / 3;
+  }
+  return nearest;
 }
 
 export interface IndexedImage {
@@ -67,18 +69,15 @@ export interface IndexedImage {
   pixels: Uint8Array;
 }
 
-const palette = Uint8Array.from(PALETTE.flat());
-
-const pixelsOf = (rgba: Uint8Array) => new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
-
-export const showsColour = (rgba: Uint8Array, colour: string) =>
-  pixelsOf(rgba).includes(pixelsOf(Uint8Array.of(...toRgb(colour), 255))[0]!);
-
 export function toPalette(rgba: Uint8Array): IndexedImage {
-  const source = pixelsOf(rgba);
+  const source = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
   const pixels = new Uint8Array(source.length);
-  for (let at = 0; at < source.length; at++) {
-    pixels[at] = (entries[keyOf(source[at]!)] ||= nearestEntry(source[at]!) + 1) - 1;
+  for (let at = 0, colour = 0, entry = 0; at < source.length; at++) {
+    if (source[at] !== colour) {
+      colour = source[at]!;
+      entry = (entries[keyOf(colour)] ||= nearestEntry(colour) + 1) - 1;
+    }
+    pixels[at] = entry;
   }
   return { palette, pixels };
 }

@@ -4,23 +4,26 @@ import { lengthOf } from '../../utils/segments';
 import type { Shape } from '../../utils/shapes';
 
 /** A line to write along. */
-export interface Track {
-  length: number;
-  pointAt(distance: number): WorldPoint;
-}
+export class Track {
+  readonly length: number;
+  /** How far along each straight piece ends. */
+  private readonly ends: number[];
 
-function trackOf(points: WorldPoint[]): Track {
-  let length = 0;
-  const ends = points
-    .slice(1)
-    .map(({ x, y }, index) => (length += lengthOf(x - points[index]!.x, y - points[index]!.y)));
-  function pointAt(distance: number) {
-    const index = ends.findIndex((end) => end >= Math.min(distance, length));
-    const [from, to] = [points[index]!, points[index + 1]!];
-    const left = (ends[index]! - distance) / lengthOf(to.x - from.x, to.y - from.y) || 0;
+  constructor(private readonly points: WorldPoint[]) {
+    let length = 0;
+    this.ends = points
+      .slice(1)
+      .map(({ x, y }, index) => (length += lengthOf(x - points[index]!.x, y - points[index]!.y)));
+    this.length = length;
+  }
+
+  pointAt(distance: number): WorldPoint {
+    const index = this.ends.findIndex((end) => end >= Math.min(distance, this.length));
+    const from = this.points[index]!;
+    const to = this.points[index + 1]!;
+    const left = (this.ends[index]! - distance) / lengthOf(to.x - from.x, to.y - from.y) || 0;
     return { x: to.x + (from.x - to.x) * left, y: to.y + (from.y - to.y) * left };
   }
-  return { length, pointAt };
 }
 
 const keyOf = ({ x, y }: WorldPoint) => `${x} ${y}`;
@@ -43,5 +46,5 @@ export function joinLines(shapes: Shape[], scale: number): Track[] {
     lines.add(line);
     endingAt.set(keyOf(line[0]!), line).set(keyOf(line.at(-1)!), line);
   }
-  return [...lines].map(trackOf);
+  return [...lines].map((line) => new Track(line));
 }

@@ -9,6 +9,8 @@ export interface Typeface {
   size: ByZoom;
   ink: string;
   spacedCapitals?: boolean;
+  /** How far above its line a name stands, in points. */
+  rise?: number;
 }
 
 export const HALO = '#FBFAF6';
@@ -42,7 +44,8 @@ export const POINT_TYPE = {
 } satisfies Partial<Record<FeatureKind, Typeface>>;
 
 const ROAD: Typeface = { face: '500Medium', size: { 15: 8.5, 17: 10 }, ink: GREY };
-const TRAIL: Typeface = { ...ROAD, ink: BROWN };
+// The app draws its own line over each path.
+const TRAIL: Typeface = { ...ROAD, ink: BROWN, rise: 9 };
 const WATERWAY: Typeface = { face: '500Medium_Italic', size: { 13: 9, 17: 11 }, ink: BLUE };
 
 /** Names along lines, from a zoom on. The kind listed first wins. */
