@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import type { CareEvent, Disease } from '../care/careEvent';
-import { addToDay, type Day } from '../common/time';
-import { wallClock } from '../history/wallClock';
+import { addToDay, dayOf, type Day } from '../common/time';
 import type { CompetitionProfile } from './competitionProfile';
 import { VACCINATION_RULES } from './vaccinationRules';
 import { coursesOn, isProven, windowOf, type DoseWindow, type VaccineHistory } from './vaccineCourse';
@@ -54,7 +54,7 @@ export function vaccineHistory(
   if (!profile?.ruleSet || !ruledDiseases(profile).some((each) => each === disease)) return null;
   const days = horseEvents
     .filter((event) => event.type === 'vaccination' && event.diseases.includes(disease) && counts(event))
-    .map(({ scheduledAt }) => wallClock(zone).read(scheduledAt).day);
+    .map(({ scheduledAt }) => dayOf(scheduledAt, zone));
   return { ruleSet: profile.ruleSet, doses: uniq(days).sort(), attestedOn: attestedOn(disease, profile) };
 }
 
@@ -85,6 +85,17 @@ export function standingOn(history: VaccineHistory, day: Day): Standing {
   return because(current.doubtful ? 'doubtfulInterval' : 'valid', competes);
 }
 
+// Asked for every horse after each save, though a history seldom changes.
+const suggestedAfter = memoize(
+  (history: VaccineHistory): Day | null => {
+    const lastDose = [history.doses.at(-1) ?? '', history.attestedOn ?? ''].sort()[1];
+    return lastDose
+      ? windowOf(history.ruleSet, coursesOn(history, lastDose).latest!, lastDose).suggested
+      : null;
+  },
+  { getCacheKey: (history) => JSON.stringify(history) },
+);
+
 /** When the rules want the next dose. Null where they say nothing, or no dose is known. */
 export function vaccineDueDay(
   disease: Disease,
@@ -93,9 +104,7 @@ export function vaccineDueDay(
   zone: string,
 ): Day | null {
   const history = vaccineHistory(disease, horseEvents, profile, zone);
-  const lastDose = history && [...history.doses.slice(-1), history.attestedOn ?? ''].sort().at(-1);
-  if (!history || !lastDose) return null;
-  return windowOf(history.ruleSet, coursesOn(history, lastDose).latest!, lastDose).suggested;
+  return history && suggestedAfter(history);
 }
 
 interface WindowFault {

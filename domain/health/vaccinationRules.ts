@@ -1,5 +1,4 @@
-import type { DurationLikeObject as Period } from 'luxon';
-import type { Day } from '../common/time';
+import type { Day, Period } from '../common/time';
 import type { RuleSet } from './competitionProfile';
 
 // From national federations and vet practices, not from the rulebooks: the passport and the vet decide.

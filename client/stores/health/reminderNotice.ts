@@ -18,7 +18,7 @@ type Wording = Pick<Notice, 'title' | 'body' | 'link' | 'actions'>;
 export const isReminder = (notice: Notice) => notice.data?.tasks !== undefined;
 export const keysIn = (notice: Notice) => JSON.parse(notice.data?.tasks ?? '[]') as TaskKey[];
 
-/** Puts reminders into the rider's language. */
+/** Puts reminders into words. It remembers phrases, so each language needs its own. */
 export function reminderWriter({ i18n, records }: Core, zone: string) {
   const t = i18n.getFixedT(null, ['health', 'care']);
   const format = createFormat(languageOf(i18n), zone);
@@ -48,10 +48,13 @@ export function reminderWriter({ i18n, records }: Core, zone: string) {
     };
   }
 
-  function lateness(dueOn: Day, day: Day) {
-    if (day < dueOn) return t('notice.dueSoon', { day: format.day(dueOn, 'weekday') });
-    return day === dueOn ? t('care:due.today') : t('care:due.late', { count: daysBetween(dueOn, day) });
-  }
+  const overdueBy = memoize((count: number) =>
+    count > 0 ? t('care:due.late', { count }) : t('care:due.today'),
+  );
+  const lateness = (dueOn: Day, day: Day) =>
+    day < dueOn
+      ? t('notice.dueSoon', { day: format.day(dueOn, 'weekday') })
+      : overdueBy(daysBetween(dueOn, day));
 
   function ofDues(dues: Due[], day: Day): Wording {
     const lines = Object.values(groupBy(dues, ({ routine, dueOn }) => routine.kind + dueOn)).map((alike) => ({

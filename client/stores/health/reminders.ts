@@ -2,6 +2,7 @@ import { SECOND } from '@licol/domain/common/time';
 import { planReminders, snoozedUntil, type Snooze } from '@licol/domain/health/reminders/plan';
 import { keyOf } from '@licol/domain/health/reminders/tasks';
 import { DEFAULT_REMINDER_SETTINGS } from '@licol/domain/health/reminderSettings';
+import { memoize } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
 import type { NoticeResponse, Restrictions, ScheduledNotice } from '../../device/notifications';
 import type { Permission } from '../../device/permission';
@@ -39,6 +40,7 @@ export async function createReminders(core: Core) {
     failed: false,
   }));
   const matchSchedule = createScheduleMatcher(devices);
+  const writerFor = memoize((_languageAndZone: string) => reminderWriter(core, clock.zone()));
   const { wake: replan, stop } = createLane(() =>
     applyPlan().catch((error: unknown) => {
       state.setState({ failed: true });
@@ -58,7 +60,7 @@ export async function createReminders(core: Core) {
     const open = tasksAt(core, since);
     const limit = notifications.pendingLimit() - SPARE_SLOTS;
     const plan = planReminders(open, { ...settings.getState(), ...memory.getState(), limit });
-    const upcoming = plan.map(reminderWriter(core, open.zone));
+    const upcoming = plan.map(writerFor(i18n.language + open.zone));
     const [refusal] = await matchSchedule({
       wanted: upcoming,
       isOpen: (notice) => keysIn(notice).some((key) => open.find(key).length > 0),
