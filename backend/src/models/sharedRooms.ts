@@ -14,7 +14,10 @@ export async function openSharedRooms(databaseUrl: string, errorHandler: (error:
   pool.on('acquire', (connection) => lent.add(connection));
   pool.on('release', (_error, connection) => lent.delete(connection));
   pool.on('connect', (connection) =>
-    connection.on('end', () => lent.has(connection) && connection.release(true)),
+    connection.on('end', async () => {
+      await setImmediate();
+      if (lent.has(connection)) connection.release(true);
+    }),
   );
 
   const adapter = createAdapter(pool, { errorHandler });

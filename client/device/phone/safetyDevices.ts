@@ -61,6 +61,7 @@ export const safetyDevices: SafetyDevices = {
       void playing.then((player) => {
         player?.pause();
         player?.remove();
+        player?.release();
       });
     };
   },
