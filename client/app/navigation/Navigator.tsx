@@ -14,7 +14,7 @@ import { Dialog } from '../../components/kit/Dialog';
 import { Toast } from '../../components/kit/Toast';
 import { SafetyOverlay } from '../../components/safety/SafetyOverlay';
 import { colors } from '../../constants/tokens';
-import { useIsCovered } from '../../hooks/safety/useOverlay';
+import { useIsCovered, useTouchWatch } from '../../hooks/safety/useOverlay';
 import { useRuntime, useStores } from '../../hooks/useStores';
 import { HomeTabs } from './HomeTabs';
 import { screens } from './routes';
@@ -65,6 +65,7 @@ export function Navigator() {
   const { accountId } = useStores();
   const isAsking = useStore(useRuntime().feedback.state, ({ question }) => !!question);
   const isCovered = useIsCovered();
+  const touchWatch = useTouchWatch();
   const [ready, setReady] = useState(false);
   useSessionRouting();
   useIncomingLinks(ready);
@@ -76,7 +77,7 @@ export function Navigator() {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <View aria-hidden={isAsking || isCovered} className="flex-1">
+      <View {...touchWatch} aria-hidden={isAsking || isCovered} className="flex-1">
         <Stack.Navigator
           initialRouteName={accountId ? 'Home' : 'Welcome'}
           screenOptions={{ headerShown: false }}
