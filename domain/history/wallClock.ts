@@ -5,6 +5,9 @@ import { DAY, MINUTE, momentAt, toInstant, type Day } from '../common/time';
 /** No zone changes its clocks twice within the longest of these. */
 const SPANS = [14 * DAY, DAY];
 
+const dayText = memoize((days: number) => toInstant(days * DAY).slice(0, 10));
+const timeText = memoize((minutes: number) => toInstant(minutes * MINUTE).slice(11, 16));
+
 /** A zone's clocks, for thousands of instants. Asking Intl is slow, so it is asked only at the ends of a span. */
 export const wallClock = memoize((zoneName: string) => {
   const zone = Info.normalizeZone(zoneName);
@@ -22,8 +25,9 @@ export const wallClock = memoize((zoneName: string) => {
 
   function read(instant: string) {
     const moment = Date.parse(instant);
-    const shown = toInstant(moment + offsetAt(moment) * MINUTE);
-    return { day: shown.slice(0, 10), time: shown.slice(11, 16) };
+    const shown = moment + offsetAt(moment) * MINUTE;
+    const days = Math.floor(shown / DAY);
+    return { day: dayText(days), time: timeText(Math.floor((shown - days * DAY) / MINUTE)) };
   }
 
   return {

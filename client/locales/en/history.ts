@@ -12,7 +12,7 @@ export const history = {
   timeline: {
     title: 'History',
     search: 'Search',
-    searchHint: 'Notes, products, people…',
+    searchHint: 'Notes, people…',
     count_one: '{{count, number}} record',
     count_other: '{{count, number}} records',
     kinds: { treatment: 'Treatments', measurement: 'Readings', paper: 'Papers' },
@@ -91,7 +91,7 @@ export const history = {
     open: 'Open',
     share: 'Share',
     kept: 'This PDF is on your phone, and opens with no signal.',
-    fetching: 'Fetching the file. If it was added on another phone, that phone has to send it first.',
+    fetching: 'This file is not on this phone yet. Open fetches it, once the phone that added it has sent it.',
     needsSignal: 'This file is not on this phone yet. Open it once with a signal, and it stays.',
     deleteTitle: 'Delete this paper?',
     deleteBody: 'It will be removed from all your phones.',

@@ -14,7 +14,7 @@ export const history: typeof english = {
   timeline: {
     title: 'Historique',
     search: 'Rechercher',
-    searchHint: 'Note, produit, praticien…',
+    searchHint: 'Note, praticien…',
     count_one: '{{count, number}} élément',
     count_other: '{{count, number}} éléments',
     kinds: { treatment: 'Traitements', measurement: 'Mesures', paper: 'Documents' },
@@ -98,7 +98,7 @@ export const history: typeof english = {
     share: 'Partager',
     kept: 'Ce PDF est sur votre téléphone et s’ouvre sans réseau.',
     fetching:
-      'Téléchargement en cours. Si le fichier vient d’un autre téléphone, celui-ci doit d’abord l’envoyer.',
+      'Ce fichier n’est pas encore sur ce téléphone. Ouvrir le télécharge, dès que le téléphone qui l’a ajouté l’a envoyé.',
     needsSignal:
       'Ce fichier n’est pas encore sur ce téléphone. Ouvrez-le une fois avec du réseau, il y restera.',
     deleteTitle: 'Supprimer ce document ?',

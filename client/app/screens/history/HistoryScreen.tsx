@@ -1,5 +1,6 @@
 import type { TimelineFilter } from '@licol/domain/history/timeline';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { EntryCard } from '../../../components/history/EntryCard';
 import { TimelineFilters } from '../../../components/history/TimelineFilters';
 import { EmptyState, IconButton, List, Screen, Section, Text, TextField } from '../../../components/kit';
@@ -25,6 +26,7 @@ export function HistoryScreen(opened: TimelineFilter) {
 
   const header = (
     <>
+      <View className="flex-row items-center gap-2">
       <TextField
         hideLabel
         icon="search"
@@ -35,7 +37,15 @@ export function HistoryScreen(opened: TimelineFilter) {
         maxLength={100}
         value={query}
         onChangeText={setQuery}
-      />
+ className="flex-1"
+/>
+        <IconButton
+          icon="options-outline"
+          label={t(expanded ? 'timeline.fewerFilters' : 'timeline.moreFilters')}
+          variant={expanded ? 'dark' : 'pale'}
+          onPress={() => setExpanded(!expanded)}
+        />
+</View>
       <TimelineFilters entries={all} filter={filter} onChange={setFilter} expanded={expanded} />
       <Text variant="label" aria-live="polite" className="px-1 pt-1">
         {dotted(
@@ -64,14 +74,6 @@ export function HistoryScreen(opened: TimelineFilter) {
     <Screen
       title={t('timeline.title')}
       scroll={false}
-      action={
-        <IconButton
-          icon="options-outline"
-          label={t(expanded ? 'timeline.fewerFilters' : 'timeline.moreFilters')}
-          variant={expanded ? 'dark' : 'pale'}
-          onPress={() => setExpanded(!expanded)}
-        />
-      }
     >
       <List
         items={rows}
