@@ -91,7 +91,8 @@ export const history = {
     open: 'Open',
     share: 'Share',
     kept: 'This PDF is on your phone, and opens with no signal.',
-    fetching: 'This file is not on this phone yet. Open fetches it, once the phone that added it has sent it.',
+    fetching:
+      'This file is not on this phone yet. Open fetches it, once the phone that added it has sent it.',
     needsSignal: 'This file is not on this phone yet. Open it once with a signal, and it stays.',
     deleteTitle: 'Delete this paper?',
     deleteBody: 'It will be removed from all your phones.',

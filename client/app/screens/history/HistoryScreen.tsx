@@ -27,25 +27,25 @@ export function HistoryScreen(opened: TimelineFilter) {
   const header = (
     <>
       <View className="flex-row items-center gap-2">
-      <TextField
-        hideLabel
-        icon="search"
-        label={t('timeline.search')}
-        placeholder={t('timeline.searchHint')}
-        returnKeyType="search"
-        autoCorrect={false}
-        maxLength={100}
-        value={query}
-        onChangeText={setQuery}
- className="flex-1"
-/>
+        <TextField
+          hideLabel
+          icon="search"
+          label={t('timeline.search')}
+          placeholder={t('timeline.searchHint')}
+          returnKeyType="search"
+          autoCorrect={false}
+          maxLength={100}
+          value={query}
+          onChangeText={setQuery}
+          className="flex-1"
+        />
         <IconButton
           icon="options-outline"
           label={t(expanded ? 'timeline.fewerFilters' : 'timeline.moreFilters')}
           variant={expanded ? 'dark' : 'pale'}
           onPress={() => setExpanded(!expanded)}
         />
-</View>
+      </View>
       <TimelineFilters entries={all} filter={filter} onChange={setFilter} expanded={expanded} />
       <Text variant="label" aria-live="polite" className="px-1 pt-1">
         {dotted(
@@ -71,10 +71,7 @@ export function HistoryScreen(opened: TimelineFilter) {
     );
   }
   return (
-    <Screen
-      title={t('timeline.title')}
-      scroll={false}
-    >
+    <Screen title={t('timeline.title')} scroll={false}>
       <List
         items={rows}
         header={header}
