@@ -67,7 +67,11 @@ test('a killed server and cut database connections lose and double nothing', asy
   const rider = await first.signUp();
   const app = await startHeadlessApp(first, { as: rider });
   const ids = await app.stores.records.save((batch) =>
-    Array.from({ length: 400 }, () => batch.create('horses', HORSE)),
+    Array.from({ length: 400 }, (_, index) => {
+      // Another kind of edit ends a run, so that these take many requests.
+      if (index % 4 === 0) batch.remove('horses', randomUUID());
+      return batch.create('horses', HORSE);
+    }),
   );
   const unsent = () => app.stores.outbox.state.getState().jobs.length;
   async function sendUntil(left: number) {

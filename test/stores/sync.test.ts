@@ -37,6 +37,38 @@ test('the server saves, the answer is lost, the phone retries: one row', async (
   expect((await rider.get('/api/horses')).body.items).toHaveLength(1);
 });
 
+test('many new records leave in a few requests, and a retry spares another phone’s edit', async () => {
+  const rider = await server.signUp();
+  const app = await phoneWithPoorSignal(rider);
+  app.carry = losingAnswers;
+  const [id] = await app.stores.records.save((batch) =>
+    Array.from({ length: 600 }, () => batch.create('horses', HORSE)),
+  );
+  await app.sync();
+  await rider.patch(`/api/horses/${id}`, { name: 'Renamed' });
+  const methods = [];
+  app.carry = ({ method }, send) => methods.push(method) && send();
+  await app.sync();
+  expect(methods.filter((method) => method === 'put')).toHaveLength(3);
+  expect([jobsOf(app), app.stores.records.list('horses').length]).toEqual([[], 600]);
+  expect(app.stores.records.get('horses', id).name).toBe('Renamed');
+});
+
+test('in a run of new records, order counts, and only the one at fault is refused', async () => {
+  const rider = await server.signUp();
+  const { id: deletedId } = await rider.create('horses', HORSE);
+  await rider.delete(`/api/horses/${deletedId}`);
+  const app = await startHeadlessApp(server, { as: rider, online: false });
+  const { records } = app.stores;
+  const id = await records.create('horses', HORSE);
+  await records.create('horses', HORSE, deletedId);
+  await records.create('horses', { ...HORSE, name: 'Replaced' }, id);
+  app.setOnline(true);
+  await app.sync();
+  expect(jobsOf(app)).toMatchObject([{ payload: { id: deletedId }, refusal: expect.any(String) }]);
+  expect((await rider.get('/api/horses')).body.items).toMatchObject([{ id, name: 'Replaced' }]);
+});
+
 test('a Wi-Fi portal’s answers are not taken for the server’s', async () => {
   const app = await phoneWithPoorSignal(await server.signUp());
   const id = await app.stores.records.create('horses', HORSE);

@@ -43,6 +43,11 @@ export async function routeTable(server) {
         [`GET ${path}`, MEMBERS],
         [`GET ${path}/:id`, OWNER, { params }],
         [`PUT ${path}/:id`, OWNER, { params, body }],
+        [
+          `PUT ${path}`,
+          OWNER,
+          { body: { items: [{ editId: crypto.randomUUID(), ...params, fields: body }] } },
+        ],
         [`PATCH ${path}/:id`, OWNER, { params, body }],
       ];
     }),

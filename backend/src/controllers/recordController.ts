@@ -7,6 +7,7 @@ import {
   type CollectionName,
   type SyncPage,
 } from '@licol/domain/records/collections';
+import { uniqBy } from 'es-toolkit';
 import type { Request, RequestHandler, Response } from 'express';
 import { z } from 'zod';
 import type { Queryable } from '../config/db';
@@ -14,6 +15,7 @@ import { memberId } from '../middleware/auth';
 import {
   changesSince,
   claimEdit,
+  claimEdits,
   wasDeleted,
   writeAsOwner,
   type AccountWrite,
@@ -24,10 +26,17 @@ import { found, notFound } from '../utils/httpError';
 import { idParam, parseId } from '../utils/request';
 
 const LIST_PAGE = 500;
+const MOST_PUT_AT_ONCE = 500;
 const SYNC_PAGE = 2500;
 
 const listQuery = z.object({ cursor: optional(id) });
 const syncQuery = z.object({ cursor: optional(whole(0, Number.MAX_SAFE_INTEGER)) });
+const putManyBody = z.object({
+  items: z
+    .array(z.object({ editId: id, id, fields: z.unknown() }))
+    .max(MOST_PUT_AT_ONCE)
+    .refine((items) => uniqBy(items, (item) => item.id).length === items.length),
+});
 
 export function recordController({ db }: Services, name: CollectionName) {
   const findOne = async (from: Queryable, ownerId: string, recordId: string, collection = name) =>
@@ -67,6 +76,27 @@ export function recordController({ db }: Services, name: CollectionName) {
     },
 
     put: saving(async (body) => parseRecord(name, body)),
+
+    async putMany(request: Request, response: Response) {
+      const { items } = parseInput(putManyBody, request.body);
+      const saved = await writeAsOwner(db, memberId(response), async (write) => {
+        const fresh = await claimEdits(
+          write,
+          items.map(({ editId }) => editId),
+        );
+        const records = items
+          .filter(({ editId }) => fresh.has(editId))
+          .map((item) => ({ ...parseRecord(name, item.fields), id: item.id }));
+        await saveRecords(write, name, records);
+        return findRecords(
+          write.db,
+          write.ownerId,
+          name,
+          items.map((item) => item.id),
+        );
+      });
+      response.json({ items: saved });
+    },
 
     patch: saving(async (body, write, recordId) => {
       const current = await findOne(write.db, write.ownerId, recordId);

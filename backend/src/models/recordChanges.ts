@@ -67,9 +67,15 @@ export const wasDeleted = async ({ db, ownerId }: AccountWrite, collection: Coll
     [id, collection, ownerId],
   ));
 
-/** False when this edit was applied before. */
-export const claimEdit = async ({ db, ownerId }: AccountWrite, editId: string) =>
-  !!(await row(db, 'INSERT INTO applied_edits VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING 1', [
-    ownerId,
-    editId,
-  ]));
+/** Returns those of the edits that were not applied before. */
+export async function claimEdits({ db, ownerId }: AccountWrite, editIds: string[]) {
+  const claimed = await rows<{ id: string }>(
+    db,
+    'INSERT INTO applied_edits SELECT $1, unnest($2::uuid[]) ON CONFLICT DO NOTHING RETURNING edit_id AS id',
+    [ownerId, editIds],
+  );
+  return new Set(claimed.map(({ id }) => id));
+}
+
+export const claimEdit = async (write: AccountWrite, editId: string) =>
+  (await claimEdits(write, [editId])).size > 0;

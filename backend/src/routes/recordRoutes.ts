@@ -14,6 +14,7 @@ export function recordRoutes(services: Services): Route[] {
       const path = collectionPath(name);
       return [
         route('get', path, 'member', records.list),
+        route('put', path, 'member', jsonBody(), records.putMany),
         route('get', `${path}/:id`, 'member', records.read),
         route('put', `${path}/:id`, 'member', jsonBody(), records.put),
         route('patch', `${path}/:id`, 'member', jsonBody(), records.patch),

@@ -1,4 +1,5 @@
 import { SECOND } from '@licol/domain/common/time';
+import { takeWhile } from 'es-toolkit/array';
 import { createStore } from 'zustand/vanilla';
 import type { Devices } from '../../device/devices';
 import type { Statement } from '../../device/storage';
@@ -6,6 +7,8 @@ import { isRefusal } from '../../utils/api';
 import { fieldMessagesOf } from '../../utils/errors';
 import { createListeners } from '../../utils/listeners';
 import { createLane } from './lane';
+
+const LONGEST_RUN = 250;
 
 type LaneName = 'records' | 'media' | 'safety';
 
@@ -27,6 +30,11 @@ export interface Confirmation {
 interface Handler<Payload> {
   lane: LaneName;
   send(payload: Payload, jobId: string): Promise<Confirmation | void>;
+  /** Lets jobs that follow each other leave in one request, which the server takes whole or not at all. */
+  together?: {
+    fits(first: Payload, next: Payload): boolean;
+    send(jobs: Job<Payload>[]): Promise<Confirmation>;
+  };
 }
 
 interface AddOptions {
@@ -63,16 +71,32 @@ export async function createOutbox({ database, system }: Devices, ownerKey: stri
   const wake = async () => void (await Promise.all(Object.values(lanes).map((lane) => lane.wake())));
 
   async function drain(lane: LaneName) {
+    // After a run is refused its jobs go one by one, so that only those at fault are kept back.
+    let toSendAlone = 0;
     while (active) {
-      const job = state
-        .getState()
-        .jobs.find(({ kind, refusal }) => !refusal && handlers.get(kind)?.lane === lane);
+      const { jobs } = state.getState();
+      const waiting = jobs.filter(
+        ({ kind, refusal }) => !refusal && handlers.get(kind)?.lane === lane,
+      ) as Job<never>[];
+      const [job] = waiting;
       if (!job || held.has(job.id)) return;
+      const { send, together } = handlers.get(job.kind)!;
+      const followers = takeWhile(
+        toSendAlone-- > 0 ? [] : waiting.slice(1, LONGEST_RUN),
+        ({ id, kind, payload }) =>
+          kind === job.kind && !held.has(id) && !!together?.fits(job.payload, payload),
+      );
+      const run = [job, ...followers];
       try {
-        await drop([job.id], (await handlers.get(job.kind)!.send(job.payload as never, job.id)) ?? {});
+        const confirmation = await (run.length > 1 ? together!.send(run) : send(job.payload, job.id));
+        await drop(
+          run.map(({ id }) => id),
+          confirmation ?? {},
+        );
       } catch (error) {
         if (!isRefusal(error)) throw error;
-        await setRefusal(job.id, Object.values(fieldMessagesOf(error))[0] ?? error.message);
+        if (run.length > 1) toSendAlone = run.length;
+        else await setRefusal(job.id, Object.values(fieldMessagesOf(error))[0] ?? error.message);
       }
     }
   }

@@ -13,10 +13,11 @@ import {
 } from '@licol/domain/records/collections';
 import type { Edit } from '@licol/domain/records/overlay';
 import { xor } from 'es-toolkit/array';
-import { isRefusal } from '../../utils/api';
+import { isRefusal, TRANSFER_TIMEOUT } from '../../utils/api';
 import { createListeners } from '../../utils/listeners';
 import type { AccountBase } from '../core';
 import { loadConfirmedRecords, type ServerChanges } from './confirmedRecords';
+import type { Job } from './outbox';
 import { createRecordViews } from './recordViews';
 
 /** Longer than the toast that offers Undo. */
@@ -45,11 +46,18 @@ export async function createRecords(
   let cursor = await saved.read<string>('sync.cursor');
   const listeners = createListeners<CollectionName[]>();
 
+  const confirming = (changes: ServerChanges) => ({
+    statements: confirmed.statementsFor(changes),
+    apply: () => confirmed.remember(changes),
+  });
+
   const queue = outbox.channel<Edit>('record', {
     lane: 'records',
-    async send(edit, jobId) {
-      const changes = await send(edit, jobId);
-      return { statements: confirmed.statementsFor(changes), apply: () => confirmed.remember(changes) };
+    send: (edit, jobId) => send(edit, jobId).then(confirming),
+    together: {
+      fits: (first, next) =>
+        first.action === 'create' && next.action === 'create' && first.collection === next.collection,
+      send: (jobs) => createAll(jobs as Job<Edit & { action: 'create' }>[]).then(confirming),
     },
   });
 
@@ -82,6 +90,17 @@ export async function createRecords(
       headers: { 'Idempotency-Key': jobId },
     });
     return { records: { [collection]: [data] }, deleted: [] };
+  }
+
+  async function createAll(jobs: Job<Edit & { action: 'create' }>[]): Promise<ServerChanges> {
+    const { collection } = jobs[0]!.payload;
+    const items = jobs.map(({ id: editId, payload: { id, fields } }) => ({ editId, id, fields }));
+    const { data } = await api.put<{ items: AnyRecord[] }>(
+      collectionPath(collection),
+      { items },
+      { timeout: TRANSFER_TIMEOUT },
+    );
+    return { records: { [collection]: data.items }, deleted: [] };
   }
 
   async function pull() {
