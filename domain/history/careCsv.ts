@@ -1,5 +1,8 @@
+import { memoize } from 'es-toolkit/function';
+import { FixedOffsetZone } from 'luxon';
 import Papa from 'papaparse';
 import type { Language } from '../common/language';
+import { localTime, offsetsOf } from '../common/time';
 import {
   DISEASE_WORDS,
   FORMULA,
@@ -10,7 +13,6 @@ import {
   type CareCells,
   type CareColumn,
 } from './careSheet';
-import { wallClock } from './wallClock';
 import { namesIn, type Yard } from './yard';
 
 /** Without it Excel takes the file for Windows-1252. */
@@ -21,12 +23,13 @@ const COLUMNS = Object.keys(HEADINGS) as CareColumn[];
 /** The yard's care, oldest first, as a spreadsheet in that language opens it and as the import reads it. */
 export function careCsv(yard: Yard, language: Language, zone: string): string {
   const { delimiter, decimal } = MARKS[language];
-  const clock = wallClock(zone);
+  const offsetName = memoize((minutes: number) => FixedOffsetZone.instance(minutes).name);
   const names = namesIn(yard);
   const rows = [...yard.careEvents]
     .sort((a, b) => (a.scheduledAt < b.scheduledAt ? -1 : 1))
     .map((event) => {
-      const { day, time } = clock.read(event.scheduledAt);
+      const moment = Date.parse(event.scheduledAt);
+      const { day, time } = localTime(moment, zone);
       const cells: CareCells = {
         horse: names.horse(event),
         type: wordIn(language, TYPE_WORDS[event.type]),
@@ -39,7 +42,7 @@ export function careCsv(yard: Yard, language: Language, zone: string): string {
         diseases: event.diseases.map((disease) => wordIn(language, DISEASE_WORDS[disease])).join(' + '),
         product: event.product ?? '',
         batch: event.batch ?? '',
-        zone: clock.offsetName(event.scheduledAt),
+        zone: offsetName(offsetsOf(zone)(moment)),
       };
       return COLUMNS.map((column) => cells[column]);
     });

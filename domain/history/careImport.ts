@@ -10,7 +10,6 @@ import { careRowReader, cellFault } from './careRow';
 import { HEADINGS, MAX_IMPORT_ROWS, withoutFormulaGuard, type CareCells } from './careSheet';
 import { dateOrderOf } from './dateOrder';
 import { readDate, type DateOrder } from './typedDate';
-import { wallClock } from './wallClock';
 import { namesIn, type Yard } from './yard';
 
 export type ImportedEvent = Omit<CareEvent, 'id' | 'createdAt'>;
@@ -78,14 +77,9 @@ export function planCareImport(
   const practitionersNamed = finderByName(yard.practitioners);
   const folded = memoize(fold);
   const identity = (horse: string, practitioner: string | null, care: Omit<ImportedEvent, 'horseId'>) =>
-    [
-      horse,
-      care.type,
-      wallClock(zone).read(care.scheduledAt).day,
-      folded(practitioner ?? ''),
-      care.cost,
-      care.notes,
-    ].join('\0');
+    [horse, care.type, dayOf(care.scheduledAt, zone), folded(practitioner ?? ''), care.cost, care.notes].join(
+      '\0',
+    );
   // Counted, so that two like visits on one day are two events after any number of imports.
   const unmatched = countBy(yard.careEvents, (event) =>
     identity(names.horse(event), names.practitioner(event), event),

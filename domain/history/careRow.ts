@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { bilingual, inLanguage, type Language } from '../common/language';
 import { fold } from '../common/text';
-import { toInstant, type Day } from '../common/time';
+import { momentAt, toInstant, type Day } from '../common/time';
 import { InvalidInput, REQUIRED } from '../common/validation';
 import { careEventSchema } from '../care/careEvent';
 import {
@@ -18,7 +18,6 @@ import {
   type Words,
 } from './careSheet';
 import { readTime, type DateOrder, type TypedDate } from './typedDate';
-import { wallClock } from './wallClock';
 
 const TYPES = meaningsOf(TYPE_WORDS);
 const STATUSES = meaningsOf(STATUS_WORDS);
@@ -103,7 +102,7 @@ export function careRowReader({ today, zone, order, dateOf }: Reading) {
     const day = days.length === 1 ? days[0]! : date[order ?? refuse('date', REASONS.dateOrder)]!;
     const clock = cells.time ? (readTime(cells.time) ?? refuse('time', REASONS.time)) : date;
     if (cells.zone && !UTC_OFFSET.test(cells.zone)) refuse('zone', REASONS.zone);
-    const moment = wallClock(clock.zone ?? (cells.zone || zone)).momentAt(day, clock.time ?? MIDDAY);
+    const moment = momentAt(day, clock.time ?? MIDDAY, clock.zone ?? (cells.zone || zone));
 
     const usualStatus = day > today ? 'planned' : 'done';
     const { data, error } = rowSchema.safeParse({

@@ -2,14 +2,13 @@ import { range } from 'es-toolkit/math';
 import type { CareEvent, CareType } from '../care/careEvent';
 import { toCents } from '../common/money';
 import { toInstant } from '../common/time';
-import { wallClock } from './wallClock';
+import { monthOf } from './monthOf';
 
 const add = <Key>(totals: Map<Key, number>, key: Key, cents: number) =>
   totals.set(key, (totals.get(key) ?? 0) + cents);
 
 /** What care that was done has cost, in cents. All but `byYear` cover the one year. */
 export function costsOf(events: readonly CareEvent[], year: string, zone: string) {
-  const clock = wallClock(zone);
   const byYear = new Map<string, number>();
   const byMonth = new Map(range(1, 13).map((month) => [`${year}-${String(month).padStart(2, '0')}`, 0]));
   const byHorse = new Map<string, number>();
@@ -18,7 +17,7 @@ export function costsOf(events: readonly CareEvent[], year: string, zone: string
 
   for (const { status, scheduledAt, cost, horseId, type } of events) {
     if (status !== 'done') continue;
-    const month = clock.month(scheduledAt);
+    const month = monthOf(scheduledAt, zone);
     const itsYear = month.slice(0, 4);
     if (cost === null) {
       if (itsYear === year) unpriced++;
@@ -38,7 +37,7 @@ export function latestYearWithCosts(events: readonly CareEvent[], zone: string) 
   let latest = toInstant(0);
   for (const { status, cost, scheduledAt } of events)
     if (status === 'done' && cost && scheduledAt > latest) latest = scheduledAt;
-  return wallClock(zone).month(latest).slice(0, 4);
+  return monthOf(latest, zone).slice(0, 4);
 }
 
 export type Costs = ReturnType<typeof costsOf>;

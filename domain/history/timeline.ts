@@ -4,9 +4,9 @@ import { CARE_TYPES, type CareEvent, type CareType, type Disease } from '../care
 import type { Day } from '../common/time';
 import type { Treatment } from '../health/treatment';
 import type { Measurement, MeasurementKind } from './measurement';
+import { monthOf } from './monthOf';
 import type { Paper } from './paper';
 import { searchPatterns } from './search';
-import { wallClock } from './wallClock';
 import type { Names } from './yard';
 
 export const ENTRY_KINDS = [...CARE_TYPES, 'treatment', 'measurement', 'paper'] as const;
@@ -28,7 +28,7 @@ interface Sources {
 
 /** All that has happened, newest first. Bookings are the agenda's. */
 export function timelineOf(sources: Sources, today: Day, zone: string): Entry[] {
-  const { month } = wallClock(zone);
+  const month = (instant: string) => monthOf(instant, zone);
   const entries: Entry[] = [];
   for (const record of sources.careEvents) {
     const { type: kind, scheduledAt: at, status } = record;

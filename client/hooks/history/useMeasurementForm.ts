@@ -1,7 +1,6 @@
 import { day, timeOfDay } from '@licol/domain/common/fields';
-import { momentAt, toInstant } from '@licol/domain/common/time';
+import { localTime, momentAt, toInstant } from '@licol/domain/common/time';
 import { measurementSchema, type Measurement, type MeasurementKind } from '@licol/domain/history/measurement';
-import { wallClock } from '@licol/domain/history/wallClock';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
@@ -20,7 +19,7 @@ export function useMeasurementForm(horseId: string, kind: MeasurementKind, measu
   const form = useAppForm({
     schema,
     defaultValues: {
-      ...wallClock(format.zone).read(usualInstant()),
+      ...localTime(usualInstant(), format.zone),
       value: String(measurement?.value ?? '').replace('.', t('decimalMark')),
       notes: measurement?.notes ?? '',
     },
