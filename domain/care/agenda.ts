@@ -1,6 +1,5 @@
 import { groupBy, sortBy, uniq } from 'es-toolkit/array';
-import { addToDay, type Day } from '../common/time';
-import { wallClock } from '../history/wallClock';
+import { addToDay, dayOf, type Day } from '../common/time';
 import type { CareEvent } from './careEvent';
 import type { Due } from './due';
 import { careFor, type Care, type RoutineKind } from './routine';
@@ -51,7 +50,7 @@ export function agendaOf(
 ): AgendaItem[] {
   const visits = groupVisits(events).map((visit) => ({
     key: visit.lead.id,
-    day: wallClock(zone).read(visit.lead.scheduledAt).day,
+    day: dayOf(visit.lead.scheduledAt, zone),
     visit,
   }));
   const unbooked = groupDues(

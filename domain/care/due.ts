@@ -1,7 +1,7 @@
 import { compact, groupBy } from 'es-toolkit/array';
 import { addToDay, dayOf, daysBetween, momentAt, toInstant, type Day } from '../common/time';
-import type { CompetitionProfile } from '../health/competitionProfile';
-import { vaccineDueDay } from '../health/vaccination';
+import type { CompetitionProfile, RuleSet } from '../health/competitionProfile';
+import { attestedOn, vaccineDueDay } from '../health/vaccination';
 import type { CareEvent } from './careEvent';
 import type { Horse } from './horse';
 import { isDisease, kindsMetBy, type Interval, type Routine, type RoutineKind } from './routine';
@@ -14,6 +14,8 @@ export interface Due {
   routine: Routine;
   state: DueState;
   dueOn: Day;
+  /** The competition rules that set the due day, when the interval does not. */
+  ruleSet?: RuleSet | null;
   /** It is "soon" this many days before the due day. */
   noticeDays: number;
   lastDone?: CareEvent;
@@ -70,16 +72,16 @@ export function duesOf(yard: Yard, today: Day, zone: string): Due[] {
     ({ horseId }) => horseId,
   );
 
-  function dueByRules({ horseId, kind }: Routine) {
-    const profile = yard.profiles.find((each) => each.horseId === horseId);
-    return isDisease(kind) && vaccineDueDay(kind, vaccinations[horseId] ?? [], profile, zone);
-  }
-
   return progressOf(yard, toInstant(momentAt(today, '00:00', zone)))
     .map((progress): Due => {
       const { routine, lastDone, booking, unconfirmed } = progress;
-      const dueByInterval = lastDone && dueAfter(dayOf(lastDone.scheduledAt, zone), routine);
-      const dueOn = compact([dueByInterval, dueByRules(routine)]).sort()[0] ?? routine.startedOn;
+      const { horseId, kind } = routine;
+      const profile = yard.profiles.find((each) => each.horseId === horseId);
+      const doneOn = compact([lastDone && dayOf(lastDone.scheduledAt, zone), attestedOn(kind, profile)])
+        .sort()
+        .at(-1);
+      const dueByRules = isDisease(kind) && vaccineDueDay(kind, vaccinations[horseId] ?? [], profile, zone);
+      const dueOn = compact([doneOn && dueAfter(doneOn, routine), dueByRules]).sort()[0] ?? routine.startedOn;
       const noticeDays = noticeDaysFor(routine);
       const daysLeft = daysBetween(today, dueOn);
       const unbooked = daysLeft < 0 ? 'overdue' : daysLeft <= noticeDays ? 'soon' : 'fine';
@@ -88,6 +90,7 @@ export function duesOf(yard: Yard, today: Day, zone: string): Due[] {
         ...progress,
         unconfirmed: isOpen ? unconfirmed : undefined,
         dueOn,
+        ruleSet: dueOn === dueByRules ? profile?.ruleSet : null,
         noticeDays,
         state: booking ? 'booked' : unbooked,
       };

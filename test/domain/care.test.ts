@@ -110,6 +110,14 @@ describe('due days', () => {
     });
   });
 
+  test('a booster that the passport attests counts as done', () => {
+    const profiles = [{ horseId: COMETE, ruleSet: 'fei', influenzaAttestedOn: '2027-04-01' }];
+    const routines = [routine({ kind: 'influenza', every: 12, unit: 'months' })];
+    expect(dues('2027-04-02', [vaccine('2025-01-01', ['influenza'])], routines, { profiles })).toMatchObject([
+      { state: 'fine', dueOn: '2027-10-01', ruleSet: 'fei' },
+    ]);
+  });
+
   test('in any log, in any order and zone, only the latest done day counts', () => {
     const entry = fc.record({
       day: anyDay,

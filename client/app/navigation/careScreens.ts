@@ -29,7 +29,7 @@ export type CareParams = {
 };
 
 export const careScreens: ScreenTable<CareParams> = {
-  Agenda: { screen: AgendaScreen },
+  Agenda: { screen: AgendaScreen, link: 'agenda' },
   ArchivedHorses: { screen: ArchivedHorsesScreen },
   CareEventForm: { screen: CareEventFormScreen },
   CareEvent: { screen: CareEventScreen, link: 'care-events/:eventId' },

@@ -2,8 +2,9 @@ import type { DueGroup } from '@licol/domain/care/agenda';
 import type { DueState } from '@licol/domain/care/due';
 import { useTranslation } from 'react-i18next';
 import { useCareActions } from '../../hooks/care/useCareActions';
-import { dotted, useCareWords } from '../../hooks/care/useCareWords';
+import { useCareWords } from '../../hooks/care/useCareWords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { dotted } from '../../utils/dotted';
 import type { Tone } from '../kit';
 import { CareRow, RowAction } from './CareRow';
 import { CARE_ICONS } from './icons';
@@ -22,11 +23,12 @@ export function DueRow({ group, ofHorse }: { group: DueGroup; ofHorse?: boolean 
   const words = useCareWords();
   const { book, finishDue } = useCareActions();
   const { first, kinds, care, horseIds } = group;
-  const { routine, state, booking } = first;
+  const { routine, state, booking, ruleSet } = first;
   const { horseId, kind } = routine;
   const visit = first.unconfirmed ?? booking;
   const title = kinds.length > 1 ? words.diseases(care.diseases) : t(`kinds.${kind}`);
   const horses = words.horses(horseIds);
+  const rhythm = ruleSet ? t('due.rules', { rules: ruleSet.toUpperCase() }) : words.interval(routine);
   const subject = dotted(title, horses);
 
   function open() {
@@ -39,7 +41,7 @@ export function DueRow({ group, ofHorse }: { group: DueGroup; ofHorse?: boolean 
     <CareRow
       icon={CARE_ICONS[care.type]}
       title={title}
-      detail={ofHorse ? words.interval(routine) : horses}
+      detail={ofHorse ? rhythm : horses}
       status={words.due(first)}
       tone={STATE_TONES[state]}
       onPress={open}

@@ -4,8 +4,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Color } from '../../constants/tokens';
-import { dotted, useCareWords } from '../../hooks/care/useCareWords';
+import { useCareWords } from '../../hooks/care/useCareWords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { dotted } from '../../utils/dotted';
 import { Avatar, Badge, Card, Figure, Icon, Text, type IconName } from '../kit';
 import { CARE_ICONS } from './icons';
 

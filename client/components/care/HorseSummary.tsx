@@ -1,10 +1,11 @@
 import type { Horse } from '@licol/domain/care/horse';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { dotted, useCareWords } from '../../hooks/care/useCareWords';
+import { useCareWords } from '../../hooks/care/useCareWords';
 import { useChooseUsual, usePhoneLink, usePractitioners } from '../../hooks/care/usePractitioners';
 import { useArchive } from '../../hooks/care/useRemoval';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { dotted } from '../../utils/dotted';
 import { Avatar, Button, Card, Notice, Text } from '../kit';
 
 function CallVetButton({ horseId }: { horseId: string }) {

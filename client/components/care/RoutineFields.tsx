@@ -2,11 +2,12 @@ import { careFor, INTERVAL_UNITS, kindsMetBy, RARER_KINDS } from '@licol/domain/
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { dotted, useCareWords } from '../../hooks/care/useCareWords';
+import { useCareWords } from '../../hooks/care/useCareWords';
 import type { RoutinesFormState } from '../../hooks/care/useRoutinesForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
 import { useRecordsWhere } from '../../hooks/useRecords';
+import { dotted } from '../../utils/dotted';
 import { DateField, FormChoice, FormText, IconTile, SwitchRow } from '../kit';
 import { CARE_ICONS } from './icons';
 

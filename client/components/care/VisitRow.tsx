@@ -1,10 +1,11 @@
 import { totalCost, type Visit } from '@licol/domain/care/visit';
 import { useTranslation } from 'react-i18next';
 import { useCareActions } from '../../hooks/care/useCareActions';
-import { dotted, useCareWords } from '../../hooks/care/useCareWords';
+import { useCareWords } from '../../hooks/care/useCareWords';
 import { useEventStanding } from '../../hooks/care/useEventStanding';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { dotted } from '../../utils/dotted';
 import { CareRow, RowAction } from './CareRow';
 import { CARE_ICONS } from './icons';
 

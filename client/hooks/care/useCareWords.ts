@@ -4,7 +4,6 @@ import type { Due } from '@licol/domain/care/due';
 import type { Horse } from '@licol/domain/care/horse';
 import type { Interval } from '@licol/domain/care/routine';
 import { dayOf, daysBetween, type Day } from '@licol/domain/common/time';
-import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../useFormat';
 import { useToday } from '../useNow';
@@ -14,8 +13,6 @@ import { byName } from './useHorses';
 const NAMES_LISTED = 3;
 const DAYS_COUNTED = 60;
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
-
-export const dotted = (...parts: (string | null | undefined | false)[]) => compact(parts).join(' · ');
 
 export function useCareWords() {
   const { t } = useTranslation('care');

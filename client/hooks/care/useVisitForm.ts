@@ -1,7 +1,6 @@
 import { leadsOf, type CareEvent, type CareType, type Disease } from '@licol/domain/care/careEvent';
 import { visitFormSchema } from '@licol/domain/care/forms';
-import { addToDay, HOUR, momentAt, toInstant, type Day } from '@licol/domain/common/time';
-import { wallClock } from '@licol/domain/history/wallClock';
+import { addToDay, HOUR, localTime, momentAt, type Day } from '@licol/domain/common/time';
 import { useTranslation } from 'react-i18next';
 import { saveVisit } from '../../stores/care/visits';
 import type { Batch } from '../../stores/sync/records';
@@ -41,7 +40,7 @@ function useNewVisit({ status = 'planned', horseIds = [], ...draft }: VisitDraft
       ? Math.max(momentAt(dayToBook, time, zone), Math.ceil(now / HOUR) * HOUR)
       : Math.min(day ? momentAt(day, time, zone) : now, now);
   return {
-    ...wallClock(zone).read(toInstant(moment)),
+    ...localTime(moment, zone),
     status,
     type: draft.type,
     horseIds: horses.length === 1 && horseIds.length === 0 ? horses.map(({ id }) => id) : horseIds,
@@ -62,7 +61,7 @@ export function useVisitForm(event: CareEvent | undefined, draft: VisitDraft) {
   const events = useVisitEvents(event).filter(({ id, status }) => status === 'planned' || id === event?.id);
   const saved = event && {
     ...event,
-    ...wallClock(stores.devices.clock.zone()).read(event.scheduledAt),
+    ...localTime(event.scheduledAt, stores.devices.clock.zone()),
     horseIds: events.map(({ horseId }) => horseId),
     practitionerName: event.practitionerName ?? '',
     leads: leadsOf(event),

@@ -46,6 +46,7 @@ export const care = {
     months_other: 'Every {{count}} months',
   },
   due: {
+    rules: '{{rules}} rules',
     booked: 'Booked for {{day}}',
     today: 'Due today',
     in_one: 'Due tomorrow',

@@ -54,6 +54,7 @@ export const care: typeof english = {
     months_other: 'Tous les {{count}} mois',
   },
   due: {
+    rules: 'Règlement {{rules}}',
     booked: 'Prévu le {{day}}',
     today: 'À faire aujourd’hui',
     in_one: 'À faire demain',

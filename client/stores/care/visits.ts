@@ -4,8 +4,7 @@ import { TRADE_FOR } from '@licol/domain/care/practitioner';
 import type { Care } from '@licol/domain/care/routine';
 import { shareCost } from '@licol/domain/care/visit';
 import { fold } from '@licol/domain/common/text';
-import { dayOf, momentAt, toInstant } from '@licol/domain/common/time';
-import { wallClock } from '@licol/domain/history/wallClock';
+import { dayOf, localTime, momentAt, toInstant } from '@licol/domain/common/time';
 import { isSubset, partition } from 'es-toolkit/array';
 import { omitBy, pick } from 'es-toolkit/object';
 import { isNull } from 'es-toolkit/predicate';
@@ -119,7 +118,7 @@ export function finishVisit(
   events: readonly CareEvent[],
   { day, seenIds, isCostShared, sharedCost, costs }: VisitOutcome,
 ) {
-  const booked = momentAt(day, wallClock(clock.zone()).read(events[0]!.scheduledAt).time, clock.zone());
+  const booked = momentAt(day, localTime(events[0]!.scheduledAt, clock.zone()).time, clock.zone());
   const scheduledAt = toInstant(Math.min(booked, clock.now()));
   const [seen, missed] = partition(events, ({ id }) => seenIds.includes(id));
   const shares = sharedCost ? shareCost(sharedCost, seen.length) : [];

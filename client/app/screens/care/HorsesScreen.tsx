@@ -22,6 +22,7 @@ import {
 } from '../../../components/kit';
 import { useHorses } from '../../../hooks/care/useHorses';
 import { useYard } from '../../../hooks/care/useYard';
+import { useDoses } from '../../../hooks/health/useDoses';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
@@ -39,6 +40,7 @@ export function HorsesScreen() {
   const now = toInstant(useNow());
   const { horses, archived } = useHorses();
   const { today, agenda, planned, dues } = useYard();
+  const doses = useDoses();
   const [search, setSearch] = useState('');
 
   const hasHorses = horses.length > 0;
@@ -52,7 +54,9 @@ export function HorsesScreen() {
       .filter(({ state, routine }) => state === 'overdue' && routine.horseId === horseId)
       .map(({ routine }) => t(`kinds.${routine.kind}`))
       .join(', ');
-  const headline = pressing > 0 ? t('home.pressing', { count: pressing }) : t('home.calm');
+  const count =
+    pressing + [...doses.missedYesterday, ...doses.todays].filter(({ status }) => status === 'missed').length;
+  const headline = count > 0 ? t('home.pressing', { count }) : t('home.calm');
 
   const hero = (
     <HeroHeader

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChoice, FormDate, FormScreen, FormText, GoneScreen, Text } from '../../../components/kit';
-import { dotted } from '../../../hooks/care/useCareWords';
 import { useCostFields } from '../../../hooks/care/useCostFields';
 import { useVisitEvents } from '../../../hooks/care/useVisitEvents';
 import { useVisitOutcomeForm } from '../../../hooks/care/useVisitOutcomeForm';
 import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
+import { dotted } from '../../../utils/dotted';
 
 function VisitDoneForm({ event }: { event: CareEvent }) {
   const { t } = useTranslation('care');
