@@ -44,7 +44,7 @@ export const namedFeaturesIn = (db: Queryable, zoom: number, box: WorldBox, kind
 export const regionBoxes = (db: Queryable) =>
   rows<RegionBox>(
     db,
-    `SELECT concat(revision, fingerprint) AS version,
+    `SELECT concat(revision, ' ', imported_at) AS version,
        (bounds[1])[0] AS "minX", (bounds[1])[1] AS "minY", (bounds[0])[0] AS "maxX", (bounds[0])[1] AS "maxY"
      FROM datasets WHERE bounds IS NOT NULL ORDER BY revision`,
   );

@@ -1,0 +1,43 @@
+import { boxAround, tileAt, toWorld } from '@licol/domain/common/mercator';
+import { range } from 'es-toolkit';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { importFile } from '../../backend/src/importer/importFile';
+import { waysIn } from '../../backend/src/models/ways';
+import { outsideData } from '../support/outsideData';
+import { startTestServer } from '../support/server';
+
+let server: any;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+test.each([
+  ['fr-lannion', 48.7358, -3.4531, 10_000],
+  ['fr-sechilienne', 45.0446, 5.8246, 5_000],
+  ['fr-haute-maurienne', 45.2446, 6.8043, 15_000],
+  ['liechtenstein', 47.1461, 9.5395, 40_000],
+])('%s has a map and loops', async (name, lat, lng, distance) => {
+  const tileSizes = () =>
+    Promise.all(
+      range(12, 15).map(async (zoom) => {
+        const { x, y } = tileAt(toWorld({ lat, lng }), zoom);
+        return (await server.guest.get(`/tiles/${zoom}/${x}/${y}.png`)).body.length;
+      }),
+    );
+  const bare = await tileSizes();
+  await importFile(server.services.db, outsideData('starter', `${name}.osm.pbf`));
+  await expect.poll(async () => (await tileSizes()).every((size, index) => size > bare[index])).toBe(true);
+
+  const { items } = (await server.guest.get(`/api/loops?lat=${lat}&lng=${lng}&distance=${distance}`)).body;
+  expect(Math.abs(items[0].distanceM / distance - 1)).toBeLessThanOrEqual(0.1);
+  expect(items[0].repeatedShare).toBeLessThanOrEqual(0.15);
+
+  const ridden = new Set(items.flatMap((loop) => loop.wayIds));
+  const ways = (await waysIn(server.services.db, boxAround({ lat, lng }, distance))).filter(({ id }) =>
+    ridden.has(id),
+  );
+  expect(ways).toHaveLength(ridden.size);
+  for (const { facts } of ways) {
+    expect(['allowed', 'unstated']).toContain(facts.horseAccess);
+    expect(facts.terrain).not.toBe('dangerous');
+  }
+});
