@@ -5,7 +5,7 @@ import { fromWorld, TILE_POINTS, worldX, worldY, type WorldBox } from '../common
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;
 const CLOSEST_FIT = 16;
-const FIT_MARGIN = 28;
+const FIT_MARGIN = 36;
 
 export interface Size {
   width: number;
@@ -74,3 +74,6 @@ export function viewportOf(camera: WorldBox, { width }: Size, { top, bottom }: I
 
 /** Rounds down, except that a map set to zoom 14 may report 13.99. */
 export const wholeZoom = (zoom: number) => Math.floor(zoom + 0.1);
+
+export const overlap = (a: WorldBox, b: WorldBox) =>
+  a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;

@@ -1,29 +1,32 @@
 import { minBy } from 'es-toolkit/array';
 import { nearestOnLine, type LatLng, type Position } from '../common/geo';
-import { worldSideM, type WorldBox } from '../common/mercator';
-import { boxOf, worldPerPoint } from './camera';
+import { worldSideM } from '../common/mercator';
+import { boxOf, overlap, worldPerPoint, type Viewport } from './camera';
 
 /** Each line is a native view. Those left out still show on the base map. */
 export const MAX_DRAWN_PATHS = 300;
 const THUMB_POINTS = 24;
+/** Anything shorter would be a speck. */
+const SHORTEST_POINTS = 14;
 
 interface Line {
   geometry: { coordinates: Position[] };
 }
 
-const overlap = (a: WorldBox, b: WorldBox) =>
-  a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
+const metresPerPoint = ({ lat }: LatLng, zoom: number) => worldPerPoint(zoom) * worldSideM(lat);
 
 /** Returns the function that picks the longest lines in a view. */
 export function linePicker<Item extends Line & { lengthM: number }>(lines: readonly Item[]) {
   const longestFirst = lines
     .map((line) => ({ line, box: boxOf(line.geometry.coordinates) }))
     .sort((a, b) => b.line.lengthM - a.line.lengthM);
-  return (view: WorldBox) =>
-    longestFirst
-      .filter(({ box }) => overlap(box, view))
+  return (view: Viewport) => {
+    const shortestM = SHORTEST_POINTS * metresPerPoint(view.centre, view.zoom);
+    return longestFirst
+      .filter(({ line, box }) => line.lengthM >= shortestM && overlap(box, view.box))
       .slice(0, MAX_DRAWN_PATHS)
       .map(({ line }) => line);
+  };
 }
 
 /** The nearest line under a thumb. */
@@ -34,6 +37,6 @@ export function lineAt<Item extends Line>(
 ): Item | undefined {
   const distanceTo = (line: Item) => nearestOnLine(at, line.geometry.coordinates).distanceM;
   const nearest = minBy(lines, distanceTo);
-  const reachM = THUMB_POINTS * worldPerPoint(zoom) * worldSideM(at.lat);
+  const reachM = THUMB_POINTS * metresPerPoint(at, zoom);
   return nearest && distanceTo(nearest) <= reachM ? nearest : undefined;
 }

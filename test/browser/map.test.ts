@@ -216,10 +216,9 @@ test('a kept area and a saved loop work after a cold start with no network', asy
   const [loop] = (await rider.get(`/api/loops?${AT_YARD}&distance=8000`)).body.items;
   await rider.create('saved-loops', { name: 'Sunday loop', loop });
   const phone = await openPhone(server, { as: rider });
-  // Two thirds of an area are its closest tiles. One picture for them all spares the server the drawing.
-  await phone.page.route('**/tiles/15/**', (route) =>
-    route.continue({ url: `${server.url}/tiles/0/0/0.png` }),
-  );
+  // Most of an area is its closest tiles. One picture for them all spares the server the drawing.
+  const { body } = await server.guest.get('/tiles/15/0/0.png');
+  await phone.page.route(/tiles\/1[3-5]\//, (route) => route.fulfill({ body, contentType: 'image/png' }));
   await phone.goTo('SavedPlaces');
   await phone.button('Keep this area').click();
   await expect(phone.page.getByRole('progressbar', { name: 'Downloading' })).toBeVisible();

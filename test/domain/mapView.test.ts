@@ -47,14 +47,18 @@ const line = (lng, lengthM = 100) => ({
   },
 });
 
-test('only the longest lines in view are drawn', () => {
+test('only the longest lines in view are drawn, and no specks', () => {
   const lines = [line(3, 9999), ...Array.from({ length: 2000 }, (_, index) => line(2, index))];
-  const drawn = linePicker(lines)(
-    boxOf([
+  const view = {
+    box: boxOf([
       [1.9, 47.004],
       [2.1, 47.006],
     ]),
-  );
+    centre: { lat: 47, lng: 2 },
+    zoom: 14,
+  };
+  expect(linePicker([line(2, 30)])(view)).toEqual([]);
+  const drawn = linePicker(lines)(view);
   expect(drawn).toHaveLength(MAX_DRAWN_PATHS);
   expect([drawn[0].lengthM, drawn.at(-1).lengthM]).toEqual([1999, 2000 - MAX_DRAWN_PATHS]);
 });

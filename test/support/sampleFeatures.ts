@@ -4,20 +4,23 @@ import { ACCESS_VALUES } from '@licol/domain/paths/way';
 import { range } from 'es-toolkit/math';
 import { SAMPLE_YARD } from '../../dev/standIns/samplePosition';
 
-/** Invented winding paths of 20 points, spread evenly over a disc. */
+/** Invented lines of 20 points, spread evenly over a disc, in metres east and north of its middle. */
+export const windingLines = (count: number, radiusM: number) =>
+  range(count).map((index) => {
+    const [away, angle, stride] = [radiusM * Math.sqrt(index / count), index * 2.399_963, 8 + (index % 20)];
+    return range(20).map((step) => [
+      away * Math.cos(angle) + step * stride * Math.cos(index),
+      away * Math.sin(angle) + step * stride * Math.sin(index) + 20 * Math.sin(step),
+    ]);
+  });
+
 export function samplePaths(centre, count: number, radiusM: number) {
-  const degrees = (east, north) => [
+  const degrees = ([east, north]) => [
     centre.lng + east / METRES_PER_DEGREE / Math.cos(toRadians(centre.lat)),
     centre.lat + north / METRES_PER_DEGREE,
   ];
-  return range(count).map((index) => {
-    const [away, angle] = [radiusM * Math.sqrt(index / count), index * 2.4];
-    const coordinates: any = range(20).map((step) =>
-      degrees(
-        away * Math.cos(angle) + step * (8 + (index % 20)) * Math.cos(index),
-        away * Math.sin(angle) + step * (8 + (index % 20)) * Math.sin(index) + 20 * Math.sin(step),
-      ),
-    );
+  return windingLines(count, radiusM).map((spots, index) => {
+    const coordinates: any = spots.map(degrees);
     const lengthM = lineLengthM(coordinates);
     return locatePath(centre, {
       sourceId: `way/-${index}`,

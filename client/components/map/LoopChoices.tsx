@@ -29,7 +29,7 @@ export function LoopChoices({
               {format.distance(loop.distanceM)}
             </Text>
             <Text variant="caption" color={isChosen ? 'skeleton' : 'subtle'} maxFontSizeMultiplier={1.3}>
-              {format.duration(loop.durationS)}
+              {`${'ABC'[index]} · ${format.duration(loop.durationS)}`}
             </Text>
           </Pressable>
         );

@@ -17,8 +17,8 @@ const ON_THE_WAY = [
 export function LoopFacts({ loop, mode }: { loop: Loop; mode: LoopMode }) {
   const { t } = useTranslation('map');
   const format = useFormat();
-  // Rounded up, so that 0% means none at all.
-  const percent = (share: number) => t('percent', { value: Math.ceil(share * 100 - 1e-9) });
+  // 0% means none at all.
+  const percent = (share: number) => t('percent', { value: share && Math.max(1, Math.round(share * 100)) });
   const warning = (key: 'busyRoadM' | 'difficultM') =>
     loop[key] > 0 && t(`loop.${key}`, { distance: format.distance(loop[key]) });
   return (

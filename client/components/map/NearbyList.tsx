@@ -30,6 +30,7 @@ function FeatureRow({ feature, onPress }: { feature: Feature; onPress(): void })
       />
     );
   }
+  const where = feature.address ?? feature.town;
   const isEquineVet = feature.category === 'vet' && feature.equine;
   return (
     <Row
@@ -39,7 +40,7 @@ function FeatureRow({ feature, onPress }: { feature: Feature; onPress(): void })
       details={[
         isEquineVet && t('place.equine'),
         feature.category === 'instructor' && feature.name && t('unnamed.instructor'),
-        feature.address ?? (feature.name && feature.town),
+        (feature.name || where !== feature.town) && where,
       ]}
     />
   );

@@ -3,6 +3,7 @@ import type { Insets, Viewport } from '@licol/domain/map/camera';
 import { lineAt, linePicker } from '@licol/domain/map/linesInView';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsUncharted } from '../../hooks/map/useAtlas';
 import type { MapBrowser } from '../../hooks/map/useMapBrowser';
 import type { MapStage } from '../../hooks/map/useMapStage';
 import { useRecords } from '../../hooks/useRecords';
@@ -29,11 +30,13 @@ export function NearbyMap({
   const [viewport, setViewport] = useState<Viewport>();
   const [draggedIn, setDraggedIn] = useState<string>();
 
+  const isUncharted = useIsUncharted(viewport);
+
   const pathsIn = useMemo(
     () => linePicker(features.filter((feature) => feature.category === 'paths')),
     [features],
   );
-  const paths = useDeferredValue(useMemo(() => (viewport ? pathsIn(viewport.box) : []), [pathsIn, viewport]));
+  const paths = useDeferredValue(useMemo(() => (viewport ? pathsIn(viewport) : []), [pathsIn, viewport]));
 
   function onPress(at: LatLng) {
     const path = viewport && lineAt(paths, at, viewport.zoom);
@@ -85,6 +88,9 @@ export function NearbyMap({
           />
         )}
         {features.some(({ sample }) => sample) && <Badge tone="warning" label={t('sample')} />}
+        {isUncharted && browser.category === 'paths' && (
+          <Badge tone="warning" label={t('empty.uncoveredTitle')} />
+        )}
       </Column>
     </>
   );

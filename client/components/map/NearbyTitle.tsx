@@ -20,7 +20,7 @@ export function NearbyTitle({ browser }: { browser: MapBrowser }) {
       {category === 'paths' && origin && answer?.covered !== false && (
         <Button
           small
-          icon="sync"
+
           className="max-w-[60%]"
           label={t('loop.find')}
           onPress={() =>

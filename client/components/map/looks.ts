@@ -6,10 +6,10 @@ import { CARE_ICONS } from '../care/icons';
 import type { IconName, Tone } from '../kit';
 
 export const ACCESS_LINES: Record<Access, { color: Color & Tone; width: number; dash?: number[] }> = {
-  allowed: { color: 'success', width: 5 },
-  unstated: { color: 'info', width: 3, dash: [10, 3] },
-  restricted: { color: 'warning', width: 3, dash: [9, 3, 3, 3] },
-  forbidden: { color: 'danger', width: 2.5, dash: [2.5, 4] },
+  allowed: { color: 'success', width: 4 },
+  unstated: { color: 'info', width: 2.5, dash: [10, 2.5] },
+  restricted: { color: 'warning', width: 2.5, dash: [9, 3, 3, 3] },
+  forbidden: { color: 'danger', width: 2, dash: [2, 3] },
 };
 
 export const ACCESS_ICONS: Record<Access, IconName> = {

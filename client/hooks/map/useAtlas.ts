@@ -1,5 +1,6 @@
 import type { LatLng } from '@licol/domain/common/geo';
 import { MINUTE } from '@licol/domain/common/time';
+import { boxOf, overlap, type Viewport } from '@licol/domain/map/camera';
 import type { NearbyQuery } from '@licol/domain/map/nearby';
 import { searchKey } from '@licol/domain/places/search';
 import { skipToken, useQuery } from '@tanstack/react-query';
@@ -51,3 +52,14 @@ export function useNameSearch(typed: string, near: LatLng | null) {
 }
 
 export const useMapData = () => useQuery(useStores().atlas.mapDataQuery);
+
+/** Whether the view lies outside every region that has paths. */
+export function useIsUncharted(viewport: Viewport | undefined) {
+  const boxes = useMapData().data?.regions.map(({ bounds: { west, south, east, north } }) =>
+    boxOf([
+      [west, south],
+      [east, north],
+    ]),
+  );
+  return !!viewport && !!boxes && !boxes.some((box) => overlap(box, viewport.box));
+}

@@ -1,3 +1,4 @@
+import { startCase } from 'es-toolkit/string';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -15,6 +16,7 @@ import { useShowOnMap } from '../../../hooks/map/useOrigin';
 import { useFormat } from '../../../hooks/useFormat';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 
+const FILE_ENDING = /(-latest)?\.osm.*$/;
 const OSM_COPYRIGHT = 'https://www.openstreetmap.org/copyright';
 
 export function DataCreditsScreen() {
@@ -36,7 +38,7 @@ export function DataCreditsScreen() {
               <SettingsRow
                 key={name}
                 icon="map"
-                label={name}
+                label={startCase(name.replace(FILE_ENDING, ''))}
                 detail={sample ? t('sample') : dataDate ? format.day(dataDate) : undefined}
                 onPress={() => show({ lat: (south + north) / 2, lng: (west + east) / 2, name: null })}
               />

@@ -70,10 +70,13 @@ export function LoopsScreen({ start, wish, chosen = 0 }: LoopsParams) {
       )}
       top={<LoopWishBar wish={wish} onChange={(next) => setParams({ wish: next, chosen: 0 })} />}
       header={
-        loop ? (
+        loop && loops.length > 1 ? (
           <LoopChoices loops={loops} chosen={loop} onChoose={(index) => setParams({ chosen: index })} />
         ) : (
-          <SheetTitle title={t('loop.title')} />
+          <SheetTitle
+            title={loop ? t('loop.name', { length }) : t('loop.title')}
+            detail={loop && t('loop.about', { amount: format.duration(loop.durationS) })}
+          />
         )
       }
       footer={

@@ -61,7 +61,6 @@ export function SavedPlaceFormScreen({ placeId }: { placeId?: string }) {
         options={SAVED_PLACE_KINDS.map((value) => ({
           value,
           label: t(`saved.kinds.${value}`),
-          icon: SAVED_PLACE_ICONS[value],
         }))}
       />
       <FormText control={control} name="name" label={t('saved.name')} />
