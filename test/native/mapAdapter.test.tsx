@@ -29,12 +29,12 @@ const REGION = { latitude: 47.6, longitude: 1.85, latitudeDelta: 0.2, longitudeD
 
 function renderSurface() {
   const calls = { animateToRegion: jest.fn(), onMoved: jest.fn(), onPress: jest.fn() };
-  render(
+  const surface = (camera) => (
     <Surface
       tileUrl="http://localhost/tiles/{z}/{x}/{y}.png"
       tileFolder="guest/tiles"
       online
-      camera={CAMERA}
+      camera={camera}
       {...calls}
     >
       <Stroke
@@ -47,9 +47,10 @@ function renderSurface() {
         dash={[8, 4]}
         layer={0}
       />
-    </Surface>,
-    { createNodeMock: () => calls },
+    </Surface>
   );
+  render(surface(boxOf([[0, 0]])), { createNodeMock: () => calls });
+  screen.rerender(surface(CAMERA));
   return calls;
 }
 

@@ -13,7 +13,10 @@ export function NearbyTitle({ browser }: { browser: MapBrowser }) {
   const { origin, category, answer, features, filter } = browser;
   // An answer that was cut short reaches only as far as its last item.
   const reach = answer?.nextCursor ? answer.items.at(-1)!.distanceM : browser.radius;
-  const found = t('within', { total: format.number(features.length), radius: format.distance(reach) });
+  const found = t(browser.fromPhone ? 'onThisPhone' : 'within', {
+    total: format.number(features.length),
+    radius: format.distance(reach),
+  });
 
   return (
     <SheetTitle title={t(`headings.${category}`)} detail={features.length > 0 ? found : undefined}>

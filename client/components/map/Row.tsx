@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { dotted } from '../../utils/dotted';
 import { Text } from '../kit';
 
 interface Props {
@@ -13,7 +14,7 @@ interface Props {
 
 /** One line of a list in a sheet, denser than a card. */
 export function Row({ leading, title, details = [], trailing, onPress }: Props) {
-  const detail = details.filter(Boolean).join(' · ');
+  const detail = dotted(...details);
   const content = (
     <>
       {leading}

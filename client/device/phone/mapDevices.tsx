@@ -40,17 +40,17 @@ function Surface({
 }: MapSurfaceProps) {
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
-  const [initialRegion] = useState(() => toRegion(camera));
+  const [firstCamera] = useState(camera);
   useEffect(() => {
-    if (ready) map.current?.animateToRegion(toRegion(camera), MOVE_MS);
-  }, [ready, camera]);
+    if (ready && camera !== firstCamera) map.current?.animateToRegion(toRegion(camera), MOVE_MS);
+  }, [ready, camera, firstCamera]);
 
   const tiles = { urlTemplate: tileUrl, tileSize: TILE_PIXELS, maximumNativeZ: MAX_TILE_ZOOM };
   return (
     <MapView
       ref={map}
       style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
+      initialRegion={toRegion(firstCamera)}
       mapType={isAndroid ? 'none' : 'standard'}
       minZoomLevel={MIN_ZOOM}
       maxZoomLevel={MAX_ZOOM}

@@ -2,6 +2,7 @@ import type { NamedLoop } from '@licol/domain/map/savedLoop';
 import type { NearbyPath, Path } from '@licol/domain/paths/path';
 import type { Place } from '@licol/domain/places/place';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../utils/dotted';
 import { useFormat } from '../useFormat';
 
 const BY_SURFACE = ['track', 'path'] as const;
@@ -22,7 +23,7 @@ export function useLabels() {
   return {
     pathKind,
     loop: ({ mode, loop }: NamedLoop) =>
-      [format.distance(loop.distanceM), format.duration(loop.durationS), t(`modes.${mode}`)].join(' · '),
+      dotted(format.distance(loop.distanceM), format.duration(loop.durationS), t(`modes.${mode}`)),
     path: (path: NearbyPath) =>
       path.name ?? `${pathKind(path)}, ${format.distance(path.lengthM)}, ${t(`compass.${path.direction}`)}`,
     place: ({ name, category, town }: Place) =>

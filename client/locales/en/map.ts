@@ -11,6 +11,7 @@ export const map = {
   sampleNote: 'Sample data: this place is invented.',
   within: '{{total}} within {{radius}}',
   away: '{{distance}}\naway',
+  onThisPhone: '{{total}} on this phone',
   widen: 'Search within {{radius}}',
   cluster: '{{count}} places',
   percent: '{{value}}%',

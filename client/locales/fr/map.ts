@@ -14,6 +14,7 @@ export const map: typeof english = {
   sampleNote: 'Données d’exemple : ce lieu est inventé.',
   within: '{{total}} à moins de {{radius}}',
   away: 'à {{distance}}',
+  onThisPhone: '{{total}} hors ligne',
   widen: 'Élargir à {{radius}}',
   cluster: '{{count}} lieux',
   percent: '{{value}} %',

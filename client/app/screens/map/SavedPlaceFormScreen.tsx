@@ -1,7 +1,7 @@
 import { homeOf, SAVED_PLACE_KINDS, savedPlaceSchema } from '@licol/domain/map/savedPlace';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, FormChoice, FormScreen, FormText } from '../../../components/kit';
+import { Button, ChoiceChips, FormScreen, FormText } from '../../../components/kit';
 import { SAVED_PLACE_ICONS } from '../../../components/map/looks';
 import { PointPicker } from '../../../components/map/PointPicker';
 import { useOrigin } from '../../../hooks/map/useOrigin';
@@ -25,7 +25,7 @@ export function SavedPlaceFormScreen({ placeId }: { placeId?: string }) {
   const form = useAppForm({
     schema: savedPlaceSchema,
     defaultValues: place ?? {
-      name: hasHome ? (!origin?.savedPlace && origin?.name) || '' : t('saved.kinds.home'),
+      name: hasHome ? (!origin?.savedPlace && origin?.name) || t('saved.kinds.yard') : t('saved.kinds.home'),
       kind: hasHome ? 'yard' : 'home',
       lat: origin?.lat,
       lng: origin?.lng,
@@ -53,15 +53,15 @@ export function SavedPlaceFormScreen({ placeId }: { placeId?: string }) {
 
   return (
     <FormScreen title={t(placeId ? 'saved.edit' : 'saved.add')} form={form}>
-      <FormChoice
-        control={control}
-        name="kind"
+      <ChoiceChips
         label={t('saved.kind')}
-        hideLabel
-        options={SAVED_PLACE_KINDS.map((value) => ({
-          value,
-          label: t(`saved.kinds.${value}`),
-        }))}
+        options={SAVED_PLACE_KINDS.map((value) => ({ value, label: t(`saved.kinds.${value}`) }))}
+        value={kind}
+        onChange={(next) => {
+          if (form.getValues('name') === t(`saved.kinds.${kind}`))
+            setValue('name', t(`saved.kinds.${next}`), AS_TYPED);
+          setValue('kind', next, AS_TYPED);
+        }}
       />
       <FormText control={control} name="name" label={t('saved.name')} />
       <PointPicker
