@@ -6,9 +6,11 @@ export type Cell = string | number | boolean | Buffer | null;
 
 const BATCH_CHARACTERS = 1_000_000;
 
+const ESCAPES: Record<string, string> = { '\\': '\\\\', '\n': '\\n', '\r': '\\r', '\t': '\\t' };
+
 function cellText(cell: Cell): string {
-  if (typeof cell === 'string') return `"${cell.replaceAll('"', '""')}"`;
-  return cell instanceof Buffer ? `\\x${cell.toString('hex')}` : String(cell ?? '');
+  if (typeof cell === 'string') return cell.replace(/[\\\n\r\t]/g, (special) => ESCAPES[special]!);
+  return cell instanceof Buffer ? `\\\\x${cell.toString('hex')}` : String(cell ?? '\\N');
 }
 
 /** Gathers rows for several tables, and copies them in batches while the caller makes the next ones. */
@@ -21,7 +23,7 @@ export function createCopier(transaction: Queryable) {
       if (text.length < leastCharacters) continue;
       batches.delete(table);
       await underWay;
-      underWay = finished(transaction.query(copyFrom(`COPY ${table} FROM STDIN (FORMAT csv)`)).end(text));
+      underWay = finished(transaction.query(copyFrom(`COPY ${table} FROM STDIN`)).end(text));
       // Its failure is thrown by the next call.
       underWay.catch(() => {});
     }
@@ -30,7 +32,7 @@ export function createCopier(transaction: Queryable) {
   return {
     /** The cells are in the order of the table's columns. */
     add: (table: string, cells: Cell[]) =>
-      void batches.set(table, `${batches.get(table) ?? ''}${cells.map(cellText).join(',')}\n`),
+      void batches.set(table, `${batches.get(table) ?? ''}${cells.map(cellText).join('\t')}\n`),
     sendFullBatches: () => send(BATCH_CHARACTERS),
     async finish() {
       await send(0);

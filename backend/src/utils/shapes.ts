@@ -66,10 +66,12 @@ export function boundsOf(shapes: readonly Shape[]): WorldBox {
 
 export function encodeShapes(shapes: readonly Shape[]): Buffer {
   const geometry = Buffer.allocUnsafe(shapes.reduce((bytes, shape) => bytes + 4 + shape.byteLength, 0));
+  const values = new Int32Array(geometry.buffer, geometry.byteOffset, geometry.length / 4);
   let at = 0;
   for (const shape of shapes) {
-    at = geometry.writeInt32LE(shape.length, at);
-    for (const value of shape) at = geometry.writeInt32LE(value, at);
+    values[at] = shape.length;
+    values.set(shape, at + 1);
+    at += shape.length + 1;
   }
   return geometry;
 }

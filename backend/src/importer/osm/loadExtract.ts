@@ -9,7 +9,7 @@ import { createExtractTables, importedLines } from '../../models/extractTables';
 import { replacePlaces } from '../../models/placeRecords';
 import { fillInTowns, type NamedPoint } from '../../utils/nearestTown';
 import { positionAt, positionsOf } from '../../utils/shapes';
-import { isWholeRoute, routeOfRelation } from '../catalogue';
+import { isWholeRoute, routeOfRelation } from '../catalogue/osmRoutes';
 import type { Counts } from '../importSource';
 import { drawingsOf } from './baseMap';
 import type { Extract, OsmFeature, RouteRelation } from './extract';

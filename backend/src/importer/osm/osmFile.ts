@@ -74,7 +74,7 @@ export async function loadOsmFile(
     ];
     const countErrors = (log: string) => (skipped = Number(/Encountered (\d+) errors/.exec(log)?.[1] ?? 0));
     const input = isTidy ? file : await tidy(file, scratch);
-    for await (const lines of osmiumLines(['export', ...options, input], countErrors)) {
+    for await (const lines of osmiumLines(['export', ...options, input], 'latin1', countErrors)) {
       // osmium now holds its files open. Without their names, a killed import leaves nothing on the disk.
       await removeScratch();
       yield lines.map(parseFeature);

@@ -10,7 +10,11 @@ const NOT_INSTALLED =
   'importing map data needs osmium. Install it with "sudo apt install osmium-tool" or "brew install osmium-tool".';
 
 /** Runs osmium and yields its output in batches of lines. `onLog` then gets the last of its other messages. */
-export async function* osmiumLines(parameters: string[], onLog?: (log: string) => void) {
+export async function* osmiumLines(
+  parameters: string[],
+  encoding: BufferEncoding,
+  onLog?: (log: string) => void,
+) {
   const child = spawn('osmium', parameters, { stdio: ['ignore', 'pipe', 'pipe'] });
   const exit = once(child, 'close').then(
     ([code]) => code as number | null,
@@ -20,9 +24,7 @@ export async function* osmiumLines(parameters: string[], onLog?: (log: string) =
   child.stderr.on('data', (text) => (log = (log + text).slice(-2000)));
   try {
     let unfinished = '';
-    const output = child.stdout.pipe(
-      new PassThrough({ writableHighWaterMark: READ_AHEAD_BYTES, encoding: 'utf8' }),
-    );
+    const output = child.stdout.pipe(new PassThrough({ writableHighWaterMark: READ_AHEAD_BYTES, encoding }));
     for await (const text of output) {
       const lines = (unfinished + text).split('\n');
       unfinished = lines.pop()!;
@@ -41,6 +43,6 @@ export async function* osmiumLines(parameters: string[], onLog?: (log: string) =
 
 export async function osmium(...parameters: string[]): Promise<string[]> {
   const batches = [];
-  for await (const lines of osmiumLines(parameters)) batches.push(lines);
+  for await (const lines of osmiumLines(parameters, 'utf8')) batches.push(lines);
   return batches.flat();
 }

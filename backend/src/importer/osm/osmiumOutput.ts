@@ -1,3 +1,4 @@
+import type { Tags } from '@licol/domain/paths/way';
 import { gridX, gridY, newShape, type Shape } from '../../utils/shapes';
 import type { OsmFeature, RouteRelation } from './extract';
 
@@ -37,13 +38,25 @@ function readShapes(wkb: DataView, type: OsmFeature['type']): Shape[] {
   return shapes;
 }
 
-/** Reads a line of `osmium export -f pg`: geometry in hexadecimal, type, id, and tags with their backslashes doubled. */
+const ESCAPED_OR_NOT_ASCII = /[\\\x80-\xff]/;
+
+const parseTags = (bytes: string): Tags =>
+  JSON.parse(
+    ESCAPED_OR_NOT_ASCII.test(bytes)
+      ? Buffer.from(bytes, 'latin1').toString().replaceAll('\\\\', '\\')
+      : bytes,
+  );
+
+/**
+ * Reads a line of `osmium export -f pg`: geometry in hexadecimal, type, id, and tags with their backslashes doubled.
+ * The line comes as Latin-1, a character for each byte, since so little of it needs decoding.
+ */
 export function parseFeature(line: string): OsmFeature {
   const [geometry, osmType, id, tags] = line.split('\t') as [string, string, string, string];
   const wkb = Buffer.from(geometry, 'hex');
   const type = WKB_TYPES[wkb[1]!]!;
   const shapes = readShapes(new DataView(wkb.buffer, wkb.byteOffset, wkb.length), type);
-  return { osmType, id: Number(id), tags: JSON.parse(tags.replaceAll('\\\\', '\\')), type, shapes };
+  return { osmType, id: Number(id), tags: parseTags(tags), type, shapes };
 }
 
 const unescapeOpl = (text: string) =>
