@@ -4,14 +4,16 @@ import { chromium } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function launchChromium() {
+export function chromiumOptions() {
   const onPath = (process.env.PATH ?? '')
     .split(path.delimiter)
     .flatMap((folder) => NAMES.map((name) => path.join(folder, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }
+
+export const launchChromium = () => chromium.launch(chromiumOptions());
 
 /**
  * Opens the app as one phone, in a browser context of its own. `as` is the account that is signed in, `now` sets the

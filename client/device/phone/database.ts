@@ -9,7 +9,8 @@ let connection: SQLiteDatabase | undefined;
 async function open() {
   if (connection) return connection;
   const opened = await openDatabaseAsync('licol.db');
-  await opened.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  // Records and tiles are read in bulk, which large pages make faster.
+  await opened.execAsync('PRAGMA page_size = 32768; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   return (connection = opened);
 }
 

@@ -7,7 +7,9 @@ const syncTables = [
   `CREATE TABLE saved_values (account_id TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL,
      PRIMARY KEY (account_id, key))`,
   `CREATE TABLE records (account_id TEXT NOT NULL, collection TEXT NOT NULL, id TEXT NOT NULL, record TEXT NOT NULL,
-     PRIMARY KEY (account_id, collection, id)) WITHOUT ROWID`,
+     PRIMARY KEY (id, collection, account_id))`,
+  // Rows are written and read in order of arrival. In order of their random ids, each sync would rewrite them all.
+  'CREATE INDEX records_by_collection ON records (account_id, collection)',
   `CREATE TABLE outbox (position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, account_id TEXT NOT NULL,
      kind TEXT NOT NULL, payload TEXT NOT NULL, refusal TEXT)`,
 ];

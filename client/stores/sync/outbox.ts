@@ -57,6 +57,7 @@ export async function createOutbox({ database, system }: Devices, ownerKey: stri
   }));
   const handlers = new Map<string, Handler<never>>();
   const held = new Set<string>();
+  const holdTimers = new Set<ReturnType<typeof setTimeout>>();
   const afterRecords = createListeners<void>();
   let active = false;
 
@@ -120,10 +121,12 @@ export async function createOutbox({ database, system }: Devices, ownerKey: stri
 
   function hold(ids: string[], holdMs: number) {
     for (const id of ids) held.add(id);
-    setTimeout(() => {
+    const timer = setTimeout(() => {
+      holdTimers.delete(timer);
       for (const id of ids) held.delete(id);
       void wake();
     }, holdMs);
+    holdTimers.add(timer);
   }
 
   /** Declares a kind of job. Do it while the stores are built, so that jobs from the last run find their sender. */
@@ -177,6 +180,7 @@ export async function createOutbox({ database, system }: Devices, ownerKey: stri
     },
     stop() {
       active = false;
+      for (const timer of holdTimers) clearTimeout(timer);
       for (const lane of Object.values(lanes)) lane.stop();
     },
   };
