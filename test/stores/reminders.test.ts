@@ -160,6 +160,8 @@ describe('the schedule follows the records', () => {
     app.phone.setState({ scheduled });
     await app.reopen();
     expect(await app.times()).toEqual([]);
+    app.phone.setState({ scheduled });
+    await app.tray();
     expect(app.phone.getState().fired).toMatchObject([{ title: 'Farrier · Comète' }]);
   });
 

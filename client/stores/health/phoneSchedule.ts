@@ -34,7 +34,8 @@ export function createScheduleMatcher({ notifications, clock }: Devices) {
 
     for (const notice of pending.filter((each) => !isAmong(wanted, each))) {
       const isOwed = notice.at <= clock.now() && isOpen(notice);
-      if (isOwed && clock.now() - notice.at < LATE_AFTER) continue;
+      // Android lists a notice as pending for a moment after showing it.
+      if (isOwed && (clock.now() - notice.at < LATE_AFTER || isAmong(shown, notice))) continue;
       await attempt(notifications.cancel(notice.id));
       if (isOwed) await attempt(notifications.show(notice));
     }

@@ -3,6 +3,7 @@ import { dayOf, toInstant } from '@licol/domain/common/time';
 import { dosesOn, doseStatus, type DoseSlot } from '@licol/domain/health/doses';
 import type { Treatment } from '@licol/domain/health/treatment';
 import type { FieldsOf } from '@licol/domain/records/collections';
+import { isEqual } from 'es-toolkit/predicate';
 import type { Core } from '../core';
 import type { Batch } from '../sync/records';
 
@@ -23,8 +24,10 @@ export function createTreatments({ records, devices: { clock } }: Core) {
   const trackedFromNow = () => ({ trackedFrom: toInstant(clock.now()) });
   return {
     add: (fields: Fields) => records.create('treatments', { ...fields, ...trackedFromNow() }),
-    change: (id: string, changes: Partial<Fields>) =>
-      records.update('treatments', id, { ...changes, ...(changes.times && trackedFromNow()) }),
+    change(id: string, changes: Partial<Fields>) {
+      const hasNewTimes = changes.times && !isEqual(changes.times, records.get('treatments', id)?.times);
+      return records.update('treatments', id, { ...changes, ...(hasNewTimes && trackedFromNow()) });
+    },
     mark: (dose: DoseSlot, state: DoseSlot['state']) =>
       records.save((batch) => markDose(batch, dose, state, clock.now())),
     /** Makes today the last day, and skips what is left of it. */
