@@ -1,5 +1,5 @@
 import { gpx } from '@tmcw/togeojson';
-import { DOMParser } from '@xmldom/xmldom';
+import { DOMParser, type Element, type Node } from '@xmldom/xmldom';
 import { median } from 'es-toolkit/math';
 import type { Feature } from 'geojson';
 import { lengthOf } from './figures';
@@ -7,6 +7,16 @@ import { possibleHeight } from './ride';
 import { isTimed, MAX_SPEED_MPS, secondsBetween, type Line } from './track';
 
 const LATEST_TIME = Date.UTC(2100, 0);
+const MAX_DEPTH = 20;
+const MAX_NAMESPACES = 50;
+
+/** The converter reads the document again for each level and each namespace, and real files have few of either. */
+function isGpx(root: Element | null) {
+  if (root?.localName !== 'gpx' || root.attributes.length > MAX_NAMESPACES) return false;
+  const fits = (node: Node, depth: number): boolean =>
+    depth <= MAX_DEPTH && Array.prototype.every.call(node.childNodes ?? [], (child: Node) => fits(child, depth + 1));
+  return fits(root, 1);
+}
 
 /** GPX times are in UTC, also when they do not say so. */
 function momentOf(time: string | null | undefined) {
@@ -50,7 +60,7 @@ function segmentsOf({ geometry, properties }: Feature): Line[] {
 export function parseGpx(text: string) {
   // What the parser can read past, such as a bare ampersand, is no reason to refuse a file.
   const document = new DOMParser({ onError: () => {} }).parseFromString(text.trim(), 'text/xml');
-  if (document.documentElement?.localName !== 'gpx') throw new Error('The root element is not gpx.');
+  if (!isGpx(document.documentElement)) throw new Error('This XML is not GPX.');
   const { features } = gpx(document);
   const ofType = (type: string) => features.filter(({ properties }) => properties?._gpxType === type);
   const parts = ofType('trk').length > 0 ? ofType('trk') : ofType('rte');

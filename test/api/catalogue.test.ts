@@ -52,7 +52,8 @@ describe('GPX', () => {
     expect(route.lines[0][0].at).toBe(Date.parse('2026-06-01T08:00:00Z'));
   });
 
-  test('a file with no line, or cut short, says so', () => {
+  test('a file with no line, nested too deep or cut short says so', () => {
+    expect(() => read('<trk>'.repeat(5000) + '</trk>'.repeat(5000))).toThrow('not a readable GPX');
     expect(() => read('<wpt lat="48" lon="2"/>')).toThrow('no line of at least 100 m');
     expect(() => read(Buffer.from(`<gpx>${track()}`.slice(0, -20)))).toThrow('not a readable GPX');
   });

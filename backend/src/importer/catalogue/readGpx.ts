@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { runInNewContext } from 'node:vm';
 import { bilingual } from '@licol/domain/common/language';
 import { InvalidInput } from '@licol/domain/common/validation';
 import { measureRide } from '@licol/domain/rides/figures';
@@ -10,6 +11,7 @@ import { activityOf, descriptionOf, titleOf } from './routeWords';
 
 /** A sports watch writes about 15 for each point, and each costs memory. */
 const MAX_TAGS = 15 * MAX_POINTS;
+const MAX_PARSE_MS = 30_000;
 const TAG_START = '<'.charCodeAt(0);
 const DECLARED_ENCODING = /^<\?xml[^>]*encoding=["'](?!utf)([\w-]+)/i;
 
@@ -21,10 +23,12 @@ const notGpx = (line?: number) =>
     ),
   );
 
-function parse(bytes: Uint8Array) {
+function parse(bytes: Uint8Array): ReturnType<typeof parseGpx> {
   try {
     const encoding = DECLARED_ENCODING.exec(new TextDecoder().decode(bytes.subarray(0, 200)))?.[1];
-    return parseGpx(new TextDecoder(encoding, { fatal: true }).decode(bytes));
+    const text = new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    // Odd nesting can keep the XML parser busy for hours, and only a script can be given a time limit.
+    return runInNewContext('parseGpx(text)', { parseGpx, text }, { timeout: MAX_PARSE_MS });
   } catch (error) {
     throw notGpx((error as { locator?: { lineNumber?: number } }).locator?.lineNumber);
   }

@@ -1,4 +1,4 @@
-import { decimal } from '@licol/domain/common/fields';
+import { decimal, latitude, longitude } from '@licol/domain/common/fields';
 import { inLanguage } from '@licol/domain/common/language';
 import { InvalidInput } from '@licol/domain/common/validation';
 import { measureRide } from '@licol/domain/rides/figures';
@@ -12,7 +12,7 @@ const LONGEST_DAY_H = 12;
 
 const line = z.array(
   z
-    .tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)], z.number().nullable())
+    .tuple([longitude, latitude], z.coerce.number().nullable())
     .transform(([lng, lat, ele]) => ({ lat, lng, ele: possibleHeight(ele) })),
 );
 const geometrySchema = z.union([
