@@ -19,6 +19,8 @@ CREATE TABLE rides (
   -- What the owner sees. A sketch is the start and the outline, which is all that a list needs.
   lines json,
   sketch json,
+  -- The first and last fix, around which the public line is cut.
+  ends json,
   -- What everyone else sees. Null while the ride is private, or has to be cut again.
   public_lines json,
   public_sketch json,

@@ -31,6 +31,12 @@ export interface Figures {
   elevationGainM: number | null;
 }
 
+export interface Measures extends Figures {
+  lines: Line[];
+  /** The very first and last fix. Standing in the yard before a pause leaves no line, but the yard is still secret. */
+  ends: Line;
+}
+
 export const lengthOf = (line: Line) => lineLengthM(line.map(toPosition));
 
 function climbOf(heights: number[]): number {
@@ -51,7 +57,7 @@ function climbOf(heights: number[]): number {
 const hasTimes = (line: Line) => isTimed(line[0]!) && isTimed(line.at(-1)!);
 
 /** The one rule for a ride's line and figures, on the phone and on the server. */
-export function measureRide(segments: Line[], activity: Activity = 'horse'): Figures & { lines: Line[] } {
+export function measureRide(segments: Line[], activity: Activity = 'horse'): Measures {
   const filter = createTrackFilter();
   for (const segment of segments) {
     segment.forEach(filter.add);
@@ -67,8 +73,10 @@ export function measureRide(segments: Line[], activity: Activity = 'horse'): Fig
     hasTimes(line)
       ? Math.max(0, secondsBetween(line[0]!, line.at(-1)!))
       : (lengthOf(line) * 3.6) / PACES[activity];
+  const fixes = segments.flat();
   return {
     lines,
+    ends: [fixes[0]!, fixes.at(-1)!],
     distanceM,
     durationS: Math.round(sumBy(lines, secondsOf)),
     durationEstimated: !lines.every(hasTimes),

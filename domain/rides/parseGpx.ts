@@ -14,7 +14,8 @@ const MAX_NAMESPACES = 50;
 function isGpx(root: Element | null) {
   if (root?.localName !== 'gpx' || root.attributes.length > MAX_NAMESPACES) return false;
   const fits = (node: Node, depth: number): boolean =>
-    depth <= MAX_DEPTH && Array.prototype.every.call(node.childNodes ?? [], (child: Node) => fits(child, depth + 1));
+    depth <= MAX_DEPTH &&
+    Array.prototype.every.call(node.childNodes ?? [], (child: Node) => fits(child, depth + 1));
   return fits(root, 1);
 }
 

@@ -1,6 +1,7 @@
 import { DOMImplementation, XMLSerializer, type Element } from '@xmldom/xmldom';
-import type { LatLng } from '../common/geo';
 import { toInstant } from '../common/time';
+import type { Ride } from './ride';
+import type { Line } from './track';
 
 export const GPX_TYPE = 'application/gpx+xml';
 
@@ -10,7 +11,7 @@ const FORBIDDEN_IN_XML = /[^\t\n\r -\ufffd]/g;
 interface Gpx {
   title: string;
   description?: string | null;
-  segments: (LatLng & { at?: number | null; ele?: number | null })[][];
+  segments: Line[];
 }
 
 /** A GPX 1.1 file with one track. */
@@ -42,3 +43,7 @@ export function writeGpx({ title, description, segments }: Gpx): string {
   }
   return `<?xml version="1.0" encoding="UTF-8"?>\n${new XMLSerializer().serializeToString(document)}\n`;
 }
+
+/** A catalogue ride takes its credit and licence with it. */
+export const writeRideGpx = ({ title, description, credit, licence }: Ride, segments: Line[]) =>
+  writeGpx({ title, segments, description: [description, credit, licence].filter(Boolean).join('\n') });

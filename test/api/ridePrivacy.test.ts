@@ -4,7 +4,7 @@ import { linesOf } from '@licol/domain/rides/shape';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { offset } from '../../dev/standIns/routeReplay';
-import { addPhoto, comment, pathFrom, publishRide, samplePhoto, YARD } from '../support/rides';
+import { addPhoto, comment, pathFrom, publishRide, samplePhoto, segmentAlong, YARD } from '../support/rides';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -47,6 +47,12 @@ test('no public coordinate is within 200 m of the ends of a ride', async () => {
     }),
     { numRuns: 25 },
   );
+});
+
+test('the yard where a ride was started and at once paused stays hidden when the ride passes it', async () => {
+  const paths = [pathFrom(YARD, [0, 0], [2, 0]), pathFrom(YARD, [-900, 20], [900, 20])];
+  const { id } = await publishRide(rider, undefined, { segments: paths.map(segmentAlong) });
+  expect(nearestM(await publicCoordinates(id, YARD), YARD)).toBeGreaterThan(200);
 });
 
 test('a private ride is a 404 with all its parts, also straight after it was public', async () => {

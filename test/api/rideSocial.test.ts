@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
-import { range } from 'es-toolkit';
+import { countBy, range } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 import { comment, publishRide } from '../support/rides';
 import { PASSWORD, startTestServer } from '../support/server';
@@ -51,6 +51,15 @@ test('its author or the owner of the ride removes a comment, and it stays remove
   );
   expect((await read(`/api/rides/${id}`)).commentCount).toBe(0);
   for (const body of [' ', 'x'.repeat(501)]) expect((await comment(author, id, body)).status).toBe(422);
+});
+
+test('a ride takes 100 photos, however many arrive at once', async () => {
+  const { id } = await publishRide(owner);
+  const photo = { mediaId: randomUUID(), takenAt: '2026-06-01T08:00:00Z' };
+  const answers = await Promise.all(
+    range(103).map(() => owner.put(`/api/rides/${id}/photos/${randomUUID()}`, photo)),
+  );
+  expect(countBy(answers, ({ status }) => status)).toEqual({ 200: 100, 409: 3 });
 });
 
 test('comments come in pages', async () => {

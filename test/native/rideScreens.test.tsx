@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
 
-const press = async (name: string) => fireEvent.press(await screen.findByLabelText(name));
+async function press(name: string) {
+  const button = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(button));
+}
 
 test('a ride is recorded, saved and looked at with no signal', async () => {
   const app = await renderApp();

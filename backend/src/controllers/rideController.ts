@@ -3,7 +3,7 @@ import { decimal, id, latitude, longitude, optional, whole } from '@licol/domain
 import { InvalidInput, parseInput, REQUIRED } from '@licol/domain/common/validation';
 import { measureRide } from '@licol/domain/rides/figures';
 import { FEED_SORTS, rideDetailsSchema, rideSchema } from '@licol/domain/rides/ride';
-import { GPX_TYPE, writeGpx } from '@licol/domain/rides/writeGpx';
+import { GPX_TYPE, writeRideGpx } from '@licol/domain/rides/writeGpx';
 import type { Request, RequestHandler, Response } from 'express';
 import { z } from 'zod';
 import type { GpxJob, GpxOutcome } from '../importer/catalogue/gpxWorker';
@@ -110,10 +110,7 @@ export function rideController({ db, settings }: Services) {
 
     async exportGpx(request: Request, response: Response) {
       const { ride, lines } = await viewRide(db, viewerId(response), idParam(request));
-      response
-        .attachment('ride.gpx')
-        .type(GPX_TYPE)
-        .send(writeGpx({ ...ride, segments: lines }));
+      response.attachment('ride.gpx').type(GPX_TYPE).send(writeRideGpx(ride, lines));
     },
   };
 }

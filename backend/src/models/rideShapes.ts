@@ -29,9 +29,11 @@ export function publicValues(shape: PublicShape) {
 
 /** Works out what others may see of a public ride. The owner's lock keeps their places from changing meanwhile. */
 export async function cutRide({ db, ownerId }: AccountWrite, rideId: string) {
-  const ride = await row<{ lines: Line[] }>(db, `SELECT lines FROM rides WHERE id = $1 AND ${UNCUT}`, [
-    rideId,
-  ]);
+  const ride = await row<{ lines: Line[]; ends: Line }>(
+    db,
+    `SELECT lines, ends FROM rides WHERE id = $1 AND ${UNCUT}`,
+    [rideId],
+  );
   if (!ride) return;
   const places = await rows<LatLng>(
     db,
@@ -41,7 +43,7 @@ export async function cutRide({ db, ownerId }: AccountWrite, rideId: string) {
   );
   await rows(db, 'UPDATE rides SET public_lines = $2, public_sketch = $3, place = $4 WHERE id = $1', [
     rideId,
-    ...publicValues(publicShapeOf(ride.lines, places)),
+    ...publicValues(publicShapeOf(ride.lines, [...ride.ends, ...places])),
   ]);
 }
 

@@ -1,16 +1,14 @@
 import { toInstant } from '@licol/domain/common/time';
-import type { Activity, Figures } from '@licol/domain/rides/figures';
+import type { Activity, Measures } from '@licol/domain/rides/figures';
 import type { RideDetails } from '@licol/domain/rides/ride';
-import type { Line } from '@licol/domain/rides/track';
 import { row } from '../config/db';
 import { found } from '../utils/httpError';
 import type { AccountWrite } from './recordChanges';
 import { cutRide, shapeValues } from './rideShapes';
 
 /** A ride or a catalogue route, measured and ready to store. */
-export interface MeasuredRide extends Figures, Pick<RideDetails, 'title' | 'description'> {
+export interface MeasuredRide extends Measures, Pick<RideDetails, 'title' | 'description'> {
   activity: Activity;
-  lines: Line[];
 }
 
 export const MEASURED_COLUMNS =
@@ -42,16 +40,23 @@ export async function saveDetails(write: AccountWrite, id: string, details: Ride
 }
 
 export async function saveRide(write: AccountWrite, id: string, ride: MeasuredRide & RideDetails) {
-  const { lines } = ride;
+  const { lines, ends } = ride;
   const start = lines[0]![0]!;
   const startedAt = start.at ? toInstant(start.at) : null;
-  const columns = `visibility, place, started_at, lines, sketch, ${MEASURED_COLUMNS}`;
-  const values = `'private', NULL, coalesce($3, now()), $4, $5, $6, $7, $8, $9, $10, $11, $12`;
+  const columns = `visibility, place, started_at, ends, lines, sketch, ${MEASURED_COLUMNS}`;
+  const values = `'private', NULL, coalesce($3, now()), $4, $5, $6, $7, $8, $9, $10, $11, $12, $13`;
   const saved = await row(
     write.db,
     `INSERT INTO rides AS known (id, owner_id, ${columns}) VALUES ($1, $2, ${values})
      ON CONFLICT (id) DO UPDATE SET (${columns}) = (${values}) WHERE known.owner_id = $2 RETURNING 1`,
-    [id, write.ownerId, startedAt, ...shapeValues({ lines, start }), ...measuredValues(ride)],
+    [
+      id,
+      write.ownerId,
+      startedAt,
+      JSON.stringify(ends),
+      ...shapeValues({ lines, start }),
+      ...measuredValues(ride),
+    ],
   );
   found(saved);
   await saveDetails(write, id, ride);

@@ -18,6 +18,17 @@ export function RideFields({
   return (
     <>
       <FormText control={control} name="title" label={t('form.title')} icon="trail-sign-outline" />
+      <FormChoice
+        control={control}
+        name="visibility"
+        label={t('form.visibility')}
+        hint={t(`form.${visibility}Hint`)}
+        options={VISIBILITIES.map((value) => ({
+          value,
+          label: t(`visibility.${value}`),
+          icon: VISIBILITY_ICONS[value],
+        }))}
+      />
       {horses.length > 0 && (
         <FormChoice
           control={control}
@@ -30,17 +41,6 @@ export function RideFields({
           ]}
         />
       )}
-      <FormChoice
-        control={control}
-        name="visibility"
-        label={t('form.visibility')}
-        hint={t(`form.${visibility}Hint`)}
-        options={VISIBILITIES.map((value) => ({
-          value,
-          label: t(`visibility.${value}`),
-          icon: VISIBILITY_ICONS[value],
-        }))}
-      />
       <FormText
         control={control}
         name="description"

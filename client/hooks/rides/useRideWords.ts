@@ -1,5 +1,6 @@
 import type { RideSummary } from '@licol/domain/rides/ride';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../utils/dotted';
 import { useFormat } from '../useFormat';
 import { useRecord } from '../useRecords';
 import { useStores } from '../useStores';
@@ -16,6 +17,6 @@ export function useRideWords(ride: RideSummary) {
     isOwn,
     distance: format.distance(ride.distanceM),
     duration: ride.durationEstimated ? t('figures.about', { duration }) : duration,
-    byline: ride.credit ?? [who, format.date(ride.startedAt)].filter(Boolean).join(' · '),
+    byline: ride.credit ?? dotted(who, format.date(ride.startedAt)),
   };
 }

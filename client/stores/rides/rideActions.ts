@@ -5,7 +5,7 @@ import { measureRide } from '@licol/domain/rides/figures';
 import { MAX_TRACK_BYTES, type Report, type Ride, type RideDetails } from '@licol/domain/rides/ride';
 import type { RideEdit } from '@licol/domain/rides/rideEdits';
 import { linesOf, outlineOf, trackOf } from '@licol/domain/rides/shape';
-import { GPX_TYPE, writeGpx } from '@licol/domain/rides/writeGpx';
+import { GPX_TYPE, writeRideGpx } from '@licol/domain/rides/writeGpx';
 import type { PickedFile } from '../../device/pickers';
 import { TRANSFER_TIMEOUT } from '../../utils/api';
 import type { Core } from '../core';
@@ -29,7 +29,7 @@ export function createRideActions(core: Core, sync: RideSync, recorder: Recorder
 
   /** The ride as the server will answer it, since both measure by the same rule. */
   function recordedRide(id: string, details: RideDetails): Ride {
-    const { lines, ...figures } = measureRide(recorder.segments());
+    const { lines, ends: _, ...figures } = measureRide(recorder.segments());
     const start = lines[0]![0]!;
     return {
       ...details,
@@ -99,17 +99,15 @@ export function createRideActions(core: Core, sync: RideSync, recorder: Recorder
     },
 
     /** The server's file has times and heights. With no signal, the line on this phone is enough to follow. */
-    async exportGpx({ id, title, track }: Ride) {
-      const content = await api
-        .get<string>(`/api/rides/${id}/gpx`, { responseType: 'text', timeout: TRANSFER_TIMEOUT })
-        .then(
-          ({ data }) => data,
-          (error: unknown) =>
-            track
-              ? writeGpx({ title, segments: linesOf(track).map((line) => line.map(toLatLng)) })
-              : Promise.reject(error),
-        );
-      await devices.sharing.shareFile({ name: `${title}.gpx`, mimeType: GPX_TYPE, content });
+    async exportGpx(ride: Ride) {
+      const { data: content } = await api
+        .get<string>(`/api/rides/${ride.id}/gpx`, { responseType: 'text', timeout: TRANSFER_TIMEOUT })
+        .catch((error: unknown) => {
+          if (!ride.track) throw error;
+          const lines = linesOf(ride.track).map((line) => line.map(toLatLng));
+          return { data: writeRideGpx(ride, lines) };
+        });
+      await devices.sharing.shareFile({ name: `${ride.title}.gpx`, mimeType: GPX_TYPE, content });
     },
   };
 }

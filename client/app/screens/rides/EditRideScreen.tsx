@@ -13,7 +13,7 @@ import { useStores } from '../../../hooks/useStores';
 function EditRideForm({ ride }: { ride: Ride }) {
   const { t } = useTranslation(['rides', 'common']);
   const navigation = useAppNavigation();
-  const { rides } = useStores();
+  const { rides, media } = useStores();
   const { confirm, done } = useFeedback();
 
   const form = useAppForm({
@@ -31,6 +31,7 @@ function EditRideForm({ ride }: { ride: Ride }) {
     await rides.edit({ action: 'delete', rideId: ride.id });
     done(t('form.deleted'));
     navigation.pop(2);
+    await Promise.all(ride.photos.map(({ mediaId }) => media.forget(mediaId)));
   });
 
   return (

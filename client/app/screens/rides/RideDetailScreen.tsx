@@ -18,6 +18,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberAction } from '../../../hooks/useMemberAction';
 import { useOnline } from '../../../hooks/useStores';
+import { dotted } from '../../../utils/dotted';
 
 function RideDetail({ ride }: { ride: Ride }) {
   const { t } = useTranslation('rides');
@@ -47,7 +48,7 @@ function RideDetail({ ride }: { ride: Ride }) {
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <RideBadge ride={ride} isOwn={isOwn} />
             <Text variant="caption" className="shrink">
-              {[byline, ride.licence].filter(Boolean).join(' · ')}
+              {dotted(byline, ride.licence)}
             </Text>
           </View>
         </View>

@@ -32,8 +32,8 @@ function Photo({ ride, photo }: { ride: Ride; photo: RidePhoto }) {
     const question = { title: t('photos.deleteTitle'), label: t('common:delete') };
     if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return;
     await rides.edit({ action: 'deletePhoto', rideId: ride.id, photoId: photo.id });
-    await media.forget(photo.mediaId);
     navigation.goBack();
+    await media.forget(photo.mediaId);
   });
 
   const captionForm = (
