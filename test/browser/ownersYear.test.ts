@@ -33,30 +33,40 @@ const HABITS = {
   snooze: '^Dentist.*Due today',
 };
 
-/** Runs in the page, with the app in the background, from one reminder to the next until the farrier needs booking. */
+/**
+ * Runs in the page, with the app in the background, from one reminder to the next until the farrier needs booking.
+ * It takes away and returns those that have left the tray, since the pretend phone stores its whole state at each change.
+ */
 async function liveOn({ habits, until }) {
   const { phone, setClock, tapNotification, runtime } = window.licol;
   const { reminders } = (await runtime()).account.getState().stores;
   phone.setState({ inFront: false });
   await reminders.replan();
-  for (;;) {
-    const next = Math.min(...phone.getState().scheduled.map((notice) => notice.at));
-    if (next > until) return;
-    const firedBefore = phone.getState().fired.length;
+  const gone = [];
+  for (let mustBook = false; !mustBook;) {
+    const { scheduled, fired } = phone.getState();
+    const next = Math.min(...scheduled.map((notice) => notice.at));
+    if (next > until) break;
+    const tray = fired.filter(({ dismissed }) => !dismissed);
+    gone.push(...fired.filter(({ dismissed }) => dismissed));
+    phone.setState({ fired: tray });
     setClock(next);
-    for (const { id, title, body } of phone.getState().fired.slice(firedBefore)) {
-      if (title.startsWith('Farrier') && body.includes('not booked'))
-        return phone.setState({ inFront: true });
+    for (const { id, title, body } of phone.getState().fired.slice(tray.length)) {
+      mustBook ||= title.startsWith('Farrier') && body.includes('not booked');
       const action = Object.keys(habits).find((each) => `${title} ${body}`.match(habits[each]));
       if (action) await tapNotification(id, action);
     }
   }
+  phone.setState({ inFront: true });
+  return gone;
 }
 
 test('in a year with three horses, every reminder comes once and on time', async () => {
   const rider = await signUpWithYard(server);
   const phone = await openPhone(server, { as: rider, now: YARD_NOW, os: 'ios' });
-  const live = () => phone.page.evaluate(liveOn, { habits: HABITS, until: YEAR_END });
+  const fired = [];
+  const live = async () =>
+    fired.push(...(await phone.page.evaluate(liveOn, { habits: HABITS, until: YEAR_END })));
   async function openRecords(horse: RegExp, tile: RegExp) {
     await phone.goTo('Home');
     await phone.button(horse).click();
@@ -93,8 +103,8 @@ test('in a year with three horses, every reminder comes once and on time', async
 
   const inParis = (moment: number) =>
     DateTime.fromMillis(moment, { zone: 'Europe/Paris' }).toFormat('yyyy-MM-dd HH:mm');
-  const { fired } = await phone.state();
-  expect(fired.map((notice) => `${inParis(notice.at)} ${notice.title}`)).toEqual(EXPECTED.sort());
+  fired.push(...(await phone.state()).fired);
+  expect(fired.map((notice) => `${inParis(notice.at)} ${notice.title}`).sort()).toEqual(EXPECTED.sort());
 
   await phone.set({ inFront: true, online: true });
   await expect(phone.checkbox(/Sample tablet/)).toBeChecked();
