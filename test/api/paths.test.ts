@@ -142,6 +142,20 @@ describe('importing', () => {
     expect([...seen.add(String(await wayIds()))]).toEqual(['1,2', '9']);
   });
 
+  test('waits for a backup without holding up the map', async () => {
+    await importExtract(db, 'region', old);
+    const backup = await db.connect();
+    await backup.query('BEGIN; LOCK ways IN ACCESS SHARE MODE');
+    const importing = importExtract(db, 'region', [way(9, TRACK, [0, 0], [0, 100])]);
+    const swapping =
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'ROLLBACK TO%'";
+    await expect.poll(async () => (await db.query(swapping)).rowCount).toBe(1);
+    expect(await wayIds()).toEqual([[1, 2]]);
+    backup.release(true);
+    await importing;
+    expect(await wayIds()).toEqual([[9]]);
+  });
+
   test('that fails halfway leaves the old data, and no table behind', async () => {
     await importExtract(db, 'region', old);
     const tables = async () =>

@@ -8,7 +8,7 @@ import type { Services } from '../services';
 /** The world's towns and outlines, which come with every server. */
 const BUILT_IN_CREDITS: Credit[] = [
   { credit: 'GeoNames', licence: 'CC-BY-4.0', files: [] },
-  { credit: 'Natural Earth', licence: null, files: [] },
+  { credit: 'Natural Earth', licence: 'Public domain', files: [] },
 ];
 
 function inDegrees({ minX, minY, maxX, maxY }: WorldBox) {

@@ -1,4 +1,5 @@
 import { searchKey } from '@licol/domain/places/search';
+import { retry } from 'es-toolkit';
 import { rows, type Queryable } from '../config/db';
 import { boundsOf, boxText, decodeShapes, encodeShapes, type Shape } from '../utils/shapes';
 import { createCopier } from './copy';
@@ -7,6 +8,7 @@ import type { Locality } from './nameSearch';
 import type { Way } from './ways';
 
 const TABLES = ['map_features', 'ways', 'localities'];
+const LOCK_NOT_AVAILABLE = '55P03';
 
 /** A row of map_features. */
 export interface Pack {
@@ -53,7 +55,7 @@ export async function createExtractTables(
       await finish();
       await transaction.query(
         `INSERT INTO ways_${revision} SELECT * FROM unsorted_ways ORDER BY floor((bounds[0])[1] * 16384), (bounds[0])[0];
-         CREATE INDEX ON unsorted_ways (way_id)`,
+         CREATE UNIQUE INDEX ON unsorted_ways (way_id)`,
       );
       for (const table of TABLES) {
         await transaction.query(
@@ -75,13 +77,16 @@ export async function createExtractTables(
 export async function importedLines(transaction: Queryable, wayIds: number[]): Promise<Shape[]> {
   const found = await rows<{ geometry: Buffer | null }>(
     transaction,
-    'SELECT (SELECT geometry FROM unsorted_ways WHERE way_id = id LIMIT 1) FROM unnest($1::bigint[]) id',
+    'SELECT (SELECT geometry FROM unsorted_ways WHERE way_id = id) FROM unnest($1::bigint[]) id',
     [wayIds],
   );
   return found.flatMap(({ geometry }) => (geometry ? decodeShapes(geometry) : []));
 }
 
-/** Readers wait from here to the commit, so this is an import's last step. */
+/**
+ * Readers wait from here to the commit, so this is an import's last step. They also queue behind it while it waits,
+ * for a backup perhaps, so it gives up its place quickly and tries again.
+ */
 export async function dropReplacedTables(transaction: Queryable): Promise<void> {
   const replaced = await rows<{ name: string }>(
     transaction,
@@ -90,5 +95,10 @@ export async function dropReplacedTables(transaction: Queryable): Promise<void> 
        AND substring(inhrelid::regclass::text FROM '\\d+$')::integer NOT IN (SELECT revision FROM datasets)`,
     [TABLES],
   );
-  for (const { name } of replaced) await transaction.query(`DROP TABLE ${name}`);
+  if (replaced.length === 0) return;
+  await transaction.query(`SET LOCAL lock_timeout = '300ms'; SAVEPOINT swap`);
+  await retry(() => transaction.query(`ROLLBACK TO swap; DROP TABLE ${replaced.map(({ name }) => name)}`), {
+    delay: 1000,
+    shouldRetry: (error) => (error as { code?: string }).code === LOCK_NOT_AVAILABLE,
+  });
 }

@@ -47,12 +47,16 @@ async function readWays<Read extends Way>(db: Queryable, rest: string, values: u
 export const waysIn = (db: Queryable, box: WorldBox) =>
   readWays<Way>(db, 'FROM ways WHERE bounds && $1::box', [boxText(box)]);
 
-/** The paths that touch one of the boxes, less those that touch `except`. */
+/**
+ * The paths that touch one of the boxes, less those that touch `except`. The planner takes any box to hold 0.5% of
+ * the table, and would scan it all for many of them: OFFSET 0 keeps it to one index search for each.
+ */
 export const pathWaysIn = (db: Queryable, boxes: WorldBox[], except: WorldBox | null) =>
   readWays<DatedWay>(
     db,
     `, data_date AS "dataDate", revision IN (SELECT revision FROM datasets WHERE sample) AS sample
-     FROM ways WHERE bounds && ANY($1::text[]::box[]) AND is_path AND (bounds && $2::box) IS NOT TRUE`,
+     FROM unnest($1::text[]::box[]) wanted, LATERAL (SELECT * FROM ways WHERE bounds && wanted OFFSET 0) ways
+     WHERE is_path AND (bounds && $2::box) IS NOT TRUE`,
     [boxes.map(boxText), except && boxText(except)],
   );
 
