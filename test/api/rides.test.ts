@@ -108,6 +108,11 @@ test('the feed pages through equal starts, filters, sorts and carries no track',
   expect((await wholeFeed(server.guest, ''))[0].id).toBe(far.id);
 });
 
+test('the feed answers more readers at once than the database has connections', async () => {
+  const answers = await Promise.all(range(40).map(() => server.guest.get('/api/rides')));
+  expect(answers.map(({ status }) => status)).toEqual(Array(40).fill(200));
+});
+
 test.each(['lat=44', 'lat=x&lng=4', 'lat=44&lng=4&radius=-1', 'cursor=x', 'sort=best'])(
   'the feed refuses ?%s',
   async (query) => {

@@ -15,7 +15,7 @@ export async function replaceCatalogue(
   routes: Iterable<CatalogueRoute> | AsyncIterable<CatalogueRoute>,
 ): Promise<number> {
   const columns = `dataset_id, public_lines, public_sketch, place, ${MEASURED_COLUMNS}`;
-  const values = '$2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12';
+  const values = '$2, $3, $4, unit_vector($5, $6), $7, $8, $9, $10, $11, $12, $13';
   const ids = new Set<string>();
   for await (const route of routes) {
     const id = derivedId('catalogue', route.key);

@@ -1,4 +1,4 @@
-import { toRadians, type LatLng } from '@licol/domain/common/geo';
+import type { LatLng } from '@licol/domain/common/geo';
 import { publicShapeOf, type PublicShape } from '@licol/domain/rides/privacy';
 import { outlineOf } from '@licol/domain/rides/shape';
 import type { Line } from '@licol/domain/rides/track';
@@ -9,22 +9,17 @@ const UNCUT = `visibility = 'public' AND place IS NULL`;
 /** Bounds the work of one request. The rest stay out of the feed until the next. */
 const CUT_AT_ONCE = 25;
 
-export function onSphere({ lat, lng }: LatLng): string {
-  const [north, east] = [toRadians(lat), toRadians(lng)];
-  return `(${Math.cos(north) * Math.cos(east)},${Math.cos(north) * Math.sin(east)},${Math.sin(north)})`;
-}
-
 /** Values for a `lines` column and its `sketch`. */
 export const shapeValues = ({ lines, start }: PublicShape) => [
   JSON.stringify(lines),
   JSON.stringify({ startLat: start.lat, startLng: start.lng, outline: outlineOf(lines) }),
 ];
 
-/** Values for `public_lines`, `public_sketch` and `place`. */
+/** Values for `public_lines`, `public_sketch` and the latitude and longitude of `place`. */
 export function publicValues(shape: PublicShape) {
   // A few centimetres, so that no two rides are equally far and a distance can be the feed's cursor.
   const nudged = (degrees: number) => degrees + Math.random() * 1e-6;
-  return [...shapeValues(shape), onSphere({ lat: nudged(shape.start.lat), lng: nudged(shape.start.lng) })];
+  return [...shapeValues(shape), nudged(shape.start.lat), nudged(shape.start.lng)];
 }
 
 /** Works out what others may see of a public ride. The owner's lock keeps their places from changing meanwhile. */
@@ -41,10 +36,11 @@ export async function cutRide({ db, ownerId }: AccountWrite, rideId: string) {
      UNION ALL SELECT home_lat, home_lng FROM users WHERE id = $1 AND (home_lat, home_lng) IS NOT NULL`,
     [ownerId],
   );
-  await rows(db, 'UPDATE rides SET public_lines = $2, public_sketch = $3, place = $4 WHERE id = $1', [
-    rideId,
-    ...publicValues(publicShapeOf(ride.lines, [...ride.ends, ...places])),
-  ]);
+  await rows(
+    db,
+    'UPDATE rides SET public_lines = $2, public_sketch = $3, place = unit_vector($4, $5) WHERE id = $1',
+    [rideId, ...publicValues(publicShapeOf(ride.lines, [...ride.ends, ...places]))],
+  );
 }
 
 /** Cuts again the rides, or the one ride, withdrawn when a rider saved a place or moved home. */
