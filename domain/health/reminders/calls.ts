@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
+import { leadsOf } from '../../care/careEvent';
 import { addToDay, daysBetween, MINUTE, momentAt, type Day } from '../../common/time';
 import { phaseOn } from '../doses';
 import type { OpenTasks, Task } from './tasks';
@@ -23,13 +24,11 @@ const lowest = (numbers: number[], count: number) =>
 
 export const visitCalls = ({ visits }: OpenTasks): Call[] =>
   visits.flatMap((visit) =>
-    uniq(visit.events.flatMap((event) => [event.reminderMinutes, ...event.extraReminderMinutes]))
-      .filter((minutes) => minutes !== null)
-      .map((minutes) => ({
-        at: Date.parse(visit.lead.scheduledAt) - minutes * MINUTE,
-        task: { kind: 'visit', visit },
-        repeats: false,
-      })),
+    uniq(visit.events.flatMap(leadsOf)).map((minutes) => ({
+      at: Date.parse(visit.lead.scheduledAt) - minutes * MINUTE,
+      task: { kind: 'visit', visit },
+      repeats: false,
+    })),
   );
 
 /** An unbooked routine calls when it becomes "soon", on its due day, and each week after. */
