@@ -69,7 +69,7 @@ const draw = throttle(() => {
   element('ride').hidden = !isActive;
   element('message').hidden = isActive;
   if (view && isActive) return drawRide(view);
-  for (const id of ['badge', 'rider', 'coordinates', 'fall-body']) show(id, null);
+  for (const id of ['badge', 'rider', 'coordinates', 'directions', 'fall-body']) show(id, null);
   showMessage(view ? texts.ended : texts.connecting);
 }, SECOND / 10);
 

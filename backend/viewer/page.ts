@@ -19,6 +19,7 @@ export function show(id: string, text: string | null | undefined, href?: string)
   // A screen reader would read an alert out again each time it is written.
   if (target.textContent !== text) target.textContent = text ?? '';
   if (href) target.setAttribute('href', href);
+  else target.removeAttribute('href');
 }
 
 export function showMessage({ title, body, hint }: { title: string; body?: string; hint?: string }) {

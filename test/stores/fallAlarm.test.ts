@@ -150,6 +150,15 @@ test('a cancel that the signal holds back until after the deadline becomes an al
   await expect.poll(pushes).toMatchObject([{ title: 'Camille may have fallen' }, { title: 'Camille is OK' }]);
 });
 
+test('an alert that was put aside lets a new fall through, and comes back when the ride stops', async () => {
+  const { app, fall } = await protectedRider();
+  const { fallAlarm, recorder } = app.stores;
+  for (let falls = 0; falls < 2; falls++) await fall().then(fallAlarm.raise).then(fallAlarm.dismiss);
+  expect(fallAlarm.shown()).toBeNull();
+  await recorder.stop();
+  expect(fallAlarm.shown()).toMatchObject({ phase: 'raised' });
+});
+
 test('a full phone still raises the alarm', async () => {
   const { app, alarm, fall, pushes } = await protectedRider();
   app.phone.setState({ storageFull: true });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAlarmAside } from '../../hooks/safety/useFallAlarm';
 import { useFallWatchSwitch, usePocket } from '../../hooks/safety/useFallWatch';
 import { useLiveShare } from '../../hooks/safety/useLiveShare';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -68,8 +69,14 @@ function LiveShareRow() {
 }
 
 export function RideSafetyControls() {
+  const { t } = useTranslation('safety');
+  const { isAside, bringBack } = useAlarmAside();
   return (
     <View className="gap-2">
+      <Notice
+        message={isAside && t('alarm.standing')}
+        action={{ label: t('alarm.show'), onPress: bringBack }}
+      />
       <FallDetectionRow />
       <LiveShareRow />
     </View>

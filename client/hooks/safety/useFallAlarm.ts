@@ -14,7 +14,7 @@ export function useCurrentAlarm() {
   const { t } = useTranslation('safety');
   const { fallAlarm, fallWatch } = useStores();
   const { done } = useFeedback();
-  const alarm = useStore(fallAlarm.state, ({ current }) => current);
+  const alarm = useStore(fallAlarm.state, fallAlarm.shown);
   const cameToNothing =
     alarm?.answer?.state === 'cancelled' && alarm.answer.sentTo.length === 0 && !alarm.composer;
 
@@ -26,6 +26,11 @@ export function useCurrentAlarm() {
   }, [cameToNothing, fallAlarm, fallWatch, done, t]);
 
   return cameToNothing ? null : alarm;
+}
+
+export function useAlarmAside() {
+  const { state, bringBack } = useStores().fallAlarm;
+  return { isAside: useStore(state, ({ current }) => !!current?.aside), bringBack };
 }
 
 export function useAlarmActions({ id }: Alarm) {

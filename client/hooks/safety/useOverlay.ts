@@ -10,9 +10,10 @@ export function useInbox() {
 
 /** Whether the safety overlay is hiding the screens. */
 export function useIsCovered() {
-  const hasAlarm = useStore(useStores().fallAlarm.state, ({ current }) => !!current);
+  const { fallAlarm } = useStores();
+  const alarm = useStore(fallAlarm.state, fallAlarm.shown);
   const { notice } = useInbox();
-  return usePocket().inPocket || hasAlarm || !!notice;
+  return usePocket().inPocket || !!alarm || !!notice;
 }
 
 /** Props for the view around the screens, so that the pocket screen waits while the rider is using them. */

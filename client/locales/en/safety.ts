@@ -100,6 +100,8 @@ export const safety = {
     unknown: 'unknown',
     call: 'Call {{number}}',
     openSms: 'Open the SMS',
+    standing: 'Your fall alert still stands.',
+    show: 'Show',
     nothingSent: 'Alert cancelled. Nothing was sent.',
     countdown: {
       title: 'Did you fall?',

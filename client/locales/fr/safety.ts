@@ -104,6 +104,8 @@ export const safety: typeof english = {
     unknown: 'inconnue',
     call: 'Appeler le {{number}}',
     openSms: 'Ouvrir le SMS',
+    standing: 'Votre alerte de chute est toujours en cours.',
+    show: 'Voir',
     nothingSent: 'Alerte annulée. Rien n’a été envoyé.',
     countdown: {
       title: 'Avez-vous chuté\u00a0?',

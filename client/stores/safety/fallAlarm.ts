@@ -21,6 +21,8 @@ export interface Alarm extends Pick<FallReport, 'lat' | 'lng' | 'detectedAt'> {
   composer: ComposerState | null;
   /** The last that the server said of it. */
   answer: FallAlert | null;
+  /** Raised, but put away so that the rider can use the app. */
+  aside: boolean;
 }
 
 export type FallAlarm = Awaited<ReturnType<typeof createFallAlarm>>;
@@ -48,13 +50,26 @@ export async function createFallAlarm(core: Core, { recorder }: RideStores, live
     if (fix && alarm?.id === id) await alarms.report({ ...alarm, lat: fix.lat, lng: fix.lng });
   }
 
-  const isUnderWay = () => (alarms.current()?.phase ?? 'cancelled') !== 'cancelled';
+  function shown() {
+    const alarm = alarms.current();
+    return alarm?.aside ? null : alarm;
+  }
+  const isUnderWay = () => (shown()?.phase ?? 'cancelled') !== 'cancelled';
+
+  async function bringBack() {
+    const alarm = alarms.current();
+    if (alarm?.aside) await alarms.amend(alarm.id, { aside: false });
+  }
+  // A rider who ends the ride is probably well, and should get the chance to say so.
+  core.onStop(liveShare.state.subscribe(({ current }) => current?.ended && bringBack()));
 
   return {
     state: alarms.state,
     current: alarms.current,
     amend: alarms.amend,
+    shown,
     isUnderWay,
+    bringBack,
 
     async begin() {
       if (isUnderWay()) return;
@@ -74,6 +89,7 @@ export async function createFallAlarm(core: Core, { recorder }: RideStores, live
         openedShare,
         composer: null,
         answer: null,
+        aside: false,
       });
       if (!lastFix || clock.now() - lastFix.at > STALE_FIX) void locate(id);
     },
@@ -103,6 +119,11 @@ export async function createFallAlarm(core: Core, { recorder }: RideStores, live
     },
 
     /** Puts the card away. Whatever is still queued goes out all the same. */
-    dismiss: alarms.forget,
+    dismiss() {
+      const alarm = alarms.current();
+      return alarm?.phase === 'raised' && liveShare.active()
+        ? alarms.amend(alarm.id, { aside: true })
+        : alarms.forget();
+    },
   };
 }
