@@ -61,7 +61,7 @@ export async function startLive(
     endSessionsOf: async (userId, sessionId) =>
       relay.closeRooms(await endSessions(db, clock.now(), userId, sessionId)),
     attach(server) {
-      io.attach(server);
+      sockets.attach(server);
       looking = setInterval(look, LOOK_EVERY);
     },
     async close() {

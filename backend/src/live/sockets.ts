@@ -1,3 +1,4 @@
+import type { Server as HttpServer } from 'node:http';
 import type { EventsFromServer, EventsToServer, LiveSession } from '@licol/domain/safety/live';
 import { Server, type Socket } from 'socket.io';
 import { endedSignIns } from '../models/safetyUpkeep';
@@ -52,6 +53,10 @@ export async function createSockets({ settings, sessions, db, clock, log }: Core
 
   return {
     io,
+    attach(server: HttpServer) {
+      // As Socket.IO's guide to memory advises: each connection would otherwise keep its whole first request.
+      io.attach(server).engine.on('connection', (connection) => (connection.request = null));
+    },
     async dropSignedOut() {
       const members = [...io.sockets.sockets.values()].filter(({ data }) => data.member);
       const hashOf = ({ data }: LiveSocket) => data.member!.tokenHash;
