@@ -23,7 +23,7 @@ export interface Path extends WayFacts {
 }
 
 const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
-export type CompassPoint = (typeof COMPASS)[number];
+type CompassPoint = (typeof COMPASS)[number];
 
 /** `lat` and `lng` are the line's nearest point. */
 export interface NearbyPath extends Path, LatLng {

@@ -3,9 +3,9 @@ import { decimal, latitude, longitude, text, whole } from '../common/fields';
 import { TRAVEL_MODES } from '../paths/path';
 import { PLACE_CATEGORIES } from './place';
 
-export const MAX_PLACE_RADIUS_M = 500_000;
+const MAX_PLACE_RADIUS_M = 500_000;
 export const MAX_PLACES_PER_PAGE = 500;
-export const MAX_PATH_RADIUS_M = 50_000;
+const MAX_PATH_RADIUS_M = 50_000;
 export const MAX_PATHS_PER_PAGE = 2000;
 /** Paging stops after this many of the nearest. */
 export const MAX_NEARBY = 20_000;

@@ -22,7 +22,9 @@ pg.types.setTypeParser(builtins.INT8, Number);
 pg.defaults.user ??= userInfo().username;
 
 export function createPool(url: string, max = 10): Db {
-  const pool = new pg.Pool({ connectionString: url, max, connectionTimeoutMillis: 10_000 });
+  // The planner takes any map box to hold 0.5% of its table, and would compile and fork for each small query.
+  const options = '-c jit=off -c max_parallel_workers_per_gather=0';
+  const pool = new pg.Pool({ connectionString: url, max, connectionTimeoutMillis: 10_000, options });
   // A cut connection fails its own query and is replaced. With no listener it would also end the process.
   pool.on('error', () => {});
   pool.on('connect', (connection) => connection.on('error', () => {}));

@@ -2,7 +2,7 @@ import { finished } from 'node:stream/promises';
 import { from as copyFrom } from 'pg-copy-streams';
 import type { Queryable } from '../config/db';
 
-export type Cell = string | number | boolean | Buffer | null;
+type Cell = string | number | boolean | Buffer | null;
 
 const BATCH_CHARACTERS = 1_000_000;
 

@@ -22,9 +22,7 @@ export interface Dataset {
 /** One import at a time, each in one transaction. */
 export const inImport = <Result>(db: Db, work: (transaction: Queryable) => Promise<Result>) =>
   inTransaction(db, async (transaction) => {
-    await transaction.query(
-      `SELECT pg_advisory_xact_lock(${IMPORT_LOCK}); SET LOCAL work_mem = '64MB'; SET LOCAL jit = off`,
-    );
+    await transaction.query(`SELECT pg_advisory_xact_lock(${IMPORT_LOCK}); SET LOCAL work_mem = '64MB'`);
     return work(transaction);
   });
 
