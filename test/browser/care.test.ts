@@ -166,6 +166,20 @@ test('the agenda lists and draws what is due and done, by horse and kind, in Fre
   await phone.inspect('agenda-month');
 });
 
+test('in a large yard a horse is found by name, and its long log keeps its place under another screen', async () => {
+  const { phone } = await openYard(sampleYard({ horses: 9, events: 400 }));
+  await phone.field('Find a horse').fill('COMETE');
+  await expect(phone.button(/^Nougat/)).toBeHidden();
+  await phone.button(/^Comète/).click();
+  await phone.text('Routines').hover();
+  await phone.page.mouse.wheel(0, 2500);
+  const oldVisit = phone.button(/^Farrier.* 2024/).first();
+  await oldVisit.click();
+  await phone.button('Back').click();
+  await expect(phone.button(/^Farrier.* 2024/).first()).toBeVisible();
+  await expect(phone.tab('Care')).not.toBeInViewport();
+});
+
 test('a practitioner is added, called, texted, booked, replaced as the usual one and deleted', async () => {
   const { phone, lastLink } = await openYard();
   await phone.button(/^Practitioners/).click();

@@ -50,7 +50,8 @@ async function openYard(account?) {
         ],
     );
   }
-  const edit = (changes) => run(saveVisit, form(changes), { events: planned(), changes });
+  const edit = (changes, untouched = {}) =>
+    run(saveVisit, form({ ...untouched, ...changes }), { events: planned(), changes });
   return {
     rider,
     app,
@@ -180,6 +181,22 @@ test('a renamed practitioner is renamed on booked visits, and a deleted one leav
     practitionerId: null,
     practitionerName: 'Yann Le Morvan',
   });
+});
+
+test('editing a visit does not put its deleted practitioner back in the book', async () => {
+  const { records, book, edit, planned } = await openYard();
+  await book();
+  await records.remove('practitioners', planned()[0].practitionerId);
+  await edit({ notes: 'Bring studs' }, { practitionerName: 'Yann Morvan' });
+  expect(records.list('practitioners')).toHaveLength(1);
+});
+
+test('a horse archived since the booking is not marked done with the others', async () => {
+  const { records, horseIds, run, book, planned } = await openYard();
+  await book();
+  await records.update('horses', horseIds[2], { archiveReason: 'sold' });
+  await run(markVisitDone, planned()[0].id);
+  expect(planned()).toMatchObject([{ horseId: horseIds[2] }]);
 });
 
 test('a vaccine’s fields are not kept on another kind of care', async () => {

@@ -1,5 +1,7 @@
 import type { DueGroup } from '@licol/domain/care/agenda';
 import type { DueState } from '@licol/domain/care/due';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCareActions } from '../../hooks/care/useCareActions';
 import { useCareWords } from '../../hooks/care/useCareWords';
@@ -17,7 +19,7 @@ const STATE_TONES: Record<DueState, Tone> = {
 };
 
 /** `ofHorse` is for a horse's own page, where the row gives the interval in place of names. */
-export function DueRow({ group, ofHorse }: { group: DueGroup; ofHorse?: boolean }) {
+export const DueRow = memo(function DueRow({ group, ofHorse }: { group: DueGroup; ofHorse?: boolean }) {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const words = useCareWords();
@@ -70,4 +72,4 @@ export function DueRow({ group, ofHorse }: { group: DueGroup; ofHorse?: boolean 
       />
     </CareRow>
   );
-}
+}, isEqual);

@@ -1,4 +1,5 @@
 import type { Horse } from '@licol/domain/care/horse';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCareWords } from '../../hooks/care/useCareWords';
@@ -31,7 +32,7 @@ function CallVetButton({ horseId }: { horseId: string }) {
   );
 }
 
-export function HorseSummary({ horse }: { horse: Horse }) {
+export const HorseSummary = memo(function HorseSummary({ horse }: { horse: Horse }) {
   const { t } = useTranslation('care');
   const words = useCareWords();
   const { restore } = useArchive(horse);
@@ -62,4 +63,4 @@ export function HorseSummary({ horse }: { horse: Horse }) {
       )}
     </Card>
   );
-}
+});

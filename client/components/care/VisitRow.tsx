@@ -1,4 +1,6 @@
 import { totalCost, type Visit } from '@licol/domain/care/visit';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCareActions } from '../../hooks/care/useCareActions';
 import { useCareWords } from '../../hooks/care/useCareWords';
@@ -10,7 +12,13 @@ import { CareRow, RowAction } from './CareRow';
 import { CARE_ICONS } from './icons';
 
 /** `ofHorse` is for a horse's own page, where the row names the practitioner in place of the horses. */
-export function VisitRow({ visit: { lead, events }, ofHorse }: { visit: Visit; ofHorse?: boolean }) {
+export const VisitRow = memo(function VisitRow({
+  visit: { lead, events },
+  ofHorse,
+}: {
+  visit: Visit;
+  ofHorse?: boolean;
+}) {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const format = useFormat();
@@ -47,4 +55,4 @@ export function VisitRow({ visit: { lead, events }, ofHorse }: { visit: Visit; o
       )}
     </CareRow>
   );
-}
+}, isEqual);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHorses } from '../../hooks/care/useHorses';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -5,7 +6,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { YardHistoryRows } from '../history/YardHistoryRows';
 import { Section, Tile, Tiles } from '../kit';
 
-export function YardTiles() {
+export const YardTiles = memo(function YardTiles() {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const { archived } = useHorses();
@@ -31,4 +32,4 @@ export function YardTiles() {
       </Tiles>
     </Section>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { leadsOf, type CareEvent, type CareType, type Disease } from '@licol/domain/care/careEvent';
 import { visitFormSchema } from '@licol/domain/care/forms';
 import { addToDay, HOUR, localTime, momentAt, type Day } from '@licol/domain/common/time';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveVisit } from '../../stores/care/visits';
 import type { Batch } from '../../stores/sync/records';
@@ -51,14 +52,16 @@ function useNewVisit({ status = 'planned', horseIds = [], ...draft }: VisitDraft
   };
 }
 
-/** A booked visit is edited for all its horses at once. Afterwards each horse's event is its own. */
+/** A visit is edited for all its horses at once. Once it is done, each horse's event is its own. */
 export function useVisitForm(event: CareEvent | undefined, draft: VisitDraft) {
   const { t } = useTranslation('care');
   const stores = useStores();
   const navigation = useAppNavigation();
   const { done } = useFeedback();
   const newVisit = useNewVisit(draft);
-  const events = useVisitEvents(event).filter(({ id, status }) => status === 'planned' || id === event?.id);
+  const [events] = useState(
+    useVisitEvents(event).filter(({ id, status }) => status !== 'done' || id === event?.id),
+  );
   const saved = event && {
     ...event,
     ...localTime(event.scheduledAt, stores.devices.clock.zone()),
@@ -72,9 +75,9 @@ export function useVisitForm(event: CareEvent | undefined, draft: VisitDraft) {
     defaultValues: { ...(saved ?? newVisit), isCostShared: false },
     async onSubmit(values, changes) {
       const describe = (batch: Batch) => saveVisit(batch, stores, values, { events, changes });
-      const marksDone = !event && values.status === 'done';
-      if (marksDone) done(t('toasts.done'), await stores.records.saveUndoable(describe));
-      else await stores.records.save(describe).then(() => event ?? done(t('toasts.planned')));
+      if (event) await stores.records.save(describe);
+      else if (values.status === 'done') done(t('toasts.done'), await stores.records.saveUndoable(describe));
+      else await stores.records.save(describe).then(() => done(t('toasts.planned')));
       navigation.goBack();
     },
   });

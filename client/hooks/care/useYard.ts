@@ -1,4 +1,3 @@
-import { agendaOf } from '@licol/domain/care/agenda';
 import { duesOf } from '@licol/domain/care/due';
 import { useMemo } from 'react';
 import { useFormat } from '../useFormat';
@@ -19,6 +18,6 @@ export function useYard() {
       ({ status, horseId }) => status === 'planned' && !archivedIds.includes(horseId),
     );
     const dues = duesOf({ horses, routines, events, profiles }, today, zone);
-    return { today, zone, events, planned, dues, agenda: agendaOf(planned, dues, zone) };
+    return { today, zone, events, planned, dues };
   }, [horses, routines, events, profiles, today, zone]);
 }

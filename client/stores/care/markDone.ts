@@ -8,12 +8,14 @@ import { usualPractitioner } from './practitioners';
 
 export type Sources = Pick<Core, 'records' | 'devices'>;
 
-/** The event and those of the other horses in its visit. */
+/** The event and those of the other horses in its visit. An archived horse has left the visits still to come. */
 export function eventsOfVisit(records: Records, event: CareEvent): CareEvent[] {
   if (!event.visitId) return [event];
+  const hasLeft = ({ id, status, horseId }: CareEvent) =>
+    id !== event.id && status === 'planned' && records.get('horses', horseId)?.archiveReason;
   return records
     .where('careEvents', 'visitId', event.visitId)
-    .filter((each) => visitKey(each) === visitKey(event));
+    .filter((each) => visitKey(each) === visitKey(event) && !hasLeft(each));
 }
 
 /** Care that is done before its time was done now. */

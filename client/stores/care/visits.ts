@@ -22,7 +22,7 @@ const FIELDS_BEHIND = {
   practitionerId: WHO,
   practitionerName: WHO,
   leads: ['reminderMinutes', 'extraReminderMinutes'],
-  horseIds: ['visitId'],
+  horseIds: ['visitId', 'scheduledAt'],
   isCostShared: ['cost'],
   cost: ['cost'],
   status: ['status'],
@@ -77,7 +77,8 @@ export function saveVisit(
 ) {
   const { horseIds, type, status, notes, cost, leads } = form;
   const zone = devices.clock.zone();
-  const practitioner = practitionerOf(batch, records, form);
+  const keptFrom = WHO.some((field) => field in changes) ? undefined : events[0];
+  const practitioner = keptFrom ? undefined : practitionerOf(batch, records, form);
   const shares = cost && form.isCostShared ? shareCost(cost, horseIds.length) : [];
   const visit = {
     type,
@@ -88,6 +89,7 @@ export function saveVisit(
     practitionerId: practitioner?.id ?? null,
     practitionerName: practitioner?.name ?? null,
     placeId: practitioner?.placeId ?? null,
+    ...(keptFrom && pick(keptFrom, WHO)),
     reminderMinutes: leads[0] ?? null,
     extraReminderMinutes: leads.slice(1),
     ...(type === 'vaccination'

@@ -13,6 +13,7 @@ import {
 } from '@licol/domain/records/collections';
 import type { Edit } from '@licol/domain/records/overlay';
 import { xor } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
 import { isRefusal, TRANSFER_TIMEOUT } from '../../utils/api';
 import { createListeners } from '../../utils/listeners';
 import type { AccountBase } from '../core';
@@ -104,9 +105,13 @@ export async function createRecords(
   }
 
   async function pull() {
+    const pageAfter = (after: string | null) => api.get<SyncPage>('/api/sync', { params: { cursor: after } });
+    let coming = pageAfter(cursor);
     for (let more = true; more;) {
-      const { data: page } = await api.get<SyncPage>('/api/sync', { params: { cursor } });
+      const { data: page } = await coming;
       if (page.cursor === cursor) return;
+      // The next page travels while this one is stored. If it fails, that is met at the next turn.
+      if (page.more) (coming = pageAfter(page.cursor)).catch(noop);
       if (page.profileChanged) await refreshProfile();
       await devices.database.write([
         ...confirmed.statementsFor(page),

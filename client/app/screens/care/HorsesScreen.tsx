@@ -1,8 +1,8 @@
-import { needsOf } from '@licol/domain/care/agenda';
+import { agendaOf, needsOf } from '@licol/domain/care/agenda';
 import { fold } from '@licol/domain/common/text';
 import { toInstant } from '@licol/domain/common/time';
 import { sortBy } from 'es-toolkit/array';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HorseCard } from '../../../components/care/HorseCard';
 import { NeedsCard } from '../../../components/care/NeedsCard';
@@ -39,12 +39,15 @@ export function HorsesScreen() {
   const user = useUser();
   const now = toInstant(useNow());
   const { horses, archived } = useHorses();
-  const { today, agenda, planned, dues } = useYard();
+  const { today, zone, planned, dues } = useYard();
   const doses = useDoses();
   const [search, setSearch] = useState('');
 
   const hasHorses = horses.length > 0;
-  const { pressing, ...needs } = needsOf(agenda, today, NEEDS_SHOWN);
+  const { pressing, ...needs } = useMemo(
+    () => needsOf(agendaOf(planned, dues, zone), today, NEEDS_SHOWN),
+    [planned, dues, zone, today],
+  );
   const upcoming = sortBy(
     planned.filter(({ scheduledAt }) => scheduledAt >= now),
     ['scheduledAt'],
