@@ -168,6 +168,8 @@ test('the agenda lists and draws what is due and done, by horse and kind, in Fre
 
 test('in a large yard a horse is found by name, and its long log keeps its place under another screen', async () => {
   const { phone } = await openYard(sampleYard({ horses: 9, events: 400 }));
+  await phone.button('3 more').click();
+  await expect(phone.button(/^Sample 8/)).toBeVisible();
   await phone.field('Find a horse').fill('COMETE');
   await expect(phone.button(/^Nougat/)).toBeHidden();
   await phone.button(/^Comète/).click();

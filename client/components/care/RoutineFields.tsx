@@ -1,4 +1,5 @@
 import { careFor, INTERVAL_UNITS, kindsMetBy, RARER_KINDS } from '@licol/domain/care/routine';
+import { compact } from 'es-toolkit/array';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import type { RoutinesFormState } from '../../hooks/care/useRoutinesForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
 import { useRecordsWhere } from '../../hooks/useRecords';
-import { dotted } from '../../utils/dotted';
 import { DateField, FormChoice, FormText, IconTile, SwitchRow } from '../kit';
 import { CARE_ICONS } from './icons';
 
@@ -31,6 +31,7 @@ export function RoutineFields({ control, horseId, index }: Props) {
     .map(({ scheduledAt }) => scheduledAt)
     .sort()
     .at(-1);
+  const interval = Number(every) > 0 && words.interval({ every: Number(every), unit });
   const lastDone = logged && t('routines.lastDoneOn', { day: format.date(logged) });
 
   function setLastDone(day: string) {
@@ -45,7 +46,7 @@ export function RoutineFields({ control, horseId, index }: Props) {
         <View className="flex-1">
           <SwitchRow
             label={t(`kinds.${kind}`)}
-            detail={dotted(Number(every) > 0 && words.interval({ every: Number(every), unit }), lastDone)}
+            detail={compact([interval, lastDone]).join('\n')}
             value={!!active.value}
             onChange={active.onChange}
           />

@@ -13,10 +13,8 @@ interface Props<Item> {
 /** Chips under a free-text field, narrowed by what is typed. */
 export function Suggestions<Item extends { name: string }>({ items, typed, onPick }: Props<Item>) {
   const { t } = useTranslation('care');
-  const shown = items
-    .filter(({ name }) => name !== typed && fold(name).includes(fold(typed)))
-    .slice(0, MOST_SHOWN);
-  if (shown.length === 0) return null;
+  const shown = items.filter(({ name }) => fold(name).includes(fold(typed))).slice(0, MOST_SHOWN);
+  if (shown.length === 0 || items.some(({ name }) => name === typed)) return null;
   return (
     <ChipRow scroll label={t('suggestions')}>
       {shown.map((item, index) => (

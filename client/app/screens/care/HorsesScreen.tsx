@@ -30,7 +30,8 @@ import { useRefresh } from '../../../hooks/useOutbox';
 import { useUser } from '../../../hooks/useStores';
 
 const NEEDS_SHOWN = 4;
-const SEARCH_FROM = 9;
+/** Past this, a search field appears and the rest wait behind a button, so that the yard's tiles stay within reach. */
+const HORSES_SHOWN = 6;
 
 export function HorsesScreen() {
   const { t } = useTranslation('care');
@@ -42,7 +43,9 @@ export function HorsesScreen() {
   const { today, zone, planned, dues } = useYard();
   const doses = useDoses();
   const [search, setSearch] = useState('');
+  const [room, setRoom] = useState(HORSES_SHOWN);
 
+  const matching = horses.filter(({ name }) => fold(name).includes(fold(search)));
   const hasHorses = horses.length > 0;
   const { pressing, ...needs } = useMemo(
     () => needsOf(agendaOf(planned, dues, zone), today, NEEDS_SHOWN),
@@ -99,7 +102,7 @@ export function HorsesScreen() {
           }
         />
       )}
-      {(horses.length >= SEARCH_FROM || !!search) && (
+      {(horses.length > HORSES_SHOWN || !!search) && (
         <TextField
           hideLabel
           icon="search"
@@ -112,6 +115,20 @@ export function HorsesScreen() {
       )}
     </>
   );
+  const footer = (
+    <>
+      {matching.length > room && (
+        <Button
+          small
+          variant="quiet"
+          icon="chevron-down"
+          label={t('home.more', { count: matching.length - room })}
+          onPress={() => setRoom(Infinity)}
+        />
+      )}
+      {(hasHorses || archived.length > 0) && <YardTiles />}
+    </>
+  );
 
   return (
     <HeroScreen>
@@ -119,7 +136,7 @@ export function HorsesScreen() {
         {...useRefresh()}
         hero={hero}
         header={header}
-        items={horses.filter(({ name }) => fold(name).includes(fold(search)))}
+        items={matching.slice(0, room)}
         keyOf={({ id }) => id}
         renderItem={(horse) => (
           <HorseCard
@@ -129,7 +146,7 @@ export function HorsesScreen() {
           />
         )}
         empty={hasHorses ? <Notice tone="neutral" message={t('home.noMatch')} /> : <NoHorses />}
-        footer={(hasHorses || archived.length > 0) && <YardTiles />}
+        footer={footer}
       />
     </HeroScreen>
   );
