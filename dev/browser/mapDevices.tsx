@@ -27,16 +27,8 @@ function useLayer(map: Leaflet.Map | null, create: () => Leaflet.Layer | false) 
   }, [map, create]);
 }
 
-function Surface({
-  tileUrl,
-  tileFolder,
-  online,
-  camera,
-  onMoved,
-  onDrag,
-  onPress,
-  children,
-}: MapSurfaceProps) {
+function Surface(props: MapSurfaceProps) {
+  const { tileUrl, tileFolder, online, camera, onMoved, onDrag, onPress, children } = props;
   const [map, setMap] = useState<Leaflet.Map | null>(null);
   const mount = useCallback((element: HTMLDivElement) => {
     const created = Leaflet.map(element, {

@@ -96,6 +96,30 @@ test('a guest sees the paths around them, judges one and filters the rest', asyn
   await expect(phone.text(`${open.length} within 5`)).toBeVisible();
 });
 
+test('a rider drags the sheet down, moves the map and searches there', async () => {
+  const phone = await openMap();
+  async function drag(x, fromY, toY) {
+    await phone.page.mouse.move(x, fromY);
+    await phone.page.mouse.down();
+    await phone.page.mouse.move(x, toY, { steps: 8 });
+    await phone.page.mouse.up();
+  }
+  const nearest = phone.button(/ away$/).first();
+  const before = await nearest.innerText();
+  const title = phone.text(/ within 5/);
+  await title.hover();
+  await drag(60, (await title.boundingBox()).y, 760);
+  await expect(nearest).not.toBeInViewport();
+
+  await drag(60, 200, 600);
+  await phone.button('Search this area').click();
+  await expect(phone.button(/Point on the map$/)).toBeVisible();
+  await phone.button('Show more').click();
+  await expect(nearest).not.toHaveText(before, { useInnerText: true });
+  await phone.button('Near me').click();
+  await expect(nearest).toHaveText(before, { useInnerText: true });
+});
+
 test('acceptance 11: the Vet chip lists vets by distance, and one becomes a practitioner', async () => {
   const phone = await openMap({ permissions: { location: 'granted' } });
   await expect(phone.page.getByRole('radio')).toHaveCount(9);
@@ -140,7 +164,7 @@ test('far from the data, the map says so, and an empty chip offers a wider radiu
   await phone.button('See the regions covered').click();
   await expect(phone.text('Licol sample data')).toBeVisible();
   await phone.inspect('data-credits');
-  await phone.button(/^Sample countryside/).click();
+  await phone.button(/^Sample Countryside/).click();
   await expect(phone.button(/ away$/).first()).toBeVisible();
 });
 

@@ -28,16 +28,8 @@ const toBox = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Region) =
     [longitude + longitudeDelta / 2, latitude + latitudeDelta / 2],
   ]);
 
-function Surface({
-  tileUrl,
-  tileFolder,
-  online,
-  camera,
-  onMoved,
-  onDrag,
-  onPress,
-  children,
-}: MapSurfaceProps) {
+function Surface(props: MapSurfaceProps) {
+  const { tileUrl, tileFolder, online, camera, onMoved, onDrag, onPress, children } = props;
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
   const [firstCamera] = useState(camera);

@@ -11,19 +11,23 @@ import type { MapBrowser } from './useMapBrowser';
 
 const PATHS_ZOOM = 14;
 const WIDEST_PATHS_ZOOM = 12;
-const PLACES_ZOOM = 10;
+const TOWNS_ZOOM = 10;
 const PLACES_IN_VIEW = 8;
 /** At the zoom for paths, a small phone shows about this far. */
 const IN_VIEW_M = 800;
 
-function focusOn({ origin, category, features, visit, rider }: MapBrowser): MapFocus | null {
+function focusOn({ origin, category, answer, features, visit, rider }: MapBrowser): MapFocus | null {
   if (!origin) return rider.locating ? null : FRANCE;
   if (origin.zoom && category === 'paths')
     return { centre: origin, zoom: Math.max(origin.zoom, WIDEST_PATHS_ZOOM), visit };
   const nearest = features.slice(0, PLACES_IN_VIEW);
   if (nearest[0] && (category !== 'paths' || nearest[0].distanceM > IN_VIEW_M))
     return { fit: [origin, ...nearest].map(toPosition), visit };
-  return { centre: origin, zoom: category === 'paths' ? PATHS_ZOOM : PLACES_ZOOM, visit };
+  return {
+    centre: origin,
+    zoom: category === 'paths' && answer?.covered !== false ? PATHS_ZOOM : TOWNS_ZOOM,
+    visit,
+  };
 }
 
 export type MapStage = ReturnType<typeof useMapStage>;

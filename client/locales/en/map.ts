@@ -269,7 +269,7 @@ export const map = {
   area: {
     open: 'Use with no signal',
     offer:
-      'Keep the map, paths and services within {{radius}} for when there is no signal. Up to about 30 MB.',
+      'Keep the map, paths and services within {{radius}} for when there is no signal. Usually under 30 MB.',
     keep: 'Keep this area',
     size: '{{megabytes}} MB',
     running: 'Downloading',

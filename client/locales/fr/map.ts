@@ -275,7 +275,7 @@ export const map: typeof english = {
   area: {
     open: 'Utiliser sans réseau',
     offer:
-      'Gardez la carte, les chemins et les services à {{radius}} à la ronde pour les zones sans réseau. Jusqu’à 30 Mo environ.',
+      'Gardez la carte, les chemins et les services à {{radius}} à la ronde , pour sortir sans réseau. Moins de 30 Mo en général.',
     keep: 'Garder cette zone',
     size: '{{megabytes}} Mo',
     running: 'Téléchargement',

@@ -11,7 +11,7 @@ import type { Atlas } from './atlas';
 import type { FeatureCache } from './featureCache';
 import type { TileCache } from './tileCache';
 
-const TILES_AT_ONCE = 6;
+const TILES_AT_ONCE = 12;
 
 export interface OfflineArea {
   centre: LatLng;
@@ -58,10 +58,7 @@ export async function createOfflineAreas(core: Core, atlas: Atlas, features: Fea
     const missing = await tiles.missingFrom(shelf, wanted);
     let left = missing.length;
     for (const some of chunk(missing, TILES_AT_ONCE)) {
-      const downloads = some.map((tile) => tiles.download(shelf, tile, signal));
-      // None may still be writing when a failure, or a removal, takes over.
-      await Promise.allSettled(downloads);
-      await Promise.all(downloads);
+      await tiles.download(shelf, some, signal);
       left -= some.length;
       await change(id, { share: 1 - left / wanted.length, bytes: await bytesOf(id) });
     }

@@ -4,12 +4,13 @@ import { wholeZoom, type Viewport } from '@licol/domain/map/camera';
 import { CLOSEST_KEPT_ZOOM } from '@licol/domain/map/offlineArea';
 import { retry } from 'es-toolkit/function';
 import type { SqlValue } from '../../device/storage';
-import { ApiError } from '../../utils/api';
+import { ApiError, TRANSFER_TIMEOUT } from '../../utils/api';
 import { oneAtATime } from '../../utils/oneAtATime';
 import type { Core } from '../core';
 import { BROWSED, type Shelf } from './shelf';
 
 export const MOST_BROWSED_TILES = 600;
+const INSERT = 'INSERT OR REPLACE INTO map_tiles VALUES (?, ?, ?, ?, ?)';
 
 const nameOf = ({ z, x, y }: Tile) => `${z}/${x}/${y}`;
 const isBusy = (error: unknown) => error instanceof ApiError && error.status === 503;
@@ -21,26 +22,27 @@ export function createTileCache({ devices: { database, files, clock }, api, owne
   const folder = `${core.folder}/tiles`;
   const inTurn = oneAtATime();
 
-  async function download({ areaId, stamp }: Shelf, tile: Tile, signal: AbortSignal) {
-    const name = nameOf(tile);
-    const { data, headers } = await retry(
-      () => api.get<ArrayBuffer>(`/tiles/${name}.png`, { responseType: 'arraybuffer', signal }),
-      { retries: 5, delay: SECOND, shouldRetry: isBusy, signal },
-    );
+  async function fetchTile(name: string, signal: AbortSignal) {
+    const request = { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT, signal } as const;
+    const { data, headers } = await retry(() => api.get<ArrayBuffer>(`/tiles/${name}.png`, request), {
+      retries: 5,
+      delay: SECOND,
+      shouldRetry: isBusy,
+      signal,
+    });
     // A Wi-Fi portal answers every address with its own page.
     if (headers['content-type'] !== 'image/png') throw new ApiError(null);
+    return { name, bytes: new Uint8Array(data) };
+  }
+
+  /** Fetches the tiles at once, and keeps all of them or none. */
+  async function download({ areaId, stamp }: Shelf, tiles: Tile[], signal: AbortSignal) {
+    const fetched = await Promise.all(tiles.map((tile) => fetchTile(nameOf(tile), signal)));
     await inTurn(async () => {
-      await files.write(`${folder}/${name}`, new Uint8Array(data));
-      await database.write([
-        [
-          'INSERT OR REPLACE INTO map_tiles VALUES (?, ?, ?, ?, ?)',
-          ownerKey,
-          areaId,
-          stamp,
-          name,
-          data.byteLength,
-        ],
-      ]);
+      await Promise.all(fetched.map(({ name, bytes }) => files.write(`${folder}/${name}`, bytes)));
+      await database.write(
+        fetched.map(({ name, bytes }) => [INSERT, ownerKey, areaId, stamp, name, bytes.length]),
+      );
     });
   }
 
@@ -90,8 +92,9 @@ export function createTileCache({ devices: { database, files, clock }, api, owne
         ],
       ]);
       const missing = await lacking(tiles, inView, names);
+      if (missing.length === 0) return;
       await forget(BROWSED, 'ORDER BY stamp DESC LIMIT -1 OFFSET ?3', MOST_BROWSED_TILES - missing.length);
-      for (const tile of missing) await download(shelf, tile, signal);
+      await download(shelf, missing, signal);
     },
     async bytesOf(areaId: string) {
       const [sum] = await database.read<{ bytes: number }>(

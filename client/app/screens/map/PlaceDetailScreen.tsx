@@ -7,20 +7,22 @@ import { FloatingBack } from '../../../components/map/FloatingBack';
 import { CATEGORY_ICONS } from '../../../components/map/looks';
 import { Row } from '../../../components/map/Row';
 import { SheetTitle } from '../../../components/map/SheetTitle';
+import { usePhoneLink } from '../../../hooks/care/usePractitioners';
 import { useAddPractitioner } from '../../../hooks/map/useAddPractitioner';
 import { useDirections } from '../../../hooks/map/useDirections';
 import { useLabels } from '../../../hooks/map/useLabels';
 import { useMemberAction } from '../../../hooks/useMemberAction';
-import { useOpenLink } from '../../../hooks/useOpenLink';
+import { dotted } from '../../../utils/dotted';
 
 export function PlaceDetailScreen({ place }: { place: Place }) {
   const { t } = useTranslation('map');
   const name = useLabels().place(place);
-  const openLink = useOpenLink();
+  const phoneLink = usePhoneLink();
   const directions = useDirections();
   const asMember = useMemberAction();
   const add = useAddPractitioner(place);
   const { category, categories, address, town, phone, equine } = place;
+  const kinds = dotted(...categories.map((each) => t(`unnamed.${each}`)));
   const evidence = equine ? 'equine' : 'general';
 
   return (
@@ -31,7 +33,7 @@ export function PlaceDetailScreen({ place }: { place: Place }) {
         </MapCanvas>
       )}
       top={<FloatingBack />}
-      header={<SheetTitle title={name} detail={categories.map((each) => t(`unnamed.${each}`)).join(' · ')} />}
+      header={<SheetTitle title={name} detail={name.startsWith(kinds) ? undefined : kinds} />}
       footer={
         <>
           <Notice message={add.error} />
@@ -59,7 +61,7 @@ export function PlaceDetailScreen({ place }: { place: Place }) {
           leading={<IconTile name="call" tone="success" />}
           title={phone}
           details={[t('place.call')]}
-          onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+          onPress={() => phoneLink('tel', phone)}
         />
       )}
       <Row
