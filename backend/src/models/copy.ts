@@ -2,7 +2,7 @@ import { finished } from 'node:stream/promises';
 import { from as copyFrom } from 'pg-copy-streams';
 import type { Queryable } from '../config/db';
 
-type Cell = string | number | boolean | Buffer | null;
+type Cell = string | number | boolean | Uint8Array | null;
 
 const BATCH_CHARACTERS = 1_000_000;
 
@@ -10,7 +10,8 @@ const ESCAPES: Record<string, string> = { '\\': '\\\\', '\n': '\\n', '\r': '\\r'
 
 function cellText(cell: Cell): string {
   if (typeof cell === 'string') return cell.replace(/[\\\n\r\t]/g, (special) => ESCAPES[special]!);
-  return cell instanceof Buffer ? `\\\\x${cell.toString('hex')}` : String(cell ?? '\\N');
+  if (!(cell instanceof Uint8Array)) return String(cell ?? '\\N');
+  return `\\\\x${Buffer.from(cell.buffer, cell.byteOffset, cell.length).toString('hex')}`;
 }
 
 /** Gathers rows for several tables, and copies them in batches while the caller makes the next ones. */

@@ -1,3 +1,4 @@
+import type { WorldBox } from '@licol/domain/common/mercator';
 import { searchKey } from '@licol/domain/places/search';
 import { retry } from 'es-toolkit';
 import { rows, type Queryable } from '../config/db';
@@ -16,7 +17,8 @@ export interface Pack {
   minZoom: number;
   kind: string;
   name: string | null;
-  shapes: Shape[];
+  bounds: WorldBox;
+  geometry: Uint8Array;
 }
 
 /** New tables for one extract, which the server does not see until they are attached and committed. */
@@ -36,10 +38,8 @@ export async function createExtractTables(
   return {
     sendFullBatches,
 
-    addPack({ level, minZoom, kind, name, shapes }: Pack) {
-      const bounds = boxText(boundsOf(shapes));
-      add(`map_features_${revision}`, [revision, level, minZoom, kind, name, bounds, encodeShapes(shapes)]);
-    },
+    addPack: ({ level, minZoom, kind, name, bounds, geometry }: Pack) =>
+      add(`map_features_${revision}`, [revision, level, minZoom, kind, name, boxText(bounds), geometry]),
 
     addWay({ id, isPath, facts, line, obstacles }: Way) {
       const bounds = boxText(boundsOf([line]));

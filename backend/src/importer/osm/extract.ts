@@ -1,4 +1,7 @@
+import type { WorldBox } from '@licol/domain/common/mercator';
 import type { Tags } from '@licol/domain/paths/way';
+import type { Pack } from '../../models/extractTables';
+import type { PlaceRecord } from '../../models/placeRecords';
 import type { Shape } from '../../utils/shapes';
 
 export interface OsmFeature {
@@ -19,9 +22,18 @@ export interface RouteRelation {
   sideWayIds?: number[];
 }
 
+export type OsmPlace = PlaceRecord & { bounds: WorldBox };
+
+/** What some features add to the base map and to the places. */
+export interface Drawn {
+  count: number;
+  packs: Pack[];
+  places: OsmPlace[];
+}
+
 export interface Extract {
   dataDate: string | null;
   routes: RouteRelation[];
-  /** In batches, with every point before the first line. */
-  features: AsyncIterable<OsmFeature[]> | Iterable<OsmFeature[]>;
+  /** In batches, with every point before the first line. Areas may come already drawn. */
+  features: AsyncIterable<OsmFeature[] | Drawn> | Iterable<OsmFeature[]>;
 }

@@ -11,10 +11,9 @@ import { fillInTowns, type NamedPoint } from '../../utils/nearestTown';
 import { positionAt, positionsOf } from '../../utils/shapes';
 import { isWholeRoute, routeOfRelation } from '../catalogue/osmRoutes';
 import type { Counts } from '../importSource';
-import { drawingsOf } from './baseMap';
-import type { Extract, OsmFeature, RouteRelation } from './extract';
-import { mergeAreasIntoNodes, placeOf, type OsmPlace } from './osmPlaces';
-import { createPacker } from './packer';
+import { createDrawer } from './drawer';
+import type { Drawn, Extract, OsmFeature, OsmPlace, RouteRelation } from './extract';
+import { mergeAreasIntoNodes } from './osmPlaces';
 import { createWayReader } from './wayReader';
 
 async function* ridesOf(transaction: Queryable, routes: RouteRelation[]) {
@@ -33,19 +32,18 @@ export async function loadExtract(
 ): Promise<Counts> {
   const tables = await createExtractTables(transaction, dataset, dataDate);
   const wayReader = createWayReader(routes);
-  const packer = createPacker(tables.addPack);
+  const drawer = createDrawer();
   const places: OsmPlace[] = [];
   const towns: NamedPoint[] = [];
   const counts = { 'map features': 0, 'pieces of path': 0, 'pieces of road': 0 };
 
-  function add(feature: OsmFeature) {
-    const { type, id, tags, shapes } = feature;
-    const drawings = drawingsOf(feature);
-    drawings.forEach(packer.add);
-    if (drawings.length > 0) counts['map features']++;
-    const place = placeOf(feature);
-    if (place) places.push(place);
+  function addDrawn(drawn: Drawn) {
+    counts['map features'] += drawn.count;
+    drawn.packs.forEach(tables.addPack);
+    places.push(...drawn.places);
+  }
 
+  function addNodeOrWay({ type, id, tags, shapes }: OsmFeature) {
     if (type === 'Point') {
       wayReader.noteNode(tags, shapes[0]!);
       const kind = LOCALITY_KINDS.find((known) => known === tags.place);
@@ -62,7 +60,8 @@ export async function loadExtract(
   }
 
   for await (const batch of features) {
-    batch.forEach(add);
+    if (Array.isArray(batch)) batch.forEach(addNodeOrWay);
+    addDrawn(Array.isArray(batch) ? drawer.draw(batch) : batch);
     await tables.sendFullBatches();
     onProgress?.(`${counts['map features']} features read`);
   }
@@ -71,7 +70,7 @@ export async function loadExtract(
   // A PBF file that is cut between two blocks reads without an error.
   if (dataset.hadWays && counts['pieces of path'] + counts['pieces of road'] === 0)
     throw new SetupError('it seems cut, since it no longer holds any path or road.');
-  packer.finish();
+  addDrawn(drawer.finish());
 
   onProgress?.('building indexes');
   await tables.attach();

@@ -8,7 +8,8 @@ import type { Dataset } from '../../models/datasets';
 import type { Counts } from '../importSource';
 import { loadExtract } from './loadExtract';
 import { osmium, osmiumLines } from './osmium';
-import { parseFeature, parseRelation } from './osmiumOutput';
+import { parseRelation } from './osmiumOutput';
+import { readFeatures } from './readFeatures';
 
 /** Files stripped of their dates carry 1970 instead. */
 const FIRST_YEAR_OF_OSM = '2004';
@@ -63,7 +64,7 @@ export async function loadOsmFile(
   const removeScratch = once(() => rm(scratch, { recursive: true }));
   let skipped = 0;
 
-  async function* features() {
+  async function* exported() {
     const options = [
       ...['--output-format', 'pg', '--verbose'],
       ...['--config', path.join(import.meta.dirname, 'osmiumExport.json')],
@@ -77,7 +78,7 @@ export async function loadOsmFile(
     for await (const lines of osmiumLines(['export', ...options, input], 'latin1', countErrors)) {
       // osmium now holds its files open. Without their names, a killed import leaves nothing on the disk.
       await removeScratch();
-      yield lines.map(parseFeature);
+      yield lines;
     }
   }
 
@@ -85,7 +86,7 @@ export async function loadOsmFile(
     const counts = await loadExtract(
       transaction,
       dataset,
-      { dataDate, routes, features: features() },
+      { dataDate, routes, features: readFeatures(exported()) },
       onProgress,
     );
     return { ...counts, 'skipped for missing nodes or broken outlines': skipped };

@@ -1,18 +1,14 @@
 import { haversineM } from '@licol/domain/common/geo';
-import type { WorldBox } from '@licol/domain/common/mercator';
 import { fold } from '@licol/domain/common/text';
 import { contactOf } from '@licol/domain/places/address';
 import { categoriesOf, hasEquineEvidence } from '@licol/domain/places/placeRules';
 import { intersection, partition, union } from 'es-toolkit';
 import Flatbush from 'flatbush';
-import type { PlaceRecord } from '../../models/placeRecords';
 import { boundsOf, centreOf } from '../../utils/shapes';
-import type { OsmFeature } from './extract';
+import type { OsmFeature, OsmPlace } from './extract';
 
 /** A node is often put at the gate, just outside the grounds of the same name. */
 const SAME_NAME_WITHIN_M = 300;
-
-export type OsmPlace = PlaceRecord & { bounds: WorldBox };
 
 export function placeOf({ osmType, id, tags, shapes }: OsmFeature): OsmPlace | null {
   const categories = categoriesOf(tags);

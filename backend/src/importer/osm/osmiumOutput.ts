@@ -38,6 +38,8 @@ function readShapes(wkb: DataView, type: OsmFeature['type']): Shape[] {
   return shapes;
 }
 
+export const isArea = (line: string) => line.startsWith('0106');
+
 const ESCAPED_OR_NOT_ASCII = /[\\\x80-\xff]/;
 
 const parseTags = (bytes: string): Tags =>

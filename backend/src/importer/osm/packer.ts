@@ -1,12 +1,12 @@
-import type { WorldBox } from '@licol/domain/common/mercator';
 import type { Pack } from '../../models/extractTables';
+import { boundsOf, encodeShapes, type Shape } from '../../utils/shapes';
 import { LEVELS } from './featureKinds';
 
-const MAX_WAITING_BYTES = 64_000_000;
+const MAX_WAITING_BYTES = 32_000_000;
 const SHAPE_OVERHEAD_BYTES = 250;
 
-export interface Drawing extends Pack {
-  bounds: WorldBox;
+export interface Drawing extends Omit<Pack, 'geometry'> {
+  shapes: Shape[];
 }
 
 /**
@@ -27,13 +27,14 @@ function packKey({ level, minZoom, kind, name, bounds: { minX, minY, maxX, maxY 
  * The oldest packs leave first, so memory does not grow with the extract.
  */
 export function createPacker(write: (pack: Pack) => void) {
-  const waiting = new Map<string, { pack: Pack; bytes: number }>();
+  const waiting = new Map<string, { like: Drawing; shapes: Shape[]; bytes: number }>();
   let waitingBytes = 0;
 
   function writeDownTo(bytesLeft: number) {
-    for (const [key, { pack, bytes }] of waiting) {
+    for (const [key, { like, shapes, bytes }] of waiting) {
       if (waitingBytes <= bytesLeft) return;
-      write(pack);
+      const { level, minZoom, kind, name } = like;
+      write({ level, minZoom, kind, name, bounds: boundsOf(shapes), geometry: encodeShapes(shapes) });
       waiting.delete(key);
       waitingBytes -= bytes;
     }
@@ -43,10 +44,10 @@ export function createPacker(write: (pack: Pack) => void) {
     add(drawing: Drawing) {
       const key = packKey(drawing);
       let entry = waiting.get(key);
-      if (!entry) waiting.set(key, (entry = { pack: { ...drawing, shapes: [] }, bytes: 0 }));
+      if (!entry) waiting.set(key, (entry = { like: drawing, shapes: [], bytes: 0 }));
       for (const shape of drawing.shapes) {
         const bytes = shape.byteLength + SHAPE_OVERHEAD_BYTES;
-        entry.pack.shapes.push(shape);
+        entry.shapes.push(shape);
         entry.bytes += bytes;
         waitingBytes += bytes;
       }
