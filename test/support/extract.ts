@@ -1,28 +1,19 @@
-import { METRES_PER_DEGREE, toLatLng, toRadians, type Position } from '@licol/domain/common/geo';
+import { toLatLng } from '@licol/domain/common/geo';
 import { importSource } from '../../backend/src/importer/importSource';
 import { loadExtract } from '../../backend/src/importer/osm/loadExtract';
-import { toShape } from '../../backend/src/utils/shapes';
+import * as sketchedMap from './sketchedMap';
 
-/** Draws invented map features, placed in metres east and north of an origin. */
-export function sketchAround({ lat, lng }) {
-  const position = ([east, north]: number[]): Position => [
-    lng + east / METRES_PER_DEGREE / Math.cos(toRadians(lat)),
-    lat + north / METRES_PER_DEGREE,
-  ];
-  const feature =
-    (osmType: string, type: string) =>
-    (id: number, tags: object, ...spots: number[][]) => ({
-      osmType,
-      type,
-      id,
-      tags,
-      shapes: [toShape(spots.map(position))],
-    });
+/** A sketch whose features are given their ids. */
+export function sketchAround(origin) {
+  const { position, node, way, area } = sketchedMap.sketchAround(origin);
+  const withId =
+    (draw) =>
+    (id: number, ...rest) => ({ ...draw(...rest), id });
   return {
     at: (east: number, north: number) => toLatLng(position([east, north])),
-    node: feature('node', 'Point'),
-    way: feature('way', 'LineString'),
-    area: feature('way', 'MultiPolygon'),
+    node: withId(node),
+    way: withId(way),
+    area: withId(area),
   };
 }
 
