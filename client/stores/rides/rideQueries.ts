@@ -79,7 +79,11 @@ export function createRideQueries({ api, queries }: Core) {
       queries.setQueriesData<InfiniteData<Page<RideSummary>>>(FEEDS, (data) =>
         editPages(data, (items) => editRides(items, edit)),
       );
-      void queries.invalidateQueries({ queryKey: ['rides', id] });
+      // A first read still under way may predate the edit, and invalidating alone would not restart it.
+      const ofRide = { queryKey: ['rides', id] };
+      void queries
+        .cancelQueries({ ...ofRide, predicate: ({ state }) => state.data === undefined })
+        .then(() => queries.invalidateQueries(ofRide));
       const changesListing = ['create', 'update', 'putPhoto', 'deletePhoto'].includes(edit.action);
       void queries.invalidateQueries({ ...FEEDS, refetchType: changesListing ? 'active' : 'none' });
     },
