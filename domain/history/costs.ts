@@ -2,7 +2,7 @@ import { range } from 'es-toolkit/math';
 import type { CareEvent, CareType } from '../care/careEvent';
 import { toCents } from '../common/money';
 import { toInstant } from '../common/time';
-import { monthOf } from './monthOf';
+import { monthOf, yearOf } from './periods';
 
 const add = <Key>(totals: Map<Key, number>, key: Key, cents: number) =>
   totals.set(key, (totals.get(key) ?? 0) + cents);
@@ -17,8 +17,7 @@ export function costsOf(events: readonly CareEvent[], year: string, zone: string
 
   for (const { status, scheduledAt, cost, horseId, type } of events) {
     if (status !== 'done') continue;
-    const month = monthOf(scheduledAt, zone);
-    const itsYear = month.slice(0, 4);
+    const itsYear = yearOf(scheduledAt, zone);
     if (cost === null) {
       if (itsYear === year) unpriced++;
       continue;
@@ -26,7 +25,7 @@ export function costsOf(events: readonly CareEvent[], year: string, zone: string
     const cents = toCents(cost);
     add(byYear, itsYear, cents);
     if (itsYear !== year) continue;
-    add(byMonth, month, cents);
+    add(byMonth, monthOf(scheduledAt, zone), cents);
     add(byHorse, horseId, cents);
     add(byKind, type, cents);
   }
@@ -37,7 +36,7 @@ export function latestYearWithCosts(events: readonly CareEvent[], zone: string) 
   let latest = toInstant(0);
   for (const { status, cost, scheduledAt } of events)
     if (status === 'done' && cost && scheduledAt > latest) latest = scheduledAt;
-  return monthOf(latest, zone).slice(0, 4);
+  return yearOf(latest, zone);
 }
 
 export type Costs = ReturnType<typeof costsOf>;

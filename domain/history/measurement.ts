@@ -5,11 +5,11 @@ import { bilingual } from '../common/language';
 export const MEASUREMENT_KINDS = ['weight', 'temperature', 'egg_count'] as const;
 export type MeasurementKind = (typeof MEASUREMENT_KINDS)[number];
 
-export type Range = readonly [low: number, high: number];
+type Range = readonly [low: number, high: number];
 
-/** In kg, °C and eggs a gram. `possible` catches a slip of the thumb; `usual` is drawn on the chart. */
+/** In kg, °C and eggs a gram. `possible` catches a slip of the thumb; the chart draws `usual`, by at least `step`. */
 export const SCALES: Record<MeasurementKind, { step: number; possible: Range; usual?: Range }> = {
-  weight: { step: 1, possible: [10, 1600] },
+  weight: { step: 5, possible: [10, 1600] },
   temperature: { step: 0.1, possible: [30, 45], usual: [37.2, 38.5] },
   egg_count: { step: 1, possible: [0, 20_000], usual: [0, 200] },
 };

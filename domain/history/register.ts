@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 import type { CareType } from '../care/careEvent';
 import type { Treatment } from '../health/treatment';
-import { monthOf } from './monthOf';
+import { yearOf } from './periods';
 import type { Yard } from './yard';
 
 const MEDICAL_CARE: CareType[] = ['vet', 'vaccination', 'deworming'];
@@ -17,7 +17,7 @@ export function registerOf({ horses, careEvents, treatments }: RegisterSources, 
   );
   const visits = careEvents.filter(
     ({ status, type, scheduledAt }) =>
-      status === 'done' && MEDICAL_CARE.includes(type) && monthOf(scheduledAt, zone).startsWith(year),
+      status === 'done' && MEDICAL_CARE.includes(type) && yearOf(scheduledAt, zone) === year,
   );
   const cared = new Set([...given, ...visits].map(({ horseId }) => horseId));
   return {

@@ -9,6 +9,4 @@ export const stableSheetSchema = z.object({
   instructions: optional(text(1, 1000)),
 });
 
-export type StableSheet = z.output<typeof stableSheetSchema>;
-
 export const stableSheetId = (horseId: string) => derivedId('stable-sheet', horseId);

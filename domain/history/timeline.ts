@@ -4,7 +4,7 @@ import { CARE_TYPES, type CareEvent, type CareType, type Disease } from '../care
 import type { Day } from '../common/time';
 import type { Treatment } from '../health/treatment';
 import type { Measurement, MeasurementKind } from './measurement';
-import { monthOf } from './monthOf';
+import { monthOf } from './periods';
 import type { Paper } from './paper';
 import { searchPatterns } from './search';
 import type { Names } from './yard';
@@ -58,7 +58,7 @@ export interface TimelineFilter {
 }
 
 /** The words that the rider sees for what is stored as a code. */
-export interface Labels extends Names {
+interface Labels extends Names {
   kind(kind: EntryKind): string;
   disease(disease: Disease): string;
   measurement(kind: MeasurementKind): string;

@@ -5,7 +5,7 @@ import type { Day } from '../common/time';
 export const DATE_ORDERS = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export interface TypedTime {
+interface TypedTime {
   time: string;
   zone?: string;
 }
@@ -53,7 +53,8 @@ export function readTime(typed: string): TypedTime | null {
 }
 
 function monthNamed(word: string) {
-  const matches = MONTHS.filter((names) => word.length > 2 && names.some((name) => name.startsWith(word)));
+  if (!/^[a-z]{3}/.test(word)) return undefined;
+  const matches = MONTHS.filter((names) => names.some((name) => name.startsWith(word)));
   return matches.length === 1 ? String(MONTHS.indexOf(matches[0]!) + 1) : undefined;
 }
 
@@ -69,6 +70,7 @@ export function readDate(typed: string, thisYear: number): TypedDate | null {
   if (words.length !== 3 || (clock && !time)) return null;
 
   function dayFrom(date: string, month: string, year: string) {
+    if (Number(month) > 12) return undefined;
     const century = year.length > 2 ? '' : 2000 + Number(year) > thisYear + YEARS_AHEAD ? '19' : '20';
     return day.safeParse(`${century}${year}-${pad(monthNamed(month) ?? month)}-${pad(date)}`).data;
   }

@@ -42,6 +42,9 @@ test('with no signal, an owner searches the history, reads the costs and notes a
   await phone.button('Save').click();
   await expect(phone.text('+1.2 °C since 21 Oct 2026')).toBeVisible();
   await phone.inspect('measurements');
+  await phone.button(/^38.9/).click();
+  await phone.button('Delete').click();
+  await expect(phone.text('−0.4 °C since 20 Oct 2026')).toBeVisible();
 });
 
 test('papers added with no signal survive a restart, then reach the server', async () => {

@@ -10,7 +10,7 @@ import { outsideUsual } from '../../domain/history/measurement';
 import { registerOf } from '../../domain/history/register';
 import { searchPatterns } from '../../domain/history/search';
 import { searchTimeline, timelineOf } from '../../domain/history/timeline';
-import { monthOf } from '../../domain/history/monthOf';
+import { monthOf } from '../../domain/history/periods';
 import { namesIn } from '../../domain/history/yard';
 import { sample } from '../support/historySamples';
 

@@ -1,6 +1,6 @@
 import { escape } from 'es-toolkit/string';
 
-export interface Html {
+interface Html {
   markup: string;
 }
 
