@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
+import { SECOND } from '@licol/domain/common/time';
 import type { EventsFromServer, EventsToServer, LiveSession } from '@licol/domain/safety/live';
 import { Server, type Socket } from 'socket.io';
 import { endedSignIns } from '../models/safetyUpkeep';
@@ -7,6 +8,8 @@ import type { CoreServices } from '../services';
 import { hashToken } from '../utils/tokens';
 
 const MAX_EVENT_BYTES = 4096;
+/** As rare as the usual 60 s timeout of a proxy allows: each ping wakes a phone's radio. */
+const PING_EVERY = 45 * SECOND;
 
 export type RelayedPosition = Parameters<EventsToServer['position']>[0];
 
@@ -33,6 +36,7 @@ export async function createSockets({ settings, sessions, db, clock, log }: Core
   const io: LiveServer = new Server({
     adapter: rooms.adapter,
     serveClient: false,
+    pingInterval: PING_EVERY,
     maxHttpBufferSize: MAX_EVENT_BYTES,
   });
 
