@@ -7,7 +7,7 @@ import type { Push } from './notice';
 
 export const POSITION_EVERY = 15 * SECOND;
 export const SESSION_LIFETIME = 12 * HOUR;
-export const MAX_POSITIONS_AT_ONCE = 5000;
+const MAX_POSITIONS_AT_ONCE = 5000;
 /** Ten times what a whole session sends. */
 export const MAX_TRAIL_POINTS = 30_000;
 
