@@ -17,6 +17,8 @@ export interface Location {
   isOn(): Promise<boolean>;
   /** Null when the phone finds no position in good time. */
   current(): Promise<Fix | null>;
+  /** Follows the rider for a map on screen. It needs only the foreground permission. */
+  watch(listener: (fix: Fix) => void): Unsubscribe;
   /** Call while in front. Android shows the notice for as long as tracking runs. */
   startTracking(notice: { title: string; body: string }): Promise<void>;
   stopTracking(): Promise<void>;

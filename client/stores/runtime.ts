@@ -46,16 +46,23 @@ export async function createRuntime(devices: Devices, serverUrl: string) {
   const inTurn = oneAtATime();
 
   const open = (session: Session | null): ReturnType<typeof openAccount> =>
-    openAccount(app, session, () => {
-      // A late 401 for an earlier session must not sign out the present one.
-      void inTurn(async () => account.getState().stores.token === session?.token && switchTo(null, true));
-    });
+    openAccount(app, session, () => void expire(session?.token));
+
+  async function expire(token: string | undefined) {
+    // A late 401 for an earlier session must not sign out the present one.
+    const isPresent = () => account.getState().stores.token === token;
+    if (await inTurn(async () => isPresent())) await account.getState().stores.lapsedSession.waitForRider();
+    await inTurn(async () => isPresent() && switchTo(null, true));
+  }
 
   async function switchTo(session: Session | null, expired = false) {
     if (session) await devices.secrets.set(SESSION_KEY, JSON.stringify(session));
     else await devices.secrets.remove(SESSION_KEY);
-    await account.getState().stop();
-    account.setState({ ...(await open(session)), expired });
+    const { stores: before, stop } = account.getState();
+    await stop();
+    const opened = await open(session);
+    if (!before.accountId) opened.stores.mapView.takeOver(before.mapView);
+    account.setState({ ...opened, expired });
   }
 
   const account = await inTurn(async () => {

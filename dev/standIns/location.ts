@@ -5,7 +5,7 @@ import { delay } from 'es-toolkit/promise';
 import type { Fix, Location } from '../../client/device/location';
 import type { Clock } from '../../client/device/system';
 import { createListeners } from '../../client/utils/listeners';
-import { askPermission, permissionOf, type Phone } from './phoneState';
+import { askPermission, permissionOf, watch, type Phone } from './phoneState';
 import { stepsAlong, windingPath, withNoise } from './routeReplay';
 
 const PERMISSION = { foreground: 'location', background: 'backgroundLocation' } as const;
@@ -34,6 +34,7 @@ export function locationStandIn(phone: Phone, clock: Clock) {
     isOn: async () => true,
     current: async () =>
       permissionOf(phone, 'location') === 'granted' ? fixAt(phone.getState().position, clock.now()) : null,
+    watch: (listener) => watch(phone, 'position', (position) => listener(fixAt(position, clock.now()))),
     startTracking: async () => void (tracking = true),
     stopTracking: async () => void (tracking = false),
     onFixes: listeners.add,

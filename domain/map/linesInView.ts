@@ -8,6 +8,10 @@ export const MAX_DRAWN_PATHS = 300;
 const THUMB_POINTS = 24;
 /** Anything shorter would be a speck. */
 const SHORTEST_POINTS = 14;
+const FULL_SIZE_ZOOM = 14;
+
+/** Further out, lines are thinner and only the longer ones are left, so that the land shows through. */
+export const lineScaleAt = (zoom: number) => 0.75 ** Math.max(0, FULL_SIZE_ZOOM - zoom);
 
 interface Line {
   geometry: { coordinates: Position[] };
@@ -21,7 +25,7 @@ export function linePicker<Item extends Line & { lengthM: number }>(lines: reado
     .map((line) => ({ line, box: boxOf(line.geometry.coordinates) }))
     .sort((a, b) => b.line.lengthM - a.line.lengthM);
   return (view: Viewport) => {
-    const shortestM = SHORTEST_POINTS * metresPerPoint(view.centre, view.zoom);
+    const shortestM = (SHORTEST_POINTS * metresPerPoint(view.centre, view.zoom)) / lineScaleAt(view.zoom);
     return longestFirst
       .filter(({ line, box }) => line.lengthM >= shortestM && overlap(box, view.box))
       .slice(0, MAX_DRAWN_PATHS)

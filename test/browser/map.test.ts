@@ -4,6 +4,7 @@ import { worldPerPoint } from '@licol/domain/map/camera';
 import { inRange } from 'es-toolkit';
 import { afterAll, test } from 'vitest';
 import { loadSampleMap } from '../../dev/server/sampleMap';
+import { offset } from '../../dev/standIns/routeReplay';
 import { SAMPLE_YARD } from '../../dev/standIns/samplePosition';
 import { expect, openPhone } from '../support/browser';
 import { startTestServer } from '../support/server';
@@ -96,7 +97,7 @@ test('a guest sees the paths around them, judges one and filters the rest', asyn
   await expect(phone.text(`${open.length} within 5`)).toBeVisible();
 });
 
-test('a rider drags the sheet down, moves the map and searches there', async () => {
+test('a rider drags the sheet down, moves the map, searches there, and is then followed as they ride', async () => {
   const phone = await openMap();
   async function drag(x, fromY, toY) {
     await phone.page.mouse.move(x, fromY);
@@ -118,6 +119,15 @@ test('a rider drags the sheet down, moves the map and searches there', async () 
   await expect(nearest).not.toHaveText(before, { useInnerText: true });
   await phone.button('Near me').click();
   await expect(nearest).toHaveText(before, { useInnerText: true });
+
+  const dotHeight = async () => Math.round((await phone.field('Your position').boundingBox())?.y);
+  const centred = await dotHeight();
+  await phone.set({ position: offset(SAMPLE_YARD, 200, 0) });
+  await expect.poll(dotHeight).toBeLessThan(centred - 20);
+  await expect(nearest).toHaveText(before, { useInnerText: true });
+  await phone.set({ position: offset(SAMPLE_YARD, 600, 0) });
+  await expect(nearest).not.toHaveText(before, { useInnerText: true });
+  await expect.poll(dotHeight).toBeCloseTo(centred, -1);
 });
 
 test('acceptance 11: the Vet chip lists vets by distance, and one becomes a practitioner', async () => {

@@ -58,6 +58,8 @@ test('only the longest lines in view are drawn, and no specks', () => {
     zoom: 14,
   };
   expect(linePicker([line(2, 30)])(view)).toEqual([]);
+  const kilometre = linePicker([line(2, 1000)]);
+  expect([12, 11].map((zoom) => kilometre({ ...view, zoom }).length)).toEqual([1, 0]);
   const drawn = linePicker(lines)(view);
   expect(drawn).toHaveLength(MAX_DRAWN_PATHS);
   expect([drawn[0].lengthM, drawn.at(-1).lengthM]).toEqual([1999, 2000 - MAX_DRAWN_PATHS]);

@@ -9,6 +9,7 @@ jest.mock('expo-location', () => ({
   stopLocationUpdatesAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(async () => false),
   getBackgroundPermissionsAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
 }));
 
 test('the task hands on every fix of a batch, once the stores listen', async () => {
@@ -54,4 +55,12 @@ test('a permission that can still be asked for is not taken as denied', async ()
       .mockResolvedValue({ status: 'denied', canAskAgain });
     expect(await location.permission('background')).toBe(permission);
   }
+});
+
+test('a watch that is stopped before the phone has begun it is still removed', async () => {
+  const removed = new Promise((remove) =>
+    jest.mocked(ExpoLocation.watchPositionAsync).mockResolvedValue({ remove: () => remove(true) }),
+  );
+  location.watch(jest.fn())();
+  expect(await removed).toBe(true);
 });

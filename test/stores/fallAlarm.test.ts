@@ -192,3 +192,17 @@ test('a contact’s app that can show nothing does not acknowledge, and has the 
   await contact.reopen();
   await expect.poll(contact.stores.safetyInbox.state.getState).toMatchObject({ notices: [{ kind: 'fall' }] });
 });
+
+test('a 401 during a ride leaves the rider protected and told, and signs out at the next pause', async () => {
+  const { app, status, fall } = await protectedRider();
+  await app.stores.api.post('/api/auth/sign-out');
+  await fall();
+  await expect.poll(app.notifications).toContain('You have been signed out');
+  await app.stores.fallAlarm.raise();
+  await expect.poll(() => app.handedOver('sms')).toHaveLength(1);
+  await app.stores.fallAlarm.cancel();
+  expect(status()).toBe('watching');
+
+  await app.stores.recorder.pause();
+  await expect.poll(() => app.runtime.account.getState().expired).toBe(true);
+});

@@ -35,11 +35,17 @@ function useSessionRouting() {
   useEffect(
     () =>
       account.subscribe(({ stores }) => {
-        const routes = navigationRef.isReady() && navigationRef.getRootState()?.routes;
-        if (!routes) return;
-        const welcome = routes.findIndex(({ name }) => name === 'Welcome');
-        if (stores.accountId && welcome > 0)
+        const stack = navigationRef.isReady() && navigationRef.getRootState();
+        if (!stack) return;
+        const { routes, key: target } = stack;
+        const welcome = routes.findLastIndex(({ name }) => name === 'Welcome');
+        if (stores.accountId && welcome > 0) {
           navigationRef.dispatch(StackActions.pop(routes.length - welcome));
+          // A link may have opened its screen over an earlier Welcome, which Back must not lead to.
+          for (const { name, key: source } of routes.slice(0, welcome))
+            if (name === 'Welcome')
+              navigationRef.dispatch({ ...StackActions.replace('Home'), source, target });
+        }
         // Deferred until the screens have let go of the account that left, so that no form asks to stay.
         else
           setTimeout(() =>

@@ -1,5 +1,7 @@
 import type { Loop } from '@licol/domain/loops/loop';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useLabels } from '../../hooks/map/useLabels';
 import { useFormat } from '../../hooks/useFormat';
 import { Text } from '../kit';
 
@@ -12,6 +14,8 @@ export function LoopChoices({
   chosen: Loop;
   onChoose(index: number): void;
 }) {
+  const { t } = useTranslation('map');
+  const labels = useLabels();
   const format = useFormat();
   return (
     <View role="tablist" className="flex-row gap-2">
@@ -28,8 +32,8 @@ export function LoopChoices({
             <Text variant="value" maxFontSizeMultiplier={1.3} color={isChosen ? 'brand' : 'ink'}>
               {format.distance(loop.distanceM)}
             </Text>
-            <Text variant="caption" color={isChosen ? 'skeleton' : 'subtle'} maxFontSizeMultiplier={1.3}>
-              {`${'ABC'[index]} · ${format.duration(loop.durationS)}`}
+            <Text variant="caption" color={isChosen ? 'skeleton' : 'subtle'} maxFontSizeMultiplier={1.15}>
+              {t('loop.roadShare', { share: labels.share(loop.roadShare) })}
             </Text>
           </Pressable>
         );

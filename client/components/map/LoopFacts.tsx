@@ -1,6 +1,7 @@
 import type { Loop, LoopMode } from '@licol/domain/loops/loop';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLabels } from '../../hooks/map/useLabels';
 import { useFormat } from '../../hooks/useFormat';
 import { Figure, Notice, Text } from '../kit';
 import { MarkerDisc } from './MapMarker';
@@ -17,15 +18,15 @@ const ON_THE_WAY = [
 export function LoopFacts({ loop, mode }: { loop: Loop; mode: LoopMode }) {
   const { t } = useTranslation('map');
   const format = useFormat();
-  // 0% means none at all.
-  const percent = (share: number) => t('percent', { value: share && Math.max(1, Math.round(share * 100)) });
+  const { share } = useLabels();
   const warning = (key: 'busyRoadM' | 'difficultM') =>
     loop[key] > 0 && t(`loop.${key}`, { distance: format.distance(loop[key]) });
   return (
     <>
-      <View className="flex-row gap-4">
-        <Figure className="flex-1" label={t('loop.onRoads')} value={percent(loop.roadShare)} />
-        <Figure className="flex-1" label={t('loop.unstated')} value={percent(loop.unstatedShare)} />
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+        <Figure label={t('loop.time')} value={format.duration(loop.durationS)} />
+        <Figure label={t('loop.onRoads')} value={share(loop.roadShare)} />
+        <Figure label={t('loop.unstated')} value={share(loop.unstatedShare)} />
       </View>
       <SurfaceBar surfaces={loop.surfaces} />
       <Notice tone="warning" message={warning('busyRoadM')} />

@@ -1,11 +1,12 @@
 import type { LatLng } from '@licol/domain/common/geo';
-import type { Insets, Viewport } from '@licol/domain/map/camera';
-import { lineAt, linePicker } from '@licol/domain/map/linesInView';
+import { wholeZoom, type Insets, type Viewport } from '@licol/domain/map/camera';
+import { lineAt, linePicker, lineScaleAt } from '@licol/domain/map/linesInView';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsUncharted } from '../../hooks/map/useAtlas';
 import type { MapBrowser } from '../../hooks/map/useMapBrowser';
 import type { MapStage } from '../../hooks/map/useMapStage';
+import { useLivePosition } from '../../hooks/map/usePosition';
 import { useRecords } from '../../hooks/useRecords';
 import { Badge, Button, Column } from '../kit';
 import { SAVED_PLACE_ICONS } from './looks';
@@ -13,6 +14,12 @@ import { MapCanvas } from './MapCanvas';
 import { MapMarker, RiderMarker } from './MapMarker';
 import { ChosenPath, PathLines } from './PathLines';
 import { PlaceMarkers } from './PlaceMarkers';
+
+/** Apart, so that each step draws only the dot again. */
+function MovingRider({ isFollowed }: { isFollowed: boolean }) {
+  const at = useLivePosition(isFollowed);
+  return at && <RiderMarker at={at} />;
+}
 
 /** The viewport lives here, so that panning draws the map again and not the list. */
 export function NearbyMap({
@@ -25,11 +32,12 @@ export function NearbyMap({
   insets: Insets;
 }) {
   const { t } = useTranslation('map');
-  const { features, origin, isOnRider, rider, choose } = browser;
+  const { features, origin, isOnRider, choose } = browser;
   const savedPlaces = useRecords('savedPlaces');
   const [viewport, setViewport] = useState<Viewport>();
   const [draggedIn, setDraggedIn] = useState<string>();
 
+  const wasMoved = draggedIn === stage.scene;
   const isUncharted = useIsUncharted(viewport);
 
   const pathsIn = useMemo(
@@ -53,9 +61,9 @@ export function NearbyMap({
         onPress={onPress}
         onDrag={() => setDraggedIn(stage.scene)}
       >
-        <PathLines paths={paths} />
+        {viewport && <PathLines paths={paths} scale={lineScaleAt(wholeZoom(viewport.zoom))} />}
         {stage.path && <ChosenPath key={stage.path.sourceId} path={stage.path} />}
-        {rider.position && <RiderMarker at={rider.position} />}
+        <MovingRider isFollowed={isOnRider && !wasMoved && !stage.hasPanel} />
         {origin && !isOnRider && !origin.savedPlace && (
           <MapMarker small at={origin} icon="location" label={origin.name ?? t('thisArea')} />
         )}
@@ -79,7 +87,7 @@ export function NearbyMap({
         )}
       </MapCanvas>
       <Column pointerEvents="box-none" style={{ top: insets.top }} className="absolute items-center gap-2">
-        {viewport && draggedIn === stage.scene && !stage.hasPanel && (
+        {viewport && wasMoved && !stage.hasPanel && (
           <Button
             small
             icon="refresh"

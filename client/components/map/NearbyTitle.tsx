@@ -23,7 +23,6 @@ export function NearbyTitle({ browser }: { browser: MapBrowser }) {
       {category === 'paths' && origin && answer?.covered !== false && (
         <Button
           small
-
           className="max-w-[60%]"
           label={t('loop.find')}
           onPress={() =>

@@ -1,6 +1,7 @@
 import { LOOP_TOLERANCE, MAX_APPROACH_M, MAX_LOOP_M, MIN_LOOP_M } from '@licol/domain/loops/loop';
 import { clamp } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
+import { useLabels } from '../../hooks/map/useLabels';
 import type { useLoops } from '../../hooks/map/useLoops';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
@@ -16,6 +17,7 @@ interface Props {
 
 export function NoLoop({ search: { data, error, refetch }, distance, onDistance }: Props) {
   const { t } = useTranslation('map');
+  const labels = useLabels();
   const format = useFormat();
   const navigation = useAppNavigation();
   const online = useOnline();
@@ -38,7 +40,7 @@ export function NoLoop({ search: { data, error, refetch }, distance, onDistance 
   return (
     <SheetMessage
       title={t('loop.noneTitle', { length: format.distance(distance) })}
-      body={t('loop.noneBody', { tolerance: t('percent', { value: format.number(LOOP_TOLERANCE * 100) }) })}
+      body={t('loop.noneBody', { tolerance: labels.share(LOOP_TOLERANCE) })}
       actions={[
         closest !== distance && {
           label: t('loop.try', { length: format.distance(closest) }),

@@ -5,12 +5,13 @@ import { ACCESS_LINES, obstacleLook } from './looks';
 import { MapLine } from './MapLine';
 import { MapMarker } from './MapMarker';
 
-export const PathLines = memo(function PathLines({ paths }: { paths: NearbyPath[] }) {
+export const PathLines = memo(function PathLines({ paths, scale }: { paths: NearbyPath[]; scale: number }) {
   return paths.map(({ sourceId, geometry, horseAccess }) => (
     <MapLine
       key={`${sourceId} ${horseAccess}`}
       points={geometry.coordinates}
       {...ACCESS_LINES[horseAccess]}
+      width={ACCESS_LINES[horseAccess].width * scale}
     />
   ));
 });

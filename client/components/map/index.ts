@@ -1,3 +1,4 @@
+export { FloatingBack } from './FloatingBack';
 export { MapCanvas } from './MapCanvas';
 export { MapLine } from './MapLine';
 export { MapMarker, RiderMarker } from './MapMarker';

@@ -36,11 +36,10 @@ function Banner() {
 }
 
 /** Goes around the tabs. While a ride is under way it pushes them down, so that it covers none of their controls. */
-export function OngoingRideBanner({ children }: { children?: ReactNode }) {
+export function OngoingRideBanner({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const isShown = useRecording('status') !== 'idle';
   const insetsBelow = useMemo(() => (isShown ? { ...insets, top: 0 } : insets), [insets, isShown]);
-  if (!children) return null;
   return (
     <>
       {isShown && (

@@ -3,7 +3,7 @@ import type { RouteToFollow } from '@licol/domain/rides/guidance';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDiscardRecording } from '../../hooks/rides/useDiscardRecording';
-import { useLocationAccess } from '../../hooks/rides/useLocationAccess';
+import { useLocationAccess } from '../../hooks/map/useLocationAccess';
 import { useRecording } from '../../hooks/rides/useRecording';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -15,14 +15,16 @@ import { Button, IconButton, Notice } from '../kit';
 export function RecordControls({ route }: { route?: RouteToFollow | null }) {
   const { t } = useTranslation(['rides', 'common']);
   const navigation = useAppNavigation();
-  const { recorder, rides } = useStores();
+  const { recorder, rides, devices } = useStores();
   const status = useRecording('status');
   const access = useLocationAccess();
   const discard = useDiscardRecording();
   const pickPhoto = usePhotoPicker();
   const asMember = useMemberAction();
 
-  const start = useAction(async () => (await access.ask('foreground')) && recorder.start(route));
+  const start = useAction(async () => {
+    if ((await access.ask('foreground')) && (await devices.location.isOn())) await recorder.start(route);
+  });
   const stop = useAction(async () => {
     if (Math.round(recorder.state.getState().distanceM) < MIN_RIDE_M) return discard('tooShort');
     await recorder.stop();

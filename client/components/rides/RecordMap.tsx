@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadows } from '../../constants/tokens';
-import type { MapFocus } from '../../hooks/map/useCamera';
+import { FRANCE, type MapFocus } from '../../hooks/map/useCamera';
 import { usePosition } from '../../hooks/map/usePosition';
 import { useGuidance, useRecording } from '../../hooks/rides/useRecording';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { IconButton, Text } from '../kit';
-import { MapCanvas, MapLine, RiderMarker } from '../map';
+import { FloatingBack, MapCanvas, MapLine, RiderMarker } from '../map';
 import { RouteLines } from './RouteLines';
 
-const FRANCE = { centre: { lat: 46.6, lng: 2.4 }, zoom: 5 };
 const RIDING_ZOOM = 15;
 const SHEET_OVERLAP = 40;
 
@@ -43,8 +41,7 @@ function GuidanceCapsule({ title }: { title: string }) {
 
 /** The map follows the rider until they move it themselves. */
 export function RecordMap({ route }: { route?: RouteToFollow | null }) {
-  const { t } = useTranslation(['rides', 'common']);
-  const navigation = useAppNavigation();
+  const { t } = useTranslation('rides');
   const { top } = useSafeAreaInsets();
   const trail = useRecording('trail');
   const lastFix = useRecording('lastFix');
@@ -73,12 +70,7 @@ export function RecordMap({ route }: { route?: RouteToFollow | null }) {
         style={{ top: top + 8 }}
         className="absolute inset-x-4 flex-row items-start justify-between gap-2"
       >
-        <IconButton
-          icon="arrow-back"
-          variant="floating"
-          label={t('common:back')}
-          onPress={navigation.goBack}
-        />
+        <FloatingBack />
         {route && <GuidanceCapsule title={route.title} />}
         <IconButton
           icon="locate"

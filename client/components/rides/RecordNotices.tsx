@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useLocationAccess } from '../../hooks/rides/useLocationAccess';
+import { useLocationAccess } from '../../hooks/map/useLocationAccess';
 import { useRecording } from '../../hooks/rides/useRecording';
 import { Notice } from '../kit';
 

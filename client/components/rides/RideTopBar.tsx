@@ -6,9 +6,10 @@ import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
 import { IconButton, Notice } from '../kit';
+import { FloatingBack } from '../map';
 
 export function RideTopBar({ ride, isOwn }: { ride: Ride; isOwn: boolean }) {
-  const { t } = useTranslation(['rides', 'common']);
+  const { t } = useTranslation('rides');
   const navigation = useAppNavigation();
   const { rides } = useStores();
   const exportGpx = useAction(() => rides.exportGpx(ride));
@@ -17,16 +18,11 @@ export function RideTopBar({ ride, isOwn }: { ride: Ride; isOwn: boolean }) {
   return (
     <>
       <View pointerEvents="box-none" className="flex-row justify-between">
-        <IconButton
-          icon="arrow-back"
-          variant="floating"
-          label={t('common:back')}
-          onPress={navigation.goBack}
-        />
+        <FloatingBack />
         <View className="flex-row gap-2">
           {ride.outline.length > 0 && (
             <IconButton
-              icon="download-outline"
+              icon="share-outline"
               variant="floating"
               label={t('detail.export')}
               disabled={exportGpx.busy}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAlarmAside } from '../../hooks/safety/useFallAlarm';
 import { useFallWatchSwitch, usePocket } from '../../hooks/safety/useFallWatch';
-import { useLiveShare } from '../../hooks/safety/useLiveShare';
+import { useHasLapsed, useLiveShare } from '../../hooks/safety/useLiveShare';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { IconButton, Notice, SwitchRow } from '../kit';
@@ -76,6 +76,9 @@ export function RideSafetyControls() {
       <Notice
         message={isAside && t('alarm.standing')}
         action={{ label: t('alarm.show'), onPress: bringBack }}
+      />
+      <Notice
+        message={useHasLapsed() && `${t('notification.lapsed.title')}. ${t('notification.lapsed.body')}`}
       />
       <FallDetectionRow />
       <LiveShareRow />

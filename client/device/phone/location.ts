@@ -46,6 +46,14 @@ export const location: Location = {
   isOn: () => ExpoLocation.hasServicesEnabledAsync(),
   current: () =>
     withTimeout(() => ExpoLocation.getCurrentPositionAsync(), 15 * SECOND).then(toFix, () => null),
+  watch(listener) {
+    const watching = ExpoLocation.watchPositionAsync(
+      // Android would otherwise ask to switch location on each time the map came into view.
+      { accuracy: ExpoLocation.Accuracy.High, distanceInterval: 5, mayShowUserSettingsDialog: false },
+      (found) => listener(toFix(found)),
+    ).catch(() => null);
+    return () => void watching.then((subscription) => subscription?.remove());
+  },
   startTracking: ({ title, body }) =>
     ExpoLocation.startLocationUpdatesAsync(TASK, {
       accuracy: ExpoLocation.Accuracy.BestForNavigation,

@@ -22,6 +22,8 @@ export function useLabels() {
 
   return {
     pathKind,
+    /** 0% means none at all. */
+    share: (share: number) => t('percent', { value: share && Math.max(1, Math.round(share * 100)) }),
     loop: ({ mode, loop }: NamedLoop) =>
       dotted(format.distance(loop.distanceM), format.duration(loop.durationS), t(`modes.${mode}`)),
     path: (path: NearbyPath) =>

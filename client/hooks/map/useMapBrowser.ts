@@ -1,26 +1,19 @@
-import { radiiOf, type MapCategory } from '@licol/domain/map/nearby';
+import { radiiOf } from '@licol/domain/map/nearby';
 import { matchesPathFilter, type PathFilter } from '@licol/domain/paths/path';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useStores } from '../useStores';
 import { useNearby } from './useAtlas';
 import { useOrigin } from './useOrigin';
-
-const startOf = (category: MapCategory) => ({
-  category,
-  radius: radiiOf(category)[0] as number,
-  equine: false,
-});
 
 export type MapBrowser = ReturnType<typeof useMapBrowser>;
 
 /** What the Map tab asks for, and what it has found. */
 export function useMapBrowser() {
   const { mapView } = useStores();
-  const filter = useStore(mapView, (view) => view.filter);
+  const { filter, search } = useStore(mapView);
   const where = useOrigin();
   const { origin, isOnRider, rider } = where;
-  const [search, setSearch] = useState(startOf('paths'));
   const { answer, ...status } = useNearby(origin && { lat: origin.lat, lng: origin.lng, ...search });
 
   const mustAsk = isOnRider && rider.permission === 'undetermined';
@@ -43,8 +36,9 @@ export function useMapBrowser() {
     widerRadius: answer?.nextCursor
       ? undefined
       : radiiOf(search.category).find((radius) => radius > search.radius),
-    setCategory: (category: MapCategory) => setSearch(startOf(category)),
-    refine: (changes: { radius?: number; equine?: boolean }) => setSearch({ ...search, ...changes }),
+    setCategory: mapView.setCategory,
+    refine: (changes: { radius?: number; equine?: boolean }) =>
+      mapView.setState({ search: { ...search, ...changes } }),
     setFilter: (next: PathFilter) => mapView.setState({ filter: next }),
   };
 }

@@ -1,11 +1,11 @@
 import { toPosition } from '@licol/domain/common/geo';
 import type { Feature } from '@licol/domain/map/nearby';
 import type { NearbyPath } from '@licol/domain/paths/path';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import type { SheetLevel } from '../../components/map/MapWithSheet';
 import { useAppNavigation } from '../useAppNavigation';
+import { useBackButton } from '../useBackButton';
 import { FRANCE, type MapFocus } from './useCamera';
 import type { MapBrowser } from './useMapBrowser';
 
@@ -48,16 +48,8 @@ export function useMapStage(browser: MapBrowser) {
   }
 
   const hasPanel = panel !== null;
-  useFocusEffect(
-    useCallback(() => {
-      if (!hasPanel || Platform.OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        setPanel(null);
-        return true;
-      });
-      return () => back.remove();
-    }, [hasPanel]),
-  );
+  const closePanel = () => setPanel(null);
+  useBackButton(useIsFocused() && hasPanel, closePanel);
 
   const lookAt = (next: MapFocus) => setFocus({ ...next, visit: (focus?.visit ?? browser.visit) + 1 });
 
@@ -80,6 +72,6 @@ export function useMapStage(browser: MapBrowser) {
       open(feature);
       if (feature.category === 'paths') lookAt({ fit: feature.geometry.coordinates });
     },
-    closePanel: () => setPanel(null),
+    closePanel,
   };
 }

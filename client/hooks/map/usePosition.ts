@@ -1,44 +1,65 @@
 import { haversineM, type LatLng } from '@licol/domain/common/geo';
-import { useQuery } from '@tanstack/react-query';
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect, useState } from 'react';
 import { useDevices } from '../useStores';
+import { useLocationAccess } from './useLocationAccess';
 
+const queryKey = ['location', 'position'];
 /** A phone at rest wanders this far, which should not move a map or reload a list. */
 const DRIFT_M = 25;
+/** A rider this far along is still on the smallest screen. */
+const FOLLOW_EVERY_M = 300;
 
-/** Where the rider is. It never asks for the permission by itself: `locate` does. */
+const unlessWithin = (metres: number, last: LatLng | undefined, { lat, lng }: LatLng) =>
+  last && haversineM(last, { lat, lng }) < metres ? last : { lat, lng };
+
+/** Where the rider was last found. It never asks for the permission by itself: `locate` does. */
 export function usePosition() {
-  const { location, system } = useDevices();
-  // Never fresh, so that it is read again when the rider comes back from the phone's settings.
-  const permission = useQuery({
-    queryKey: ['location', 'permission'],
-    queryFn: () => location.permission('foreground'),
-    staleTime: 0,
-  });
-  const granted = permission.data === 'granted';
+  const { location } = useDevices();
+  const { foreground: permission, ask, openSettings } = useLocationAccess();
+  const granted = permission === 'granted';
   const fix = useQuery({
-    queryKey: ['location', 'position'],
-    async queryFn({ client, queryKey }): Promise<LatLng> {
+    queryKey,
+    async queryFn({ client }): Promise<LatLng> {
       const found = await location.current();
       if (!found) throw new Error('The phone found no position.');
-      const last = client.getQueryData<LatLng>(queryKey);
-      return last && haversineM(last, found) < DRIFT_M ? last : { lat: found.lat, lng: found.lng };
+      return unlessWithin(DRIFT_M, client.getQueryData(queryKey), found);
     },
     enabled: granted,
   });
 
   return {
-    /** Undefined for the moment that it takes to read. */
-    permission: permission.data,
+    permission,
     position: (granted && fix.data) || null,
-    locating: permission.isPending || fix.isFetching,
+    locating: !permission || fix.isFetching,
     /** Null when the rider refuses, or the phone finds no position. */
     async locate() {
-      const answer = await location.requestPermission('foreground');
-      await permission.refetch();
-      if (answer !== 'granted') return null;
+      if (!(await ask('foreground'))) return null;
       const { isSuccess, data } = await fix.refetch({ cancelRefetch: false });
       return isSuccess ? data : null;
     },
-    openSettings: system.openSettings,
+    openSettings,
   };
+}
+
+/** Where the rider is, step by step, while this screen is in view. With `follows`, `usePosition` keeps up with them. */
+export function useLivePosition(follows: boolean) {
+  const { location } = useDevices();
+  const queries = useQueryClient();
+  const { permission, position } = usePosition();
+  const [fix, setFix] = useState<LatLng>();
+
+  useFocusEffect(
+    useCallback(
+      () => (permission === 'granted' ? location.watch(setFix) : undefined),
+      [location, permission],
+    ),
+  );
+  useEffect(() => {
+    if (follows && fix)
+      queries.setQueryData<LatLng>(queryKey, (last) => unlessWithin(FOLLOW_EVERY_M, last, fix));
+  }, [follows, fix, queries]);
+
+  return fix ?? position;
 }

@@ -50,3 +50,5 @@ export function useLinkSending(share: Share) {
     toAnyone: useAction(() => devices.sharing.shareText(t('sms.share', { url: share.url }))),
   };
 }
+
+export const useHasLapsed = () => useStore(useStores().lapsedSession.state, ({ hasLapsed }) => hasLapsed);

@@ -214,6 +214,8 @@ export const map = {
     startPoint: 'Start',
     startMoved: 'Start moved',
     moveStart: 'Tap the map to start somewhere else.',
+    time: 'At a walk',
+    roadShare: '{{share}} road',
     onRoads: 'On roads',
     unstated: 'Access not stated',
     onTheWay: 'On the way',

@@ -155,6 +155,10 @@ export const safety = {
   },
   inbox: { open: 'See on the map' },
   notification: {
+    lapsed: {
+      title: 'You have been signed out',
+      body: 'The ride goes on, without live share or automatic alerts. Pause it to sign in again.',
+    },
     countdown: { title: 'Did you fall?', body: 'The alert starts within 30 seconds unless you answer.' },
     raised: { title: 'Fall alert started', body: 'Open Licol to see who was reached and to send the SMS.' },
     paused: { title: 'Fall detection is paused', body: 'A fall would not be noticed. Open Licol to resume.' },

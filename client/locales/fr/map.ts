@@ -218,6 +218,8 @@ export const map: typeof english = {
     startPoint: 'Départ',
     startMoved: 'Départ déplacé',
     moveStart: 'Touchez la carte pour partir d’ailleurs.',
+    time: 'Au pas',
+    roadShare: 'Route {{share}}',
     onRoads: 'Sur route',
     unstated: 'Accès non précisé',
     onTheWay: 'En chemin',
@@ -252,7 +254,7 @@ export const map: typeof english = {
     emptyTitle: 'D’où partez-vous ?',
     emptyBody:
       'Enregistrez votre domicile et l’écurie de votre cheval pour voir les chemins alentour, même sans réseau.',
-    setHome: 'Mon domicile',
+    setHome: 'Définir mon domicile',
     saveThis: 'Enregistrer ce lieu',
     add: 'Ajouter un lieu',
     edit: 'Modifier le lieu',
@@ -275,7 +277,7 @@ export const map: typeof english = {
   area: {
     open: 'Utiliser sans réseau',
     offer:
-      'Gardez la carte, les chemins et les services à {{radius}} à la ronde , pour sortir sans réseau. Moins de 30 Mo en général.',
+      'Gardez la carte, les chemins et les services à {{radius}} à la ronde, pour sortir sans réseau. Moins de 30 Mo en général.',
     keep: 'Garder cette zone',
     size: '{{megabytes}} Mo',
     running: 'Téléchargement',

@@ -105,7 +105,7 @@ export const rides: typeof english = {
     title: 'Balade',
     start: 'Départ du tracé',
     end: 'Arrivée du tracé',
-    follow: 'Suivre ce tracé',
+    follow: 'Faire cette balade',
     like: 'J’aime',
     unlike: 'Je n’aime plus',
     export: 'Exporter en GPX',

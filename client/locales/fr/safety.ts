@@ -165,6 +165,10 @@ export const safety: typeof english = {
   },
   inbox: { open: 'Voir sur la carte' },
   notification: {
+    lapsed: {
+      title: 'Votre session a pris fin',
+      body: 'La balade continue, sans partage en direct ni alerte automatique. Mettez-la en pause pour vous reconnecter.',
+    },
     countdown: {
       title: 'Avez-vous chuté\u00a0?',
       body: 'Sans réponse, l’alerte se déclenche d’ici 30 secondes.',

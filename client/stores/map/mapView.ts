@@ -1,9 +1,9 @@
 import type { LatLng } from '@licol/domain/common/geo';
+import { radiiOf, type MapCategory } from '@licol/domain/map/nearby';
 import type { PathFilter } from '@licol/domain/paths/path';
 import { noop } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
 import type { Core } from '../core';
-import { createSavedValues } from '../savedValues';
 
 const KEY = 'map.view';
 
@@ -16,18 +16,31 @@ interface MapView {
   /** Counts the choices, so that choosing the same place again goes back to it. */
   visit: number;
   filter: PathFilter;
+  search: { category: MapCategory; radius: number; equine: boolean };
 }
 
-export async function createMapView({ saved, devices }: Core) {
-  // A guest who signs up finds the map where they left it.
-  const last =
-    (await saved.read<MapView>(KEY)) ??
-    (await createSavedValues(devices.database, 'guest').read<MapView>(KEY));
-  const view = createStore<MapView>(() => last ?? { origin: null, visit: 0, filter: {} });
+const searchFor = (category: MapCategory) => ({ category, radius: radiiOf(category)[0], equine: false });
+
+/** The origin and the filter outlast the app, which always opens on the paths. */
+export async function createMapView({ saved }: Core) {
+  const last = await saved.read<MapView>(KEY);
+  const view = createStore<MapView>(() => ({
+    origin: null,
+    visit: 0,
+    filter: {},
+    ...last,
+    search: searchFor('paths'),
+  }));
   // The map goes on working on a phone too full to remember it.
   view.subscribe((state) => void saved.write(KEY, state).catch(noop));
   return {
     ...view,
     choose: (origin: OriginChoice) => view.setState(({ visit }) => ({ origin, visit: visit + 1 })),
+    setCategory: (category: MapCategory) => view.setState({ search: searchFor(category) }),
+    /** A guest who has been using the map finds it as they left it once they have signed in. */
+    takeOver(guests: typeof view) {
+      const left = guests.getState();
+      if (left !== guests.getInitialState()) view.setState({ ...left, origin: left.origin ?? 'rider' });
+    },
   };
 }

@@ -6,6 +6,7 @@ import { createContactLinks } from './contactLinks';
 import { createFallAlarm } from './fallAlarm';
 import { createFallWatch } from './fallWatch';
 import { createInbox } from './inbox';
+import { createLapsedSession } from './lapsedSession';
 import { createLiveShare } from './liveShare';
 import { feedPositions } from './positionFeed';
 
@@ -23,5 +24,12 @@ export async function createSafetyStores(core: Core, rides: RideStores) {
     onStop(devices.network.onChange((connected) => (connected ? socket.connect() : socket.disconnect())));
   onStop(() => socket.disconnect());
 
-  return { liveShare, fallAlarm, fallWatch, safetyInbox, contactLinks: createContactLinks(core) };
+  return {
+    liveShare,
+    fallAlarm,
+    fallWatch,
+    safetyInbox,
+    contactLinks: createContactLinks(core),
+    lapsedSession: createLapsedSession(core, rides, fallAlarm),
+  };
 }

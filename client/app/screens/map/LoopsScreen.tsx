@@ -73,10 +73,7 @@ export function LoopsScreen({ start, wish, chosen = 0 }: LoopsParams) {
         loop && loops.length > 1 ? (
           <LoopChoices loops={loops} chosen={loop} onChoose={(index) => setParams({ chosen: index })} />
         ) : (
-          <SheetTitle
-            title={loop ? t('loop.name', { length }) : t('loop.title')}
-            detail={loop && t('loop.about', { amount: format.duration(loop.durationS) })}
-          />
+          <SheetTitle title={loop ? t('loop.name', { length }) : t('loop.title')} />
         )
       }
       footer={

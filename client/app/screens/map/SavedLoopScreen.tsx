@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { GoneScreen, IconButton, OfflineBanner } from '../../../components/kit';
-import { MapCanvas, MapWithSheet } from '../../../components/map';
-import { FloatingBack } from '../../../components/map/FloatingBack';
+import { FloatingBack, MapCanvas, MapWithSheet } from '../../../components/map';
 import { LoopActions } from '../../../components/map/LoopActions';
 import { LoopFacts } from '../../../components/map/LoopFacts';
 import { LoopLine } from '../../../components/map/LoopLine';

@@ -1,25 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
 import type { LocationScope } from '../../device/location';
-import { useStores } from '../useStores';
+import { useDevices } from '../useStores';
 
-/** What recording needs from the phone. It is read again when the rider comes back from the settings. */
+/** What the phone lets Licol know of its position. Each answer is undefined for the moment that it takes to read. */
 export function useLocationAccess() {
-  const { devices, queries } = useStores();
-  const { location, system } = devices;
-  const { data } = useQuery({
+  const { location, system } = useDevices();
+  const { data, refetch } = useQuery({
     queryKey: ['location', 'access'],
     queryFn: async () => ({
       foreground: await location.permission('foreground'),
       background: await location.permission('background'),
       isOn: await location.isOn(),
     }),
+    // Never fresh, so that it is read again when the rider comes back from the phone's settings.
     staleTime: 0,
   });
 
   async function ask(scope: LocationScope) {
     const answer = await location.requestPermission(scope);
-    void queries.invalidateQueries({ queryKey: ['location'] });
-    return answer === 'granted' && location.isOn();
+    await refetch();
+    return answer === 'granted';
   }
 
   return { ...data, ask, openSettings: system.openSettings };
