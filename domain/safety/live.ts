@@ -30,19 +30,18 @@ export interface LiveSession {
   state: 'active' | 'ended' | 'expired';
   startedAt: string;
   endsAt: string;
+  lastLat: number | null;
+  lastLng: number | null;
+  lastAt: string | null;
 }
 
 export type ViewedAlert = Pick<FallAlert, 'lat' | 'lng' | 'detectedAt'> & { cancelled: boolean };
 
 /** What a link shows. Once its session is over, that is the state and nothing else. */
-export interface LiveView {
-  state: LiveSession['state'];
+export interface LiveView extends Pick<LiveSession, 'state' | 'lastLat' | 'lastLng' | 'lastAt'> {
   /** The server's time. */
   now: string;
   riderName: string | null;
-  lastLat: number | null;
-  lastLng: number | null;
-  lastAt: string | null;
   trail: LivePosition[];
   fallAlert: ViewedAlert | null;
 }

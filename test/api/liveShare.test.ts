@@ -49,7 +49,11 @@ async function storedFor({ id }) {
 
 test('opening a session can be repeated, and takes neither the id nor the token of another', async () => {
   const session = await openLiveSession(rider);
-  expect(session).toMatchObject({ state: 'active', url: `${server.url}/live#${session.token}` });
+  expect(session).toMatchObject({
+    state: 'active',
+    lastAt: null,
+    url: `${server.url}/live#${session.token}`,
+  });
   expect(session.token).toHaveLength(32);
   expect(Date.parse(session.endsAt) - Date.parse(session.startedAt)).toBe(12 * HOUR);
   expect((await rider.put(`/api/live-sessions/${session.id}`)).body).toEqual(session);

@@ -13,8 +13,9 @@ import { linkToken } from '../utils/linkToken';
 // `$1` is the time in every statement here, so a session is over on the dot, whenever the sweep comes by.
 const ACTIVE = `state = 'active' AND ends_at > $1`;
 const STATE = `CASE WHEN state = 'active' AND ends_at <= $1 THEN 'expired' ELSE state END AS state`;
+const LAST = 'last_lat AS "lastLat", last_lng AS "lastLng", last_at AS "lastAt"';
 const SESSION = `id, user_id AS "userId", ride_id AS "rideId", token, ${STATE},
-  started_at AS "startedAt", ends_at AS "endsAt"`;
+  started_at AS "startedAt", ends_at AS "endsAt", ${LAST}`;
 
 export const findSession = (db: Queryable, now: number, userId: string, by: 'id' | 'token', value: string) =>
   row<LiveSession>(db, `SELECT ${SESSION} FROM live_sessions WHERE user_id = $2 AND ${by} = $3`, [
@@ -105,8 +106,7 @@ export async function storePositions(
 export const findViewedSession = (db: Queryable, now: number, token: string) =>
   row<{ id: string } & Omit<LiveView, 'now' | 'trail' | 'fallAlert'>>(
     db,
-    `SELECT session.id, ${STATE}, display_name AS "riderName", last_lat AS "lastLat", last_lng AS "lastLng",
-       last_at AS "lastAt"
+    `SELECT session.id, ${STATE}, display_name AS "riderName", ${LAST}
      FROM live_sessions session JOIN users ON users.id = user_id WHERE token = $2`,
     [toInstant(now), token],
   );
