@@ -11,6 +11,8 @@ import { createTileCache } from './tileCache';
 import { createWorkerPool } from '../utils/workerPool';
 
 const MAX_JOBS = 256;
+/** With a quarter for loops, this leaves a quarter that the API never has to wait for. */
+const SHARE_OF_CORES = 1 / 2;
 const DISK_BYTES = 1e9;
 const MEMORY_BYTES = 32e6;
 /** A region's box is around its ways. Its woods, rivers and sea go further. */
@@ -27,6 +29,7 @@ export function createTileSource({ db, settings, log }: CoreServices) {
     new URL('./tileWorker.ts', import.meta.url),
     settings.DATABASE_URL,
     MAX_JOBS,
+    SHARE_OF_CORES,
   );
   let writing = Promise.resolve();
 

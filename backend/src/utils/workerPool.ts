@@ -1,9 +1,10 @@
 import { availableParallelism } from 'node:os';
 import { bilingual } from '@licol/domain/common/language';
+import { clamp } from 'es-toolkit';
 import { Piscina } from 'piscina';
 import { HttpError } from '../utils/httpError';
 
-const MAX_THREADS = Math.min(4, Math.ceil(availableParallelism() / 2));
+const MAX_THREADS = 4;
 const IDLE_MS = 15 * 60_000;
 const BUSY = bilingual(
   'The server is busy. Try again in a moment.',
@@ -11,7 +12,12 @@ const BUSY = bilingual(
 );
 
 /** Threads start with the first job. Past `maxJobs` under way or waiting, a job is refused at once. */
-export function createWorkerPool<Job, Result>(script: URL, databaseUrl: string, maxJobs: number) {
+export function createWorkerPool<Job, Result>(
+  script: URL,
+  databaseUrl: string,
+  maxJobs: number,
+  shareOfCores = 1 / 4,
+) {
   let pool: Piscina<Job, Result> | undefined;
   let jobs = 0;
   return {
@@ -22,7 +28,7 @@ export function createWorkerPool<Job, Result>(script: URL, databaseUrl: string, 
         execArgv: ['--import', 'tsx'],
         workerData: databaseUrl,
         minThreads: 0,
-        maxThreads: MAX_THREADS,
+        maxThreads: clamp(Math.floor(shareOfCores * availableParallelism()), 1, MAX_THREADS),
         idleTimeout: IDLE_MS,
         stricterFIFO: true,
         // The rest of the API gets the processor first.
