@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { fieldMessagesOf } from '../utils/errors';
 import { useAction } from './useAction';
 import { useFeedback } from './useFeedback';
-import { useStores } from './useStores';
+import { useRuntime, useStores } from './useStores';
 
 interface Options<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
@@ -28,6 +28,7 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
   const navigation = useNavigation();
   const { confirm } = useFeedback();
   const { accountId, devices } = useStores();
+  const { unsavedForms } = useRuntime();
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { dirtyFields, errors } = form.formState;
   const submitting = useRef(false);
@@ -47,7 +48,9 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
     }
   });
 
-  usePreventRemove(guarded && !!accountId && Object.keys(dirtyFields).length > 0, async ({ data }) => {
+  const isUnsaved = guarded && !!accountId && Object.keys(dirtyFields).length > 0;
+  useEffect(() => (isUnsaved ? unsavedForms.add() : undefined), [isUnsaved, unsavedForms]);
+  usePreventRemove(isUnsaved, async ({ data }) => {
     const question = { title: t('discard.title'), body: t('discard.body'), cancelLabel: t('discard.keep') };
     if (
       submitting.current ||

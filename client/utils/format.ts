@@ -30,8 +30,12 @@ export function createFormat(language: Language, zone: string, currency: Currenc
   const locale = LOCALES[language];
   const number = (value: number, maximumFractionDigits = 0) =>
     numbers([locale, { maximumFractionDigits }]).format(value);
-  const day = (value: Day, style: DayStyle = 'medium') =>
-    dates([locale, { ...DAY_STYLES[style], timeZone: 'UTC' }]).format(Date.parse(value));
+  const money = (amount: string) => numbers([locale, { style: 'currency', currency }]).format(Number(amount));
+
+  function day(value: Day, style: DayStyle = 'medium') {
+    const words = dates([locale, { ...DAY_STYLES[style], timeZone: 'UTC' }]).format(Date.parse(value));
+    return language === 'fr' ? words.replace(/\b1\b/, '1er') : words;
+  }
 
   return {
     language,
@@ -42,7 +46,14 @@ export function createFormat(language: Language, zone: string, currency: Currenc
     date: (instant: string | number, style?: DayStyle) => day(dayOf(instant, zone), style),
     time: (instant: string | number) =>
       dates([locale, { hour: '2-digit', minute: '2-digit', timeZone: zone }]).format(new Date(instant)),
-    money: (amount: string) => numbers([locale, { style: 'currency', currency }]).format(Number(amount)),
+    money,
+    currencySign: () =>
+      money('0')
+        .replace(/[\d.,]/g, '')
+        .trim(),
+    /** A saved number, as the rider would have typed it. */
+    toEdit: (value: string | number | null | undefined) =>
+      String(value ?? '').replace('.', number(0.5, 1)[1]!),
     distance: (metres: number) =>
       metres < 999.5 ? `${number(metres)}\u00a0m` : `${number(metres / 1000, 1)}\u00a0km`,
     duration(seconds: number) {

@@ -13,7 +13,7 @@ import { routineSchema } from './routine';
 const NOT_YET = bilingual('This is in the future.', 'Cette date est dans le futur.');
 const NO_HORSE = bilingual('Choose at least one horse.', 'Choisissez au moins un cheval.');
 
-const dayUpTo = (today: Day) => day.refine((value) => value <= today, NOT_YET);
+export const dayUpTo = (today: Day) => day.refine((value) => value <= today, NOT_YET);
 
 export const horseFormSchema = (today: Day) =>
   horseSchema.extend({

@@ -104,6 +104,36 @@ test('marking done and deleting can be undone', async () => {
   await expect(phone.text('3 days overdue')).toBeVisible();
 });
 
+test('slips are forgiven: a double tap, the wrong tab and the wrong horse', async () => {
+  const yard: any = sampleYard({ horses: 2 });
+  for (const type of ['vet', 'osteopath'])
+    yard.careEvents.push({ horseId: yard.horses[0].id, type, scheduledAt: '2027-03-01T10:00:00Z' });
+  const { phone } = await openYard(yard, { language: 'fr' });
+  const unconfirmed = phone.button(/lun. 1er mars/);
+  await expect(unconfirmed).toHaveCount(2);
+  // A stopped clock makes it a double tap on the slowest machine.
+  await phone.page.clock.setFixedTime(Date.now());
+  await phone.button(/^Fait/).first().click();
+  await expect(unconfirmed).toHaveCount(1);
+  await phone.button(/^Fait/).first().click();
+
+  await phone.button('Ajouter un soin').click();
+  await phone.radio('Dentiste').click();
+  await phone.checkbox('Nougat').click();
+  await phone.field('Coût').fill('85,5');
+  await phone.tab('Déjà fait').dispatchEvent('click');
+  await phone.tab('À venir').dispatchEvent('click');
+  await phone.button('Enregistrer').click();
+  await expect(unconfirmed).toHaveCount(1);
+  await phone.button('Dentiste Nougat Demain, 10:00').click();
+  await phone.button('Modifier le soin').click();
+  await expect(phone.field('Coût')).toHaveValue('85,50');
+  await phone.checkbox('Nougat').click();
+  await phone.checkbox('Comète').click();
+  await phone.button('Enregistrer').click();
+  await expect(phone.button('Comète 85,50 €')).toBeVisible();
+});
+
 test('routines are set up in one step, and a vaccination logged as done moves its own', async () => {
   const { rider, phone } = await openYard({ horses: sampleYard({ horses: 1 }).horses } as any);
   const routine = (name: string) => phone.page.getByRole('group', { name, exact: true });

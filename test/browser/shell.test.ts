@@ -1,6 +1,6 @@
 import { afterAll, test } from 'vitest';
 import { expect, openPhone } from '../support/browser';
-import { startTestServer } from '../support/server';
+import { PASSWORD, startTestServer } from '../support/server';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -13,28 +13,36 @@ test('a change that the server refuses is kept, with what was typed, until it is
     const { records, outbox } = (await window.licol.runtime()).account.getState().stores;
     await outbox.wake();
     window.licol.phone.setState({ online: false });
-    await records.update('horses', id, { notes: 'Hates the hose' });
+    await records.update('horses', id, { notes: 'Hates the hose', sex: 'gelding' });
   }, horse.id);
   await rider.delete(`/api/horses/${horse.id}`);
   await phone.reopen();
   await phone.set({ online: true });
 
   await phone.goTo('RefusedChanges');
-  await expect(phone.text('Hates the hose')).toBeVisible();
+  await expect(phone.text(/^Hates the hose$/)).toBeVisible();
+  await expect(phone.text(/^This was deleted on another phone.$/)).toBeVisible();
   await phone.inspect('refused-changes');
   await phone.button('Discard').click();
   await expect(phone.text('Nothing was refused')).toBeVisible();
 });
 
-test('a 401 returns to Welcome', async () => {
+test('a 401 returns to Welcome, once the open form is saved', async () => {
   const rider = await server.signUp();
   const phone = await openPhone(server, { as: rider });
   await expect(phone.tab('My Horses')).toBeVisible();
   await phone.inspect('tabs');
+  await phone.button('Add a horse').click();
+  await phone.field('Name').fill('Comète');
   await rider.post('/api/auth/sign-out');
-  await phone.set({ inFront: false });
-  await phone.set({ inFront: true });
+  await phone.page.evaluate(async () => (await window.licol.runtime()).account.getState().stores.outbox.wake());
+  await phone.radio('Mare').click();
+  await phone.button('Save').click();
   await expect(phone.field('Email')).toBeVisible();
   await expect(phone.tab('My Horses')).toBeHidden();
   await phone.inspect('welcome-after-401');
+  await phone.field('Email').fill(rider.user.email);
+  await phone.field('Password').fill(PASSWORD);
+  await phone.button('Sign in').click();
+  await expect(phone.button(/^Comète/)).toBeVisible();
 });

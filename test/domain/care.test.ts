@@ -214,6 +214,12 @@ describe('the agenda', () => {
 describe('age', () => {
   const age = (birthDate, today, birthYear = null) => ageOf({ birthDate, birthYear }, today);
 
+  test('is not counted on after a death', () => {
+    const horse = { birthDate: null, birthYear: 1990 };
+    expect(ageOf({ ...horse, archiveReason: 'sold' }, '2027-01-01')).toBe(37);
+    expect(ageOf({ ...horse, archiveReason: 'dead' }, '2027-01-01')).toBeNull();
+  });
+
   test('of a horse born on 29 February, of one with a year alone, and of one with neither', () => {
     expect(age('2016-02-29', '2027-02-27')).toBe(10);
     expect(age('2016-02-29', '2027-03-01')).toBe(11);

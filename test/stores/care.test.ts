@@ -138,6 +138,41 @@ test('one phone moves a visit while another adds a note, and both edits survive'
   expect(second.planned()).toMatchObject([merged, merged, merged]);
 });
 
+test('marking a visit done keeps a cost that another phone gave while the form was open', async () => {
+  const { records, run, book, planned } = await openYard();
+  await book();
+  const shown = planned();
+  await records.update('careEvents', shown[0].id, { cost: '90' });
+  await run(finishVisit, shown, { day: TODAY, seenIds: shown.map(({ id }) => id), costs: {} });
+  expect(records.get('careEvents', shown[0].id)).toMatchObject({ status: 'done', cost: '90.00' });
+});
+
+test('killed at any step of a save, the app has the whole visit or none of it, and the server gets it once', async () => {
+  const outcomes = new Set();
+  for (let step = 0, wasKilled = true; wasKilled; step++) {
+    const { rider, app, book } = await openYard();
+    const { database } = app.devices;
+    const { write } = database;
+    let stepsLeft = step;
+    const survive = () => (stepsLeft-- > 0 ? Promise.resolve() : Promise.reject(new Error('Killed')));
+    database.write = (statements) => survive().then(() => write(statements)).then(survive);
+    const wasAcknowledged = await book({ practitionerName: 'Forge Kerbrat' }).then(() => true, () => false);
+    await app.sync();
+    await app.runtime.stop();
+    wasKilled = stepsLeft < 0;
+
+    database.write = write;
+    await app.reopen();
+    const countIn = (events) => events.filter(({ practitionerName }) => practitionerName === 'Forge Kerbrat').length;
+    const onPhone = countIn(app.stores.records.list('careEvents'));
+    await app.sync();
+    expect(countIn((await rider.get('/api/care-events')).body.items)).toBe(onPhone);
+    expect(app.stores.outbox.state.getState().jobs).toEqual([]);
+    outcomes.add(`${wasAcknowledged ? 'acknowledged' : 'cut short'}: ${onPhone}`);
+  }
+  expect([...outcomes]).toEqual(['cut short: 0', 'cut short: 3', 'acknowledged: 3']);
+});
+
 test('horses join and leave a booked visit', async () => {
   const { horseIds, book, edit, planned, farrier } = await openYard();
   await book({ horseIds: [horseIds[0]] });

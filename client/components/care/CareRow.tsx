@@ -1,6 +1,8 @@
 import { Children, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { Card, Icon, IconTile, Text, type IconName, type Tone } from '../kit';
 import { TONES } from '../kit/tones';
 
@@ -66,13 +68,12 @@ interface ActionProps {
 }
 
 export function RowAction({ icon, label, subject, main, onPress }: ActionProps) {
-  const { run } = useAction(onPress);
   const color = main ? 'brand' : 'ink';
   return (
     <Pressable
       role="button"
       aria-label={`${label}: ${subject}`}
-      onPress={() => run()}
+      onPress={() => onPress()}
       className={`min-h-[52px] min-w-[50px] items-center justify-center rounded-2xl px-1 active:opacity-70 ${main ? 'bg-ink' : 'bg-hairline'}`}
     >
       <Icon name={icon} size={18} color={color} />
@@ -81,6 +82,12 @@ export function RowAction({ icon, label, subject, main, onPress }: ActionProps) 
       </Text>
     </Pressable>
   );
+}
+
+export function DoneAction({ onPress, ...action }: Omit<ActionProps, 'icon' | 'label'>) {
+  const { t } = useTranslation('care');
+  const press = useSingleTap(useAction(onPress).run);
+  return <RowAction {...action} icon="checkmark" label={t('actions.done')} onPress={press} />;
 }
 
 /** A card of rows, with a hairline between them. */

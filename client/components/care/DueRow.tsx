@@ -8,7 +8,7 @@ import { useCareWords } from '../../hooks/care/useCareWords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { dotted } from '../../utils/dotted';
 import type { Tone } from '../kit';
-import { CareRow, RowAction } from './CareRow';
+import { CareRow, DoneAction, RowAction } from './CareRow';
 import { CARE_ICONS } from './icons';
 
 const STATE_TONES: Record<DueState, Tone> = {
@@ -64,9 +64,7 @@ export const DueRow = memo(function DueRow({ group, ofHorse }: { group: DueGroup
           onPress={() => book(group)}
         />
       )}
-      <RowAction
-        icon="checkmark"
-        label={t('actions.done')}
+      <DoneAction
         subject={subject}
         onPress={() => (visit ? navigation.navigate('VisitDone', { eventId: visit.id }) : finishDue(group))}
       />

@@ -1,3 +1,4 @@
+import { ageOf } from '@licol/domain/care/age';
 import type { Horse } from '@licol/domain/care/horse';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { useCareWords } from '../../hooks/care/useCareWords';
 import { useChooseUsual, usePhoneLink, usePractitioners } from '../../hooks/care/usePractitioners';
 import { useArchive } from '../../hooks/care/useRemoval';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useNow';
 import { dotted } from '../../utils/dotted';
 import { Avatar, Button, Card, Notice, Text } from '../kit';
 
@@ -36,7 +38,7 @@ export const HorseSummary = memo(function HorseSummary({ horse }: { horse: Horse
   const { t } = useTranslation('care');
   const words = useCareWords();
   const { restore } = useArchive(horse);
-  const hasAge = !!(horse.birthDate ?? horse.birthYear);
+  const hasAge = ageOf(horse, useToday()) !== null;
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">

@@ -8,7 +8,7 @@ import { useEventStanding } from '../../hooks/care/useEventStanding';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { dotted } from '../../utils/dotted';
-import { CareRow, RowAction } from './CareRow';
+import { CareRow, DoneAction } from './CareRow';
 import { CARE_ICONS } from './icons';
 
 /** `ofHorse` is for a horse's own page, where the row names the practitioner in place of the horses. */
@@ -45,13 +45,7 @@ export const VisitRow = memo(function VisitRow({
       onPress={() => navigation.navigate('CareEvent', { eventId: lead.id })}
     >
       {(standing === 'today' || standing === 'unconfirmed') && (
-        <RowAction
-          icon="checkmark"
-          label={t('actions.done')}
-          subject={dotted(title, horses)}
-          main={!isAhead}
-          onPress={() => finishVisit(lead)}
-        />
+        <DoneAction subject={dotted(title, horses)} main={!isAhead} onPress={() => finishVisit(lead)} />
       )}
     </CareRow>
   );

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import type { ShownDose } from '../../hooks/health/useDoses';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecord } from '../../hooks/useRecords';
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { useStores } from '../../hooks/useStores';
 import { dotted } from '../../utils/dotted';
 import { Icon, Text } from '../kit';
@@ -25,12 +26,13 @@ export function DoseRow({ dose, named, yesterday }: { dose: ShownDose; named: bo
     if (yesterday) done(t('doses.ticked'), () => treatments.mark(dose, 'open'));
     else devices.haptics.signal('success');
   }
+  const press = useSingleTap(() => toggle().catch(failed));
 
   return (
     <Pressable
       role="checkbox"
       aria-checked={status === 'given'}
-      onPress={() => toggle().catch(failed)}
+      onPress={press}
       className="min-h-14 flex-row items-center gap-3 py-1.5 active:opacity-70"
     >
       <View className="w-11 items-center">

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../useStores';
+import { useFormat } from '../useFormat';
 
 /** Props for a field that takes an amount, and for the choice of how it falls on several horses. */
 export function useCostFields() {
   const { t } = useTranslation('care');
   return {
-    input: { unit: useUser()?.currency, keyboardType: 'decimal-pad', icon: 'wallet-outline' } as const,
+    input: { unit: useFormat().currencySign(), keyboardType: 'decimal-pad', icon: 'wallet-outline' } as const,
     sharing: {
       label: t('event.costSharing'),
       options: [

@@ -1,6 +1,6 @@
 import { leadsOf, type CareEvent, type CareType, type Disease } from '@licol/domain/care/careEvent';
 import { visitFormSchema } from '@licol/domain/care/forms';
-import { addToDay, HOUR, localTime, momentAt, type Day } from '@licol/domain/common/time';
+import { addToDay, dayOf, HOUR, localTime, momentAt, type Day } from '@licol/domain/common/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveVisit } from '../../stores/care/visits';
@@ -28,20 +28,20 @@ export interface VisitDraft {
   diseases?: Disease[];
 }
 
-function useNewVisit({ status = 'planned', horseIds = [], ...draft }: VisitDraft) {
+/** The drafted day and time, or the nearest that suit: a booking lies ahead, and done care behind. */
+function momentFor({ status, day, time = USUAL_TIME }: VisitDraft, now: number, zone: string) {
+  if (status === 'done') return localTime(Math.min(day ? momentAt(day, time, zone) : now, now), zone);
+  const today = dayOf(now, zone);
+  const dayToBook = day && day >= today ? day : addToDay(today, { days: 1 });
+  return localTime(Math.max(momentAt(dayToBook, time, zone), Math.ceil(now / HOUR) * HOUR), zone);
+}
+
+function useNewVisit(draft: VisitDraft) {
+  const { status = 'planned', horseIds = [] } = draft;
   const { records } = useStores();
   const { horses } = useHorses();
-  const now = useNow();
-  const today = useToday();
-  const { zone } = useFormat();
-  const { day, time = USUAL_TIME } = draft;
-  const dayToBook = day && day >= today ? day : addToDay(today, { days: 1 });
-  const moment =
-    status === 'planned'
-      ? Math.max(momentAt(dayToBook, time, zone), Math.ceil(now / HOUR) * HOUR)
-      : Math.min(day ? momentAt(day, time, zone) : now, now);
   return {
-    ...localTime(moment, zone),
+    ...momentFor(draft, useNow(), useFormat().zone),
     status,
     type: draft.type,
     horseIds: horses.length === 1 && horseIds.length === 0 ? horses.map(({ id }) => id) : horseIds,
@@ -58,29 +58,48 @@ export function useVisitForm(event: CareEvent | undefined, draft: VisitDraft) {
   const stores = useStores();
   const navigation = useAppNavigation();
   const { done } = useFeedback();
+  const { zone, toEdit } = useFormat();
   const newVisit = useNewVisit(draft);
   const [events] = useState(
     useVisitEvents(event).filter(({ id, status }) => status !== 'done' || id === event?.id),
   );
   const saved = event && {
     ...event,
-    ...localTime(event.scheduledAt, stores.devices.clock.zone()),
+    ...localTime(event.scheduledAt, zone),
+    cost: toEdit(event.cost),
     horseIds: events.map(({ horseId }) => horseId),
     practitionerName: event.practitionerName ?? '',
     leads: leadsOf(event),
   };
 
-  return useAppForm({
+  const form = useAppForm({
     schema: visitFormSchema(useToday()),
     defaultValues: { ...(saved ?? newVisit), isCostShared: false },
     async onSubmit(values, changes) {
       const describe = (batch: Batch) => saveVisit(batch, stores, values, { events, changes });
-      if (event) await stores.records.save(describe);
-      else if (values.status === 'done') done(t('toasts.done'), await stores.records.saveUndoable(describe));
+      if (event) {
+        const eventIds = await stores.records.save(describe);
+        // The screen behind follows the visit, not a horse that was taken off it.
+        if (!eventIds.includes(event.id)) return navigation.popTo('CareEvent', { eventId: eventIds[0]! });
+      } else if (values.status === 'done')
+        done(t('toasts.done'), await stores.records.saveUndoable(describe));
       else await stores.records.save(describe).then(() => done(t('toasts.planned')));
       navigation.goBack();
     },
   });
+
+  function chooseStatus(status: NonNullable<VisitDraft['status']>) {
+    const now = stores.devices.clock.now();
+    const typed = form.getValues();
+    const isAhead = typed.day && typed.time && momentAt(typed.day, typed.time, zone) > now;
+    form.setValue('status', status);
+    if (isAhead === (status === 'planned')) return;
+    const { day, time } = momentFor({ ...(status === 'planned' && draft), status }, now, zone);
+    form.setValue('day', day);
+    form.setValue('time', time);
+  }
+
+  return { ...form, chooseStatus };
 }
 
 export type VisitFormState = ReturnType<typeof useVisitForm>;

@@ -6,6 +6,7 @@ import { finishVisit } from '../../stores/care/visits';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
+import { useFormat } from '../useFormat';
 import { useToday } from '../useNow';
 import { useStores } from '../useStores';
 
@@ -15,7 +16,8 @@ export function useVisitOutcomeForm(event: CareEvent, events: readonly CareEvent
   const navigation = useAppNavigation();
   const { done } = useFeedback();
   const today = useToday();
-  const bookedDay = dayOf(event.scheduledAt, stores.devices.clock.zone());
+  const { zone, toEdit } = useFormat();
+  const bookedDay = dayOf(event.scheduledAt, zone);
 
   return useAppForm({
     schema: visitOutcomeSchema(today),
@@ -24,7 +26,7 @@ export function useVisitOutcomeForm(event: CareEvent, events: readonly CareEvent
       seenIds: events.map(({ id }) => id),
       isCostShared: false,
       sharedCost: '',
-      costs: Object.fromEntries(events.map(({ id, cost }) => [id, cost])),
+      costs: Object.fromEntries(events.map(({ id, cost }) => [id, toEdit(cost)])),
     },
     async onSubmit(outcome) {
       done(

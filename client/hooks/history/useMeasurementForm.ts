@@ -1,13 +1,15 @@
-import { day, timeOfDay } from '@licol/domain/common/fields';
+import { dayUpTo } from '@licol/domain/care/forms';
+import { timeOfDay } from '@licol/domain/common/fields';
 import { localTime, momentAt, toInstant } from '@licol/domain/common/time';
 import { measurementSchema, type Measurement, type MeasurementKind } from '@licol/domain/history/measurement';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
+import { useToday } from '../useNow';
 import { useStores } from '../useStores';
 import { useWording } from './useWording';
 
-const schema = measurementSchema.pick({ value: true, notes: true }).extend({ day, time: timeOfDay });
+const schema = measurementSchema.pick({ value: true, notes: true }).extend({ time: timeOfDay });
 
 export function useMeasurementForm(horseId: string, kind: MeasurementKind, measurement?: Measurement) {
   const { t, format } = useWording();
@@ -17,10 +19,10 @@ export function useMeasurementForm(horseId: string, kind: MeasurementKind, measu
   const usualInstant = () => measurement?.takenAt ?? toInstant(devices.clock.now());
 
   const form = useAppForm({
-    schema,
+    schema: schema.extend({ day: dayUpTo(useToday()) }),
     defaultValues: {
       ...localTime(usualInstant(), format.zone),
-      value: String(measurement?.value ?? '').replace('.', t('decimalMark')),
+      value: format.toEdit(measurement?.value),
       notes: measurement?.notes ?? '',
     },
     async onSubmit(values, edited) {

@@ -152,7 +152,6 @@ export const health = {
     attested: { influenza: 'Latest influenza booster', ehv: 'Latest EHV booster' },
     attestedOn: 'passport checked up to {{day}}',
     useLast: 'Use the dose of {{day}}',
-    future: 'This day has not come yet.',
     showDay: 'Check a show day',
     countsBooked: 'This counts the doses that are booked.',
     verdicts: {

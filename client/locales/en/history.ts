@@ -1,5 +1,4 @@
 export const history = {
-  decimalMark: '.',
   year: { previous: 'Previous year', next: 'Next year' },
   tiles: {
     history: 'Search past care',

@@ -161,7 +161,6 @@ export const health: typeof english = {
     attested: { influenza: 'Dernier rappel grippe', ehv: 'Dernier rappel rhino' },
     attestedOn: 'livret en règle au {{day}}',
     useLast: 'Injection du {{day}}',
-    future: 'Ce jour n’est pas encore arrivé.',
     showDay: 'Vérifier un jour de concours',
     countsBooked: 'Les injections prévues sont prises en compte.',
     verdicts: {

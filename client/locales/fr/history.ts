@@ -1,7 +1,6 @@
 import type { history as english } from '../en/history';
 
 export const history: typeof english = {
-  decimalMark: ',',
   year: { previous: 'Année précédente', next: 'Année suivante' },
   tiles: {
     history: 'Retrouver un soin',

@@ -68,7 +68,7 @@ interface VisitEdit {
   changes: Partial<VisitForm>;
 }
 
-/** Gives each horse its own event. A horse that is taken off a visit keeps its event, cancelled. */
+/** Gives each horse its own event, and returns their ids. A horse that is taken off a visit keeps its event, cancelled. */
 export function saveVisit(
   batch: Batch,
   { records, devices }: Sources,
@@ -98,19 +98,21 @@ export function saveVisit(
   };
   const changed = (Object.keys(changes) as (keyof VisitForm)[]).flatMap((name) => FIELDS_BEHIND[name]);
 
-  horseIds.forEach((horseId, index) => {
+  const eventIds = horseIds.map((horseId, index) => {
     const fields = { ...visit, horseId, cost: shares[index] ?? cost };
     const event = events.find((each) => each.horseId === horseId);
     const booking = status === 'done' && bookingMetBy(records, fields, zone);
-    if (event) batch.update('careEvents', event.id, pick(fields, changed));
-    else if (booking) batch.update('careEvents', booking.id, omitBy(fields, isNull));
-    else batch.create('careEvents', fields);
     if (practitioner && !usualPractitioner(records, horseId, type))
       setUsualPractitioner(batch, horseId, TRADE_FOR[type], practitioner.id);
+    const known = event ?? booking;
+    if (!known) return batch.create('careEvents', fields);
+    batch.update('careEvents', known.id, event ? pick(fields, changed) : omitBy(fields, isNull));
+    return known.id;
   });
   for (const { id, horseId } of events) {
     if (!horseIds.includes(horseId)) batch.update('careEvents', id, { status: 'cancelled' });
   }
+  return eventIds;
 }
 
 /** A horse that was not seen has its event cancelled, so its routine stays due. */
@@ -124,12 +126,10 @@ export function finishVisit(
   const scheduledAt = toInstant(Math.min(booked, clock.now()));
   const [seen, missed] = partition(events, ({ id }) => seenIds.includes(id));
   const shares = sharedCost ? shareCost(sharedCost, seen.length) : [];
-  seen.forEach(({ id }, index) =>
-    batch.update('careEvents', id, {
-      status: 'done',
-      scheduledAt,
-      cost: (isCostShared ? shares[index] : costs[id]) ?? null,
-    }),
-  );
+  seen.forEach(({ id, cost: costShown }, index) => {
+    const cost = (isCostShared ? shares[index] : costs[id]) ?? null;
+    // A cost left as it was shown must not erase one that another phone has given since.
+    batch.update('careEvents', id, { status: 'done', scheduledAt, ...(cost !== costShown && { cost }) });
+  });
   for (const { id } of missed) batch.update('careEvents', id, { status: 'cancelled' });
 }

@@ -14,7 +14,7 @@ import {
 import type { Edit } from '@licol/domain/records/overlay';
 import { xor } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
-import { isRefusal, TRANSFER_TIMEOUT } from '../../utils/api';
+import { ApiError, isRefusal, TRANSFER_TIMEOUT } from '../../utils/api';
 import { createListeners } from '../../utils/listeners';
 import type { AccountBase } from '../core';
 import { loadConfirmedRecords, type ServerChanges } from './confirmedRecords';
@@ -28,6 +28,8 @@ const GONE = bilingual(
   'Cet élément a été supprimé sur un autre téléphone.',
 );
 const TOO_LATE = bilingual('It is too late to undo this.', 'Il est trop tard pour annuler.');
+
+const isNotFound = (error: unknown) => isRefusal(error) && error.status === 404;
 
 /** Collects the edits of one save. Each is checked against its schema at once. */
 export interface Batch {
@@ -82,13 +84,15 @@ export async function createRecords(
     const url = `${collectionPath(collection)}/${id}`;
     if (edit.action === 'delete') {
       await api.delete(url).catch((error: unknown) => {
-        if (!isRefusal(error) || error.status !== 404) throw error;
+        if (!isNotFound(error)) throw error;
       });
       return { records: {}, deleted: [{ collection, id }] };
     }
     const method = edit.action === 'create' ? 'put' : 'patch';
     const { data } = await api[method]<AnyRecord>(url, edit.fields, {
       headers: { 'Idempotency-Key': jobId },
+    }).catch((error: unknown) => {
+      throw isNotFound(error) ? new ApiError(404, { code: 'not_found', message: GONE }) : error;
     });
     return { records: { [collection]: [data] }, deleted: [] };
   }

@@ -13,8 +13,7 @@ import { FormChoice, FormDate, FormScreen, FormText, Screen, Segments } from '..
 import { useCostFields } from '../../../hooks/care/useCostFields';
 import { useHorses } from '../../../hooks/care/useHorses';
 import { useVisitForm, type VisitDraft } from '../../../hooks/care/useVisitForm';
-import { useFormat } from '../../../hooks/useFormat';
-import { useNow, useToday } from '../../../hooks/useNow';
+import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
 
 type Props = VisitDraft & { eventId?: string };
@@ -23,32 +22,24 @@ const NEW_STATUSES = ['planned', 'done'] as const;
 
 function CareEventForm({ eventId, ...draft }: Props) {
   const { t } = useTranslation('care');
-  const format = useFormat();
-  const now = useNow();
   const today = useToday();
   const { horses } = useHorses();
   const cost = useCostFields();
   const [event] = useState(useRecord('careEvents', eventId));
   const form = useVisitForm(event, draft);
-  const { control, setValue } = form;
-  const [type, status, day, typedCost] = useWatch({ control, name: ['type', 'status', 'day', 'cost'] });
+  const { control } = form;
+  const { errors } = form.formState;
+  const [type, status, typedCost] = useWatch({ control, name: ['type', 'status', 'cost'] });
   const { field: horseIds, fieldState: horsesState } = useController({ control, name: 'horseIds' });
   const { field: leads } = useController({ control, name: 'leads' });
-
-  function chooseStatus(chosen: typeof status) {
-    setValue('status', chosen);
-    if (chosen !== 'done' || day < today) return;
-    setValue('day', today);
-    setValue('time', format.time(now));
-  }
 
   return (
     <FormScreen title={t(event ? 'event.edit' : 'actions.addCare')} form={form}>
       {!event && (
         <Segments
           options={NEW_STATUSES.map((value) => ({ value, label: t(`event.as.${value}`) }))}
-          value={status}
-          onChange={chooseStatus}
+          value={status === 'done' ? status : 'planned'}
+          onChange={form.chooseStatus}
         />
       )}
       <KindField
@@ -65,18 +56,20 @@ function CareEventForm({ eventId, ...draft }: Props) {
           error={horsesState.error?.message}
         />
       )}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <FormDate
           control={control}
           name="day"
           label={t('event.day')}
           maximumDay={status === 'done' ? today : undefined}
-          className="flex-[3]"
+          className="grow"
         />
-        <FormDate control={control} name="time" mode="time" label={t('event.time')} className="flex-[2]" />
+        <FormDate control={control} name="time" mode="time" label={t('event.time')} className="grow" />
       </View>
       <PractitionerField control={control} />
-      {type === 'vaccination' && <VaccinationFields control={control} event={event} />}
+      {(type === 'vaccination' || errors.product || errors.batch) && (
+        <VaccinationFields control={control} event={event} />
+      )}
       {status === 'planned' && <LeadTimesField value={leads.value} onChange={leads.onChange} />}
       <FormText {...cost.input} control={control} name="cost" label={t('event.cost')} />
       {horseIds.value.length > 1 && !!typedCost && (

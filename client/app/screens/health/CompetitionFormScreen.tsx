@@ -1,5 +1,6 @@
+import { dayUpTo } from '@licol/domain/care/forms';
+import { optional } from '@licol/domain/common/fields';
 import { dayOf } from '@licol/domain/common/time';
-import { invalidFields } from '@licol/domain/common/validation';
 import { competitionProfileSchema, RULE_SETS } from '@licol/domain/health/competitionProfile';
 import { ATTESTED_FIELD, ruledDiseases } from '@licol/domain/health/vaccination';
 import { useController, useWatch } from 'react-hook-form';
@@ -21,12 +22,11 @@ export function CompetitionFormScreen({ horseId }: { horseId: string }) {
   const { saveCompetitionProfile } = useStores();
   const { profile, given } = useVaccinations(horseId);
 
+  const attestedOn = optional(dayUpTo(today));
   const form = useAppForm({
-    schema: competitionProfileSchema,
+    schema: competitionProfileSchema.extend({ influenzaAttestedOn: attestedOn, ehvAttestedOn: attestedOn }),
     defaultValues: profile ?? competitionProfileSchema.parse({ horseId }),
     async onSubmit(values, edited) {
-      const ahead = Object.values(ATTESTED_FIELD).find((field) => (values[field] ?? '') > today);
-      if (ahead) throw invalidFields({ [ahead]: t('vaccines.future') });
       await saveCompetitionProfile(values, edited);
       navigation.goBack();
     },
