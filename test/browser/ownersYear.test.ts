@@ -78,7 +78,7 @@ test('in a year with three horses, every reminder comes once and on time', async
     await expect(phone.button('Save')).toBeHidden();
   }
 
-  await openRecords(/^Comète/, /^Vaccines/);
+  await openRecords(/^Comète/, /^Vaccinations/);
   await phone.button(/^Competition rules/).click();
   await phone.radio('FEI').click();
   await phone.button('Use the dose of 30 Nov 2026').click();
@@ -108,7 +108,7 @@ test('in a year with three horses, every reminder comes once and on time', async
 
   await phone.set({ inFront: true, online: true });
   await expect(phone.checkbox(/Sample tablet/)).toBeChecked();
-  await openRecords(/^Comète/, /^Vaccines May compete/);
+  await openRecords(/^Comète/, /^Vaccinations May compete/);
   await expect
     .poll(async () => (await rider.get('/api/doses')).body.items.length, { timeout: 120_000 })
     .toBe(366);

@@ -35,7 +35,9 @@ test('a 401 returns to Welcome, once the open form is saved', async () => {
   await phone.button('Add a horse').click();
   await phone.field('Name').fill('Comète');
   await rider.post('/api/auth/sign-out');
-  await phone.page.evaluate(async () => (await window.licol.runtime()).account.getState().stores.outbox.wake());
+  await phone.page.evaluate(async () =>
+    (await window.licol.runtime()).account.getState().stores.outbox.wake(),
+  );
   await phone.radio('Mare').click();
   await phone.button('Save').click();
   await expect(phone.field('Email')).toBeVisible();

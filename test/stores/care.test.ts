@@ -155,15 +155,22 @@ test('killed at any step of a save, the app has the whole visit or none of it, a
     const { write } = database;
     let stepsLeft = step;
     const survive = () => (stepsLeft-- > 0 ? Promise.resolve() : Promise.reject(new Error('Killed')));
-    database.write = (statements) => survive().then(() => write(statements)).then(survive);
-    const wasAcknowledged = await book({ practitionerName: 'Forge Kerbrat' }).then(() => true, () => false);
+    database.write = (statements) =>
+      survive()
+        .then(() => write(statements))
+        .then(survive);
+    const wasAcknowledged = await book({ practitionerName: 'Forge Kerbrat' }).then(
+      () => true,
+      () => false,
+    );
     await app.sync();
     await app.runtime.stop();
     wasKilled = stepsLeft < 0;
 
     database.write = write;
     await app.reopen();
-    const countIn = (events) => events.filter(({ practitionerName }) => practitionerName === 'Forge Kerbrat').length;
+    const countIn = (events) =>
+      events.filter(({ practitionerName }) => practitionerName === 'Forge Kerbrat').length;
     const onPhone = countIn(app.stores.records.list('careEvents'));
     await app.sync();
     expect(countIn((await rider.get('/api/care-events')).body.items)).toBe(onPhone);

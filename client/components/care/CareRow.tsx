@@ -27,7 +27,7 @@ export function CareRow({ icon, title, detail, status, tone = 'neutral', figure,
         onPress={() => onPress()}
         className="min-h-[68px] flex-1 flex-row items-center gap-2.5 py-3 active:opacity-70"
       >
-        <View className={children ? 'hidden roomy:flex' : 'flex'}>
+        <View className={children || status ? 'hidden roomy:flex' : 'flex'}>
           <IconTile name={icon} tone={tone} />
         </View>
         <View className="flex-1 pl-0.5">

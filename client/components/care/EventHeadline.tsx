@@ -19,10 +19,12 @@ export function EventHorseRow({ event, onPress }: { event: VisitEvent; onPress()
       className="flex-row items-center gap-3 px-4 py-2.5 active:opacity-70"
     >
       <Avatar name={event.name} photoUrl={event.photoUrl} size="small" />
-      <Text variant="strong" color="ink" className="flex-1">
-        {event.name}
-      </Text>
-      {!!event.cost && <Text variant="value">{format.money(event.cost)}</Text>}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="strong" color="ink" className="shrink">
+          {event.name}
+        </Text>
+        {!!event.cost && <Text variant="value">{format.money(event.cost)}</Text>}
+      </View>
       <Icon name="chevron-forward" color="muted" />
     </Pressable>
   );

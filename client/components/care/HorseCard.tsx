@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { Color } from '../../constants/tokens';
 import { useCareWords } from '../../hooks/care/useCareWords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLargeText } from '../../hooks/useLargeText';
 import { dotted } from '../../utils/dotted';
 import { Avatar, Badge, Card, Figure, Icon, Text, type IconName } from '../kit';
 import { CARE_ICONS } from './icons';
@@ -32,6 +33,10 @@ export const HorseCard = memo(function HorseCard({ horse, next, overdue }: Props
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const words = useCareWords();
+  const isStacked = useLargeText();
+  const age = !horse.archiveReason && (
+    <Figure label={t('horse.age')} value={words.age(horse)} className={isStacked ? 'pt-1' : 'items-end'} />
+  );
   return (
     <Card onPress={() => navigation.navigate('HorseDetail', { horseId: horse.id })} className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -43,10 +48,10 @@ export const HorseCard = memo(function HorseCard({ horse, next, overdue }: Props
           <Text variant="caption" numberOfLines={2}>
             {horse.breed ?? t(`sexes.${horse.sex}`)}
           </Text>
-
+          {isStacked && age}
           {horse.archiveReason && <Badge label={t(`archive.reasons.${horse.archiveReason}`)} />}
         </View>
-        <Figure label={t('horse.age')} value={words.age(horse)} className="items-end" />
+        {!isStacked && age}
       </View>
       {!horse.archiveReason && (
         <View className="gap-1.5 border-t border-hairline pt-3">

@@ -42,7 +42,11 @@ export const HorseSummary = memo(function HorseSummary({ horse }: { horse: Horse
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Avatar name={horse.name} photoUrl={horse.photoUrl} size="large" />
+        <Avatar
+          name={horse.name}
+          photoUrl={horse.photoUrl}
+          size={horse.name.length > 20 ? 'medium' : 'large'}
+        />
         <View className="flex-1 gap-0.5">
           <Text variant={horse.name.length > 9 ? 'title' : 'hero'}>{horse.name}</Text>
           <Text variant="strong">{dotted(t(`sexes.${horse.sex}`), hasAge && words.age(horse))}</Text>

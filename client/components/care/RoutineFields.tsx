@@ -55,7 +55,6 @@ export function RoutineFields({ control, horseId, index }: Props) {
       {!logged && (active.value || !RARER_KINDS.includes(kind)) && (
         <DateField
           clearable
-
           label={t('routines.lastDone')}
           hint={active.value && !lastDoneOn.value ? t('routines.noDateHint') : undefined}
           error={fieldState.error?.message}
@@ -65,7 +64,7 @@ export function RoutineFields({ control, horseId, index }: Props) {
         />
       )}
       {(active.value || intervalState.invalid) && (
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-start gap-2">
           <FormText
             hideLabel
             icon="repeat"
@@ -73,7 +72,7 @@ export function RoutineFields({ control, horseId, index }: Props) {
             name={`${path}.every`}
             label={t('routines.every')}
             keyboardType="number-pad"
-            className="flex-1"
+            className="grow basis-20"
           />
           <FormChoice
             hideLabel

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useHorses } from '../../hooks/care/useHorses';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRecords } from '../../hooks/useRecords';
-import { YardHistoryRows } from '../history/YardHistoryRows';
+import { HistoryTiles } from '../history/HistoryTiles';
 import { Section, Tile, Tiles } from '../kit';
 
 export const YardTiles = memo(function YardTiles() {
@@ -20,7 +20,7 @@ export const YardTiles = memo(function YardTiles() {
           detail={t('book.contacts', { count: contacts })}
           onPress={() => navigation.navigate('Practitioners')}
         />
-        <YardHistoryRows />
+        <HistoryTiles />
         {archived.length > 0 && (
           <Tile
             icon="archive-outline"

@@ -8,6 +8,6 @@ export const CARE_ICONS: Record<CareType, IconName> = {
   osteopath: 'bone',
   dentist: 'tooth-outline',
   vaccination: 'needle',
-  deworming: 'pill',
+  deworming: 'bug-outline',
   other: 'heart-outline',
 };

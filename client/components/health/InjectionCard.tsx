@@ -1,37 +1,28 @@
 import type { CareEvent } from '@licol/domain/care/careEvent';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useCareWords } from '../../hooks/care/useCareWords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { dotted } from '../../utils/dotted';
-import { Card, Icon, IconTile, Text } from '../kit';
+import { CareRow } from '../care/CareRow';
+import { Card } from '../kit';
 
 export function InjectionCard({ event }: { event: CareEvent }) {
   const { t } = useTranslation(['health', 'care']);
   const navigation = useAppNavigation();
   const format = useFormat();
   const { id, scheduledAt, diseases, product, batch, practitionerName } = event;
-  const against = diseases.map((disease) => t(`care:diseases.${disease}`)).join(', ');
-  const details = dotted(product, batch && t('vaccines.batch', { batch }), practitionerName);
+  const against = useCareWords().diseases(diseases);
   return (
-    <Card
-      onPress={() => navigation.navigate('CareEvent', { eventId: id })}
-      className="flex-row items-center gap-3"
-    >
-      <IconTile name="needle" />
-      <View className="flex-1">
-        <Text variant="label">{format.date(scheduledAt)}</Text>
-        <Text variant="strong" color="ink">
-          {against || t('care:types.vaccination')}
-        </Text>
-        {!!details && <Text variant="caption">{details}</Text>}
-        {!against && (
-          <Text variant="caption" color="warning">
-            {t('vaccines.noDisease')}
-          </Text>
-        )}
-      </View>
-      <Icon name="chevron-forward" color="muted" />
+    <Card flush>
+      <CareRow
+        icon="needle"
+        title={against || t('care:types.vaccination')}
+        detail={dotted(product, batch && t('vaccines.batch', { batch }), practitionerName)}
+        status={dotted(format.date(scheduledAt), !against && t('vaccines.noDisease'))}
+        tone={against ? 'neutral' : 'warning'}
+        onPress={() => navigation.navigate('CareEvent', { eventId: id })}
+      />
     </Card>
   );
 }

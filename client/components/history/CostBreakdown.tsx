@@ -26,7 +26,7 @@ function Shares<Key extends string>({ totals, labelOf, onPress }: SharesProps<Ke
         className="min-h-14 flex-row items-center gap-2 px-4 py-2.5 active:opacity-70"
       >
         <View className="flex-1 gap-1.5">
-          <View className="flex-row items-baseline justify-between gap-3">
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
             <Text variant="strong" className="shrink">
               {labelOf(key)}
             </Text>

@@ -58,9 +58,8 @@ export const EntryCard = memo(function EntryCard({ entry, wording, namesHorse }:
       return (
         <RecordCard
           icon={KIND_ICONS[kind]}
-          title={wording.paper(record.kind)}
-          caption={caption}
-          notes={record.title}
+          title={wording.paperTitle(record)}
+          caption={dotted(caption, record.title && wording.paper(record.kind))}
           onPress={() => navigate('Paper', { paperId: record.id })}
         />
       );

@@ -15,7 +15,7 @@ export function EventPapers({ eventId, horseId }: { eventId: string; horseId: st
         <PaperCard key={paper.id} paper={paper} />
       ))}
       <Notice message={add.error} />
-      <Button variant="quiet" icon="attach" label={t('papers.add')} onPress={add.run} />
+      <Button small variant="quiet" icon="attach" label={t('papers.add')} onPress={add.run} />
     </Section>
   );
 }

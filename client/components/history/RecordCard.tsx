@@ -25,10 +25,14 @@ export function RecordCard({
       <IconTile name={icon} />
       <View className="flex-1 justify-center gap-0.5">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text variant="value" className="shrink">
+          <Text variant="strong" color="ink" className="shrink">
             {title}
           </Text>
-          {!!figure && <Text variant="strong">{figure}</Text>}
+          {!!figure && (
+            <Text variant="strong" color="ink">
+              {figure}
+            </Text>
+          )}
         </View>
         <Text variant="caption">{caption}</Text>
         {!!notes && <Text numberOfLines={2}>{notes}</Text>}

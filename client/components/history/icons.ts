@@ -5,7 +5,7 @@ import type { IconName } from '../kit';
 
 export const KIND_ICONS: Record<EntryKind, IconName> = {
   ...CARE_ICONS,
-  treatment: 'medkit-outline',
+  treatment: 'pill',
   measurement: 'analytics-outline',
   paper: 'document-attach-outline',
 };

@@ -25,7 +25,7 @@ export function Chip({ label, icon, chosen = false, onPress, role = 'button' }: 
       aria-label={label}
       aria-checked={role === 'button' ? undefined : chosen}
       onPress={() => onPress()}
-      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-2xl border px-3.5 active:opacity-70 ${chosen ? 'border-ink bg-ink' : 'border-line bg-white'}`}
+      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-2xl border px-3.5 py-1.5 active:opacity-70 ${chosen ? 'border-ink bg-ink' : 'border-line bg-white'}`}
     >
       {role === 'checkbox' && chosen ? (
         <Icon name="checkmark" size={18} color={color} />

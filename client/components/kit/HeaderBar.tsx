@@ -6,7 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export function HeaderBar({ title, action }: { title: string; action?: ReactNode }) {
+export interface HeaderProps {
+  title: string;
+  /** Whose page this is, such as a horse's name. */
+  subtitle?: string;
+  /** Round buttons at the right. */
+  action?: ReactNode;
+}
+
+export function HeaderBar({ title, subtitle, action }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -16,15 +24,22 @@ export function HeaderBar({ title, action }: { title: string; action?: ReactNode
       className="flex-row items-center gap-2 border-b border-hairline bg-white px-4 pb-2"
     >
       <IconButton icon="arrow-back" label={t('back')} onPress={navigation.goBack} />
-      <Text
-        variant="header"
-        role="heading"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        className="flex-1 text-center"
-      >
-        {title}
-      </Text>
+      <View className="flex-1">
+        <Text
+          variant="header"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          className="text-center"
+        >
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} className="text-center">
+            {subtitle}
+          </Text>
+        )}
+      </View>
       <View className="min-w-12 flex-row gap-2">{action}</View>
     </View>
   );

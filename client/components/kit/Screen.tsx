@@ -5,13 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Column } from './Column';
 import { EmptyState } from './EmptyState';
-import { HeaderBar } from './HeaderBar';
+import { HeaderBar, type HeaderProps } from './HeaderBar';
 import { Notice } from './Notice';
 
-interface Props {
-  title: string;
-  /** Round buttons at the right of the header. */
-  action?: ReactNode;
+interface Props extends HeaderProps {
   /** Stays above the home bar and the keyboard. */
   footer?: ReactNode;
   /** False when the child scrolls by itself. It then fills the screen, without gutters. */
@@ -20,13 +17,13 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, action, footer, scroll = true, white, children }: Props) {
+export function Screen({ footer, scroll = true, white, children, ...header }: Props) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View className={`flex-1 ${white ? 'bg-white' : 'bg-page'}`}>
       {/* Android draws edge to edge, so it needs the padding just as iOS does. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
-        <HeaderBar title={title} action={action} />
+        <HeaderBar {...header} />
         {scroll ? (
           <ScrollView keyboardShouldPersistTaps="handled">
             <Column className="gap-4 pt-4" style={{ paddingBottom: 24 + (footer ? 0 : bottom) }}>
@@ -48,7 +45,8 @@ export function Screen({ title, action, footer, scroll = true, white, children }
   );
 }
 
-interface FormProps extends Pick<Props, 'title' | 'action' | 'children'> {
+interface FormProps extends HeaderProps {
+  children: ReactNode;
   form: { submit(): unknown; busy: boolean; error?: string };
   submitLabel?: string;
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -17,10 +18,11 @@ interface Props {
 
 /** A way into another screen. It takes half of a row of Tiles, or all of it when it is the odd one out. */
 export function Tile({ icon, label, detail, tone = 'neutral', onPress }: Props) {
+  const shape = useLargeText() ? 'w-full flex-row items-center gap-3' : 'shrink grow basis-[40%] gap-2';
   return (
-    <Card onPress={onPress} className="shrink grow basis-[40%] gap-2">
+    <Card onPress={onPress} className={shape}>
       <IconTile name={icon} tone={tone} />
-      <View>
+      <View className="shrink">
         <Text variant="strong" color="ink">
           {label}
         </Text>

@@ -5,10 +5,10 @@ import type { Horse } from '@licol/domain/care/horse';
 import type { Interval } from '@licol/domain/care/routine';
 import { dayOf, daysBetween, type Day } from '@licol/domain/common/time';
 import { useTranslation } from 'react-i18next';
+import { byName } from '../../utils/byName';
 import { useFormat } from '../useFormat';
 import { useToday } from '../useNow';
 import { useRecords } from '../useRecords';
-import { byName } from './useHorses';
 
 const NAMES_LISTED = 3;
 const DAYS_COUNTED = 60;

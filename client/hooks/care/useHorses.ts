@@ -1,13 +1,7 @@
-import { fold } from '@licol/domain/common/text';
-import { partition, sortBy } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array';
 import { useMemo } from 'react';
-import { useRecords } from '../useRecords';
-
-export const byName = <Named extends { name: string }>(list: readonly Named[]) =>
-  sortBy(
-    list.map((item) => ({ item, key: fold(item.name) })),
-    ['key'],
-  ).map(({ item }) => item);
+import { byName } from '../../utils/byName';
+import { useRecord, useRecords } from '../useRecords';
 
 export function useHorses() {
   const all = useRecords('horses');
@@ -16,3 +10,5 @@ export function useHorses() {
     return { horses, archived };
   }, [all]);
 }
+
+export const useHorseName = (horseId: string | undefined) => useRecord('horses', horseId)?.name;

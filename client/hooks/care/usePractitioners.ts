@@ -2,12 +2,12 @@ import type { CareType } from '@licol/domain/care/careEvent';
 import { numberToDial, type Trade } from '@licol/domain/care/practitioner';
 import { useTranslation } from 'react-i18next';
 import { setUsualPractitioner, usualForHorses } from '../../stores/care/practitioners';
+import { byName } from '../../utils/byName';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
 import { useOpenLink } from '../useOpenLink';
 import { useRecords } from '../useRecords';
 import { useStores } from '../useStores';
-import { byName } from './useHorses';
 
 export function usePractitioners() {
   const { records } = useStores();

@@ -1,8 +1,8 @@
 import type { CareEvent } from '@licol/domain/care/careEvent';
 import { eventsOfVisit } from '../../stores/care/markDone';
+import { byName } from '../../utils/byName';
 import { useRecords } from '../useRecords';
 import { useStores } from '../useStores';
-import { byName } from './useHorses';
 
 /** The events of a visit, each with its horse's name and photo, in the order of those names. */
 export function useVisitEvents(event: CareEvent | undefined) {

@@ -1,6 +1,6 @@
 import type { Yard } from '@licol/domain/history/yard';
 import { useMemo } from 'react';
-import { byName } from '../care/useHorses';
+import { byName } from '../../utils/byName';
 import { useRecords } from '../useRecords';
 
 /** Every horse and its care, or one horse's alone. */

@@ -183,7 +183,7 @@ export const care = {
     doneOn: 'Done on',
     sameVisit: 'In the same visit',
     nextTitle: 'And the next one?',
-    nextBody: 'It falls due on {{day}}.',
+    nextBody: 'Due on {{day}}.',
     bookNext: 'Book the next visit',
     turn: { planned: 'Cancel visit', done: 'Not done after all', cancelled: 'Restore visit' },
   },

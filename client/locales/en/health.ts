@@ -67,7 +67,7 @@ export const health = {
     ticked: 'Dose marked as given',
     yesterday: 'Yesterday {{time}}',
     emptyTitle: 'No doses today',
-    emptyBody: 'Add a treatment from a horse’s Care tab, and its doses show here.',
+    emptyBody: 'Add a treatment from a horse’s Records tab, and its doses show here.',
     status: {
       given: 'Given',
       skipped: 'Skipped',
@@ -80,6 +80,7 @@ export const health = {
   },
   treatments: {
     title: 'Treatments',
+    one: 'Treatment',
     add: 'Add a treatment',
     new: 'New treatment',
     edit: 'Edit treatment',
@@ -126,7 +127,6 @@ export const health = {
   },
   vaccines: {
     title: 'Vaccinations',
-    tile: 'Vaccines',
     add: 'Log a vaccination',
     last: 'Last {{day}}',
     none: 'None logged',

@@ -47,7 +47,7 @@ export const history = {
   measurements: {
     title: 'Readings',
     kinds: { weight: 'Weight', temperature: 'Temperature', egg_count: 'Egg count' },
-    tabs: { weight: 'Weight', temperature: 'Temperature', egg_count: 'Eggs' },
+    tabs: { weight: 'Weight', temperature: 'Temperature', egg_count: 'Egg count' },
     units: { weight: 'kg', temperature: '°C', egg_count: 'eggs/g' },
     add: { weight: 'Add a weight', temperature: 'Add a temperature', egg_count: 'Add an egg count' },
     time: 'Time',
@@ -101,7 +101,7 @@ export const history = {
   export: {
     title: 'Print, export',
     yardTitle: 'Import, export',
-    documents: 'Documents',
+    documents: 'To print',
     files: 'Spreadsheet and calendar',
     print: 'Print',
     sharePdf: 'Share as PDF',

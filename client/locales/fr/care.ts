@@ -67,11 +67,11 @@ export const care: typeof english = {
   actions: { addCare: 'Ajouter un soin', book: 'Prévoir', view: 'Voir', done: 'Fait' },
   toasts: {
     planned: 'Soin prévu',
-    done: 'Soin noté comme fait',
+    done: 'Soin marqué comme fait',
     cancelled: 'Rendez-vous annulé',
     deleted: 'Soin supprimé',
   },
-  sections: { unconfirmed: 'À confirmer', upcoming: 'À venir', past: 'Passés' },
+  sections: { unconfirmed: 'À confirmer', upcoming: 'À venir', past: 'Soins passés' },
   home: {
     guest: 'Bienvenue',
     promise: 'Leurs soins, toujours à temps.',
@@ -192,7 +192,7 @@ export const care: typeof english = {
     doneOn: 'Fait le',
     sameVisit: 'Lors de la même visite',
     nextTitle: 'Et la prochaine fois ?',
-    nextBody: 'L’échéance tombe le {{day}}.',
+    nextBody: 'Échéance le {{day}}.',
     bookNext: 'Prévoir la prochaine visite',
     turn: {
       planned: 'Annuler le rendez-vous',

@@ -75,7 +75,7 @@ export const health: typeof english = {
     ticked: 'Prise notée comme donnée',
     yesterday: 'Hier {{time}}',
     emptyTitle: 'Aucune prise aujourd’hui',
-    emptyBody: 'Ajoutez un traitement depuis l’onglet Soins d’un cheval : ses prises s’afficheront ici.',
+    emptyBody: 'Ajoutez un traitement depuis l’onglet Dossier d’un cheval : ses prises s’afficheront ici.',
     status: {
       given: 'Donnée',
       skipped: 'Sautée',
@@ -88,6 +88,7 @@ export const health: typeof english = {
   },
   treatments: {
     title: 'Traitements',
+    one: 'Traitement',
     add: 'Ajouter un traitement',
     new: 'Nouveau traitement',
     edit: 'Modifier le traitement',
@@ -135,7 +136,6 @@ export const health: typeof english = {
   },
   vaccines: {
     title: 'Vaccinations',
-    tile: 'Vaccins',
     add: 'Noter un vaccin',
     last: 'Dernier le {{day}}',
     none: 'Aucun noté',
@@ -143,7 +143,7 @@ export const health: typeof english = {
     batch: 'Lot {{batch}}',
     emptyTitle: 'Aucun vaccin noté',
     emptyBody: 'Recopiez les dernières injections que {{name}} a reçues, d’après son livret.',
-    noDisease: 'Aucune maladie choisie : elle ne compte pour aucun règlement.',
+    noDisease: 'Sans maladie indiquée, cette injection ne compte pour aucun règlement.',
     rules: 'Règlement de concours',
     rulesOffer: 'Sachez quand {{name}} peut concourir en FEI ou en FFE',
     ruleSet: 'Règlement suivi',

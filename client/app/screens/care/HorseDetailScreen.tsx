@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HorseRoutines } from '../../../components/care/HorseRoutines';
 import { HorseSummary } from '../../../components/care/HorseSummary';
 import { IdentityTab } from '../../../components/care/IdentityTab';
-import { block, SectionedList } from '../../../components/care/SectionedList';
-import { useCareEntries } from '../../../components/care/useCareEntries';
+import { VisitList } from '../../../components/care/VisitList';
 import { DosesToday } from '../../../components/health/DosesToday';
-import { HorseHealthRows } from '../../../components/health/HorseHealthRows';
+import { HealthTiles } from '../../../components/health/HealthTiles';
 import { NotificationsOffNotice } from '../../../components/health/NotificationsOffNotice';
-import { HorseHistoryRows } from '../../../components/history/HorseHistoryRows';
+import { HistoryTiles } from '../../../components/history/HistoryTiles';
+import { HorseFileTiles } from '../../../components/history/HorseFileTiles';
 import {
   Button,
   GoneScreen,
@@ -19,7 +20,7 @@ import {
 } from '../../../components/kit';
 import { HorseRides } from '../../../components/rides/HorseRides';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useRecord } from '../../../hooks/useRecords';
+import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
 
 const TABS = ['care', 'records', 'identity'] as const;
 
@@ -27,21 +28,21 @@ export function HorseDetailScreen({ horseId }: { horseId: string }) {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const horse = useRecord('horses', horseId);
-  const care = useCareEntries(horseId);
+  const events = useRecordsWhere('careEvents', 'horseId', horseId);
   const [tab, setTab] = useState<(typeof TABS)[number]>('care');
   if (!horse) return <GoneScreen title={t('horse.title')} />;
 
-  const records = (
-    <Tiles>
-      <HorseHealthRows horseId={horseId} />
-      <HorseHistoryRows horseId={horseId} />
-      <HorseRides horseId={horseId} />
-    </Tiles>
-  );
-  const entries = {
-    care,
-    records: [block('records', records)],
-    identity: [block('identity', <IdentityTab horse={horse} />)],
+  const contents = {
+    care: !horse.archiveReason && <HorseRoutines horseId={horseId} />,
+    records: (
+      <Tiles>
+        <HealthTiles horseId={horseId} />
+        <HorseFileTiles horseId={horseId} />
+        <HistoryTiles horseId={horseId} />
+        <HorseRides horseId={horseId} />
+      </Tiles>
+    ),
+    identity: <IdentityTab horse={horse} />,
   };
   const header = (
     <>
@@ -79,7 +80,9 @@ export function HorseDetailScreen({ horseId }: { horseId: string }) {
         )
       }
     >
-      <SectionedList header={header} entries={entries[tab]} />
+      <VisitList ofHorse header={header} events={tab === 'care' ? events : []}>
+        {contents[tab]}
+      </VisitList>
     </Screen>
   );
 }

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FactsCard } from '../../../components/care/FactsCard';
 import { CARE_ICONS } from '../../../components/care/icons';
-import { SectionedList } from '../../../components/care/SectionedList';
-import { useVisitSections } from '../../../components/care/useVisitSections';
+import { VisitList } from '../../../components/care/VisitList';
 import { Button, Card, GoneScreen, IconButton, IconTile, Screen, Text } from '../../../components/kit';
 import { useCareWords } from '../../../hooks/care/useCareWords';
 import { useHorses } from '../../../hooks/care/useHorses';
@@ -23,7 +22,7 @@ export function PractitionerScreen({ practitionerId }: { practitionerId: string 
   const { horses } = useHorses();
   const practitioner = useRecord('practitioners', practitionerId);
   const usual = useRecordsWhere('usualPractitioners', 'practitionerId', practitionerId);
-  const { ahead, past } = useVisitSections(useRecordsWhere('careEvents', 'practitionerId', practitionerId));
+  const events = useRecordsWhere('careEvents', 'practitionerId', practitionerId);
   if (!practitioner) return <GoneScreen title={t('event.practitioner')} />;
 
   const { name, trade, phone, email, notes } = practitioner;
@@ -99,7 +98,7 @@ export function PractitionerScreen({ practitionerId }: { practitionerId: string 
       }
       footer={<Button icon="calendar-outline" label={t('book.bookVisit')} onPress={book} />}
     >
-      <SectionedList header={header} entries={[...ahead, ...past]} />
+      <VisitList header={header} events={events} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RoutineFields } from '../../../components/care/RoutineFields';
 import { FormScreen, Text } from '../../../components/kit';
+import { useHorseName } from '../../../hooks/care/useHorses';
 import { useRoutinesForm } from '../../../hooks/care/useRoutinesForm';
 
 /** All of a horse's routines in one step, or the one that `kind` names. */
@@ -11,7 +12,7 @@ export function RoutinesScreen({ horseId, kind }: { horseId: string; kind?: Rout
   const kinds = kind ? [kind] : ROUTINE_KINDS;
   const form = useRoutinesForm(horseId, kinds);
   return (
-    <FormScreen title={t('routines.title')} form={form}>
+    <FormScreen title={t('routines.title')} subtitle={useHorseName(horseId)} form={form}>
       {!kind && (
         <View className="gap-1">
           <Text variant="title" role="heading">

@@ -7,6 +7,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, FormChoice, FormDate, FormScreen, Section, SwitchRow, Text } from '../../../components/kit';
+import { useHorseName } from '../../../hooks/care/useHorses';
 import { useVaccinations } from '../../../hooks/health/useVaccinations';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -62,7 +63,7 @@ export function CompetitionFormScreen({ horseId }: { horseId: string }) {
   });
 
   return (
-    <FormScreen title={t('vaccines.rules')} form={form}>
+    <FormScreen title={t('vaccines.rules')} subtitle={useHorseName(horseId)} form={form}>
       <FormChoice
         control={control}
         name="ruleSet"

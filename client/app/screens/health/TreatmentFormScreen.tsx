@@ -13,6 +13,7 @@ import {
   Section,
   SwitchRow,
 } from '../../../components/kit';
+import { useHorseName } from '../../../hooks/care/useHorses';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFeedback } from '../../../hooks/useFeedback';
@@ -54,7 +55,11 @@ export function TreatmentFormScreen({ horseId, treatmentId }: { horseId: string;
   const count = doseCount({ firstDay, lastDay: lastDay || null, times: times.value });
 
   return (
-    <FormScreen title={t(treatmentId ? 'treatments.edit' : 'treatments.new')} form={form}>
+    <FormScreen
+      title={t(treatmentId ? 'treatments.edit' : 'treatments.new')}
+      subtitle={useHorseName(horseId)}
+      form={form}
+    >
       <FormText
         control={control}
         name="product"

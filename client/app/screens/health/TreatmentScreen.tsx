@@ -32,7 +32,7 @@ export function TreatmentScreen({ treatmentId }: { treatmentId: string }) {
   const treatment = useRecord('treatments', treatmentId);
   const horse = useRecord('horses', treatment?.horseId);
   const ticks = useRecordsWhere('doses', 'treatmentId', treatmentId);
-  if (!treatment || !horse) return <GoneScreen title={t('treatments.title')} />;
+  if (!treatment || !horse) return <GoneScreen title={t('treatments.one')} />;
 
   const today = dayOf(now, devices.clock.zone());
   const phase = phaseOn(treatment, today);
@@ -108,7 +108,7 @@ export function TreatmentScreen({ treatmentId }: { treatmentId: string }) {
   );
 
   return (
-    <Screen title={horse.name} scroll={false} action={actions}>
+    <Screen title={t('treatments.one')} subtitle={horse.name} scroll={false} action={actions}>
       <List
         header={header}
         items={range(Math.max(0, daysBetween(treatment.firstDay, newestDay) + 1))}

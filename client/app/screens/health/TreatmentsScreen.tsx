@@ -2,7 +2,7 @@ import { phaseOn } from '@licol/domain/health/doses';
 import { orderBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { TreatmentCard } from '../../../components/health/TreatmentCard';
-import { Button, EmptyState, GoneScreen, List, Screen, Section } from '../../../components/kit';
+import { Button, EmptyState, GoneScreen, List, Screen } from '../../../components/kit';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useNow';
 import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
@@ -15,13 +15,14 @@ export function TreatmentsScreen({ horseId }: { horseId: string }) {
   const treatments = useRecordsWhere('treatments', 'horseId', horseId);
   if (!horse) return <GoneScreen title={t('treatments.title')} />;
 
-  const add = {
-    label: t('treatments.add'),
-    onPress: () => navigation.navigate('TreatmentForm', { horseId }),
-  };
-  const hasSome = treatments.length > 0;
+  const add = () => navigation.navigate('TreatmentForm', { horseId });
   return (
-    <Screen title={t('treatments.title')} scroll={false} footer={hasSome && <Button icon="add" {...add} />}>
+    <Screen
+      title={t('treatments.title')}
+      subtitle={horse.name}
+      scroll={false}
+      footer={<Button icon="add" label={t('treatments.add')} onPress={add} />}
+    >
       <List
         items={orderBy(
           treatments,
@@ -29,7 +30,6 @@ export function TreatmentsScreen({ horseId }: { horseId: string }) {
           ['asc', 'desc'],
         )}
         keyOf={({ id }) => id}
-        header={hasSome && <Section title={horse.name} />}
         renderItem={(treatment) => (
           <TreatmentCard
             treatment={treatment}
@@ -41,7 +41,6 @@ export function TreatmentsScreen({ horseId }: { horseId: string }) {
             icon="pill"
             title={t('treatments.emptyTitle')}
             body={t('treatments.emptyBody', { name: horse.name })}
-            action={add}
           />
         }
       />

@@ -39,7 +39,6 @@ export function VaccinationsScreen({ horseId }: { horseId: string }) {
 
   const header = (
     <>
-      <Section title={name} />
       {courses.map((course) => (
         <StandingCard key={course.disease} horseId={horseId} course={course} />
       ))}
@@ -64,6 +63,7 @@ export function VaccinationsScreen({ horseId }: { horseId: string }) {
   return (
     <Screen
       title={t('vaccines.title')}
+      subtitle={name}
       scroll={false}
       footer={<Button icon="add" label={t('vaccines.add')} onPress={log} />}
     >

@@ -19,7 +19,7 @@ export function ExportScreen({ horseId }: { horseId?: string }) {
 
   if (horseId && !horse) return <GoneScreen title={t('export.title')} />;
   return (
-    <Screen title={horse?.name ?? t('export.yardTitle')}>
+    <Screen title={t(horse ? 'export.title' : 'export.yardTitle')} subtitle={horse?.name}>
       <Section title={t('export.documents')}>
         {horse && (
           <>

@@ -19,7 +19,8 @@ function MeasurementForm({ horseId, kind, saved }: Props & { saved?: Measurement
   const { control } = form;
   return (
     <FormScreen
-      title={horse({ horseId })}
+      title={measurement(kind)}
+      subtitle={horse({ horseId })}
       form={form}
       action={remove && <IconButton icon="trash-outline" label={t('common:delete')} onPress={remove} />}
     >

@@ -47,7 +47,8 @@ export function MeasurementsScreen({
   if (!horse) return <GoneScreen title={t('measurements.title')} />;
   return (
     <Screen
-      title={dotted(t('measurements.title'), horse.name)}
+      title={t('measurements.title')}
+      subtitle={horse.name}
       scroll={false}
       footer={<Button icon="add" label={t(`measurements.add.${kind}`)} onPress={openForm} />}
     >

@@ -7,7 +7,6 @@ import { Button, ChoiceChips, EmptyState, GoneScreen, List, Notice, Screen } fro
 import { useAddPaper } from '../../../hooks/history/usePapers';
 import { useWording } from '../../../hooks/history/useWording';
 import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
-import { dotted } from '../../../utils/dotted';
 
 export function PapersScreen({ horseId }: { horseId: string }) {
   const { t, paper: labelOf } = useWording();
@@ -22,7 +21,8 @@ export function PapersScreen({ horseId }: { horseId: string }) {
   if (!horse) return <GoneScreen title={t('papers.title')} />;
   return (
     <Screen
-      title={dotted(t('papers.title'), horse.name)}
+      title={t('papers.title')}
+      subtitle={horse.name}
       scroll={false}
       footer={
         <>

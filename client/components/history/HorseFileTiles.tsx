@@ -2,11 +2,10 @@ import { maxBy } from 'es-toolkit/array';
 import { useWording } from '../../hooks/history/useWording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRecordsWhere } from '../../hooks/useRecords';
-import { Tile } from '../kit/Tile';
+import { Tile } from '../kit';
 import { KIND_ICONS } from './icons';
-import { YardHistoryRows } from './YardHistoryRows';
 
-export function HorseHistoryRows({ horseId }: { horseId: string }) {
+export function HorseFileTiles({ horseId }: { horseId: string }) {
   const { t, reading } = useWording();
   const { navigate } = useAppNavigation();
   const latest = maxBy(useRecordsWhere('measurements', 'horseId', horseId), ({ takenAt }) =>
@@ -27,7 +26,6 @@ export function HorseHistoryRows({ horseId }: { horseId: string }) {
         detail={count > 0 ? t('papers.count', { count }) : t('tiles.papers')}
         onPress={() => navigate('Papers', { horseId })}
       />
-      <YardHistoryRows horseId={horseId} />
     </>
   );
 }

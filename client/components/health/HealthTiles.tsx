@@ -9,7 +9,7 @@ import { useRecordsWhere } from '../../hooks/useRecords';
 import { Tile } from '../kit';
 import { VERDICT_LOOKS } from './looks';
 
-export function HorseHealthRows({ horseId }: { horseId: string }) {
+export function HealthTiles({ horseId }: { horseId: string }) {
   const { t } = useTranslation('health');
   const navigation = useAppNavigation();
   const format = useFormat();
@@ -23,7 +23,7 @@ export function HorseHealthRows({ horseId }: { horseId: string }) {
     <>
       <Tile
         icon="needle"
-        label={t('vaccines.tile')}
+        label={t('vaccines.title')}
         detail={verdict ? t(`vaccines.verdicts.${verdict}`) : last}
         tone={verdict && VERDICT_LOOKS[verdict].tone}
         onPress={() => navigation.navigate('Vaccinations', { horseId })}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Tile } from '../kit/Tile';
+import { Tile } from '../kit';
 
 /** With a horse, the same three screens for that horse alone. */
-export function YardHistoryRows({ horseId }: { horseId?: string }) {
+export function HistoryTiles({ horseId }: { horseId?: string }) {
   const { t } = useTranslation('history');
   const { navigate } = useAppNavigation();
   return (

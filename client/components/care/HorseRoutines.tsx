@@ -1,0 +1,35 @@
+import { dueGroupOf } from '@licol/domain/care/agenda';
+import { useTranslation } from 'react-i18next';
+import { useHorseCare } from '../../hooks/care/useHorseCare';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { IconButton, Section } from '../kit';
+import { Rows } from './CareRow';
+import { DueRow } from './DueRow';
+import { OfferCard } from './OfferCard';
+
+export function HorseRoutines({ horseId }: { horseId: string }) {
+  const { t } = useTranslation('care');
+  const navigation = useAppNavigation();
+  const { dues } = useHorseCare(horseId);
+  const edit = () => navigation.navigate('Routines', { horseId });
+
+  return dues.length > 0 ? (
+    <Section
+      title={t('routines.title')}
+      action={<IconButton icon="options-outline" label={t('routines.edit')} onPress={edit} />}
+    >
+      <Rows>
+        {dues.map((due) => (
+          <DueRow key={due.routine.id} ofHorse group={dueGroupOf([due])} />
+        ))}
+      </Rows>
+    </Section>
+  ) : (
+    <OfferCard
+      icon="repeat"
+      title={t('routines.offerTitle')}
+      body={t('routines.offerBody')}
+      action={{ label: t('routines.setUp'), onPress: edit }}
+    />
+  );
+}
