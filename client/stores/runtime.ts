@@ -12,6 +12,7 @@ import { createRideStores } from './rides';
 import { createSafetyStores } from './safety';
 import { createSavedValues } from './savedValues';
 import { migrate } from './schema';
+import { createUnsavedForms } from './unsavedForms';
 
 const SESSION_KEY = 'session';
 
@@ -44,6 +45,7 @@ export async function createRuntime(devices: Devices, serverUrl: string) {
     connection: createStore(() => ({ online: true as boolean })),
   };
   const inTurn = oneAtATime();
+  const unsavedForms = createUnsavedForms();
 
   const open = (session: Session | null): ReturnType<typeof openAccount> =>
     openAccount(app, session, () => void expire(session?.token));
@@ -52,6 +54,7 @@ export async function createRuntime(devices: Devices, serverUrl: string) {
     // A late 401 for an earlier session must not sign out the present one.
     const isPresent = () => account.getState().stores.token === token;
     if (await inTurn(async () => isPresent())) await account.getState().stores.lapsedSession.waitForRider();
+    await unsavedForms.allClosed();
     await inTurn(async () => isPresent() && switchTo(null, true));
   }
 
@@ -86,6 +89,7 @@ export async function createRuntime(devices: Devices, serverUrl: string) {
     ...app,
     account,
     incomingLink,
+    unsavedForms,
     feedback: createFeedback(),
     /** Signs an account in, or out with null. Whatever the account that leaves has on this phone stays for its return. */
     setSession: (session: Session | null) => inTurn(() => switchTo(session)),

@@ -16,7 +16,7 @@ async function riderWithHorse() {
 
 test('a treatment reminds of each dose, shows a missed one, and can be stopped', async () => {
   const { rider, horseId } = await riderWithHorse();
-  const phone = await openPhone(server, { as: rider, now });
+  const phone = await openPhone(server, { as: rider, now, permissions: { notifications: 'granted' } });
   const scheduled = async () => (await phone.state()).scheduled;
   await phone.goTo('Treatments', { horseId });
   await phone.button('Add a treatment').click();

@@ -1,7 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, ScrollView, View } from 'react-native';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useRuntime } from '../../hooks/useStores';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -12,15 +13,9 @@ export function Dialog() {
   const { t } = useTranslation();
   const question = useStore(useRuntime().feedback.state, (state) => state.question);
 
+  useBackButton(!!question, () => question?.reply(null));
   useEffect(() => {
-    if (!question) return;
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      question.reply(null);
-      return true;
-    });
-    return () => back.remove();
+    if (question) Keyboard.dismiss();
   }, [question]);
 
   if (!question) return null;
