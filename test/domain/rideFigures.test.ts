@@ -74,7 +74,7 @@ describe('figures', () => {
     (everyS) => {
       const random = seeded(11);
       const noisy = (point) => moved(point, 3 * Math.sqrt(-2 * Math.log(random())), random());
-      for (let run = 0; run < 30; run++) {
+      for (let run = 0; run < 100; run++) {
         const fixes = timed(stepsAlong(windingPath(YARD, 1000), 1.5 * everyS).map(noisy), everyS);
         const recorded = fixes.reduce(
           (kept, fix) => (isWorthRecording(kept.at(-1), fix) ? [...kept, fix] : kept),
@@ -84,6 +84,14 @@ describe('figures', () => {
       }
     },
   );
+
+  test.each([5, 10])('a clean track with a fix every %i m keeps its corners', (stepM) => {
+    const stairs = pathFrom(
+      YARD,
+      ...range(11).map((leg) => [Math.ceil(leg / 2) * 100, Math.floor(leg / 2) * 100]),
+    );
+    expect(Math.abs(distanceOf(timed(stepsAlong(stairs, stepM), 5)) - 1000)).toBeLessThan(10);
+  });
 
   test.each([
     [[100, 102, 99, 101, 100], 0],
