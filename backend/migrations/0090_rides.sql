@@ -38,6 +38,13 @@ CREATE INDEX rides_nearby ON rides USING gist (place) WHERE place IS NOT NULL;
 -- With popularity as a fourth dimension, one walk of the index gives the most liked rides of any area.
 CREATE INDEX rides_popular ON rides USING gist (cube(place, -(like_count + freshness))) WHERE place IS NOT NULL;
 
+-- Deleted by their owner or a moderator. Neither a late upload nor an import brings them back.
+CREATE TABLE removed_rides (
+  id uuid PRIMARY KEY,
+  owner_id uuid REFERENCES users ON DELETE CASCADE
+);
+CREATE INDEX ON removed_rides (owner_id);
+
 -- A photo's file travels apart and may arrive later, so media_id has no foreign key.
 CREATE TABLE ride_photos (
   id uuid PRIMARY KEY,
@@ -105,15 +112,17 @@ END $$;
 CREATE TRIGGER count_comment AFTER INSERT OR UPDATE OR DELETE ON ride_comments
 FOR EACH ROW EXECUTE FUNCTION count_comment();
 
--- In the transaction that gives a rider a new place to hide, their public lines go. The next reader cuts them again.
+-- In the transaction that gives a rider a new place to hide, their public lines go. They are then cut again.
 CREATE FUNCTION withdraw_public_lines() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE rides SET public_lines = NULL, public_sketch = NULL, place = NULL
   WHERE owner_id = (to_jsonb(new) ->> TG_ARGV[0])::uuid AND place IS NOT NULL;
   RETURN NULL;
 END $$;
-CREATE TRIGGER withdraw_public_lines AFTER INSERT OR UPDATE ON saved_places
+CREATE TRIGGER withdraw_public_lines AFTER INSERT ON saved_places
 FOR EACH ROW EXECUTE FUNCTION withdraw_public_lines('owner_id');
+CREATE TRIGGER withdraw_public_lines_on_move AFTER UPDATE ON saved_places
+FOR EACH ROW WHEN ((old.lat, old.lng) <> (new.lat, new.lng)) EXECUTE FUNCTION withdraw_public_lines('owner_id');
 CREATE TRIGGER withdraw_public_lines AFTER UPDATE OF home_lat, home_lng ON users
 FOR EACH ROW WHEN ((old.home_lat, old.home_lng) IS DISTINCT FROM (new.home_lat, new.home_lng))
 EXECUTE FUNCTION withdraw_public_lines('id');

@@ -43,6 +43,8 @@ export type ProfileChanges = z.output<typeof profileChangesSchema>;
 
 export interface User {
   id: string;
+  /** The provider's id for a social account, and otherwise our own. */
+  authSubject: string;
   email: string;
   displayName: string;
   photoUrl: string | null;

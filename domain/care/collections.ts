@@ -9,7 +9,7 @@ const horseId = { collection: 'horses', onDelete: 'delete' } as const;
 const practitionerId = { collection: 'practitioners', onDelete: 'clear' } as const;
 
 export const careCollections = {
-  horses: defineCollection({ schema: horseSchema, limit: 1000 }),
+  horses: defineCollection({ schema: horseSchema, limit: 1000, past: ['birthDate', 'birthYear'] }),
   practitioners: defineCollection({ schema: practitionerSchema, limit: 1000 }),
   careEvents: defineCollection({
     schema: careEventSchema,

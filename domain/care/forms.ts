@@ -3,14 +3,14 @@ import { z } from 'zod';
 import { amount, day, id, optional, text, timeOfDay } from '../common/fields';
 import { bilingual } from '../common/language';
 import type { Day } from '../common/time';
+import { NOT_YET } from '../common/validation';
 import { careEventSchema } from './careEvent';
 import { horseSchema } from './horse';
 import { practitionerSchema } from './practitioner';
 import { routineSchema } from './routine';
 
-// Forms reuse their records' fields. Only they refuse the future, since only the phone knows what day it is there.
+// Forms reuse their records' fields. They refuse the future to the day, since only the phone knows what day it is there.
 
-const NOT_YET = bilingual('This is in the future.', 'Cette date est dans le futur.');
 const NO_HORSE = bilingual('Choose at least one horse.', 'Choisissez au moins un cheval.');
 
 export const dayUpTo = (today: Day) => day.refine((value) => value <= today, NOT_YET);

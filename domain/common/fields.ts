@@ -8,6 +8,10 @@ const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const MAX_AMOUNT = 9_999_999.99;
 
 const BAD_DATE = bilingual('This date does not exist.', 'Cette date n’existe pas.');
+const BAD_INSTANT = bilingual(
+  'Give a real date and time with its zone, such as 2026-03-25T10:00Z.',
+  'Indiquez une date et une heure réelles avec leur fuseau, comme 2026-03-25T10:00Z.',
+);
 const BAD_YEAR = bilingual('Choose a year from 1900 to 2100.', 'Choisissez une année entre 1900 et 2100.');
 const BAD_NUMBER = bilingual('Enter a number.', 'Saisissez un nombre.');
 const BAD_AMOUNT = bilingual(
@@ -54,8 +58,10 @@ export const optional = <Schema extends z.ZodType>(schema: Schema) =>
 export const day = z.iso.date(unlessBlank(BAD_DATE)).refine(isInLivingMemory, BAD_YEAR);
 
 /** Always comes out in UTC with milliseconds, so instants sort and compare as strings. */
-export const instant = z.iso
-  .datetime({ offset: true, ...unlessBlank(BAD_DATE) })
+export const instant = z
+  .string(unlessBlank(BAD_INSTANT))
+  .overwrite((iso) => iso.replace(/T\d\d:\d\d(?!:)/, '$&:00'))
+  .check(z.iso.datetime({ offset: true, ...unlessBlank(BAD_INSTANT) }))
   .refine(isInLivingMemory, BAD_YEAR)
   .transform((iso) => new Date(iso).toISOString());
 
@@ -93,5 +99,8 @@ export const amount = z
       ),
   );
 
-export const latitude = decimal(-90, 90);
-export const longitude = decimal(-180, 180);
+/** PostgreSQL's trigonometry fails on an angle that is all but zero. */
+const degrees = (limit: number) =>
+  decimal(-limit, limit).overwrite((angle) => (Math.abs(angle) < 1e-12 ? 0 : angle));
+export const latitude = degrees(90);
+export const longitude = degrees(180);

@@ -3,6 +3,7 @@ import { bilingual } from './language';
 
 export type FieldMessages = Record<string, string>;
 
+export const NOT_YET = bilingual('This is in the future.', 'Cette date est dans le futur.');
 export const REQUIRED = bilingual('This is required.', 'Ce champ est obligatoire.');
 const CHECK_FIELDS = bilingual('Some fields need correcting.', 'Certains champs sont à corriger.');
 

@@ -14,6 +14,8 @@ export interface Collection<Schema extends z.ZodObject = z.ZodObject> {
   /** The most that one account may hold. */
   limit: number;
   references?: Record<string, Reference>;
+  /** Days and years that cannot be in the future. */
+  past?: string[];
   /** Rules that span fields, checked on the whole record. */
   check?(fields: z.output<Schema>): FieldMessages | undefined;
 }

@@ -1,7 +1,8 @@
 import { kebabCase } from 'es-toolkit/string';
 import { z } from 'zod';
 import { careCollections } from '../care/collections';
-import { invalidFields, parseInput } from '../common/validation';
+import { DAY, toInstant } from '../common/time';
+import { invalidFields, NOT_YET, parseInput } from '../common/validation';
 import { healthCollections } from '../health/collections';
 import { historyCollections } from '../history/collections';
 import { mapCollections } from '../map/collections';
@@ -40,6 +41,12 @@ export function parseRecord(name: CollectionName, input: unknown): Fields {
   const faults = collections[name].check?.(fields);
   if (faults) throw invalidFields(faults);
   return fields;
+}
+
+/** A day's grace, since only the phone knows what day it is there. */
+export function refuseFuture(name: CollectionName, record: Fields, now: number) {
+  for (const field of collections[name].past ?? [])
+    if (String(record[field] ?? '') > toInstant(now + DAY)) throw invalidFields({ [field]: NOT_YET });
 }
 
 const changesSchema = z.record(z.string(), z.unknown());

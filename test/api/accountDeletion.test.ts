@@ -77,3 +77,20 @@ test('after a deletion, no row and no file of the account is left, and others’
   expect((await other.get('/api/contact-links')).body).toMatchObject({ contacts: [], riders: [] });
   expect((await other.get('/api/emergency-contacts')).body.items).toHaveLength(1);
 });
+
+test('two riders who know each other can leave at the same moment, with writes under way', async () => {
+  const riders = await entangledRiders();
+  const { id } = await publishRide(await server.signUp());
+  const holder = await db.connect();
+  await holder.query('BEGIN; LOCK ride_likes');
+  const leaving = riders.map((rider) => rider.delete('/api/me'));
+  const waiting = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  await expect.poll(async () => (await db.query(waiting)).rowCount).toBeGreaterThanOrEqual(2);
+  const writes = riders.map((rider) => comment(rider, id, 'Goodbye'));
+  await holder.query('COMMIT');
+  holder.release();
+
+  expect((await Promise.all(leaving)).map(({ status }) => status)).toEqual([204, 204]);
+  for (const { status } of await Promise.all(writes)) expect(status).toBeLessThan(500);
+  expect((await server.guest.get(`/api/rides/${id}`)).body.commentCount).toBe(0);
+});

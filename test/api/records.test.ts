@@ -3,13 +3,14 @@ import { afterAll, expect, test } from 'vitest';
 import { parseRecord } from '../../domain/records/collections';
 import { writeAsOwner } from '../../backend/src/models/recordChanges';
 import { saveRecords } from '../../backend/src/models/records';
+import { samplePhoto } from '../support/rides';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
 const HORSE = { name: 'Comète', sex: 'mare' };
-const visitTo = (horseId) => ({ horseId, type: 'farrier', scheduledAt: '2027-03-01T10:00:00+01:00' });
+const visitTo = (horseId) => ({ horseId, type: 'farrier', scheduledAt: '2027-03-01T10:00+01:00' });
 
 test.each([
   [{ name: 'a\0b' }, 'name'],
@@ -17,6 +18,8 @@ test.each([
   [{ name: '   ' }, 'name'],
   [{ birthDate: '2015-02-30' }, 'birthDate'],
   [{ birthDate: '0000-01-01' }, 'birthDate'],
+  [{ birthDate: '2100-01-01' }, 'birthDate'],
+  [{ birthYear: 2100 }, 'birthYear'],
   [{ heightCm: 1e30 }, 'heightCm'],
   [{ sex: 'Pony' }, 'sex'],
   [{ photoUrl: 'https://elsewhere.example/a.jpg' }, 'photoUrl'],
@@ -48,6 +51,19 @@ test('a record cannot be hung on another account’s horse', async () => {
   const own = await stranger.create('care-events', visitTo((await stranger.create('horses', HORSE)).id));
   expect((await stranger.put(`/api/care-events/${randomUUID()}`, visitTo(theirs.id))).status).toBe(404);
   expect((await stranger.patch(`/api/care-events/${own.id}`, { horseId: theirs.id })).status).toBe(404);
+});
+
+test('a record cannot name another account’s photo or practitioner', async () => {
+  const [owner, stranger] = await Promise.all([server.signUp(), server.signUp()]);
+  const photoUrl = `/api/media/${(await owner.upload('/api/media', await samplePhoto())).body.mediaId}`;
+  const vet = await owner.create('practitioners', { name: 'Sample vet', trade: 'vet' });
+  const horse = await stranger.create('horses', HORSE);
+  const attempts = await Promise.all([
+    stranger.patch(`/api/horses/${horse.id}`, { photoUrl }),
+    stranger.patch('/api/me', { photoUrl }),
+    stranger.put(`/api/care-events/${randomUUID()}`, { ...visitTo(horse.id), practitionerId: vet.id }),
+  ]);
+  expect(attempts.map(({ status }) => status)).toEqual([404, 404, 404]);
 });
 
 test('an edit sent again does not undo what another phone did in between', async () => {

@@ -1,9 +1,14 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { promisify } from 'node:util';
+import { toPosition } from '@licol/domain/common/geo';
 import { countBy, range } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
-import { comment, publishRide } from '../support/rides';
+import { importFile } from '../../backend/src/importer/importFile';
+import { removeAnyRide } from '../../backend/src/models/rides';
+import { comment, pathFrom, publishRide } from '../support/rides';
 import { PASSWORD, startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -106,4 +111,21 @@ test('the operator lists reports and removes what they name', async () => {
   expect((await read(`/api/rides/${ride.id}/comments`)).items).toMatchObject([{ deleted: true }]);
   await moderate('remove', ride.id);
   expect((await server.guest.get(`/api/rides/${ride.id}`)).status).toBe(404);
+});
+
+test('a trail file under a new name gives no double, and no ride that the operator removed', async () => {
+  const coordinates = pathFrom({ lat: 10, lng: 10 }, [0, 0], [4000, 0]).map(toPosition);
+  const features = [1, 2].map((number) => ({
+    geometry: { type: 'LineString', coordinates },
+    properties: { nom_itineraire: `Sample trail ${number}`, producteur: 'Sample park', id_local: number },
+  }));
+  async function importAs(name: string) {
+    const file = path.join(server.services.settings.STORAGE_DIR, name);
+    await writeFile(file, JSON.stringify({ features }));
+    await importFile(server.services.db, file);
+    return (await read('/api/rides?lat=10&lng=10&radius=1000')).items.map(({ id }) => id);
+  }
+  const [removed, kept] = await importAs('trails.geojson');
+  await removeAnyRide(server.services.db, removed);
+  expect(await importAs('copy.geojson')).toEqual([kept]);
 });

@@ -57,7 +57,7 @@ test.each([
   expect(JSON.stringify(body.error)).toMatch(reason);
 });
 
-test('only the owner changes, replaces, adds a photo to or deletes a ride', async () => {
+test('only the owner changes, replaces, adds a photo to or deletes a ride, which is for good', async () => {
   const url = `/api/rides/${(await publishRide(rider)).id}`;
   const attempts = await Promise.all([
     other.patch(url, { title: 'Mine now' }),
@@ -70,7 +70,13 @@ test('only the owner changes, replaces, adds a photo to or deletes a ride', asyn
     title: 'Renamed',
     visibility: 'public',
   });
-  await rider.delete(url);
+  for (const [caller, status] of [
+    [rider, 204],
+    [rider, 204],
+    [other, 404],
+  ])
+    expect((await caller.delete(url)).status).toBe(status);
+  expect((await rider.put(url, { title: 'Sent late', segments: kilometre })).status).toBe(404);
   expect((await rider.get(url)).status).toBe(404);
 });
 
@@ -78,9 +84,11 @@ test('deleting a horse keeps its rides, and no ride names the horse of someone e
   const horse = await rider.create('horses', { name: 'Comète', sex: 'mare' });
   const ride = await publishRide(rider, undefined, { horseId: horse.id });
   expect(ride.horseId).toBe(horse.id);
-  expect((await publishRide(other, undefined, { horseId: horse.id })).horseId).toBeNull();
+  const othersRide = `/api/rides/${(await publishRide(other)).id}`;
+  expect((await other.patch(othersRide, { horseId: horse.id })).status).toBe(404);
   await rider.delete(`/api/horses/${horse.id}`);
   expect((await rider.get(`/api/rides/${ride.id}`)).body.horseId).toBeNull();
+  expect((await publishRide(rider, undefined, { horseId: horse.id })).horseId).toBeNull();
 });
 
 test('the feed pages through equal starts, filters, sorts and carries no track', async () => {
@@ -106,11 +114,18 @@ test('the feed pages through equal starts, filters, sorts and carries no track',
   expect(await wholeFeed(server.guest, `${around}&minLength=2000`)).toMatchObject([{ id: far.id }]);
   expect(await wholeFeed(server.guest, `${around}&maxLength=2000`)).toHaveLength(42);
   expect((await wholeFeed(server.guest, ''))[0].id).toBe(far.id);
+
+  await rider.create('saved-places', { name: 'Sample field', kind: 'other', lat: 44.004, lng: 4 });
+  expect(await wholeFeed(server.guest, around)).toHaveLength(43);
 });
 
 test('the feed answers more readers at once than the database has connections', async () => {
   const answers = await Promise.all(range(40).map(() => server.guest.get('/api/rides')));
   expect(answers.map(({ status }) => status)).toEqual(Array(40).fill(200));
+});
+
+test('a longitude that is all but zero counts as zero', async () => {
+  expect((await server.guest.get('/api/rides?lat=80&lng=3e-322')).status).toBe(200);
 });
 
 test.each(['lat=44', 'lat=x&lng=4', 'lat=44&lng=4&radius=-1', 'cursor=x', 'sort=best'])(

@@ -1,8 +1,9 @@
 import { id } from '@licol/domain/common/fields';
 import { createPool, migrate, type Db } from '../config/db';
 import { readSettings, SetupError } from '../config/settings';
-import { dismissReports, listReported, removeAnyRide } from '../models/moderation';
+import { dismissReports, listReported } from '../models/moderation';
 import { removeComment } from '../models/rideReactions';
+import { removeAnyRide } from '../models/rides';
 import { runCommand } from '../utils/runCommand';
 
 const USAGE = 'Usage: npm run moderate [-- list | remove ID | dismiss ID]';

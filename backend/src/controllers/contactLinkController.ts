@@ -14,9 +14,8 @@ import {
 } from '../models/contactLinks';
 import type { Services } from '../services';
 import { found, HttpError } from '../utils/httpError';
-import { linkToken } from '../utils/linkToken';
 import { idParam } from '../utils/request';
-import { hashToken } from '../utils/tokens';
+import { hashToken, randomToken } from '../utils/tokens';
 
 const ownInvitation = () =>
   new HttpError(
@@ -49,7 +48,7 @@ export function contactLinkController({ db, clock, mailer, publicUrl }: Services
 
     /** The rider passes the link on, so the server is never asked who has an account. */
     async invite(request: Request, response: Response) {
-      const token = linkToken();
+      const token = randomToken();
       const expiresAt = toInstant(clock.now() + INVITATION_DAYS * DAY);
       const invitation = { contactId: idParam(request), tokenHash: hashToken(token), expiresAt };
       found(await insertInvitation(db, memberId(response), invitation));

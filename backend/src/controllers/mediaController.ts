@@ -8,6 +8,7 @@ import { memberId, viewerId } from '../middleware/auth';
 import { uploadedFile } from '../middleware/bodies';
 import { findMedia, insertMedia, storedBytes } from '../models/media';
 import { maySeeMedia } from '../models/mediaVisibility';
+import { writeAsOwner } from '../models/recordChanges';
 import type { Services } from '../services';
 import { found, HttpError, notFound } from '../utils/httpError';
 import { cleanPhoto, isPdf, mediaFolder, storeMediaFile } from '../utils/mediaFiles';
@@ -38,9 +39,12 @@ export function mediaController({ db, settings }: Services) {
         }
         const keepAsPdf = kind === 'document' && isPdf(buffer);
         const content = keepAsPdf ? buffer : await cleanPhoto(buffer);
-        await storeMediaFile(mediaFolder(settings.STORAGE_DIR, ownerId), mediaId, content);
         const contentType = keepAsPdf ? 'application/pdf' : 'image/jpeg';
-        await insertMedia(db, { id: mediaId, ownerId, contentType, bytes: content.length });
+        // Under the account's lock, so that no file is left behind by one that is being deleted.
+        await writeAsOwner(db, ownerId, async (write) => {
+          await storeMediaFile(mediaFolder(settings.STORAGE_DIR, ownerId), mediaId, content);
+          await insertMedia(write.db, { id: mediaId, ownerId, contentType, bytes: content.length });
+        });
       }
       if ((await findMedia(db, mediaId))?.ownerId !== ownerId) throw notFound();
       response.status(201).json({ mediaId });

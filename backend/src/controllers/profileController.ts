@@ -1,9 +1,11 @@
 import { rm } from 'node:fs/promises';
 import { profileChangesSchema } from '@licol/domain/account/account';
+import { mediaIdOf } from '@licol/domain/common/media';
 import { parseInput } from '@licol/domain/common/validation';
 import type { Request, Response } from 'express';
 import { memberId } from '../middleware/auth';
-import { logChanges, writeAsOwner } from '../models/recordChanges';
+import { logChanges, refuseOthers, writeAsOwner } from '../models/recordChanges';
+import { cutWithdrawnRides } from '../models/rideShapes';
 import { deleteUser, findUser, updateProfile } from '../models/users';
 import type { Services } from '../services';
 import { found } from '../utils/httpError';
@@ -19,9 +21,11 @@ export function profileController({ db, live, sessions, settings }: Services) {
       const userId = memberId(response);
       const changes = parseInput(profileChangesSchema, request.body);
       const user = await writeAsOwner(db, userId, async (write) => {
+        await refuseOthers(write, 'media', [changes.photoUrl && mediaIdOf(changes.photoUrl)]);
         await logChanges(write, 'profile', [userId]);
         return updateProfile(write.db, userId, { ...found(await findUser(write.db, userId)), ...changes });
       });
+      await cutWithdrawnRides(db, { ownerId: userId });
       response.json(user);
     },
 

@@ -4,7 +4,9 @@ import {
   collectionNames,
   parseChanges,
   parseRecord,
+  refuseFuture,
   type CollectionName,
+  type Fields,
   type SyncPage,
 } from '@licol/domain/records/collections';
 import { uniqBy } from 'es-toolkit';
@@ -21,9 +23,10 @@ import {
   type AccountWrite,
 } from '../models/recordChanges';
 import { deleteRecords, findRecords, listRecords, saveRecords } from '../models/records';
+import { cutWithdrawnRides } from '../models/rideShapes';
 import type { Services } from '../services';
 import { found, notFound } from '../utils/httpError';
-import { idParam, parseId } from '../utils/request';
+import { editIdOf, idParam } from '../utils/request';
 
 const LIST_PAGE = 500;
 const MOST_PUT_AT_ONCE = 500;
@@ -38,7 +41,7 @@ const putManyBody = z.object({
     .refine((items) => uniqBy(items, (item) => item.id).length === items.length),
 });
 
-export function recordController({ db }: Services, name: CollectionName) {
+export function recordController({ db, clock }: Services, name: CollectionName) {
   const findOne = async (from: Queryable, ownerId: string, recordId: string, collection = name) =>
     found((await findRecords(from, ownerId, collection, [recordId]))[0]);
 
@@ -48,17 +51,27 @@ export function recordController({ db }: Services, name: CollectionName) {
     response.json({ items: items.slice(0, LIST_PAGE), nextCursor: items[LIST_PAGE]?.id ?? null });
   }
 
+  async function change<Result>(response: Response, work: (write: AccountWrite) => Promise<Result>) {
+    const result = await writeAsOwner(db, memberId(response), work);
+    if (name === 'savedPlaces') await cutWithdrawnRides(db, { ownerId: memberId(response) });
+    return result;
+  }
+
+  function save(write: AccountWrite, records: (Fields & { id: string })[]) {
+    for (const record of records) refuseFuture(name, record, clock.now());
+    return saveRecords(write, name, records);
+  }
+
   /** An edit sent again under the same Idempotency-Key changes nothing and answers the record as it now is. */
   const saving =
     (fieldsFor: (body: unknown, write: AccountWrite, recordId: string) => Promise<object>): RequestHandler =>
     async (request, response) => {
       const recordId = idParam(request);
-      const editId = request.get('Idempotency-Key');
-      const record = await writeAsOwner(db, memberId(response), async (write) => {
-        const isRepeat = editId && !(await claimEdit(write, parseId('Idempotency-Key', editId)));
+      const record = await change(response, async (write) => {
+        const isRepeat = !(await claimEdit(write, editIdOf(request)));
         if (isRepeat) return findOne(write.db, write.ownerId, recordId);
         const fields = await fieldsFor(request.body, write, recordId);
-        return (await saveRecords(write, name, [{ ...fields, id: recordId }]))[0];
+        return (await save(write, [{ ...fields, id: recordId }]))[0];
       });
       response.json(record);
     };
@@ -79,7 +92,7 @@ export function recordController({ db }: Services, name: CollectionName) {
 
     async putMany(request: Request, response: Response) {
       const { items } = parseInput(putManyBody, request.body);
-      const saved = await writeAsOwner(db, memberId(response), async (write) => {
+      const saved = await change(response, async (write) => {
         const fresh = await claimEdits(
           write,
           items.map(({ editId }) => editId),
@@ -87,7 +100,7 @@ export function recordController({ db }: Services, name: CollectionName) {
         const records = items
           .filter(({ editId }) => fresh.has(editId))
           .map((item) => ({ ...parseRecord(name, item.fields), id: item.id }));
-        await saveRecords(write, name, records);
+        await save(write, records);
         return findRecords(
           write.db,
           write.ownerId,

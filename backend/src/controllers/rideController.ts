@@ -16,7 +16,7 @@ import type { Services } from '../services';
 import { createWorkerPool } from '../utils/workerPool';
 import { found } from '../utils/httpError';
 import { pageOf } from '../utils/pageOf';
-import { idParam, parseId } from '../utils/request';
+import { editIdOf, idParam } from '../utils/request';
 
 const FEED_PAGE = 20;
 const OWN_PAGE = 500;
@@ -55,10 +55,8 @@ export function rideController({ db, settings }: Services) {
     (save: (write: AccountWrite, rideId: string, body: unknown) => Promise<void>): RequestHandler =>
     async (request, response) => {
       const rideId = idParam(request);
-      const editId = request.get('Idempotency-Key');
       await writeAsOwner(db, memberId(response), async (write) => {
-        if (!editId || (await claimEdit(write, parseId('Idempotency-Key', editId))))
-          await save(write, rideId, request.body);
+        if (await claimEdit(write, editIdOf(request))) await save(write, rideId, request.body);
       });
       await sendRide(response, rideId);
     };
@@ -92,7 +90,7 @@ export function rideController({ db, settings }: Services) {
     }),
 
     async remove(request: Request, response: Response) {
-      found(await writeAsOwner(db, memberId(response), (write) => deleteRide(write, idParam(request))));
+      await writeAsOwner(db, memberId(response), (write) => deleteRide(write, idParam(request)));
       response.sendStatus(204);
     },
 

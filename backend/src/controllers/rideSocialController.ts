@@ -12,8 +12,8 @@ import type { Request, RequestHandler, Response } from 'express';
 import { z } from 'zod';
 import { memberId, viewerId } from '../middleware/auth';
 import { sharedAllowance } from '../middleware/rateLimits';
-import { findMedia } from '../models/media';
 import { insertReport, listBlocked, setBlocked } from '../models/moderation';
+import { refuseOthers } from '../models/recordChanges';
 import { requireRide, writeOnRide, type RideWrite } from '../models/rideAccess';
 import { deletePhoto, listPhotos, savePhoto } from '../models/ridePhotos';
 import { findComment, insertComment, listComments, removeComment, setLike } from '../models/rideReactions';
@@ -63,8 +63,7 @@ export function rideSocialController({ db }: Services) {
   return {
     putPhoto: onOwnRide(async (write, request) => {
       const photo = { ...parseInput(photoSchema, request.body), id: idParam(request, 'photoId') };
-      const media = await findMedia(write.db, photo.mediaId);
-      if (media && media.ownerId !== write.userId) throw notFound();
+      await refuseOthers({ db: write.db, ownerId: write.userId }, 'media', [photo.mediaId]);
       const saved = found(await savePhoto(write, photo));
       const photos = await listPhotos(write.db, write.userId, [write.rideId]);
       if (photos.length > MAX_PHOTOS) throw new HttpError(409, 'limit_reached', TOO_MANY_PHOTOS);

@@ -7,12 +7,16 @@ import { HttpError, notFound } from '../utils/httpError';
 import { languageOf, routeOf } from '../utils/request';
 import { unreadable } from './bodies';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
 function asRefusal(error: unknown): HttpError | undefined {
   if (error instanceof HttpError) return error;
   if (error instanceof InvalidInput)
     return new HttpError(422, 'invalid', error.message, { fields: error.fields });
+  const { status = 500, code } = error as { status?: number; code?: string };
+  // What the write hangs on, such as its account, was deleted meanwhile.
+  if (code === FOREIGN_KEY_VIOLATION) return notFound();
   // Express and its file sender mark their own refusals with a status.
-  const { status = 500 } = error as { status?: number };
   if (status < 500) return status === 404 ? notFound() : unreadable();
 }
 

@@ -1,6 +1,6 @@
 import { derivedId } from '@licol/domain/common/derivedId';
 import { rows, type Queryable } from '../config/db';
-import { MEASURED_COLUMNS, measuredValues, type MeasuredRide } from './rides';
+import { findRemoval, MEASURED_COLUMNS, measuredValues, type MeasuredRide } from './rides';
 import { publicValues } from './rideShapes';
 
 export interface CatalogueRoute extends MeasuredRide {
@@ -19,6 +19,7 @@ export async function replaceCatalogue(
   const ids = new Set<string>();
   for await (const route of routes) {
     const id = derivedId('catalogue', route.key);
+    if (await findRemoval(db, id)) continue;
     ids.add(id);
     await rows(
       db,

@@ -8,7 +8,7 @@ import {
   type LiveView,
 } from '@licol/domain/safety/live';
 import { inTransaction, row, rows, type Db, type Queryable } from '../config/db';
-import { linkToken } from '../utils/linkToken';
+import { randomToken } from '../utils/tokens';
 
 // `$1` is the time in every statement here, so a session is over on the dot, whenever the sweep comes by.
 const ACTIVE = `state = 'active' AND ends_at > $1`;
@@ -44,7 +44,7 @@ export async function openSession(
     db,
     `INSERT INTO live_sessions (started_at, ends_at, user_id, id, token, ride_id)
      VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING`,
-    [toInstant(now), toInstant(now + SESSION_LIFETIME), userId, id, token ?? linkToken(), rideId],
+    [toInstant(now), toInstant(now + SESSION_LIFETIME), userId, id, token ?? randomToken(), rideId],
   );
   return findSession(db, now, userId, 'id', id);
 }

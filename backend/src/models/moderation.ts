@@ -38,9 +38,6 @@ export const listReported = (db: Queryable) =>
 export const dismissReports = (db: Queryable, contentId: string) =>
   row(db, 'DELETE FROM ride_reports WHERE coalesce(comment_id, ride_id) = $1 RETURNING 1', [contentId]);
 
-export const removeAnyRide = (db: Queryable, id: string) =>
-  row(db, 'DELETE FROM rides WHERE id = $1 RETURNING 1', [id]);
-
 export const listBlocked = (db: Queryable, userId: string) =>
   rows<BlockedRider>(
     db,

@@ -1,6 +1,6 @@
 import type { CollectionName } from '@licol/domain/records/collections';
 import { inTransaction, row, rows, type Db, type Queryable } from '../config/db';
-import { found } from '../utils/httpError';
+import { found, notFound } from '../utils/httpError';
 
 /** A transaction that holds one account's lock. Every write to its records goes through one. */
 export interface AccountWrite {
@@ -77,5 +77,12 @@ export async function claimEdits({ db, ownerId }: AccountWrite, editIds: string[
   return new Set(claimed.map(({ id }) => id));
 }
 
-export const claimEdit = async (write: AccountWrite, editId: string) =>
-  (await claimEdits(write, [editId])).size > 0;
+export const claimEdit = async (write: AccountWrite, editId: string | undefined) =>
+  !editId || (await claimEdits(write, [editId])).size > 0;
+
+/** An id that is unknown passes: its row may be gone, or yet to come. */
+export async function refuseOthers({ db, ownerId }: AccountWrite, table: string, ids: unknown[]) {
+  const named = ids.filter(Boolean);
+  const others = `SELECT 1 FROM ${table} WHERE id = ANY($2) AND owner_id <> $1 LIMIT 1`;
+  if (named.length > 0 && (await row(db, others, [ownerId, named]))) throw notFound();
+}

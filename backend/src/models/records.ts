@@ -1,4 +1,5 @@
 import { bilingual } from '@licol/domain/common/language';
+import { mediaIdOf } from '@licol/domain/common/media';
 import {
   collectionNames,
   collections,
@@ -11,11 +12,19 @@ import {
 import { mapKeys, memoize, snakeCase, uniq } from 'es-toolkit';
 import { row, rows, type Queryable } from '../config/db';
 import { HttpError, notFound } from '../utils/httpError';
-import { logChanges, type AccountWrite } from './recordChanges';
+import { logChanges, refuseOthers, type AccountWrite } from './recordChanges';
 
 /** The one rule for who may read or write a record. `$1` is always the caller. */
 const CALLERS = 'owner_id = $1';
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+
+/** Fields of an answer that no request can set. */
+const READ_ONLY: Partial<Record<CollectionName, string[]>> = {
+  emergencyContacts: [
+    'owner_id AS "userId"',
+    '(SELECT user_id FROM contact_links WHERE contact_id = id) AS "linkedUserId"',
+  ],
+};
 
 const sqlName = memoize(snakeCase);
 const quoted = (name: string) => `"${sqlName(name)}"`;
@@ -27,6 +36,7 @@ const tableOf = memoize((name: CollectionName) => {
     columns: fields.map(quoted),
     selection: ['id', 'ownerId', 'createdAt', ...fields]
       .map((field) => `${quoted(field)} AS "${field}"`)
+      .concat(READ_ONLY[name] ?? [])
       .join(),
   };
 });
@@ -81,11 +91,21 @@ async function countRecords({ db, ownerId }: AccountWrite, name: CollectionName,
   }
 }
 
-async function requireParents({ db, ownerId }: AccountWrite, name: CollectionName, records: Fields[]) {
+async function requireParents(write: AccountWrite, name: CollectionName, records: Fields[]) {
+  const { db, ownerId } = write;
+  const files = records.map(({ mediaId, photoUrl }) =>
+    typeof photoUrl === 'string' ? mediaIdOf(photoUrl) : mediaId,
+  );
+  await refuseOthers(write, 'media', files);
   for (const { field, parent, onDelete } of referencesOf(name)) {
     const ids = uniq(records.map((record) => record[field] as string | null)).filter((id) => id !== null);
     if (ids.length === 0) continue;
     const known = new Set<unknown>((await findRecords(db, ownerId, parent, ids)).map(({ id }) => id));
+    await refuseOthers(
+      write,
+      tableOf(parent).table,
+      ids.filter((id) => !known.has(id)),
+    );
     for (const record of records.filter((each) => each[field] !== null && !known.has(each[field]))) {
       if (onDelete === 'delete') throw notFound();
       // Another phone deleted it first: the result is the same as if it had done so afterwards.

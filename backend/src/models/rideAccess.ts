@@ -36,6 +36,8 @@ export const writeOnRide = <Result>(
   work: (write: RideWrite) => Promise<Result>,
 ) =>
   inTransaction(db, async (transaction) => {
+    // The rider before the ride, in the order that deleting an account locks them.
+    found(await row(transaction, 'SELECT 1 FROM users WHERE id = $1 FOR KEY SHARE', [userId]));
     const { ownerId } = await requireRide(transaction, userId, rideId, 'FOR NO KEY UPDATE');
     return work({ db: transaction, userId, rideId, ownerId });
   });

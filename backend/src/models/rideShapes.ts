@@ -6,8 +6,6 @@ import { row, rows, type Db } from '../config/db';
 import { writeAsOwner, type AccountWrite } from './recordChanges';
 
 const UNCUT = `visibility = 'public' AND place IS NULL`;
-/** Bounds the work of one request. The rest stay out of the feed until the next. */
-const CUT_AT_ONCE = 25;
 
 /** Values for a `lines` column and its `sketch`. */
 export const shapeValues = ({ lines, start }: PublicShape) => [
@@ -43,13 +41,13 @@ export async function cutRide({ db, ownerId }: AccountWrite, rideId: string) {
   );
 }
 
-/** Cuts again the rides, or the one ride, withdrawn when a rider saved a place or moved home. */
-export async function cutWithdrawnRides(db: Db, rideId?: string) {
+/** Cuts again the rides withdrawn when a rider saved a place or moved home: all, one rider's, or one. */
+export async function cutWithdrawnRides(db: Db, only: { ownerId?: string; rideId?: string } = {}) {
   const withdrawn = await rows<{ id: string; ownerId: string }>(
     db,
-    `SELECT id, owner_id AS "ownerId" FROM rides WHERE ${UNCUT} ${rideId ? 'AND id = $1' : ''}
-     ORDER BY id LIMIT ${CUT_AT_ONCE}`,
-    rideId ? [rideId] : [],
+    `SELECT id, owner_id AS "ownerId" FROM rides WHERE ${UNCUT}
+     AND owner_id = coalesce($1, owner_id) AND id = coalesce($2, id)`,
+    [only.ownerId, only.rideId],
   );
   for (const { id, ownerId } of withdrawn) await writeAsOwner(db, ownerId, (write) => cutRide(write, id));
 }

@@ -36,7 +36,7 @@ export async function viewRide(
   viewerId: string | null,
   id: string,
 ): Promise<{ ride: Ride; lines: Line[] }> {
-  await cutWithdrawnRides(db, id);
+  await cutWithdrawnRides(db, { rideId: id });
   const { lines, ...shown } = found(
     await row<Row<{ description: string | null; lines: Line[] | null }>>(
       db,
@@ -83,7 +83,6 @@ const ORDERS = {
 
 /** Everyone, a ride's owner too, gets the public shapes. */
 export async function listFeed(db: Db, viewerId: string | null, query: FeedQuery, limit: number) {
-  await cutWithdrawnRides(db);
   const { rank, inBox } = ORDERS[query.sort];
   const chord = 2 * Math.sin(Math.min(Math.PI, query.radius / EARTH_RADIUS_M) / 2);
   const listed = await inTransaction(db, async (transaction) => {

@@ -1,9 +1,9 @@
 import { toInstant } from '@licol/domain/common/time';
 import type { Activity, Measures } from '@licol/domain/rides/figures';
 import type { RideDetails } from '@licol/domain/rides/ride';
-import { row } from '../config/db';
-import { found } from '../utils/httpError';
-import type { AccountWrite } from './recordChanges';
+import { row, type Queryable } from '../config/db';
+import { found, notFound } from '../utils/httpError';
+import { refuseOthers, type AccountWrite } from './recordChanges';
 import { cutRide, shapeValues } from './rideShapes';
 
 /** A ride or a catalogue route, measured and ready to store. */
@@ -19,6 +19,9 @@ export const measuredValues = (ride: MeasuredRide) => [
   ...[ride.distanceM, ride.durationS, ride.durationEstimated, ride.elevationGainM],
 ];
 
+export const findRemoval = (db: Queryable, id: string) =>
+  row<{ ownerId: string | null }>(db, 'SELECT owner_id AS "ownerId" FROM removed_rides WHERE id = $1', [id]);
+
 export const findDetails = ({ db, ownerId }: AccountWrite, id: string) =>
   row<RideDetails>(
     db,
@@ -26,8 +29,9 @@ export const findDetails = ({ db, ownerId }: AccountWrite, id: string) =>
     [id, ownerId],
   );
 
-/** A horse that is gone, or is someone else's, is left out. A route ridden with a horse is a horse route. */
+/** A horse that is gone is left out. A route ridden with a horse is a horse route. */
 export async function saveDetails(write: AccountWrite, id: string, details: RideDetails) {
+  await refuseOthers(write, 'horses', [details.horseId]);
   await row(
     write.db,
     `WITH horse AS (SELECT id FROM horses WHERE id = $6 AND owner_id = $2)
@@ -40,6 +44,7 @@ export async function saveDetails(write: AccountWrite, id: string, details: Ride
 }
 
 export async function saveRide(write: AccountWrite, id: string, ride: MeasuredRide & RideDetails) {
+  if (await findRemoval(write.db, id)) throw notFound();
   const { lines, ends } = ride;
   const start = lines[0]![0]!;
   const startedAt = start.at ? toInstant(start.at) : null;
@@ -62,5 +67,16 @@ export async function saveRide(write: AccountWrite, id: string, ride: MeasuredRi
   await saveDetails(write, id, ride);
 }
 
-export const deleteRide = ({ db, ownerId }: AccountWrite, id: string) =>
-  row(db, 'DELETE FROM rides WHERE id = $1 AND owner_id = $2 RETURNING 1', [id, ownerId]);
+export const removeAnyRide = (db: Queryable, id: string) =>
+  row(
+    db,
+    `WITH removed AS (DELETE FROM rides WHERE id = $1 RETURNING id, owner_id)
+     INSERT INTO removed_rides SELECT * FROM removed ON CONFLICT (id) DO UPDATE SET id = $1 RETURNING 1`,
+    [id],
+  );
+
+/** Can be repeated. */
+export async function deleteRide(write: AccountWrite, id: string) {
+  if (await findDetails(write, id)) await removeAnyRide(write.db, id);
+  else if ((await findRemoval(write.db, id))?.ownerId !== write.ownerId) throw notFound();
+}

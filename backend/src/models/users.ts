@@ -1,8 +1,11 @@
 import type { ProfileChanges, User } from '@licol/domain/account/account';
-import { row, type Queryable } from '../config/db';
+import { inTransaction, row, type Db, type Queryable } from '../config/db';
+
+const DELETION_LOCK = 51_410;
 
 const USER = `id, email, display_name AS "displayName", photo_url AS "photoUrl", home_lat AS "homeLat",
-  home_lng AS "homeLng", language, currency, password_hash IS NOT NULL AS "hasPassword", created_at AS "createdAt"`;
+  home_lng AS "homeLng", language, currency, password_hash IS NOT NULL AS "hasPassword", created_at AS "createdAt",
+  coalesce((SELECT min(auth_subject) FROM identities WHERE user_id = id), id::text) AS "authSubject"`;
 
 /** Gives nothing when the email is taken. */
 export const insertUser = (
@@ -54,5 +57,9 @@ export const markEmailVerified = (db: Queryable, id: string) =>
     [id],
   );
 
-/** Every row of the account goes with it, by cascade. */
-export const deleteUser = (db: Queryable, id: string) => row(db, 'DELETE FROM users WHERE id = $1', [id]);
+/** Every row of the account goes with it, by cascade. One at a time, or two riders who know each other deadlock. */
+export const deleteUser = (db: Db, id: string) =>
+  inTransaction(db, async (transaction) => {
+    await row(transaction, 'SELECT pg_advisory_xact_lock($1)', [DELETION_LOCK]);
+    await row(transaction, 'DELETE FROM users WHERE id = $1', [id]);
+  });

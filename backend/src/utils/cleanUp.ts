@@ -4,6 +4,7 @@ import { id } from '@licol/domain/common/fields';
 import { DAY, HOUR, MINUTE } from '@licol/domain/common/time';
 import { deleteExpiredRows, deleteUnusedMedia } from '../models/cleanUp';
 import { listMedia } from '../models/media';
+import { cutWithdrawnRides } from '../models/rideShapes';
 import { findUser } from '../models/users';
 import type { CoreServices } from '../services';
 import { mediaRoot } from './mediaFiles';
@@ -23,6 +24,8 @@ async function deleteStrayFiles({ db, clock, settings }: CoreServices) {
 }
 
 export async function cleanUp(services: CoreServices) {
+  // Left over when a process died while a place was being saved.
+  await cutWithdrawnRides(services.db);
   await deleteExpiredRows(services.db, services.clock.now());
   await deleteUnusedMedia(services.db, services.clock.now());
   await deleteStrayFiles(services);

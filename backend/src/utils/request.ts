@@ -8,10 +8,15 @@ export const languageOf = (request: Request) => (request.acceptsLanguages(...LAN
 /** The route's pattern. Unlike the address, it holds no token and no position. */
 export const routeOf = (request: Request) => (request.route as { path: string } | undefined)?.path;
 
-export function parseId(field: string, value: unknown): string {
+function parseId(field: string, value: unknown): string {
   const result = id.safeParse(value);
   if (!result.success) throw invalidFields({ [field]: result.error.issues[0]!.message });
   return result.data;
 }
 
 export const idParam = (request: Request, name = 'id') => parseId(name, request.params[name]);
+
+export function editIdOf(request: Request) {
+  const key = request.get('Idempotency-Key');
+  return key && parseId('Idempotency-Key', key);
+}

@@ -33,7 +33,10 @@ function parse(bytes: Uint8Array) {
   }
 }
 
-function routeOf({ geometry, properties: trail }: z.output<typeof featureSchema>): CatalogueRoute {
+function routeOf(
+  { geometry, properties: trail }: z.output<typeof featureSchema>,
+  fileName: string,
+): CatalogueRoute {
   const title = titleOf(trail.nom_itineraire, trail.name);
   if (!title) throw new InvalidInput('It has no nom_itineraire.');
   const segments = geometrySchema.safeParse(geometry).data?.coordinates;
@@ -43,9 +46,11 @@ function routeOf({ geometry, properties: trail }: z.output<typeof featureSchema>
   const measured = measureRide(segments, activity);
   const hours = decimal(0.1, LONGEST_DAY_H).safeParse(trail.duree).data;
   const climbM = decimal(0, 100_000).safeParse(trail.denivele_positif).data;
+  // Where the trail says who numbered it, a copy of the file under another name gives no double.
+  const producer = trail.producteur || trail.proprietaire || fileName;
   return {
     ...measured,
-    key: String(trail.uuid || trail.id_local || trail.eid || title),
+    key: String(trail.uuid || `${producer} ${trail.id_local || trail.eid || title}`),
     title,
     activity,
     description: descriptionOf(
@@ -65,9 +70,9 @@ export function readTrails(fileName: string, bytes: Uint8Array) {
   const uses = new Map<string, number>();
   for (const [index, feature] of parse(bytes).entries()) {
     try {
-      const route = routeOf(feature);
+      const route = routeOf(feature, fileName);
       uses.set(route.key, (uses.get(route.key) ?? 0) + 1);
-      routes.push({ ...route, key: `${fileName} ${route.key} ${uses.get(route.key)}` });
+      routes.push({ ...route, key: `${route.key} ${uses.get(route.key)}` });
     } catch (error) {
       if (!(error instanceof InvalidInput)) throw error;
       skipped.push(`Feature ${index + 1}: ${inLanguage(error.message, 'en')}`);
