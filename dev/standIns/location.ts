@@ -34,7 +34,11 @@ export function locationStandIn(phone: Phone, clock: Clock) {
     isOn: async () => true,
     current: async () =>
       permissionOf(phone, 'location') === 'granted' ? fixAt(phone.getState().position, clock.now()) : null,
-    watch: (listener) => watch(phone, 'position', (position) => listener(fixAt(position, clock.now()))),
+    watch(listener) {
+      const tell = (position: LatLng) => listener(fixAt(position, clock.now()));
+      tell(phone.getState().position);
+      return watch(phone, 'position', tell);
+    },
     startTracking: async () => void (tracking = true),
     stopTracking: async () => void (tracking = false),
     onFixes: listeners.add,

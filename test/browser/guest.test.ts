@@ -34,6 +34,7 @@ const SCREENS = [
     shown: 'Fall detection',
   },
   { link: `invitations/${invitation.token}`, writes: ['Accept'], shown: 'Anna asks you' },
+  { writes: ['Set home'], shown: 'Allée des Cavaliers' },
   { taps: ['Places and loops'], writes: ['Add a place', 'Set home'], shown: 'Where do you ride from?' },
   {
     taps: ['Find a loop', 'On foot', /% road$/],
@@ -44,7 +45,7 @@ const SCREENS = [
   {
     town: 'Saint-Malo',
     taps: ['Vet', /within 50/],
-    writes: ['Set home', 'Add your own practitioner'],
+    writes: ['Add your own practitioner'],
     chosen: ['Vet'],
     shown: /None known within 50/,
   },

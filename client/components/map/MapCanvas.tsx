@@ -3,11 +3,12 @@ import { viewportOf, type Insets, type Viewport } from '@licol/domain/map/camera
 import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsUncharted } from '../../hooks/map/useAtlas';
 import { useCamera, type MapFocus } from '../../hooks/map/useCamera';
 import { useSize } from '../../hooks/map/useSize';
 import { useTiles } from '../../hooks/map/useTiles';
 import { useDevices } from '../../hooks/useStores';
-import { Icon, Text } from '../kit';
+import { Badge, Column, Icon, Text } from '../kit';
 
 interface Props {
   /** The map moves when this changes. Null leaves it where it is; nothing is drawn before the first. */
@@ -17,12 +18,15 @@ interface Props {
   /** The rider has begun to move the map. */
   onDrag?(): void;
   onPress?(at: LatLng): void;
+  /** Floats at the top of the part that nothing covers. */
+  overlay?: ReactNode;
   /** MapLine, MapMarker and RiderMarker. */
   children?: ReactNode;
 }
 
 /** Licol's own map. It fills its parent. */
-export function MapCanvas({ focus, insets = { top: 0, bottom: 0 }, onViewport, children, ...events }: Props) {
+export function MapCanvas(props: Props) {
+  const { focus, insets = { top: 0, bottom: 0 }, onViewport, overlay, children, ...events } = props;
   const { t } = useTranslation('map');
   const { map } = useDevices();
   const [size, onLayout] = useSize();
@@ -33,6 +37,7 @@ export function MapCanvas({ focus, insets = { top: 0, bottom: 0 }, onViewport, c
     [shown, size, top, bottom],
   );
   const tiles = useTiles(viewport);
+  const isUncharted = useIsUncharted(viewport);
 
   const report = useEffectEvent((seen: Viewport) => onViewport?.(seen));
   useEffect(() => void (viewport && report(viewport)), [viewport]);
@@ -63,6 +68,10 @@ export function MapCanvas({ focus, insets = { top: 0, bottom: 0 }, onViewport, c
           </>
         )}
       </View>
+      <Column pointerEvents="box-none" style={{ top }} className="absolute items-center gap-2 pt-1">
+        {overlay}
+        {map && isUncharted && <Badge tone="warning" label={t('uncharted')} />}
+      </Column>
     </View>
   );
 }

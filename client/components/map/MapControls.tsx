@@ -10,7 +10,7 @@ import { Button, IconButton } from '../kit';
 
 /** "Near me", beside the next step for this spot: save it, then keep it for when there is no signal. */
 export function MapControls({
-  browser: { origin, choose, features },
+  browser: { origin, choose, category, features },
   onLegend,
 }: {
   browser: MapBrowser;
@@ -23,8 +23,17 @@ export function MapControls({
   const hasArea = useHasOfflineArea(origin?.savedPlace?.id);
   const save = useMemberAction()(() => navigation.navigate('SavedPlaceForm'));
   return (
-    <View className="flex-row gap-2">
-      {!hasPlaces && <Button small variant="gold" icon="home" label={t('saved.setHome')} onPress={save} />}
+    <View className="flex-row items-end gap-2">
+      {!hasPlaces && category === 'paths' && (
+        <Button
+          className="shrink"
+          small
+          variant="gold"
+          icon="home"
+          label={t('saved.setHome')}
+          onPress={save}
+        />
+      )}
       {hasPlaces && origin && !origin.savedPlace && (
         <IconButton
           variant="floating"

@@ -3,12 +3,11 @@ import { wholeZoom, type Insets, type Viewport } from '@licol/domain/map/camera'
 import { lineAt, linePicker, lineScaleAt } from '@licol/domain/map/linesInView';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsUncharted } from '../../hooks/map/useAtlas';
 import type { MapBrowser } from '../../hooks/map/useMapBrowser';
 import type { MapStage } from '../../hooks/map/useMapStage';
 import { useLivePosition } from '../../hooks/map/usePosition';
 import { useRecords } from '../../hooks/useRecords';
-import { Badge, Button, Column } from '../kit';
+import { Badge, Button } from '../kit';
 import { SAVED_PLACE_ICONS } from './looks';
 import { MapCanvas } from './MapCanvas';
 import { MapMarker, RiderMarker } from './MapMarker';
@@ -38,7 +37,6 @@ export function NearbyMap({
   const [draggedIn, setDraggedIn] = useState<string>();
 
   const wasMoved = draggedIn === stage.scene;
-  const isUncharted = useIsUncharted(viewport);
 
   const pathsIn = useMemo(
     () => linePicker(features.filter((feature) => feature.category === 'paths')),
@@ -52,54 +50,48 @@ export function NearbyMap({
     else stage.closePanel();
   }
 
-  return (
+  const overlay = (
     <>
-      <MapCanvas
-        focus={stage.focus}
-        insets={insets}
-        onViewport={setViewport}
-        onPress={onPress}
-        onDrag={() => setDraggedIn(stage.scene)}
-      >
-        {viewport && <PathLines paths={paths} scale={lineScaleAt(wholeZoom(viewport.zoom))} />}
-        {stage.path && <ChosenPath key={stage.path.sourceId} path={stage.path} />}
-        <MovingRider isFollowed={isOnRider && !wasMoved && !stage.hasPanel} />
-        {origin && !isOnRider && !origin.savedPlace && (
-          <MapMarker small at={origin} icon="location" label={origin.name ?? t('thisArea')} />
-        )}
-        {savedPlaces.map((place) => (
-          <MapMarker
-            key={place.id}
-            at={place}
-            color="brand"
-            icon={SAVED_PLACE_ICONS[place.kind]}
-            label={place.name}
-            onPress={() => choose({ savedPlaceId: place.id })}
-          />
-        ))}
-        {viewport && (
-          <PlaceMarkers
-            features={features}
-            viewport={viewport}
-            onPlace={stage.open}
-            onCluster={stage.lookAt}
-          />
-        )}
-      </MapCanvas>
-      <Column pointerEvents="box-none" style={{ top: insets.top }} className="absolute items-center gap-2">
-        {viewport && wasMoved && !stage.hasPanel && (
-          <Button
-            small
-            icon="refresh"
-            label={t('searchHere')}
-            onPress={() => choose({ ...viewport.centre, name: null, zoom: viewport.zoom })}
-          />
-        )}
-        {features.some(({ sample }) => sample) && <Badge tone="warning" label={t('sample')} />}
-        {isUncharted && browser.category === 'paths' && (
-          <Badge tone="warning" label={t('empty.uncoveredTitle')} />
-        )}
-      </Column>
+      {viewport && wasMoved && !stage.hasPanel && (
+        <Button
+          small
+          icon="refresh"
+          label={t('searchHere')}
+          onPress={() => choose({ ...viewport.centre, name: null, zoom: viewport.zoom })}
+        />
+      )}
+      {features.some(({ sample }) => sample) && <Badge tone="warning" label={t('sample')} />}
     </>
+  );
+
+  return (
+    <MapCanvas
+      focus={stage.focus}
+      insets={insets}
+      overlay={overlay}
+      onViewport={setViewport}
+      onPress={onPress}
+      onDrag={() => setDraggedIn(stage.scene)}
+    >
+      {viewport && <PathLines paths={paths} scale={lineScaleAt(wholeZoom(viewport.zoom))} />}
+      {stage.path && <ChosenPath key={stage.path.sourceId} path={stage.path} />}
+      <MovingRider isFollowed={isOnRider && !wasMoved && !stage.hasPanel} />
+      {origin && !isOnRider && !origin.savedPlace && (
+        <MapMarker small at={origin} icon="location" label={origin.name ?? t('thisArea')} />
+      )}
+      {savedPlaces.map((place) => (
+        <MapMarker
+          key={place.id}
+          at={place}
+          color="brand"
+          icon={SAVED_PLACE_ICONS[place.kind]}
+          label={place.name}
+          onPress={() => choose({ savedPlaceId: place.id })}
+        />
+      ))}
+      {viewport && (
+        <PlaceMarkers features={features} viewport={viewport} onPlace={stage.open} onCluster={stage.lookAt} />
+      )}
+    </MapCanvas>
   );
 }

@@ -12,6 +12,8 @@ import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useStores } from '../../hooks/useStores';
 import { Button, IconButton, Notice } from '../kit';
 
+const DOUBLE_TAP_MS = 700;
+
 export function RecordControls({ route }: { route?: RouteToFollow | null }) {
   const { t } = useTranslation(['rides', 'common']);
   const navigation = useAppNavigation();
@@ -25,6 +27,11 @@ export function RecordControls({ route }: { route?: RouteToFollow | null }) {
   const start = useAction(async () => {
     if ((await access.ask('foreground')) && (await devices.location.isOn())) await recorder.start(route);
   });
+  function pause() {
+    // Pause appears under the thumb that pressed Start or Resume, and a rider who sets off paused records nothing.
+    if (Math.abs(devices.clock.now() - recorder.state.getState().resumedAt) > DOUBLE_TAP_MS)
+      void recorder.pause();
+  }
   const stop = useAction(async () => {
     if (Math.round(recorder.state.getState().distanceM) < MIN_RIDE_M) return discard('tooShort');
     await recorder.stop();
@@ -55,7 +62,7 @@ export function RecordControls({ route }: { route?: RouteToFollow | null }) {
             variant="quietOnDark"
             icon={status === 'recording' ? 'pause' : undefined}
             label={t(status === 'recording' ? 'record.pause' : 'record.resume')}
-            onPress={status === 'recording' ? recorder.pause : start.run}
+            onPress={status === 'recording' ? pause : start.run}
             className="grow py-4"
           />
           <Button

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 
 /** Lies over the whole app. The keyboard would hide its buttons, and Back would act on what is under it. */
 export function Cover({
@@ -11,12 +12,8 @@ export function Cover({
   className: string;
   children: ReactNode;
 }) {
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => back.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
+  useBackButton(true);
 
   return (
     <View role="alertdialog" aria-modal aria-label={label} className={`absolute inset-0 ${className}`}>

@@ -54,7 +54,7 @@ export function useNameSearch(typed: string, near: LatLng | null) {
 export const useMapData = () => useQuery(useStores().atlas.mapDataQuery);
 
 /** Whether the view lies outside every region that has paths. */
-export function useIsUncharted(viewport: Viewport | undefined) {
+export function useIsUncharted(viewport: Viewport | null) {
   const boxes = useMapData().data?.regions.map(({ bounds: { west, south, east, north } }) =>
     boxOf([
       [west, south],

@@ -1,6 +1,7 @@
 export const map = {
   osmCredit: '© OpenStreetMap contributors',
   noMap: 'This build has no Google Maps key, which Android needs to draw a map. Everything else works.',
+  uncharted: 'No detailed map here',
   you: 'Your position',
   nearMe: 'Near me',
   aroundMe: 'Around me',

@@ -4,6 +4,7 @@ export const map: typeof english = {
   osmCredit: '© contributeurs OpenStreetMap',
   noMap:
     'Cette version n’a pas la clé Google Maps dont Android a besoin pour afficher une carte. Tout le reste fonctionne.',
+  uncharted: 'Pas de carte détaillée ici',
   you: 'Votre position',
   nearMe: 'Me localiser',
   aroundMe: 'Autour de moi',
