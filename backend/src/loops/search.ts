@@ -5,12 +5,12 @@ import { faultOf, firstDifferent, measure, UNFIT, type Circuit } from './circuit
 import type { Link, Network } from './network';
 import { RouteTree } from './routeTree';
 
-const DIRECTIONS = 12;
+const DIRECTIONS = 8;
 /** In a larger network, such as a great city's, fewer loops are tried, so that the answer still comes in time. */
 const FULL_EFFORT_LINKS = 100_000;
-const LEAST_EFFORT = 0.25;
+const LEAST_EFFORT = 1 / 3;
 const FIRST_LEG = 0.3;
-const KEPT_FOR_MENDING = 4;
+const KEPT_FOR_MENDING = 3;
 /** For each round of mending, the share of a loop that stays as it is. */
 const KEPT_SHARES = [0.5, 0.7];
 
