@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, useFlashListContext, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './Column';
 
@@ -17,6 +18,12 @@ interface Props<Item> extends Pick<
   footer?: ReactNode;
 }
 
+/** A row can report its size after the list has shrunk. FlashList would throw, where no error boundary can catch it. */
+function Cell({ index, onLayout, ...view }: ViewProps & { index: number }) {
+  const list = useFlashListContext();
+  return <View {...view} onLayout={(event) => list?.getRef()?.getLayout(index) && onLayout?.(event)} />;
+}
+
 /** A long list in the page's column. Only the rows in view are drawn. */
 export function List<Item>({ items, keyOf, renderItem, hero, header, empty, footer, ...list }: Props<Item>) {
   const { bottom } = useSafeAreaInsets();
@@ -25,6 +32,7 @@ export function List<Item>({ items, keyOf, renderItem, hero, header, empty, foot
       {...list}
       data={items}
       keyExtractor={keyOf}
+      CellRendererComponent={Cell}
       keyboardShouldPersistTaps="handled"
       // Otherwise a row added at the top would arrive out of view.
       maintainVisibleContentPosition={{ disabled: true }}
