@@ -76,11 +76,27 @@ test('the camera waits for the map, and moves and taps come back in our terms', 
   act(() => map.onMapReady());
   expect(animateToRegion).toHaveBeenCalledWith(closeTo(REGION), expect.any(Number));
 
-  map.onRegionChangeComplete(REGION);
+  map.onRegionChangeComplete(REGION, { isGesture: false });
   expect(onMoved).toHaveBeenCalledWith(closeTo(CAMERA));
   map.onPress({ nativeEvent: { action: 'marker-press', coordinate: { latitude: 1, longitude: 1 } } });
   map.onPress({ nativeEvent: { coordinate: { latitude: 47.6, longitude: 1.85 } } });
   expect(onPress.mock.calls).toEqual([[{ lat: 47.6, lng: 1.85 }]]);
+});
+
+test('a map that Android has built anew goes where it was last sent or dragged', () => {
+  const { animateToRegion } = renderSurface();
+  const map = () => propsOf('MapView')[0];
+  const elsewhere = { ...REGION, latitude: 45 };
+  act(() => map().onMapReady());
+  for (const [isGesture, expected] of [
+    [false, REGION],
+    [true, elsewhere],
+  ]) {
+    animateToRegion.mockClear();
+    map().onRegionChangeComplete(elsewhere, { isGesture });
+    act(() => map().onMapReady());
+    expect(animateToRegion).toHaveBeenCalledWith(closeTo(expected), expect.any(Number));
+  }
 });
 
 test('a dash has the same length on both systems, and is not turned into dots', () => {

@@ -33,9 +33,17 @@ function Surface(props: MapSurfaceProps) {
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
   const [firstCamera] = useState(camera);
+  const wanted = useRef(toRegion(camera));
   useEffect(() => {
-    if (ready && camera !== firstCamera) map.current?.animateToRegion(toRegion(camera), MOVE_MS);
+    wanted.current = toRegion(camera);
+    if (ready && camera !== firstCamera) map.current?.animateToRegion(wanted.current, MOVE_MS);
   }, [ready, camera, firstCamera]);
+
+  function onMapReady() {
+    // Android builds the map anew when its screen comes back, and loses a move ordered while it was covered.
+    if (ready) map.current?.animateToRegion(wanted.current, MOVE_MS);
+    setReady(true);
+  }
 
   const tiles = { urlTemplate: tileUrl, tileSize: TILE_PIXELS, maximumNativeZ: MAX_TILE_ZOOM };
   return (
@@ -50,8 +58,11 @@ function Surface(props: MapSurfaceProps) {
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setReady(true)}
-      onRegionChangeComplete={(region) => onMoved(toBox(region))}
+      onMapReady={onMapReady}
+      onRegionChangeComplete={(region, { isGesture }) => {
+        if (isGesture) wanted.current = region;
+        onMoved(toBox(region));
+      }}
       onPanDrag={onDrag}
       onPress={({ nativeEvent: { action, coordinate } }) =>
         action !== 'marker-press' && onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
