@@ -8,6 +8,10 @@ module.exports = {
   theme: {
     colors,
     screens: { roomy: '360px' },
-    extend: { maxWidth: { column: `${COLUMN_WIDTH}px` } },
+    extend: {
+      maxWidth: { column: `${COLUMN_WIDTH}px` },
+      // On a phone NativeWind has a width named like our colour, and `border-hairline` would draw all four sides.
+      borderWidth: { hairline: undefined },
+    },
   },
 };

@@ -13,18 +13,21 @@ export function FactsCard({ facts }: { facts: Fact[] }) {
   const known = facts.filter(({ value }) => value);
   if (known.length === 0) return null;
   return (
-    <Card className="flex-row flex-wrap gap-y-4">
-      {known.map(({ label, value, shape }) => (
-        <View
-          key={label}
-          className={`gap-0.5 ${shape === 'short' ? 'min-w-[50%] max-w-full pr-3' : 'w-full'}`}
-        >
-          <Text variant="label">{label}</Text>
-          <Text selectable variant={shape === 'prose' ? 'body' : 'value'}>
-            {value}
-          </Text>
-        </View>
-      ))}
+    <Card>
+      {/* A phone would count the card's padding into each half, and only one would fit. */}
+      <View className="flex-row flex-wrap gap-y-4">
+        {known.map(({ label, value, shape }) => (
+          <View
+            key={label}
+            className={`gap-0.5 ${shape === 'short' ? 'min-w-[50%] max-w-full pr-3' : 'w-full'}`}
+          >
+            <Text variant="label">{label}</Text>
+            <Text selectable variant={shape === 'prose' ? 'body' : 'value'}>
+              {value}
+            </Text>
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }

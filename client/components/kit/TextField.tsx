@@ -32,6 +32,8 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.muted}
           textAlignVertical={input.multiline ? 'top' : 'center'}
+          // iOS brings a field above the keyboard only if the field does not scroll by itself.
+          scrollEnabled={!input.multiline}
           {...input}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

@@ -73,18 +73,20 @@ export function TreatmentScreen({ treatmentId }: { treatmentId: string }) {
   const header = (
     <>
       <TreatmentCard treatment={treatment}>
-        <View className="flex-row flex-wrap gap-3 rounded-2xl bg-page p-3">
-          {facts.map(
-            ([fact, value]) =>
-              !!value && (
-                <Figure
-                  key={fact}
-                  label={t(`treatments.${fact}`)}
-                  value={value}
-                  className="min-w-[45%] max-w-full"
-                />
-              ),
-          )}
+        <View className="rounded-2xl bg-page p-3">
+          <View className="flex-row flex-wrap gap-3">
+            {facts.map(
+              ([fact, value]) =>
+                !!value && (
+                  <Figure
+                    key={fact}
+                    label={t(`treatments.${fact}`)}
+                    value={value}
+                    className="min-w-[45%] max-w-full"
+                  />
+                ),
+            )}
+          </View>
         </View>
         {!!notes && <Text>{notes}</Text>}
         {phase === 'current' && lastDay !== today && (
