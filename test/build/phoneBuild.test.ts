@@ -57,6 +57,7 @@ test('prebuild asks for what the app uses, and not for the microphone or Face ID
     ]),
   );
   expect(asked).not.toContain('RECORD_AUDIO');
+  expect(asked).not.toContain('FOREGROUND_SERVICE_MEDIA_PLAYBACK');
   expect(manifest).toContain('android:scheme="licol"');
   expect(manifest).not.toContain('geo.API_KEY');
   expect(await read('android/gradle.properties')).toContain('@notifee/react-native/android/libs');
@@ -65,7 +66,8 @@ test('prebuild asks for what the app uses, and not for the microphone or Face ID
   );
 
   const plist = await read('ios/Licol/Info.plist');
-  expect(plist).toContain('<string>location</string>');
+  // A locked iPhone goes on recording, and can sound the fall alarm.
+  for (const mode of ['location', 'audio']) expect(plist).toContain(`<string>${mode}</string>`);
   expect(plist).not.toMatch(/NSMicrophoneUsageDescription|NSFaceIDUsageDescription|Allow \$\(PRODUCT_NAME\)/);
   const french = await read('ios/Licol/Supporting/fr.lproj/InfoPlist.strings');
   for (const [key] of plist.matchAll(/NS(?!LocalNetwork)\w+UsageDescription/g)) expect(french).toContain(key);
