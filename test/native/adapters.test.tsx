@@ -33,22 +33,7 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
-// As documented: one connection, on which a transaction takes in every query that runs meanwhile.
-jest.mock('expo-sqlite', () => ({
-  async openDatabaseAsync() {
-    const sqlite = new (require('node-sqlite3-wasm').Database)();
-    return {
-      execAsync: async (sql) => sqlite.exec(sql),
-      runAsync: async (sql, values) => sqlite.run(sql, values),
-      getAllAsync: async (sql, values) => sqlite.all(sql, values),
-      async withTransactionAsync(task) {
-        sqlite.exec('BEGIN');
-        await task().catch((error) => (sqlite.exec('ROLLBACK'), Promise.reject(error)));
-        sqlite.exec('COMMIT');
-      },
-    };
-  },
-}));
+jest.mock('expo-sqlite', () => require('./sqliteMock'));
 
 test('a write that fails takes no other write with it', async () => {
   await database.write([['CREATE TABLE notes (text TEXT NOT NULL)']]);
@@ -113,21 +98,30 @@ test.each(['cancel', 'dismiss'])('a sign-in browser that ends with "%s" hands no
   expect(await authBrowser.open('https://licol.example')).toBeNull();
 });
 
+function openPicker(props) {
+  render(
+    <I18nextProvider i18n={createI18n('en')}>
+      <DateInput {...props} label="When" />
+    </I18nextProvider>,
+  );
+  fireEvent.press(screen.getByLabelText('When'));
+  return Platform.OS === 'ios'
+    ? screen.UNSAFE_getByType('DateTimePicker').props
+    : DateTimePickerAndroid.open.mock.lastCall[0];
+}
+
+test('an empty date field opens on the nearest day that it allows', () => {
+  expect(openPicker({ mode: 'date', value: '', minimumDay: '2100-04-01' }).value).toEqual(
+    new Date(2100, 3, 1),
+  );
+});
+
 test.each([
   ['date', '2015-04-01', '2015-04-02'],
   ['time', '08:00', '00:30'],
 ])('the %s field speaks in the phone’s own time zone', async (mode, value, expected) => {
   const onChange = jest.fn();
-  render(
-    <I18nextProvider i18n={createI18n('en')}>
-      <DateInput {...{ mode, value, onChange }} label="When" />
-    </I18nextProvider>,
-  );
-  fireEvent.press(screen.getByLabelText('When'));
-  const picker =
-    Platform.OS === 'ios'
-      ? screen.UNSAFE_getByType('DateTimePicker').props
-      : DateTimePickerAndroid.open.mock.lastCall[0];
+  const picker = openPicker({ mode, value, onChange });
   expect(mode === 'date' ? picker.value.getDate() : picker.value.getHours()).toBe(mode === 'date' ? 1 : 8);
   act(() => picker.onValueChange({}, new Date(2015, 3, 2, 0, 30)));
   if (Platform.OS === 'ios') fireEvent.press(screen.getByText('OK'));

@@ -1,25 +1,6 @@
-import { AppRegistry, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { allowed, inBackground, native } from './nativeNotifee';
 
-// Notifee's own JavaScript runs, validators included. Only its native half is replaced.
-const answering = (value?: unknown) => jest.fn(async (..._: any[]): Promise<any> => value);
-const allowed = (alarm: number) => ({ authorizationStatus: 1, android: { alarm } });
-const native = {
-  ANDROID_API_LEVEL: 34,
-  addListener() {},
-  removeListeners() {},
-  getNotificationSettings: answering(allowed(1)),
-  requestPermission: answering({ authorizationStatus: 0 }),
-  isChannelBlocked: jest.fn(async (id) => id === 'doses'),
-  createChannels: answering(),
-  setNotificationCategories: answering(),
-  createTriggerNotification: answering(),
-  displayNotification: answering(),
-  getTriggerNotifications: answering(),
-  getDisplayedNotifications: answering(),
-  getInitialNotification: answering(null),
-};
-NativeModules.NotifeeApiModule = native;
-const headlessTasks = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 const { AlarmType, EventType } = require('@notifee/react-native');
 const { handleNotificationEvents, notifications } = require('../../client/device/phone/notifications');
 
@@ -129,14 +110,6 @@ test('the tap that launches the app, and a button pressed with it closed, each a
         notifications.onDelivered(({ id }) => heard.push(id));
       })),
   );
-  const [, backgroundTask] =
-    headlessTasks.mock.calls.find(([name]) => name === 'app.notifee.notification-event') ?? [];
-  async function inBackground(event) {
-    await new Promise(setImmediate);
-    if (isAndroid) await backgroundTask()(event);
-    else DeviceEventEmitter.emit('app.notifee.notification-event-background', event);
-  }
-
   DeviceEventEmitter.emit('app.notifee.notification-event', {
     type: EventType.PRESS,
     detail: detail('default'),

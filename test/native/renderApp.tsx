@@ -4,20 +4,9 @@ import { navigationRef } from '../../client/app/navigation/Navigator';
 import { Root } from '../../client/app/Root';
 import { createRuntime } from '../../client/stores/runtime';
 import { createTestDevices } from '../support/devices';
+import { SAMPLE_USER } from './sampleUser';
 
 configure({ asyncUtilTimeout: 30_000 });
-
-const SAMPLE_USER = {
-  id: crypto.randomUUID(),
-  email: 'rider@sample.example',
-  displayName: 'Sample rider',
-  language: 'en',
-  currency: 'EUR',
-  photoUrl: null,
-  homeLat: null,
-  homeLng: null,
-  createdAt: '2027-01-01T00:00:00.000Z',
-};
 
 let runtime;
 afterEach(async () => {

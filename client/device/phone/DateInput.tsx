@@ -1,9 +1,12 @@
+import { LOCALES } from '@licol/domain/common/language';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { clamp } from 'es-toolkit/math';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, Pressable, View } from 'react-native';
 import { Button, Sheet } from '../../components/kit';
+import { languageOf } from '../../utils/i18n';
 import type { DateInputProps } from '../pickers';
 
 const FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
@@ -32,7 +35,11 @@ export function DateInput({
 
   function open() {
     Keyboard.dismiss();
-    const shown = toDate(value) ?? new Date();
+    const { minimumDate = -Infinity, maximumDate = Infinity } = limits;
+    // iOS shows the nearest allowed day without telling us, so OK would choose another than the one shown.
+    const shown = new Date(
+      clamp(Number(toDate(value) ?? new Date()), Number(minimumDate), Number(maximumDate)),
+    );
     if (Platform.OS === 'ios') return setDraft(shown);
     DateTimePickerAndroid.open({
       ...limits,
@@ -70,7 +77,7 @@ export function DateInput({
                   mode={mode}
                   value={draft}
                   display={mode === 'date' ? 'inline' : 'spinner'}
-                  locale={i18n.language}
+                  locale={LOCALES[languageOf(i18n)]}
                   themeVariant="light"
                   onValueChange={(_, date) => setDraft(date)}
                 />
