@@ -23,7 +23,7 @@ export function createWorkerPool<Job, Result>(
   return {
     async run(job: Job): Promise<Result> {
       if (jobs >= maxJobs) throw new HttpError(503, 'busy', BUSY, { retryAfterS: 2 });
-      pool ??= new Piscina({
+      pool ??= new Piscina<Job, Result>({
         filename: script.href,
         execArgv: ['--import', 'tsx'],
         workerData: databaseUrl,
@@ -35,7 +35,9 @@ export function createWorkerPool<Job, Result>(
         niceIncrement: 5,
         // A thread parked on Atomics would not notice that its database connection was cut.
         atomics: 'disabled',
-      });
+      })
+        // A thread that dies while idle is replaced at the next job. With no listener it would end the process.
+        .on('error', () => {});
       jobs++;
       return pool.run(job).finally(() => jobs--);
     },
