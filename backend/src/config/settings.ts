@@ -17,7 +17,11 @@ const count = (max: number) => {
 };
 
 const settingsSchema = z.object({
-  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host:5432/licol'),
+  DATABASE_URL: z.preprocess(
+    // Beside `?host=/socket/folder`, PostgreSQL takes a user without a host, which URL does not.
+    (url) => String(url).replace(/@\/(?=.*[?&]host=)/, '@localhost/'),
+    address(/^postgres(ql)?$/, 'postgres://user:password@host:5432/licol'),
+  ),
   PORT: count(65535).default(4000),
   HOST: z.string().optional(),
   PUBLIC_URL: address(/^https?$/, 'https://licol.example')
