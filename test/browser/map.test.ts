@@ -131,7 +131,7 @@ test('a rider drags the sheet down, moves the map, searches there, and is then f
 });
 
 test('acceptance 11: the Vet chip lists vets by distance, and one becomes a practitioner', async () => {
-  const phone = await openMap({ permissions: { location: 'granted' } });
+  const phone = await openMap({ as: await server.signUp(), permissions: { location: 'granted' } });
   await expect(phone.page.getByRole('radio')).toHaveCount(9);
   await phone.radio('Vet').click();
   await expect(phone.button(/^Veterinary practice, Saint-Éloi.* away$/)).toBeVisible();
@@ -147,8 +147,6 @@ test('acceptance 11: the Vet chip lists vets by distance, and one becomes a prac
   expect(await lastHandedOver(phone, 'link')).toBe('tel:+33261910002');
   await phone.inspect('place-detail');
 
-  await phone.button('Add as practitioner').click();
-  await signUp(phone);
   await phone.button('Add as practitioner').click();
   await phone.page.waitForFunction(() => window.licol.navigation.getCurrentRoute().name === 'CareEventForm');
   const { params, practitioners } = await phone.page.evaluate(async () => ({

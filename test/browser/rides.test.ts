@@ -26,7 +26,7 @@ test('a ride recorded offline, through a killed app, reaches the public feed wit
   await phone.reopen();
   await phone.inspect('ongoing-ride');
   await phone.button(/^Paused/).click();
-  await expect(phone.text('Licol was closed during this ride')).toBeVisible();
+  await expect(phone.text('This ride was interrupted')).toBeVisible();
   await phone.button('Stop').click();
   await expect(phone.radio('Private')).toBeChecked();
   await phone.field('Title').fill('Offline kilometre');
@@ -56,6 +56,8 @@ test('recording needs location, and a ride of 50 m is offered for discarding', a
   await phone.button('Start').click();
   await expect(phone.button('Pause')).toBeVisible();
   await phone.control('replay', { route: 50 });
+  await phone.button('Pause').click();
+  await expect(phone.button('Resume')).toBeVisible();
   await phone.button('Stop').click();
   await expect(phone.text('Too short to save')).toBeVisible();
   await phone.button('Discard ride').click();

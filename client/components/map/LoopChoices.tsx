@@ -29,7 +29,7 @@ export function LoopChoices({
             onPress={() => onChoose(index)}
             className={`min-h-14 flex-1 items-center justify-center rounded-2xl py-1 active:opacity-70 ${isChosen ? 'bg-ink' : 'bg-hairline'}`}
           >
-            <Text variant="value" maxFontSizeMultiplier={1.3} color={isChosen ? 'brand' : 'ink'}>
+            <Text variant="value" maxFontSizeMultiplier={1.15} color={isChosen ? 'brand' : 'ink'}>
               {format.distance(loop.distanceM)}
             </Text>
             <Text variant="caption" color={isChosen ? 'skeleton' : 'subtle'} maxFontSizeMultiplier={1.15}>

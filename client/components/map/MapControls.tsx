@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLocate } from '../../hooks/map/useLocate';
 import type { MapBrowser } from '../../hooks/map/useMapBrowser';
 import { useHasOfflineArea } from '../../hooks/map/useOfflineArea';
@@ -7,6 +7,9 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { useRecords } from '../../hooks/useRecords';
 import { Button, IconButton } from '../kit';
+
+/** With less room, a button with words would cover the rider's dot. */
+const NARROWEST_FOR_WORDS = 350;
 
 /** "Near me", beside the next step for this spot: save it, then keep it for when there is no signal. */
 export function MapControls({
@@ -22,18 +25,17 @@ export function MapControls({
   const hasPlaces = useRecords('savedPlaces').length > 0;
   const hasArea = useHasOfflineArea(origin?.savedPlace?.id);
   const save = useMemberAction()(() => navigation.navigate('SavedPlaceForm'));
+  const setHome = { variant: 'gold', icon: 'home-plus', label: t('saved.setHome'), onPress: save } as const;
+  const { width, fontScale } = useWindowDimensions();
   return (
-    <View className="flex-row items-end gap-2">
-      {!hasPlaces && category === 'paths' && (
-        <Button
-          className="shrink"
-          small
-          variant="gold"
-          icon="home"
-          label={t('saved.setHome')}
-          onPress={save}
-        />
-      )}
+    <View className="flex-row gap-2">
+      {!hasPlaces &&
+        category === 'paths' &&
+        (width / fontScale < NARROWEST_FOR_WORDS ? (
+          <IconButton {...setHome} />
+        ) : (
+          <Button small {...setHome} />
+        ))}
       {hasPlaces && origin && !origin.savedPlace && (
         <IconButton
           variant="floating"

@@ -80,7 +80,7 @@ export function MapWithSheet(props: Props) {
           {top}
         </Column>
       </View>
-      {level !== 'full' && <View className="mb-7 mr-4 max-w-[90%] self-end roomy:mr-6">{controls}</View>}
+      {level !== 'full' && <View className="mb-7 mr-4 self-end roomy:mr-6">{controls}</View>}
       <Animated.View style={sheetStyle}>
         <View style={shadows.floating} className="flex-1 rounded-t-[38px] bg-white">
           <GestureDetector gesture={drag}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { dotted } from '../../utils/dotted';
 import { Text } from '../kit';
 
@@ -8,13 +9,15 @@ interface Props {
   title: string;
   /** Those that are set are joined into one line. */
   details?: (string | null | undefined | false)[];
+  /** At the right, or with the details when the text is large. */
   trailing?: string | null;
   onPress?(): unknown;
 }
 
 /** One line of a list in a sheet, denser than a card. */
 export function Row({ leading, title, details = [], trailing, onPress }: Props) {
-  const detail = dotted(...details);
+  const isTight = useLargeText() && details.length > 0;
+  const detail = dotted(isTight && trailing?.replace('\n', ' '), ...details);
   const content = (
     <>
       {leading}
@@ -24,7 +27,7 @@ export function Row({ leading, title, details = [], trailing, onPress }: Props) 
         </Text>
         {!!detail && <Text variant="caption">{detail}</Text>}
       </View>
-      {!!trailing && (
+      {!!trailing && !isTight && (
         <Text variant="caption" color="ink" className="text-right" style={{ fontWeight: 900 }}>
           {trailing}
         </Text>

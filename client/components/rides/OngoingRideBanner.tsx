@@ -23,10 +23,10 @@ function Banner() {
     >
       <Icon name={status === 'recording' ? 'radio-button-on' : 'pause-circle'} size={26} color="brand" />
       <View className="flex-1">
-        <Text variant="label" color="faint">
+        <Text variant="label" color="faint" maxFontSizeMultiplier={1.3}>
           {t(`record.${status}`)}
         </Text>
-        <Text variant="value" color="white">
+        <Text variant="value" color="white" maxFontSizeMultiplier={1.3}>
           {format.distance(distanceM)} · {elapsed}
         </Text>
       </View>

@@ -22,16 +22,18 @@ function GuidanceCapsule({ title }: { title: string }) {
   return (
     <View
       style={shadows.floating}
-      className="min-h-12 shrink justify-center rounded-3xl bg-white px-4 py-1.5"
+      className="min-h-12 shrink justify-center rounded-3xl bg-white px-3.5 py-1.5"
     >
-      <Text variant="label" numberOfLines={1}>
+      <Text variant="label" maxFontSizeMultiplier={1.2} numberOfLines={1}>
         {title}
       </Text>
       {guidance && (
-        <Text variant="value">{t('follow.toGo', { distance: format.distance(guidance.leftM) })}</Text>
+        <Text variant="value" maxFontSizeMultiplier={1.2}>
+          {t('follow.toGo', { distance: format.distance(guidance.leftM) })}
+        </Text>
       )}
       {guidance?.isOff && (
-        <Text variant="strong" color="danger" role="alert">
+        <Text variant="strong" color="danger" role="alert" maxFontSizeMultiplier={1.2}>
           {t('follow.away', { distance: format.distance(guidance.awayM) })}
         </Text>
       )}

@@ -32,7 +32,14 @@ export function UrgentCard({ icon, title, body, remaining, children }: Props) {
               <View className="h-12 w-12 items-center justify-center rounded-full bg-brand">
                 <Icon name={icon} size={24} />
               </View>
-              <Text variant="title" color="white" role="heading" aria-live="assertive" className="flex-1">
+              <Text
+                variant="title"
+                color="white"
+                role="heading"
+                aria-live="assertive"
+                maxFontSizeMultiplier={1.2}
+                className="flex-1"
+              >
                 {title}
               </Text>
             </View>

@@ -55,7 +55,7 @@ export const rides = {
     noBackground: 'Recording may stop when the screen locks. Allow location all the time.',
     noGps: 'No precise GPS position. Find open sky, and check that precise location is allowed.',
     cannotStart: 'The phone would not start tracking. Check its location settings and try again.',
-    interrupted: 'Licol was closed during this ride. Resume it, or stop to save it.',
+    interrupted: 'This ride was interrupted. Resume it, or stop to save it.',
     storageFull: 'The phone’s storage is full. Recording goes on, but free some space before closing Licol.',
   },
   follow: { toGo: '{{distance}} to go', away: '{{distance}} off the route', left: 'You have left the route' },

@@ -12,14 +12,14 @@ export const rides: typeof english = {
     time: 'Durée',
     estimatedTime: 'Durée estimée',
     about: 'env. {{duration}}',
-    climb: 'Montée',
+    climb: 'Dénivelé',
   },
   feed: {
     greeting: 'En selle',
     headline: 'On part où aujourd’hui ?',
     record: 'Partir en balade',
     backToRide: 'Revenir à ma balade',
-    nearby: 'À proximité',
+    nearby: 'Proches',
     popular: 'Populaires',
     filters: 'Filtres',
     radius: 'Rayon autour de vous',
@@ -53,7 +53,7 @@ export const rides: typeof english = {
     noGps:
       'Pas de position GPS précise. Gagnez un endroit dégagé et vérifiez que la position exacte est autorisée.',
     cannotStart: 'Le téléphone n’a pas lancé le suivi. Vérifiez ses réglages de localisation et réessayez.',
-    interrupted: 'Licol a été fermé pendant cette balade. Reprenez-la, ou arrêtez-la pour l’enregistrer.',
+    interrupted: 'Cette balade a été interrompue. Reprenez-la, ou arrêtez-la pour l’enregistrer.',
     storageFull:
       'Le stockage du téléphone est plein. Le suivi continue, mais libérez de la place avant de fermer Licol.',
   },

@@ -1,7 +1,7 @@
 import type { Place } from '@licol/domain/places/place';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconTile, Notice, Text } from '../../../components/kit';
+import { Button, IconButton, IconTile, Notice, Text } from '../../../components/kit';
 import { FloatingBack, MapCanvas, MapMarker, MapWithSheet } from '../../../components/map';
 import { CATEGORY_ICONS } from '../../../components/map/looks';
 import { Row } from '../../../components/map/Row';
@@ -10,6 +10,7 @@ import { usePhoneLink } from '../../../hooks/care/usePractitioners';
 import { useAddPractitioner } from '../../../hooks/map/useAddPractitioner';
 import { useDirections } from '../../../hooks/map/useDirections';
 import { useLabels } from '../../../hooks/map/useLabels';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { useMemberAction } from '../../../hooks/useMemberAction';
 import { dotted } from '../../../utils/dotted';
 
@@ -19,10 +20,12 @@ export function PlaceDetailScreen({ place }: { place: Place }) {
   const phoneLink = usePhoneLink();
   const directions = useDirections();
   const asMember = useMemberAction();
+  const isTight = useLargeText();
   const add = useAddPractitioner(place);
   const { category, categories, address, town, phone, equine } = place;
   const kinds = dotted(...categories.map((each) => t(`unnamed.${each}`)));
   const evidence = equine ? 'equine' : 'general';
+  const goThere = { icon: 'navigate', label: t('directions'), onPress: () => directions(place) } as const;
 
   return (
     <MapWithSheet
@@ -36,14 +39,8 @@ export function PlaceDetailScreen({ place }: { place: Place }) {
       footer={
         <>
           <Notice message={add.error} />
-          <View className="flex-row gap-2">
-            <Button
-              small
-              variant="quiet"
-              icon="navigate"
-              label={t('directions')}
-              onPress={() => directions(place)}
-            />
+          <View className="flex-row items-center gap-2">
+            {isTight ? <IconButton {...goThere} /> : <Button small variant="quiet" {...goThere} />}
             <Button
               small
               className="flex-1"

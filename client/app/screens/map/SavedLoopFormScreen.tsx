@@ -1,6 +1,7 @@
 import { savedLoopSchema } from '@licol/domain/map/savedLoop';
 import { useTranslation } from 'react-i18next';
-import { Button, FormScreen, FormText } from '../../../components/kit';
+import { Button, FormScreen, FormText, Notice } from '../../../components/kit';
+import { useAction } from '../../../hooks/useAction';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFeedback } from '../../../hooks/useFeedback';
@@ -13,7 +14,7 @@ export function SavedLoopFormScreen({ loopId }: { loopId: string }) {
   const { t } = useTranslation('map');
   const navigation = useAppNavigation();
   const { records } = useStores();
-  const { done, failed } = useFeedback();
+  const { done } = useFeedback();
   const saved = useRecord('savedLoops', loopId);
   const form = useAppForm({
     schema,
@@ -22,20 +23,16 @@ export function SavedLoopFormScreen({ loopId }: { loopId: string }) {
     onSubmit: (values) => records.update('savedLoops', loopId, values).then(navigation.goBack),
   });
 
-  async function remove() {
+  const remove = useAction(async () => {
     done(t('loop.deleted'), await records.saveUndoable((batch) => batch.remove('savedLoops', loopId)));
     navigation.pop(2);
-  }
+  });
 
   return (
     <FormScreen title={t('loop.edit')} form={form}>
       <FormText control={form.control} name="name" label={t('saved.name')} />
-      <Button
-        variant="destructive"
-        icon="trash-outline"
-        label={t('loop.delete')}
-        onPress={() => remove().catch(failed)}
-      />
+      <Notice message={remove.error} />
+      <Button variant="destructive" icon="trash-outline" label={t('loop.delete')} onPress={remove.run} />
     </FormScreen>
   );
 }

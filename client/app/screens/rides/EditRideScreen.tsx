@@ -38,7 +38,7 @@ function EditRideForm({ ride }: { ride: Ride }) {
     <FormScreen title={t('form.editTitle')} form={form}>
       <RideFields control={form.control} />
       <Notice message={remove.error} />
-      <Button small variant="destructive" label={t('form.delete')} onPress={remove.run} />
+      <Button variant="destructive" icon="trash-outline" label={t('form.delete')} onPress={remove.run} />
     </FormScreen>
   );
 }

@@ -41,17 +41,9 @@ function RideDetail({ ride }: { ride: Ride }) {
       )}
       top={<RideTopBar ride={ride} isOwn={isOwn} />}
       header={
-        <View className="gap-1.5">
-          <Text variant="title" role="heading">
-            {title}
-          </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <RideBadge ride={ride} isOwn={isOwn} />
-            <Text variant="caption" className="shrink">
-              {dotted(byline, ride.licence)}
-            </Text>
-          </View>
-        </View>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.2}>
+          {title}
+        </Text>
       }
       footer={
         <>
@@ -68,6 +60,12 @@ function RideDetail({ ride }: { ride: Ride }) {
         </>
       }
     >
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <RideBadge ride={ride} isOwn={isOwn} />
+        <Text variant="caption" className="shrink">
+          {dotted(byline, ride.licence)}
+        </Text>
+      </View>
       <View className="flex-row flex-wrap justify-between gap-3 rounded-3xl bg-hairline px-4 py-3">
         <Figure label={t('figures.distance')} value={distance} />
         <Figure

@@ -74,8 +74,8 @@ export function SaveRideScreen() {
       <RideFields control={form.control} />
       <Notice message={discard.error} />
       <Button
-        small
         variant="destructive"
+        icon="trash-outline"
         label={t('discard.confirm')}
         onPress={() => discard.run('unwanted')}
       />
