@@ -1,5 +1,6 @@
 import * as ExpoLocation from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { defineTrackingTask, location } from '../../client/device/phone/location';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -7,6 +8,7 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(() => Promise.reject(new Error('Current location is unavailable'))),
   hasStartedLocationUpdatesAsync: jest.fn(async () => false),
   getBackgroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
@@ -63,4 +65,12 @@ test('a watch that is stopped before the phone has begun it is still removed', a
   );
   location.watch(jest.fn())();
   expect(await removed).toBe(true);
+});
+
+test('a single position uses the GPS on Android, and none found is no error', async () => {
+  const { High, Balanced } = ExpoLocation.Accuracy;
+  expect(await location.current()).toBeNull();
+  expect(ExpoLocation.getCurrentPositionAsync).toHaveBeenCalledWith({
+    accuracy: Platform.OS === 'android' ? High : Balanced,
+  });
 });

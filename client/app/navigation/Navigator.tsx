@@ -86,7 +86,8 @@ export function Navigator() {
       <View {...touchWatch} aria-hidden={isAsking || isCovered} className="flex-1">
         <Stack.Navigator
           initialRouteName={accountId ? 'Home' : 'Welcome'}
-          screenOptions={{ headerShown: false }}
+          // From iOS 26 a swipe anywhere goes back, which would compete with dragging a map.
+          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         >
           <Stack.Screen name="Home" component={HomeTabs} />
           {SCREENS.map(([name, { screen: Content }]) => (

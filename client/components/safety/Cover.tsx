@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -17,6 +18,7 @@ export function Cover({
 
   return (
     <View role="alertdialog" aria-modal aria-label={label} className={`absolute inset-0 ${className}`}>
+      <StatusBar style="light" />
       {children}
     </View>
   );

@@ -2,10 +2,13 @@ import { SECOND } from '@licol/domain/common/time';
 import { withTimeout } from 'es-toolkit/promise';
 import * as ExpoLocation from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { createListeners } from '../../utils/listeners';
 import type { Fix, Location } from '../location';
 
 const TASK = 'ride-tracking';
+// Below High, Android leaves the GPS off and finds nothing where there is no signal. iOS would only be slower.
+const ONE_FIX = { accuracy: ExpoLocation.Accuracy[Platform.OS === 'android' ? 'High' : 'Balanced'] };
 const listeners = createListeners<Fix[]>();
 
 const toFix = ({ coords, timestamp }: ExpoLocation.LocationObject): Fix => ({
@@ -45,7 +48,7 @@ export const location: Location = {
   requestPermission: async (scope) => (await PERMISSIONS[scope].request()).status,
   isOn: () => ExpoLocation.hasServicesEnabledAsync(),
   current: () =>
-    withTimeout(() => ExpoLocation.getCurrentPositionAsync(), 15 * SECOND).then(toFix, () => null),
+    withTimeout(() => ExpoLocation.getCurrentPositionAsync(ONE_FIX), 15 * SECOND).then(toFix, () => null),
   watch(listener) {
     const watching = ExpoLocation.watchPositionAsync(
       // Android would otherwise ask to switch location on each time the map came into view.
