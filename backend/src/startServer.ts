@@ -11,7 +11,7 @@ import type { PushSender } from './live/pushSender';
 import { createSessions } from './models/sessions';
 import type { Clock, CoreServices, Services } from './services';
 import { startMapWorkers } from './tiles/mapWorkers';
-import { startCleaning } from './utils/cleanUp';
+import { startCleaning } from './cleanUp';
 import { createLogger } from './utils/logger';
 import { createMailer } from './utils/mailer';
 

@@ -1,7 +1,7 @@
 import { maxBy, uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Position } from '../common/geo';
-import type { Path } from './path';
+import { UNNAMED_PATHS, type Path } from './path';
 import type { Chain, Piece } from './pathNetwork';
 import { ACCESS_VALUES, TERRAINS, type PathKind, type WayFacts } from './way';
 
@@ -21,6 +21,7 @@ export function describePath(chain: Chain): Path {
   const pieces = chain.map(({ piece }) => piece);
   const longest = maxBy(pieces, ({ lengthM }) => lengthM)!;
   const wayIds = pieces.map(({ id }) => id);
+  const kind = lengthsBy(pieces, 'kind')[0]![0] as PathKind;
   const surfaces = lengthsBy(pieces, 'surface');
   const terrain = worst(pieces, 'terrain', TERRAINS);
   const stretches = chain.map(({ piece, reversed }, index) =>
@@ -33,8 +34,11 @@ export function describePath(chain: Chain): Path {
   return {
     sourceId: `way/${Math.min(...wayIds)}`,
     category: 'paths',
-    name: longest.facts.name,
-    kind: lengthsBy(pieces, 'kind')[0]![0] as PathKind,
+    name: longest.facts.name ?? UNNAMED_PATHS[kind],
+    unnamed: longest.facts.name === null,
+    address: null,
+    phone: null,
+    kind,
     geometry: { type: 'LineString', coordinates: ([] as Position[]).concat(...stretches) },
     lengthM: Math.round(sumBy(pieces, ({ lengthM }) => lengthM)),
     wayIds,
@@ -51,6 +55,7 @@ export function describePath(chain: Chain): Path {
       ({ kind, name, ref }) => `${kind} ${name} ${ref}`,
     ),
     dataDate: longest.dataDate,
+    fetchedAt: longest.fetchedAt,
     sample: longest.sample,
   };
 }

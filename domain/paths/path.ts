@@ -1,9 +1,21 @@
 import { nearestOnLine, toRadians, type LatLng, type Position } from '../common/geo';
 import type { Page } from '../common/page';
+import type { Place } from '../places/place';
 import type { Obstacle, PathKind, Surface, WayFacts, WayKind } from './way';
 
+export const UNNAMED_PATHS: Record<PathKind, string> = {
+  track: 'Track',
+  path: 'Path',
+  bridleway: 'Bridleway',
+  footway: 'Footpath',
+  pedestrian: 'Pedestrian street',
+  cycleway: 'Cycle path',
+  steps: 'Steps',
+};
+
 /** Ways joined end to end. Its kind, surface and reason are those of most of its length; its terrain is the worst. */
-export interface Path extends WayFacts {
+export interface Path
+  extends Omit<WayFacts, 'name'>, Pick<Place, 'name' | 'unnamed' | 'address' | 'phone' | 'fetchedAt'> {
   /** `way/` and its lowest way id: the same from wherever it is asked for. */
   sourceId: string;
   category: 'paths';

@@ -14,6 +14,7 @@ export interface Piece {
   lengthM: number;
   obstacles: (Obstacle & LatLng)[];
   dataDate: string | null;
+  fetchedAt: string;
   sample: boolean;
 }
 

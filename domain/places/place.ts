@@ -12,12 +12,25 @@ export const PLACE_CATEGORIES = [
 ] as const;
 export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
 
+export const UNNAMED_PLACES: Record<PlaceCategory, string> = {
+  vet: 'Veterinary practice',
+  osteopath: 'Equine osteopath',
+  farrier: 'Farrier',
+  dentist: 'Equine dentist',
+  boarding: 'Boarding yard',
+  stable: 'Riding centre',
+  instructor: 'Riding school',
+  store: 'Tack shop',
+};
+
 export interface Place extends LatLng {
   sourceId: string;
   /** The one that was asked for, among its `categories`. */
   category: PlaceCategory;
   categories: PlaceCategory[];
-  name: string | null;
+  name: string;
+  /** The source gives no name, so `name` says in English what it is. */
+  unnamed: boolean;
   address: string | null;
   /** The source's own, or else the nearest town. */
   town: string | null;

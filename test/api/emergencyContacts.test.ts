@@ -63,6 +63,9 @@ test('only accepting an invitation links an account, and only once', async () =>
 
 test.each(['rider', 'friend'])('the %s can undo a link, and a stranger cannot', async (who) => {
   const pair = await riderWithContact(server);
+  expect((await pair.rider.get('/api/emergency-contacts')).body.items).toMatchObject([
+    { userId: pair.rider.user.id, linkedUserId: pair.friend.user.id },
+  ]);
   const route = `/api/contact-links/${pair.contact.id}`;
   expect((await (await server.signUp()).delete(route)).status).toBe(404);
   expect((await pair[who].delete(route)).status).toBe(204);

@@ -4,7 +4,7 @@ import { MAX_MEDIA_BYTES } from '@licol/domain/common/media';
 import { DAY } from '@licol/domain/common/time';
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
-import { cleanUp } from '../../backend/src/utils/cleanUp';
+import { cleanUp } from '../../backend/src/cleanUp';
 import { mediaFolder } from '../../backend/src/utils/mediaFiles';
 import { startTestServer } from '../support/server';
 import { sidewaysPhoto } from '../support/sidewaysPhoto';

@@ -44,7 +44,9 @@ describe('a path', () => {
       {
         sourceId: 'way/11',
         category: 'paths',
-        name: null,
+        name: 'Track',
+        unnamed: true,
+        fetchedAt: expect.stringMatching(/Z$/),
         kind: 'track',
         wayIds: [11, 13, 12],
         geometry: { type: 'LineString', coordinates: { length: 4 } },

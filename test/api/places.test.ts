@@ -44,9 +44,17 @@ const importList = (text: string) => importFile(db, write('list.csv', text));
 describe('the data folder', () => {
   test('is served from the start, by true distance, with its credit', async () => {
     expect((await page()).items).toEqual([
-      expect.objectContaining({ sourceId: 'b', name: null, town: 'Vaucœur', equine: false, distanceM: 834 }),
+      expect.objectContaining({
+        sourceId: 'b',
+        name: 'Veterinary practice, Vaucœur',
+        unnamed: true,
+        town: 'Vaucœur',
+        equine: false,
+        distanceM: 834,
+      }),
       {
         sourceId: 'a',
+        unnamed: false,
         category: 'vet',
         categories: ['vet'],
         name: 'Clinique équine du Val',
@@ -180,7 +188,7 @@ describe('places of an extract', () => {
     expect(await ids({ ...here, category: 'stable' })).toEqual(['node/2']);
     const { revision } = await get('map-data');
     await removeSource(db, 'list.csv');
-    expect(await places(here)).toMatchObject([{ name: null, source: 'Sample map' }]);
+    expect(await places(here)).toMatchObject([{ unnamed: true, source: 'Sample map' }]);
     expect((await get('map-data')).revision).not.toBe(revision);
   });
 

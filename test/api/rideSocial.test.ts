@@ -127,5 +127,5 @@ test('a trail file under a new name gives no double, and no ride that the operat
   }
   const [removed, kept] = await importAs('trails.geojson');
   await removeAnyRide(server.services.db, removed);
-  expect(await importAs('copy.geojson')).toEqual([kept]);
+  expect(await importAs('copy.json')).toEqual([kept]);
 });

@@ -9,7 +9,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { afterAll, expect, test } from 'vitest';
 import { importFile } from '../../backend/src/importer/importFile';
-import { worldTowns } from '../../backend/src/utils/worldTowns';
+import { worldTowns } from '../../backend/src/places/worldTowns';
 import { outsideData } from '../support/outsideData';
 import { startTestServer } from '../support/server';
 

@@ -6,10 +6,15 @@ import { importFile, loaderOf } from './importFile';
 
 export const isFolder = (name: string) => statSync(name, { throwIfNoEntry: false })?.isDirectory() ?? false;
 
-/** Looks in its subfolders too, but not at hidden files. */
+/** Looks in its subfolders too, but not at hidden files, nor at .json ones, which could hold anything. */
 export const dataFilesIn = (folder: string) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' })
-    .filter((name) => loaderOf(name) && !name.split(path.sep).some((part) => part.startsWith('.')))
+    .filter(
+      (name) =>
+        loaderOf(name) &&
+        !/\.json$/i.test(name) &&
+        !name.split(path.sep).some((part) => part.startsWith('.')),
+    )
     .sort()
     .map((name) => path.join(folder, name));
 

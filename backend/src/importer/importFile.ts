@@ -7,7 +7,7 @@ import { SetupError } from '../config/settings';
 import { replaceCatalogue } from '../models/catalogue';
 import { listDatasets, type Dataset } from '../models/datasets';
 import { replacePlaces } from '../models/placeRecords';
-import { fillInTowns } from '../utils/nearestTown';
+import { fillInTowns } from '../places/nearestTown';
 import { readCatalogueFile } from './catalogue';
 import { creditOf } from './credits';
 import { importSource, type Counts } from './importSource';
@@ -35,6 +35,7 @@ const LOADERS: Record<string, typeof loadOsmFile> = {
   '.csv': loadPlaceList,
   '.gpx': loadRides,
   '.geojson': loadRides,
+  '.json': loadRides,
 };
 
 export const loaderOf = (file: string) =>

@@ -1,9 +1,10 @@
-import type { Place } from '@licol/domain/places/place';
+import { UNNAMED_PLACES, type Place } from '@licol/domain/places/place';
 import { searchKey } from '@licol/domain/places/search';
 import type { Queryable } from '../config/db';
 import { createCopier } from './copy';
 
-export type PlaceRecord = Omit<Place, 'category' | 'source' | 'sample' | 'fetchedAt'> & {
+export type PlaceRecord = Omit<Place, 'category' | 'name' | 'unnamed' | 'source' | 'sample' | 'fetchedAt'> & {
+  name: string | null;
   absorbed?: boolean;
 };
 
@@ -14,7 +15,9 @@ const MERGE_TOUCHED = `
   INSERT INTO places
   SELECT "sourceId", category, equine, unit_vector(lat, lng), CASE WHEN category = categories[1] THEN search_key END,
     (SELECT row_to_json(listing)::text FROM (
-      SELECT "sourceId", category, categories, name, lat, lng, address, town, phone, equine, source, sample, "fetchedAt"
+      SELECT "sourceId", category, categories, lat, lng, address, town, phone, equine, source, sample, "fetchedAt",
+        coalesce(name, concat_ws(', ', $$${JSON.stringify(UNNAMED_PLACES)}$$::jsonb ->> category, town)) AS name,
+        name IS NULL AS unnamed
     ) listing)
   FROM (
     SELECT source_id AS "sourceId", array_agg(DISTINCT category ORDER BY category DESC) AS categories,

@@ -14,6 +14,7 @@ export interface Way {
 
 export interface DatedWay extends Way {
   dataDate: string | null;
+  fetchedAt: string;
   sample: boolean;
 }
 
@@ -54,7 +55,8 @@ export const waysIn = (db: Queryable, box: WorldBox) =>
 export const pathWaysIn = (db: Queryable, boxes: WorldBox[], except: WorldBox | null) =>
   readWays<DatedWay>(
     db,
-    `, data_date AS "dataDate", revision IN (SELECT revision FROM datasets WHERE sample) AS sample
+    `, data_date AS "dataDate", revision IN (SELECT revision FROM datasets WHERE sample) AS sample,
+       (SELECT imported_at FROM datasets WHERE datasets.revision = ways.revision) AS "fetchedAt"
      FROM unnest($1::text[]::box[]) wanted, LATERAL (SELECT * FROM ways WHERE bounds && wanted OFFSET 0) ways
      WHERE is_path AND (bounds && $2::box) IS NOT TRUE`,
     [boxes.map(boxText), except && boxText(except)],

@@ -16,10 +16,10 @@ const JUNCTION_RADIUS_M = 1;
 const MAX_WAYS_BEYOND = 100;
 const SHORTEST_UNNAMED_M = 40;
 
-function toPiece({ id, facts, line: shape, obstacles, dataDate, sample }: DatedWay): Piece {
+function toPiece({ id, facts, line: shape, obstacles, dataDate, fetchedAt, sample }: DatedWay): Piece {
   const line = positionsOf(shape);
   const located = obstacles.map(({ vertex, ...obstacle }) => ({ ...obstacle, ...toLatLng(line[vertex]!) }));
-  return { id, facts, line, lengthM: lineLengthM(line), obstacles: located, dataDate, sample };
+  return { id, facts, line, lengthM: lineLengthM(line), obstacles: located, dataDate, fetchedAt, sample };
 }
 
 const endsOf = ({ line }: Piece) => [line[0]!, line.at(-1)!];
@@ -29,7 +29,7 @@ function isInside(position: Position, { minX, minY, maxX, maxY }: WorldBox): boo
   return x > minX && x < maxX && y > minY && y < maxY;
 }
 
-const isWorthListing = (path: Path) => path.name !== null || path.lengthM >= SHORTEST_UNNAMED_M;
+const isWorthListing = (path: Path) => !path.unnamed || path.lengthM >= SHORTEST_UNNAMED_M;
 
 /** Returns a function that gives the whole paths within a distance, and remembers what it has read. */
 function createExplorer(db: Queryable, query: PathsQuery) {

@@ -4,8 +4,8 @@ import { LOCALITY_KINDS, matchesSearch, searchKey, type SearchResult } from '@li
 import { maxBy, once, sortBy, uniqWith } from 'es-toolkit';
 import type { Queryable } from '../config/db';
 import { localitiesNamed, placesNamed } from '../models/nameSearch';
-import { townFinder } from '../utils/nearestTown';
-import { worldTowns } from '../utils/worldTowns';
+import { townFinder } from './nearestTown';
+import { worldTowns } from './worldTowns';
 
 const MIDDLE_OF_FRANCE = { lat: 46.6, lng: 2.4 };
 const USUAL_POPULATION = { city: 100_000, town: 5000, village: 400, hamlet: 20, place: 100 };

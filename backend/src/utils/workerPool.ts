@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { bilingual } from '@licol/domain/common/language';
 import { clamp } from 'es-toolkit';
 import { Piscina } from 'piscina';
-import { HttpError } from '../utils/httpError';
+import { HttpError } from './httpError';
 
 const MAX_THREADS = 4;
 const IDLE_MS = 15 * 60_000;

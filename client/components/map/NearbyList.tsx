@@ -16,7 +16,7 @@ function FeatureRow({ feature, onPress }: { feature: Feature; onPress(): void })
   const labels = useLabels();
   const row = { onPress, trailing: t('away', { distance: format.distance(feature.distanceM) }) };
   if (feature.category === 'paths') {
-    const { name, horseAccess, noWayThrough, lengthM } = feature;
+    const { unnamed, horseAccess, noWayThrough, lengthM } = feature;
     return (
       <Row
         {...row}
@@ -25,7 +25,7 @@ function FeatureRow({ feature, onPress }: { feature: Feature; onPress(): void })
         details={[
           t(`access.${horseAccess}`),
           noWayThrough && horseAccess !== 'forbidden' && t('path.noWayThrough'),
-          name && format.distance(lengthM),
+          !unnamed && format.distance(lengthM),
         ]}
       />
     );
@@ -39,8 +39,8 @@ function FeatureRow({ feature, onPress }: { feature: Feature; onPress(): void })
       title={labels.place(feature)}
       details={[
         isEquineVet && t('place.equine'),
-        feature.category === 'instructor' && feature.name && t('unnamed.instructor'),
-        (feature.name || where !== feature.town) && where,
+        feature.category === 'instructor' && !feature.unnamed && t('unnamed.instructor'),
+        (!feature.unnamed || where !== feature.town) && where,
       ]}
     />
   );

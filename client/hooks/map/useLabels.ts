@@ -27,8 +27,10 @@ export function useLabels() {
     loop: ({ mode, loop }: NamedLoop) =>
       dotted(format.distance(loop.distanceM), format.duration(loop.durationS), t(`modes.${mode}`)),
     path: (path: NearbyPath) =>
-      path.name ?? `${pathKind(path)}, ${format.distance(path.lengthM)}, ${t(`compass.${path.direction}`)}`,
-    place: ({ name, category, town }: Place) =>
-      name ?? [t(`unnamed.${category}`), town].filter(Boolean).join(', '),
+      path.unnamed
+        ? `${pathKind(path)}, ${format.distance(path.lengthM)}, ${t(`compass.${path.direction}`)}`
+        : path.name,
+    place: ({ name, unnamed, category, town }: Place) =>
+      unnamed ? [t(`unnamed.${category}`), town].filter(Boolean).join(', ') : name,
   };
 }

@@ -1,3 +1,6 @@
+import { UNNAMED_PATHS } from '@licol/domain/paths/path';
+import { UNNAMED_PLACES } from '@licol/domain/places/place';
+
 export const map = {
   osmCredit: '© OpenStreetMap contributors',
   noMap: 'This build has no Google Maps key, which Android needs to draw a map. Everything else works.',
@@ -43,16 +46,7 @@ export const map = {
     instructor: 'Riding schools',
     store: 'Tack shops',
   },
-  unnamed: {
-    vet: 'Veterinary practice',
-    osteopath: 'Equine osteopath',
-    farrier: 'Farrier',
-    dentist: 'Equine dentist',
-    boarding: 'Boarding yard',
-    stable: 'Riding centre',
-    instructor: 'Riding school',
-    store: 'Tack shop',
-  },
+  unnamed: UNNAMED_PLACES,
   modes: { horse: 'On horseback', foot: 'On foot' },
   filters: { label: 'Filters', unpaved: 'Unpaved only', equine: 'Equine only' },
   location: {
@@ -128,15 +122,7 @@ export const map = {
       dismount: 'Dismount and lead your horse.',
     },
   },
-  kinds: {
-    track: 'Track',
-    path: 'Path',
-    bridleway: 'Bridleway',
-    footway: 'Footpath',
-    pedestrian: 'Pedestrian street',
-    cycleway: 'Cycle path',
-    steps: 'Steps',
-  },
+  kinds: UNNAMED_PATHS,
   withSurface: {
     paved: 'Paved {{lower}}',
     gravel: 'Gravel {{lower}}',

@@ -22,7 +22,7 @@ export interface NearbyPage extends Page<Feature> {
 function asResult(found: Place | SearchResult): Omit<SearchResult, 'distanceM'> {
   if ('id' in found) return found;
   const { sourceId: id, name, town: area, lat, lng } = found;
-  return { id, kind: 'place', name: name ?? '', area, country: null, lat, lng, place: found };
+  return { id, kind: 'place', name, area, country: null, lat, lng, place: found };
 }
 
 export type Atlas = ReturnType<typeof createAtlas>;

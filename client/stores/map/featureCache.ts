@@ -19,7 +19,7 @@ function toRow(item: Cached) {
   const [category, id] = 'sourceId' in item ? [item.category, item.sourceId] : ['town', item.id];
   const isPath = 'geometry' in item;
   const { minX, minY, maxX, maxY } = boxOf(isPath ? item.geometry.coordinates : [toPosition(item)]);
-  const key = !isPath && item.name ? ` ${searchKey(item.name)}` : null;
+  const key = isPath || ('unnamed' in item && item.unnamed) ? null : ` ${searchKey(item.name)}`;
   return [category, id, minX, minY, maxX, maxY, key, item];
 }
 

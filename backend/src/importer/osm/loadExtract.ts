@@ -7,7 +7,7 @@ import { replaceCatalogue } from '../../models/catalogue';
 import type { Dataset } from '../../models/datasets';
 import { createExtractTables, importedLines } from '../../models/extractTables';
 import { replacePlaces } from '../../models/placeRecords';
-import { fillInTowns, type NamedPoint } from '../../utils/nearestTown';
+import { fillInTowns, type NamedPoint } from '../../places/nearestTown';
 import { positionAt, positionsOf } from '../../utils/shapes';
 import { isWholeRoute, routeOfRelation } from '../catalogue/osmRoutes';
 import type { Counts } from '../importSource';

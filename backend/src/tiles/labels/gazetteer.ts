@@ -1,7 +1,7 @@
 import { worldX, worldY, type WorldBox } from '@licol/domain/common/mercator';
 import { groupBy, once, sumBy } from 'es-toolkit';
 import Flatbush from 'flatbush';
-import { worldTowns, type WorldTown } from '../../utils/worldTowns';
+import { worldTowns, type WorldTown } from '../../places/worldTowns';
 
 /** Leaves out scattered islands, whose middle is open sea. */
 const MIN_COUNTRY_POPULATION = 500_000;

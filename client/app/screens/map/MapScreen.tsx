@@ -25,8 +25,8 @@ export function MapScreen() {
 
   const panelTitle = (
     <SheetTitle
-      title={path ? (path.name ?? labels.pathKind(path)) : t('legend.title')}
-      detail={path?.name ? labels.pathKind(path) : undefined}
+      title={path ? (path.unnamed ? labels.pathKind(path) : path.name) : t('legend.title')}
+      detail={path && !path.unnamed ? labels.pathKind(path) : undefined}
     >
       {path && (
         <IconButton variant="dark" icon="navigate" label={t('directions')} onPress={() => directions(path)} />

@@ -2,12 +2,12 @@ import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { id } from '@licol/domain/common/fields';
 import { DAY, HOUR, MINUTE } from '@licol/domain/common/time';
-import { deleteExpiredRows, deleteUnusedMedia } from '../models/cleanUp';
-import { listMedia } from '../models/media';
-import { cutWithdrawnRides } from '../models/rideShapes';
-import { findUser } from '../models/users';
-import type { CoreServices } from '../services';
-import { mediaRoot } from './mediaFiles';
+import { deleteExpiredRows, deleteUnusedMedia } from './models/cleanUp';
+import { listMedia } from './models/media';
+import { cutWithdrawnRides } from './models/rideShapes';
+import { findUser } from './models/users';
+import type { CoreServices } from './services';
+import { mediaRoot } from './utils/mediaFiles';
 
 async function deleteStrayFiles({ db, clock, settings }: CoreServices) {
   const root = mediaRoot(settings.STORAGE_DIR);
