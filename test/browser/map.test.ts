@@ -160,6 +160,7 @@ test('acceptance 11: the Vet chip lists vets by distance, and one becomes a prac
 test('far from the data, the map says so, and an empty chip offers a wider radius', async () => {
   const phone = await openMap({ position: { lat: SAMPLE_YARD.lat + 0.7, lng: SAMPLE_YARD.lng } });
   await expect(phone.text('No path data here')).toBeVisible();
+  await expect(phone.text('No detailed map here')).toBeVisible();
   await phone.radio('Vet').click();
   await expect(phone.button('Add your own practitioner')).toBeVisible();
   await phone.inspect('map-empty-chip');
@@ -235,7 +236,7 @@ test('a guest finds a loop, signs up to save it, exports it and starts it', asyn
   await phone.inspect('saved-loop-form');
   await phone.button('Save').click();
   await phone.button('Export as GPX').click();
-  await expect.poll(() => lastHandedOver(phone, 'file')).toBe('tour-des-etangs.gpx');
+  await expect.poll(() => lastHandedOver(phone, 'file')).toBe('Tour des étangs.gpx');
   await phone.button('Start this ride').click();
   await expect(phone.button('Start this ride')).toBeHidden();
   await expect(phone.text('Tour des étangs')).toBeVisible();

@@ -44,7 +44,7 @@ test('a ride recorded offline, through a killed app, reaches the public feed wit
   expect(others).toEqual([]);
 });
 
-test('recording needs location, and a ride of 50 m is offered for discarding', async () => {
+test('recording needs location and outlasts a double tap, and a ride of 50 m is offered for discarding', async () => {
   const rider = await server.signUp();
   const phone = await openPhone(server, { as: rider, permissions: { location: 'denied' } });
   await phone.goTo('RecordRide');
@@ -53,8 +53,10 @@ test('recording needs location, and a ride of 50 m is offered for discarding', a
   await phone.set({ inFront: false, permissions });
   await phone.set({ inFront: true });
 
+  // With the clock held still, the first Pause is the second half of a double tap on Start.
+  await phone.page.clock.setFixedTime(Date.now());
   await phone.button('Start').click();
-  await expect(phone.button('Pause')).toBeVisible();
+  await phone.button('Pause').click();
   await phone.control('replay', { route: 50 });
   await phone.button('Pause').click();
   await expect(phone.button('Resume')).toBeVisible();

@@ -119,6 +119,8 @@ test('acceptance 9: at the deadline the linked contact gets a push with the view
   const phone = await startRide(rider, { os: 'ios' });
   await phone.toggle('Fall detection').click();
   await expect(phone.text('Watching for a fall')).toBeVisible();
+  await phone.button('Stop').click();
+  await expect(phone.text('Too short to save'), 'a dialog for the alarm to cover').toBeVisible();
   await phone.control('simulateFall');
   await expect(phone.button('Send now')).toBeVisible();
   await phone.inspect('fall-countdown');

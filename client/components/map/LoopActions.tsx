@@ -1,5 +1,4 @@
 import { toLatLng } from '@licol/domain/common/geo';
-import { fold } from '@licol/domain/common/text';
 import type { NamedLoop } from '@licol/domain/map/savedLoop';
 import { GPX_TYPE, writeGpx } from '@licol/domain/rides/writeGpx';
 import type { ReactNode } from 'react';
@@ -26,7 +25,7 @@ export function LoopActions({
   const exportGpx = () =>
     sharing
       .shareFile({
-        name: `${fold(title).replaceAll(' ', '-') || 'licol'}.gpx`,
+        name: `${title}.gpx`,
         mimeType: GPX_TYPE,
         content: writeGpx({ title, segments: [line.map(toLatLng)] }),
       })

@@ -37,6 +37,7 @@ export function NearbyMap({
   const [draggedIn, setDraggedIn] = useState<string>();
 
   const wasMoved = draggedIn === stage.scene;
+  const isReading = stage.hasPanel || stage.level[0] === 'full';
 
   const pathsIn = useMemo(
     () => linePicker(features.filter((feature) => feature.category === 'paths')),
@@ -75,7 +76,7 @@ export function NearbyMap({
     >
       {viewport && <PathLines paths={paths} scale={lineScaleAt(wholeZoom(viewport.zoom))} />}
       {stage.path && <ChosenPath key={stage.path.sourceId} path={stage.path} />}
-      <MovingRider isFollowed={isOnRider && !wasMoved && !stage.hasPanel} />
+      <MovingRider isFollowed={isOnRider && !wasMoved && !isReading} />
       {origin && !isOnRider && !origin.savedPlace && (
         <MapMarker small at={origin} icon="location" label={origin.name ?? t('thisArea')} />
       )}

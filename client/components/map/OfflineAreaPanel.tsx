@@ -21,7 +21,7 @@ export function OfflineAreaPanel({ place }: { place: SavedPlace }) {
       label: t('area.remove'),
       destructive: true,
     };
-    if (step !== 'remove' || (await confirm(question))) await steps[step]();
+    if (step !== 'remove' || (await confirm({ ...question, icon: 'trash' }))) await steps[step]();
   });
   const button = (step: keyof typeof steps, label: string) => (
     <Button small variant="quiet" className="grow" label={label} onPress={() => action.run(step)} />

@@ -51,10 +51,14 @@ export function useLivePosition(follows: boolean) {
   const [fix, setFix] = useState<LatLng>();
 
   useFocusEffect(
-    useCallback(
-      () => (permission === 'granted' ? location.watch(setFix) : undefined),
-      [location, permission],
-    ),
+    useCallback(() => {
+      if (permission !== 'granted') return;
+      const stop = location.watch(setFix);
+      return () => {
+        stop();
+        setFix(undefined);
+      };
+    }, [location, permission]),
   );
   useEffect(() => {
     if (follows && fix)

@@ -46,7 +46,7 @@ export function SavedPlaceFormScreen({ placeId }: { placeId?: string }) {
       body: t('saved.deleteBody'),
       label: t('common:delete'),
     };
-    if (!(await confirm({ ...question, destructive: true }))) return;
+    if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return;
     await savedPlaces.remove(id);
     navigation.goBack();
   }
