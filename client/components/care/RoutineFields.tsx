@@ -64,7 +64,7 @@ export function RoutineFields({ control, horseId, index }: Props) {
         />
       )}
       {(active.value || intervalState.invalid) && (
-        <View className="flex-row flex-wrap items-start gap-2">
+        <View className="flex-row flex-wrap items-center gap-2">
           <FormText
             hideLabel
             icon="repeat"

@@ -11,6 +11,8 @@ import { useToday } from '../useNow';
 import { useRecords } from '../useRecords';
 
 const NAMES_LISTED = 3;
+/** A longer list would be cut short, and so hide a horse. */
+const LONGEST_LIST = 45;
 const DAYS_COUNTED = 60;
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
@@ -41,7 +43,9 @@ export function useCareWords() {
     },
     horses(ids: readonly string[]) {
       const names = byName(horses.filter(({ id }) => ids.includes(id))).map(({ name }) => name);
-      return names.length > NAMES_LISTED ? t('horseCount', { count: names.length }) : names.join(', ');
+      const list = names.join(', ');
+      const fits = names.length <= NAMES_LISTED && list.length <= LONGEST_LIST;
+      return fits ? list : t('horseCount', { count: names.length });
     },
     due({ state, dueOn, booking }: Due) {
       if (booking) return t('due.booked', { day: date(dayOf(booking.scheduledAt, format.zone), 'short') });

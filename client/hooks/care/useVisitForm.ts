@@ -3,6 +3,7 @@ import { visitFormSchema } from '@licol/domain/care/forms';
 import { addToDay, dayOf, HOUR, localTime, momentAt, type Day } from '@licol/domain/common/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { eventsOfVisit } from '../../stores/care/markDone';
 import { saveVisit } from '../../stores/care/visits';
 import type { Batch } from '../../stores/sync/records';
 import { useDefaultLeadMinutes } from '../health/useReminders';
@@ -13,7 +14,6 @@ import { useFormat } from '../useFormat';
 import { useNow, useToday } from '../useNow';
 import { useStores } from '../useStores';
 import { useHorses } from './useHorses';
-import { useVisitEvents } from './useVisitEvents';
 
 const USUAL_TIME = '10:00';
 
@@ -60,9 +60,10 @@ export function useVisitForm(event: CareEvent | undefined, draft: VisitDraft) {
   const { done } = useFeedback();
   const { zone, toEdit } = useFormat();
   const newVisit = useNewVisit(draft);
-  const [events] = useState(
-    useVisitEvents(event).filter(({ id, status }) => status !== 'done' || id === event?.id),
-  );
+  const [events] = useState(() => {
+    if (!event) return [];
+    return event.status === 'done' ? [event] : eventsOfVisit(stores.records, event);
+  });
   const saved = event && {
     ...event,
     ...localTime(event.scheduledAt, zone),

@@ -11,7 +11,7 @@ import { VaccinationFields } from '../../../components/care/VaccinationFields';
 import { LeadTimesField } from '../../../components/health/LeadTimesField';
 import { FormChoice, FormDate, FormScreen, FormText, Screen, Segments } from '../../../components/kit';
 import { useCostFields } from '../../../hooks/care/useCostFields';
-import { useHorses } from '../../../hooks/care/useHorses';
+import { useHorseName, useHorses } from '../../../hooks/care/useHorses';
 import { useVisitForm, type VisitDraft } from '../../../hooks/care/useVisitForm';
 import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
@@ -32,9 +32,13 @@ function CareEventForm({ eventId, ...draft }: Props) {
   const [type, status, typedCost] = useWatch({ control, name: ['type', 'status', 'cost'] });
   const { field: horseIds, fieldState: horsesState } = useController({ control, name: 'horseIds' });
   const { field: leads } = useController({ control, name: 'leads' });
+  const offersHorses = horses.length > 1 && (!event || status === 'planned');
+  const onlyHorse = useHorseName(
+    !offersHorses && horseIds.value.length === 1 ? horseIds.value[0] : undefined,
+  );
 
   return (
-    <FormScreen title={t(event ? 'event.edit' : 'actions.addCare')} form={form}>
+    <FormScreen title={t(event ? 'event.edit' : 'actions.addCare')} subtitle={onlyHorse} form={form}>
       {!event && (
         <Segments
           options={NEW_STATUSES.map((value) => ({ value, label: t(`event.as.${value}`) }))}
@@ -48,7 +52,7 @@ function CareEventForm({ eventId, ...draft }: Props) {
         label={t('event.type')}
         options={CARE_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))}
       />
-      {horses.length > 1 && (!event || status === 'planned') && (
+      {offersHorses && (
         <HorsesField
           label={t('event.horses')}
           value={horseIds.value}
