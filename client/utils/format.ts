@@ -12,7 +12,7 @@ const DAY_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DayStyle = keyof typeof DAY_STYLES;
+type DayStyle = keyof typeof DAY_STYLES;
 export type Format = ReturnType<typeof createFormat>;
 
 const byValue = { getCacheKey: (settings: unknown) => JSON.stringify(settings) };

@@ -70,6 +70,9 @@ export const timeOfDay = z.iso.time({
   ...unlessBlank(bilingual('Enter a time such as 08:00.', 'Saisissez une heure comme 08:00.')),
 });
 
+export const outOfRange = (min: number, max: number) =>
+  bilingual(`Enter a value from ${min} to ${max}.`, `Saisissez une valeur entre ${min} et ${max}.`);
+
 /** A number, or one typed with a point or a decimal comma. */
 export const decimal = (min: number, max: number) =>
   z.preprocess(
@@ -77,7 +80,9 @@ export const decimal = (min: number, max: number) =>
       typeof value === 'string' && !isBlank(value)
         ? Number(value.replace(/\s/g, '').replace(',', '.'))
         : value,
-    z.number(unlessBlank(BAD_NUMBER)).pipe(z.number().min(min).max(max)),
+    z
+      .number(unlessBlank(BAD_NUMBER))
+      .pipe(z.number().min(min, outOfRange(min, max)).max(max, outOfRange(min, max))),
   );
 
 export const whole = (min: number, max: number) =>

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { decimal, id, instant, optional, text } from '../common/fields';
-import { bilingual } from '../common/language';
+import { decimal, id, instant, optional, outOfRange, text } from '../common/fields';
 
 export const MEASUREMENT_KINDS = ['weight', 'temperature', 'egg_count'] as const;
 export type MeasurementKind = (typeof MEASUREMENT_KINDS)[number];
@@ -29,14 +28,7 @@ const sideOf = (value: number, [low, high]: Range) => (value < low ? 'below' : v
 
 export function checkMeasurement({ kind, value }: Reading) {
   const { possible } = SCALES[kind];
-  if (!sideOf(value, possible)) return undefined;
-  const [low, high] = possible;
-  return {
-    value: bilingual(
-      `Enter a value from ${low} to ${high}.`,
-      `Saisissez une valeur entre ${low} et ${high}.`,
-    ),
-  };
+  return sideOf(value, possible) ? { value: outOfRange(...possible) } : undefined;
 }
 
 export function outsideUsual({ kind, value }: Reading) {

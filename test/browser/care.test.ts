@@ -108,7 +108,7 @@ test('slips are forgiven: a double tap, the wrong tab and the wrong horse', asyn
   const yard: any = sampleYard({ horses: 2 });
   for (const type of ['vet', 'osteopath'])
     yard.careEvents.push({ horseId: yard.horses[0].id, type, scheduledAt: '2027-03-01T10:00:00Z' });
-  const { phone } = await openYard(yard, { language: 'fr' });
+  const { phone } = await openYard(yard, { language: 'fr', height: 560 });
   const unconfirmed = phone.button(/lun. 1er mars/);
   await expect(unconfirmed).toHaveCount(2);
   // A stopped clock makes it a double tap on the slowest machine.
@@ -118,11 +118,13 @@ test('slips are forgiven: a double tap, the wrong tab and the wrong horse', asyn
   await phone.button(/^Fait/).first().click();
 
   await phone.button('Ajouter un soin').click();
+  await phone.field('Coût').fill('85,5');
+  await phone.button('Enregistrer').click();
+  await expect(phone.text('Ce champ est obligatoire.')).toBeInViewport();
   await phone.radio('Dentiste').click();
   await phone.checkbox('Nougat').click();
-  await phone.field('Coût').fill('85,5');
-  await phone.tab('Déjà fait').dispatchEvent('click');
-  await phone.tab('À venir').dispatchEvent('click');
+  await phone.tab('Déjà fait').click();
+  await phone.tab('À venir').click();
   await phone.button('Enregistrer').click();
   await expect(unconfirmed).toHaveCount(1);
   await phone.button('Dentiste Nougat Demain, 10:00').click();

@@ -97,6 +97,15 @@ test('when the phone’s storage fails, the save fails and nothing shows or is s
   expect((await rider.get('/api/horses')).body.items).toHaveLength(1);
 });
 
+test('undoing a new record also drops the edits made to it since', async () => {
+  const app = await startHeadlessApp(server, { as: await server.signUp() });
+  const { records } = app.stores;
+  const undo = await records.saveUndoable((batch) => batch.create('horses', HORSE));
+  await records.update('horses', records.list('horses')[0].id, { name: 'Nougat' });
+  await undo();
+  expect([records.list('horses'), jobsOf(app)]).toEqual([[], []]);
+});
+
 test('after a 401, the next account sees nothing of the last, whose edits go out when it returns', async () => {
   const [first, second] = await Promise.all([server.signUp(), server.signUp()]);
   const app = await startHeadlessApp(server, { as: first, online: false });

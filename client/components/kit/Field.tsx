@@ -1,7 +1,8 @@
 import { inLanguage } from '@licol/domain/common/language';
-import type { ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RevealContext } from '../../context/RevealContext';
 import { languageOf } from '../../utils/i18n';
 import { Text } from './Text';
 
@@ -29,8 +30,14 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }) {
   const { i18n } = useTranslation();
+  const view = useRef<View>(null);
+  const reveal = use(RevealContext);
+  useEffect(() => {
+    if (error) reveal?.(view.current!);
+  }, [error, reveal]);
+
   return (
-    <View className={`gap-2 ${className}`}>
+    <View ref={view} className={`gap-2 ${className}`}>
       {!hideLabel && (
         <Text variant="label" className="px-1">
           {label}

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Column } from './Column';
 import { EmptyState } from './EmptyState';
 import { HeaderBar, type HeaderProps } from './HeaderBar';
 import { Notice } from './Notice';
+import { ScrollingPage } from './ScrollingPage';
 
 interface Props extends HeaderProps {
   /** Stays above the home bar and the keyboard. */
@@ -25,11 +26,7 @@ export function Screen({ footer, scroll = true, white, children, ...header }: Pr
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
         <HeaderBar {...header} />
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <Column className="gap-4 pt-4" style={{ paddingBottom: 24 + (footer ? 0 : bottom) }}>
-              {children}
-            </Column>
-          </ScrollView>
+          <ScrollingPage paddingBottom={24 + (footer ? 0 : bottom)}>{children}</ScrollingPage>
         ) : (
           <View className="flex-1">{children}</View>
         )}

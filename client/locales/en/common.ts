@@ -1,5 +1,4 @@
 export const common = {
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose',

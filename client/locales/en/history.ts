@@ -150,11 +150,6 @@ export const history = {
   },
   print: {
     printedOn: 'As of {{day}}',
-    age_one: '{{count}} year old',
-    age_other: '{{count}} years old',
-    born: 'Born',
-    height: 'Height',
-    allergies: 'Allergies',
   },
   columns: {
     batch: 'Batch',

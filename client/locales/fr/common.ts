@@ -1,7 +1,6 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
-  add: 'Ajouter',
   back: 'Retour',
   cancel: 'Annuler',
   choose: 'Choisir',

@@ -157,11 +157,6 @@ export const history: typeof english = {
   },
   print: {
     printedOn: 'Édité le {{day}}',
-    age_one: '{{count}} an',
-    age_other: '{{count}} ans',
-    born: 'Naissance',
-    height: 'Taille',
-    allergies: 'Allergies',
   },
   columns: {
     batch: 'Lot',

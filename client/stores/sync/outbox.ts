@@ -165,10 +165,10 @@ export async function createOutbox({ database, system }: Devices, ownerKey: stri
     syncRecords: lanes.records.wake,
     /** Runs in the records lane once it has sent all it can, so a pull never crosses an edit's answer. */
     afterRecords: afterRecords.add,
-    /** Takes held jobs back. False when their time is up. */
-    async withdraw(ids: string[]) {
+    /** Takes held jobs back, with the later ones that rest on them. False when their time is up. */
+    async withdraw(ids: string[], dependentIds: string[]) {
       if (!ids.every((id) => held.has(id))) return false;
-      await drop(ids);
+      await drop([...ids, ...dependentIds]);
       void wake();
       return true;
     },

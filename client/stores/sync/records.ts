@@ -169,9 +169,22 @@ export async function createRecords(
     save,
     /** Like `save`, but holds the edits back for a moment and returns the function that undoes them. */
     async saveUndoable(describe: (batch: Batch) => unknown) {
-      const jobIds = await queue.add(collect(describe).edits, { holdMs: UNDO_WINDOW });
+      const { edits } = collect(describe);
+      const newIds = new Set(
+        edits.filter(({ collection, id }) => !reads.get(collection, id)).map(({ id }) => id),
+      );
+      const jobIds = await queue.add(edits, { holdMs: UNDO_WINDOW });
       return async () => {
-        if (!(await outbox.withdraw(jobIds))) throw new InvalidInput(TOO_LATE);
+        const editsSince = queue
+          .pending()
+          .filter(({ payload }) => payload.action === 'update' && newIds.has(payload.id));
+        if (
+          !(await outbox.withdraw(
+            jobIds,
+            editsSince.map(({ id }) => id),
+          ))
+        )
+          throw new InvalidInput(TOO_LATE);
       };
     },
     create: <Name extends CollectionName>(name: Name, input: InputOf<Name>, id?: string) =>

@@ -17,7 +17,7 @@ export function horsePage(
   const [weight] = seriesOf(measurements, 'weight');
   const subtitle = dotted(
     t(`care:sexes.${horse.sex}`),
-    !!age && t('print.age', { count: age }),
+    age !== null && t('care:horse.years', { count: age }),
     horse.breed,
     horse.colour,
   );
@@ -25,18 +25,18 @@ export function horsePage(
     author,
     { label: t(`${kind}.title`), title: horse.name, subtitle, photo, footnote: t(`${kind}.footnote`) },
     facts([
-      [t('print.born'), horse.birthDate ? format.day(horse.birthDate) : horse.birthYear?.toString()],
+      [t('care:horse.born'), horse.birthDate ? format.day(horse.birthDate) : horse.birthYear?.toString()],
       [t('columns.microchip'), horse.microchipNumber],
       [t('columns.registry'), horse.registryId],
       [t('columns.ueln'), horse.ueln],
-      [t('print.height'), !!horse.heightCm && `${horse.heightCm}\u00a0cm`],
+      [t('care:horse.height'), !!horse.heightCm && `${horse.heightCm}\u00a0cm`],
       [
         author.measurement('weight'),
         weight && withDetail(author.reading(weight), format.date(weight.takenAt)),
       ],
     ]),
     horse.allergies &&
-      markup`<div class="alert"><p class="label">${t('print.allergies')}</p>${paragraph(horse.allergies)}</div>`,
+      markup`<div class="alert"><p class="label">${t('care:horse.allergies')}</p>${paragraph(horse.allergies)}</div>`,
     body,
   );
 }
