@@ -37,9 +37,12 @@ test('any amount that the app shows reads back exactly', () => {
   );
 });
 
-test('a number out of range names its limit, in either language', () => {
+test('a number out of range names its limits, in either language', () => {
   const [{ message }] = decimal(0, 90).safeParse('90,5').error.issues;
-  expect([inLanguage(message, 'en'), inLanguage(message, 'fr')]).toEqual(['At most 90.', '90 au plus.']);
+  expect([inLanguage(message, 'en'), inLanguage(message, 'fr')]).toEqual([
+    'Enter a value from 0 to 90.',
+    'Saisissez une valeur entre 0 et 90.',
+  ]);
 });
 
 test('an instant needs its time zone', () => {

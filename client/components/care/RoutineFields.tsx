@@ -64,7 +64,7 @@ export function RoutineFields({ control, horseId, index }: Props) {
         />
       )}
       {(active.value || intervalState.invalid) && (
-        <View className="flex-row flex-wrap items-center gap-2">
+        <View className="flex-row flex-wrap items-start gap-2">
           <FormText
             hideLabel
             icon="repeat"
@@ -79,6 +79,7 @@ export function RoutineFields({ control, horseId, index }: Props) {
             control={control}
             name={`${path}.unit`}
             label={t('routines.unit')}
+            className="pt-1"
             options={INTERVAL_UNITS.map((value) => ({ value, label: t(`routines.${value}`) }))}
           />
         </View>
