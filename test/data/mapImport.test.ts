@@ -141,5 +141,7 @@ test('a killed import leaves the old data, and the next one works', async () => 
   expect((await ended)[2]).toEqual([null, 'SIGKILL']);
   expect(await pathsAround(VADUZ)).toEqual(before);
   await importFile(db, outsideData('starter', 'liechtenstein.osm.pbf'));
-  expect(await pathsAround(VADUZ)).toEqual(before);
+  expect(await pathsAround(VADUZ)).toEqual(
+    before.map((each) => ({ ...each, fetchedAt: expect.any(String) })),
+  );
 });
