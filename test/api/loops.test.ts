@@ -138,10 +138,10 @@ test('open country gives three different, round loops that keep off the road', a
 });
 
 test.each([
-  ['lat=91&lng=2&distance=5000', { lat: 'At most 90.' }],
-  ['lat=46&lng=-181&distance=5000', { lng: 'At least -180.' }],
-  ['lat=46&lng=2&distance=1999', { distance: 'At least 2000.' }],
-  ['lat=46&lng=2&distance=40001', { distance: 'At most 40000.' }],
+  ['lat=91&lng=2&distance=5000', { lat: 'Enter a value from -90 to 90.' }],
+  ['lat=46&lng=-181&distance=5000', { lng: 'Enter a value from -180 to 180.' }],
+  ['lat=46&lng=2&distance=1999', { distance: 'Enter a value from 2000 to 40000.' }],
+  ['lat=46&lng=2&distance=40001', { distance: 'Enter a value from 2000 to 40000.' }],
   ['lat=46&lng=2&distance=far', { distance: 'Enter a number.' }],
   ['lat=46&lng=2', { distance: 'This is required.' }],
   ['lat=46&lng=2&distance=5000&mode=bike', { mode: 'Choose one of: horse, foot.' }],

@@ -128,7 +128,7 @@ describe('a list of places', () => {
   });
 
   test.each([
-    ['x,vet,X,95,3,,\n', 'line 3, lat: At most 90.'],
+    ['x,vet,X,95,3,,\n', 'line 3, lat: Enter a value from -90 to 90.'],
     ['x,vet,X,60,,,\n', 'line 3, lng: This is required.'],
     ['x,bakery,X,60,3,,\n', 'line 3, category: Choose one of'],
     ['x,vet,X\0,60,3,,\n', 'line 3, name:'],

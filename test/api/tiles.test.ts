@@ -170,9 +170,9 @@ test('the disk cache keeps to its size, drops what was read least lately, and co
 });
 
 test.each([
-  ['18/0/0', { z: 'At most 17.' }],
-  ['-1/0/0', { z: 'At least 0.' }],
-  ['3/8/0', { x: 'At most 7.' }],
+  ['18/0/0', { z: 'Enter a value from 0 to 17.' }],
+  ['-1/0/0', { z: 'Enter a value from 0 to 17.' }],
+  ['3/8/0', { x: 'Enter a value from 0 to 7.' }],
   ['3/0/1.5', { y: 'Enter a whole number.' }],
   ['3/0/..%2F..%2Fmedia', { y: 'Enter a number.' }],
 ])('/tiles/%s.png is refused, with the limit', async (tile, fields) => {
