@@ -28,7 +28,14 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => {
       ...(config.plugins ?? []),
       ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 160, backgroundColor: colors.brand }],
       ['expo-asset', { assets: ['./assets/notification_icon.png'] }],
-      ['expo-build-properties', { android: { extraMavenRepos: [notifeeLibraries] } }],
+      [
+        'expo-build-properties',
+        {
+          android: { extraMavenRepos: [notifeeLibraries] },
+          // Built with Xcode 27, an app without scenes is stopped at launch.
+          ios: { enableSceneSupport: true },
+        },
+      ],
       ['react-native-maps', { androidGoogleMapsApiKey }],
     ],
   };

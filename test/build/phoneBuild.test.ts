@@ -66,6 +66,7 @@ test('prebuild asks for what the app uses, and not for the microphone or Face ID
   );
 
   const plist = await read('ios/Licol/Info.plist');
+  expect(plist).toContain('UIApplicationSceneManifest');
   // A locked iPhone goes on recording, and can sound the fall alarm.
   for (const mode of ['location', 'audio']) expect(plist).toContain(`<string>${mode}</string>`);
   expect(plist).not.toMatch(/NSMicrophoneUsageDescription|NSFaceIDUsageDescription|Allow \$\(PRODUCT_NAME\)/);
