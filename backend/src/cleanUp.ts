@@ -6,7 +6,7 @@ import { deleteExpiredRows, deleteUnusedMedia } from './models/cleanUp';
 import { listMedia } from './models/media';
 import { cutWithdrawnRides } from './models/rideShapes';
 import { findUser } from './models/users';
-import type { CoreServices } from './services';
+import type { CoreServices } from './coreServices';
 import { mediaRoot } from './utils/mediaFiles';
 
 async function deleteStrayFiles({ db, clock, settings }: CoreServices) {

@@ -1,26 +1,6 @@
-import type { Logger } from 'pino';
-import type { Db } from './config/db';
-import type { Settings } from './config/settings';
 import type { Live } from './live/live';
-import type { Sessions } from './models/sessions';
 import type { MapWorkers } from './tiles/mapWorkers';
-import type { Mailer } from './utils/mailer';
-
-export interface Clock {
-  now(): number;
-}
-
-export interface CoreServices {
-  settings: Settings;
-  /** Where people reach this server, without a final slash. */
-  publicUrl: string;
-  db: Db;
-  clock: Clock;
-  log: Logger;
-  sessions: Sessions;
-  /** Null when the operator has set no SMTP server. */
-  mailer: Mailer | null;
-}
+import type { CoreServices } from './coreServices';
 
 export interface Services extends CoreServices {
   live: Live;

@@ -1,45 +1,17 @@
 import type { Session } from '@licol/domain/account/account';
 import { MINUTE } from '@licol/domain/common/time';
 import type { QueryClient } from '@tanstack/react-query';
-import type { AxiosInstance } from 'axios';
-import type { i18n as I18n } from 'i18next';
-import type { StoreApi } from 'zustand/vanilla';
-import type { Devices } from '../device/devices';
 import { createApi } from '../utils/api';
 import { createListeners } from '../utils/listeners';
-import { createSavedValues, type SavedValues } from './savedValues';
+import { createSavedValues } from './savedValues';
 import { createMedia, type Media } from './sync/media';
-import { createOutbox, type Outbox } from './sync/outbox';
+import { createOutbox } from './sync/outbox';
 import { createProfile, type Profile } from './sync/profile';
 import { createQueries } from './sync/queries';
 import { createRecords, type Records } from './sync/records';
+import type { AppBase, AccountBase } from './accountBase';
 
 const PULL_EVERY = MINUTE;
-
-/** What is the same whoever is signed in. */
-export interface AppBase {
-  devices: Devices;
-  serverUrl: string;
-  i18n: I18n;
-  connection: StoreApi<{ online: boolean }>;
-}
-
-export interface AccountBase extends AppBase {
-  /** Null for a guest. */
-  accountId: string | null;
-  token: string | null;
-  /** What goes in a table's `account_id`: the account's id, or "guest". */
-  ownerKey: string;
-  /** Where this account's files go. */
-  folder: string;
-  api: AxiosInstance;
-  saved: SavedValues;
-  outbox: Outbox;
-  /** Called when the app comes to the front or the signal comes back. */
-  onWake(listener: () => unknown): () => void;
-  /** Called when this account leaves: at sign-out, after a 401, or when a guest signs in. */
-  onStop(listener: () => unknown): void;
-}
 
 /** What every feature's stores are built from. Each account gets its own, so nothing needs resetting. */
 export interface Core extends AccountBase {

@@ -1,7 +1,7 @@
 import { importSource, removeSource } from '../../backend/src/importer/importSource';
 import type { Extract } from '../../backend/src/importer/osm/extract';
 import { loadExtract } from '../../backend/src/importer/osm/loadExtract';
-import type { CoreServices } from '../../backend/src/services';
+import type { CoreServices } from '../../backend/src/coreServices';
 import { drawGround } from './countryside/ground';
 import { createSheet } from './countryside/sheet';
 import { drawVillages } from './countryside/villages';

@@ -16,7 +16,7 @@ export const DISEASES = ['influenza', 'ehv', 'tetanus', 'rabies', 'west_nile', '
 export type CareType = (typeof CARE_TYPES)[number];
 export type Disease = (typeof DISEASES)[number];
 
-export const leadMinutes = whole(0, 366 * 24 * 60);
+const leadMinutes = whole(0, 366 * 24 * 60);
 
 export const careEventSchema = z.object({
   horseId: id,

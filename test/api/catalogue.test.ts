@@ -1,6 +1,7 @@
 import { toPosition } from '@licol/domain/common/geo';
 import { describe, expect, test } from 'vitest';
-import { readCatalogueFile, routeOfRelation } from '../../backend/src/importer/catalogue';
+import { readCatalogueFile } from '../../backend/src/importer/catalogue';
+import { routeOfRelation } from '../../backend/src/importer/catalogue/osmRoutes';
 import { pathFrom, YARD } from '../support/rides';
 
 const positions = (...corners: number[][]) => pathFrom(YARD, ...corners).map(toPosition);

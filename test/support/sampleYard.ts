@@ -72,7 +72,7 @@ export function sampleYard({ horses: horseCount = 3, events: eventCount = 0 } = 
 }
 
 /** Puts records straight into an account, far faster than a request for each. */
-export function storeRecords(db, ownerId: string, recordsByCollection: Record<string, any[]>) {
+function storeRecords(db, ownerId: string, recordsByCollection: Record<string, any[]>) {
   return writeAsOwner(db, ownerId, async (write) => {
     for (const [name, records] of Object.entries(recordsByCollection) as any) {
       await saveRecords(

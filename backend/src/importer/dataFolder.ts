@@ -1,7 +1,7 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { SetupError } from '../config/settings';
-import type { CoreServices } from '../services';
+import type { CoreServices } from '../coreServices';
 import { importFile, loaderOf } from './importFile';
 
 export const isFolder = (name: string) => statSync(name, { throwIfNoEntry: false })?.isDirectory() ?? false;

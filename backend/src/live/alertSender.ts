@@ -1,7 +1,7 @@
 import { outcomeOf } from '@licol/domain/safety/fallAlert';
 import { attachSession, claimDueAlerts, settleAlert, type StoredAlert } from '../models/fallAlerts';
 import { findActiveSession, findSession, openSession } from '../models/liveSessions';
-import type { CoreServices } from '../services';
+import type { CoreServices } from '../coreServices';
 import { found } from '../utils/httpError';
 import type { TellContacts } from './notices';
 import type { Relay } from './relay';

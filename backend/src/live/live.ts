@@ -2,7 +2,7 @@ import type { Server } from 'node:http';
 import { SECOND } from '@licol/domain/common/time';
 import { endSessions, expireSessions } from '../models/liveSessions';
 import { forgetOldAlerts } from '../models/safetyUpkeep';
-import type { CoreServices } from '../services';
+import type { CoreServices } from '../coreServices';
 import { createAlertSender } from './alertSender';
 import { contactTeller, type TellContacts } from './notices';
 import { createPushSender, type PushSender } from './pushSender';

@@ -5,7 +5,7 @@ import type { ContactDelivery, Delivery, NoticeKind, Push } from '@licol/domain/
 import { linkedContactsOf } from '../models/contactLinks';
 import { fileNotice, recordDelivery } from '../models/safetyNotices';
 import { findUser } from '../models/users';
-import type { CoreServices } from '../services';
+import type { CoreServices } from '../coreServices';
 import { found } from '../utils/httpError';
 import type { PushSender } from './pushSender';
 import type { Wording } from './wording';

@@ -1,7 +1,7 @@
 import { SECOND } from '@licol/domain/common/time';
 import type { Push } from '@licol/domain/safety/notice';
 import { findUser } from '../models/users';
-import type { CoreServices } from '../services';
+import type { CoreServices } from '../coreServices';
 import { roomOfUser, type LiveServer } from './sockets';
 
 const ACKNOWLEDGE_WITHIN = 5 * SECOND;

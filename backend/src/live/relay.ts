@@ -8,7 +8,7 @@ import {
 } from '@licol/domain/safety/live';
 import { findViewedAlert } from '../models/fallAlerts';
 import { findViewedSession, storePositions, trailOf } from '../models/liveSessions';
-import type { CoreServices } from '../services';
+import type { CoreServices } from '../coreServices';
 import { createBatcher } from './batcher';
 import type { LiveServer, RelayedPosition } from './sockets';
 

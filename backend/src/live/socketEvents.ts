@@ -1,7 +1,7 @@
 import { liveToken, positionEventSchema, type PositionAnswer } from '@licol/domain/safety/live';
 import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 import { findSession } from '../models/liveSessions';
-import type { CoreServices } from '../services';
+import type { CoreServices } from '../coreServices';
 import type { Relay } from './relay';
 import type { LiveServer, LiveSocket } from './sockets';
 

@@ -4,7 +4,7 @@ import type { EventsFromServer, EventsToServer, LiveSession } from '@licol/domai
 import { Server, type Socket } from 'socket.io';
 import { endedSignIns } from '../models/safetyUpkeep';
 import { openSharedRooms } from '../models/sharedRooms';
-import type { CoreServices } from '../services';
+import type { CoreServices } from '../coreServices';
 import { hashToken } from '../utils/tokens';
 
 const MAX_EVENT_BYTES = 4096;

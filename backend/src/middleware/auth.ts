@@ -3,7 +3,7 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { Sessions } from '../models/sessions';
 import { HttpError } from '../utils/httpError';
 
-export const signInNeeded = () =>
+const signInNeeded = () =>
   new HttpError(401, 'unauthorized', bilingual('Sign in to continue.', 'Connectez-vous pour continuer.'));
 
 export const bearerToken = (request: Request) =>

@@ -1,7 +1,7 @@
 import type { Language } from '@licol/domain/common/language';
 import { MINUTE, toInstant } from '@licol/domain/common/time';
 import { row, rows } from '../config/db';
-import type { CoreServices } from '../services';
+import type { CoreServices } from '../coreServices';
 import { hashToken, randomToken } from '../utils/tokens';
 
 interface Details {

@@ -1,5 +1,5 @@
 import type { LoopQuery } from '@licol/domain/loops/loop';
-import type { CoreServices } from '../services';
+import type { CoreServices } from '../coreServices';
 import { createTileSource } from './tileSource';
 import { createWorkerPool } from '../utils/workerPool';
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Tile } from '@licol/domain/common/mercator';
 import { LRUCache } from 'lru-cache';
 import { regionBoxes, type RegionBox } from '../models/mapFeatures';
-import type { CoreServices } from '../services';
+import type { CoreServices } from '../coreServices';
 import { overlaps, pointsPerMetre, tileBox } from './frame';
 import { POINT_LABEL_REACH } from './labels/placement';
 import { STYLE_VERSION } from './style';

@@ -7,7 +7,7 @@ import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { HorsesScreen } from '../screens/care/HorsesScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { RidesScreen } from '../screens/rides/RidesScreen';
-import type { TabParams } from './routes';
+import type { TabParams } from './params';
 import { ScreenFrame } from './ScreenFrame';
 
 const Tabs = createBottomTabNavigator<TabParams>();

@@ -6,16 +6,7 @@ import { RefusedChangesScreen } from '../screens/account/RefusedChangesScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { YourDataScreen } from '../screens/account/YourDataScreen';
 import type { ScreenTable } from './screenTable';
-
-export type AccountParams = {
-  Welcome: undefined;
-  ForgotPassword: { email: string };
-  EditProfile: undefined;
-  ChangePassword: undefined;
-  YourData: undefined;
-  DeleteAccount: undefined;
-  RefusedChanges: undefined;
-};
+import type { AccountParams } from './params';
 
 export const accountScreens: ScreenTable<AccountParams> = {
   Welcome: { screen: WelcomeScreen },

@@ -1,6 +1,3 @@
-import type { RoutineKind } from '@licol/domain/care/routine';
-import type { PractitionerDraft } from '../../hooks/care/usePractitionerForm';
-import type { VisitDraft } from '../../hooks/care/useVisitForm';
 import { AgendaScreen } from '../screens/care/AgendaScreen';
 import { ArchivedHorsesScreen } from '../screens/care/ArchivedHorsesScreen';
 import { CareEventFormScreen } from '../screens/care/CareEventFormScreen';
@@ -13,20 +10,7 @@ import { PractitionersScreen } from '../screens/care/PractitionersScreen';
 import { RoutinesScreen } from '../screens/care/RoutinesScreen';
 import { VisitDoneScreen } from '../screens/care/VisitDoneScreen';
 import type { ScreenTable } from './screenTable';
-
-export type CareParams = {
-  Agenda: undefined;
-  ArchivedHorses: undefined;
-  CareEventForm: (VisitDraft & { eventId?: string }) | undefined;
-  CareEvent: { eventId: string };
-  HorseDetail: { horseId: string };
-  HorseForm: { horseId?: string } | undefined;
-  PractitionerForm: (PractitionerDraft & { practitionerId?: string }) | undefined;
-  Practitioner: { practitionerId: string };
-  Practitioners: undefined;
-  Routines: { horseId: string; kind?: RoutineKind };
-  VisitDone: { eventId: string };
-};
+import type { CareParams } from './params';
 
 export const careScreens: ScreenTable<CareParams> = {
   Agenda: { screen: AgendaScreen, link: 'agenda' },

@@ -6,16 +6,7 @@ import { TreatmentScreen } from '../screens/health/TreatmentScreen';
 import { TreatmentsScreen } from '../screens/health/TreatmentsScreen';
 import { VaccinationsScreen } from '../screens/health/VaccinationsScreen';
 import type { ScreenTable } from './screenTable';
-
-export type HealthParams = {
-  NotificationSettings: undefined;
-  Doses: { horseId?: string } | undefined;
-  Treatments: { horseId: string };
-  Treatment: { treatmentId: string };
-  TreatmentForm: { horseId: string; treatmentId?: string };
-  Vaccinations: { horseId: string };
-  CompetitionForm: { horseId: string };
-};
+import type { HealthParams } from './params';
 
 export const healthScreens: ScreenTable<HealthParams> = {
   NotificationSettings: { screen: NotificationSettingsScreen },

@@ -1,4 +1,3 @@
-import type { RouteToFollow } from '@licol/domain/rides/guidance';
 import { BlockedRidersScreen } from '../screens/rides/BlockedRidersScreen';
 import { EditRideScreen } from '../screens/rides/EditRideScreen';
 import { MyRidesScreen } from '../screens/rides/MyRidesScreen';
@@ -8,17 +7,7 @@ import { RideDetailScreen } from '../screens/rides/RideDetailScreen';
 import { RidePhotoScreen } from '../screens/rides/RidePhotoScreen';
 import { SaveRideScreen } from '../screens/rides/SaveRideScreen';
 import type { ScreenTable } from './screenTable';
-
-export type RideParams = {
-  RecordRide: { follow?: RouteToFollow } | undefined;
-  SaveRide: undefined;
-  MyRides: { horseId?: string } | undefined;
-  RideDetail: { rideId: string };
-  EditRide: { rideId: string };
-  RideComments: { rideId: string };
-  RidePhoto: { rideId: string; photoId: string };
-  BlockedRiders: undefined;
-};
+import type { RideParams } from './params';
 
 export const rideScreens: ScreenTable<RideParams> = {
   RecordRide: { screen: RecordRideScreen, link: 'record-ride' },

@@ -1,21 +1,10 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
-import { accountScreens, type AccountParams } from './accountScreens';
-import { careScreens, type CareParams } from './careScreens';
-import { healthScreens, type HealthParams } from './healthScreens';
-import { historyScreens, type HistoryParams } from './historyScreens';
-import { mapScreens, type MapParams } from './mapScreens';
-import { rideScreens, type RideParams } from './rideScreens';
-import { safetyScreens, type SafetyParams } from './safetyScreens';
-
-export type TabParams = { Horses: undefined; Rides: undefined; Map: undefined; Profile: undefined };
-
-export type RootParams = { Home: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
-  CareParams &
-  HealthParams &
-  HistoryParams &
-  MapParams &
-  RideParams &
-  SafetyParams;
+import { accountScreens } from './accountScreens';
+import { careScreens } from './careScreens';
+import { healthScreens } from './healthScreens';
+import { historyScreens } from './historyScreens';
+import { mapScreens } from './mapScreens';
+import { rideScreens } from './rideScreens';
+import { safetyScreens } from './safetyScreens';
 
 export const screens = {
   ...accountScreens,

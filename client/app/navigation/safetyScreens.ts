@@ -3,13 +3,7 @@ import { EmergencyContactsScreen } from '../screens/safety/EmergencyContactsScre
 import { InvitationScreen } from '../screens/safety/InvitationScreen';
 import { LiveShareScreen } from '../screens/safety/LiveShareScreen';
 import type { ScreenTable } from './screenTable';
-
-export type SafetyParams = {
-  EmergencyContacts: undefined;
-  EmergencyContactForm: { contactId?: string };
-  Invitation: { token: string };
-  LiveShare: undefined;
-};
+import type { SafetyParams } from './params';
 
 export const safetyScreens: ScreenTable<SafetyParams> = {
   EmergencyContacts: { screen: EmergencyContactsScreen },

@@ -1,15 +1,10 @@
 import { practitionerFormSchema } from '@licol/domain/care/forms';
-import type { Practitioner, Trade } from '@licol/domain/care/practitioner';
+import type { Practitioner } from '@licol/domain/care/practitioner';
 import { savePractitioner } from '../../stores/care/practitioners';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useStores } from '../useStores';
-
-export interface PractitionerDraft {
-  trade?: Trade;
-  /** The horse whose usual practitioner this will be. */
-  horseId?: string;
-}
+import type { PractitionerDraft } from '../../app/navigation/params';
 
 export function usePractitionerForm(
   practitioner: Practitioner | undefined,

@@ -1,6 +1,6 @@
-import { leadsOf, type CareEvent, type CareType, type Disease } from '@licol/domain/care/careEvent';
+import { leadsOf, type CareEvent } from '@licol/domain/care/careEvent';
 import { visitFormSchema } from '@licol/domain/care/forms';
-import { addToDay, dayOf, HOUR, localTime, momentAt, type Day } from '@licol/domain/common/time';
+import { addToDay, dayOf, HOUR, localTime, momentAt } from '@licol/domain/common/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventsOfVisit } from '../../stores/care/markDone';
@@ -14,19 +14,9 @@ import { useFormat } from '../useFormat';
 import { useNow, useToday } from '../useNow';
 import { useStores } from '../useStores';
 import { useHorses } from './useHorses';
+import type { VisitDraft } from '../../app/navigation/params';
 
 const USUAL_TIME = '10:00';
-
-/** What a new visit starts with. */
-export interface VisitDraft {
-  horseIds?: string[];
-  type?: CareType;
-  practitionerId?: string;
-  status?: 'planned' | 'done';
-  day?: Day;
-  time?: string;
-  diseases?: Disease[];
-}
 
 /** The drafted day and time, or the nearest that suit: a booking lies ahead, and done care behind. */
 function momentFor({ status, day, time = USUAL_TIME }: VisitDraft, now: number, zone: string) {

@@ -1,5 +1,5 @@
 import type { Statement } from '../../device/storage';
-import type { AccountBase } from '../core';
+import type { AccountBase } from '../accountBase';
 
 export async function erasePhoneCopy({ devices: { database, files }, ownerKey, folder }: AccountBase) {
   const tables = await database.read<{ name: string }>(

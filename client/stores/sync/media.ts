@@ -3,7 +3,7 @@ import { MAX_MEDIA_BYTES, mediaUrl } from '@licol/domain/common/media';
 import { InvalidInput } from '@licol/domain/common/validation';
 import type { PickedFile } from '../../device/pickers';
 import { TRANSFER_TIMEOUT } from '../../utils/api';
-import type { AccountBase } from '../core';
+import type { AccountBase } from '../accountBase';
 
 export interface Upload {
   mediaId: string;

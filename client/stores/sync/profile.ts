@@ -2,7 +2,7 @@ import { profileChangesSchema, type ProfileChanges, type User } from '@licol/dom
 import { parseInput } from '@licol/domain/common/validation';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
-import type { AccountBase } from '../core';
+import type { AccountBase } from '../accountBase';
 
 export type Profile = Awaited<ReturnType<typeof createProfile>>;
 

@@ -2,7 +2,7 @@ import { DAY, SECOND } from '@licol/domain/common/time';
 import { persistQueryClient, type PersistedClient } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
 import { debounce } from 'es-toolkit/function';
-import type { AccountBase } from '../core';
+import type { AccountBase } from '../accountBase';
 
 const KEPT_FOR = 21 * DAY;
 const MOST_SAVED = 80;

@@ -16,7 +16,7 @@ import { xor } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 import { ApiError, isRefusal, TRANSFER_TIMEOUT } from '../../utils/api';
 import { createListeners } from '../../utils/listeners';
-import type { AccountBase } from '../core';
+import type { AccountBase } from '../accountBase';
 import { loadConfirmedRecords, type ServerChanges } from './confirmedRecords';
 import type { Job } from './outbox';
 import { createRecordViews } from './recordViews';

@@ -2,8 +2,6 @@ import type { CatalogueRoute } from '../../models/catalogue';
 import { readGpx } from './readGpx';
 import { readTrails } from './readTrails';
 
-export { isWholeRoute, routeOfRelation } from './osmRoutes';
-
 /** Reads a .gpx or .geojson file. `skipped` says why each route that is left out could not be used. */
 export const readCatalogueFile = (
   fileName: string,

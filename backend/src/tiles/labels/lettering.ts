@@ -3,22 +3,8 @@ import { TILE_POINTS, type Tile, type WorldPoint } from '@licol/domain/common/me
 import { createCanvas, GlobalFonts, type SKRSContext2D } from '@napi-rs/canvas';
 import { memoize } from 'es-toolkit';
 import { atZoom } from '../style';
-import type { Label } from './placement';
+import type { Label, Lettering } from './label';
 import { FACES, HALO, type Typeface } from './typefaces';
-
-/** A name and the type it is set in. Sizes are in points. */
-export interface Lettering {
-  text: string;
-  type: Typeface;
-  size: number;
-  widthOf(text: string): number;
-}
-
-/** A straight run of text, by its centre. */
-export interface Phrase extends WorldPoint {
-  text: string;
-  angle: number;
-}
 
 /** From the middle of a line of text down to its baseline, in ems. */
 const BASELINE = 0.34;

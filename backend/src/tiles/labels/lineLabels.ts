@@ -3,8 +3,9 @@ import { range } from 'es-toolkit';
 import type { MapFeature } from '../../models/mapFeatures';
 import { lengthOf } from '../../utils/segments';
 import { overlaps, pointsPerUnit, tileBox, worldPoints } from '../frame';
-import { isDrawable, setInType, type Lettering, type Phrase } from './lettering';
-import { LINE_LABEL_REACH, type Label } from './placement';
+import type { Lettering, Phrase, Label } from './label';
+import { isDrawable, setInType } from './lettering';
+import { LINE_LABEL_REACH } from './placement';
 import { joinLines, Track } from './tracks';
 import { LINE_TYPE } from './typefaces';
 

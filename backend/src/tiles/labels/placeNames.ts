@@ -6,7 +6,8 @@ import { pointsPerMetre, tileBox, worldPoints } from '../frame';
 import { atZoom } from '../style';
 import { countries, largestTowns } from './gazetteer';
 import { isDrawable } from './lettering';
-import { POINT_LABEL_REACH, type Label } from './placement';
+import type { Label } from './label';
+import { POINT_LABEL_REACH } from './placement';
 import { pointLabel } from './pointLabel';
 import { COUNTRY_TYPE, POINT_TYPE } from './typefaces';
 

@@ -1,18 +1,6 @@
-import type { Tile, WorldBox, WorldPoint } from '@licol/domain/common/mercator';
+import type { Tile } from '@licol/domain/common/mercator';
 import { overlaps, tileBox, worldPoints } from '../frame';
-import type { Lettering, Phrase } from './lettering';
-
-/** Positions are in points from the corner of the whole map, so that every tile works out the very same label. */
-export interface Label extends WorldPoint {
-  lettering: Lettering;
-  phrases: Phrase[];
-  /** Drawn at the position, with the text above it. */
-  mark?: 'dot' | 'summit';
-  /** The lowest wins. */
-  rank: number;
-  /** The room it needs. */
-  boxes: WorldBox[];
-}
+import type { Label } from './label';
 
 /** No label's room reaches further from its position, in points. */
 export const LABEL_RADIUS = 84;

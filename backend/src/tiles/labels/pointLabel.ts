@@ -2,8 +2,9 @@ import type { WorldPoint } from '@licol/domain/common/mercator';
 import { minBy } from 'es-toolkit';
 import { worldPoints } from '../frame';
 import { atZoom } from '../style';
-import { setInType, type Lettering } from './lettering';
-import { LABEL_RADIUS, type Label } from './placement';
+import type { Lettering, Label } from './label';
+import { setInType } from './lettering';
+import { LABEL_RADIUS } from './placement';
 import type { Typeface } from './typefaces';
 
 const WRAP_AT_EMS = 7.5;

@@ -1,6 +1,5 @@
 import type { LatLng } from '@licol/domain/common/geo';
 import { lineAt } from '@licol/domain/map/linesInView';
-import type { LoopWish } from '@licol/domain/map/loopWish';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,13 +16,7 @@ import { SheetTitle } from '../../../components/map/SheetTitle';
 import { useLoops } from '../../../hooks/map/useLoops';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFormat } from '../../../hooks/useFormat';
-
-/** All in the route, so that a guest who signs in to save a loop comes back to it. */
-export interface LoopsParams {
-  start: LatLng & { name: string | null };
-  wish: LoopWish;
-  chosen?: number;
-}
+import type { LoopsParams } from '../../navigation/params';
 
 export function LoopsScreen({ start, wish, chosen = 0 }: LoopsParams) {
   const { t } = useTranslation('map');
