@@ -35,7 +35,14 @@ export const profileChangesSchema = z
     language: z.enum(LANGUAGES),
     currency: z.enum(CURRENCIES),
   })
-  .partial();
+  .partial()
+  .refine(({ homeLat, homeLng }) => typeof homeLat === typeof homeLng, {
+    path: ['homeLng'],
+    error: bilingual(
+      'Give the latitude and the longitude together.',
+      'Indiquez ensemble la latitude et la longitude.',
+    ),
+  });
 
 export type SignIn = z.output<typeof signInSchema>;
 export type SignUp = z.output<typeof signUpSchema>;

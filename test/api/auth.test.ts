@@ -75,6 +75,20 @@ describe('email accounts', () => {
   });
 });
 
+test('home is set and cleared as a whole position', async () => {
+  const rider = await server.signUp();
+  const statuses = [];
+  for (const home of [
+    { homeLat: 48 },
+    { homeLat: 48, homeLng: null },
+    { homeLat: 48, homeLng: 2 },
+    { homeLat: null, homeLng: null },
+  ]) {
+    statuses.push((await rider.patch('/api/me', home)).status);
+  }
+  expect(statuses).toEqual([422, 422, 200, 200]);
+});
+
 describe('passwords', () => {
   test('a change ends the other sessions', async () => {
     const rider = await server.signUp();
