@@ -20,6 +20,11 @@ export function createApp(services: Services): Express {
   app.use(logRequests(log));
   app.use(
     helmet({
+      // These serve Flash, Internet Explorer or pages with outside links, and would weigh on every answer.
+      xPermittedCrossDomainPolicies: false,
+      xDownloadOptions: false,
+      xXssProtection: false,
+      xDnsPrefetchControl: false,
       crossOriginResourcePolicy: { policy: 'cross-origin' },
       contentSecurityPolicy: {
         useDefaults: false,

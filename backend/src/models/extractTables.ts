@@ -75,12 +75,13 @@ export async function createExtractTables(
 
 /** The lines of those of these ways that the extract being imported holds, in the same order. */
 export async function importedLines(transaction: Queryable, wayIds: number[]): Promise<Shape[]> {
-  const found = await rows<{ geometry: Buffer | null }>(
+  const [found] = await rows<{ geometry: Buffer | null }>(
     transaction,
-    'SELECT (SELECT geometry FROM unsorted_ways WHERE way_id = id) FROM unnest($1::bigint[]) id',
+    `SELECT string_agg((SELECT geometry FROM unsorted_ways WHERE way_id = id), '' ORDER BY position) AS geometry
+     FROM unnest($1::bigint[]) WITH ORDINALITY AS wanted (id, position)`,
     [wayIds],
   );
-  return found.flatMap(({ geometry }) => (geometry ? decodeShapes(geometry) : []));
+  return found?.geometry ? decodeShapes(found.geometry) : [];
 }
 
 /**
