@@ -48,7 +48,8 @@ function Surface(props: MapSurfaceProps) {
     sizes.observe(element);
     return () => {
       sizes.disconnect();
-      created.remove();
+      // Leaflet can lose track of a redraw that it has asked for, which throws if the map is gone by then.
+      requestAnimationFrame(() => created.remove());
     };
   }, []);
 
