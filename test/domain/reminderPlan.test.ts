@@ -138,6 +138,17 @@ describe('routines', () => {
   });
 });
 
+test('when one horse of a visit is changed to other care, Done on its reminder concerns that horse alone', () => {
+  const booked = { visitId: 'visit', scheduledAt: '2027-03-12T09:00:00.000Z', reminderMinutes: 60 };
+  const events = [event(booked), event({ ...booked, id: 'other', horseId: 'ulysse', type: 'vet' })];
+  const yard: any = { horses: HORSES, events, routines: [], profiles: [], treatments: [] };
+  const { find } = openTasks(yard, Date.parse('2027-03-10'), PARIS);
+  const concerned = plan(yard, '2027-03-10').map(({ tasks }) =>
+    find(keyOf(tasks[0])).flatMap((task: any) => task.visit.events),
+  );
+  expect(concerned).toEqual([[events[0]], [events[1]]]);
+});
+
 describe('any yard', () => {
   const START = Date.parse('2027-03-10');
   const horseId = fc.constantFrom(...HORSES.map(({ id }) => id));
@@ -216,9 +227,18 @@ describe('any yard', () => {
         for (const each of yard.events.filter(
           ({ status, horseId: id }) => status === 'planned' && id !== 'sold',
         )) {
-          const leads = [...new Set([each.reminderMinutes, ...each.extraReminderMinutes])].filter(
-            (minutes) => minutes !== null,
+          const sameVisit = yard.events.filter(
+            (other) =>
+              other === each ||
+              (each.visitId &&
+                ['visitId', 'type', 'status', 'scheduledAt'].every((field) => other[field] === each[field]) &&
+                other.horseId !== 'sold'),
           );
+          const leads = [
+            ...new Set<number>(
+              sameVisit.flatMap((one) => [one.reminderMinutes, ...one.extraReminderMinutes]),
+            ),
+          ].filter((minutes) => minutes !== null);
           const expected = leads.map((minutes) => Date.parse(each.scheduledAt) - minutes * MINUTE);
           const about = fired.filter(({ tasks }) => tasks[0]?.visit?.events.includes(each));
           expect(about.map(({ at }) => at)).toEqual(expected.filter((at) => at > START && at <= END).sort());

@@ -1,6 +1,6 @@
 import { duesOf, type Due, type Yard } from '../../care/due';
 import { kindsMetBy } from '../../care/routine';
-import { groupVisits, type Visit } from '../../care/visit';
+import { groupVisits, visitKey, type Visit } from '../../care/visit';
 import { dayOf, type Day } from '../../common/time';
 import { dosesOn, type DoseSlot } from '../doses';
 import type { Dose, Treatment } from '../treatment';
@@ -11,14 +11,12 @@ export type Task =
 
 /** Names a task in a notification or a snooze. It no longer matches once the task has moved. */
 export type TaskKey =
-  | [kind: 'visit', visitId: string, scheduledAt: string]
+  | [kind: 'visit', visitKey: string, scheduledAt: string]
   | [kind: 'due', routineId: string, dueOn: Day]
   | [kind: 'dose', treatmentId: string, day: Day, time: string];
 
-const idOf = ({ lead }: Visit) => lead.visitId ?? lead.id;
-
 export function keyOf(task: Task): TaskKey {
-  if (task.kind === 'visit') return ['visit', idOf(task.visit), task.visit.lead.scheduledAt];
+  if (task.kind === 'visit') return ['visit', visitKey(task.visit.lead), task.visit.lead.scheduledAt];
   if (task.kind === 'due') return ['due', task.due.routine.id, task.due.dueOn];
   return ['dose', task.dose.treatment.id, task.dose.day, task.dose.time];
 }
@@ -59,7 +57,7 @@ export function openTasks(records: CareRecords, now: number, zone: string) {
   function find([kind, id, when, time]: TaskKey): Task[] {
     if (kind === 'visit')
       return visits
-        .filter((visit) => idOf(visit) === id && visit.lead.scheduledAt === when)
+        .filter(({ lead }) => visitKey(lead) === id && lead.scheduledAt === when)
         .map((visit) => ({ kind, visit }));
     if (kind === 'due')
       return dues
