@@ -58,7 +58,7 @@ export function RecordMap({ route }: { route?: RouteToFollow | null }) {
     <View className="flex-1">
       <MapCanvas
         focus={isMoved ? null : focus}
-        insets={{ top: top + 56, bottom: SHEET_OVERLAP }}
+        insets={{ top: top + (route ? 88 : 56), bottom: SHEET_OVERLAP }}
         onDrag={() => setMoved(true)}
       >
         {route && <RouteLines lines={route.lines} />}
