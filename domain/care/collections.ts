@@ -1,11 +1,10 @@
-import { defineCollection } from '../records/collection';
+import { defineCollection, OF_HORSE } from '../records/collection';
 import { careEventSchema } from './careEvent';
 import { horseSchema } from './horse';
 import { practitionerSchema } from './practitioner';
 import { routineSchema } from './routine';
 import { usualPractitionerSchema } from './usualPractitioner';
 
-const horseId = { collection: 'horses', onDelete: 'delete' } as const;
 const practitionerId = { collection: 'practitioners', onDelete: 'clear' } as const;
 
 export const careCollections = {
@@ -14,12 +13,12 @@ export const careCollections = {
   careEvents: defineCollection({
     schema: careEventSchema,
     limit: 250_000,
-    references: { horseId, practitionerId },
+    references: { ...OF_HORSE, practitionerId },
   }),
-  routines: defineCollection({ schema: routineSchema, limit: 20_000, references: { horseId } }),
+  routines: defineCollection({ schema: routineSchema, limit: 20_000, references: OF_HORSE }),
   usualPractitioners: defineCollection({
     schema: usualPractitionerSchema,
     limit: 10_000,
-    references: { horseId, practitionerId },
+    references: { ...OF_HORSE, practitionerId },
   }),
 };

@@ -1,19 +1,17 @@
-import { defineCollection } from '../records/collection';
+import { defineCollection, OF_HORSE } from '../records/collection';
 import { competitionProfileSchema } from './competitionProfile';
 import { checkTreatment, doseSchema, treatmentSchema } from './treatment';
-
-const ofHorse = { horseId: { collection: 'horses', onDelete: 'delete' } } as const;
 
 export const healthCollections = {
   competitionProfiles: defineCollection({
     schema: competitionProfileSchema,
     limit: 1000,
-    references: ofHorse,
+    references: OF_HORSE,
   }),
   treatments: defineCollection({
     schema: treatmentSchema,
     limit: 50_000,
-    references: ofHorse,
+    references: OF_HORSE,
     check: checkTreatment,
   }),
   doses: defineCollection({

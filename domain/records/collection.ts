@@ -7,6 +7,8 @@ export interface Reference {
   onDelete: 'delete' | 'clear';
 }
 
+export const OF_HORSE = { horseId: { collection: 'horses', onDelete: 'delete' } } as const;
+
 /** A kind of record that belongs to one account, lives on its phones and syncs. */
 export interface Collection<Schema extends z.ZodObject = z.ZodObject> {
   /** Every field but `id` and `createdAt`. Each is a column of the table named after the collection. */

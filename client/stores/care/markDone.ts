@@ -25,12 +25,10 @@ function markEventDone(batch: Batch, { devices }: Sources, { id, scheduledAt }: 
 }
 
 /** Marks every horse of the event's visit done. A visit that is gone or no longer planned is left alone. */
-export function markVisitDone(batch: Batch, { records, devices }: Sources, eventId: string) {
-  const event = records.get('careEvents', eventId);
+export function markVisitDone(batch: Batch, sources: Sources, eventId: string) {
+  const event = sources.records.get('careEvents', eventId);
   if (event?.status !== 'planned') return;
-  const scheduledAt = toInstant(Math.min(Date.parse(event.scheduledAt), devices.clock.now()));
-  for (const { id } of eventsOfVisit(records, event))
-    batch.update('careEvents', id, { status: 'done', scheduledAt });
+  for (const each of eventsOfVisit(sources.records, event)) markEventDone(batch, sources, each);
 }
 
 /** Completes today's booking, or else logs the care as done now. Twice in a day counts once. */
