@@ -127,4 +127,4 @@ function Pin({ at: { lat, lng }, label, onPress, children }: MapPinProps) {
   );
 }
 
-export const browserMapDevices = (_phone: unknown): MapDevices => ({ map: { Surface, Stroke, Pin } });
+export const browserMapDevices: MapDevices = { map: { Surface, Stroke, Pin } };

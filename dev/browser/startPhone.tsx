@@ -36,7 +36,7 @@ export function startPhone() {
   const standIns = createStandIns(phone);
   const devices: Devices = {
     ...standIns.devices,
-    ...browserMapDevices(phone),
+    ...browserMapDevices,
     authBrowser,
     database: failingWhenFull(phone, database),
     files,

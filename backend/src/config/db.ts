@@ -43,7 +43,7 @@ export async function connect(db: Db): Promise<pg.PoolClient> {
   }
 }
 
-export async function migrate(db: Db, count = Infinity): Promise<void> {
+export async function migrate(db: Db): Promise<void> {
   const connection = await connect(db);
   try {
     // The library's own lock refuses a second process. Ours makes it wait.
@@ -53,7 +53,6 @@ export async function migrate(db: Db, count = Infinity): Promise<void> {
       dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
       migrationsTable: 'migrations',
       direction: 'up',
-      count,
       noLock: true,
       singleTransaction: true,
       log: () => {},
