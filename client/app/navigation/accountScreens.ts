@@ -6,7 +6,7 @@ import { RefusedChangesScreen } from '../screens/account/RefusedChangesScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { YourDataScreen } from '../screens/account/YourDataScreen';
 import type { ScreenTable } from './screenTable';
-import type { AccountParams } from './params';
+import type { AccountParams } from './accountParams';
 
 export const accountScreens: ScreenTable<AccountParams> = {
   Welcome: { screen: WelcomeScreen },

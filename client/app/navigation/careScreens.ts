@@ -10,7 +10,7 @@ import { PractitionersScreen } from '../screens/care/PractitionersScreen';
 import { RoutinesScreen } from '../screens/care/RoutinesScreen';
 import { VisitDoneScreen } from '../screens/care/VisitDoneScreen';
 import type { ScreenTable } from './screenTable';
-import type { CareParams } from './params';
+import type { CareParams } from './careParams';
 
 export const careScreens: ScreenTable<CareParams> = {
   Agenda: { screen: AgendaScreen, link: 'agenda' },

@@ -6,7 +6,7 @@ import { TreatmentScreen } from '../screens/health/TreatmentScreen';
 import { TreatmentsScreen } from '../screens/health/TreatmentsScreen';
 import { VaccinationsScreen } from '../screens/health/VaccinationsScreen';
 import type { ScreenTable } from './screenTable';
-import type { HealthParams } from './params';
+import type { HealthParams } from './healthParams';
 
 export const healthScreens: ScreenTable<HealthParams> = {
   NotificationSettings: { screen: NotificationSettingsScreen },

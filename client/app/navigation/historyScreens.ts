@@ -9,7 +9,7 @@ import { PaperScreen } from '../screens/history/PaperScreen';
 import { PapersScreen } from '../screens/history/PapersScreen';
 import { StableSheetScreen } from '../screens/history/StableSheetScreen';
 import type { ScreenTable } from './screenTable';
-import type { HistoryParams } from './params';
+import type { HistoryParams } from './historyParams';
 
 export const historyScreens: ScreenTable<HistoryParams> = {
   History: { screen: HistoryScreen },

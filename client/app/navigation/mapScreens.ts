@@ -7,7 +7,7 @@ import { SavedLoopScreen } from '../screens/map/SavedLoopScreen';
 import { SavedPlaceFormScreen } from '../screens/map/SavedPlaceFormScreen';
 import { SavedPlacesScreen } from '../screens/map/SavedPlacesScreen';
 import type { ScreenTable } from './screenTable';
-import type { MapParams } from './params';
+import type { MapParams } from './mapParams';
 
 export const mapScreens: ScreenTable<MapParams> = {
   MapSearch: { screen: MapSearchScreen },

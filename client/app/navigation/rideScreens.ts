@@ -7,7 +7,7 @@ import { RideDetailScreen } from '../screens/rides/RideDetailScreen';
 import { RidePhotoScreen } from '../screens/rides/RidePhotoScreen';
 import { SaveRideScreen } from '../screens/rides/SaveRideScreen';
 import type { ScreenTable } from './screenTable';
-import type { RideParams } from './params';
+import type { RideParams } from './rideParams';
 
 export const rideScreens: ScreenTable<RideParams> = {
   RecordRide: { screen: RecordRideScreen, link: 'record-ride' },

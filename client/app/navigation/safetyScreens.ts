@@ -3,7 +3,7 @@ import { EmergencyContactsScreen } from '../screens/safety/EmergencyContactsScre
 import { InvitationScreen } from '../screens/safety/InvitationScreen';
 import { LiveShareScreen } from '../screens/safety/LiveShareScreen';
 import type { ScreenTable } from './screenTable';
-import type { SafetyParams } from './params';
+import type { SafetyParams } from './safetyParams';
 
 export const safetyScreens: ScreenTable<SafetyParams> = {
   EmergencyContacts: { screen: EmergencyContactsScreen },

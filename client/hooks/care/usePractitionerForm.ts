@@ -4,7 +4,7 @@ import { savePractitioner } from '../../stores/care/practitioners';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useStores } from '../useStores';
-import type { PractitionerDraft } from '../../app/navigation/params';
+import type { PractitionerDraft } from '../../app/navigation/careParams';
 
 export function usePractitionerForm(
   practitioner: Practitioner | undefined,

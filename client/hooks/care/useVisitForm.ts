@@ -14,7 +14,7 @@ import { useFormat } from '../useFormat';
 import { useNow, useToday } from '../useNow';
 import { useStores } from '../useStores';
 import { useHorses } from './useHorses';
-import type { VisitDraft } from '../../app/navigation/params';
+import type { VisitDraft } from '../../app/navigation/careParams';
 
 const USUAL_TIME = '10:00';
 

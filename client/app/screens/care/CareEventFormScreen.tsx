@@ -12,7 +12,7 @@ import { LeadTimesField } from '../../../components/health/LeadTimesField';
 import { FormChoice, FormDate, FormScreen, FormText, Screen, Segments } from '../../../components/kit';
 import { useCostFields } from '../../../hooks/care/useCostFields';
 import { useHorseName, useHorses } from '../../../hooks/care/useHorses';
-import type { VisitDraft } from '../../navigation/params';
+import type { VisitDraft } from '../../navigation/careParams';
 import { useVisitForm } from '../../../hooks/care/useVisitForm';
 import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';

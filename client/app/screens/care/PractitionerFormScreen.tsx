@@ -6,7 +6,7 @@ import { HorsesField } from '../../../components/care/HorsesField';
 import { KindField } from '../../../components/care/KindField';
 import { FormScreen, FormText, IconButton } from '../../../components/kit';
 import { useHorses } from '../../../hooks/care/useHorses';
-import type { PractitionerDraft } from '../../navigation/params';
+import type { PractitionerDraft } from '../../navigation/careParams';
 import { usePractitionerForm } from '../../../hooks/care/usePractitionerForm';
 import { useDelete } from '../../../hooks/care/useRemoval';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';

@@ -16,7 +16,7 @@ import { SheetTitle } from '../../../components/map/SheetTitle';
 import { useLoops } from '../../../hooks/map/useLoops';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFormat } from '../../../hooks/useFormat';
-import type { LoopsParams } from '../../navigation/params';
+import type { LoopsParams } from '../../navigation/mapParams';
 
 export function LoopsScreen({ start, wish, chosen = 0 }: LoopsParams) {
   const { t } = useTranslation('map');

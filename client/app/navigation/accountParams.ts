@@ -1,0 +1,9 @@
+export type AccountParams = {
+  Welcome: undefined;
+  ForgotPassword: { email: string };
+  EditProfile: undefined;
+  ChangePassword: undefined;
+  YourData: undefined;
+  DeleteAccount: undefined;
+  RefusedChanges: undefined;
+};
