@@ -1,0 +1,20 @@
+import { YARD } from '../rides';
+
+const LOOP = {
+  geometry: {
+    type: 'LineString',
+    coordinates: [
+      [2, 48],
+      [2.01, 48],
+      [2, 48.01],
+      [2, 48],
+    ],
+  },
+  ...{ distanceM: 3200, durationS: 1900, approachM: 0, roadShare: 0.1, unstatedShare: 0.9, repeatedShare: 0 },
+  ...{ surfaces: [], busyRoadM: 0, difficultM: 0, gates: 1, fords: 0, busyCrossings: 0, wayIds: [1] },
+};
+
+export async function addMapSamples(add) {
+  await add('savedPlaces', { name: 'Sample yard', ...YARD });
+  await add('savedLoops', { name: 'Sample loop', loop: LOOP });
+}
