@@ -25,6 +25,7 @@ export const history = {
     noMatchBody: 'Try fewer words, or another filter.',
     showAll: 'Show everything',
   },
+  episodes: { field: 'Part of an episode', none: 'None' },
   treatment: {
     daily_one: '{{dose}}, once a day',
     daily_other: '{{dose}}, {{count}} times a day',

@@ -27,6 +27,7 @@ export const history: typeof english = {
     noMatchBody: 'Essayez avec moins de mots ou un autre filtre.',
     showAll: 'Tout afficher',
   },
+  episodes: { field: 'Lié à un épisode', none: 'Aucun' },
   treatment: {
     daily_one: '{{dose}}, 1 fois par jour',
     daily_other: '{{dose}}, {{count}} fois par jour',
