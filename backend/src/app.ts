@@ -11,7 +11,7 @@ import type { Services } from './services';
 import { notFound } from './utils/httpError';
 
 export function createApp(services: Services): Express {
-  const { settings, log, sessions } = services;
+  const { settings, log } = services;
   const app = express();
   app.set('trust proxy', settings.TRUST_PROXY);
   app.set('etag', false);
@@ -40,8 +40,10 @@ export function createApp(services: Services): Express {
   if (settings.CORS_ORIGINS.length > 0) app.use(cors({ origin: settings.CORS_ORIGINS, maxAge: 7200 }));
   app.use(compression());
 
-  const writeLimit = limitWrites();
-  for (const { method, path, access, handlers } of allRoutes(services)) {
+  const general = { sessions: services.sessions, writeLimit: limitWrites() };
+  const safety = { sessions: services.safety.sessions, writeLimit: limitWrites() };
+  for (const { method, path, access, handlers, isSafety } of allRoutes(services)) {
+    const { sessions, writeLimit } = isSafety ? safety : general;
     const identity = access === 'open' ? [] : [identify(sessions, access)];
     app[method](path, ...identity, ...(method === 'get' ? [] : [writeLimit]), ...handlers);
   }

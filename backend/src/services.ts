@@ -3,6 +3,8 @@ import type { MapWorkers } from './tiles/mapWorkers';
 import type { CoreServices } from './coreServices';
 
 export interface Services extends CoreServices {
+  /** The same services on database connections that safety alone uses. */
+  safety: CoreServices;
   live: Live;
   mapWorkers: MapWorkers;
 }

@@ -13,10 +13,16 @@ import type { Clock, CoreServices } from './coreServices';
 import type { Services } from './services';
 import { startMapWorkers } from './tiles/mapWorkers';
 import { startCleaning } from './cleanUp';
+import { createAccountEvents } from './utils/accountEvents';
+import { createHeavyReads } from './utils/heavyReads';
 import { createLogger } from './utils/logger';
 import { createMailer } from './utils/mailer';
+import { createWorkers } from './utils/workerPool';
 
 const SHUTDOWN_GRACE_MS = 10_000;
+const GENERAL_CONNECTIONS = 10;
+const SAFETY_CONNECTIONS = 5;
+const FILE_WORK = { atOnce: 2, atOncePerCaller: 1, maxJobs: 128 };
 
 export interface ServerParts {
   clock?: Clock;
@@ -43,9 +49,13 @@ export async function listen(server: Server, port: number, host?: string): Promi
 
 export async function startServer(settings: Settings, parts: ServerParts = {}): Promise<RunningServer> {
   const { clock = Date, log = createLogger(settings.LOG_LEVEL) } = parts;
-  const mailer = createMailer(settings);
-  const db = createPool(settings.DATABASE_URL);
-  await migrate(db);
+  const accountEvents = createAccountEvents();
+  function onOwnConnections(count: number) {
+    const db = createPool(settings.DATABASE_URL, count);
+    return { db, sessions: createSessions(db, clock, accountEvents), mailer: createMailer(settings, db) };
+  }
+  const general = onOwnConnections(GENERAL_CONNECTIONS);
+  await migrate(general.db);
 
   // The port is taken before the import, so that a busy one is told at once. Callers get a 503 until all is ready.
   const server = createServer((_request, response) => response.writeHead(503, { 'Retry-After': 5 }).end());
@@ -54,18 +64,21 @@ export async function startServer(settings: Settings, parts: ServerParts = {}): 
   const core: CoreServices = {
     settings,
     publicUrl,
-    db,
     clock,
     log,
-    mailer,
-    sessions: createSessions(db, clock),
+    accountEvents,
+    heavyReads: createHeavyReads(settings.DATABASE_URL),
+    workers: createWorkers(settings.DATABASE_URL, FILE_WORK),
+    ...general,
   };
+  const safety = { ...core, ...onOwnConnections(SAFETY_CONNECTIONS) };
   if (settings.DATA_DIR) await importDataFolder(core, settings.DATA_DIR);
 
   const services = {
     ...core,
+    safety,
     mapWorkers: await startMapWorkers(core),
-    live: await startLive(core, parts.choosePushSender),
+    live: await startLive(safety, parts.choosePushSender),
   };
   server.removeAllListeners('request').on('request', createApp(services));
   services.live.attach(server);
@@ -78,8 +91,8 @@ export async function startServer(settings: Settings, parts: ServerParts = {}): 
     await Promise.all([services.live.close(), stopCleaning(), drained]);
     clearInterval(closeIdle);
     clearTimeout(giveUp);
-    await services.mapWorkers.close();
-    await db.end();
+    await Promise.all([services.mapWorkers.close(), core.workers.close()]);
+    await Promise.all([core.db.end(), safety.db.end(), core.heavyReads.close()]);
   }
 
   return { port, services, close };

@@ -53,6 +53,8 @@ export interface User {
   /** The provider's id for a social account, and otherwise our own. */
   authSubject: string;
   email: string;
+  /** Missing from a profile that version 1.0.0 stored on a phone. */
+  emailConfirmed?: boolean;
   displayName: string;
   photoUrl: string | null;
   homeLat: number | null;

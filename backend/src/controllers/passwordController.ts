@@ -6,6 +6,7 @@ import { hash, verify } from '@node-rs/argon2';
 import type { Request, Response } from 'express';
 import { bearerToken, memberId } from '../middleware/auth';
 import { sharedAllowance } from '../middleware/rateLimits';
+import { deleteIdentities } from '../models/identities';
 import { revokeTickets, TICKET_MINUTES, ticketsFor } from '../models/tickets';
 import { findCredentials, findUser, markEmailVerified, setPasswordHash } from '../models/users';
 import type { Services } from '../services';
@@ -18,7 +19,7 @@ const WRONG_PASSWORD = bilingual('This is not your password.', 'Ce n’est pas v
 const ASSETS = fileURLToPath(new URL('../../assets', import.meta.url));
 
 export function passwordController(services: Services) {
-  const { db, sessions, publicUrl, log } = services;
+  const { db, sessions, accountEvents, publicUrl, log } = services;
   const resets = ticketsFor(services, 'passwordReset');
   const changes = sharedAllowance(db, 'password-change', 10, 15);
   const mailsByEmail = sharedAllowance(db, 'reset-email', 5, 60);
@@ -35,7 +36,11 @@ export function passwordController(services: Services) {
     const user = account && (await findUser(db, account.id));
     if (!user) return;
     const link = `${publicUrl}/reset-password?token=${await resets.issue(user.id, {})}`;
-    await mailer.send({ to: email, ...resetMail(user.language, link, TICKET_MINUTES.passwordReset) });
+    await mailer.send({
+      kind: 'passwordReset',
+      to: email,
+      ...resetMail(user.language, link, TICKET_MINUTES.passwordReset),
+    });
   }
 
   const sendPage = (
@@ -82,8 +87,12 @@ export function passwordController(services: Services) {
       if (!chosen.success) return sendPage(request, response, 422, 'form', chosen.error.issues[0]?.message);
       const ticket = await resets.redeem(request.query.token);
       if (!ticket) return sendPage(request, response, 404, 'expired');
-      await markEmailVerified(db, ticket.userId);
-      await replacePassword(ticket.userId, chosen.data);
+      const { id: userId, emailConfirmed } = found(await findUser(db, ticket.userId));
+      if (!emailConfirmed) await deleteIdentities(db, userId);
+      await replacePassword(userId, chosen.data);
+      await accountEvents.emit('passwordReset', { userId, wasConfirmed: !!emailConfirmed });
+      // Last, so that a reset which fails halfway still cuts a stranger off when it is done again.
+      await markEmailVerified(db, userId);
       sendPage(request, response, 200, 'done');
     },
 

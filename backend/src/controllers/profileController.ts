@@ -11,7 +11,7 @@ import type { Services } from '../services';
 import { found } from '../utils/httpError';
 import { mediaFolder } from '../utils/mediaFiles';
 
-export function profileController({ db, live, sessions, settings }: Services) {
+export function profileController({ db, live, accountEvents, settings }: Services) {
   return {
     async read(_request: Request, response: Response) {
       response.json(found(await findUser(db, memberId(response))));
@@ -32,8 +32,7 @@ export function profileController({ db, live, sessions, settings }: Services) {
     async remove(_request: Request, response: Response) {
       const userId = memberId(response);
       await live.endSessionsOf(userId);
-      await deleteUser(db, userId);
-      await sessions.endAll(userId);
+      await accountEvents.emit('sessionsEnded', { userId, tokenHashes: await deleteUser(db, userId) });
       await rm(mediaFolder(settings.STORAGE_DIR, userId), { recursive: true, force: true });
       response.sendStatus(204);
     },

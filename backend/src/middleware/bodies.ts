@@ -1,22 +1,9 @@
-import { bilingual } from '@licol/domain/common/language';
 import { invalidFields, REQUIRED } from '@licol/domain/common/validation';
 import express, { type Request, type RequestHandler } from 'express';
 import multer from 'multer';
-import { HttpError } from '../utils/httpError';
+import { tooLarge, unreadable } from '../utils/httpError';
 
 const MEGABYTE = 1024 * 1024;
-
-function tooLarge(maxBytes: number) {
-  const megabytes = Math.round(maxBytes / MEGABYTE);
-  return new HttpError(
-    413,
-    'too_large',
-    bilingual(`This is over the limit of ${megabytes} MB.`, `La limite de ${megabytes} Mo est dépassée.`),
-  );
-}
-
-export const unreadable = () =>
-  new HttpError(400, 'unreadable', bilingual('The request could not be read.', 'La requête est illisible.'));
 
 const refusingClearly =
   (parser: RequestHandler, maxBytes: number): RequestHandler =>
@@ -30,10 +17,6 @@ const refusingClearly =
 export const jsonBody = (maxBytes = MEGABYTE) => refusingClearly(express.json({ limit: maxBytes }), maxBytes);
 
 export const formBody = () => refusingClearly(express.urlencoded({ limit: MEGABYTE }), MEGABYTE);
-
-/** Leaves the bytes in `request.body`, whatever their declared type. */
-export const rawBody = (maxBytes: number) =>
-  refusingClearly(express.raw({ limit: maxBytes, type: () => true }), maxBytes);
 
 export const fileBody = (maxBytes: number) =>
   refusingClearly(

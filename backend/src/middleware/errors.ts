@@ -3,16 +3,15 @@ import { InvalidInput } from '@licol/domain/common/validation';
 import { mapValues } from 'es-toolkit';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { HttpError, notFound } from '../utils/httpError';
+import { HttpError, invalid, notFound, unreadable } from '../utils/httpError';
 import { languageOf, routeOf } from '../utils/request';
-import { unreadable } from './bodies';
+import { isMissingFile, isStorageFault, storageUnavailable } from '../utils/storageFaults';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
 function asRefusal(error: unknown): HttpError | undefined {
   if (error instanceof HttpError) return error;
-  if (error instanceof InvalidInput)
-    return new HttpError(422, 'invalid', error.message, { fields: error.fields });
+  if (error instanceof InvalidInput) return invalid(error);
   const { status = 500, code } = error as { status?: number; code?: string };
   // What the write hangs on, such as its account, was deleted meanwhile.
   if (code === FOREIGN_KEY_VIOLATION) return notFound();
@@ -30,11 +29,14 @@ const serverFault = () =>
 export const answerErrors =
   (log: Logger): ErrorRequestHandler =>
   (error: unknown, request, response, _next) => {
+    // The caller hung up, and its upload went before its turn came.
+    if (response.closed && isMissingFile(error)) return;
     const refusal = asRefusal(error);
     if (!refusal)
       log.error({ err: error, method: request.method, route: routeOf(request) }, 'request failed');
     if (response.headersSent) return void response.destroy();
-    const { status, code, message, details } = refusal ?? serverFault();
+    const { status, code, message, details } =
+      refusal ?? (isStorageFault(error) ? storageUnavailable() : serverFault());
     const translate = (text: string) => inLanguage(text, languageOf(request));
     if (details.retryAfterS) response.set('Retry-After', String(details.retryAfterS));
     response

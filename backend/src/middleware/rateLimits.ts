@@ -9,7 +9,7 @@ import {
 import type { Db } from '../config/db';
 import { HttpError } from '../utils/httpError';
 import { hashToken } from '../utils/tokens';
-import { viewerId } from './auth';
+import { callerOf } from './auth';
 
 const WRITES_PER_MINUTE = 60_000;
 
@@ -40,19 +40,30 @@ export function sharedAllowance(db: Db, name: string, points: number, minutes: n
     points,
     duration: minutes * 60,
   });
+  /** Throws a 429 once the allowance is spent. */
+  const spend = (key: string) => consume(limiter, hashToken(key));
+  const refund = (key: string) => limiter.reward(hashToken(key));
   return {
-    /** Throws a 429 once the allowance is spent. */
-    spend: (key: string) => consume(limiter, hashToken(key)),
-    refund: (key: string) => limiter.reward(hashToken(key)),
+    spend,
+    refund,
+    /** Work that fails or is refused costs nothing, so it can be tried again. */
+    async spendOnSuccess(key: string, work: () => Promise<unknown>) {
+      try {
+        await spend(key);
+        await work();
+      } catch (error) {
+        await refund(key);
+        throw error;
+      }
+    },
     reset: (key: string) => limiter.delete(hashToken(key)),
   };
 }
 
-/** Counts by account where there is one, because a whole yard may share an address. */
 export function limitWrites(): RequestHandler {
   const limiter = new RateLimiterMemory({ points: WRITES_PER_MINUTE, duration: 60 });
-  return async (request, response, next) => {
-    await consume(limiter, viewerId(response) ?? String(request.ip));
+  return async (_request, response, next) => {
+    await consume(limiter, callerOf(response));
     next();
   };
 }

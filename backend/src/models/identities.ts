@@ -34,3 +34,6 @@ export const adoptIdentity = (
     ]);
     return account.id;
   });
+
+export const deleteIdentities = (db: Db, userId: string) =>
+  rows(db, 'DELETE FROM identities WHERE user_id = $1', [userId]);

@@ -1,6 +1,7 @@
 import { DAY, SECOND, toInstant } from '@licol/domain/common/time';
 import { LRUCache } from 'lru-cache';
 import { row, rows, type Db } from '../config/db';
+import type { AccountEvents } from '../utils/accountEvents';
 import { hashToken, randomToken } from '../utils/tokens';
 
 /** Counted from last use. */
@@ -10,9 +11,20 @@ const REMEMBERED_FOR = SECOND;
 
 export type Sessions = ReturnType<typeof createSessions>;
 
-export function createSessions(db: Db, clock: { now(): number }) {
+export function createSessions(db: Db, clock: { now(): number }, events: AccountEvents) {
   const recent = new LRUCache<string, Promise<string | undefined>>({ max: 10_000, ttl: REMEMBERED_FOR });
   const nextExpiry = () => toInstant(clock.now() + LIFETIME);
+  events.on('sessionsEnded', () => recent.clear());
+
+  async function endWhere(condition: string, values: string[]) {
+    const ended = await row<{ userId: string; tokenHashes: string[] }>(
+      db,
+      `WITH ended AS (DELETE FROM sessions WHERE ${condition} RETURNING *)
+       SELECT user_id AS "userId", array_agg(token_hash) AS "tokenHashes" FROM ended GROUP BY user_id`,
+      values,
+    );
+    if (ended) await events.emit('sessionsEnded', ended);
+  }
 
   async function lookUp(tokenHash: string) {
     const session = await row<{ userId: string; expiresAt: string }>(
@@ -42,17 +54,12 @@ export function createSessions(db: Db, clock: { now(): number }) {
       return userId;
     },
 
-    async end(token: string) {
-      await rows(db, 'DELETE FROM sessions WHERE token_hash = $1', [hashToken(token)]);
-      recent.delete(token);
-    },
+    end: (token: string) => endWhere('token_hash = $1', [hashToken(token)]),
 
-    async endAll(userId: string, exceptToken = '') {
-      await rows(db, 'DELETE FROM sessions WHERE user_id = $1 AND token_hash <> $2', [
-        userId,
-        hashToken(exceptToken),
-      ]);
-      recent.clear();
-    },
+    endAll: (userId: string, exceptToken = '') =>
+      endWhere('user_id = $1 AND token_hash <> $2', [userId, hashToken(exceptToken)]),
+
+    wasOfDeletedAccount: async (token: string) =>
+      !!(await row(db, 'SELECT 1 FROM deleted_account_sessions WHERE token_hash = $1', [hashToken(token)])),
   };
 }

@@ -1,10 +1,11 @@
 import type { ProfileChanges, User } from '@licol/domain/account/account';
-import { inTransaction, row, type Db, type Queryable } from '../config/db';
+import { inTransaction, row, rows, type Db, type Queryable } from '../config/db';
 
 const DELETION_LOCK = 51_410;
 
 const USER = `id, email, display_name AS "displayName", photo_url AS "photoUrl", home_lat AS "homeLat",
   home_lng AS "homeLng", language, currency, password_hash IS NOT NULL AS "hasPassword", created_at AS "createdAt",
+  email_verified AS "emailConfirmed",
   coalesce((SELECT min(auth_subject) FROM identities WHERE user_id = id), id::text) AS "authSubject"`;
 
 /** Gives nothing when the email is taken. */
@@ -29,6 +30,9 @@ export const findCredentials = (db: Queryable, email: string) =>
     [email],
   );
 
+export const isTrustedAddress = async (db: Queryable, email: string) =>
+  !!(await row(db, 'SELECT 1 FROM users WHERE email = $1 AND (email_verified OR email_presumed)', [email]));
+
 export const updateProfile = (db: Queryable, id: string, profile: Required<ProfileChanges>) =>
   row<User>(
     db,
@@ -48,18 +52,22 @@ export const updateProfile = (db: Queryable, id: string, profile: Required<Profi
 export const setPasswordHash = (db: Queryable, id: string, passwordHash: string) =>
   row(db, 'UPDATE users SET password_hash = $2 WHERE id = $1', [id, passwordHash]);
 
-/** Whoever signed in through a provider before the address was proved may not be its owner, so that way in closes. */
 export const markEmailVerified = (db: Queryable, id: string) =>
-  row(
-    db,
-    `WITH proved AS (UPDATE users SET email_verified = true WHERE id = $1 AND NOT email_verified RETURNING id)
-     DELETE FROM identities WHERE user_id IN (SELECT id FROM proved)`,
-    [id],
-  );
+  row(db, 'UPDATE users SET email_verified = true WHERE id = $1', [id]);
 
-/** Every row of the account goes with it, by cascade. One at a time, or two riders who know each other deadlock. */
+/**
+ * Every row of the account goes with it, by cascade. One at a time, or two riders who know each other deadlock.
+ * Returns the hashes of its sessions' tokens.
+ */
 export const deleteUser = (db: Db, id: string) =>
   inTransaction(db, async (transaction) => {
     await row(transaction, 'SELECT pg_advisory_xact_lock($1)', [DELETION_LOCK]);
+    const sessions = await rows<{ tokenHash: string }>(
+      transaction,
+      `INSERT INTO deleted_account_sessions SELECT token_hash FROM sessions WHERE user_id = $1
+       RETURNING token_hash AS "tokenHash"`,
+      [id],
+    );
     await row(transaction, 'DELETE FROM users WHERE id = $1', [id]);
+    return sessions.map(({ tokenHash }) => tokenHash);
   });

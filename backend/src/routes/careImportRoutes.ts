@@ -1,6 +1,6 @@
 import { MAX_IMPORT_BYTES } from '@licol/domain/history/careSheet';
 import { careImportController } from '../controllers/careImportController';
-import { rawBody } from '../middleware/bodies';
+import { bodyUpload } from '../middleware/uploads';
 import type { Services } from '../services';
 import { route, type Route } from './route';
 
@@ -9,7 +9,7 @@ export const careImportRoutes = (services: Services): Route[] => [
     'post',
     '/api/care-events/import',
     'member',
-    rawBody(MAX_IMPORT_BYTES),
+    bodyUpload(services, MAX_IMPORT_BYTES),
     careImportController(services),
   ),
 ];

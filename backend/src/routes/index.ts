@@ -12,14 +12,8 @@ import { safetyRoutes } from './safetyRoutes';
 
 export const allRoutes = (services: Services): Route[] => [
   route('get', '/healthz', 'open', healthController(services)),
-  ...[
-    mapRoutes,
-    placeRoutes,
-    recordRoutes,
-    careImportRoutes,
-    accountRoutes,
-    mediaRoutes,
-    rideRoutes,
-    safetyRoutes,
-  ].flatMap((routes) => routes(services)),
+  ...[mapRoutes, placeRoutes, recordRoutes, careImportRoutes, accountRoutes, mediaRoutes, rideRoutes].flatMap(
+    (routes) => routes(services),
+  ),
+  ...safetyRoutes({ ...services, ...services.safety }).map((each) => ({ ...each, isSafety: true })),
 ];

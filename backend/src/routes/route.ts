@@ -6,6 +6,8 @@ export interface Route {
   /** `member` needs a session, `guest` uses one if it is sent, and `open` never looks. */
   access: 'member' | 'guest' | 'open';
   handlers: RequestHandler[];
+  /** It shares no connection, queue or allowance with the other routes. */
+  isSafety?: boolean;
 }
 
 export const route = (

@@ -1,5 +1,5 @@
 import { bilingual } from '@licol/domain/common/language';
-import type { FieldMessages } from '@licol/domain/common/validation';
+import type { FieldMessages, InvalidInput } from '@licol/domain/common/validation';
 
 /** A refusal. Its message and field messages are bilingual. */
 export class HttpError extends Error {
@@ -19,3 +19,29 @@ export function found<Value>(value: Value | null | undefined): Value {
   if (value === null || value === undefined) throw notFound();
   return value;
 }
+
+export const invalid = ({ message, fields }: InvalidInput) =>
+  new HttpError(422, 'invalid', message, { fields });
+
+export const unreadable = () =>
+  new HttpError(400, 'unreadable', bilingual('The request could not be read.', 'La requête est illisible.'));
+
+export function tooLarge(maxBytes: number) {
+  const megabytes = Math.round(maxBytes / 2 ** 20);
+  return new HttpError(
+    413,
+    'too_large',
+    bilingual(`This is over the limit of ${megabytes} MB.`, `La limite de ${megabytes} Mo est dépassée.`),
+  );
+}
+
+export const serverBusy = () =>
+  new HttpError(
+    503,
+    'busy',
+    bilingual(
+      'The server is busy. Try again in a moment.',
+      'Le serveur est occupé. Réessayez dans un instant.',
+    ),
+    { retryAfterS: 2 },
+  );

@@ -1,46 +1,75 @@
 import { availableParallelism } from 'node:os';
+import { fileURLToPath } from 'node:url';
 import { bilingual } from '@licol/domain/common/language';
 import { clamp } from 'es-toolkit';
 import { Piscina } from 'piscina';
+import { createFairQueue, type QueueLimits } from './fairQueue';
 import { HttpError } from './httpError';
+import type { WorkerCall, WorkerOutcome } from './workerEntry';
 
 const MAX_THREADS = 4;
 const IDLE_MS = 15 * 60_000;
-const BUSY = bilingual(
-  'The server is busy. Try again in a moment.',
-  'Le serveur est occupé. Réessayez dans un instant.',
+const HEAP_MEGABYTES = 384;
+const TOO_HEAVY = bilingual(
+  'This is too large to handle in one go. Try a smaller part.',
+  'C’est trop volumineux pour être traité en une fois. Essayez avec une partie.',
 );
 
-/** Threads start with the first job. Past `maxJobs` under way or waiting, a job is refused at once. */
+export const threadsFor = (shareOfCores: number) =>
+  clamp(Math.floor(shareOfCores * availableParallelism()), 1, MAX_THREADS);
+
+export type Workers = ReturnType<typeof createWorkers>;
+
+/** Threads behind a fair queue. They start with the first job, and one that outgrows its heap ends alone. */
+export function createWorkers(databaseUrl: string, limits: QueueLimits) {
+  const queue = createFairQueue(limits);
+  let pool: Piscina<WorkerCall, WorkerOutcome> | undefined;
+
+  const startPool = () =>
+    new Piscina<WorkerCall, WorkerOutcome>({
+      filename: new URL('./workerEntry.ts', import.meta.url).href,
+      execArgv: ['--import', 'tsx'],
+      workerData: databaseUrl,
+      minThreads: 0,
+      maxThreads: limits.atOnce,
+      idleTimeout: IDLE_MS,
+      resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
+      // The rest of the API gets the processor first.
+      niceIncrement: 5,
+      // A thread parked on Atomics would not notice that its database connection was cut.
+      atomics: 'disabled',
+    })
+      // A thread that dies while idle is replaced at the next job. With no listener it would end the process.
+      .on('error', () => {});
+
+  async function runInThread(call: WorkerCall) {
+    const outcome = await (pool ??= startPool()).run(call).catch((error: NodeJS.ErrnoException) => {
+      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new HttpError(413, 'too_large', TOO_HEAVY) : error;
+    });
+    if ('refusal' in outcome) throw new HttpError(...outcome.refusal);
+    return outcome.result;
+  }
+
+  return {
+    /** A function that `script` exports, to be called in a thread. Its refusals arrive as if thrown here. */
+    task<Task extends (job: never) => unknown>(script: URL, exportName = 'default') {
+      return (caller: string, job: Parameters<Task>[0]) =>
+        queue.run(caller, () => runInThread({ script: fileURLToPath(script), exportName, job })) as Promise<
+          Awaited<ReturnType<Task>>
+        >;
+    },
+    close: async () => pool?.close({ force: true }),
+  };
+}
+
+/** Threads for one script alone. */
 export function createWorkerPool<Job, Result>(
   script: URL,
   databaseUrl: string,
   maxJobs: number,
   shareOfCores = 1 / 4,
 ) {
-  let pool: Piscina<Job, Result> | undefined;
-  let jobs = 0;
-  return {
-    async run(job: Job): Promise<Result> {
-      if (jobs >= maxJobs) throw new HttpError(503, 'busy', BUSY, { retryAfterS: 2 });
-      pool ??= new Piscina<Job, Result>({
-        filename: script.href,
-        execArgv: ['--import', 'tsx'],
-        workerData: databaseUrl,
-        minThreads: 0,
-        maxThreads: clamp(Math.floor(shareOfCores * availableParallelism()), 1, MAX_THREADS),
-        idleTimeout: IDLE_MS,
-        stricterFIFO: true,
-        // The rest of the API gets the processor first.
-        niceIncrement: 5,
-        // A thread parked on Atomics would not notice that its database connection was cut.
-        atomics: 'disabled',
-      })
-        // A thread that dies while idle is replaced at the next job. With no listener it would end the process.
-        .on('error', () => {});
-      jobs++;
-      return pool.run(job).finally(() => jobs--);
-    },
-    close: async () => pool?.close({ force: true }),
-  };
+  const { task, close } = createWorkers(databaseUrl, { atOnce: threadsFor(shareOfCores), maxJobs });
+  const run = task<(job: Job) => Result>(script);
+  return { run: (job: Job): Promise<Result> => run('', job), close };
 }

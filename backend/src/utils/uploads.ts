@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readFile, rm, type FileHandle } from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+import { tooLarge, unreadable } from './httpError';
+
+/** An ordinary ride or spreadsheet fits, so it is saved even when the disk is full. */
+const KEPT_IN_MEMORY_BYTES = 2 ** 20;
+
+/** A received body. It can be handed to a worker thread as it is. */
+export interface Upload {
+  /** Empty for a body that is not a form's file. */
+  fileName: string;
+  size: number;
+  /** A small one's bytes, or else the path of a file that lasts until the request is answered. */
+  content: Uint8Array | string;
+}
+
+export const uploadFolder = (storageDir: string) => path.join(storageDir, 'uploads');
+
+/** Leaves nothing on disk when it fails, and leaves `source` open so that the refusal can be sent. */
+export async function receiveUpload(source: Readable, folder: string, maxBytes: number): Promise<Upload> {
+  const filePath = path.join(folder, randomUUID());
+  const held: Buffer[] = [];
+  let file: FileHandle | undefined;
+  let size = 0;
+  try {
+    for await (const chunk of source.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+      size += chunk.length;
+      if (size > maxBytes) throw tooLarge(maxBytes);
+      held.push(chunk);
+      if (size <= KEPT_IN_MEMORY_BYTES) continue;
+      if (!file) await mkdir(folder, { recursive: true });
+      file ??= await open(filePath, 'ax');
+      for (const each of held.splice(0)) await file.appendFile(each);
+    }
+    return { fileName: '', size, content: file ? filePath : Buffer.concat(held) };
+  } catch (error) {
+    if (file) await rm(filePath, { force: true });
+    throw error;
+  } finally {
+    await file?.close();
+  }
+}
+
+export async function discardUpload({ content }: Upload) {
+  if (typeof content === 'string') await rm(content, { force: true });
+}
+
+export const readUpload = async ({ content }: Upload): Promise<Buffer> =>
+  typeof content === 'string'
+    ? readFile(content)
+    : Buffer.from(content.buffer, content.byteOffset, content.byteLength);
+
+export async function readJsonUpload(upload: Upload): Promise<unknown> {
+  const text = new TextDecoder().decode(await readUpload(upload));
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw unreadable();
+  }
+}
