@@ -1,4 +1,5 @@
 import type { Language } from '@licol/domain/common/language';
+import { deburr } from 'es-toolkit/string';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { en, fr } from '../locales';
 
@@ -8,6 +9,13 @@ declare module 'i18next' {
     resources: typeof en;
   }
 }
+
+/** In French wording, `{{name, de}}` gives "de Comète" or "d’Hermès". */
+const ELIDED_WORDS = ['de', 'que'];
+
+/** The h of a name is taken as mute. A y is a vowel only before a consonant: "d’Ysée", but "de Yann". */
+const elide = (word: string, name: string) =>
+  /^(h?[aeiou]|h?y[^aeiou])/i.test(deburr(name)) ? `${word.slice(0, -1)}’${name}` : `${word} ${name}`;
 
 export function createI18n(language: Language): I18n {
   const i18n = createInstance();
@@ -19,6 +27,7 @@ export function createI18n(language: Language): I18n {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
+  for (const word of ELIDED_WORDS) i18n.services.formatter!.add(word, (name) => elide(word, String(name)));
   return i18n;
 }
 

@@ -1,21 +1,29 @@
+import { IN_EPISODE } from '../history/episode';
 import { defineCollection, OF_HORSE } from '../records/collection';
 import { careEventSchema } from './careEvent';
 import { horseSchema } from './horse';
 import { practitionerSchema } from './practitioner';
-import { routineSchema } from './routine';
+import { routineFaults, routineSchema } from './routine';
 import { usualPractitionerSchema } from './usualPractitioner';
+import { visitSchema } from './visit';
 
 const practitionerId = { collection: 'practitioners', onDelete: 'clear' } as const;
 
 export const careCollections = {
   horses: defineCollection({ schema: horseSchema, limit: 1000, past: ['birthDate', 'birthYear'] }),
   practitioners: defineCollection({ schema: practitionerSchema, limit: 1000 }),
+  visits: defineCollection({ schema: visitSchema, limit: 250_000 }),
   careEvents: defineCollection({
     schema: careEventSchema,
     limit: 250_000,
-    references: { ...OF_HORSE, practitionerId },
+    references: { ...OF_HORSE, ...IN_EPISODE, practitionerId },
   }),
-  routines: defineCollection({ schema: routineSchema, limit: 20_000, references: OF_HORSE }),
+  routines: defineCollection({
+    schema: routineSchema,
+    limit: 20_000,
+    references: OF_HORSE,
+    check: routineFaults,
+  }),
   usualPractitioners: defineCollection({
     schema: usualPractitionerSchema,
     limit: 10_000,

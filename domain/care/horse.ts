@@ -34,6 +34,12 @@ export const horseSchema = z.object({
   allergies: optional(text(1, 1000)),
   notes: optional(text(1, 5000)),
   archiveReason: optional(z.enum(ARCHIVE_REASONS)),
+  archivedOn: optional(day),
 });
 
 export type Horse = z.output<typeof horseSchema> & { id: string; createdAt: string };
+
+export const isKept = ({ archiveReason }: Pick<Horse, 'archiveReason'>) => !archiveReason;
+
+export const keptIds = (horses: readonly Pick<Horse, 'id' | 'archiveReason'>[]) =>
+  new Set(horses.filter(isKept).map(({ id }) => id));

@@ -1,6 +1,7 @@
 import { dayOf } from '../common/time';
 import type { CareEvent } from './careEvent';
-import { dueAfter, type Due } from './due';
+import type { Due } from './due';
+import { dueAfter } from './repeat';
 import { kindsMetBy, suggestedInterval, type RoutineKind } from './routine';
 
 /** The visit to offer after a done one. There is none once it has a successor, or for care that does not recur. */

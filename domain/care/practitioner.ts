@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { email } from '../account/account';
 import { optional, text } from '../common/fields';
 import { bilingual } from '../common/language';
+import { numberToDial } from '../common/phone';
 import type { CareType } from './careEvent';
 
 /** Those of which a horse has a usual one. */
@@ -21,12 +22,8 @@ export const TRADE_FOR: Record<CareType, Trade> = {
   other: 'other',
 };
 
-/** The first number in what was typed, as a phone dials it. Empty when there is none. */
-export const numberToDial = (typed: string) =>
-  /\+?\d(?:[\d\s().]|[/-](?=\d))+/.exec(typed.replace('(0)', ''))?.[0].replace(/[^\d+]/g, '') ?? '';
-
 const phone = text(1, 40).refine(
-  numberToDial,
+  (typed) => numberToDial(typed).length > 1,
   bilingual('Enter a phone number.', 'Saisissez un numéro de téléphone.'),
 );
 

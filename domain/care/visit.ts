@@ -1,6 +1,30 @@
 import { sumBy } from 'es-toolkit/math';
+import { Info } from 'luxon';
+import { z } from 'zod';
+import { amount, day, optional, text, timeOfDay } from '../common/fields';
+import { bilingual } from '../common/language';
 import { fromCents, toCents } from '../common/money';
 import type { CareEvent } from './careEvent';
+
+const timeZone = text(1, 60).refine(
+  (name) => Info.normalizeZone(name).isValid,
+  bilingual('Give a time zone such as Europe/Paris.', 'Indiquez un fuseau horaire comme Europe/Paris.'),
+);
+
+/**
+ * What the horses of a visit have in common. Its horses are those whose events name it.
+ * The day and the time are apart, so that two phones can each change one.
+ */
+export const visitSchema = z.object({
+  day,
+  /** Null for all day. */
+  time: optional(timeOfDay),
+  zone: timeZone,
+  sharedCost: optional(amount),
+  isDone: z.boolean().default(false),
+});
+
+export type VisitRecord = z.output<typeof visitSchema> & { id: string };
 
 /** One practitioner's call, with an event for each horse. `lead` is the same event on every phone. */
 export interface Visit {

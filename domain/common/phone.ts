@@ -8,14 +8,40 @@ const BAD_NUMBER = bilingual(
   'Saisissez un numéro complet. Pour un autre pays, commencez par + et son indicatif.',
 );
 
+/** Groups of digits with what may stand between them. One that runs into a letter, as in "24h", is not part of it. */
+const DIGIT_GROUPS = /\+?\d+(?:(?:[\s().]+|[/-])\d+\b)*/;
+
+function validNumber(typed: string, region: string) {
+  const defaultCountry = isSupportedCountry(region) ? region : undefined;
+  const number = parsePhoneNumberFromString(typed, { defaultCountry });
+  return number?.isValid() ? number : undefined;
+}
+
 /** A number as people type it, turned into E.164. One without a country code is read as being in `region`. */
 export const phoneNumber = (region = 'FR') =>
   text(1, 40)
     .transform((typed) => {
-      const defaultCountry = isSupportedCountry(region) ? region : undefined;
-      const number = parsePhoneNumberFromString(typed, { defaultCountry });
-      return number?.isValid() ? String(number.number) : null;
+      const number = validNumber(typed, region);
+      return number ? String(number.number) : null;
     })
     .pipe(z.string(BAD_NUMBER));
 
 export const formatPhone = (e164: string) => parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
+
+/**
+ * The first number in a free text, or an empty string. No country code is added, since the phone knows its own country.
+ * Short and foreign numbers, which are not valid in `region`, are dialled whole.
+ */
+export function numberToDial(typed: string, region = 'FR') {
+  const groups = DIGIT_GROUPS.exec(typed.replace('(0)', ''))?.[0].match(/\+?\d+/g) ?? [];
+  const longestFirst = groups.map((_, dropped) => groups.slice(0, groups.length - dropped).join(''));
+  return longestFirst.find((digits) => validNumber(digits, region)) ?? groups.join('');
+}
+
+/** Spaces each number that was typed in one block, and leaves the rest of the text alone. */
+export const spacedPhone = (typed: string, region = 'FR') =>
+  typed.replace(/\+?\d{8,}/g, (digits) => {
+    const number = validNumber(digits, region);
+    if (!number) return digits;
+    return /^(\+|00)/.test(digits) ? number.formatInternational() : number.formatNational();
+  });

@@ -6,7 +6,7 @@ import { duesOf } from '@licol/domain/care/due';
 import { horseFormSchema, visitOutcomeSchema } from '@licol/domain/care/forms';
 import { horseSchema } from '@licol/domain/care/horse';
 import { nextVisit } from '@licol/domain/care/nextVisit';
-import { numberToDial } from '@licol/domain/care/practitioner';
+import { numberToDial } from '@licol/domain/common/phone';
 import { shareCost, totalCost } from '@licol/domain/care/visit';
 import { fromCents, toCents } from '@licol/domain/common/money';
 import { addToDay, daysBetween, momentAt, toInstant } from '@licol/domain/common/time';

@@ -16,6 +16,8 @@ const STATE_TONES: Record<DueState, Tone> = {
   soon: 'warning',
   booked: 'info',
   fine: 'success',
+  unknown: 'warning',
+  paused: 'neutral',
 };
 
 /** `ofHorse` is for a horse's own page, where the row gives the interval in place of names. */

@@ -1,8 +1,8 @@
-import type { CareType } from '@licol/domain/care/careEvent';
+import type { CareKind } from '@licol/domain/care/careEvent';
 import type { IconName } from '../kit';
 
 /** A trade has the icon of the care that it gives. */
-export const CARE_ICONS: Record<CareType, IconName> = {
+export const CARE_ICONS: Record<CareKind, IconName> = {
   vet: 'stethoscope',
   farrier: 'horseshoe',
   osteopath: 'bone',
@@ -10,4 +10,10 @@ export const CARE_ICONS: Record<CareType, IconName> = {
   vaccination: 'needle',
   deworming: 'bug-outline',
   other: 'heart-outline',
+  egg_count: 'flask-outline',
+  show: 'trophy-outline',
+  covering: 'male-female-outline',
+  scan: 'pulse-outline',
+  found_empty: 'remove-circle-outline',
+  foaling: 'horse-variant',
 };

@@ -1,5 +1,6 @@
 import type { CareType } from '@licol/domain/care/careEvent';
-import { numberToDial, type Trade } from '@licol/domain/care/practitioner';
+import type { Trade } from '@licol/domain/care/practitioner';
+import { numberToDial } from '@licol/domain/common/phone';
 import { useTranslation } from 'react-i18next';
 import { setUsualPractitioner, usualForHorses } from '../../stores/care/practitioners';
 import { byName } from '../../utils/byName';

@@ -1,36 +1,10 @@
+import { DISEASE_NAMES, KIND_NAMES, ROUTINE_NAMES } from '@licol/domain/care/names';
 import type { care as english } from '../en/care';
 
 export const care: typeof english = {
-  types: {
-    vet: 'Vétérinaire',
-    farrier: 'Maréchal',
-    osteopath: 'Ostéopathe',
-    dentist: 'Dentiste',
-    vaccination: 'Vaccination',
-    deworming: 'Vermifuge',
-    other: 'Autre soin',
-  },
-  diseases: {
-    influenza: 'Grippe',
-    ehv: 'Rhinopneumonie',
-    tetanus: 'Tétanos',
-    rabies: 'Rage',
-    west_nile: 'West Nile',
-    strangles: 'Gourme',
-  },
-  kinds: {
-    farrier: 'Maréchal',
-    deworming: 'Vermifuge',
-    dentist: 'Dentiste',
-    osteopath: 'Ostéopathe',
-    vet: 'Bilan vétérinaire',
-    influenza: 'Vaccin grippe',
-    ehv: 'Vaccin rhino',
-    tetanus: 'Vaccin tétanos',
-    rabies: 'Vaccin rage',
-    west_nile: 'Vaccin West Nile',
-    strangles: 'Vaccin gourme',
-  },
+  types: KIND_NAMES.fr,
+  diseases: DISEASE_NAMES.fr,
+  kinds: ROUTINE_NAMES.fr,
   trades: {
     vet: 'Vétérinaire',
     farrier: 'Maréchal-ferrant',
@@ -40,7 +14,14 @@ export const care: typeof english = {
   },
   sexes: { mare: 'Jument', stallion: 'Entier', gelding: 'Hongre' },
   statuses: { planned: 'Prévu', done: 'Fait', cancelled: 'Annulé' },
-  states: { overdue: 'En retard', soon: 'Bientôt', booked: 'Prévu', fine: 'À jour' },
+  states: {
+    overdue: 'En retard',
+    soon: 'Bientôt',
+    booked: 'Prévu',
+    fine: 'À jour',
+    unknown: 'Statut inconnu',
+    paused: 'En pause',
+  },
   name: 'Nom',
   notes: 'Notes',
   suggestions: 'Suggestions',
@@ -48,6 +29,8 @@ export const care: typeof english = {
   horseCount_other: '{{count}} chevaux',
   days: { yesterday: 'Hier', today: 'Aujourd’hui', tomorrow: 'Demain' },
   every: {
+    days_one: 'Chaque jour',
+    days_other: 'Tous les {{count}} jours',
     weeks_one: 'Chaque semaine',
     weeks_other: 'Toutes les {{count}} sem.',
     months_one: 'Chaque mois',
@@ -160,6 +143,7 @@ export const care: typeof english = {
     noDateHint: 'Sans date, ce soin est à faire dès maintenant.',
     every: 'Rythme',
     unit: 'Unité',
+    days: 'jours',
     weeks: 'semaines',
     months: 'mois',
   },

@@ -1,7 +1,6 @@
 import type { CareEvent } from '@licol/domain/care/careEvent';
 import type { VisitForm, VisitOutcome } from '@licol/domain/care/forms';
 import { TRADE_FOR } from '@licol/domain/care/practitioner';
-import type { Care } from '@licol/domain/care/routine';
 import { shareCost } from '@licol/domain/care/visit';
 import { fold } from '@licol/domain/common/text';
 import { dayOf, localTime, momentAt, toInstant } from '@licol/domain/common/time';
@@ -48,7 +47,7 @@ function practitionerOf(batch: Batch, records: Records, form: VisitForm) {
 /** The same care, booked for the same day: logging it as done must not leave that booking open beside a twin. */
 function bookingMetBy(
   records: Records,
-  done: Care & Pick<CareEvent, 'horseId' | 'scheduledAt'>,
+  done: Pick<CareEvent, 'type' | 'diseases' | 'horseId' | 'scheduledAt'>,
   zone: string,
 ) {
   return records

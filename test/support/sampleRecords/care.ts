@@ -20,6 +20,7 @@ export async function addCareSamples(add, { media: mediaId }) {
     })
   ).id;
   await add('usualPractitioners', { horseId, practitionerId, trade: 'vet' });
+  await add('visits', { day: DAY, time: '10:00', zone: 'Europe/Paris', sharedCost: '100.00' });
   await add('careEvents', {
     horseId,
     practitionerId,

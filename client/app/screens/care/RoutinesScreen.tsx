@@ -1,4 +1,4 @@
-import { ROUTINE_KINDS, type RoutineKind } from '@licol/domain/care/routine';
+import { USUAL_KINDS, type RoutineKind } from '@licol/domain/care/routine';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RoutineFields } from '../../../components/care/RoutineFields';
@@ -9,7 +9,7 @@ import { useRoutinesForm } from '../../../hooks/care/useRoutinesForm';
 /** All of a horse's routines in one step, or the one that `kind` names. */
 export function RoutinesScreen({ horseId, kind }: { horseId: string; kind?: RoutineKind }) {
   const { t } = useTranslation('care');
-  const kinds = kind ? [kind] : ROUTINE_KINDS;
+  const kinds = kind ? [kind] : USUAL_KINDS;
   const form = useRoutinesForm(horseId, kinds);
   return (
     <FormScreen title={t('routines.title')} subtitle={useHorseName(horseId)} form={form}>
