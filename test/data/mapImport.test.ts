@@ -111,6 +111,36 @@ test.each([
   expect((await server.guest.get('/api/map-data')).body).toEqual(before.body);
 });
 
+/** Each block is the length of its header, the header, which ends with the length of the data, and the data. */
+function blockStarts(pbf: Buffer) {
+  const starts = [];
+  for (let at = 0; at < pbf.length;) {
+    starts.push(at);
+    const header = pbf.subarray(at + 4, at + 4 + pbf.readUInt32BE(at));
+    const varint = header.subarray(header.indexOf(0x18) + 1);
+    at += 4 + header.length + varint.reduceRight((size, byte) => size * 128 + (byte & 127), 0);
+  }
+  return starts;
+}
+
+test('an extract without its last block is refused, and keeps its rides, unless the operator insists', async () => {
+  const whole = readFileSync(outsideData('starter', 'liechtenstein.osm.pbf'));
+  const cut = scratchFile('liechtenstein.osm.pbf', whole.subarray(0, blockStarts(whole).at(-1)));
+  const rides = async () =>
+    (await server.guest.get(`/api/rides?lat=${VADUZ.lat}&lng=${VADUZ.lng}&radius=30000`)).body.items;
+  await (await server.signUp()).put(`/api/rides/${(await rides())[0].id}/like`);
+  const before = await rides();
+
+  const [, errors, [code]] = await runImport(cut).ended;
+  expect([code, errors]).toEqual([1, expect.stringMatching(/rides fall from \d+ to 0.*--force/)]);
+  expect(await rides()).toEqual(before);
+
+  expect((await runImport('--force', cut).ended)[2][0]).toBe(0);
+  expect(await rides()).toEqual([]);
+  await importFile(db, outsideData('starter', 'liechtenstein.osm.pbf'));
+  expect((await server.guest.get(`/api/rides/${before[0].id}`)).body.likeCount).toBe(1);
+});
+
 test('an editor’s export, with doubled and negative ids, imports', async () => {
   const nodes = '<node id="-2" lat="10.001" lon="10"/><node id="7" lat="10" lon="10"/>';
   const way =

@@ -6,7 +6,8 @@ import { importFile } from '../importer/importFile';
 import { removeSource } from '../importer/importSource';
 import { runCommand } from '../utils/runCommand';
 
-const USAGE = 'Usage: npm run import -- FILE_OR_FOLDER...   or   npm run import -- --remove FILE_NAME...';
+const USAGE =
+  'Usage: npm run import -- [--force] FILE_OR_FOLDER...   or   npm run import -- --remove FILE_NAME...';
 const PROGRESS_EVERY_MS = 5000;
 
 function filesAt(typed: string): string[] {
@@ -16,14 +17,14 @@ function filesAt(typed: string): string[] {
   return files;
 }
 
-async function importAndTell(db: Db, file: string) {
+async function importAndTell(db: Db, file: string, force: boolean) {
   const startedAt = performance.now();
   const tell = (news: string) =>
     console.log(`${path.basename(file)}: ${news} (${((performance.now() - startedAt) / 1000).toFixed(1)} s)`);
   let step = 'reading';
   const ticker = setInterval(() => tell(`${step}…`), PROGRESS_EVERY_MS);
   try {
-    const counts = await importFile(db, file, { onProgress: (latest) => (step = latest) });
+    const counts = await importFile(db, file, { force, onProgress: (latest) => (step = latest) });
     const found = Object.entries(counts!).filter(([, count]) => count > 0);
     tell(found.map(([what, count]) => `${what} ${count.toLocaleString('en')}`).join('; '));
   } finally {
@@ -39,7 +40,8 @@ async function removeAndTell(db: Db, file: string) {
 
 await runCommand(async () => {
   const removing = process.argv[2] === '--remove';
-  const typed = process.argv.slice(removing ? 3 : 2);
+  const force = process.argv.includes('--force');
+  const typed = process.argv.slice(removing ? 3 : 2).filter((word) => word !== '--force');
   if (typed.length === 0 || typed.some((word) => word.startsWith('-'))) throw new SetupError(USAGE);
   const files = removing ? typed : typed.flatMap(filesAt);
   refuseNamesakes(files);
@@ -47,7 +49,7 @@ await runCommand(async () => {
   const db = createPool(readSettings(process.env).DATABASE_URL);
   await migrate(db);
   for (const file of files) {
-    await (removing ? removeAndTell : importAndTell)(db, file).catch((error: unknown) => {
+    await (removing ? removeAndTell(db, file) : importAndTell(db, file, force)).catch((error: unknown) => {
       if (!(error instanceof SetupError)) throw error;
       console.error(error.message);
       process.exitCode = 1;

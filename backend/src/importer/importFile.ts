@@ -5,14 +5,15 @@ import { InvalidInput } from '@licol/domain/common/validation';
 import type { Db, Queryable } from '../config/db';
 import { SetupError } from '../config/settings';
 import { replaceCatalogue } from '../models/catalogue';
-import { listDatasets, type Dataset } from '../models/datasets';
+import { listDatasets, type Counts, type Dataset } from '../models/datasets';
 import { replacePlaces } from '../models/placeRecords';
 import { fillInTowns } from '../places/nearestTown';
 import { readCatalogueFile } from './catalogue';
 import { creditOf } from './credits';
-import { importSource, type Counts } from './importSource';
+import { importSource } from './importSource';
 import { loadOsmFile } from './osm/osmFile';
 import { readPlaceList } from './placeList';
+import { refuseShrinkage } from './shrinkage';
 
 async function loadPlaceList(transaction: Queryable, dataset: Dataset, file: string): Promise<Counts> {
   const places = readPlaceList(await readFile(file));
@@ -43,6 +44,8 @@ export const loaderOf = (file: string) =>
 
 interface ImportOptions {
   skipUnchanged?: boolean;
+  /** Accepts a file that holds much less than the one it replaces. */
+  force?: boolean;
   onProgress?: (step: string) => void;
 }
 
@@ -57,9 +60,12 @@ export async function importFile(db: Db, file: string, options: ImportOptions = 
     const fingerprint = JSON.stringify([name, size, mtimeMs, credit]);
     if (options.skipUnchanged && (await listDatasets(db)).some((known) => known.fingerprint === fingerprint))
       return null;
-    return await importSource(db, { name, fingerprint, sample: false, ...credit }, (transaction, dataset) =>
-      load(transaction, dataset, file, options.onProgress),
-    );
+    const source = { name, fingerprint, sample: false, ...credit };
+    return await importSource(db, source, async (transaction, dataset) => {
+      const counts = await load(transaction, dataset, file, options.onProgress);
+      if (!options.force) refuseShrinkage(dataset.earlierCounts, counts);
+      return counts;
+    });
   } catch (error) {
     const { message, path: unreadable } = error as NodeJS.ErrnoException;
     if (!(error instanceof SetupError || error instanceof InvalidInput || unreadable)) throw error;

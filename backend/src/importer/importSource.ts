@@ -1,17 +1,17 @@
 import type { Db, Queryable } from '../config/db';
+import { replaceCatalogue } from '../models/catalogue';
 import {
   deleteDataset,
   inImport,
   listDatasets,
   reviseDataset,
+  saveCounts,
+  type Counts,
   type Dataset,
   type Source,
 } from '../models/datasets';
 import { dropReplacedTables } from '../models/extractTables';
 import { replacePlaces } from '../models/placeRecords';
-
-/** How many of each thing an import found, by the words that its summary uses. */
-export type Counts = Record<string, number>;
 
 /** Replaces all that came from the source of this name. Until it has succeeded, the server shows the old data. */
 export const importSource = (
@@ -20,7 +20,9 @@ export const importSource = (
   load: (transaction: Queryable, dataset: Dataset) => Promise<Counts>,
 ) =>
   inImport(db, async (transaction) => {
-    const counts = await load(transaction, await reviseDataset(transaction, source));
+    const dataset = await reviseDataset(transaction, source);
+    const counts = await load(transaction, dataset);
+    await saveCounts(transaction, dataset.id, counts);
     await dropReplacedTables(transaction);
     return counts;
   });
@@ -31,6 +33,7 @@ export const removeSource = (db: Db, name: string) =>
     const dataset = (await listDatasets(transaction)).find((known) => known.name === name);
     if (!dataset) return false;
     await replacePlaces(transaction, dataset.id, []);
+    await replaceCatalogue(transaction, dataset.id, []);
     await deleteDataset(transaction, dataset.id);
     await dropReplacedTables(transaction);
     return true;

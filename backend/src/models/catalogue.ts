@@ -8,6 +8,19 @@ export interface CatalogueRoute extends MeasuredRide {
   key: string;
 }
 
+/** A route that riders have liked or commented on is hidden and not deleted, since it may come back. */
+async function withdrawOthers(db: Queryable, datasetId: number, keptIds: string[]) {
+  const others = 'dataset_id = $1 AND id NOT IN (SELECT unnest($2::uuid[]))';
+  await rows(db, `DELETE FROM rides WHERE ${others} AND like_count + comment_count = 0`, [
+    datasetId,
+    keptIds,
+  ]);
+  await rows(db, `UPDATE rides SET visibility = 'private', dataset_id = NULL, place = NULL WHERE ${others}`, [
+    datasetId,
+    keptIds,
+  ]);
+}
+
 /** Makes a dataset's rides match its routes, and returns how many there are. */
 export async function replaceCatalogue(
   db: Queryable,
@@ -24,13 +37,10 @@ export async function replaceCatalogue(
     await rows(
       db,
       `INSERT INTO rides AS known (id, visibility, ${columns}) VALUES ($1, 'public', ${values})
-       ON CONFLICT (id) DO UPDATE SET (${columns}) = (${values}) WHERE known.owner_id IS NULL`,
+       ON CONFLICT (id) DO UPDATE SET visibility = 'public', (${columns}) = (${values}) WHERE known.owner_id IS NULL`,
       [id, datasetId, ...publicValues({ ...route, start: route.lines[0]![0]! }), ...measuredValues(route)],
     );
   }
-  await rows(db, 'DELETE FROM rides WHERE dataset_id = $1 AND id NOT IN (SELECT unnest($2::uuid[]))', [
-    datasetId,
-    [...ids],
-  ]);
+  await withdrawOthers(db, datasetId, [...ids]);
   return ids.size;
 }

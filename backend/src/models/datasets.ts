@@ -12,11 +12,15 @@ export interface Source {
   sample: boolean;
 }
 
+/** How many of each thing an import found, by the words that its summary uses. */
+export type Counts = Record<string, number>;
+
 export interface Dataset {
   id: number;
   revision: number;
   /** An earlier import of this name had paths or roads. */
   hadWays: boolean;
+  earlierCounts: Counts;
 }
 
 /** One import at a time, each in one transaction. */
@@ -32,11 +36,14 @@ export async function reviseDataset(db: Queryable, { name, fingerprint, credit, 
     `INSERT INTO datasets (name, fingerprint, credit, licence, sample) VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (name) DO UPDATE SET (fingerprint, credit, licence, sample, revision, imported_at)
        = ($2, $3, $4, $5, excluded.revision, now())
-     RETURNING id, revision, bounds IS NOT NULL AS "hadWays"`,
+     RETURNING id, revision, bounds IS NOT NULL AS "hadWays", counts AS "earlierCounts"`,
     [name, fingerprint, credit, licence, sample],
   );
   return dataset!;
 }
+
+export const saveCounts = (db: Queryable, id: number, counts: Counts) =>
+  rows(db, 'UPDATE datasets SET counts = $2 WHERE id = $1', [id, counts]);
 
 export const deleteDataset = (db: Queryable, id: number) =>
   rows(db, 'DELETE FROM datasets WHERE id = $1', [id]);

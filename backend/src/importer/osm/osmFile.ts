@@ -4,8 +4,7 @@ import path from 'node:path';
 import { ROUTE_KINDS } from '@licol/domain/paths/wayFacts';
 import { once } from 'es-toolkit';
 import type { Queryable } from '../../config/db';
-import type { Dataset } from '../../models/datasets';
-import type { Counts } from '../importSource';
+import type { Counts, Dataset } from '../../models/datasets';
 import { loadExtract } from './loadExtract';
 import { osmium, osmiumLines } from './osmium';
 import { parseRelation } from './osmiumOutput';
@@ -22,12 +21,12 @@ interface FileInfo {
     objects_ordered: boolean;
     multiple_versions?: boolean;
     timestamp?: { last: string };
-    count: { nodes: number };
+    count: { nodes: number; relations: number };
     minid: { nodes: number };
   };
 }
 
-/** Reads the whole file, which also proves that it is not cut. */
+/** Reads the whole file, and so fails on one that is cut within a block. */
 async function survey(file: string) {
   const routeFilter = `r/route=${[...ROUTE_KINDS.keys()].join(',')}`;
   const [info, relations] = await Promise.all([
@@ -41,6 +40,7 @@ async function survey(file: string) {
     // On disk, osmium would write the nodes with negative ids over the others.
     nodesOnDisk: data.count.nodes > MAX_NODES_IN_MEMORY && data.minid.nodes > 0,
     dataDate: date > FIRST_YEAR_OF_OSM ? date.slice(0, 10) : null,
+    relationCount: data.count.relations,
     routes: [...new Set(relations)].map(parseRelation),
   };
 }
@@ -59,7 +59,7 @@ export async function loadOsmFile(
   file: string,
   onProgress?: (step: string) => void,
 ): Promise<Counts> {
-  const { isTidy, nodesOnDisk, dataDate, routes } = await survey(file);
+  const { isTidy, nodesOnDisk, dataDate, relationCount, routes } = await survey(file);
   const scratch = await mkdtemp(path.join(tmpdir(), 'licol-import-'));
   const removeScratch = once(() => rm(scratch, { recursive: true }));
   let skipped = 0;
@@ -89,7 +89,7 @@ export async function loadOsmFile(
       { dataDate, routes, features: readFeatures(exported()) },
       onProgress,
     );
-    return { ...counts, 'skipped for missing nodes or broken outlines': skipped };
+    return { ...counts, relations: relationCount, 'skipped for missing nodes or broken outlines': skipped };
   } finally {
     await removeScratch();
   }
