@@ -1,14 +1,21 @@
 import type { Session } from '@licol/domain/account/account';
+import { mediaIdOf } from '@licol/domain/common/media';
 import { MINUTE } from '@licol/domain/common/time';
+import { collectionNames, fileIdsOf } from '@licol/domain/records/collections';
 import type { QueryClient } from '@tanstack/react-query';
-import { createApi } from '../utils/api';
+import { accountApi } from '../api/account';
+import { ApiError, createApi, type Lapse } from '../utils/api';
 import { createListeners } from '../utils/listeners';
+import { folderOf } from './account/phoneCopy';
 import { createSavedValues } from './savedValues';
+import { fetchFilesAhead } from './sync/filesAhead';
+import { createLostEntries, type LostEntries } from './sync/lostEntries';
 import { createMedia, type Media } from './sync/media';
 import { createOutbox } from './sync/outbox';
 import { createProfile, type Profile } from './sync/profile';
 import { createQueries } from './sync/queries';
 import { createRecords, type Records } from './sync/records';
+import { createServerLink } from './sync/serverLink';
 import type { AppBase, AccountBase } from './accountBase';
 
 const PULL_EVERY = MINUTE;
@@ -18,17 +25,35 @@ export interface Core extends AccountBase {
   profile: Profile;
   records: Records;
   media: Media;
+  lostEntries: LostEntries;
   queries: QueryClient;
+  /** Called when the server has gone back to a backup, before any waiting job is sent. It must only queue jobs. */
+  onServerWentBack(listener: () => unknown): void;
+  /** Syncs, and is false if the server turned out to have gone back. Not for use inside a job. */
+  checkServer(): Promise<boolean>;
 }
 
-export async function createCore(app: AppBase, session: Session | null, onUnauthorized: () => void) {
+export async function createCore(
+  app: AppBase,
+  session: Session | null,
+  onUnauthorized: (lapse: Lapse) => void,
+) {
   const { devices, serverUrl, i18n, connection } = app;
   const accountId = session?.user.id ?? null;
   const token = session?.token ?? null;
   const ownerKey = accountId ?? 'guest';
   const waking = createListeners<void>();
   const stopping = createListeners<void>();
-  const outbox = await createOutbox(devices, ownerKey);
+  const wentBack = createListeners<void>();
+  const api = createApi({
+    serverUrl,
+    token,
+    onUnauthorized,
+    adapter: devices.network.http,
+    language: () => i18n.language,
+    onReach: (online) => online !== connection.getState().online && connection.setState({ online }),
+  });
+  const outbox = await createOutbox(devices, ownerKey, accountApi(api).me);
 
   const base: AccountBase = {
     ...app,
@@ -36,28 +61,51 @@ export async function createCore(app: AppBase, session: Session | null, onUnauth
     token,
     ownerKey,
     outbox,
-    folder: `accounts/${ownerKey}`,
+    folder: await folderOf(devices.database, ownerKey),
     saved: createSavedValues(devices.database, ownerKey),
     onWake: waking.add,
     onStop: stopping.add,
-    api: createApi({
-      serverUrl,
-      token,
-      onUnauthorized,
-      adapter: devices.network.http,
-      language: () => i18n.language,
-      onReach: (online) => online !== connection.getState().online && connection.setState({ online }),
-    }),
+    api,
   };
-  const profile = await createProfile(base, session?.user ?? null);
-  const records = await createRecords(base, profile.refresh);
+  const link = await createServerLink(base);
+  const lostEntries = await createLostEntries(base.saved);
+  const profile = await createProfile(base, link, session?.user ?? null);
+  const records = await createRecords(base, link, async (page) => {
+    if (page.profile) await profile.take(page.profile);
+    await lostEntries.take(page.lost);
+  });
+  const media = createMedia(base);
   const core: Core = {
     ...base,
     profile,
     records,
-    media: createMedia(base),
+    media,
+    lostEntries,
     queries: await createQueries(base),
+    onServerWentBack: wentBack.add,
+    async checkServer() {
+      if (!accountId) return true;
+      const before = link.counts();
+      await outbox.syncRecords();
+      if (link.counts().restores > before.restores) return false;
+      if (link.counts().answers === before.answers) throw new ApiError(null);
+      return true;
+    },
   };
+
+  fetchFilesAhead(core);
+  outbox.beforeUncheckedJob(() => link.push({}));
+  // Each goes to the front of the queue, so the last leaves first: a place is hidden before a ride is public again.
+  link.onWentBack(async (afresh) => {
+    await wentBack.emit();
+    const photoUrl = profile.state.getState().user?.photoUrl;
+    await media.sendAgain([
+      ...(photoUrl ? [mediaIdOf(photoUrl)] : []),
+      ...collectionNames.flatMap((name) => records.list(name).flatMap((record) => fileIdsOf(name, record))),
+    ]);
+    await profile.sendAgain();
+    await records.sendAgain(afresh);
+  });
 
   function start() {
     const pulling = setInterval(() => devices.system.isInFront() && outbox.syncRecords(), PULL_EVERY);

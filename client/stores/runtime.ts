@@ -2,12 +2,16 @@ import type { Session } from '@licol/domain/account/account';
 import type { Language } from '@licol/domain/common/language';
 import { createStore } from 'zustand/vanilla';
 import type { Devices } from '../device/devices';
+import type { Lapse } from '../utils/api';
+import { loggingFailure } from '../utils/failureLog';
 import { createI18n } from '../utils/i18n';
 import { oneAtATime } from '../utils/oneAtATime';
+import { erasePhoneCopy } from './account/phoneCopy';
 import type { AppBase } from './accountBase';
 import { createCore } from './core';
 import { createFeedback } from './feedback';
 import { createHealthStores } from './health';
+import { keepFailures } from './keptFailures';
 import { createMapStores } from './map';
 import { createRideStores } from './rides';
 import { createSafetyStores } from './safety';
@@ -20,7 +24,7 @@ const SESSION_KEY = 'session';
 export type Stores = Awaited<ReturnType<typeof openAccount>>['stores'];
 export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
 
-async function openAccount(app: AppBase, session: Session | null, onUnauthorized: () => void) {
+async function openAccount(app: AppBase, session: Session | null, onUnauthorized: (lapse: Lapse) => void) {
   const { core, start, stop } = await createCore(app, session, onUnauthorized);
   const rides = await createRideStores(core);
   const stores = {
@@ -38,6 +42,7 @@ async function openAccount(app: AppBase, session: Session | null, onUnauthorized
 export async function createRuntime(devices: Devices, serverUrl: string) {
   await migrate(devices.database);
   const phoneValues = createSavedValues(devices.database, 'phone');
+  const failureLog = await keepFailures(phoneValues, devices.clock);
   const i18n = createI18n((await phoneValues.read<Language>('language')) ?? devices.system.language());
   const app: AppBase = {
     devices,
@@ -49,36 +54,46 @@ export async function createRuntime(devices: Devices, serverUrl: string) {
   const unsavedForms = createUnsavedForms();
 
   const open = (session: Session | null): ReturnType<typeof openAccount> =>
-    openAccount(app, session, () => void expire(session?.token));
+    openAccount(
+      app,
+      session,
+      (lapse) => void expire(session?.token, lapse).catch(loggingFailure('session.expire')),
+    );
 
-  async function expire(token: string | undefined) {
+  async function expire(token: string | undefined, lapse: Lapse) {
     // A late 401 for an earlier session must not sign out the present one.
     const isPresent = () => account.getState().stores.token === token;
     if (await inTurn(async () => isPresent())) await account.getState().stores.lapsedSession.waitForRider();
     await unsavedForms.allClosed();
-    await inTurn(async () => isPresent() && switchTo(null, true));
+    await inTurn(async () => isPresent() && switchTo(null, lapse));
   }
 
-  async function switchTo(session: Session | null, expired = false) {
+  async function switchTo(session: Session | null, lapse: Lapse | null = null) {
     if (session) await devices.secrets.set(SESSION_KEY, JSON.stringify(session));
-    else await devices.secrets.remove(SESSION_KEY);
+    else if (lapse !== 'deleted') await devices.secrets.remove(SESSION_KEY);
     const { stores: before, stop } = account.getState();
     await stop();
+    // The token goes last: if the app dies first, the next start is told again and finishes.
+    if (lapse === 'deleted')
+      await erasePhoneCopy(devices, before.ownerKey)
+        .then(() => devices.secrets.remove(SESSION_KEY))
+        .catch(loggingFailure('account.erase'));
     const opened = await open(session);
     if (!before.accountId) opened.stores.mapView.takeOver(before.mapView);
-    account.setState({ ...opened, expired });
+    account.setState({ ...opened, lapse });
   }
 
   const account = await inTurn(async () => {
     const opened = await open(
       JSON.parse((await devices.secrets.get(SESSION_KEY)) ?? 'null') as Session | null,
     );
-    return createStore(() => ({ ...opened, expired: false }));
+    return createStore(() => ({ ...opened, lapse: null as Lapse | null }));
   });
 
   /** A path in the app that a link or a tapped notification wants shown. */
   const incomingLink = createStore<{ path: string | null }>(() => ({ path: null }));
   const subscriptions = [
+    failureLog.stop,
     devices.network.onChange((online) => app.connection.setState({ online })),
     devices.links.onIncoming((url) => incomingLink.setState({ path: url.replace(/^licol:\/+/, '') })),
     devices.notifications.onResponse(({ notice, actionId }) => {
@@ -91,6 +106,7 @@ export async function createRuntime(devices: Devices, serverUrl: string) {
     account,
     incomingLink,
     unsavedForms,
+    failureLog,
     feedback: createFeedback(),
     /** Signs an account in, or out with null. Whatever the account that leaves has on this phone stays for its return. */
     setSession: (session: Session | null) => inTurn(() => switchTo(session)),

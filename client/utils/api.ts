@@ -1,6 +1,15 @@
 import { SECOND } from '@licol/domain/common/time';
 import type { FieldMessages } from '@licol/domain/common/validation';
-import { create, isAxiosError, isCancel, type AxiosAdapter, type AxiosInstance } from 'axios';
+import { SERVER_WENT_BACK } from '@licol/domain/records/sync';
+import {
+  create,
+  isAxiosError,
+  isCancel,
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosResponse,
+} from 'axios';
+import { attempt } from 'es-toolkit/util';
 
 const TIMEOUT = 15 * SECOND;
 /** For files, which one bar of signal cannot carry within the usual limit. */
@@ -21,6 +30,10 @@ export class ApiError extends Error {
   ) {
     super(body?.message ?? `HTTP ${status ?? 'request failed'}`);
   }
+
+  get code() {
+    return this.body?.code;
+  }
 }
 
 /** Our server said no, and would again. A 4xx without our error body comes from a proxy or a Wi-Fi portal. */
@@ -29,7 +42,32 @@ export const isRefusal = (error: unknown): error is ApiError =>
   !!error.body &&
   !!error.status &&
   error.status < 500 &&
-  ![401, 408, 429].includes(error.status);
+  ![401, 408, 429].includes(error.status) &&
+  error.code !== SERVER_WENT_BACK;
+
+export const hasStatus = (error: unknown, status: number | null) =>
+  error instanceof ApiError && error.status === status;
+
+/** Why the server no longer takes a session. */
+export type Lapse = 'expired' | 'deleted';
+const LAPSES = new Map<unknown, Lapse>([
+  ['unauthorized', 'expired'],
+  ['account_deleted', 'deleted'],
+]);
+
+/** Our API never answers with a page. A Wi-Fi portal does, and so does our own proxy, with a 5xx. */
+const isPortal = ({ status, headers }: AxiosResponse) =>
+  status === 511 || (status < 500 && String(headers['content-type']).includes('html'));
+
+function errorBodyOf({ data, config }: AxiosResponse): ErrorBody | undefined {
+  // A call for a file gets its error as bytes too.
+  const [, answer] =
+    config.responseType === 'arraybuffer'
+      ? attempt((): unknown => JSON.parse(new TextDecoder().decode(data as ArrayBuffer)))
+      : [null, data as unknown];
+  const body = (answer as { error?: Partial<ErrorBody> } | null)?.error;
+  return typeof body?.code === 'string' && body.message ? (body as ErrorBody) : undefined;
+}
 
 interface ApiOptions {
   serverUrl: string;
@@ -37,7 +75,7 @@ interface ApiOptions {
   token: string | null;
   language(): string;
   onReach(reached: boolean): void;
-  onUnauthorized(): void;
+  onUnauthorized(lapse: Lapse): void;
 }
 
 /** Bound to one token, so that an account's unsent edits can never go out under another's. */
@@ -57,19 +95,21 @@ export function createApi({
   });
   api.interceptors.response.use(
     (response) => {
-      // Our API never answers with a page. A Wi-Fi portal does, and nothing has been saved.
-      const isPortal = String(response.headers['content-type']).includes('html');
-      onReach(!isPortal);
-      if (isPortal) throw new ApiError(null);
+      onReach(!isPortal(response));
+      if (isPortal(response)) throw new ApiError(null);
       return response;
     },
     (error: unknown) => {
-      if (!isAxiosError<{ error?: ErrorBody } | undefined>(error)) throw error;
+      if (!isAxiosError(error)) throw error;
       const { response } = error;
       if (isCancel(error)) throw error;
-      onReach(!!response);
-      if (token && response?.status === 401) onUnauthorized();
-      throw new ApiError(response?.status ?? null, response?.data?.error);
+      const isReached = !!response && !isPortal(response);
+      onReach(isReached);
+      if (!isReached) throw new ApiError(null);
+      const body = errorBodyOf(response);
+      const lapse = response.status === 401 && LAPSES.get(body?.code);
+      if (token && lapse) onUnauthorized(lapse);
+      throw new ApiError(response.status, body);
     },
   );
   return api;

@@ -1,6 +1,9 @@
+import { memoize } from 'es-toolkit/function';
+import { pick } from 'es-toolkit/object';
 import { kebabCase } from 'es-toolkit/string';
 import { z } from 'zod';
 import { careCollections } from '../care/collections';
+import { mediaIdOf } from '../common/media';
 import { DAY, toInstant } from '../common/time';
 import { invalidFields, NOT_YET, parseInput } from '../common/validation';
 import { healthCollections } from '../health/collections';
@@ -29,19 +32,57 @@ export const collections: Record<CollectionName, Collection> = declared;
 export const collectionNames = Object.keys(declared) as CollectionName[];
 export const collectionPath = (name: CollectionName) => `/api/${kebabCase(name)}`;
 
-export const referencesOf = (name: CollectionName) =>
-  Object.entries(collections[name].references ?? {}).map(([field, { collection, onDelete }]) => ({
-    field,
-    parent: collection as CollectionName,
-    onDelete,
-  }));
+export const referencesOf = memoize((name: CollectionName) =>
+  Object.entries(collections[name].references ?? {}).map(
+    ([field, { collection, onDelete, copies = [] }]) => ({
+      field,
+      parent: collection as CollectionName,
+      onDelete,
+      copies,
+    }),
+  ),
+);
 
-export function parseRecord(name: CollectionName, input: unknown): Fields {
-  const fields = parseInput(collections[name].schema, input);
+function depthOf(name: CollectionName, below: CollectionName[] = []): number {
+  const parents = below.includes(name) ? [] : referencesOf(name);
+  return Math.max(0, ...parents.map(({ parent }) => 1 + depthOf(parent, [...below, name])));
+}
+
+/** Each collection after those that it points to. */
+export const parentsFirst = [...collectionNames].sort((a, b) => depthOf(a) - depthOf(b));
+
+export const fieldNamesOf = memoize((name: CollectionName) => Object.keys(collections[name].schema.shape));
+
+/** The value of each field that a request may leave out. */
+export const defaultsOf = memoize((name: CollectionName): Fields => {
+  const parsed = Object.entries<z.ZodType>(collections[name].schema.shape).map(
+    ([field, schema]) => [field, schema.safeParse(undefined).data] as const,
+  );
+  return Object.fromEntries(parsed.filter(([, value]) => value !== undefined));
+});
+
+const defaultedFieldsOf = memoize((name: CollectionName) => Object.keys(defaultsOf(name)));
+
+/** Gives a record from an older release the fields added since. */
+export function withDefaults<Stored extends Fields>(name: CollectionName, record: Stored): Stored {
+  for (const field of defaultedFieldsOf(name))
+    if (record[field] === undefined) return { ...defaultsOf(name), ...record };
+  return record;
+}
+
+export const fileIdsOf = (name: CollectionName, record: Fields): string[] =>
+  (collections[name].files ?? [])
+    .flatMap((field) => (record[field] as string | string[] | null) ?? [])
+    .map((file) => (file.startsWith('/') ? mediaIdOf(file) : file));
+
+export function checkRecord(name: CollectionName, fields: Fields): Fields {
   const faults = collections[name].check?.(fields);
   if (faults) throw invalidFields(faults);
   return fields;
 }
+
+export const parseRecord = (name: CollectionName, input: unknown): Fields =>
+  checkRecord(name, parseInput(collections[name].schema, input));
 
 /** A day's grace, since only the phone knows what day it is there. */
 export function refuseFuture(name: CollectionName, record: Fields, now: number) {
@@ -51,21 +92,8 @@ export function refuseFuture(name: CollectionName, record: Fields, now: number) 
 
 const changesSchema = z.record(z.string(), z.unknown());
 
-/** Checks the record as it would be after the changes, and returns the fields that would differ. */
+/** Parses the fields given. Rules that span fields are left to `checkRecord`. */
 export function parseChanges(name: CollectionName, current: Fields, input: unknown): Fields {
   const changes = parseInput(changesSchema, input);
-  const changed = Object.entries(parseRecord(name, { ...current, ...changes })).filter(
-    ([field, value]) => field in changes && JSON.stringify(value) !== JSON.stringify(current[field]),
-  );
-  return Object.fromEntries(changed);
-}
-
-/** What changed in an account since a cursor. */
-export interface SyncPage {
-  records: Partial<Record<CollectionName, AnyRecord[]>>;
-  deleted: { collection: CollectionName; id: string }[];
-  /** True when the account's own profile changed. */
-  profileChanged: boolean;
-  cursor: string;
-  more: boolean;
+  return pick(parseInput(collections[name].schema, { ...current, ...changes }), Object.keys(changes));
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { parseRecord } from '../../domain/records/collections';
+import { createPool } from '../../backend/src/config/db';
 import { writeAsOwner } from '../../backend/src/models/recordChanges';
 import { saveRecords } from '../../backend/src/models/records';
 import { samplePhoto } from '../support/rides';
@@ -92,7 +93,9 @@ test('deleting a horse deletes its care, tells other phones, and is for good', a
 test('a cursor does not skip the row of a slow transaction', async () => {
   const rider = await server.signUp();
   let quick, during;
-  await writeAsOwner(server.services.db, rider.user.id, async (write) => {
+  const otherProcess = createPool(server.services.settings.DATABASE_URL);
+  onTestFinished(() => otherProcess.end());
+  await writeAsOwner(otherProcess, rider.user.id, async (write) => {
     await saveRecords(write, 'horses', [{ ...parseRecord('horses', HORSE), id: randomUUID() }]);
     quick = rider.create('horses', HORSE);
     const waiting = `SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;

@@ -49,7 +49,7 @@ test('many new records leave in a few requests, and a retry spares another phone
   const methods = [];
   app.carry = ({ method }, send) => methods.push(method) && send();
   await app.sync();
-  expect(methods.filter((method) => method === 'put')).toHaveLength(3);
+  expect(methods.filter((method) => method === 'post')).toHaveLength(3);
   expect([jobsOf(app), app.stores.records.list('horses').length]).toEqual([[], 600]);
   expect(app.stores.records.get('horses', id).name).toBe('Renamed');
 });

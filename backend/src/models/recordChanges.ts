@@ -1,6 +1,14 @@
 import type { CollectionName } from '@licol/domain/records/collections';
+import type { Stamped } from '@licol/domain/records/merge';
 import { inTransaction, row, rows, type Db, type Queryable } from '../config/db';
+import { createFairQueue } from '../utils/fairQueue';
 import { found, notFound } from '../utils/httpError';
+
+/** A page ends with the record that passes this size, which keeps it well under 5 MB. */
+export const PAGE_BYTES = 1_500_000;
+/** The size of the rows before this one, in a window over `record_changes`. */
+export const bytesBefore = (order: string) =>
+  `coalesce(sum(coalesce(bytes, 1000)) OVER (ORDER BY ${order} ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING), 0)`;
 
 /** A transaction that holds one account's lock. Every write to its records goes through one. */
 export interface AccountWrite {
@@ -15,16 +23,32 @@ export interface Change {
   deleted: boolean;
 }
 
-/** The lock makes an account's versions commit in order, so a cursor never skips a slow transaction's row. */
-export const writeAsOwner = <Result>(
+/** What is kept about a record beside its fields. A part that is left out stays as it was. */
+export type ChangeNotes = Partial<Pick<Stamped, 'stamps' | 'typists'>> & { bytes?: number };
+
+const GONE: ChangeNotes = { stamps: {}, typists: {}, bytes: 100 };
+
+const MOST_WAITING = 1000;
+const queues = new WeakMap<Db, ReturnType<typeof createFairQueue>>();
+
+/**
+ * The lock makes an account's versions commit in order, so a cursor never skips a slow transaction's row.
+ * Writes wait their turn in memory, so an account holds one connection at most, and some are always left for reads.
+ */
+export function writeAsOwner<Result>(
   db: Db,
   ownerId: string,
   work: (write: AccountWrite) => Promise<Result>,
-) =>
-  inTransaction(db, async (transaction) => {
-    found(await row(transaction, 'SELECT 1 FROM users WHERE id = $1 FOR NO KEY UPDATE', [ownerId]));
-    return work({ db: transaction, ownerId });
-  });
+) {
+  const atOnce = Math.ceil(db.options.max * 0.7);
+  if (!queues.has(db)) queues.set(db, createFairQueue({ atOnce, atOncePerCaller: 1, maxJobs: MOST_WAITING }));
+  return queues.get(db)!.run(ownerId, () =>
+    inTransaction(db, async (transaction) => {
+      found(await row(transaction, 'SELECT 1 FROM users WHERE id = $1 FOR NO KEY UPDATE', [ownerId]));
+      return work({ db: transaction, ownerId });
+    }),
+  );
+}
 
 /**
  * Gives each id a new version and returns how many it gave. An id that is deleted, or is another account's, gets none.
@@ -34,38 +58,61 @@ export async function logChanges(
   { db, ownerId }: AccountWrite,
   collection: Change['collection'],
   ids: string[],
-  deleted = false,
+  { deleted = false, notes = [] }: { deleted?: boolean; notes?: ChangeNotes[] } = {},
 ): Promise<number> {
+  if (ids.length === 0) return 0;
   const logged = await rows(
     db,
     `WITH account AS (
-       UPDATE users
-       SET sync_version = greatest(sync_version, (extract(epoch FROM now()) * 1e6)::bigint) + cardinality($3::uuid[])
-       WHERE id = $1 RETURNING sync_version - cardinality($3::uuid[]) AS version)
-     INSERT INTO record_changes AS known (collection, record_id, owner_id, version, deleted)
-     SELECT $2, id, $1, version + position, $4 FROM account, unnest($3::uuid[]) WITH ORDINALITY AS ids (id, position)
-     ON CONFLICT (record_id, collection) DO UPDATE SET version = excluded.version, deleted = excluded.deleted
+       UPDATE users SET sync_version = greatest(sync_version, (extract(epoch FROM now()) * 1e6)::bigint) + $5
+       WHERE id = $1 RETURNING sync_version - $5 AS version)
+     INSERT INTO record_changes AS known (collection, record_id, owner_id, version, deleted, stamps, typists, bytes)
+     SELECT $2, id, $1, version + position, $4, stamps, typists, bytes
+     FROM account, json_to_recordset($3) AS notes (id uuid, position integer, stamps jsonb, typists jsonb, bytes integer)
+     ON CONFLICT (record_id, collection) DO UPDATE SET version = excluded.version, deleted = excluded.deleted,
+       stamps = coalesce(excluded.stamps, known.stamps), typists = coalesce(excluded.typists, known.typists),
+       bytes = coalesce(excluded.bytes, known.bytes)
      WHERE known.owner_id = $1 AND NOT known.deleted
      RETURNING 1`,
-    [ownerId, collection, ids, deleted],
+    [
+      ownerId,
+      collection,
+      JSON.stringify(
+        ids.map((id, index) => ({ id, position: index + 1, ...(deleted ? GONE : notes[index]) })),
+      ),
+      deleted,
+      ids.length,
+    ],
   );
   return logged.length;
 }
 
-export const changesSince = (db: Queryable, ownerId: string, version: number, limit: number) =>
-  rows<Change>(
+/** One page of an account's changes, bounded in number and in bytes. */
+export async function changesSince(db: Queryable, ownerId: string, version: number, limit: number) {
+  const listed = await rows<Change & { fits: boolean }>(
     db,
-    `SELECT collection, record_id AS id, version, deleted FROM record_changes
-     WHERE owner_id = $1 AND version > $2 ORDER BY version LIMIT $3`,
-    [ownerId, version, limit],
+    `SELECT collection, record_id AS id, version, deleted, ${bytesBefore('version')} < $4 AS fits
+     FROM record_changes WHERE owner_id = $1 AND version > $2 ORDER BY version LIMIT $3`,
+    [ownerId, version, limit, PAGE_BYTES],
   );
+  const changes: Change[] = listed.filter(({ fits }) => fits);
+  return { changes, more: listed.length === limit || changes.length < listed.length };
+}
 
-export const wasDeleted = async ({ db, ownerId }: AccountWrite, collection: CollectionName, id: string) =>
-  !!(await row(
+/** Those of the ids that this account has deleted. */
+export async function deletedAmong(
+  { db, ownerId }: AccountWrite,
+  collection: CollectionName,
+  ids: unknown[],
+) {
+  const deleted = await rows<{ id: string }>(
     db,
-    'SELECT 1 FROM record_changes WHERE record_id = $1 AND collection = $2 AND owner_id = $3 AND deleted',
-    [id, collection, ownerId],
-  ));
+    `SELECT record_id AS id FROM (SELECT * FROM record_changes WHERE record_id = ANY($1) OFFSET 0) AS wanted
+     WHERE collection = $2 AND owner_id = $3 AND deleted`,
+    [ids, collection, ownerId],
+  );
+  return new Set<unknown>(deleted.map(({ id }) => id));
+}
 
 /** Returns those of the edits that were not applied before. */
 export async function claimEdits({ db, ownerId }: AccountWrite, editIds: string[]) {

@@ -1,42 +1,47 @@
 import { bilingual } from '@licol/domain/common/language';
-import { mediaIdOf } from '@licol/domain/common/media';
 import {
   collectionNames,
   collections,
+  fieldNamesOf,
+  fileIdsOf,
   referencesOf,
   type AnyRecord,
   type CollectionName,
   type Fields,
   type RecordOf,
 } from '@licol/domain/records/collections';
-import { mapKeys, memoize, snakeCase, uniq } from 'es-toolkit';
+import type { Stamped } from '@licol/domain/records/merge';
+import { mapKeys, memoize, pick, snakeCase, uniq } from 'es-toolkit';
 import { row, rows, type Queryable } from '../config/db';
 import { HttpError, notFound } from '../utils/httpError';
-import { logChanges, refuseOthers, type AccountWrite } from './recordChanges';
+import {
+  bytesBefore,
+  logChanges,
+  PAGE_BYTES,
+  refuseOthers,
+  type AccountWrite,
+  type ChangeNotes,
+} from './recordChanges';
+import { SERVER_EXTRAS } from './recordExtras';
 
 /** The one rule for who may read or write a record. `$1` is always the caller. */
-const CALLERS = 'owner_id = $1';
+const OWNED_BY_CALLER = 'owner_id = $1';
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
-/** Fields of an answer that no request can set. */
-const READ_ONLY: Partial<Record<CollectionName, string[]>> = {
-  emergencyContacts: [
-    'owner_id AS "userId"',
-    '(SELECT user_id FROM contact_links WHERE contact_id = id) AS "linkedUserId"',
-  ],
-};
+/** What an answer adds to a record's own fields. */
+const ANSWER_BYTES = 200;
 
 const sqlName = memoize(snakeCase);
 const quoted = (name: string) => `"${sqlName(name)}"`;
 
 const tableOf = memoize((name: CollectionName) => {
-  const fields = Object.keys(collections[name].schema.shape);
+  const fields = fieldNamesOf(name);
   return {
     table: quoted(name),
     columns: fields.map(quoted),
     selection: ['id', 'ownerId', 'createdAt', ...fields]
       .map((field) => `${quoted(field)} AS "${field}"`)
-      .concat(READ_ONLY[name] ?? [])
+      .concat(SERVER_EXTRAS[name]?.readOnly ?? [])
       .join(),
   };
 });
@@ -51,30 +56,58 @@ export function findRecords<Name extends CollectionName>(
   // OFFSET 0 keeps the look-up on the primary key: the owner's index would read the whole account.
   return rows<RecordOf<Name> & AnyRecord>(
     db,
-    `SELECT ${selection} FROM (SELECT * FROM ${table} WHERE id = ANY($2) OFFSET 0) AS wanted WHERE ${CALLERS}`,
+    `SELECT ${selection} FROM (SELECT * FROM ${table} WHERE id = ANY($2) OFFSET 0) AS wanted WHERE ${OWNED_BY_CALLER}`,
     [ownerId, ids],
   );
 }
 
+type Notes = Required<Omit<Stamped, 'fields'>>;
+
+/** Records with what a merge needs to know of them. */
+export async function findStamped(db: Queryable, ownerId: string, name: CollectionName, ids: string[]) {
+  const { table, selection } = tableOf(name);
+  const stored = await rows<AnyRecord & { _notes: Notes | null }>(
+    db,
+    `SELECT ${selection}, (
+       SELECT json_build_object('stamps', coalesce(stamps, '{}'), 'typists', coalesce(typists, '{}'))
+       FROM record_changes WHERE record_id = wanted.id AND collection = $3) AS _notes
+     FROM (SELECT * FROM ${table} WHERE id = ANY($2) OFFSET 0) AS wanted WHERE ${OWNED_BY_CALLER}`,
+    [ownerId, ids, name],
+  );
+  return stored.map(({ _notes, ...fields }): Stamped<AnyRecord> => ({ stamps: {}, ..._notes, fields }));
+}
+
+export function listRecords<Name extends CollectionName>(db: Queryable, ownerId: string, name: Name) {
+  const { table, selection } = tableOf(name);
+  return rows<RecordOf<Name>>(db, `SELECT ${selection} FROM ${table} WHERE ${OWNED_BY_CALLER} ORDER BY id`, [
+    ownerId,
+  ]);
+}
+
 interface Listing {
   from?: string;
-  limit?: number;
+  limit: number;
   under?: { field: string; id: string };
 }
 
-export function listRecords<Name extends CollectionName>(
+/** One page in order of id, bounded in number and in bytes. */
+export async function pageOfRecords(
   db: Queryable,
   ownerId: string,
-  name: Name,
-  { from = FIRST_ID, limit, under }: Listing = {},
+  name: CollectionName,
+  { from = FIRST_ID, limit, under }: Listing,
 ) {
-  const { table, selection } = tableOf(name);
-  return rows<RecordOf<Name>>(
+  const listed = await rows<{ id: string; fits: boolean }>(
     db,
-    `SELECT ${selection} FROM ${table} WHERE ${CALLERS} AND id >= $2
-     ${under ? `AND ${quoted(under.field)} = $3` : ''} ORDER BY id LIMIT ${limit ?? 'ALL'}`,
-    [ownerId, from, ...(under ? [under.id] : [])],
+    `SELECT id, ${bytesBefore('id')} < ${PAGE_BYTES} AS fits FROM (
+       SELECT id, (SELECT bytes FROM record_changes WHERE record_id = id AND collection = $3)
+       FROM ${tableOf(name).table} WHERE ${OWNED_BY_CALLER} AND id >= $2
+       ${under ? `AND ${quoted(under.field)} = $4` : ''} ORDER BY id LIMIT ${limit + 1}) AS listed ORDER BY id`,
+    [ownerId, from, name, ...(under ? [under.id] : [])],
   );
+  const ids = listed.flatMap(({ id, fits }, index) => (fits && index < limit ? id : []));
+  const items = await findRecords(db, ownerId, name, ids);
+  return { items: items.sort((a, b) => (a.id < b.id ? -1 : 1)), nextCursor: listed[ids.length]?.id ?? null };
 }
 
 async function countRecords({ db, ownerId }: AccountWrite, name: CollectionName, added: number) {
@@ -93,45 +126,56 @@ async function countRecords({ db, ownerId }: AccountWrite, name: CollectionName,
 
 async function requireParents(write: AccountWrite, name: CollectionName, records: Fields[]) {
   const { db, ownerId } = write;
-  const files = records.map(({ mediaId, photoUrl }) =>
-    typeof photoUrl === 'string' ? mediaIdOf(photoUrl) : mediaId,
+  await refuseOthers(
+    write,
+    'media',
+    records.flatMap((record) => fileIdsOf(name, record)),
   );
-  await refuseOthers(write, 'media', files);
-  for (const { field, parent, onDelete } of referencesOf(name)) {
-    const ids = uniq(records.map((record) => record[field] as string | null)).filter((id) => id !== null);
+  for (const { field, parent, onDelete, copies } of referencesOf(name)) {
+    const ids = uniq(records.map((record) => record[field] as string)).filter(Boolean);
     if (ids.length === 0) continue;
-    const known = new Set<unknown>((await findRecords(db, ownerId, parent, ids)).map(({ id }) => id));
+    const parents = [...(await findRecords(db, ownerId, parent, ids)), ...(parent === name ? records : [])];
+    const known = new Map<unknown, Fields>(parents.map((each) => [each.id, each]));
     await refuseOthers(
       write,
       tableOf(parent).table,
       ids.filter((id) => !known.has(id)),
     );
-    for (const record of records.filter((each) => each[field] !== null && !known.has(each[field]))) {
-      if (onDelete === 'delete') throw notFound();
+    for (const record of records.filter((each) => each[field])) {
+      const found = known.get(record[field]);
+      if (found) Object.assign(record, pick(found, copies));
+      else if (onDelete === 'delete') throw notFound();
       // Another phone deleted it first: the result is the same as if it had done so afterwards.
-      record[field] = null;
+      else record[field] = null;
     }
   }
 }
 
-/** Creates or replaces whole, already parsed records. */
+/** Creates or replaces whole, already parsed records. `notes` are in the same order. */
 export async function saveRecords(
   write: AccountWrite,
   name: CollectionName,
   records: (Fields & { id: string })[],
+  notes: ChangeNotes[] = [],
 ): Promise<AnyRecord[]> {
+  if (records.length === 0) return [];
   const ids = records.map(({ id }) => id);
-  if ((await logChanges(write, name, ids)) < ids.length) throw notFound();
   await requireParents(write, name, records);
+  const texts = records.map((record) => JSON.stringify(mapKeys(record, (_, field) => sqlName(field))));
+  const sized = texts.map((text, index) => ({
+    ...notes[index],
+    bytes: Buffer.byteLength(text) + JSON.stringify(notes[index]?.stamps ?? {}).length + ANSWER_BYTES,
+  }));
+  if ((await logChanges(write, name, ids, { notes: sized })) < ids.length) throw notFound();
   const { table, columns, selection } = tableOf(name);
   const saved = await rows<AnyRecord & { isNew: boolean }>(
     write.db,
-    `INSERT INTO ${table} (id, owner_id, ${columns.join()})
-     SELECT id, $1, ${columns.join()} FROM json_populate_recordset(null::${table}, $2)
+    `INSERT INTO ${table} (id, owner_id, created_at, ${columns.join()})
+     SELECT id, $1, coalesce(created_at, now()), ${columns.join()} FROM json_populate_recordset(null::${table}, $2)
      ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}
-     WHERE ${table}.${CALLERS}
+     WHERE ${table}.${OWNED_BY_CALLER}
      RETURNING ${selection}, xmax = 0 AS "isNew"`,
-    [write.ownerId, JSON.stringify(records.map((record) => mapKeys(record, (_, field) => sqlName(field))))],
+    [write.ownerId, `[${texts.join()}]`],
   );
   const added = saved.filter(({ isNew }) => isNew).length;
   if (added > 0) await countRecords(write, name, added);
@@ -150,7 +194,7 @@ export async function deleteRecords(
   for (const child of collectionNames) {
     for (const { field, onDelete } of referencesOf(child).filter(({ parent }) => parent === name)) {
       const { table } = tableOf(child);
-      const pointing = `WHERE ${CALLERS} AND ${quoted(field)} = ANY($2)`;
+      const pointing = `WHERE ${OWNED_BY_CALLER} AND ${quoted(field)} = ANY($2)`;
       if (onDelete === 'clear') {
         await logChanges(
           write,
@@ -163,10 +207,16 @@ export async function deleteRecords(
       }
     }
   }
+  const { afterWrite } = SERVER_EXTRAS[name] ?? {};
+  const doomed = afterWrite ? await findRecords(write.db, write.ownerId, name, ids) : [];
   const deleted = await idsFrom(
-    `DELETE FROM ${tableOf(name).table} WHERE ${CALLERS} AND id = ANY($2) RETURNING id`,
+    `DELETE FROM ${tableOf(name).table} WHERE ${OWNED_BY_CALLER} AND id = ANY($2) RETURNING id`,
   );
-  await logChanges(write, name, deleted, true);
+  await logChanges(write, name, deleted, { deleted: true });
   await countRecords(write, name, -deleted.length);
+  await afterWrite?.(
+    write,
+    doomed.map((before) => ({ before })),
+  );
   return deleted.length;
 }

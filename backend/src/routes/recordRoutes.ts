@@ -1,13 +1,16 @@
 import { collectionNames, collectionPath } from '@licol/domain/records/collections';
-import { recordController, syncController } from '../controllers/recordController';
+import { recordController } from '../controllers/recordController';
+import { syncController } from '../controllers/syncController';
 import { jsonBody } from '../middleware/bodies';
 import type { Services } from '../services';
 import { route, type Route } from './route';
 
 export function recordRoutes(services: Services): Route[] {
   const careEvents = recordController(services, 'careEvents');
+  const sync = syncController(services);
   return [
-    route('get', '/api/sync', 'member', syncController(services)),
+    route('get', '/api/sync', 'member', sync.pull),
+    route('post', '/api/sync', 'member', jsonBody(), sync.push),
     route('get', '/api/horses/:id/care-events', 'member', careEvents.listUnder('horses', 'horseId')),
     ...collectionNames.flatMap((name) => {
       const records = recordController(services, name);

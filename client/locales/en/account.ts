@@ -5,6 +5,7 @@ export const account = {
     tagline: 'Care on time. Paths from your door.',
     prompt: 'Sign in to do that. You will come straight back.',
     expired: 'You have been signed out. Sign in again: nothing on this phone is lost.',
+    deleted: 'This account has been deleted. Its copy and its reminders have been erased from this phone.',
     signIn: 'Sign in',
     signUp: 'New here',
     signInAction: 'Sign in',

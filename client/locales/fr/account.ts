@@ -7,6 +7,7 @@ export const account: typeof english = {
     tagline: 'Des soins à jour.\nDes chemins à votre porte.',
     prompt: 'Connectez-vous pour continuer. Vous reviendrez ici aussitôt.',
     expired: 'Votre session a pris fin. Reconnectez-vous : rien n’est perdu sur ce téléphone.',
+    deleted: 'Ce compte a été supprimé. Sa copie et ses rappels ont été effacés de ce téléphone.',
     signIn: 'Connexion',
     signUp: 'Inscription',
     signInAction: 'Se connecter',

@@ -62,7 +62,7 @@ export function accountActions({ setSession, setLanguage }: Runtime, stores: Sto
     async deleteAccount() {
       await api.delete('/api/me');
       await setSession(null);
-      await erasePhoneCopy(stores);
+      await erasePhoneCopy(devices, stores.ownerKey);
     },
   };
 }

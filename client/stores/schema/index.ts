@@ -14,8 +14,18 @@ const syncTables = [
      kind TEXT NOT NULL, payload TEXT NOT NULL, refusal TEXT)`,
 ];
 
+const syncChanges = [
+  `ALTER TABLE records ADD stamps TEXT NOT NULL DEFAULT '{}'`,
+  `CREATE TABLE deleted_records (account_id TEXT NOT NULL, collection TEXT NOT NULL, id TEXT NOT NULL,
+     PRIMARY KEY (account_id, collection, id)) WITHOUT ROWID`,
+  `UPDATE outbox SET payload = json_object('action', 'update', 'fields', json(payload)) WHERE kind = 'profile'`,
+];
+
 /** One list of statements for each version. A released list is never edited: add the next. */
-export const VERSIONS: string[][] = [[...syncTables, ...mapTables, ...rideTables, ...safetyTables]];
+export const VERSIONS: string[][] = [
+  [...syncTables, ...mapTables, ...rideTables, ...safetyTables],
+  [...syncChanges],
+];
 
 export async function migrate(database: Database, versions = VERSIONS) {
   const [stored] = await database.read<{ user_version: number }>('PRAGMA user_version');

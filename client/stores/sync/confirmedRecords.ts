@@ -1,53 +1,93 @@
 import {
   collectionNames,
+  withDefaults,
   type AnyRecord,
   type CollectionName,
-  type SyncPage,
 } from '@licol/domain/records/collections';
+import type { Stamps } from '@licol/domain/records/edit';
+import type { RecordChanges } from '@licol/domain/records/sync';
 import type { Database, Statement } from '../../device/storage';
 
-export type ServerChanges = Pick<SyncPage, 'records' | 'deleted'>;
+export type ConfirmedRecords = Awaited<ReturnType<typeof loadConfirmedRecords>>;
+
+const emptyTable = () => ({
+  records: new Map<string, AnyRecord>(),
+  stamps: new Map<string, Stamps>(),
+  deleted: new Set<string>(),
+});
 
 /** The account's records as the server last told them: in SQLite, and mirrored in memory. */
 export async function loadConfirmedRecords(database: Database, ownerKey: string) {
-  const tables = new Map(collectionNames.map((name) => [name, new Map<string, AnyRecord>()]));
+  const tables = new Map(collectionNames.map((name) => [name, emptyTable()]));
   const of = (name: CollectionName) => tables.get(name)!;
 
-  // One string for each collection crosses to JavaScript far faster than a row for each record.
-  const stored = await database.read<{ collection: CollectionName; list: string }>(
-    'SELECT collection, group_concat(record) AS list FROM records WHERE account_id = ? GROUP BY collection',
-    ownerKey,
-  );
-  for (const { collection, list } of stored) {
-    for (const record of JSON.parse(`[${list}]`) as AnyRecord[])
-      tables.get(collection)?.set(record.id, record);
-  }
-
-  // Collections that only a newer server knows are stored too, so that they are there after an app update.
-  const statementsFor = ({ records, deleted }: ServerChanges): Statement[] => [
-    ...Object.entries(records).map(([collection, list]): Statement => [
-      `INSERT OR REPLACE INTO records SELECT ?, ?, value ->> 'id', value FROM json_each(?)`,
-      ownerKey,
-      collection,
-      JSON.stringify(list),
-    ]),
-    [
-      `DELETE FROM records WHERE (account_id, collection, id) IN
-       (SELECT ?, value ->> 'collection', value ->> 'id' FROM json_each(?))`,
-      ownerKey,
-      JSON.stringify(deleted),
-    ],
-  ];
-
   /** Returns the collections that it touched. */
-  function remember({ records, deleted }: ServerChanges): CollectionName[] {
-    for (const name of collectionNames)
-      for (const record of records[name] ?? []) of(name).set(record.id, record);
-    for (const { collection, id } of deleted) tables.get(collection)?.delete(id);
+  function remember({ records, stamps, deleted }: RecordChanges): CollectionName[] {
+    for (const name of collectionNames) {
+      const table = of(name);
+      records[name]?.forEach((record, index) => {
+        table.records.set(record.id, withDefaults(name, record));
+        table.stamps.set(record.id, stamps[name]![index]!);
+      });
+    }
+    for (const { collection, id } of deleted) {
+      tables.get(collection)?.records.delete(id);
+      tables.get(collection)?.deleted.add(id);
+    }
     return collectionNames.filter(
       (name) => records[name] || deleted.some(({ collection }) => collection === name),
     );
   }
 
-  return { of, statementsFor, remember };
+  // One string for each collection crosses to JavaScript far faster than a row for each record.
+  const stored = await database.read<{ collection: CollectionName; records: string; stamps: string }>(
+    `SELECT collection, group_concat(record) AS records, group_concat(stamps) AS stamps FROM records
+     WHERE account_id = ? GROUP BY collection`,
+    ownerKey,
+  );
+  for (const { collection, records, stamps } of stored) {
+    const listed = (list: string) => ({ [collection]: JSON.parse(`[${list}]`) as unknown });
+    remember({ records: listed(records), stamps: listed(stamps), deleted: [] });
+  }
+  const tombstones = await database.read<{ collection: CollectionName; ids: string }>(
+    'SELECT collection, group_concat(id) AS ids FROM deleted_records WHERE account_id = ? GROUP BY collection',
+    ownerKey,
+  );
+  for (const { collection, ids } of tombstones)
+    for (const id of ids.split(',')) tables.get(collection)?.deleted.add(id);
+
+  // Collections that only a newer server knows are stored too, so that they are there after an app update.
+  const statementsFor = ({ records, stamps, deleted }: RecordChanges): Statement[] => [
+    ...Object.entries(records).map(([collection, list]): Statement => [
+      `INSERT OR REPLACE INTO records SELECT ?, ?, value ->> '$[0].id', value -> 0, value -> 1 FROM json_each(?)`,
+      ownerKey,
+      collection,
+      JSON.stringify(list.map((record, index) => [record, stamps[collection as CollectionName]![index]])),
+    ]),
+    ...(deleted.length === 0
+      ? []
+      : [
+          'DELETE FROM records WHERE (account_id, collection, id) IN',
+          'INSERT OR IGNORE INTO deleted_records SELECT * FROM',
+        ]
+    ).map((action): Statement => [
+      `${action} (SELECT ?, value ->> 'collection', value ->> 'id' FROM json_each(?))`,
+      ownerKey,
+      JSON.stringify(deleted),
+    ]),
+  ];
+
+  return {
+    of,
+    statementsFor,
+    remember,
+    stamped(name: CollectionName, id: string) {
+      const fields = of(name).records.get(id);
+      return fields && { fields, stamps: of(name).stamps.get(id)! };
+    },
+    forgetting: {
+      statement: ['DELETE FROM records WHERE account_id = ?', ownerKey] as Statement,
+      apply: () => tables.forEach(({ records }) => records.clear()),
+    },
+  };
 }

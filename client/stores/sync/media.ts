@@ -1,14 +1,18 @@
 import { bilingual } from '@licol/domain/common/language';
-import { MAX_MEDIA_BYTES, mediaUrl } from '@licol/domain/common/media';
+import { MAX_MEDIA_BYTES } from '@licol/domain/common/media';
 import { InvalidInput } from '@licol/domain/common/validation';
+import { difference, uniq } from 'es-toolkit/array';
+import { syncApi } from '../../api/sync';
 import type { PickedFile } from '../../device/pickers';
-import { TRANSFER_TIMEOUT } from '../../utils/api';
+import { ApiError, hasStatus } from '../../utils/api';
 import type { AccountBase } from '../accountBase';
 
 export interface Upload {
   mediaId: string;
   /** A document may be a PDF. */
   kind: 'photo' | 'document';
+  /** Sent only if the server no longer has it. */
+  wasSent?: boolean;
 }
 
 const MEGABYTES = MAX_MEDIA_BYTES / 1024 / 1024;
@@ -16,34 +20,40 @@ const TOO_LARGE = bilingual(
   `This file is over the limit of ${MEGABYTES} MB.`,
   `Ce fichier dépasse la limite de ${MEGABYTES} Mo.`,
 );
+const NOT_ARRIVED = bilingual(
+  'This file has not arrived. The phone that added it has not sent it yet, or lists it under Refused changes.',
+  'Ce fichier n’est pas arrivé. Le téléphone qui l’a ajouté ne l’a pas encore envoyé, ou le signale dans Modifications refusées.',
+);
 
 export type Media = ReturnType<typeof createMedia>;
 
 /** The account's own photos and papers. Each stays on the phone once added or opened. */
-export function createMedia({ devices: { files, system }, api, outbox, folder }: AccountBase) {
+export function createMedia({
+  devices: { files, system },
+  api,
+  outbox,
+  folder,
+}: Pick<AccountBase, 'devices' | 'api' | 'outbox' | 'folder'>) {
+  const { uploadFile, downloadFile, hasFile } = syncApi(api);
   const pathOf = (mediaId: string) => `${folder}/media/${mediaId}`;
   const locating = new Map<string, Promise<string>>();
 
   const uploads = outbox.channel<Upload>('upload', {
     lane: 'media',
-    async send({ mediaId, kind }) {
-      if (!(await files.uri(pathOf(mediaId)))) return;
-      const form = new FormData();
-      form.append('id', mediaId);
-      form.append('kind', kind);
-      form.append('file', await files.uploadPart(pathOf(mediaId)));
-      await api.postForm('/api/media', form, { timeout: TRANSFER_TIMEOUT });
+    subject: ({ mediaId }) => mediaId,
+    async send({ mediaId, kind, wasSent }) {
+      if (!(await files.uri(pathOf(mediaId))) || (wasSent && (await hasFile(mediaId)))) return;
+      await uploadFile(mediaId, kind, await files.uploadPart(pathOf(mediaId)));
     },
   });
 
   async function locate(mediaId: string) {
     const kept = await files.uri(pathOf(mediaId));
     if (kept) return kept;
-    const { data } = await api.get<ArrayBuffer>(mediaUrl(mediaId), {
-      responseType: 'arraybuffer',
-      timeout: TRANSFER_TIMEOUT,
+    const bytes = await downloadFile(mediaId).catch((error: unknown) => {
+      throw hasStatus(error, 404) ? new ApiError(404, { code: 'not_found', message: NOT_ARRIVED }) : error;
     });
-    await files.write(pathOf(mediaId), new Uint8Array(data));
+    await files.write(pathOf(mediaId), bytes);
     return (await files.uri(pathOf(mediaId)))!;
   }
 
@@ -70,5 +80,12 @@ export function createMedia({ devices: { files, system }, api, outbox, folder }:
     bytes: (mediaId: string) => uri(mediaId).then(() => files.read(pathOf(mediaId))),
     /** Frees the phone's copy, and with it an upload that is still waiting. */
     forget: (mediaId: string) => files.remove(pathOf(mediaId)),
+    /** Queues those of the files that this phone holds, for a server that may have lost them. */
+    async sendAgain(mediaIds: string[]) {
+      const refused = uploads.all().flatMap(({ payload, refusal }) => (refusal ? payload.mediaId : []));
+      await uploads.add(
+        difference(uniq(mediaIds), refused).map((mediaId) => ({ mediaId, kind: 'document', wasSent: true })),
+      );
+    },
   };
 }

@@ -1,106 +1,107 @@
 import { SECOND } from '@licol/domain/common/time';
-import { takeWhile } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array';
+import { omit } from 'es-toolkit/object';
 import { createStore } from 'zustand/vanilla';
 import type { Devices } from '../../device/devices';
 import type { Statement } from '../../device/storage';
-import { isRefusal } from '../../utils/api';
-import { fieldMessagesOf } from '../../utils/errors';
 import { createListeners } from '../../utils/listeners';
+import { drain } from './drain';
+import { isUrgent, type Confirmation, type Handler, type Job, type LaneName } from './jobs';
 import { createLane } from './lane';
 
-const LONGEST_RUN = 250;
+export type { Confirmation, Job } from './jobs';
 
-type LaneName = 'records' | 'media' | 'safety';
-
-export interface Job<Payload = unknown> {
-  id: string;
-  kind: string;
-  payload: Payload;
-  /** Why the server refused it. A refused job is kept, but no longer sent. */
-  refusal: string | null;
-}
-
-export interface Confirmation {
-  /** Stored in the transaction that drops the job. */
-  statements?: Statement[];
-  /** Updates memory, just before the job leaves the queue's state. */
-  apply?(): void;
-}
-
-interface Handler<Payload> {
-  lane: LaneName;
-  send(payload: Payload, jobId: string): Promise<Confirmation | void>;
-  /** Lets jobs that follow each other leave in one request, which the server takes whole or not at all. */
-  together?: {
-    fits(first: Payload, next: Payload): boolean;
-    send(jobs: Job<Payload>[]): Promise<Confirmation>;
-  };
-}
+/** One failure may be chance. */
+const STUCK_AFTER = 2;
+const JOBS_PER_STATEMENT = 1000;
 
 interface AddOptions {
   /** Stored in the transaction that adds the jobs. */
   statements?: Statement[];
   /** Keeps the jobs back for this long, so that they can still be withdrawn. */
   holdMs?: number;
+  /** Puts the jobs ahead of all that are waiting. */
+  first?: boolean;
+}
+
+export interface OutboxState {
+  jobs: Job[];
+  /** For each job that met a failure, how often that was on a server which otherwise worked. */
+  faults: Record<string, number>;
 }
 
 export type Outbox = Awaited<ReturnType<typeof createOutbox>>;
 
 /** The write queue. Each lane sends its jobs oldest first and never waits for another lane. */
-export async function createOutbox({ database, system }: Devices, ownerKey: string) {
+export async function createOutbox(
+  { database, system }: Pick<Devices, 'database' | 'system'>,
+  ownerKey: string,
+  probeServer: () => Promise<unknown>,
+) {
   const stored = await database.read<Job<string>>(
     'SELECT id, kind, payload, refusal FROM outbox WHERE account_id = ? ORDER BY position',
     ownerKey,
   );
-  const state = createStore(() => ({
+  const state = createStore<OutboxState>(() => ({
     jobs: stored.map((job): Job => ({ ...job, payload: JSON.parse(job.payload) })),
+    faults: {},
   }));
-  const handlers = new Map<string, Handler<never>>();
+  const handlers = new Map<string, Handler<unknown>>();
+  const handlerOf = (job: Job) => handlers.get(job.kind)!;
+  const faultsOf = (job: Job) => state.getState().faults[job.id] ?? 0;
   const held = new Set<string>();
   const holdTimers = new Set<ReturnType<typeof setTimeout>>();
+  const sending = new Map<LaneName, Job[]>();
+  const serverChecks = createListeners<void>();
   const afterRecords = createListeners<void>();
   let active = false;
 
+  async function pass(name: LaneName) {
+    let isServerChecked = name !== 'records';
+    const failure = await drain({
+      name,
+      handlerOf,
+      faultsOf,
+      probeServer,
+      waiting: () =>
+        state
+          .getState()
+          .jobs.filter((job) => active && !job.refusal && handlers.get(job.kind)?.lane === name),
+      isHeld: ({ id }) => held.has(id),
+      async send(run) {
+        sending.set(name, run);
+        const job = run[0]!;
+        const { send, sendTogether, checksServer } = handlerOf(job);
+        if (!isServerChecked && !checksServer) {
+          await serverChecks.emit();
+          isServerChecked = true;
+        }
+        return run.length > 1 ? sendTogether!(run) : send(job.payload, job.id);
+      },
+      confirm: (run, confirmation) =>
+        drop(
+          run.map(({ id }) => id),
+          confirmation,
+        ),
+      refuse: ({ id }, reason) => setRefusal(id, reason),
+      noteFailure: (job, isOwnFault) =>
+        state.setState(({ faults }) => ({
+          faults: { ...faults, [job.id]: faultsOf(job) + Number(isOwnFault) },
+        })),
+    }).finally(() => sending.delete(name));
+    if (active && name === 'records') await afterRecords.emit();
+    if (failure) throw failure;
+  }
+
+  const laneNamed = (name: LaneName) =>
+    createLane(() => pass(name), isUrgent(name) ? 15 * SECOND : undefined);
   const lanes = {
-    records: createLane(async () => {
-      await drain('records');
-      if (active) await afterRecords.emit();
-    }),
-    media: createLane(() => drain('media')),
-    safety: createLane(() => drain('safety'), 15 * SECOND),
+    records: laneNamed('records'),
+    media: laneNamed('media'),
+    safety: laneNamed('safety'),
+    alerts: laneNamed('alerts'),
   };
   const wake = async () => void (await Promise.all(Object.values(lanes).map((lane) => lane.wake())));
-
-  async function drain(lane: LaneName) {
-    // After a run is refused its jobs go one by one, so that only those at fault are kept back.
-    let toSendAlone = 0;
-    while (active) {
-      const { jobs } = state.getState();
-      const waiting = jobs.filter(
-        ({ kind, refusal }) => !refusal && handlers.get(kind)?.lane === lane,
-      ) as Job<never>[];
-      const [job] = waiting;
-      if (!job || held.has(job.id)) return;
-      const { send, together } = handlers.get(job.kind)!;
-      const followers = takeWhile(
-        toSendAlone-- > 0 ? [] : waiting.slice(1, LONGEST_RUN),
-        ({ id, kind, payload }) =>
-          kind === job.kind && !held.has(id) && !!together?.fits(job.payload, payload),
-      );
-      const run = [job, ...followers];
-      try {
-        const confirmation = await (run.length > 1 ? together!.send(run) : send(job.payload, job.id));
-        await drop(
-          run.map(({ id }) => id),
-          confirmation ?? {},
-        );
-      } catch (error) {
-        if (!isRefusal(error)) throw error;
-        if (run.length > 1) toSendAlone = run.length;
-        else await setRefusal(job.id, Object.values(fieldMessagesOf(error))[0] ?? error.message);
-      }
-    }
-  }
 
   async function drop(ids: string[], { statements = [], apply }: Confirmation = {}) {
     // The account may have signed in again by now, and its new queue must find the disk as it read it.
@@ -111,12 +112,20 @@ export async function createOutbox({ database, system }: Devices, ownerKey: stri
     ]);
     apply?.();
     const dropped = new Set(ids);
-    state.setState(({ jobs }) => ({ jobs: jobs.filter(({ id }) => !dropped.has(id)) }));
+    state.setState(({ jobs, faults }) => ({
+      jobs: jobs.filter(({ id }) => !dropped.has(id)),
+      faults: omit(faults, ids),
+    }));
   }
+
+  const alter = (id: string, changes: Partial<Job>) =>
+    state.setState(({ jobs }) => ({
+      jobs: jobs.map((job) => (job.id === id ? { ...job, ...changes } : job)),
+    }));
 
   async function setRefusal(id: string, refusal: string | null) {
     await database.write([['UPDATE outbox SET refusal = ? WHERE id = ?', refusal, id]]);
-    state.setState(({ jobs }) => ({ jobs: jobs.map((job) => (job.id === id ? { ...job, refusal } : job)) }));
+    alter(id, { refusal });
   }
 
   function hold(ids: string[], holdMs: number) {
@@ -129,31 +138,71 @@ export async function createOutbox({ database, system }: Devices, ownerKey: stri
     holdTimers.add(timer);
   }
 
+  function insertions(jobs: Job[], first = false): Statement[] {
+    const position = first ? '(SELECT coalesce(min(position), 0) FROM outbox) - ? + key' : 'NULL';
+    const parts = chunk(jobs, JOBS_PER_STATEMENT);
+    return (first ? parts.reverse() : parts).map((part) => [
+      `INSERT INTO outbox (position, id, account_id, kind, payload)
+       SELECT ${position}, value ->> 'id', ?, value ->> 'kind', value -> 'payload' FROM json_each(?) ORDER BY key`,
+      ...(first ? [part.length] : []),
+      ownerKey,
+      JSON.stringify(part),
+    ]);
+  }
+
   /** Declares a kind of job. Do it while the stores are built, so that jobs from the last run find their sender. */
   function channel<Payload>(kind: string, handler: Handler<Payload>) {
     handlers.set(kind, handler);
+    const all = () => state.getState().jobs.filter((job) => job.kind === kind) as Job<Payload>[];
+    const pending = () => all().filter(({ refusal }) => !refusal);
     return {
+      all,
+      pending,
+      /** Calls back whenever the pending jobs change, so that a store can lay them over what the server said. */
+      onPendingChange(listener: (now: Job<Payload>[], before: Job<Payload>[]) => void) {
+        let known = pending();
+        return state.subscribe(() => {
+          const before = known;
+          known = pending();
+          if (known.length !== before.length || known.some((job, index) => job !== before[index]))
+            listener(known, before);
+        });
+      },
       /** This is the save: it resolves, with the jobs' ids, once they are on disk. */
-      async add(payloads: Payload[], { statements = [], holdMs }: AddOptions = {}): Promise<string[]> {
+      async add(payloads: Payload[], { statements = [], holdMs, first }: AddOptions = {}): Promise<string[]> {
         const added = payloads.map((payload): Job => ({ id: system.newId(), kind, payload, refusal: null }));
-        await database.write([
-          ...statements,
-          [
-            `INSERT INTO outbox (id, account_id, kind, payload)
-             SELECT value ->> 'id', ?, ?, value -> 'payload' FROM json_each(?) ORDER BY key`,
-            ownerKey,
-            kind,
-            JSON.stringify(added),
-          ],
-        ]);
+        await database.write([...statements, ...insertions(added, first)]);
         const ids = added.map(({ id }) => id);
         if (holdMs) hold(ids, holdMs);
-        state.setState(({ jobs }) => ({ jobs: [...jobs, ...added] }));
+        state.setState(({ jobs }) => ({ jobs: first ? [...added, ...jobs] : [...jobs, ...added] }));
         void lanes[handler.lane].wake();
         return ids;
       },
-      pending: () =>
-        state.getState().jobs.filter((job) => job.kind === kind && !job.refusal) as Job<Payload>[],
+      /** Swaps a job's payload in its place. False when the job is gone, held or on its way. */
+      async replace(jobId: string, payload: Payload, statements: Statement[] = []): Promise<boolean> {
+        const isIt = ({ id }: Job) => id === jobId;
+        const job = all().find(isIt);
+        if (!job || held.has(jobId) || (!job.refusal && sending.get(handler.lane)?.some(isIt))) return false;
+        // The server may have taken the old id already, and would ignore it.
+        const id = system.newId();
+        held.add(jobId);
+        try {
+          await database.write([
+            ...statements,
+            [
+              'UPDATE outbox SET id = ?, payload = ?, refusal = NULL WHERE id = ?',
+              id,
+              JSON.stringify(payload),
+              jobId,
+            ],
+          ]);
+          alter(jobId, { id, payload, refusal: null });
+        } finally {
+          held.delete(jobId);
+          void lanes[handler.lane].wake();
+        }
+        return true;
+      },
     };
   }
 
@@ -161,10 +210,15 @@ export async function createOutbox({ database, system }: Devices, ownerKey: stri
     state,
     channel,
     wake,
+    wakeLane: (name: LaneName) => lanes[name].wake(),
     /** Sends waiting records and pulls, without waiting for photos. */
     syncRecords: lanes.records.wake,
+    /** Runs in the records lane before a job whose own request cannot tell that the server went back. */
+    beforeUncheckedJob: serverChecks.add,
     /** Runs in the records lane once it has sent all it can, so a pull never crosses an edit's answer. */
     afterRecords: afterRecords.add,
+    /** True for a job that keeps failing while others get through. It is still tried. */
+    isStuck: (job: Job) => !job.refusal && faultsOf(job) >= STUCK_AFTER && !isUrgent(handlerOf(job).lane),
     /** Takes held jobs back, with the later ones that rest on them. False when their time is up. */
     async withdraw(ids: string[], dependentIds: string[]) {
       if (!ids.every((id) => held.has(id))) return false;
@@ -172,7 +226,7 @@ export async function createOutbox({ database, system }: Devices, ownerKey: stri
       void wake();
       return true;
     },
-    discard: (ids: string[]) => drop(ids),
+    discard: (ids: string[]) => drop(ids).then(() => void wake()),
     retry: (id: string) => setRefusal(id, null).then(wake),
     start() {
       active = true;

@@ -2,13 +2,18 @@ import { DAY, SECOND } from '@licol/domain/common/time';
 import { persistQueryClient, type PersistedClient } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
 import { debounce } from 'es-toolkit/function';
+import { loggingFailure } from '../../utils/failureLog';
 import type { AccountBase } from '../accountBase';
 
 const KEPT_FOR = 21 * DAY;
 const MOST_SAVED = 80;
 
 /** Server data that is only read. A query with `meta: { saved: true }` is also there after an offline restart. */
-export async function createQueries({ saved, onStop, onWake }: AccountBase): Promise<QueryClient> {
+export async function createQueries({
+  saved,
+  onStop,
+  onWake,
+}: Pick<AccountBase, 'saved' | 'onStop' | 'onWake'>): Promise<QueryClient> {
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, staleTime: 30 * SECOND, gcTime: KEPT_FOR },
@@ -24,8 +29,9 @@ export async function createQueries({ saved, onStop, onWake }: AccountBase): Pro
         ...query,
         state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
       }));
-    // A cache that cannot be written loses nothing of the rider's.
-    saved.write('queries', { ...rest, clientState: { queries, mutations: [] } }).catch(() => {});
+    saved
+      .write('queries', { ...rest, clientState: { queries, mutations: [] } })
+      .catch(loggingFailure('queries.keep'));
   }, SECOND / 2);
 
   const [unsubscribe, restored] = persistQueryClient({

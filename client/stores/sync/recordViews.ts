@@ -5,7 +5,8 @@ import {
   type CollectionName,
   type RecordOf,
 } from '@licol/domain/records/collections';
-import { layEditsOver, type Edit, type RecordsById } from '@licol/domain/records/overlay';
+import type { Edit } from '@licol/domain/records/edit';
+import { layEditsOver, type Confirmed, type RecordsById } from '@licol/domain/records/overlay';
 
 interface View {
   byId: RecordsById;
@@ -17,7 +18,7 @@ const NONE: never[] = [];
 
 /** What screens see. Each answer keeps its identity until its collection changes, so it can be a memo's key. */
 export function createRecordViews(
-  confirmedOf: (name: CollectionName) => RecordsById,
+  confirmedOf: (name: CollectionName) => Confirmed,
   unsentEdits: () => Edit[],
 ) {
   const views = new Map<CollectionName, View>();

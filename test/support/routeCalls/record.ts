@@ -2,9 +2,24 @@ import { collectionNames, collectionPath } from '@licol/domain/records/collectio
 import { MEMBERS, OWNER } from './answers';
 
 export async function recordCalls({ ids, bodies }) {
+  const made = { at: 2, lastContact: { phoneTime: 1, serverTime: 1 } };
+  const horse = { collection: 'horses', id: ids.horses, fields: bodies.horses };
+  const pushOf = (change) => ({
+    phoneId: crypto.randomUUID(),
+    turn: 0,
+    sentAt: 3,
+    edits: [{ editId: crypto.randomUUID(), ...horse, ...change }],
+    profile: { action: 'update', fields: { currency: 'EUR' }, made },
+  });
   return {
     calls: [
       ['GET /api/sync', MEMBERS],
+      ['GET /api/sync', MEMBERS, { query: { phoneId: crypto.randomUUID(), turn: 0 } }],
+      ...[
+        { action: 'create', implied: ['sex'], made },
+        { action: 'update', was: bodies.horses, seen: { name: 1 }, made },
+        { action: 'restore', stamps: { '*': 1 }, createdAt: '2020-01-01T00:00Z' },
+      ].map((change) => ['POST /api/sync', OWNER, { body: pushOf(change) }]),
       ['GET /api/horses/:id/care-events', OWNER, { params: { id: ids.horses } }],
       ...collectionNames.flatMap((name) => {
         const [path, params, body] = [collectionPath(name), { id: ids[name] }, bodies[name]];

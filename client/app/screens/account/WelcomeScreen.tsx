@@ -13,7 +13,7 @@ export function WelcomeScreen() {
   const { t } = useTranslation('account');
   const navigation = useAppNavigation();
   const { top, bottom } = useSafeAreaInsets();
-  const expired = useStore(useRuntime().account, (account) => account.expired);
+  const lapse = useStore(useRuntime().account, (account) => account.lapse);
   const wasPrompted = navigation.canGoBack();
 
   return (
@@ -43,7 +43,7 @@ export function WelcomeScreen() {
                 {t(wasPrompted ? 'welcome.prompt' : 'welcome.tagline')}
               </Text>
             </View>
-            <Notice tone="warning" message={expired && t('welcome.expired')} />
+            <Notice tone="warning" message={lapse && t(`welcome.${lapse}`)} />
             <SignInCard />
             <Button
               small

@@ -1,0 +1,44 @@
+import { collectionNames, collections, fileIdsOf, type Fields } from '@licol/domain/records/collections';
+import { hasStatus } from '../../utils/api';
+import { logFailure } from '../../utils/failureLog';
+import type { Core } from '../core';
+import { createLane } from './lane';
+
+/** After each sync, downloads the papers that must open with no signal. */
+export function fetchFilesAhead({
+  records,
+  media,
+  outbox,
+  onStop,
+}: Pick<Core, 'records' | 'media' | 'outbox' | 'onStop'>) {
+  const onPhone = new Set<string>();
+  let isStopped = false;
+
+  const wanted = () =>
+    collectionNames.flatMap((name) => {
+      const rule = collections[name].fetchesFilesAhead;
+      if (!rule) return [];
+      const isWanted = (record: Fields) => rule === true || rule.oneOf.includes(record[rule.field]);
+      return records.list(name).flatMap((record) => (isWanted(record) ? fileIdsOf(name, record) : []));
+    });
+
+  const lane = createLane(async () => {
+    for (const mediaId of wanted().filter((each) => !onPhone.has(each))) {
+      if (isStopped) return;
+      try {
+        await media.uri(mediaId);
+        onPhone.add(mediaId);
+      } catch (error) {
+        if (hasStatus(error, null)) return;
+        // A file travels apart from its record, and may be there at the next sync.
+        if (!hasStatus(error, 404)) logFailure('files.fetchAhead', error);
+      }
+    }
+  });
+
+  outbox.afterRecords(() => void lane.wake());
+  onStop(() => {
+    isStopped = true;
+    lane.stop();
+  });
+}

@@ -1,0 +1,57 @@
+import { collections, parentsFirst, referencesOf } from '@licol/domain/records/collections';
+import { rulesOf, type Edit } from '@licol/domain/records/edit';
+import { withSeen } from '@licol/domain/records/merge';
+import { ApiError, isRefusal } from '../../utils/api';
+import { GONE } from './batch';
+import type { ConfirmedRecords } from './confirmedRecords';
+import type { Confirmation, Job } from './jobs';
+import type { Outbox } from './outbox';
+import type { ServerLink } from './serverLink';
+
+/** The outbox's channel for edits to records. */
+export function createRecordQueue(outbox: Outbox, link: ServerLink, confirmed: ConfirmedRecords) {
+  function forServer({ id: editId, payload: edit }: Job<Edit>) {
+    if (edit.action === 'expect') return { ...edit, editId, fields: undefined };
+    if (edit.action !== 'update') return { ...edit, editId };
+    const { collection, id } = edit;
+    const update = withSeen(rulesOf(collection), confirmed.stamped(collection, id), edit);
+    return { ...update, editId, was: collections[collection].resolve ? edit.was : undefined };
+  }
+
+  async function sendTogether(jobs: Job<Edit>[]): Promise<Confirmation> {
+    const changes = await link.push({ edits: jobs.map(forServer) }).catch((error: unknown) => {
+      const isGone = isRefusal(error) && error.status === 404;
+      throw isGone ? new ApiError(404, { code: 'not_found', message: GONE }) : error;
+    });
+    return { statements: confirmed.statementsFor(changes), apply: () => confirmed.remember(changes) };
+  }
+
+  return outbox.channel<Edit>('record', {
+    lane: 'records',
+    checksServer: true,
+    sendTogether,
+    send: (payload, id) => sendTogether([{ id, payload, kind: 'record', refusal: null }]),
+    // A failing change to a record that the server has holds up nothing that points to it.
+    subject: ({ collection, id }) => (confirmed.of(collection).records.has(id) ? collection + id : id),
+    needs: (edit) =>
+      edit.action === 'delete' ? [] : referencesOf(edit.collection).map(({ field }) => edit.fields?.[field]),
+  });
+}
+
+/** All that the phone holds, as edits. Deletions come first, since they make room under the limits. */
+export const editsRestoring = (confirmed: ConfirmedRecords): Edit[] => [
+  ...parentsFirst.flatMap((collection) =>
+    [...confirmed.of(collection).deleted].map((id): Edit => ({ action: 'delete', collection, id })),
+  ),
+  ...parentsFirst.flatMap((collection) => {
+    const { records, stamps } = confirmed.of(collection);
+    return [...records.values()].map(({ id, createdAt, ...fields }): Edit => ({
+      action: 'restore',
+      collection,
+      id,
+      createdAt,
+      fields,
+      stamps: stamps.get(id)!,
+    }));
+  }),
+];
