@@ -10,7 +10,16 @@ import { visitSchema } from './visit';
 const practitionerId = { collection: 'practitioners', onDelete: 'clear' } as const;
 
 export const careCollections = {
-  horses: defineCollection({ schema: horseSchema, limit: 1000, past: ['birthDate', 'birthYear'] }),
+  horses: defineCollection({
+    schema: horseSchema,
+    limit: 1000,
+    past: ['birthDate', 'birthYear'],
+    files: ['photoUrl'],
+    together: [
+      ['archiveReason', 'archivedOn'],
+      ['birthDate', 'birthYear'],
+    ],
+  }),
   practitioners: defineCollection({ schema: practitionerSchema, limit: 1000 }),
   visits: defineCollection({ schema: visitSchema, limit: 250_000 }),
   careEvents: defineCollection({
