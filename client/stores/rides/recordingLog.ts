@@ -49,7 +49,7 @@ export function createRecordingLog({ devices: { database }, saved, ownerKey }: C
     append: (points: RecordedPoint[]) =>
       write(
         points.map(({ segment, lat, lng, at, ele }) => [
-          'INSERT INTO ride_points VALUES (NULL, ?, ?, ?, ?, ?, ?)',
+          'INSERT INTO ride_points (account_id, segment, lat, lng, at, ele) VALUES (?, ?, ?, ?, ?, ?)',
           ...[ownerKey, segment, lat, lng, at, ele ?? null],
         ]),
       ),
