@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { IconName } from '../components/kit/Icon';
 import type { Question } from '../stores/feedback';
-import { describeError } from '../utils/errors';
+import { describeError, logIfFault } from '../utils/errors';
 import { useRuntime } from './useStores';
 
 type Asked<Answer extends string> = Question<Answer> & { icon?: IconName };
@@ -12,6 +12,7 @@ export function useFeedback() {
   return useMemo(() => {
     /** For an action with no form or card in which to show its error. */
     function failed(error: unknown) {
+      logIfFault('action', error);
       devices.haptics.signal('error');
       feedback.toast({ tone: 'error', message: describeError(error, i18n) });
     }

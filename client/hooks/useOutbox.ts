@@ -3,16 +3,34 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useStores } from './useStores';
 
-export const useUnsentCount = () =>
-  useStore(useStores().outbox.state, ({ jobs }) => jobs.filter(({ refusal }) => !refusal).length);
-
-export function useRefusedJobs() {
+/** Jobs that the server refused, or keeps failing on. */
+export function useFailedJobs() {
   const { outbox } = useStores();
-  const jobs = useStore(
+  return useStore(
     outbox.state,
-    useShallow((state) => state.jobs.filter(({ refusal }) => refusal)),
+    useShallow(({ jobs }) => jobs.filter((job) => job.refusal || outbox.isStuck(job))),
   );
-  return { jobs, retry: outbox.retry, discard: (id: string) => outbox.discard([id]) };
+}
+
+/** `failing` counts the jobs that met a server's error and are not yet called stuck. */
+export function useSyncCounts() {
+  const { outbox, lostEntries } = useStores();
+  const lost = useStore(lostEntries.state, ({ entries }) => entries.length);
+  const counts = useStore(
+    outbox.state,
+    useShallow(({ jobs, faults }) => {
+      const unsent = jobs.filter(({ refusal }) => !refusal);
+      const failed = unsent.filter(({ id }) => id in faults);
+      const stuck = failed.filter(outbox.isStuck).length;
+      return {
+        unsent: unsent.length,
+        refused: jobs.length - unsent.length,
+        stuck,
+        failing: failed.length - stuck,
+      };
+    }),
+  );
+  return { ...counts, lost };
 }
 
 /** Props for pull to refresh. By default it syncs the records. */

@@ -70,9 +70,9 @@ export async function createCore(
   const link = await createServerLink(base);
   const lostEntries = await createLostEntries(base.saved);
   const profile = await createProfile(base, link, session?.user ?? null);
-  const records = await createRecords(base, link, async (page) => {
+  const records: Records = await createRecords(base, link, async (page) => {
     if (page.profile) await profile.take(page.profile);
-    await lostEntries.take(page.lost);
+    await lostEntries.take(page.lost, records.get);
   });
   const media = createMedia(base);
   const core: Core = {

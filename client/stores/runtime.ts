@@ -110,6 +110,9 @@ export async function createRuntime(devices: Devices, serverUrl: string) {
     feedback: createFeedback(),
     /** Signs an account in, or out with null. Whatever the account that leaves has on this phone stays for its return. */
     setSession: (session: Session | null) => inTurn(() => switchTo(session)),
+    /** Signs out an account that was deleted, and erases its copy. */
+    forgetAccount: () =>
+      inTurn(async () => void (account.getState().stores.accountId && (await switchTo(null, 'deleted')))),
     async setLanguage(language: Language) {
       await phoneValues.write('language', language);
       await i18n.changeLanguage(language);

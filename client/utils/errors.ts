@@ -1,12 +1,19 @@
 import { inLanguage } from '@licol/domain/common/language';
 import { InvalidInput, type FieldMessages } from '@licol/domain/common/validation';
 import type { i18n as I18n } from 'i18next';
-import { ApiError } from './api';
+import { ApiError, hasStatus } from './api';
+import { logFailure } from './failureLog';
 import { languageOf } from './i18n';
 
 export function fieldMessagesOf(error: unknown): FieldMessages {
   if (error instanceof InvalidInput) return error.fields ?? {};
   return (error instanceof ApiError && error.body?.fields) || {};
+}
+
+/** Input to correct and a lack of signal are no faults. */
+export function logIfFault(where: string, error: unknown) {
+  if (!(error instanceof InvalidInput || hasStatus(error, null) || hasStatus(error, 422)))
+    logFailure(where, error);
 }
 
 /** One sentence for the rider, whatever went wrong. */

@@ -9,6 +9,8 @@ const MEDIA_PATH = '/api/media/';
 export const mediaUrl = (mediaId: string) => MEDIA_PATH + mediaId;
 export const mediaIdOf = (url: string) => url.slice(MEDIA_PATH.length);
 
+export const isPdf = (bytes: Uint8Array) => String.fromCharCode(...bytes.subarray(0, 5)) === '%PDF-';
+
 /** Photos live on our own server, so the phone never sends its token to another address. */
 export const photoUrl = z
   .string()

@@ -38,7 +38,7 @@ export type Edit = { collection: CollectionName; id: string } & (
   | (Change & { createdAt?: string })
   /** Shows what the server will work out by itself. The fields are never sent. */
   | { action: 'expect'; fields?: Fields }
-  | { action: 'delete' }
+  | { action: 'delete'; seen?: Stamps }
 );
 
 export interface MergeRules extends Pick<Collection, 'together' | 'resolve'> {

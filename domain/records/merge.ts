@@ -131,6 +131,21 @@ export function merge(rules: MergeRules, stored: Stamped | undefined, asked: Cha
   return result;
 }
 
+/** A deletion always wins. These are the values that were typed since its phone saw the record. */
+export const lossesToDeletion = (
+  rules: MergeRules,
+  stored: Stamped,
+  seen: Stamps,
+  deleterId?: string,
+): Merged['losses'] =>
+  rules.fields.flatMap((field) => {
+    const phoneId = typistOf(rules, stored, field);
+    const wasSeen = stampOf(rules, stored, field) === (seen[field] ?? seen[REST]);
+    return phoneId && phoneId !== deleterId && !wasSeen
+      ? { phoneId, field, value: stored.fields[field] }
+      : [];
+  });
+
 /** What the server will make of an unsent change, as far as the phone can tell. */
 export const foresee = (rules: MergeRules, known: Stamped | undefined, change: Change): Stamped =>
   merge(rules, known, withSeen(rules, known, change), {

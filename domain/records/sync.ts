@@ -48,7 +48,7 @@ export const pushSchema = z.object({
         update.extend(target),
         restore.extend({ ...target, createdAt: instant.optional() }),
         z.object({ action: z.literal('expect'), ...target }),
-        z.object({ action: z.literal('delete'), ...target }),
+        z.object({ action: z.literal('delete'), seen: stamps.optional(), ...target }),
       ]),
     )
     .max(MOST_EDITS_AT_ONCE)

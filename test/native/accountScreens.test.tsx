@@ -11,6 +11,7 @@ test('the tabs and the account screens render', async () => {
     ['YourData', 'What others see'],
     ['DeleteAccount', 'Everything goes, for good'],
     ['RefusedChanges', 'Refused changes'],
+    ['FailureLog', /Nothing has failed|Share the log/],
     ['Welcome', 'New here'],
     ['ForgotPassword', 'Send the link', { email: '' }],
   ]) {

@@ -1,8 +1,9 @@
+import { bilingual } from '@licol/domain/common/language';
 import type { CollectionName } from '@licol/domain/records/collections';
 import type { Stamped } from '@licol/domain/records/merge';
 import { inTransaction, row, rows, type Db, type Queryable } from '../config/db';
 import { createFairQueue } from '../utils/fairQueue';
-import { found, notFound } from '../utils/httpError';
+import { found, HttpError, notFound } from '../utils/httpError';
 
 /** A page ends with the record that passes this size, which keeps it well under 5 MB. */
 export const PAGE_BYTES = 1_500_000;
@@ -27,6 +28,11 @@ export interface Change {
 export type ChangeNotes = Partial<Pick<Stamped, 'stamps' | 'typists'>> & { bytes?: number };
 
 const GONE: ChangeNotes = { stamps: {}, typists: {}, bytes: 100 };
+
+const TOO_LARGE_AT_ONCE = bilingual(
+  'These records are too large to change in one request. Send fewer.',
+  'Ces éléments sont trop volumineux pour une seule requête. Envoyez-en moins.',
+);
 
 const MOST_WAITING = 1000;
 const queues = new WeakMap<Db, ReturnType<typeof createFairQueue>>();
@@ -97,6 +103,18 @@ export async function changesSince(db: Queryable, ownerId: string, version: numb
   );
   const changes: Change[] = listed.filter(({ fits }) => fits);
   return { changes, more: listed.length === limit || changes.length < listed.length };
+}
+
+/** A few small edits could otherwise load, and be answered with, hundreds of large records. */
+export async function refuseTooLarge({ db, ownerId }: AccountWrite, ids: string[]) {
+  if (ids.length < 2) return;
+  const total = await row<{ bytes: number | null }>(
+    db,
+    `SELECT sum((SELECT sum(bytes) FILTER (WHERE owner_id = $1) FROM record_changes WHERE record_id = id))::bigint AS bytes
+     FROM unnest($2::uuid[]) AS id`,
+    [ownerId, ids],
+  );
+  if ((total?.bytes ?? 0) > 2 * PAGE_BYTES) throw new HttpError(413, 'too_large', TOO_LARGE_AT_ONCE);
 }
 
 /** Those of the ids that this account has deleted. */

@@ -8,11 +8,11 @@ import {
 } from '@licol/domain/records/collections';
 import { rulesOf, type Edit } from '@licol/domain/records/edit';
 import { trueTime, type Made } from '@licol/domain/records/editTime';
-import { merge, type Merged, type Origin, type Stamped } from '@licol/domain/records/merge';
+import { lossesToDeletion, merge, type Merged, type Origin, type Stamped } from '@licol/domain/records/merge';
 import type { RecordChanges } from '@licol/domain/records/sync';
 import { uniq } from 'es-toolkit';
 import { found } from '../utils/httpError';
-import { claimEdits, deletedAmong, logChanges, type AccountWrite } from './recordChanges';
+import { claimEdits, deletedAmong, logChanges, refuseTooLarge, type AccountWrite } from './recordChanges';
 import { SERVER_EXTRAS } from './recordExtras';
 import { deleteRecords, findStamped, saveRecords } from './records';
 import { keepLosses } from './syncPhones';
@@ -123,21 +123,34 @@ async function applyWrites(write: AccountWrite, edits: SentEdit[], fresh: Set<st
   return { living: [...living.values()], gone: dead };
 }
 
-async function applyDeletions(write: AccountWrite, edits: SentEdit[]) {
+async function applyDeletions(write: AccountWrite, edits: SentEdit[], { phoneId }: Arrival) {
+  const name = edits[0]!.collection;
   const gone = uniq(edits.map(({ id }) => id));
-  await deleteForGood(write, edits[0]!.collection, gone);
+  const seen = new Map(
+    edits.flatMap((edit) => (edit.action === 'delete' && edit.seen ? [[edit.id, edit.seen]] : [])),
+  );
+  const lost = (await findStamped(write.db, write.ownerId, name, [...seen.keys()])).map((stored) => ({
+    id: stored.fields.id,
+    losses: lossesToDeletion(rulesOf(name), stored, seen.get(stored.fields.id)!, phoneId),
+  }));
+  await deleteForGood(write, name, gone);
+  await keepLosses(write, name, lost);
   return { living: [], gone };
 }
 
 /** Applies edits in order, by the rules of `merge`, and tells what became of each record. */
 export async function applyEdits(write: AccountWrite, edits: SentEdit[], arrival: Arrival) {
+  await refuseTooLarge(
+    write,
+    edits.map(({ id }) => id),
+  );
   const editIds = edits.flatMap(({ editId }) => editId || []);
   const fresh = editIds.length > 0 ? await claimEdits(write, editIds) : new Set<string>();
   const changes: RecordChanges = { records: {}, stamps: {}, deleted: [] };
   for (const run of runsOf(edits)) {
     const { collection, action } = run[0]!;
     const { living, gone } = await (action === 'delete'
-      ? applyDeletions(write, run)
+      ? applyDeletions(write, run, arrival)
       : applyWrites(write, run, fresh, arrival));
     for (const { fields, stamps } of living) {
       (changes.records[collection] ??= []).push(fields);

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components/kit';
 import { useStores } from '../../hooks/useStores';
+import { loggingFailure } from '../../utils/failureLog';
 
 function BrokenScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
@@ -21,8 +23,13 @@ function BrokenScreen({ resetErrorBoundary }: FallbackProps) {
 /** A screen's fault stays in that screen, and its state never passes from one account to the next. */
 export function ScreenFrame({ children }: { children: ReactNode }) {
   const { token } = useStores();
+  const route = use(NavigationRouteContext);
   return (
-    <ErrorBoundary key={token} FallbackComponent={BrokenScreen}>
+    <ErrorBoundary
+      key={token}
+      FallbackComponent={BrokenScreen}
+      onError={loggingFailure(`screen.${route?.name}`)}
+    >
       {children}
     </ErrorBoundary>
   );

@@ -5,5 +5,6 @@ export type AccountParams = {
   ChangePassword: undefined;
   YourData: undefined;
   DeleteAccount: undefined;
+  FailureLog: undefined;
   RefusedChanges: undefined;
 };

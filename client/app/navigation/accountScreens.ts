@@ -1,6 +1,7 @@
 import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/account/EditProfileScreen';
+import { FailureLogScreen } from '../screens/account/FailureLogScreen';
 import { ForgotPasswordScreen } from '../screens/account/ForgotPasswordScreen';
 import { RefusedChangesScreen } from '../screens/account/RefusedChangesScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
@@ -15,5 +16,6 @@ export const accountScreens: ScreenTable<AccountParams> = {
   ChangePassword: { screen: ChangePasswordScreen },
   YourData: { screen: YourDataScreen },
   DeleteAccount: { screen: DeleteAccountScreen },
+  FailureLog: { screen: FailureLogScreen },
   RefusedChanges: { screen: RefusedChangesScreen },
 };

@@ -1,4 +1,5 @@
 import { signInSchema, signUpSchema } from '@licol/domain/account/account';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -28,8 +29,19 @@ export function SignInCard() {
     defaultValues: { mode: 'signIn', displayName: '', email: '', password: '' },
     onSubmit: ({ mode: action, ...values }) => account[action](values),
   });
+  const [lastTried, setLastTried] = useState<'password' | 'provider'>('password');
   const { control } = form;
   const mode = useWatch({ control, name: 'mode' });
+
+  function submit() {
+    setLastTried('password');
+    return form.submit();
+  }
+
+  function continueWith(providerId: string) {
+    setLastTried('provider');
+    return social.run(providerId);
+  }
 
   return (
     <Card className="gap-4">
@@ -54,10 +66,10 @@ export function SignInCard() {
         name="password"
         label={t('password.label')}
         isNew={mode === 'signUp'}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={submit}
       />
-      <Notice message={form.error ?? social.error} />
-      <Button label={t(`welcome.${mode}Action`)} busy={form.busy} onPress={form.submit} />
+      <Notice message={lastTried === 'password' ? form.error : social.error} />
+      <Button label={t(`welcome.${mode}Action`)} busy={form.busy} onPress={submit} />
       {options?.providers.map(({ id, name }) => (
         <Button
           key={id}
@@ -65,7 +77,7 @@ export function SignInCard() {
           variant="quiet"
           label={t('social.continue', { name })}
           busy={social.busy}
-          onPress={() => social.run(id)}
+          onPress={() => continueWith(id)}
         />
       ))}
       {mode === 'signIn' && options?.passwordReset && (

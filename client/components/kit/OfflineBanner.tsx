@@ -1,25 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRefusedJobs, useUnsentCount } from '../../hooks/useOutbox';
+import { useSyncCounts } from '../../hooks/useOutbox';
 import { useOnline } from '../../hooks/useStores';
 import { Notice } from './Notice';
 
-/** Says when there is no signal, and when the server has refused a change. */
+const CAUSES = ['refused', 'stuck', 'lost'] as const;
+
+/** Says when changes are waiting for the signal or the server, and when some need the rider. */
 export function OfflineBanner() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const online = useOnline();
-  const waiting = useUnsentCount();
-  const refused = useRefusedJobs().jobs.length;
+  const counts = useSyncCounts();
+  const toReview = CAUSES.filter((cause) => counts[cause] > 0);
+  const offline = counts.unsent > 0 ? t('unsent.waiting', { count: counts.unsent }) : t('offline');
   return (
     <>
       <Notice
         tone="warning"
         icon="cloud-offline"
-        message={!online && (waiting > 0 ? t('unsent.waiting', { count: waiting }) : t('offline'))}
+        message={online ? counts.failing > 0 && t('unsent.failing', { count: counts.unsent }) : offline}
       />
       <Notice
-        message={refused > 0 && t('unsent.refused', { count: refused })}
+        tone={counts.refused + counts.stuck > 0 ? 'danger' : 'warning'}
+        message={toReview.map((cause) => t(`unsent.${cause}`, { count: counts[cause] })).join(' ')}
         action={{ label: t('unsent.review'), onPress: () => navigation.navigate('RefusedChanges') }}
       />
     </>

@@ -1,10 +1,14 @@
+import { changes } from './changes';
+
 export const account = {
+  changes,
   email: 'Email',
   name: 'Your name',
   welcome: {
     tagline: 'Care on time. Paths from your door.',
     prompt: 'Sign in to do that. You will come straight back.',
-    expired: 'You have been signed out. Sign in again: nothing on this phone is lost.',
+    expired:
+      'You have been signed out. Sign in again: nothing on this phone is lost. If your account is not found, create it again with the same email.',
     deleted: 'This account has been deleted. Its copy and its reminders have been erased from this phone.',
     signIn: 'Sign in',
     signUp: 'New here',
@@ -60,7 +64,23 @@ export const account = {
     BlockedRiders: 'Blocked riders',
     ChangePassword: 'Change password',
     YourData: 'Your data and export',
+    FailureLog: 'Failure log',
     DataCredits: 'Data credits',
+  },
+  earlierCopy: {
+    title: 'Keep this phone’s records?',
+    body: 'This phone holds the horses, care and rides of an earlier account with this email, which the server no longer has.',
+    carry: 'Carry them over',
+    erase: 'Erase them',
+    undecided: 'Your account is ready, and the records are still here. Sign in when you have decided.',
+  },
+  failures: {
+    intro:
+      'What went wrong on this phone, for whoever helps you. It holds no password, no position and nothing that you typed.',
+    share: 'Share the log',
+    clear: 'Clear the log',
+    emptyTitle: 'Nothing has failed',
+    emptyBody: 'If something goes wrong on this phone, it is noted here for you to share.',
   },
   signOut: {
     action: 'Sign out',

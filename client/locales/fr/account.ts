@@ -1,12 +1,15 @@
 import type { account as english } from '../en/account';
+import { changes } from './changes';
 
 export const account: typeof english = {
+  changes,
   email: 'E-mail',
   name: 'Votre nom',
   welcome: {
     tagline: 'Des soins à jour.\nDes chemins à votre porte.',
     prompt: 'Connectez-vous pour continuer. Vous reviendrez ici aussitôt.',
-    expired: 'Votre session a pris fin. Reconnectez-vous : rien n’est perdu sur ce téléphone.',
+    expired:
+      'Votre session a pris fin. Reconnectez-vous : rien n’est perdu sur ce téléphone. Si votre compte est introuvable, recréez-le avec le même e-mail.',
     deleted: 'Ce compte a été supprimé. Sa copie et ses rappels ont été effacés de ce téléphone.',
     signIn: 'Connexion',
     signUp: 'Inscription',
@@ -64,7 +67,24 @@ export const account: typeof english = {
     BlockedRiders: 'Cavaliers bloqués',
     ChangePassword: 'Changer le mot de passe',
     YourData: 'Vos données et leur export',
+    FailureLog: 'Journal des erreurs',
     DataCredits: 'Sources des données',
+  },
+  earlierCopy: {
+    title: 'Garder les données de ce téléphone ?',
+    body: 'Ce téléphone contient les chevaux, soins et balades d’un ancien compte à cette adresse, que le serveur n’a plus.',
+    carry: 'Les reprendre',
+    erase: 'Les effacer',
+    undecided:
+      'Votre compte est prêt, et les données sont toujours là. Connectez-vous quand vous aurez choisi.',
+  },
+  failures: {
+    intro:
+      'Ce qui a échoué sur ce téléphone, pour la personne qui vous aide. Il n’y a ni mot de passe, ni position, ni texte saisi.',
+    share: 'Partager le journal',
+    clear: 'Vider le journal',
+    emptyTitle: 'Aucune erreur',
+    emptyBody: 'Si quelque chose échoue sur ce téléphone, c’est noté ici pour que vous puissiez le partager.',
   },
   signOut: {
     action: 'Se déconnecter',

@@ -1,23 +1,44 @@
-import {
-  SOCIAL_FAULTS,
-  type Session,
-  type SignIn,
-  type SignInOptions,
-  type SignUp,
-} from '@licol/domain/account/account';
+import { SOCIAL_FAULTS, type Session, type SignIn, type SignUp } from '@licol/domain/account/account';
 import type { Language } from '@licol/domain/common/language';
 import { InvalidInput } from '@licol/domain/common/validation';
+import { accountApi } from '../../api/account';
+import { loggingFailure } from '../../utils/failureLog';
 import type { Runtime, Stores } from '../runtime';
-import { erasePhoneCopy } from './phoneCopy';
+import { carryPhoneCopy, erasePhoneCopy, findEarlierCopy } from './phoneCopy';
 
-export function accountActions({ setSession, setLanguage }: Runtime, stores: Stores) {
-  const { api, devices, i18n, profile, accountId } = stores;
-  const enter = async (path: string, body: object) => setSession((await api.post<Session>(path, body)).data);
+export function accountActions(
+  { setSession, setLanguage, forgetAccount, feedback }: Runtime,
+  stores: Pick<Stores, 'api' | 'devices' | 'i18n' | 'profile' | 'accountId' | 'outbox' | 'liveShare'>,
+) {
+  const { devices, i18n, profile, outbox, accountId } = stores;
+  const api = accountApi(stores.api);
+
+  async function enter(session: Session) {
+    const earlierId = await findEarlierCopy(devices.database, session.user);
+    if (earlierId) {
+      const t = i18n.getFixedT(null, 'account', 'earlierCopy');
+      const choice = await feedback.ask({
+        icon: 'phone-portrait',
+        title: t('title'),
+        body: t('body'),
+        choices: [
+          { answer: 'carry', label: t('carry') },
+          { answer: 'erase', label: t('erase'), destructive: true },
+        ],
+      });
+      if (!choice) throw new InvalidInput(t('undecided'));
+      if (choice === 'carry') await carryPhoneCopy(devices, earlierId, session.user);
+      else await erasePhoneCopy(devices, earlierId);
+    }
+    await setSession(session);
+  }
 
   return {
-    signInOptions: async () => (await api.get<SignInOptions>('/api/auth/options')).data,
-    signIn: (credentials: SignIn) => enter('/api/auth/sign-in', credentials),
-    signUp: (account: SignUp) => enter('/api/auth/sign-up', account),
+    signInOptions: api.signInOptions,
+    requestPasswordReset: api.requestPasswordReset,
+    changePassword: api.changePassword,
+    signIn: (credentials: SignIn) => api.signIn(credentials).then(enter),
+    signUp: (account: SignUp) => api.signUp(account).then(enter),
 
     /** The code in the return address is useless without the verifier, which never leaves the app before then. */
     async signInWith(providerId: string) {
@@ -28,26 +49,21 @@ export function accountActions({ setSession, setLanguage }: Runtime, stores: Sto
         .replaceAll('/', '_')
         .replace('=', '');
       const params = { challenge, returnUrl: authBrowser.returnUrl, language: i18n.language };
-      const returnedTo = await authBrowser.open(
-        api.getUri({ url: `/api/auth/social/${providerId}`, params }),
-      );
+      const returnedTo = await authBrowser.open(api.providerUrl(providerId, params));
       if (!returnedTo) return;
       const answer = new URL(returnedTo).searchParams;
-      if (answer.has('code')) return enter('/api/auth/exchange', { code: answer.get('code'), verifier });
+      const code = answer.get('code');
+      if (code) return enter(await api.exchange({ code, verifier }));
       const fault = SOCIAL_FAULTS.find((known) => known === answer.get('error')) ?? 'provider_failed';
       if (fault !== 'cancelled') throw new InvalidInput(i18n.t(`account:social.${fault}`));
     },
 
     async signOut() {
-      if (stores.liveShare.active()) await stores.liveShare.stop().then(stores.outbox.wake);
+      if (stores.liveShare.active()) await stores.liveShare.stop().then(outbox.wake);
       await setSession(null);
       // With no signal the server is not told. The phone has forgotten the token, which then expires unused.
-      api.post('/api/auth/sign-out').catch(() => {});
+      api.signOut().catch(loggingFailure('account.signOut'));
     },
-
-    requestPasswordReset: (request: { email: string }) => api.post('/api/auth/password-reset', request),
-    changePassword: (change: { currentPassword: string; newPassword: string }) =>
-      api.post('/api/me/password', change),
 
     async chooseLanguage(language: Language) {
       await setLanguage(language);
@@ -55,14 +71,10 @@ export function accountActions({ setSession, setLanguage }: Runtime, stores: Sto
     },
 
     async exportData() {
-      await stores.outbox.wake();
-      await devices.links.open((await api.post<{ url: string }>('/api/me/export')).data.url);
+      await outbox.wake();
+      await devices.links.open((await api.exportLink()).url);
     },
 
-    async deleteAccount() {
-      await api.delete('/api/me');
-      await setSession(null);
-      await erasePhoneCopy(devices, stores.ownerKey);
-    },
+    deleteAccount: () => api.deleteAccount().then(forgetAccount),
   };
 }

@@ -1,6 +1,6 @@
 import type { Database, Statement } from '../../device/storage';
 import { mapTables } from './mapTables';
-import { rideTables } from './rideTables';
+import { rideChanges, rideTables } from './rideTables';
 import { safetyTables } from './safetyTables';
 
 const syncTables = [
@@ -24,7 +24,7 @@ const syncChanges = [
 /** One list of statements for each version. A released list is never edited: add the next. */
 export const VERSIONS: string[][] = [
   [...syncTables, ...mapTables, ...rideTables, ...safetyTables],
-  [...syncChanges],
+  [...syncChanges, ...rideChanges],
 ];
 
 export async function migrate(database: Database, versions = VERSIONS) {

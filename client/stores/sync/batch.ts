@@ -13,6 +13,9 @@ import {
 import { rulesOf, updateFor, type Edit } from '@licol/domain/records/edit';
 import type { Made } from '@licol/domain/records/editTime';
 import { pick } from 'es-toolkit/object';
+import { recordNames, type FindRecord, type RecordNames } from './recordNames';
+
+export type QueuedEdit = Edit & { names?: RecordNames };
 
 export const GONE = bilingual(
   'This was deleted on another phone.',
@@ -45,7 +48,7 @@ export interface Batch {
 }
 
 interface Sources {
-  shown(name: CollectionName, id: string): Fields | undefined;
+  shown: FindRecord;
   newId(): string;
   made: Made;
 }
@@ -53,7 +56,7 @@ interface Sources {
 type Implied = { implied?: boolean | readonly string[] };
 
 export function collectEdits<Result>({ shown, newId, made }: Sources, describe: (batch: Batch) => Result) {
-  const edits: Edit[] = [];
+  const edits: QueuedEdit[] = [];
   const edited = new Map<string, Fields>();
   const find = (name: CollectionName, id: string) => edited.get(name + id) ?? shown(name, id);
   const entryOf = (fields: Fields, { implied }: Implied = {}) => ({
@@ -104,5 +107,6 @@ export function collectEdits<Result>({ shown, newId, made }: Sources, describe: 
     },
     remove: (collection, id) => void edits.push({ action: 'delete', collection, id }),
   });
+  for (const edit of edits) edit.names = recordNames(find, edit.collection, find(edit.collection, edit.id));
   return { edits, result };
 }

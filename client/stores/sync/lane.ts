@@ -1,6 +1,5 @@
 import { MINUTE, SECOND } from '@licol/domain/common/time';
-import { hasStatus } from '../../utils/api';
-import { logFailure } from '../../utils/failureLog';
+import { logIfFault } from '../../utils/errors';
 
 /** Runs `work` one pass at a time. A pass that fails is tried again, later each time up to `longestWait`. */
 export function createLane(work: () => Promise<void>, longestWait = 5 * MINUTE) {
@@ -20,8 +19,7 @@ export function createLane(work: () => Promise<void>, longestWait = 5 * MINUTE) 
         await work();
         failures = 0;
       } catch (error) {
-        // Having no signal is no fault.
-        if (!hasStatus(error, null)) logFailure('sync.pass', error);
+        logIfFault('sync.pass', error);
         const wait = Math.min(longestWait, SECOND * 2 ** failures++);
         // Jitter keeps every phone from coming back at once after an outage.
         if (!stopped) retry = setTimeout(wake, wait * (0.5 + Math.random() / 2));

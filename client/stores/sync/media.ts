@@ -1,5 +1,5 @@
 import { bilingual } from '@licol/domain/common/language';
-import { MAX_MEDIA_BYTES } from '@licol/domain/common/media';
+import { isPdf, MAX_MEDIA_BYTES } from '@licol/domain/common/media';
 import { InvalidInput } from '@licol/domain/common/validation';
 import { difference, uniq } from 'es-toolkit/array';
 import { syncApi } from '../../api/sync';
@@ -19,6 +19,10 @@ const MEGABYTES = MAX_MEDIA_BYTES / 1024 / 1024;
 const TOO_LARGE = bilingual(
   `This file is over the limit of ${MEGABYTES} MB.`,
   `Ce fichier dépasse la limite de ${MEGABYTES} Mo.`,
+);
+const FALSE_PDF = bilingual(
+  'This file is named like a PDF, but is not one. Download it again, or take a photo of the paper.',
+  'Ce fichier porte le nom d’un PDF, mais n’en est pas un. Téléchargez-le à nouveau, ou photographiez le document.',
 );
 const NOT_ARRIVED = bilingual(
   'This file has not arrived. The phone that added it has not sent it yet, or lists it under Refused changes.',
@@ -72,8 +76,10 @@ export function createMedia({
     /** Keeps the file and queues its upload. The id can go into a record at once. */
     async add(file: PickedFile, kind: Upload['kind'] = 'photo'): Promise<string> {
       if (file.size > MAX_MEDIA_BYTES) throw new InvalidInput(TOO_LARGE);
+      const bytes = await file.bytes();
+      if (file.mimeType === 'application/pdf' && !isPdf(bytes)) throw new InvalidInput(FALSE_PDF);
       const mediaId = system.newId();
-      await files.write(pathOf(mediaId), await file.bytes());
+      await files.write(pathOf(mediaId), bytes);
       await uploads.add([{ mediaId, kind }]);
       return mediaId;
     },

@@ -27,6 +27,7 @@ const ICONS = {
   BlockedRiders: 'ban-outline',
   ChangePassword: 'key-outline',
   YourData: 'shield-checkmark-outline',
+  FailureLog: 'bug-outline',
   DataCredits: 'library-outline',
 } as const;
 
@@ -90,6 +91,7 @@ export function ProfileScreen() {
             {user && rowTo('BlockedRiders')}
             {rowTo('YourData')}
             {rowTo('DataCredits')}
+            {rowTo('FailureLog')}
             {user && (
               <>
                 <SettingsRow icon="log-out-outline" label={t('signOut.action')} onPress={signOut} />
