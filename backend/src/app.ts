@@ -6,6 +6,7 @@ import { identify } from './middleware/auth';
 import { answerErrors } from './middleware/errors';
 import { limitWrites } from './middleware/rateLimits';
 import { logRequests } from './middleware/requestLog';
+import { inTurn } from './middleware/turns';
 import { allRoutes } from './routes';
 import type { Services } from './services';
 import { notFound } from './utils/httpError';
@@ -42,10 +43,17 @@ export function createApp(services: Services): Express {
 
   const general = { sessions: services.sessions, writeLimit: limitWrites() };
   const safety = { sessions: services.safety.sessions, writeLimit: limitWrites() };
-  for (const { method, path, access, handlers, isSafety } of allRoutes(services)) {
+  for (const { method, path, access, handlers, isSafety, hasOwnQueue } of allRoutes(services)) {
     const { sessions, writeLimit } = isSafety ? safety : general;
     const identity = access === 'open' ? [] : [identify(sessions, access)];
-    app[method](path, ...identity, ...(method === 'get' ? [] : [writeLimit]), ...handlers);
+    const controller = hasOwnQueue ? handlers.at(-1)! : inTurn(handlers.at(-1)!);
+    app[method](
+      path,
+      ...identity,
+      ...(method === 'get' ? [] : [writeLimit]),
+      ...handlers.slice(0, -1),
+      controller,
+    );
   }
 
   app.use((_request, _response, next) => next(notFound()));

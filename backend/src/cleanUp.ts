@@ -1,26 +1,49 @@
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { id } from '@licol/domain/common/fields';
 import { DAY, HOUR, MINUTE } from '@licol/domain/common/time';
 import { deleteExpiredRows, deleteUnusedMedia } from './models/cleanUp';
-import { listMedia } from './models/media';
+import { foldersToDelete, forgetDeletedFolder, listMedia } from './models/media';
 import { cutWithdrawnRides } from './models/rideShapes';
 import { findUser } from './models/users';
 import type { CoreServices } from './coreServices';
-import { mediaRoot } from './utils/mediaFiles';
+import { mediaFolder, mediaRoot } from './utils/mediaFiles';
+import { unlessMissing } from './utils/storageFaults';
+import { uploadFolder } from './utils/uploads';
+
+const namesIn = async (folder: string) => (await unlessMissing(readdir(folder))) ?? [];
+
+async function deleteFilesOlderThan(time: number, folder: string, kept = new Set<string>()) {
+  for (const name of await namesIn(folder)) {
+    const file = path.join(folder, name);
+    const stats = !kept.has(name) && (await unlessMissing(stat(file)));
+    if (stats && stats.mtimeMs < time) await rm(file, { force: true });
+  }
+}
 
 async function deleteStrayFiles({ db, clock, settings }: CoreServices) {
-  const root = mediaRoot(settings.STORAGE_DIR);
-  await mkdir(root, { recursive: true });
-  for (const ownerId of await readdir(root)) {
+  for (const ownerId of await namesIn(mediaRoot(settings.STORAGE_DIR))) {
     // An unknown account's folder is left alone: the server may be on the wrong database, or one being restored.
     if (!id.safeParse(ownerId).success || !(await findUser(db, ownerId))) continue;
     const known = new Set((await listMedia(db, ownerId)).map((media) => media.id));
-    for (const name of await readdir(path.join(root, ownerId))) {
-      const file = path.join(root, ownerId, name);
-      if (!known.has(name) && (await stat(file)).mtimeMs < clock.now() - DAY) await rm(file, { force: true });
-    }
+    await deleteFilesOlderThan(clock.now() - DAY, mediaFolder(settings.STORAGE_DIR, ownerId), known);
   }
+}
+
+/** A folder that the disk will not give up stays listed for the next time. */
+export async function deleteFilesOfDeletedAccounts({ db, log, settings }: CoreServices) {
+  for (const { ownerId } of await foldersToDelete(db)) {
+    await rm(mediaFolder(settings.STORAGE_DIR, ownerId), { recursive: true, force: true }).then(
+      () => forgetDeletedFolder(db, ownerId),
+      (err: unknown) => log.error({ err }, 'the files of a deleted account are still on disk'),
+    );
+  }
+}
+
+/** What a disk fault or a killed process left behind. */
+export async function deleteLeftovers(services: CoreServices) {
+  await deleteFilesOfDeletedAccounts(services);
+  await deleteFilesOlderThan(services.clock.now() - HOUR, uploadFolder(services.settings.STORAGE_DIR));
 }
 
 export async function cleanUp(services: CoreServices) {
@@ -33,16 +56,18 @@ export async function cleanUp(services: CoreServices) {
 
 /** Returns the function that stops it. */
 export function startCleaning(services: CoreServices) {
-  let running = Promise.resolve();
-  let timer = setTimeout(run, 10 * MINUTE);
-  function run() {
-    running = cleanUp(services).catch((error: unknown) =>
-      services.log.error({ err: error }, 'clean-up failed'),
-    );
-    timer = setTimeout(run, 6 * HOUR);
+  function repeat(job: typeof cleanUp, firstAfter: number, every: number) {
+    let running = Promise.resolve();
+    let timer = setTimeout(run, firstAfter);
+    function run() {
+      running = job(services).catch((err: unknown) => services.log.error({ err }, 'clean-up failed'));
+      timer = setTimeout(run, every);
+    }
+    return () => {
+      clearTimeout(timer);
+      return running;
+    };
   }
-  return () => {
-    clearTimeout(timer);
-    return running;
-  };
+  const stops = [repeat(deleteLeftovers, 0, 10 * MINUTE), repeat(cleanUp, 10 * MINUTE, 6 * HOUR)];
+  return () => Promise.all(stops.map((stop) => stop()));
 }

@@ -1,4 +1,5 @@
 import type { Live } from './live/live';
+import type { PlaceWorkers } from './places/placeWorkers';
 import type { MapWorkers } from './tiles/mapWorkers';
 import type { CoreServices } from './coreServices';
 
@@ -7,4 +8,5 @@ export interface Services extends CoreServices {
   safety: CoreServices;
   live: Live;
   mapWorkers: MapWorkers;
+  placeWorkers: PlaceWorkers;
 }

@@ -9,6 +9,7 @@ import { importDataFolder } from './importer/dataFolder';
 import { startLive } from './live/live';
 import type { PushSender } from './live/pushSender';
 import { createSessions } from './models/sessions';
+import { createPlaceWorkers } from './places/placeWorkers';
 import type { Clock, CoreServices } from './coreServices';
 import type { Services } from './services';
 import { startMapWorkers } from './tiles/mapWorkers';
@@ -78,6 +79,7 @@ export async function startServer(settings: Settings, parts: ServerParts = {}): 
     ...core,
     safety,
     mapWorkers: await startMapWorkers(core),
+    placeWorkers: createPlaceWorkers(settings.DATABASE_URL),
     live: await startLive(safety, parts.choosePushSender),
   };
   server.removeAllListeners('request').on('request', createApp(services));
@@ -91,7 +93,7 @@ export async function startServer(settings: Settings, parts: ServerParts = {}): 
     await Promise.all([services.live.close(), stopCleaning(), drained]);
     clearInterval(closeIdle);
     clearTimeout(giveUp);
-    await Promise.all([services.mapWorkers.close(), core.workers.close()]);
+    await Promise.all([services.mapWorkers.close(), services.placeWorkers.close(), core.workers.close()]);
     await Promise.all([core.db.end(), safety.db.end(), core.heavyReads.close()]);
   }
 

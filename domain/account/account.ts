@@ -26,6 +26,17 @@ export const passwordChangeSchema = z.object({
 });
 export const resetRequestSchema = z.object({ email });
 
+export const CONFIRMATION_DIGITS = 6;
+export const confirmationSchema = z.object({
+  code: z
+    .string()
+    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+    .regex(
+      new RegExp(`^\\d{${CONFIRMATION_DIGITS}}$`),
+      bilingual(`Enter the ${CONFIRMATION_DIGITS} digits.`, `Saisissez les ${CONFIRMATION_DIGITS} chiffres.`),
+    ),
+});
+
 export const profileChangesSchema = z
   .object({
     displayName,

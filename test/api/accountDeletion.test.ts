@@ -4,7 +4,7 @@ import { afterAll, expect, test } from 'vitest';
 import { fullAccount, linkAndTell } from '../support/fullAccount';
 import { comment, publishRide } from '../support/rides';
 import { watchLive } from '../support/safety';
-import { startTestServer } from '../support/server';
+import { httpClient, startTestServer } from '../support/server';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -71,7 +71,12 @@ test('after a deletion, no row and no file of the account is left, and others’
 
   expect(await tablesMentioning(traces)).toEqual([]);
   expect(await ownFiles()).toEqual([]);
-  expect((await rider.get('/api/me')).status).toBe(401);
+  for (const route of ['/api/me', '/api/safety-notices'])
+    expect(await rider.get(route)).toMatchObject({
+      status: 401,
+      body: { error: { code: 'account_deleted' } },
+    });
+  expect((await httpClient(server.url, 'unknown').get('/api/me')).body.error.code).toBe('unauthorized');
   await expect.poll(() => viewer.received('ended')).toHaveLength(1);
   expect(await othersRide()).toMatchObject({ likeCount: 0, commentCount: 0 });
   expect((await other.get('/api/contact-links')).body).toMatchObject({ contacts: [], riders: [] });

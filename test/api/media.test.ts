@@ -41,6 +41,12 @@ test('what is not a photo, or is too large, is refused', async () => {
   expect(statuses).toEqual([415, 415, 415, 415, 415, 413, 413]);
 });
 
+test('a false PDF is refused as one', async () => {
+  const rider = await server.signUp();
+  const { status, body } = await rider.upload('/api/media', '<html>Sign in</html>', { kind: 'document' });
+  expect([status, body.error.message]).toEqual([415, expect.stringContaining('not a real PDF')]);
+});
+
 test('an upload can be repeated, but its id cannot be taken by another account', async () => {
   const [owner, stranger] = await Promise.all([server.signUp(), server.signUp()]);
   const fields = { id: randomUUID(), kind: 'document' };

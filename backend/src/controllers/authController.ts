@@ -7,6 +7,7 @@ import { bearerToken } from '../middleware/auth';
 import { sharedAllowance } from '../middleware/rateLimits';
 import { findCredentials, findUser, insertUser } from '../models/users';
 import type { Services } from '../services';
+import { callerAt } from '../utils/callers';
 import { HttpError } from '../utils/httpError';
 import { languageOf } from '../utils/request';
 import { randomToken } from '../utils/tokens';
@@ -26,7 +27,7 @@ export function authController({ db, sessions }: Services) {
   return {
     async signUp(request: Request, response: Response) {
       const { password, language = languageOf(request), ...profile } = parseInput(signUpSchema, request.body);
-      await signUps.spend(String(request.ip));
+      await signUps.spend(callerAt(request.ip));
       const user = await insertUser(db, { ...profile, language, passwordHash: await hash(password) });
       if (!user) throw new HttpError(409, 'email_taken', EMAIL_TAKEN, { fields: { email: EMAIL_TAKEN } });
       response.status(201).json({ token: await sessions.open(user.id), user });
@@ -34,7 +35,7 @@ export function authController({ db, sessions }: Services) {
 
     async signIn(request: Request, response: Response) {
       const { email, password } = parseInput(signInSchema, request.body);
-      const address = String(request.ip);
+      const address = callerAt(request.ip);
       await failuresByEmailAndAddress.spend(`${email} ${address}`);
       await failuresByAddress.spend(address);
       await failuresByEmail.spend(email);

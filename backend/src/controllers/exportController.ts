@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
+import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import type { Request, Response } from 'express';
 import { Zip, ZipPassThrough } from 'fflate';
 import { memberId } from '../middleware/auth';
@@ -10,9 +10,11 @@ import { listMedia } from '../models/media';
 import { ticketsFor } from '../models/tickets';
 import type { Services } from '../services';
 import { found } from '../utils/httpError';
-import { mediaFolder } from '../utils/mediaFiles';
+import { isStoredWhole, mediaFile } from '../utils/mediaFiles';
 
-type Entry = [name: string, chunks: AsyncIterable<string> | Buffer[]];
+const SLICE_BYTES = 128 * 1024;
+
+type Entry = [name: string, chunks: AsyncIterable<string | Buffer> | string[]];
 
 async function* zipped(entries: AsyncIterable<Entry>) {
   const ready: Uint8Array[] = [];
@@ -24,8 +26,13 @@ async function* zipped(entries: AsyncIterable<Entry>) {
     const file = new ZipPassThrough(name);
     zip.add(file);
     for await (const chunk of chunks) {
-      file.push(Buffer.from(chunk));
-      yield* ready.splice(0);
+      const bytes = Buffer.from(chunk);
+      // In slices, because a long ride's checksum would hold the event loop.
+      for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+        file.push(bytes.subarray(start, start + SLICE_BYTES));
+        yield* ready.splice(0);
+        await setImmediate();
+      }
     }
     file.push(new Uint8Array(), true);
   }
@@ -34,16 +41,20 @@ async function* zipped(entries: AsyncIterable<Entry>) {
 }
 
 export function exportController(services: Services) {
-  const { db, settings, publicUrl } = services;
+  const { db, heavyReads, settings, publicUrl } = services;
   const tickets = ticketsFor(services, 'export');
   const downloads = sharedAllowance(db, 'export', 20, 60);
 
   async function* entriesOf(userId: string): AsyncIterable<Entry> {
-    for (const table of EXPORTED_TABLES) yield [`${table}.json`, exportedJson(db, userId, table)];
-    for (const { id, contentType } of await listMedia(db, userId)) {
-      const name = `media/${id}.${contentType === 'application/pdf' ? 'pdf' : 'jpg'}`;
-      yield [name, [await readFile(path.join(mediaFolder(settings.STORAGE_DIR, userId), id))]];
+    for (const table of EXPORTED_TABLES) yield [`${table}.json`, exportedJson(heavyReads, userId, table)];
+    const missing = [];
+    for (const media of await listMedia(db, userId)) {
+      const name = `media/${media.id}.${media.contentType === 'application/pdf' ? 'pdf' : 'jpg'}`;
+      if (await isStoredWhole(settings.STORAGE_DIR, media))
+        yield [name, createReadStream(mediaFile(settings.STORAGE_DIR, media))];
+      else missing.push(`${name}\n`);
     }
+    if (missing.length > 0) yield ['missing-files.txt', missing];
   }
 
   return {

@@ -6,14 +6,17 @@ import { hash, verify } from '@node-rs/argon2';
 import type { Request, Response } from 'express';
 import { bearerToken, memberId } from '../middleware/auth';
 import { sharedAllowance } from '../middleware/rateLimits';
+import { linkedContactsOf } from '../models/contactLinks';
 import { deleteIdentities } from '../models/identities';
 import { revokeTickets, TICKET_MINUTES, ticketsFor } from '../models/tickets';
 import { findCredentials, findUser, markEmailVerified, setPasswordHash } from '../models/users';
 import type { Services } from '../services';
+import { resetMail } from '../utils/accountMails';
+import { callerAt } from '../utils/callers';
 import { found } from '../utils/httpError';
 import type { Mailer } from '../utils/mailer';
 import { languageOf } from '../utils/request';
-import { resetMail, resetPage } from '../utils/resetPage';
+import { resetPage } from '../utils/resetPage';
 
 const WRONG_PASSWORD = bilingual('This is not your password.', 'Ce n’est pas votre mot de passe.');
 const ASSETS = fileURLToPath(new URL('../../assets', import.meta.url));
@@ -70,7 +73,7 @@ export function passwordController(services: Services) {
     async requestReset(request: Request, response: Response) {
       const mailer = found(services.mailer);
       const { email } = parseInput(resetRequestSchema, request.body);
-      await mailsByAddress.spend(String(request.ip));
+      await mailsByAddress.spend(callerAt(request.ip));
       await mailsByEmail.spend(email);
       // Answered first, so that neither the answer nor its delay tells who has an account.
       response.status(202).json({});
@@ -88,12 +91,13 @@ export function passwordController(services: Services) {
       const ticket = await resets.redeem(request.query.token);
       if (!ticket) return sendPage(request, response, 404, 'expired');
       const { id: userId, emailConfirmed } = found(await findUser(db, ticket.userId));
+      const losesLinks = !emailConfirmed && (await linkedContactsOf(db, userId)).length > 0;
       if (!emailConfirmed) await deleteIdentities(db, userId);
       await replacePassword(userId, chosen.data);
       await accountEvents.emit('passwordReset', { userId, wasConfirmed: !!emailConfirmed });
       // Last, so that a reset which fails halfway still cuts a stranger off when it is done again.
       await markEmailVerified(db, userId);
-      sendPage(request, response, 200, 'done');
+      sendPage(request, response, 200, losesLinks ? 'reclaimed' : 'done');
     },
 
     styles: (_request: Request, response: Response) =>

@@ -1,17 +1,17 @@
-import { rm } from 'node:fs/promises';
 import { profileChangesSchema } from '@licol/domain/account/account';
 import { mediaIdOf } from '@licol/domain/common/media';
 import { parseInput } from '@licol/domain/common/validation';
 import type { Request, Response } from 'express';
+import { deleteFilesOfDeletedAccounts } from '../cleanUp';
 import { memberId } from '../middleware/auth';
 import { logChanges, refuseOthers, writeAsOwner } from '../models/recordChanges';
 import { cutWithdrawnRides } from '../models/rideShapes';
 import { deleteUser, findUser, updateProfile } from '../models/users';
 import type { Services } from '../services';
 import { found } from '../utils/httpError';
-import { mediaFolder } from '../utils/mediaFiles';
 
-export function profileController({ db, live, accountEvents, settings }: Services) {
+export function profileController(services: Services) {
+  const { db, live, accountEvents } = services;
   return {
     async read(_request: Request, response: Response) {
       response.json(found(await findUser(db, memberId(response))));
@@ -33,7 +33,7 @@ export function profileController({ db, live, accountEvents, settings }: Service
       const userId = memberId(response);
       await live.endSessionsOf(userId);
       await accountEvents.emit('sessionsEnded', { userId, tokenHashes: await deleteUser(db, userId) });
-      await rm(mediaFolder(settings.STORAGE_DIR, userId), { recursive: true, force: true });
+      await deleteFilesOfDeletedAccounts(services);
       response.sendStatus(204);
     },
   };

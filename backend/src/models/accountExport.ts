@@ -1,8 +1,10 @@
 import { collectionNames } from '@licol/domain/records/collections';
-import { chunk, snakeCase } from 'es-toolkit';
-import { rows, type Queryable } from '../config/db';
+import { snakeCase } from 'es-toolkit';
+import { row, rows, type Queryable } from '../config/db';
+import type { HeavyReads } from '../utils/heavyReads';
 
-const PAGE = 25;
+/** As stored, which is compressed. */
+const PAGE_BYTES = 128 * 1024;
 const SECRET_COLUMNS = ['password_hash', 'token'];
 const DERIVED_COLUMNS = ['sync_version', 'sketch', 'public_sketch', 'public_lines', 'place', 'freshness'];
 
@@ -26,24 +28,40 @@ const OWN_ROWS: Record<string, string> = {
 
 export const EXPORTED_TABLES = Object.keys(OWN_ROWS);
 
+const ownRowsOf = (table: string) => `FROM ${table} AS own WHERE (${OWN_ROWS[table]})`;
+
+/** The values of a table's first column, in groups whose rows make about a page. */
+async function pagesOf(db: Queryable, userId: string, table: string) {
+  const columns = (await db.query(`SELECT * FROM ${table} LIMIT 0`)).fields.map(({ name }) => `"${name}"`);
+  const bytes = columns.map((column) => `coalesce(pg_column_size(${column}), 0)`).join(' + ');
+  const key = columns[0]!;
+  const pages = await rows<{ keys: string }>(
+    db,
+    `SELECT array_agg(key)::text AS keys FROM (
+       SELECT ${key} AS key, div(sum(sum(${bytes})) OVER (ORDER BY ${key}), ${PAGE_BYTES}) AS page
+       ${ownRowsOf(table)} GROUP BY ${key}
+     ) AS weighed GROUP BY page ORDER BY page`,
+    [userId],
+  );
+  return { key, pages };
+}
+
 /** A JSON list, piece by piece. No connection is held while a slow phone reads. */
-export async function* exportedJson(db: Queryable, userId: string, table: string) {
-  const { fields } = await db.query(`SELECT * FROM ${table} LIMIT 0`);
-  const key = `"${fields[0]!.name}"`;
-  const own = `FROM ${table} AS own WHERE ${OWN_ROWS[table]}`;
-  const keys = await rows<{ key: unknown }>(db, `SELECT DISTINCT ${key} AS key ${own}`, [userId]);
+export async function* exportedJson(reads: HeavyReads, userId: string, table: string) {
+  const { key, pages } = await reads.run(userId, (db) => pagesOf(db, userId, table));
   let separator = '\n';
   yield '[';
-  for (const page of chunk(keys, PAGE)) {
-    const found = await rows<{ json: string }>(
-      db,
-      `SELECT (to_jsonb(own) - $3::text[])::text AS json ${own} AND ${key} = ANY($2)`,
-      [userId, page.map((each) => each.key), [...SECRET_COLUMNS, ...DERIVED_COLUMNS]],
+  for (const { keys } of pages) {
+    const page = await reads.run(userId, (db) =>
+      row<{ json: string | null }>(
+        db,
+        `SELECT string_agg((to_jsonb(own) - $3::text[])::text, E',\\n') AS json ${ownRowsOf(table)} AND ${key} = ANY($2)`,
+        [userId, keys, [...SECRET_COLUMNS, ...DERIVED_COLUMNS]],
+      ),
     );
-    for (const { json } of found) {
-      yield separator + json;
-      separator = ',\n';
-    }
+    if (!page?.json) continue;
+    yield separator + page.json;
+    separator = ',\n';
   }
   yield '\n]\n';
 }

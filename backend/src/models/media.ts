@@ -15,13 +15,14 @@ export const findMedia = (db: Queryable, id: string) =>
 export const listMedia = (db: Queryable, ownerId: string) =>
   rows<Media>(db, `SELECT ${MEDIA} FROM media WHERE owner_id = $1`, [ownerId]);
 
-export const insertMedia = (db: Queryable, { id, ownerId, contentType, bytes }: Media) =>
-  rows(db, 'INSERT INTO media VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING', [
-    id,
-    ownerId,
-    contentType,
-    bytes,
-  ]);
+/** Gives nothing when the id is another account's. */
+export const saveMedia = (db: Queryable, { id, ownerId, contentType, bytes }: Media) =>
+  row(
+    db,
+    `INSERT INTO media VALUES ($1, $2, $3, $4)
+     ON CONFLICT (id) DO UPDATE SET content_type = $3, bytes = $4 WHERE media.owner_id = $2 RETURNING 1`,
+    [id, ownerId, contentType, bytes],
+  );
 
 export const storedBytes = async (db: Queryable, ownerId: string) =>
   (await row<{ total: number }>(
@@ -29,3 +30,9 @@ export const storedBytes = async (db: Queryable, ownerId: string) =>
     'SELECT coalesce(sum(bytes), 0) AS total FROM media WHERE owner_id = $1',
     [ownerId],
   ))!.total;
+
+export const foldersToDelete = (db: Queryable) =>
+  rows<{ ownerId: string }>(db, 'SELECT owner_id AS "ownerId" FROM media_folders_to_delete');
+
+export const forgetDeletedFolder = (db: Queryable, ownerId: string) =>
+  rows(db, 'DELETE FROM media_folders_to_delete WHERE owner_id = $1', [ownerId]);

@@ -6,6 +6,7 @@ import { hashToken, randomToken } from '../utils/tokens';
 
 interface Details {
   passwordReset: object;
+  emailConfirmation: object;
   export: object;
   socialAttempt: {
     providerId: string;
@@ -20,6 +21,7 @@ interface Details {
 
 export const TICKET_MINUTES: Record<keyof Details, number> = {
   passwordReset: 60,
+  emailConfirmation: 30,
   export: 5,
   socialAttempt: 15,
   socialCode: 2,
@@ -36,16 +38,13 @@ export function ticketsFor<Purpose extends keyof Details>({ db, clock }: CoreSer
     ]);
 
   return {
-    async issue(userId: string | null, details: Details[Purpose]): Promise<string> {
-      const token = randomToken();
+    async issue(userId: string | null, details: Details[Purpose], token = randomToken()): Promise<string> {
       const expiresAt = toInstant(clock.now() + TICKET_MINUTES[purpose] * MINUTE);
-      await rows(db, 'INSERT INTO tickets VALUES ($1, $2, $3, $4, $5)', [
-        hashToken(token),
-        purpose,
-        userId,
-        details,
-        expiresAt,
-      ]);
+      await rows(
+        db,
+        'INSERT INTO tickets VALUES ($1, $2, $3, $4, $5) ON CONFLICT (token_hash) DO UPDATE SET expires_at = $5',
+        [hashToken(token), purpose, userId, details, expiresAt],
+      );
       return token;
     },
     look: reading(`SELECT ${columns} FROM tickets WHERE ${valid}`),

@@ -68,6 +68,7 @@ export const deleteUser = (db: Db, id: string) =>
        RETURNING token_hash AS "tokenHash"`,
       [id],
     );
+    await row(transaction, 'INSERT INTO media_folders_to_delete VALUES ($1) ON CONFLICT DO NOTHING', [id]);
     await row(transaction, 'DELETE FROM users WHERE id = $1', [id]);
     return sessions.map(({ tokenHash }) => tokenHash);
   });

@@ -1,4 +1,4 @@
-import { healthController } from '../controllers/healthController';
+import { readinessController } from '../controllers/readinessController';
 import type { Services } from '../services';
 import { accountRoutes } from './accountRoutes';
 import { careImportRoutes } from './careImportRoutes';
@@ -11,9 +11,10 @@ import { route, type Route } from './route';
 import { safetyRoutes } from './safetyRoutes';
 
 export const allRoutes = (services: Services): Route[] => [
-  route('get', '/healthz', 'open', healthController(services)),
-  ...[mapRoutes, placeRoutes, recordRoutes, careImportRoutes, accountRoutes, mediaRoutes, rideRoutes].flatMap(
-    (routes) => routes(services),
+  route('get', '/healthz', 'open', readinessController(services)),
+  ...mapRoutes(services).map((each) => ({ ...each, hasOwnQueue: true })),
+  ...[placeRoutes, recordRoutes, careImportRoutes, accountRoutes, mediaRoutes, rideRoutes].flatMap((routes) =>
+    routes(services),
   ),
   ...safetyRoutes({ ...services, ...services.safety }).map((each) => ({ ...each, isSafety: true })),
 ];

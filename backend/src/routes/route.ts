@@ -8,6 +8,8 @@ export interface Route {
   handlers: RequestHandler[];
   /** It shares no connection, queue or allowance with the other routes. */
   isSafety?: boolean;
+  /** Its work waits in a fair queue of its own, which quick answers such as cached tiles must overtake. */
+  hasOwnQueue?: boolean;
 }
 
 export const route = (

@@ -1,60 +1,33 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { bilingual } from '@licol/domain/common/language';
-import { MAX_IMAGE_PIXELS } from '@licol/domain/common/media';
-import sharp from 'sharp';
-import { HttpError } from './httpError';
-
-const LONGEST_SIDE = 2048;
-const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif', 'tiff'];
-
-const notAPhoto = () =>
-  new HttpError(
-    415,
-    'not_an_image',
-    bilingual(
-      'This file is not a readable image. Use JPEG, PNG or WebP.',
-      'Ce fichier n’est pas une image lisible. Utilisez JPEG, PNG ou WebP.',
-    ),
-  );
-
-const tooManyPixels = () =>
-  new HttpError(
-    413,
-    'too_large',
-    bilingual(
-      `This image is over the limit of ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
-      `Cette image dépasse la limite de ${MAX_IMAGE_PIXELS / 1e6} mégapixels.`,
-    ),
-  );
-
-export const isPdf = (bytes: Buffer) => bytes.subarray(0, 5).toString('latin1') === '%PDF-';
-
-/** Upright, resized, and without the metadata that says where it was taken. */
-export async function cleanPhoto(bytes: Buffer): Promise<Buffer> {
-  try {
-    const image = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
-    const { format, width, height } = await image.metadata();
-    if (!PHOTO_FORMATS.includes(format)) throw notAPhoto();
-    if (width * height > MAX_IMAGE_PIXELS) throw tooManyPixels();
-    return await image
-      .autoOrient()
-      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 82 })
-      .toBuffer();
-  } catch (error) {
-    throw error instanceof HttpError ? error : notAPhoto();
-  }
-}
+import type { Media } from '../models/media';
+import { unlessMissing } from './storageFaults';
+import type { Upload } from './uploads';
 
 export const mediaRoot = (storageDir: string) => path.join(storageDir, 'media');
 export const mediaFolder = (storageDir: string, ownerId: string) => path.join(mediaRoot(storageDir), ownerId);
+export const mediaFile = (storageDir: string, { ownerId, id }: Media) =>
+  path.join(mediaFolder(storageDir, ownerId), id);
 
-export async function storeMediaFile(folder: string, mediaId: string, bytes: Buffer) {
+/** False when the file is missing or cut, as after a restore of the database alone. */
+export const isStoredWhole = async (storageDir: string, media: Media) =>
+  (await unlessMissing(stat(mediaFile(storageDir, media))))?.size === media.bytes;
+
+async function* chunksOf(content: Upload['content']) {
+  yield* typeof content === 'string' ? createReadStream(content) : [content];
+}
+
+export async function storeMediaFile(storageDir: string, media: Media, content: Upload['content']) {
+  const folder = mediaFolder(storageDir, media.ownerId);
   await mkdir(folder, { recursive: true });
   const partial = path.join(folder, `${randomUUID()}.part`);
-  await writeFile(partial, bytes, { flush: true });
-  await rename(partial, path.join(folder, mediaId));
+  try {
+    await writeFile(partial, chunksOf(content), { flush: true });
+    await rename(partial, mediaFile(storageDir, media));
+  } catch (error) {
+    await rm(partial, { force: true });
+    throw error;
+  }
 }

@@ -3,22 +3,33 @@ import { escape } from 'es-toolkit';
 
 const WORDS = {
   en: {
-    form: ['Choose a new password', 'Your other phones will be signed out.'],
+    form: ['Choose a new password', 'Your phones will be signed out, and any live sharing will end.'],
     done: ['Password changed', 'Open Licol and sign in with your new password.'],
+    reclaimed: [
+      'Password changed',
+      'Sign in, then open Emergency contacts under Profile. Your address had not been confirmed, so your contacts were unlinked as a precaution: invite yours again, and delete any that you do not know.',
+    ],
     expired: ['This link has expired', 'Ask for a new one from the sign-in screen of Licol.'],
     field: 'New password',
     submit: 'Change password',
   },
   fr: {
-    form: ['Choisissez un nouveau mot de passe', 'Vos autres téléphones seront déconnectés.'],
+    form: [
+      'Choisissez un nouveau mot de passe',
+      'Vos téléphones seront déconnectés, et tout partage en direct prendra fin.',
+    ],
     done: ['Mot de passe modifié', 'Ouvrez Licol et connectez-vous avec votre nouveau mot de passe.'],
+    reclaimed: [
+      'Mot de passe modifié',
+      'Connectez-vous, puis ouvrez Contacts d’urgence dans le Profil. Votre adresse n’était pas confirmée, vos contacts ont donc été déliés par précaution : invitez à nouveau les vôtres et supprimez ceux que vous ne connaissez pas.',
+    ],
     expired: ['Ce lien a expiré', 'Demandez-en un autre depuis l’écran de connexion de Licol.'],
     field: 'Nouveau mot de passe',
     submit: 'Changer le mot de passe',
   },
 };
 
-export function resetPage(language: Language, step: 'form' | 'done' | 'expired', fault = '') {
+export function resetPage(language: Language, step: 'form' | 'done' | 'reclaimed' | 'expired', fault = '') {
   const words = WORDS[language];
   const [title, explanation] = words[step];
   const form = `<form method="post">
@@ -41,15 +52,3 @@ export function resetPage(language: Language, step: 'form' | 'done' | 'expired',
 </main>
 </html>`;
 }
-
-export const resetMail = (language: Language, link: string, minutes: number) =>
-  ({
-    en: {
-      subject: 'Reset your Licol password',
-      text: `Open this link to choose a new password. It works once, within ${minutes} minutes.\n\n${link}\n\nIf you did not ask for it, ignore this message: your password stays as it is.`,
-    },
-    fr: {
-      subject: 'Réinitialisez votre mot de passe Licol',
-      text: `Ouvrez ce lien pour choisir un nouveau mot de passe. Il est valable une fois, pendant ${minutes} minutes.\n\n${link}\n\nSi vous n’avez rien demandé, ignorez ce message : votre mot de passe ne change pas.`,
-    },
-  })[language];

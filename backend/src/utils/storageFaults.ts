@@ -8,6 +8,9 @@ const codeOf = (error: unknown) => (error as NodeJS.ErrnoException).code;
 export const isStorageFault = (error: unknown) => FULL_OR_READ_ONLY.has(codeOf(error));
 export const isMissingFile = (error: unknown) => codeOf(error) === 'ENOENT';
 
+export const unlessMissing = <Result>(reading: Promise<Result>) =>
+  reading.catch((error: unknown) => (isMissingFile(error) ? undefined : Promise.reject(error)));
+
 export const storageUnavailable = () =>
   new HttpError(
     503,

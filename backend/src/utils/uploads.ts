@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rm, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { tooLarge, unreadable } from './httpError';
 
 /** An ordinary ride or spreadsheet fits, so it is saved even when the disk is full. */
-const KEPT_IN_MEMORY_BYTES = 2 ** 20;
+const KEPT_IN_MEMORY_BYTES = 512 * 1024;
 
 /** A received body. It can be handed to a worker thread as it is. */
 export interface Upload {
@@ -19,20 +20,30 @@ export interface Upload {
 export const uploadFolder = (storageDir: string) => path.join(storageDir, 'uploads');
 
 /** Leaves nothing on disk when it fails, and leaves `source` open so that the refusal can be sent. */
-export async function receiveUpload(source: Readable, folder: string, maxBytes: number): Promise<Upload> {
+export async function receiveUpload(
+  source: Readable,
+  folder: string,
+  maxBytes: number,
+  inTurn: (keep: () => Promise<void>) => Promise<void>,
+): Promise<Upload> {
   const filePath = path.join(folder, randomUUID());
   const held: Buffer[] = [];
   let file: FileHandle | undefined;
   let size = 0;
+
+  async function keep(chunk: Buffer) {
+    held.push(chunk);
+    if (size <= KEPT_IN_MEMORY_BYTES) return setImmediate();
+    if (!file) await mkdir(folder, { recursive: true });
+    file ??= await open(filePath, 'ax');
+    for (const each of held.splice(0)) await file.appendFile(each);
+  }
+
   try {
     for await (const chunk of source.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
       size += chunk.length;
       if (size > maxBytes) throw tooLarge(maxBytes);
-      held.push(chunk);
-      if (size <= KEPT_IN_MEMORY_BYTES) continue;
-      if (!file) await mkdir(folder, { recursive: true });
-      file ??= await open(filePath, 'ax');
-      for (const each of held.splice(0)) await file.appendFile(each);
+      await inTurn(() => keep(chunk));
     }
     return { fileName: '', size, content: file ? filePath : Buffer.concat(held) };
   } catch (error) {

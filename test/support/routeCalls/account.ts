@@ -18,6 +18,8 @@ export async function accountCalls(owner) {
         { body: { displayName: 'Renamed', homeLat: 48, homeLng: 2, currency: 'CHF' } },
       ],
       ['POST /api/me/password', MEMBERS, { body: { currentPassword: PASSWORD, newPassword: PASSWORD } }],
+      ['POST /api/me/email/code', MEMBERS],
+      ['POST /api/me/email/confirm', [401, 422, 422], { body: { code: '12345' } }],
       ['POST /api/me/export', MEMBERS],
       // A change of password has just ended this link.
       ['GET /api/exports/:token', NOBODY, { params: { token: exportToken } }],

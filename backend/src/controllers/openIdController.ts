@@ -10,6 +10,7 @@ import { adoptIdentity, findUserIdBy } from '../models/identities';
 import { ticketsFor } from '../models/tickets';
 import { findUser } from '../models/users';
 import type { Services } from '../services';
+import { callerAt } from '../utils/callers';
 import { found, HttpError } from '../utils/httpError';
 import { hashToken } from '../utils/tokens';
 
@@ -22,7 +23,7 @@ const expired = () =>
 
 const exchangeSchema = z.object({ code: z.string().max(100), verifier: z.string().min(43).max(128) });
 
-export function socialController(services: Services) {
+export function openIdController(services: Services) {
   const { db, settings, sessions, publicUrl, log, mailer } = services;
   const attempts = ticketsFor(services, 'socialAttempt');
   const codes = ticketsFor(services, 'socialCode');
@@ -47,7 +48,7 @@ export function socialController(services: Services) {
     return discovered.get(id)!;
   }
 
-  function faultOf(error: unknown): { error: SocialFault } {
+  function signInErrorFor(error: unknown): { error: SocialFault } {
     if (error instanceof oidc.AuthorizationResponseError && error.error === 'access_denied')
       return { error: 'cancelled' };
     log.warn({ err: error }, 'social sign-in failed');
@@ -87,7 +88,7 @@ export function socialController(services: Services) {
     async start(request: Request, response: Response) {
       const provider = providerOf(request);
       const asked = parseInput(startSchema, request.query);
-      await starts.spend(String(request.ip));
+      await starts.spend(callerAt(request.ip));
       const verifier = oidc.randomPKCECodeVerifier();
       const nonce = oidc.randomNonce();
       try {
@@ -101,7 +102,7 @@ export function socialController(services: Services) {
         });
         response.redirect(url.href);
       } catch (error) {
-        response.redirect(backTo(asked.returnUrl, faultOf(error)));
+        response.redirect(backTo(asked.returnUrl, signInErrorFor(error)));
       }
     },
 
@@ -128,7 +129,7 @@ export function socialController(services: Services) {
           ),
         );
       } catch (error) {
-        response.redirect(backTo(attempt.returnUrl, faultOf(error)));
+        response.redirect(backTo(attempt.returnUrl, signInErrorFor(error)));
       }
     },
 
