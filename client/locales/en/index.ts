@@ -1,6 +1,7 @@
 export { account } from './account';
 export { care } from './care';
 export { common } from './common';
+export { emailConfirmation } from './emailConfirmation';
 export { health } from './health';
 export { history } from './history';
 export { map } from './map';
