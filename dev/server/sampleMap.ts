@@ -1,8 +1,9 @@
 import { importSource, removeSource } from '../../backend/src/importer/importSource';
-import type { Extract } from '../../backend/src/importer/osm/extract';
 import { loadExtract } from '../../backend/src/importer/osm/loadExtract';
+import { loadRaster } from '../../backend/src/importer/terrain/loadRaster';
 import type { CoreServices } from '../../backend/src/coreServices';
 import { drawGround } from './countryside/ground';
+import { sampleHills } from './countryside/hills';
 import { createSheet } from './countryside/sheet';
 import { drawVillages } from './countryside/villages';
 import { drawWays } from './countryside/ways';
@@ -15,7 +16,7 @@ const SOURCE = {
   sample: true,
 };
 
-function sampleExtract(): Extract {
+function sampleExtract() {
   const sheet = createSheet();
   const { horseRoute, isCrossed } = drawWays(sheet);
   drawGround(sheet, isCrossed);
@@ -25,9 +26,11 @@ function sampleExtract(): Extract {
 
 /** An invented countryside around the sample yard. It enters the importer where osmium's output does. */
 export async function loadSampleMap({ db }: Pick<CoreServices, 'db'>): Promise<void> {
-  await importSource(db, SOURCE, (transaction, dataset) =>
-    loadExtract(transaction, dataset, sampleExtract()),
-  );
+  const extract = sampleExtract();
+  await importSource(db, SOURCE, async (transaction, dataset) => ({
+    ...(await loadRaster(transaction, dataset, sampleHills(extract.features.flat()))),
+    ...(await loadExtract(transaction, dataset, extract)),
+  }));
 }
 
 export const removeSampleMap = ({ db }: CoreServices) => removeSource(db, SOURCE.name);

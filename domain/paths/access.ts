@@ -16,11 +16,12 @@ const TAGGED_ACCESS = new Map<string | undefined, Access>([
 /** Any other value (destination, permit, forestry, dismount…) sets a condition. */
 export const taggedAccess = (value: string | undefined): Access => TAGGED_ACCESS.get(value) ?? 'restricted';
 
+export const isPassable = (access: Access) => access === 'allowed' || access === 'unstated';
+
 /** The tag that settles it, if one does. A general `access=yes` says nothing of horses, so it settles nothing. */
 export function decidingKey<Mode extends 'horse' | 'foot'>(tags: Tags, mode: Mode): Mode | 'access' | null {
   if (taggedAccess(tags[mode]) !== 'unstated') return mode;
-  const general = taggedAccess(tags.access);
-  return general === 'forbidden' || general === 'restricted' ? 'access' : null;
+  return isPassable(taggedAccess(tags.access)) ? null : 'access';
 }
 
 const MADE_FOR_WALKERS: readonly WayKind[] = ['footway', 'pedestrian', 'steps'];
@@ -31,8 +32,6 @@ function usualHorseAccess(kind: WayKind): Access {
 }
 
 export function horseAccessOf(tags: Tags, kind: WayKind, onHorseRoute: boolean): [Access, AccessReason] {
-  const condition = tags['horse:conditional'];
-  if (condition) return ['restricted', { rule: 'tag', key: 'horse:conditional', value: condition }];
   const key = decidingKey(tags, 'horse');
   if (key) return [taggedAccess(tags[key]), { rule: 'tag', key, value: tags[key]! }];
   const usual = usualHorseAccess(kind);

@@ -1,6 +1,7 @@
 import { decidingKey, taggedAccess } from './access';
 import { tagTable } from './tagTable';
-import type { Obstacle, ObstacleKind, Tags } from './way';
+import { timetablesOf } from './timetable';
+import type { Obstacle, ObstacleKind, Tags, TravelMode } from './way';
 
 const BARRIERS = tagTable<ObstacleKind>({
   gate: 'gate lift_gate swing_gate sliding_gate hampshire_gate bump_gate wicket_gate chain rope',
@@ -13,7 +14,7 @@ const BARRIERS = tagTable<ObstacleKind>({
   barrier: 'fence wall hedge',
 });
 
-const STOPS: Record<'horse' | 'foot', readonly (ObstacleKind | undefined)[]> = {
+const STOPS: Record<TravelMode, readonly (ObstacleKind | undefined)[]> = {
   horse: ['locked_gate', 'barrier', 'stile', 'kissing_gate', 'turnstile', 'cycle_barrier', 'cattle_grid'],
   foot: ['locked_gate', 'barrier'],
 };
@@ -25,10 +26,16 @@ export const isFord = (tags: Tags) => (tags.ford ?? 'no') !== 'no';
 export function obstacleOf(tags: Tags): Obstacle | null {
   if (!tags.barrier && tags.locked !== 'yes') return isFord(tags) ? FORD : null;
   const kind = tags.locked === 'yes' ? 'locked_gate' : BARRIERS.get(tags.barrier);
-  const blocks = (mode: 'horse' | 'foot') => {
-    const key = decidingKey(tags, mode);
-    return key ? taggedAccess(tags[key]) !== 'allowed' : STOPS[mode].includes(kind);
+  const letsThrough = (rights: Tags, mode: TravelMode) => {
+    const key = decidingKey(rights, mode);
+    return key ? taggedAccess(rights[key]) === 'allowed' : !STOPS[mode].includes(kind);
   };
-  const obstacle = { kind: kind ?? 'barrier', blocksHorse: blocks('horse'), blocksFoot: blocks('foot') };
-  return kind || obstacle.blocksHorse || obstacle.blocksFoot ? obstacle : null;
+  const timetables = timetablesOf(tags, letsThrough);
+  const obstacle = {
+    kind: kind ?? 'barrier',
+    blocksHorse: !letsThrough(tags, 'horse'),
+    blocksFoot: !letsThrough(tags, 'foot'),
+    ...(timetables && { timetables }),
+  };
+  return kind || timetables || obstacle.blocksHorse || obstacle.blocksFoot ? obstacle : null;
 }

@@ -1,7 +1,8 @@
 import { nearestOnLine, toRadians, type LatLng, type Position } from '../common/geo';
 import type { Page } from '../common/page';
 import type { Place } from '../places/place';
-import type { Obstacle, PathKind, Surface, WayFacts, WayKind } from './way';
+import type { Slope } from '../terrain/profile';
+import type { Obstacle, PathKind, Surface, TravelMode, WayFacts, WayKind } from './way';
 
 export const UNNAMED_PATHS: Record<PathKind, string> = {
   track: 'Track',
@@ -15,7 +16,9 @@ export const UNNAMED_PATHS: Record<PathKind, string> = {
 
 /** Ways joined end to end. Its kind, surface and reason are those of most of its length; its terrain is the worst. */
 export interface Path
-  extends Omit<WayFacts, 'name'>, Pick<Place, 'name' | 'unnamed' | 'address' | 'phone' | 'fetchedAt'> {
+  extends
+    Omit<WayFacts, 'name' | 'timetables' | 'structure'>,
+    Pick<Place, 'name' | 'unnamed' | 'address' | 'phone' | 'fetchedAt'> {
   /** `way/` and its lowest way id: the same from wherever it is asked for. */
   sourceId: string;
   category: 'paths';
@@ -29,6 +32,8 @@ export interface Path
   obstacles: (Obstacle & LatLng)[];
   /** An obstacle or the terrain stops a horse somewhere, whatever the access says. */
   noWayThrough: boolean;
+  /** In the direction of its line. Null without heights, and missing from a path that a phone kept before it had any. */
+  slope?: Slope | null;
   /** `YYYY-MM-DD`, or null when the extract does not tell its date. */
   dataDate: string | null;
   sample: boolean;
@@ -60,10 +65,8 @@ export function locatePath(from: LatLng, path: Path): NearbyPath {
   });
 }
 
-export const TRAVEL_MODES = ['horse', 'foot'] as const;
-
 export interface PathFilter {
-  mode?: (typeof TRAVEL_MODES)[number];
+  mode?: TravelMode;
   unpaved?: boolean;
 }
 

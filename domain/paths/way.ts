@@ -5,7 +5,7 @@ export type Access = (typeof ACCESS_VALUES)[number];
 
 export type AccessReason =
   /** An OpenStreetMap tag says so, such as `horse=no` or `access=forestry`. */
-  | { rule: 'tag'; key: 'horse' | 'horse:conditional' | 'access'; value: string }
+  | { rule: 'tag'; key: 'horse' | 'horse:conditional' | 'access' | 'access:conditional'; value: string }
   /** Nothing is tagged, but a waymarked horse route follows it. */
   | { rule: 'horse_route' }
   /** Nothing is tagged, so this is what its kind usually means. */
@@ -33,10 +33,23 @@ export type ObstacleKind =
   | 'cattle_grid'
   | 'barrier';
 
+export const TRAVEL_MODES = ['horse', 'foot'] as const;
+export type TravelMode = (typeof TRAVEL_MODES)[number];
+
+/** When a way or a gate is open. `when` is what follows the `@` of a conditional tag, and a later rule wins. */
+export interface Timetable {
+  usuallyOpen: boolean;
+  rules: { open: boolean; when: string }[];
+}
+
+/** Where a mode has one, it takes the place of the all-year verdict. */
+export type Timetables = Partial<Record<TravelMode, Timetable>>;
+
 export interface Obstacle {
   kind: ObstacleKind;
   blocksHorse: boolean;
   blocksFoot: boolean;
+  timetables?: Timetables;
 }
 
 export interface WaymarkedRoute {
@@ -55,4 +68,7 @@ export interface WayFacts {
   surface: Surface;
   terrain: Terrain;
   routes: WaymarkedRoute[];
+  timetables?: Timetables;
+  /** Where it does not follow the ground. */
+  structure?: 'bridge' | 'tunnel';
 }

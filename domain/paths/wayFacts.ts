@@ -1,5 +1,6 @@
-import { footAccessOf, horseAccessOf } from './access';
+import { footAccessOf, horseAccessOf, isPassable } from './access';
 import { tagTable } from './tagTable';
+import { timetablesOf, variesByDay } from './timetable';
 import type { Surface, Tags, Terrain, WayFacts, WayKind, WaymarkedRoute } from './way';
 
 const KINDS = tagTable<WayKind>({
@@ -41,24 +42,43 @@ function terrainOf(tags: Tags): Terrain {
   return forHorses === 'dangerous' ? forHorses : (SCALES.get(tags.sac_scale) ?? forHorses ?? 'easy');
 }
 
+const STRUCTURES = ['tunnel', 'bridge'] as const;
+
+type AccessFacts = Pick<WayFacts, 'horseAccess' | 'accessReason' | 'footAccess' | 'timetables'>;
+
+/** A way that is open on some days only is shown as restricted. */
+function accessOf(tags: Tags, kind: WayKind, onHorseRoute: boolean): AccessFacts {
+  const [horseAccess, accessReason] = horseAccessOf(tags, kind, onHorseRoute);
+  const facts: AccessFacts = { horseAccess, accessReason, footAccess: footAccessOf(tags, kind) };
+  const timetables = timetablesOf(tags, (rights, mode) =>
+    isPassable(mode === 'horse' ? horseAccessOf(rights, kind, onHorseRoute)[0] : footAccessOf(rights, kind)),
+  );
+  if (!timetables) return facts;
+  const key = tags['horse:conditional'] ? 'horse:conditional' : 'access:conditional';
+  if (key === 'horse:conditional' || variesByDay(timetables.horse)) {
+    facts.horseAccess = 'restricted';
+    facts.accessReason = { rule: 'tag', key, value: tags[key]! };
+  }
+  if (variesByDay(timetables.foot)) facts.footAccess = 'restricted';
+  return { ...facts, timetables };
+}
+
 /** Null for what nobody rides, walks or crosses, such as a motorway or a road yet to be built. */
 export function wayFactsOf(tags: Tags, routes: WaymarkedRoute[] = []): WayFacts | null {
   const kind = KINDS.get(tags.highway);
   if (!kind) return null;
   // Never used, but kept so that a loop can count crossing it.
   const isFastRoad = tags.motorroad === 'yes' || tags.highway!.startsWith('trunk');
-  const rights = isFastRoad ? { access: 'no' } : tags;
   const onHorseRoute = routes.some((route) => route.kind === 'horse');
-  const [horseAccess, accessReason] = horseAccessOf(rights, kind, onHorseRoute);
+  const structure = STRUCTURES.find((key) => (tags[key] ?? 'no') !== 'no');
   return {
     kind,
     name: tags.name ?? null,
-    horseAccess,
-    accessReason,
-    footAccess: footAccessOf(rights, kind),
+    ...accessOf(isFastRoad ? { access: 'no' } : tags, kind, onHorseRoute),
     surface: SURFACES.get(tags.surface) ?? SURFACES.get(tags.tracktype) ?? 'unknown',
     terrain: terrainOf(tags),
     routes,
+    ...(structure && { structure }),
   };
 }
 

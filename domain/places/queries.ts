@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { decimal, latitude, longitude, text, whole } from '../common/fields';
-import { TRAVEL_MODES } from '../paths/path';
+import { TRAVEL_MODES } from '../paths/way';
 import { PLACE_CATEGORIES } from './place';
 
 const MAX_PLACE_RADIUS_M = 500_000;

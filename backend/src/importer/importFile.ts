@@ -14,6 +14,7 @@ import { importSource } from './importSource';
 import { loadOsmFile } from './osm/osmFile';
 import { readPlaceList } from './placeList';
 import { refuseShrinkage } from './shrinkage';
+import { TERRAIN_LOADERS } from './terrain';
 
 async function loadPlaceList(transaction: Queryable, dataset: Dataset, file: string): Promise<Counts> {
   const places = readPlaceList(await readFile(file));
@@ -37,6 +38,7 @@ const LOADERS: Record<string, typeof loadOsmFile> = {
   '.gpx': loadRides,
   '.geojson': loadRides,
   '.json': loadRides,
+  ...TERRAIN_LOADERS,
 };
 
 export const loaderOf = (file: string) =>

@@ -9,11 +9,6 @@ export interface MapFeature {
   shapes: Shape[];
 }
 
-export interface RegionBox extends WorldBox {
-  /** Differs after each import, also from one database to another. */
-  version: string;
-}
-
 async function select(db: Queryable, zoom: number, box: WorldBox, condition: string, ...values: unknown[]) {
   const level = LEVELS.findLastIndex(({ minZoom }) => minZoom <= zoom);
   if (level < 0) return [];
@@ -40,11 +35,3 @@ export const coastlineIn = (db: Queryable, box: WorldBox) =>
 
 export const namedFeaturesIn = (db: Queryable, zoom: number, box: WorldBox, kinds: string[]) =>
   select(db, zoom, box, 'name IS NOT NULL AND kind = ANY($3)', kinds);
-
-export const regionBoxes = (db: Queryable) =>
-  rows<RegionBox>(
-    db,
-    `SELECT concat(revision, ' ', imported_at) AS version,
-       (bounds[1])[0] AS "minX", (bounds[1])[1] AS "minY", (bounds[0])[0] AS "maxX", (bounds[0])[1] AS "maxY"
-     FROM datasets WHERE bounds IS NOT NULL ORDER BY revision`,
-  );

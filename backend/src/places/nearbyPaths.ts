@@ -8,6 +8,7 @@ import { clamp, uniq } from 'es-toolkit';
 import type { Queryable } from '../config/db';
 import { pathWaysIn, type DatedWay } from '../models/ways';
 import { positionsOf } from '../utils/shapes';
+import { slopesOf } from './pathSlopes';
 
 /** Well-mapped country has about this many paths to a square kilometre. */
 const USUAL_DENSITY = 15;
@@ -67,18 +68,25 @@ function createExplorer(db: Queryable, query: PathsQuery) {
   };
 }
 
-/** Nearest first: more than `wanted` of them, or else all that the radius holds. */
+/** Nearest first: more than `wanted` of them, or else all that the radius holds. Those on the page get slopes. */
 export async function nearbyPaths(db: Queryable, query: PathsQuery, wanted: number): Promise<NearbyPath[]> {
   const chainsWithin = createExplorer(db, query);
   let reachM = 1000 * Math.sqrt(wanted / USUAL_DENSITY / Math.PI);
   for (;;) {
     const paths = (await chainsWithin(Math.min(reachM, query.radius)))
-      .map(describePath)
-      .filter((path) => isWorthListing(path) && matchesPathFilter(path, query));
+      .map((chain) => ({ chain, path: describePath(chain) }))
+      .filter(({ path }) => isWorthListing(path) && matchesPathFilter(path, query));
     if (paths.length > wanted || reachM >= query.radius) {
-      return paths
-        .map((path) => locatePath(query, path))
-        .sort((a, b) => a.distanceM - b.distanceM || a.wayIds[0]! - b.wayIds[0]!);
+      const located = paths
+        .map(({ chain, path }) => ({ chain, path: locatePath(query, path) }))
+        .sort(({ path: a }, { path: b }) => a.distanceM - b.distanceM || a.wayIds[0]! - b.wayIds[0]!);
+      const page = located.slice(query.cursor, wanted);
+      const slopes = await slopesOf(
+        db,
+        page.map(({ chain }) => chain),
+      );
+      page.forEach(({ path }, index) => (path.slope = slopes[index]));
+      return located.map(({ path }) => path);
     }
     reachM *= clamp(1.2 * Math.sqrt(wanted / paths.length), 1.3, 3);
   }

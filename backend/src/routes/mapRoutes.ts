@@ -7,5 +7,7 @@ export function mapRoutes(services: Services): Route[] {
   return [
     route('get', '/tiles/:z/:x/:y.png', 'open', map.tile),
     route('get', '/api/loops', 'open', map.loops),
+    route('get', '/api/routes', 'open', map.route),
+    route('get', '/squares/:x/:y', 'open', map.square),
   ];
 }

@@ -1,7 +1,7 @@
+import { lengthOf, nearestShare } from '@licol/domain/common/grid';
 import { TILE_POINTS, type Tile } from '@licol/domain/common/mercator';
 import type { SKRSContext2D } from '@napi-rs/canvas';
 import { xorBy } from 'es-toolkit';
-import { lengthOf, nearestShare } from '../utils/segments';
 import type { Shape } from '../utils/shapes';
 import { pointsPerMetre, pointsPerUnit } from './frame';
 import type { Pen } from './pen';

@@ -1,14 +1,11 @@
 import { toLatLng, type Position } from '@licol/domain/common/geo';
-import { fromWorld, worldX, worldY, type WorldBox } from '@licol/domain/common/mercator';
+import { fromGrid, gridX, gridY, WORLD_UNITS } from '@licol/domain/common/grid';
+import type { WorldBox } from '@licol/domain/common/mercator';
 
-/** Shapes are stored on a grid of this many units to a side of the world, each under 4 cm. */
-export const WORLD_UNITS = 2 ** 30;
+export { gridX, gridY, WORLD_UNITS };
 
-/** A point, a line or a ring, as x, y, x, y… on that grid. */
+/** A stored point, line or ring, as x, y, x, y… on the grid. */
 export type Shape = Int32Array;
-
-export const gridX = (lng: number) => Math.round(worldX(lng) * WORLD_UNITS);
-export const gridY = (lat: number) => Math.round(worldY(lat) * WORLD_UNITS);
 
 /** To be filled. It comes from Node's pool of buffers, since an allocation of its own is several times slower. */
 export function newShape(vertices: number): Shape {
@@ -25,14 +22,8 @@ export function toShape(positions: readonly Position[]): Shape {
   return shape;
 }
 
-/** Rounded to six decimals, about 10 cm. */
-function positionOf(x: number, y: number): Position {
-  const { lat, lng } = fromWorld({ x, y });
-  return [Math.round(lng * 1e6) / 1e6, Math.round(lat * 1e6) / 1e6];
-}
-
 export const positionAt = (shape: Shape, vertex: number) =>
-  positionOf(shape[vertex * 2]! / WORLD_UNITS, shape[vertex * 2 + 1]! / WORLD_UNITS);
+  fromGrid(shape[vertex * 2]!, shape[vertex * 2 + 1]!);
 
 export function positionsOf(shape: Shape): Position[] {
   const positions = [];
@@ -41,7 +32,7 @@ export function positionsOf(shape: Shape): Position[] {
 }
 
 export const centreOf = ({ minX, minY, maxX, maxY }: WorldBox) =>
-  toLatLng(positionOf((minX + maxX) / 2, (minY + maxY) / 2));
+  toLatLng(fromGrid(((minX + maxX) / 2) * WORLD_UNITS, ((minY + maxY) / 2) * WORLD_UNITS));
 
 export function boundsOf(shapes: readonly Shape[]): WorldBox {
   let minX = WORLD_UNITS;

@@ -1,5 +1,5 @@
 import type { Feature } from '@licol/domain/map/nearby';
-import { TRAVEL_MODES } from '@licol/domain/paths/path';
+import { TRAVEL_MODES } from '@licol/domain/paths/way';
 import { useTranslation } from 'react-i18next';
 import { useLabels } from '../../hooks/map/useLabels';
 import type { MapBrowser } from '../../hooks/map/useMapBrowser';

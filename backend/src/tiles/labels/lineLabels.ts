@@ -1,7 +1,7 @@
+import { lengthOf } from '@licol/domain/common/grid';
 import type { Tile, WorldBox, WorldPoint } from '@licol/domain/common/mercator';
 import { range } from 'es-toolkit';
 import type { MapFeature } from '../../models/mapFeatures';
-import { lengthOf } from '../../utils/segments';
 import { overlaps, pointsPerUnit, tileBox, worldPoints } from '../frame';
 import type { Lettering, Phrase, Label } from './label';
 import { isDrawable, setInType } from './lettering';

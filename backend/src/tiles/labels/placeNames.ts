@@ -1,6 +1,6 @@
+import { lengthOf } from '@licol/domain/common/grid';
 import { fromWorld, toWorld, worldSideM, type Tile, type WorldPoint } from '@licol/domain/common/mercator';
 import type { MapFeature } from '../../models/mapFeatures';
-import { lengthOf } from '../../utils/segments';
 import { WORLD_UNITS } from '../../utils/shapes';
 import { pointsPerMetre, tileBox, worldPoints } from '../frame';
 import { atZoom } from '../style';

@@ -1,6 +1,6 @@
+import { lengthOf } from '@licol/domain/common/grid';
 import type { WorldPoint } from '@licol/domain/common/mercator';
 import { range } from 'es-toolkit';
-import { lengthOf } from '../../utils/segments';
 import type { Shape } from '../../utils/shapes';
 
 /** A line to write along. */

@@ -1,0 +1,108 @@
+import Flatbush from 'flatbush';
+import { lineLengthM, toLatLng, type LatLng } from '../common/geo';
+import { fromGrid, gridX, gridY, metresPerUnitAt, nearestOnGridLine, type GridPoint } from '../common/grid';
+import type { Loop } from '../loops/loop';
+import { createOpenGraph, type Ground } from './openGraph';
+import { inSlices } from './pause';
+import type { RideRules } from './query';
+import { lineOfEdge, squaresAlong, type Square } from './square';
+import { blocks, wayCost } from './wayCost';
+
+/** Mappers redraw ways, and split them under new ids. So a route is matched by where it runs, within this much. */
+const REDRAWN_WITHIN_M = 20;
+/** An obstacle further from the line stands on a side way. */
+const ON_THE_LINE_M = 1;
+
+export interface RouteCheck {
+  /** Parts of the line, by index, whose way is now closed or is no longer on the map. */
+  closed: { from: number; to: number; why: 'closed' | 'gone' }[];
+  closedM: number;
+  /** Shut gates, stiles and the rider's own blocked spots that stand in its way. */
+  blockedAt: LatLng[];
+}
+
+function indexSegments(line: number[], margin: number) {
+  const index = new Flatbush(line.length / 2 - 1);
+  for (let at = 2; at < line.length; at += 2) {
+    const x = (line[at - 2]! + line[at]!) / 2;
+    const y = (line[at - 1]! + line[at + 1]!) / 2;
+    index.add(x - margin, y - margin, x + margin, y + margin);
+  }
+  index.finish();
+  return index;
+}
+
+/** By segment, the state of the way nearest to its middle. */
+async function statesAlong({ pause }: Ground, line: number[], squares: Square[], { mode, day }: RideRules) {
+  const unitsPerMetre = 1 / metresPerUnitAt(line[1]!);
+  const index = indexSegments(line, REDRAWN_WITHIN_M * unitsPerMetre);
+  const gaps = new Float64Array(index.numItems).fill(REDRAWN_WITHIN_M * unitsPerMetre);
+  const states = new Array<'open' | 'closed' | 'gone'>(index.numItems).fill('gone');
+
+  function match(square: Square, edge: number, isOpen: boolean) {
+    const { nodeX, nodeY, from, to } = square;
+    const x = (nodeX[from[edge]!]! + nodeX[to[edge]!]!) / 2;
+    const y = (nodeY[from[edge]!]! + nodeY[to[edge]!]!) / 2;
+    const reach = (square.lengthM[edge]! * unitsPerMetre) / 2;
+    let way: number[] | undefined;
+    for (const segment of index.search(x - reach, y - reach, x + reach, y + reach)) {
+      const at = 2 * segment;
+      const middle = { x: (line[at]! + line[at + 2]!) / 2, y: (line[at + 1]! + line[at + 3]!) / 2 };
+      // Of two ways drawn over each other, the open one counts.
+      const gap =
+        nearestOnGridLine(middle, (way ??= lineOfEdge(square, edge))).units +
+        (isOpen ? 0 : unitsPerMetre / 4);
+      if (gap >= gaps[segment]!) continue;
+      gaps[segment] = gap;
+      states[segment] = isOpen ? 'open' : 'closed';
+    }
+  }
+
+  for (const square of squares) {
+    const isOpen = square.traits.map((traits) => wayCost(traits, mode, day) !== null);
+    await inSlices(square.from.length, pause, (first, end) => {
+      for (let edge = first; edge < end; edge++) match(square, edge, isOpen[square.traitsIndex[edge]!]!);
+    });
+  }
+  return states;
+}
+
+/** Checks a saved route against today's map. Its straight stretches follow no way, and are left alone. */
+export async function checkRoute(
+  ground: Ground,
+  { geometry: { coordinates }, stretches = [] }: Pick<Loop, 'geometry' | 'stretches'>,
+  rules: RideRules,
+): Promise<RouteCheck> {
+  const line = coordinates.flatMap(([lng, lat]) => [gridX(lng), gridY(lat)]);
+  const open = createOpenGraph(ground, { ...rules, avoid: [] });
+  await open.include(squaresAlong(line));
+  const squares = open.graph.squares.map(({ square }) => square);
+  const states = await statesAlong(ground, line, squares, rules);
+  for (const { kind, from, to } of stretches) if (kind === 'straight') states.fill('open', from, to);
+
+  const closed: RouteCheck['closed'] = [];
+  states.forEach((why, from) => {
+    if (why === 'open') return;
+    if (states[from - 1] === why) closed.at(-1)!.to++;
+    else closed.push({ from, to: from + 1, why });
+  });
+
+  const shut = squares.flatMap(({ obstacles, nodeX, nodeY }) =>
+    obstacles
+      .filter((obstacle) => blocks(obstacle, rules.mode, rules.day))
+      .map(({ node }): GridPoint => ({ x: nodeX[node]!, y: nodeY[node]! })),
+  );
+  const near = ON_THE_LINE_M / metresPerUnitAt(line[1]!);
+  const isOn = (spot: GridPoint, part: number[]) => nearestOnGridLine(spot, part).units <= near;
+  const ends = [line.slice(0, 2), line.slice(-2)].map((end) => [...end, ...end]);
+  const blockedAt = new Map<string, LatLng>();
+  for (const spot of [...shut, ...open.cuts]) {
+    // A route may start or end at a shut gate.
+    if (isOn(spot, line) && !ends.some((end) => isOn(spot, end)))
+      blockedAt.set(`${spot.x} ${spot.y}`, toLatLng(fromGrid(spot.x, spot.y)));
+    await ground.pause();
+  }
+
+  const closedM = closed.reduce((sum, { from, to }) => sum + lineLengthM(coordinates.slice(from, to + 1)), 0);
+  return { closed, closedM: Math.round(closedM), blockedAt: [...blockedAt.values()] };
+}

@@ -1,0 +1,60 @@
+import { meanBy, sumBy } from 'es-toolkit/math';
+import { toRadians } from '../../common/geo';
+import type { LoopLabel, OfferedLoop } from '../../loops/loop';
+import type { Route } from '../route';
+
+const BUSY_ROAD_WEIGHT = 5;
+const CROSSING_AS_ROAD_M = 100;
+
+/** How much traffic a metre of the loop meets, where quiet road counts 1. */
+const exposureOf = ({ roadShare, busyRoadM, busyCrossings, distanceM }: Route) =>
+  roadShare + (BUSY_ROAD_WEIGHT * busyRoadM + CROSSING_AS_ROAD_M * busyCrossings) / distanceM;
+
+const isGood = ({ distanceM, repeatedShare }: Route, wantedM: number) =>
+  Math.abs(distanceM / wantedM - 1) < 0.1 && repeatedShare < 0.15;
+
+const softShare = ({ surfaces, distanceM }: Route) =>
+  sumBy(surfaces, ({ surface, lengthM }) => (['paved', 'rock', 'unknown'].includes(surface) ? 0 : lengthM)) /
+  distanceM;
+
+const climbsMuchMore = ({ ascentM }: Route, other: Route) =>
+  ascentM !== null && other.ascentM !== null && ascentM >= Math.max(1.3 * other.ascentM, other.ascentM + 30);
+
+function headingOf({ geometry: { coordinates } }: Route) {
+  const [lng, lat] = coordinates[0]!;
+  const east = (meanBy(coordinates, (position) => position[0]) - lng) * Math.cos(toRadians(lat));
+  const north = meanBy(coordinates, (position) => position[1]) - lat;
+  return Math.abs(east) > Math.abs(north) ? (east > 0 ? 'east' : 'west') : north > 0 ? 'north' : 'south';
+}
+
+/** All that a rider would notice between a loop and the first, the most telling first. */
+function differences(loop: Route, first: Route): LoopLabel[] {
+  const heading = headingOf(loop);
+  const holds: [LoopLabel, boolean][] = [
+    ['flatter', climbsMuchMore(first, loop)],
+    ['fewer_crossings', loop.busyCrossings < first.busyCrossings],
+    ['softer', softShare(loop) >= softShare(first) + 0.1],
+    ['less_repeated', loop.repeatedShare <= first.repeatedShare - 0.05],
+    ['no_gates', loop.gates === 0 && first.gates > 0],
+    ['hillier', climbsMuchMore(loop, first)],
+    [heading, heading !== headingOf(first)],
+    ['shorter', loop.distanceM <= 0.93 * first.distanceM],
+    ['longer', loop.distanceM >= 1.07 * first.distanceM],
+  ];
+  return holds.flatMap(([label, isTrue]) => (isTrue ? label : []));
+}
+
+/** Puts the safest good loop first, and gives each other one a reason of its own. */
+export function labelLoops(loops: Route[], wantedM: number): OfferedLoop[] {
+  const [first, ...others] = [...loops].sort(
+    (a, b) => Number(isGood(b, wantedM)) - Number(isGood(a, wantedM)) || exposureOf(a) - exposureOf(b),
+  );
+  const labelled: OfferedLoop[] = [{ ...first!, label: 'safest' }];
+  for (const loop of others) {
+    const unused = differences(loop, first!).find(
+      (label) => !labelled.some((other) => other.label === label),
+    );
+    labelled.push({ ...loop, label: unused ?? 'other_paths' });
+  }
+  return labelled;
+}

@@ -1,0 +1,38 @@
+import { createRouter } from '@licol/domain/routing/router';
+import { squareAddress } from '@licol/domain/routing/square';
+import { range } from 'es-toolkit';
+import { buildSquare } from '../../backend/src/routing/buildSquare';
+import { importSketch, sketchAround } from './sketchedMap';
+
+let sites = 0;
+
+/** Empty country, far from that of the other tests. Spots are metres east and north. */
+export function emptySite(server: any, origin = { lat: 46, lng: sites++ }) {
+  const sketch = sketchAround(origin);
+  return {
+    ...sketch,
+    /** Tracks that cross each other, so many to each side of the origin. */
+    grid(spacingM: number, count: number) {
+      const steps = range(-count, count + 1).map((step) => step * spacingM);
+      return steps.flatMap((line) => [
+        sketch.way({ highway: 'track' }, ...steps.map((east) => [east, line])),
+        sketch.way({ highway: 'track' }, ...steps.map((north) => [line, north])),
+      ]);
+    },
+    load: (...features: any[]) => importSketch(server.services.db, `Sample ${features[0].id}`, features),
+    async loops(distance: number, from = [0, 0], more = '') {
+      const [lng, lat] = sketch.position(from);
+      return (await server.guest.get(`/api/loops?lat=${lat}&lng=${lng}&distance=${distance}${more}`)).body;
+    },
+    route: async (spots: number[][], more = '') =>
+      (await server.guest.get(`/api/routes?points=${spots.map(sketch.position).join(';')}${more}`)).body,
+  };
+}
+
+/** A phone's router, which downloads its squares. */
+export const phoneRouter = (server: any) =>
+  createRouter(async (tile) => (await server.guest.get(squareAddress(tile))).body);
+
+/** Loads squares that are made on the spot, with no server. */
+export const squaresOf = (ways: any[]) => async (tile: any) =>
+  buildSquare(tile, { ways, patches: [], towns: [], isOnHorseRoute: () => false });
