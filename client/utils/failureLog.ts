@@ -11,7 +11,8 @@ const SAFE_PHRASES =
 const CODE = /^[a-z_]{2,48}$/i;
 
 function summaryOf(error: unknown): string {
-  const { name, code, status, message } = Object(error) as Record<string, unknown>;
+  if (!(error instanceof Error)) return '';
+  const { name, code, status, message } = error as Error & { code?: unknown; status?: unknown };
   return [
     ...[name, code].filter((word) => typeof word === 'string' && CODE.test(word)),
     ...(Number.isInteger(status) ? [`HTTP ${status}`] : []),

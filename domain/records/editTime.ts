@@ -27,11 +27,11 @@ export function correctedTime({ at, lastContact }: Made, contact = lastContact):
 /** When an edit was really made, whatever the phone's clock said. */
 export function trueTime(made: Made, arrival: Contact): number {
   const { lastContact = arrival } = made;
+  const [from, to] = [lastContact.serverTime, arrival.serverTime];
   if (Math.abs(skewAt(arrival) - skewAt(lastContact)) < SAME_CLOCK)
-    return Math.min(arrival.serverTime, correctedTime(made, lastContact));
+    return clamp(correctedTime(made, lastContact), made.lastContact ? from : 0, to);
 
   // The clock was set while the phone was away, before or after the edit. Mostly only one of these fits.
-  const [from, to] = [lastContact.serverTime, arrival.serverTime];
   const fitting = [arrival, lastContact]
     .map((contact) => correctedTime(made, contact))
     .find((time) => time >= from - SAME_CLOCK && time <= to + SAME_CLOCK);

@@ -119,3 +119,45 @@ test('lists are paged to the end', async () => {
   expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(events.map(({ id }) => id).sort());
   expect(second.nextCursor).toBeNull();
 });
+
+test('sync and list pages stay under 5 MB, and reach every record', async () => {
+  const rider = await server.signUp();
+  const horse = await rider.create('horses', HORSE);
+  const event = parseRecord('careEvents', { ...visitTo(horse.id), notes: '\u0001'.repeat(5000) });
+  const events = Array.from({ length: 400 }, () => ({ ...event, id: randomUUID() }));
+  await writeAsOwner(server.services.db, rider.user.id, (write) => saveRecords(write, 'careEvents', events));
+
+  for (const [path, read] of [
+    ['sync', ({ records, more, cursor }) => [records.careEvents ?? [], more ? cursor : null]],
+    ['care-events', ({ items, nextCursor }) => [items, nextCursor]],
+  ] as const) {
+    const ids = [];
+    for (let cursor = '', items; cursor !== null; ) {
+      const { body } = await rider.get(`/api/${path}?cursor=${cursor}`);
+      expect(Buffer.byteLength(JSON.stringify(body))).toBeLessThan(5e6);
+      [items, cursor] = read(body);
+      ids.push(...items.map(({ id }) => id));
+    }
+    expect(ids.sort()).toEqual(events.map(({ id }) => id).sort());
+  }
+
+  const edits = events.map(({ id }) => ({ action: 'expect', collection: 'careEvents', id, editId: id }));
+  expect((await rider.post('/api/sync', { phoneId: randomUUID(), turn: 0, sentAt: 0, edits })).status).toBe(413);
+});
+
+test('writes that wait for one account’s lock leave the pool to others', async () => {
+  const [busy, other] = [await server.signUp(), await server.signUp()];
+  const { db } = server.services;
+  const holder = await db.connect();
+  await holder.query('BEGIN');
+  await holder.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [busy.user.id]);
+  const writes = Array.from({ length: 40 }, () => busy.create('horses', HORSE));
+  const locked = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  await expect.poll(async () => (await db.query(locked)).rowCount).toBeGreaterThan(0);
+
+  await other.create('horses', HORSE);
+  expect([(await busy.get('/api/sync')).status, (await db.query(locked)).rowCount]).toEqual([200, 1]);
+  await holder.query('COMMIT');
+  holder.release();
+  expect(await Promise.all(writes)).toHaveLength(40);
+});

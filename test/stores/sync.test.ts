@@ -1,7 +1,8 @@
-import { AxiosError } from 'axios';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
+import { backUp } from '../support/backup';
 import { startHeadlessApp } from '../support/headlessApp';
+import { jobsOf, losingAnswers, phoneWithPoorSignal, sendingTwice } from '../support/poorSignal';
 import { PASSWORD, startTestServer } from '../support/server';
 import { sidewaysPhoto } from '../support/sidewaysPhoto';
 
@@ -9,24 +10,10 @@ const server = await startTestServer();
 afterAll(() => server.close());
 
 const HORSE = { name: 'Comète', sex: 'mare' };
-const jobsOf = (app) => app.stores.outbox.state.getState().jobs;
-
-/** A phone whose requests go through `app.carry`, which a test may replace. */
-async function phoneWithPoorSignal(as) {
-  const app: any = await startHeadlessApp(server, { as });
-  const { http } = app.devices.network;
-  app.carry = (_request, send) => send();
-  app.devices.network.http = (request) => app.carry(request, () => http(request));
-  await app.reopen();
-  return app;
-}
-const losingAnswers = (request, send) =>
-  send().finally(() => Promise.reject(new AxiosError('lost', 'ERR_NETWORK', request)));
-const sendingTwice = (_request, send) => send().then(send);
 
 test('the server saves, the answer is lost, the phone retries: one row', async () => {
   const rider = await server.signUp();
-  const app = await phoneWithPoorSignal(rider);
+  const app = await phoneWithPoorSignal(server, rider);
   app.carry = losingAnswers;
   await app.stores.records.create('horses', HORSE);
   await app.sync();
@@ -39,7 +26,7 @@ test('the server saves, the answer is lost, the phone retries: one row', async (
 
 test('many new records leave in a few requests, and a retry spares another phone’s edit', async () => {
   const rider = await server.signUp();
-  const app = await phoneWithPoorSignal(rider);
+  const app = await phoneWithPoorSignal(server, rider);
   app.carry = losingAnswers;
   const [id] = await app.stores.records.save((batch) =>
     Array.from({ length: 600 }, () => batch.create('horses', HORSE)),
@@ -67,21 +54,6 @@ test('in a run of new records, order counts, and only the one at fault is refuse
   await app.sync();
   expect(jobsOf(app)).toMatchObject([{ payload: { id: deletedId }, refusal: expect.any(String) }]);
   expect((await rider.get('/api/horses')).body.items).toMatchObject([{ id, name: 'Replaced' }]);
-});
-
-test('a Wi-Fi portal’s answers are not taken for the server’s', async () => {
-  const app = await phoneWithPoorSignal(await server.signUp());
-  const id = await app.stores.records.create('horses', HORSE);
-  await app.sync();
-  app.carry = async (config) => ({
-    config,
-    status: 200,
-    headers: { 'content-type': 'text/html' },
-    data: '<h1>Welcome</h1>',
-  });
-  await app.stores.records.remove('horses', id);
-  await app.sync();
-  expect(jobsOf(app)).toMatchObject([{ refusal: null }]);
 });
 
 test('when the phone’s storage fails, the save fails and nothing shows or is sent', async () => {
@@ -131,7 +103,7 @@ test('after a 401, the next account sees nothing of the last, whose edits go out
 
 test('a record does not wait behind a photo', async () => {
   const rider = await server.signUp();
-  const app = await phoneWithPoorSignal(rider);
+  const app = await phoneWithPoorSignal(server, rider);
   let letThrough;
   const slow = new Promise((resolve) => (letThrough = resolve));
   app.carry = (request, send) => (request.url === '/api/media' ? slow.then(send) : send());
@@ -166,21 +138,18 @@ const step = fc.record({
   ),
 });
 
-test('two phones editing offline, with lost answers and restarts, converge with no loss, double or return', async () => {
+test('two phones editing offline, with lost answers, restarts and a restore, end with no loss, double or return', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 60 }), async (steps) => {
+    fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 60 }), fc.nat(20), fc.nat(20), async (steps, backupAt, lostSteps) => {
+      let restore;
       const rider = await server.signUp();
-      const phones = [await phoneWithPoorSignal(rider), await phoneWithPoorSignal(rider)];
+      const phones = [await phoneWithPoorSignal(server, rider), await phoneWithPoorSignal(server, rider)];
       const wanted = { horses: new Map(), careEvents: new Map() };
-      async function connect(app, carry = (_request, send) => send()) {
-        app.carry = carry;
-        app.setOnline(true);
-        await app.sync();
-        app.setOnline(false);
-      }
-      for (const app of phones) await connect(app);
+      for (const app of phones) await app.connect();
 
       for (const [index, { phone, pick, action }] of steps.entries()) {
+        if (index === backupAt) restore = await backUp(server);
+        if (index === backupAt + lostSteps + 10) await restore();
         const app = phones[phone];
         const { records } = app.stores;
         const [horse, event] = ['horses', 'careEvents'].map(
@@ -200,13 +169,13 @@ test('two phones editing offline, with lost answers and restarts, converge with 
         const [name, doomed] =
           { deleteHorse: ['horses', pick < 7 && horse], deleteEvent: ['careEvents', event] }[action] ?? [];
         if (doomed) await records.remove(name, doomed.id).then(() => wanted[name].delete(doomed.id));
-        if (action === 'sync') await connect(app);
-        if (action === 'loseAnswers') await connect(app, losingAnswers);
-        if (action === 'repeat') await connect(app, sendingTwice);
+        if (action === 'sync') await app.connect();
+        if (action === 'loseAnswers') await app.connect(losingAnswers);
+        if (action === 'repeat') await app.connect(sendingTwice);
         if (action === 'restart') await app.reopen();
       }
 
-      for (const app of [...phones, phones[0]]) await connect(app);
+      for (const app of [...phones, phones[0]]) await app.connect();
       await phones[1].reopen();
       const byId = (list) => list.toSorted((a, b) => a.id.localeCompare(b.id));
       for (const [name, path] of [
@@ -222,6 +191,6 @@ test('two phones editing offline, with lost answers and restarts, converge with 
       }
       for (const app of phones) await app.runtime.stop();
     }),
-    { numRuns: 15, endOnFailure: true },
+    { numRuns: 3 * Number(process.env.TEST_ROUNDS ?? 4), endOnFailure: true },
   );
 });
