@@ -132,7 +132,7 @@ test('sync and list pages stay under 5 MB, and reach every record', async () => 
     ['care-events', ({ items, nextCursor }) => [items, nextCursor]],
   ] as const) {
     const ids = [];
-    for (let cursor = '', items; cursor !== null; ) {
+    for (let cursor = '', items; cursor !== null;) {
       const { body } = await rider.get(`/api/${path}?cursor=${cursor}`);
       expect(Buffer.byteLength(JSON.stringify(body))).toBeLessThan(5e6);
       [items, cursor] = read(body);
@@ -142,7 +142,9 @@ test('sync and list pages stay under 5 MB, and reach every record', async () => 
   }
 
   const edits = events.map(({ id }) => ({ action: 'expect', collection: 'careEvents', id, editId: id }));
-  expect((await rider.post('/api/sync', { phoneId: randomUUID(), turn: 0, sentAt: 0, edits })).status).toBe(413);
+  expect((await rider.post('/api/sync', { phoneId: randomUUID(), turn: 0, sentAt: 0, edits })).status).toBe(
+    413,
+  );
 });
 
 test('writes that wait for one account’s lock leave the pool to others', async () => {

@@ -91,6 +91,8 @@ test('social sign-in goes through a real provider, and does not take over a pass
     ['social@sample.example', 'Profile'],
   ]) {
     const phone = await openPhone(server);
+    await signIn(phone, email, 'not-the-password');
+    await expect(phone.text('Wrong email or password.')).toBeVisible();
     const [popup] = await Promise.all([
       phone.page.context().waitForEvent('page'),
       phone.button('Continue with Sample ID').click(),

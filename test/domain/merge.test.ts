@@ -14,7 +14,9 @@ const created = (rules, fields) => merge(rules, undefined, { action: 'create', f
 const editOf = (rules, base, phoneId, days, fields, implied = []) => {
   const at = MONDAY + days * DAY;
   const entry = { fields, implied, made: { at } };
-  const change = base ? withSeen(rules, base, updateFor(rules, base.fields, entry)) : { action: 'create', ...entry };
+  const change = base
+    ? withSeen(rules, base, updateFor(rules, base.fields, entry))
+    : { action: 'create', ...entry };
   return { change, origin: { at, phoneId } };
 };
 
@@ -38,7 +40,11 @@ function bothWays(rules, fields, ...described) {
 }
 
 test('in any order of arrival, each field has its latest own entry, and each other typist is told', () => {
-  const edit = fc.record({ field: fc.constantFrom(...RULES.fields), isImplied: fc.boolean(), arrival: fc.nat() });
+  const edit = fc.record({
+    field: fc.constantFrom(...RULES.fields),
+    isImplied: fc.boolean(),
+    arrival: fc.nat(),
+  });
   fc.assert(
     fc.property(fc.array(edit, { minLength: 1, maxLength: 8 }), (described) => {
       const base = created(RULES, { a: 'first', b: 'first', c: null });
@@ -46,9 +52,15 @@ test('in any order of arrival, each field has its latest own entry, and each oth
         ...editOf(RULES, base, `phone ${index}`, index + 1, { [field]: index }, isImplied ? [field] : []),
         ...{ field, isImplied, arrival, index },
       }));
-      const { fields, losses } = play(RULES, base, edits.toSorted((a, b) => a.arrival - b.arrival));
+      const { fields, losses } = play(
+        RULES,
+        base,
+        edits.toSorted((a, b) => a.arrival - b.arrival),
+      );
       for (const field of RULES.fields) {
-        const typed = edits.filter((each) => each.field === field && !each.isImplied).map(({ index }) => index);
+        const typed = edits
+          .filter((each) => each.field === field && !each.isImplied)
+          .map(({ index }) => index);
         if (typed.length > 0) expect(fields[field]).toBe(typed.pop());
         expect(losses.filter((loss) => loss.field === field).toSorted((a, b) => a.value - b.value)).toEqual(
           typed.map((value) => ({ phoneId: `phone ${value}`, field, value })),
@@ -61,7 +73,12 @@ test('in any order of arrival, each field has its latest own entry, and each oth
 
 test('two creations of one id merge, and a default or a prefilled value beats no entry', () => {
   expect(
-    bothWays(RULES, undefined, ['A', 1, { a: 'typed', b: 'typed', c: null }], ['B', 2, { a: 'prefilled', b: null, c: 'later' }, ['a']]),
+    bothWays(
+      RULES,
+      undefined,
+      ['A', 1, { a: 'typed', b: 'typed', c: null }],
+      ['B', 2, { a: 'prefilled', b: null, c: 'later' }, ['a']],
+    ),
   ).toEqual([{ a: 'typed', b: 'typed', c: 'later' }, []]);
 });
 
@@ -83,29 +100,53 @@ test('a collection’s rule can blend a date and a time, and then nobody has los
     a: [0, 1].map((part) => (incoming.a[part] === base.a[part] ? stored : incoming).a[part]),
   });
   expect(
-    bothWays({ ...RULES, resolve }, { a: ['Monday', '10:00'] }, ['A', 1, { a: ['Friday', '10:00'] }], ['B', 2, { a: ['Monday', '17:00'] }]),
+    bothWays(
+      { ...RULES, resolve },
+      { a: ['Monday', '10:00'] },
+      ['A', 1, { a: ['Friday', '10:00'] }],
+      ['B', 2, { a: ['Monday', '17:00'] }],
+    ),
   ).toEqual([{ a: ['Friday', '17:00'] }, []]);
 });
 
 test('a collection’s rule can keep done care from being moved, and the mover is told', () => {
   const resolve = ({ stored, incoming }) => ({ b: [stored, incoming].find(({ a }) => a === 'done')?.b });
   expect(
-    bothWays({ ...RULES, resolve }, { a: 'planned', b: 'March' }, ['A', 1, { a: 'done' }], ['B', 2, { b: 'May' }]),
+    bothWays(
+      { ...RULES, resolve },
+      { a: 'planned', b: 'March' },
+      ['A', 1, { a: 'done' }],
+      ['B', 2, { b: 'May' }],
+    ),
   ).toEqual([{ a: 'done', b: 'March' }, [{ phoneId: 'B', field: 'b', value: 'May' }]]);
 });
 
 test('after a restore, copies of any age sent in any order give the newest', () => {
-  const step = fc.record({ field: fc.constantFrom(...RULES.fields), value: fc.option(fc.nat(3)), isImplied: fc.boolean(), days: fc.nat(9), arrival: fc.nat() });
+  const step = fc.record({
+    field: fc.constantFrom(...RULES.fields),
+    value: fc.option(fc.nat(3)),
+    isImplied: fc.boolean(),
+    days: fc.nat(9),
+    arrival: fc.nat(),
+  });
   fc.assert(
     fc.property(fc.array(step, { minLength: 1 }), (steps) => {
       const backup = created(RULES, { a: 'first', b: 'first', c: null });
       let record = backup;
       const copies = steps.map(({ field, value, isImplied, days, arrival }) => {
         if (record.fields[field] !== value)
-          record = play(RULES, record, [editOf(RULES, record, 'A', days, { [field]: value }, isImplied ? [field] : [])]);
+          record = play(RULES, record, [
+            editOf(RULES, record, 'A', days, { [field]: value }, isImplied ? [field] : []),
+          ]);
         return { arrival, origin: { at: 0 }, change: { action: 'restore', ...record } };
       });
-      expect(play(RULES, backup, copies.toSorted((a, b) => a.arrival - b.arrival)).fields).toEqual(record.fields);
+      expect(
+        play(
+          RULES,
+          backup,
+          copies.toSorted((a, b) => a.arrival - b.arrival),
+        ).fields,
+      ).toEqual(record.fields);
     }),
     { numRuns: 300 },
   );
@@ -128,11 +169,16 @@ test.each([
 test('whatever the clock said, an edit lies between the last contact and its arrival', () => {
   const anyTime = fc.integer({ min: 0, max: 2 * MONDAY });
   fc.assert(
-    fc.property(anyTime, fc.oneof(anyTime, fc.constant(MONDAY)), fc.oneof(anyTime, fc.constant(MONDAY + DAY)), (at, before, after) => {
-      const made = { at, lastContact: { phoneTime: before, serverTime: MONDAY } };
-      const time = trueTime(made, { phoneTime: after, serverTime: MONDAY + DAY });
-      expect(time).toBeGreaterThan(MONDAY - MINUTE);
-      expect(time).toBeLessThanOrEqual(MONDAY + DAY);
-    }),
+    fc.property(
+      anyTime,
+      fc.oneof(anyTime, fc.constant(MONDAY)),
+      fc.oneof(anyTime, fc.constant(MONDAY + DAY)),
+      (at, before, after) => {
+        const made = { at, lastContact: { phoneTime: before, serverTime: MONDAY } };
+        const time = trueTime(made, { phoneTime: after, serverTime: MONDAY + DAY });
+        expect(time).toBeGreaterThan(MONDAY - MINUTE);
+        expect(time).toBeLessThanOrEqual(MONDAY + DAY);
+      },
+    ),
   );
 });

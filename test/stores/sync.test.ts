@@ -140,57 +140,62 @@ const step = fc.record({
 
 test('two phones editing offline, with lost answers, restarts and a restore, end with no loss, double or return', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 60 }), fc.nat(20), fc.nat(20), async (steps, backupAt, lostSteps) => {
-      let restore;
-      const rider = await server.signUp();
-      const phones = [await phoneWithPoorSignal(server, rider), await phoneWithPoorSignal(server, rider)];
-      const wanted = { horses: new Map(), careEvents: new Map() };
-      for (const app of phones) await app.connect();
+    fc.asyncProperty(
+      fc.array(step, { minLength: 40, maxLength: 60 }),
+      fc.nat(20),
+      fc.nat(20),
+      async (steps, backupAt, lostSteps) => {
+        let restore;
+        const rider = await server.signUp();
+        const phones = [await phoneWithPoorSignal(server, rider), await phoneWithPoorSignal(server, rider)];
+        const wanted = { horses: new Map(), careEvents: new Map() };
+        for (const app of phones) await app.connect();
 
-      for (const [index, { phone, pick, action }] of steps.entries()) {
-        if (index === backupAt) restore = await backUp(server);
-        if (index === backupAt + lostSteps + 10) await restore();
-        const app = phones[phone];
-        const { records } = app.stores;
-        const [horse, event] = ['horses', 'careEvents'].map(
-          (name) => records.list(name)[pick % records.list(name).length],
-        );
-        if (action === 'addHorse') wanted.horses.set(await records.create('horses', HORSE), {});
-        if (action === 'addEvent' && horse) {
-          const fields = { horseId: horse.id, type: 'vet', scheduledAt: '2020-01-01T10:00:00.000Z' };
-          wanted.careEvents.set(await records.create('careEvents', fields), fields);
+        for (const [index, { phone, pick, action }] of steps.entries()) {
+          if (index === backupAt) restore = await backUp(server);
+          if (index === backupAt + lostSteps + 10) await restore();
+          const app = phones[phone];
+          const { records } = app.stores;
+          const [horse, event] = ['horses', 'careEvents'].map(
+            (name) => records.list(name)[pick % records.list(name).length],
+          );
+          if (action === 'addHorse') wanted.horses.set(await records.create('horses', HORSE), {});
+          if (action === 'addEvent' && horse) {
+            const fields = { horseId: horse.id, type: 'vet', scheduledAt: '2020-01-01T10:00:00.000Z' };
+            wanted.careEvents.set(await records.create('careEvents', fields), fields);
+          }
+          if (action === 'edit' && event) {
+            // Each phone has its own field, so the last value of each must survive.
+            const change = { [['notes', 'practitionerName'][phone]]: `Edit ${index}` };
+            await records.update('careEvents', event.id, change);
+            Object.assign(wanted.careEvents.get(event.id) ?? {}, change);
+          }
+          const [name, doomed] =
+            { deleteHorse: ['horses', pick < 7 && horse], deleteEvent: ['careEvents', event] }[action] ?? [];
+          if (doomed) await records.remove(name, doomed.id).then(() => wanted[name].delete(doomed.id));
+          if (action === 'sync') await app.connect();
+          if (action === 'loseAnswers') await app.connect(losingAnswers);
+          if (action === 'repeat') await app.connect(sendingTwice);
+          if (action === 'restart') await app.reopen();
         }
-        if (action === 'edit' && event) {
-          // Each phone has its own field, so the last value of each must survive.
-          const change = { [['notes', 'practitionerName'][phone]]: `Edit ${index}` };
-          await records.update('careEvents', event.id, change);
-          Object.assign(wanted.careEvents.get(event.id) ?? {}, change);
-        }
-        const [name, doomed] =
-          { deleteHorse: ['horses', pick < 7 && horse], deleteEvent: ['careEvents', event] }[action] ?? [];
-        if (doomed) await records.remove(name, doomed.id).then(() => wanted[name].delete(doomed.id));
-        if (action === 'sync') await app.connect();
-        if (action === 'loseAnswers') await app.connect(losingAnswers);
-        if (action === 'repeat') await app.connect(sendingTwice);
-        if (action === 'restart') await app.reopen();
-      }
 
-      for (const app of [...phones, phones[0]]) await app.connect();
-      await phones[1].reopen();
-      const byId = (list) => list.toSorted((a, b) => a.id.localeCompare(b.id));
-      for (const [name, path] of [
-        ['horses', 'horses'],
-        ['careEvents', 'care-events'],
-      ]) {
-        const onServer = byId((await rider.get(`/api/${path}`)).body.items);
-        const expected = [...wanted[name]]
-          .map(([id, fields]) => ({ id, ...fields }))
-          .filter(({ horseId }) => !horseId || wanted.horses.has(horseId));
-        expect(onServer).toMatchObject(byId(expected));
-        for (const app of phones) expect(byId(app.stores.records.list(name))).toEqual(onServer);
-      }
-      for (const app of phones) await app.runtime.stop();
-    }),
+        for (const app of [...phones, phones[0]]) await app.connect();
+        await phones[1].reopen();
+        const byId = (list) => list.toSorted((a, b) => a.id.localeCompare(b.id));
+        for (const [name, path] of [
+          ['horses', 'horses'],
+          ['careEvents', 'care-events'],
+        ]) {
+          const onServer = byId((await rider.get(`/api/${path}`)).body.items);
+          const expected = [...wanted[name]]
+            .map(([id, fields]) => ({ id, ...fields }))
+            .filter(({ horseId }) => !horseId || wanted.horses.has(horseId));
+          expect(onServer).toMatchObject(byId(expected));
+          for (const app of phones) expect(byId(app.stores.records.list(name))).toEqual(onServer);
+        }
+        for (const app of phones) await app.runtime.stop();
+      },
+    ),
     { numRuns: 3 * Number(process.env.TEST_ROUNDS ?? 4), endOnFailure: true },
   );
 });

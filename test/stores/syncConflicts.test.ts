@@ -15,7 +15,8 @@ async function twoPhones(errors = [0, 0]) {
   const rider = await server.signUp();
   const { id } = await rider.create('horses', { name: 'Comète', sex: 'mare', colour: 'Bay' });
   const phones = [];
-  for (const error of errors) phones.push(await phoneWithPoorSignal(server, rider, { now: clock.now() + error * DAY }));
+  for (const error of errors)
+    phones.push(await phoneWithPoorSignal(server, rider, { now: clock.now() + error * DAY }));
   const connect = async (...order) => {
     for (const phone of order) await phone.connect();
   };
@@ -44,18 +45,23 @@ test.each([
   ['right', [0, 0], 1],
   ['a month fast and a year slow', [30, -365], 0],
   ['a month fast and a year slow', [30, -365], 1],
-])('with clocks that are %s (%j, phone %i first), the later edit wins and the other rider is told', async (_, errors, first) => {
-  const { phones, edit, connect, everywhere } = await twoPhones(errors);
-  const [monday, wednesday] = phones;
-  await edit(monday, { colour: 'Grey', breed: 'Connemara' });
-  await edit(wednesday, { colour: 'Chestnut' });
-  await phones[first].connect(losingAnswers);
-  await connect(phones[1 - first], phones[first], phones[1 - first]);
-  await monday.reopen();
-  expect(await everywhere()).toMatchObject({ colour: 'Chestnut', breed: 'Connemara' });
-  expect(lossesOf(monday).map(({ fields, names }) => [fields, names])).toEqual([[{ colour: 'Grey' }, { horses: { name: 'Comète' } }]]);
-  expect(lossesOf(wednesday)).toEqual([]);
-});
+])(
+  'with clocks that are %s (%j, phone %i first), the later edit wins and the other rider is told',
+  async (_, errors, first) => {
+    const { phones, edit, connect, everywhere } = await twoPhones(errors);
+    const [monday, wednesday] = phones;
+    await edit(monday, { colour: 'Grey', breed: 'Connemara' });
+    await edit(wednesday, { colour: 'Chestnut' });
+    await phones[first].connect(losingAnswers);
+    await connect(phones[1 - first], phones[first], phones[1 - first]);
+    await monday.reopen();
+    expect(await everywhere()).toMatchObject({ colour: 'Chestnut', breed: 'Connemara' });
+    expect(lossesOf(monday).map(({ fields, names }) => [fields, names])).toEqual([
+      [{ colour: 'Grey' }, { horses: { name: 'Comète' } }],
+    ]);
+    expect(lossesOf(wednesday)).toEqual([]);
+  },
+);
 
 test('an edit by someone who saw the value wins, and nobody is told, even if the clock ran back', async () => {
   const { phones, edit, connect, everywhere } = await twoPhones();
@@ -89,7 +95,9 @@ test('two phones that create one derived id make one record, also after it was d
     const vetId = await add(one, { notes });
     await add(other, { email: 'vet@sample.example' });
     await connect(one, other, one);
-    expect((await rider.get('/api/practitioners')).body.items).toMatchObject([{ notes, email: 'vet@sample.example' }]);
+    expect((await rider.get('/api/practitioners')).body.items).toMatchObject([
+      { notes, email: 'vet@sample.example' },
+    ]);
     await one.stores.records.remove('practitioners', vetId);
     await connect(one, other);
     await other.reopen();
@@ -104,7 +112,9 @@ test('a deletion wins, and whoever had typed since is told', async () => {
   await edit(other, { notes: 'Hates the hose' });
   await connect(other, one, other);
   expect(other.stores.records.list('horses')).toEqual([]);
-  expect(lossesOf(other)).toMatchObject([{ fields: { notes: 'Hates the hose' }, names: { horses: { name: 'Comète' } } }]);
+  expect(lossesOf(other)).toMatchObject([
+    { fields: { notes: 'Hates the hose' }, names: { horses: { name: 'Comète' } } },
+  ]);
 });
 
 test('the profile follows the same rules', async () => {
@@ -122,7 +132,11 @@ test('the profile follows the same rules', async () => {
 test('records and queued edits of an older release gain the fields added since', async () => {
   const { id, phones } = await twoPhones();
   const [phone] = phones;
-  const eventId = await phone.stores.records.create('careEvents', { horseId: id, type: 'vet', scheduledAt: '2020-01-01T10:00Z' });
+  const eventId = await phone.stores.records.create('careEvents', {
+    horseId: id,
+    type: 'vet',
+    scheduledAt: '2020-01-01T10:00Z',
+  });
   await phone.devices.database.write([
     [`UPDATE records SET record = json_remove(record, '$.allergies')`],
     [`UPDATE outbox SET payload = json_remove(payload, '$.made', '$.names', '$.fields.diseases')`],

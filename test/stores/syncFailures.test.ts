@@ -109,7 +109,9 @@ test('a second phone fetches a passport ahead, and says so truly while its file 
   const app = await startHeadlessApp(server, { as: rider });
   await app.sync();
   const { media, i18n } = app.stores;
-  expect(describeError(await media.bytes(mediaId).catch((error) => error), i18n)).toMatch(/^This file has not arrived/);
+  expect(describeError(await media.bytes(mediaId).catch((error) => error), i18n)).toMatch(
+    /^This file has not arrived/,
+  );
 
   await rider.upload('/api/media', await samplePhoto(), { id: mediaId });
   await expect.poll(() => app.sync().then(() => app.devices.files.stored.size)).toBe(1);
@@ -127,8 +129,11 @@ test('a false PDF is refused at once, with no signal too', async () => {
 test('the failure log is bounded, outlives the app, and keeps no token, position or typed text', async () => {
   const app = await startHeadlessApp(server);
   for (let count = 0; count < 300; count++) logFailure(`place${count}`, new Error());
-  const error = Object.assign(new TypeError('Permission denied for Comète at 48.7358 with Bearer s3cret'), { code: 'E_NO' });
-  for (const thrown of [error, error, 'Comète', { name: 'Bijou', code: 'colic' }]) logFailure('siren.play', thrown);
+  const error = Object.assign(new TypeError('Permission denied for Comète at 48.7358 with Bearer s3cret'), {
+    code: 'E_NO',
+  });
+  for (const thrown of [error, error, 'Comète', { name: 'Bijou', code: 'colic' }])
+    logFailure('siren.play', thrown);
   await app.reopen();
   const text = app.runtime.failureLog.asText();
   expect(text.split('\n')).toHaveLength(100);

@@ -12,7 +12,12 @@ afterAll(() => server.close());
 
 const HORSE = { name: 'Comète', sex: 'mare' };
 const PHOTO = { size: 1, bytes: samplePhoto };
-const visitTo = (horseId) => ({ horseId, type: 'vet', scheduledAt: toInstant(Date.now() + 2 * DAY), reminderMinutes: 60 });
+const visitTo = (horseId) => ({
+  horseId,
+  type: 'vet',
+  scheduledAt: toInstant(Date.now() + 2 * DAY),
+  reminderMinutes: 60,
+});
 const itemsOf = async (rider, path) => (await rider.get(`/api/${path}`)).body.items;
 
 async function settle(...apps) {
@@ -31,7 +36,10 @@ test('after a restore, a phone sends again its records, files, deletions, profil
   const ride = await publishRide(rider, pathFrom(YARD, [0, 0], [3000, 0]));
   const publicTrack = async () => (await server.guest.get(`/api/rides/${ride.id}`)).body.track;
   const uncut = await publicTrack();
-  const [app, stale] = [await startHeadlessApp(server, { as: rider }), await startHeadlessApp(server, { as: rider })];
+  const [app, stale] = [
+    await startHeadlessApp(server, { as: rider }),
+    await startHeadlessApp(server, { as: rider }),
+  ];
   await settle(app);
   const restore = await backUp(server);
 
@@ -72,7 +80,10 @@ test('after a restore, a phone sends again its records, files, deletions, profil
   ]);
   for (const { stores } of [app, stale]) {
     expect(new Set(stores.records.list('horses'))).toEqual(new Set(horses));
-    expect([stores.records.list('careEvents'), stores.profile.state.getState().user.currency]).toEqual([[], 'CHF']);
+    expect([stores.records.list('careEvents'), stores.profile.state.getState().user.currency]).toEqual([
+      [],
+      'CHF',
+    ]);
   }
   expect([await publicTrack(), (await rider.get(`/api/media/${mediaId}`)).status]).toEqual([cut, 200]);
 });
@@ -80,36 +91,40 @@ test('after a restore, a phone sends again its records, files, deletions, profil
 test.each([
   ['carry', 1],
   ['erase', 0],
-])('an account newer than the backup is made again, and the rider chooses to %s its records', async (choice, kept) => {
-  const restore = await backUp(server);
-  const { user, session } = await server.signUp();
-  const app = await startHeadlessApp(server, { as: { session } });
-  const horseId = await app.stores.records.create('horses', HORSE);
-  const mediaId = await addPassport(app, horseId);
-  await app.stores.profile.change({ currency: 'CHF' });
-  await settle(app);
-  await restore();
-  await server.restart();
-  await app.stores.records.create('careEvents', visitTo(horseId));
-  await expect.poll(() => app.sync().then(() => app.runtime.account.getState().lapse)).toBe('expired');
+])(
+  'an account newer than the backup is made again, and the rider chooses to %s its records',
+  async (choice, kept) => {
+    const restore = await backUp(server);
+    const { user, session } = await server.signUp();
+    const app = await startHeadlessApp(server, { as: { session } });
+    const horseId = await app.stores.records.create('horses', HORSE);
+    const mediaId = await addPassport(app, horseId);
+    await app.stores.profile.change({ currency: 'CHF' });
+    await settle(app);
+    await restore();
+    await server.restart();
+    await app.stores.records.create('careEvents', visitTo(horseId));
+    await expect.poll(() => app.sync().then(() => app.runtime.account.getState().lapse)).toBe('expired');
 
-  const { feedback } = app.runtime;
-  const credentials = { email: user.email, password: PASSWORD, displayName: 'Back again' };
-  const answers = [null, choice];
-  feedback.state.subscribe(({ question }) => question?.reply(answers.shift()));
-  await expect(accountActions(app.runtime, app.stores).signUp(credentials)).rejects.toThrow('still here');
-  await accountActions(app.runtime, app.stores).signIn(credentials);
-  await settle(app);
-  await app.reopen();
+    const { feedback } = app.runtime;
+    const credentials = { email: user.email, password: PASSWORD, displayName: 'Back again' };
+    const answers = [null, choice];
+    feedback.state.subscribe(({ question }) => question?.reply(answers.shift()));
+    await expect(accountActions(app.runtime, app.stores).signUp(credentials)).rejects.toThrow('still here');
+    await accountActions(app.runtime, app.stores).signIn(credentials);
+    await settle(app);
+    await app.reopen();
 
-  const rider = httpClient(server.url, app.stores.token);
-  for (const path of ['horses', 'care-events', 'papers']) expect(await itemsOf(rider, path)).toHaveLength(kept);
-  expect((await rider.get(`/api/media/${mediaId}`)).status).toBe(kept ? 200 : 404);
-  expect([app.stores.records.list('horses').length, app.devices.files.stored.size]).toEqual([kept, kept]);
-  const me = (await rider.get('/api/me')).body;
-  expect(me).toMatchObject({ displayName: 'Back again', currency: kept ? 'CHF' : 'EUR' });
-  expect(app.stores.profile.state.getState().user).toEqual(me);
-});
+    const rider = httpClient(server.url, app.stores.token);
+    for (const path of ['horses', 'care-events', 'papers'])
+      expect(await itemsOf(rider, path)).toHaveLength(kept);
+    expect((await rider.get(`/api/media/${mediaId}`)).status).toBe(kept ? 200 : 404);
+    expect([app.stores.records.list('horses').length, app.devices.files.stored.size]).toEqual([kept, kept]);
+    const me = (await rider.get('/api/me')).body;
+    expect(me).toMatchObject({ displayName: 'Back again', currency: kept ? 'CHF' : 'EUR' });
+    expect(app.stores.profile.state.getState().user).toEqual(me);
+  },
+);
 
 test('a deleted account’s other phone says so, and erases its copy and its reminders', async () => {
   const rider = await server.signUp();

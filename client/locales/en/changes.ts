@@ -43,6 +43,7 @@ export const changes = {
     emergencyContacts: 'Emergency contact',
     profile: 'Profile',
     ride: 'Ride',
+    ridesAgain: 'Your rides',
     upload: 'Photo or file',
   },
   codes: {

@@ -45,6 +45,7 @@ export const changes: typeof english = {
     emergencyContacts: 'Contact d’urgence',
     profile: 'Profil',
     ride: 'Balade',
+    ridesAgain: 'Vos balades',
     upload: 'Photo ou fichier',
   },
   codes: {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { ConfirmEmailCard } from '../../../components/account/ConfirmEmailCard';
 import { PreferencesCard } from '../../../components/account/PreferencesCard';
 import {
   Avatar,
@@ -46,7 +47,7 @@ export function ProfileScreen() {
 
   return (
     <HeroScreen>
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
         <HeroHeader greeting="Licol" name={t('profile.title')}>
           {user ? (
             <Card className="flex-row items-center gap-3">
@@ -74,6 +75,7 @@ export function ProfileScreen() {
         </HeroHeader>
         <Column className="gap-3 pb-6 pt-3">
           <OfflineBanner />
+          <ConfirmEmailCard />
           {user && (
             <Section title={t('profile.riding')}>
               {rowTo('EmergencyContacts')}
