@@ -6,6 +6,8 @@ export interface Fix extends LatLng {
   at: number;
   accuracyM: number | null;
   ele: number | null;
+  /** Metres a second. Android says zero when it does not know. */
+  speed?: number;
 }
 
 export type LocationScope = 'foreground' | 'background';

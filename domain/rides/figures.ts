@@ -1,18 +1,15 @@
-import { sumBy } from 'es-toolkit/math';
-import { lineLengthM, toPosition } from '../common/geo';
 import { bilingual } from '../common/language';
 import { InvalidInput } from '../common/validation';
-import { isTimed, secondsBetween, type Line } from './track';
+import { isTimed, type Line, type TrackPoint } from './track';
 import { createTrackFilter } from './trackFilter';
 
 export const MIN_RIDE_M = 100;
 const MAX_RIDE_KM = 3000;
-/** GPS heights wander by several metres, so a smaller rise or dip is not a hill. */
-const HILL_M = 8;
 
-/** What a route was made for, and its usual pace in km/h. */
-const PACES = { horse: 6, walking: 4, cycling: 12, unstated: 5 };
-export type Activity = keyof typeof PACES;
+/** What a route was made for. */
+export const ACTIVITIES = ['horse', 'walking', 'cycling', 'unstated'] as const;
+export type Activity = (typeof ACTIVITIES)[number];
+const PACES_KMH: Record<Activity, number> = { horse: 6, walking: 4, cycling: 12, unstated: 5 };
 
 const TOO_SHORT = bilingual(
   `There is no line of at least ${MIN_RIDE_M} m to make a ride from.`,
@@ -35,51 +32,47 @@ export interface Measures extends Figures {
   lines: Line[];
   /** The very first and last fix. Standing in the yard before a pause leaves no line, but the yard is still secret. */
   ends: Line;
+  /** Null when no part of it has times. */
+  startedAt: number | null;
 }
 
-export const lengthOf = (line: Line) => lineLengthM(line.map(toPosition));
-
-function climbOf(heights: number[]): number {
-  let climb = 0;
-  let rising = false;
-  let extreme = heights[0]!;
-  for (const height of heights) {
-    const change = height - extreme;
-    const goesOn: boolean = rising === change > 0;
-    if (!goesOn && Math.abs(change) < HILL_M) continue;
-    rising = change > 0;
-    climb += Math.max(0, change);
-    extreme = height;
-  }
-  return climb;
+/** Some recorders write the whole outing so far into each new segment. */
+function withoutRepeats(segments: Line[]): Line[] {
+  if (segments.length < 2) return segments;
+  const earlier = new Map<TrackPoint['at'], TrackPoint>();
+  const isNew = ({ at, lat, lng }: TrackPoint) =>
+    earlier.get(at)?.lat !== lat || earlier.get(at)?.lng !== lng;
+  return segments.map((segment) => {
+    const firstNew = segment.findIndex(isNew);
+    for (const point of segment) if (isTimed(point)) earlier.set(point.at, point);
+    return firstNew < 0 ? [] : segment.slice(Math.max(0, firstNew - 1));
+  });
 }
-
-const hasTimes = (line: Line) => isTimed(line[0]!) && isTimed(line.at(-1)!);
 
 /** The one rule for a ride's line and figures, on the phone and on the server. */
-export function measureRide(segments: Line[], activity: Activity = 'horse'): Measures {
+export function measureTrack(segments: Line[], activity: Activity = 'horse'): Measures {
   const filter = createTrackFilter();
-  for (const segment of segments) {
+  for (const segment of withoutRepeats(segments)) {
     segment.forEach(filter.add);
     filter.pause();
   }
-  const distanceM = Math.round(filter.distanceM());
-  if (distanceM < MIN_RIDE_M) throw new InvalidInput(TOO_SHORT);
-  if (distanceM > MAX_RIDE_KM * 1000) throw new InvalidInput(TOO_LONG);
-
-  const lines = filter.lines();
-  const heights = lines.map((line) => line.map(({ ele }) => ele).filter((ele) => typeof ele === 'number'));
-  const secondsOf = (line: Line) =>
-    hasTimes(line)
-      ? Math.max(0, secondsBetween(line[0]!, line.at(-1)!))
-      : (lengthOf(line) * 3.6) / PACES[activity];
+  const { distanceM, seconds, untimedM, startedAt, climbM } = filter.totals;
   const fixes = segments.flat();
   return {
-    lines,
+    lines: filter.lines(),
     ends: [fixes[0]!, fixes.at(-1)!],
-    distanceM,
-    durationS: Math.round(sumBy(lines, secondsOf)),
-    durationEstimated: !lines.every(hasTimes),
-    elevationGainM: heights.some(({ length }) => length > 0) ? Math.round(sumBy(heights, climbOf)) : null,
+    startedAt,
+    distanceM: Math.round(distanceM),
+    durationS: Math.round(seconds + (untimedM * 3.6) / PACES_KMH[activity]),
+    durationEstimated: untimedM > 0,
+    elevationGainM: climbM === null ? null : Math.round(climbM),
   };
+}
+
+/** The same, for a track that must be long enough and short enough to be a ride. */
+export function measureRide(segments: Line[], activity?: Activity): Measures {
+  const measures = measureTrack(segments, activity);
+  if (measures.distanceM < MIN_RIDE_M) throw new InvalidInput(TOO_SHORT);
+  if (measures.distanceM > MAX_RIDE_KM * 1000) throw new InvalidInput(TOO_LONG);
+  return measures;
 }

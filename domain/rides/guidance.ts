@@ -1,58 +1,123 @@
+import { clamp } from 'es-toolkit/math';
 import { haversineM, nearestOnLine, toLatLng, type LatLng, type Position } from '../common/geo';
+import { HIDDEN_AREA_M } from './hiddenArea';
 
 const OFF_ROUTE_M = 50;
 /** Nearer than the limit, so that riding along it does not vibrate again and again. */
 const BACK_ON_ROUTE_M = 35;
+const SET_OFF_M = 30;
 const TURNED_ROUND_M = 150;
+const LOOP_GAP_M = 100;
+/** How far from a cut a hidden stretch can lead, through areas that overlap. */
+const HIDDEN_REACH_M = 3 * HIDDEN_AREA_M;
 
 export interface RouteToFollow {
   title: string;
   lines: Position[][];
+  /** Another rider's ride, whose line stops short of their places. */
+  partlyHidden?: boolean;
+}
+
+/** Metres along the route. On a loop they go on counting past its ends. */
+export interface Progress {
+  joinedM: number;
+  alongM: number;
+  furthestM: number;
+  direction: number;
+  hasSetOff: boolean;
 }
 
 export interface Guidance {
   leftM: number;
   awayM: number;
   isOff: boolean;
+  /** Away from the line, but where the route may well go on unseen. */
+  isInHiddenPart: boolean;
+  /** Null until the rider has reached the route. */
+  progress: Progress | null;
 }
 
-/** Follows a rider along a route, in either direction. */
-export function createGuide(lines: Position[][]) {
+/** Follows a rider along a route, in either direction. A loop ends where it was joined. */
+export function createGuide(
+  { lines, partlyHidden }: Omit<RouteToFollow, 'title'>,
+  progress: Progress | null = null,
+) {
   let totalM = 0;
   const legs = lines.flatMap((line) =>
     line.slice(1).map((end, index) => {
-      const leg = { ends: [line[index]!, end], start: toLatLng(line[index]!), startM: totalM };
-      totalM += haversineM(leg.start, toLatLng(end));
-      return leg;
+      const [start, startM] = [toLatLng(line[index]!), totalM];
+      totalM += haversineM(start, toLatLng(end));
+      return { ends: [line[index]!, end], start, startM, endM: totalM, beginsLine: index === 0 };
     }),
   );
-  let alongM = 0;
-  let furthestM = 0;
-  let direction = 1;
-  let isOff = false;
+  const cuts = lines.flatMap((line) => [line[0]!, line.at(-1)!]);
+  const gapM = haversineM(toLatLng(cuts[0]!), toLatLng(cuts.at(-1)!));
+  const isLoop = gapM < Math.min(totalM / 3, partlyHidden ? 2.2 * HIDDEN_AREA_M : LOOP_GAP_M);
+  const withinLap = (metres: number) => (isLoop ? metres - totalM * Math.round(metres / totalM) : metres);
+  let lastOnRoute: LatLng | undefined;
+  let isAway = false;
 
   /** Where the route passes a spot twice, the passage just ahead is the likelier one. */
   function locate(position: LatLng) {
+    const { alongM = 0, direction = 1 } = progress ?? {};
     let awayM = Infinity;
-    let best = { doubt: Infinity, atM: alongM };
-    for (const { ends, start, startM } of legs) {
+    let best: { doubt: number; atM: number } | undefined;
+    let tooFarUntilM = 0;
+    for (const { ends, start, startM, endM, beginsLine } of legs) {
+      if (endM < tooFarUntilM && !beginsLine) continue;
       const { point, distanceM } = nearestOnLine(position, ends);
       awayM = Math.min(awayM, distanceM);
+      tooFarUntilM = endM + distanceM - Math.max(awayM, OFF_ROUTE_M);
       if (distanceM > OFF_ROUTE_M) continue;
-      const atM = startM + haversineM(start, point);
-      const aheadM = (atM - alongM) * direction;
-      const doubt = distanceM + (aheadM > 0 ? aheadM / 10 : -aheadM / 2);
-      if (doubt < best.doubt) best = { doubt, atM };
+      const movedM = withinLap(startM + haversineM(start, point) - alongM);
+      const aheadM = movedM * direction;
+      const unlikelyM = aheadM > 0 ? aheadM / 10 : -aheadM / 2;
+      const doubt = distanceM + (progress ? unlikelyM : Math.min(10, unlikelyM));
+      if (!best || doubt < best.doubt - 1e-3) best = { doubt, atM: alongM + movedM };
     }
-    return { awayM, atM: best.atM };
+    return { awayM, atM: best?.atM };
   }
+
+  function advance(alongM: number): Progress {
+    // Until the rider moves, the longer way is the likelier one.
+    const longerWay = isLoop || alongM <= totalM / 2 ? 1 : -1;
+    if (!progress)
+      return { joinedM: alongM, alongM, furthestM: alongM, direction: longerWay, hasSetOff: false };
+    const { joinedM, furthestM, hasSetOff } = progress;
+    const behindM = (furthestM - alongM) * progress.direction;
+    const hasTurned = behindM > (hasSetOff ? TURNED_ROUND_M : SET_OFF_M);
+    return {
+      joinedM,
+      alongM,
+      furthestM: hasTurned || behindM < 0 ? alongM : furthestM,
+      direction: hasTurned ? -progress.direction : progress.direction,
+      hasSetOff: hasSetOff || Math.abs(alongM - joinedM) > TURNED_ROUND_M,
+    };
+  }
+
+  function leftM() {
+    if (!progress) return totalM;
+    const { joinedM, alongM, direction, hasSetOff } = progress;
+    if (!isLoop) return clamp(direction > 0 ? totalM - alongM : alongM, 0, totalM);
+    const doneM = (alongM - joinedM) * direction;
+    const isGoingBack = hasSetOff && doneM < 0;
+    return clamp(isGoingBack ? -doneM : totalM - doneM, 0, totalM);
+  }
+
+  /** A hidden stretch is entered by one of its cuts. Leaving the line anywhere else is a wrong turn. */
+  const mayBeHidden = (position: LatLng) =>
+    cuts.some((cut, index) => {
+      const across = cuts[index % 2 ? index + 1 : index - 1] ?? cut;
+      const leftHere = !lastOnRoute || haversineM(lastOnRoute, toLatLng(cut)) < 2 * OFF_ROUTE_M;
+      return leftHere && nearestOnLine(position, [cut, across]).distanceM < HIDDEN_REACH_M;
+    });
 
   return (position: LatLng): Guidance => {
     const { awayM, atM } = locate(position);
-    alongM = atM;
-    if ((furthestM - alongM) * direction > TURNED_ROUND_M) direction = -direction;
-    if ((alongM - furthestM) * direction > 0) furthestM = alongM;
-    isOff = awayM > (isOff ? BACK_ON_ROUTE_M : OFF_ROUTE_M);
-    return { leftM: direction > 0 ? totalM - alongM : alongM, awayM, isOff };
+    if (atM !== undefined) progress = advance(atM);
+    isAway = awayM > (isAway ? BACK_ON_ROUTE_M : OFF_ROUTE_M);
+    if (!isAway) lastOnRoute = position;
+    const isInHiddenPart = isAway && !!partlyHidden && mayBeHidden(position);
+    return { leftM: leftM(), awayM, isOff: isAway && !isInHiddenPart, isInHiddenPart, progress };
   };
 }

@@ -56,3 +56,27 @@ export function editComments(comments: RideComment[], edit: RideEdit): RideComme
   if (edit.action !== 'deleteComment') return comments;
   return comments.map((each) => (each.id === edit.commentId ? { ...each, body: null, deleted: true } : each));
 }
+
+export const makesPrivate = (edit: RideEdit) =>
+  edit.action === 'update' && edit.fields.visibility === 'private';
+
+/** Whether the last word of these edits to one ride is that nobody else may see it. */
+export function withdraws(edits: RideEdit[]) {
+  const last = edits.findLast(
+    (edit) => edit.action === 'delete' || (edit.action === 'update' && edit.fields.visibility),
+  );
+  return !!last && (last.action === 'delete' || makesPrivate(last));
+}
+
+/** What to send for an edit, so that nothing is published that the ride's `later` edits take back. */
+export function foldLaterEdits(edit: RideEdit, later: RideEdit[]): RideEdit[] {
+  if (edit.action !== 'create' && edit.action !== 'update' && edit.action !== 'putPhoto') return [edit];
+  if (later.some(({ action }) => action === 'delete')) return [];
+  const hidden = withdraws(later) && { visibility: 'private' as const };
+  if (edit.action === 'putPhoto') {
+    if (later.some((each) => each.action === 'deletePhoto' && each.photoId === edit.fields.id)) return [];
+    return hidden ? [{ action: 'update', rideId: edit.rideId, fields: hidden }, edit] : [edit];
+  }
+  if (edit.action === 'update') return [{ ...edit, fields: { ...edit.fields, ...hidden } }];
+  return [{ ...edit, fields: { ...edit.fields, ...hidden }, ride: { ...edit.ride, ...hidden } }];
+}

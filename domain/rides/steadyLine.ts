@@ -1,10 +1,15 @@
 import { maxBy } from 'es-toolkit/array';
 import { meanBy, medianBy } from 'es-toolkit/math';
 import { haversineM, nearestOnLine, toPosition, type LatLng } from '../common/geo';
+import { watchMovement, type Movement } from './arenaWork';
+import { createClimb } from './climb';
+import { startStopwatch } from './stopwatch';
 import { isTimed, isWorthRecording, type Line, type TrackPoint } from './track';
 
 /** Fixes this close to the last bend may be that same place, seen through noise. */
 const NOISE_M = 14;
+/** During a halt the position drifts further than that. */
+const DRIFT_M = 30;
 /** Fixes that stay this close to a short straight are measured as that straight. */
 const WOBBLE_M = 7;
 const LONGEST_STRAIGHT = { metres: 100, fixes: 60 };
@@ -40,20 +45,27 @@ function bendAmong(steps: Step[], from: LatLng, to: LatLng) {
 
 export type SteadyLine = ReturnType<typeof startSteadyLine>;
 
-/** One unbroken line without its noise: the first fix, each bend, and the last fix. */
+/** One unbroken line without its noise: the first fix, each bend, every fix of arena work, and the last fix. */
 export function startSteadyLine(first: TrackPoint) {
   const bends = [first];
-  let bendsM = 0;
+  /** The length of the line up to each bend. */
+  const alongM = [0];
+  const stopwatch = startStopwatch(first);
+  const climb = createClimb();
+  const movementAt = watchMovement(first);
   let sinceBend: Step[] = [];
   let recent = [first];
   let last = first;
   let fixes = 1;
   let hasLeft = false;
+  let haltedAt: LatLng | undefined;
+  let arenaUntil = -Infinity;
+  climb.add(first);
 
   const isPastBend = (point: LatLng) => haversineM(bends.at(-1)!, point) > NOISE_M;
 
-  function bendAt(point: TrackPoint, later: Step[]) {
-    bendsM += haversineM(bends.at(-1)!, point);
+  function bendAt(point: TrackPoint, later: Step[], stepM = haversineM(bends.at(-1)!, point)) {
+    alongM.push(alongM.at(-1)! + stepM);
     bends.push(point);
     sinceBend = later.filter(({ averaged }) => isPastBend(averaged));
   }
@@ -66,18 +78,36 @@ export function startSteadyLine(first: TrackPoint) {
     reach(end);
   }
 
+  /** Arena work is known only after a lap or two, which were taken for noise until then. */
+  function retrace({ strides, lengthM }: Extract<Movement, { kind: 'arena' }>) {
+    const fresh = strides.filter(({ fix }) => fix.at! > arenaUntil);
+    if (fresh.length === 0) return;
+    while (bends.length > 1 && bends.at(-1)!.at! >= fresh[0]!.fix.at!)
+      for (const list of [bends, alongM]) list.pop();
+    for (const stride of fresh) bendAt(stride.fix, [], stride === strides[0] ? undefined : lengthM(stride));
+    arenaUntil = last.at!;
+    hasLeft = true;
+  }
+
   function add(point: TrackPoint) {
     const previous = recent.at(-1)!;
     const isPlanned = !isTimed(previous) || !isTimed(point);
     last = point;
     fixes++;
+    stopwatch.add(point);
     if (!isPlanned && !isWorthRecording(previous, point)) return;
+    climb.add(point);
     recent = [...recent.slice(-2), point];
     if (isPlanned) {
       hasLeft = true;
-      if (previous !== first) bendAt(previous, []);
+      if (previous !== bends.at(-1)) bendAt(previous, []);
       return;
     }
+    if (point.at! < arenaUntil) arenaUntil = point.at!;
+    const movement = movementAt(point);
+    haltedAt = movement.kind === 'halt' ? (haltedAt ?? previous) : undefined;
+    if (movement.kind === 'arena') return retrace(movement);
+    if (haltedAt && haversineM(haltedAt, point) < DRIFT_M) return;
     const averaged = averagedWith(previous, recent);
     if (isPastBend(averaged)) sinceBend.push({ fix: previous, averaged });
     reach(averagedWith(point, recent));
@@ -87,7 +117,10 @@ export function startSteadyLine(first: TrackPoint) {
     add,
     last: () => last,
     fixes: () => fixes,
-    points: (most = Infinity): Line => (hasLeft ? [...bends.slice(-most), last] : []),
-    lengthM: () => (hasLeft ? bendsM + haversineM(bends.at(-1)!, last) : 0),
+    points: (most = Infinity): Line =>
+      hasLeft ? bends.slice(-most).concat(last === bends.at(-1) ? [] : last) : [],
+    lengthM: () => (hasLeft ? alongM.at(-1)! + haversineM(bends.at(-1)!, last) : 0),
+    climbM: climb.metres,
+    time: stopwatch.read,
   };
 }

@@ -19,14 +19,28 @@ const beganStale = (line: SteadyLine, next: TrackPoint) =>
 /** Turns fixes into lines without jumps or noise, at a constant cost for each fix. */
 export function createTrackFilter() {
   const finished: Line[] = [];
-  let finishedM = 0;
+  const totals = {
+    distanceM: 0,
+    seconds: 0,
+    untimedM: 0,
+    startedAt: null as number | null,
+    climbM: null as number | null,
+  };
   let line: SteadyLine | undefined;
   let doubted: Line = [];
 
   function endLine(shortestM: number) {
-    if (line && line.lengthM() > shortestM) {
+    if (!line) return;
+    // Standing leaves no line, but its time counts.
+    const { seconds, untimedM, startedAt } = line.time();
+    totals.seconds += seconds;
+    if (line.fixes() > 1) totals.startedAt ??= startedAt;
+    if (line.lengthM() > shortestM) {
       finished.push(line.points());
-      finishedM += line.lengthM();
+      totals.distanceM += line.lengthM();
+      totals.untimedM += untimedM;
+      const climbM = line.climbM();
+      if (climbM !== null) totals.climbM = (totals.climbM ?? 0) + climbM;
     }
     line = undefined;
     doubted = [];
@@ -58,7 +72,9 @@ export function createTrackFilter() {
       if (doubted.length >= (line?.lengthM() ? BELIEF.fixes : 2)) believeDoubted();
       endLine(0);
     },
-    distanceM: () => finishedM + (line?.lengthM() ?? 0),
+    /** Of the lines that a pause has ended. */
+    totals,
+    distanceM: () => totals.distanceM + (line?.lengthM() ?? 0),
     lines: (): Line[] => (line?.lengthM() ? [...finished, line.points()] : [...finished]),
     finishedLines: () => finished.length,
     tail: (most: number): Line => line?.points(most) ?? [],

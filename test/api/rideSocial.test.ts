@@ -94,6 +94,21 @@ test('a block hides each rider from the other until it is lifted', async () => {
   expect((await read(`/api/rides/${theirs.id}`, blocker)).id).toBe(theirs.id);
 });
 
+test.each(['owner', 'commenter'])(
+  'when the %s blocks the other, the owner can still delete the comment',
+  async (who) => {
+    const [host, pest] = await Promise.all([server.signUp(), server.signUp()]);
+    const { id } = await publishRide(host);
+    const spam = (await comment(pest, id, 'Buy hay')).body;
+    await (who === 'owner'
+      ? host.put(`/api/blocks/${pest.user.id}`)
+      : pest.put(`/api/blocks/${host.user.id}`));
+    expect((await read(`/api/rides/${id}/comments`, host)).items).toMatchObject([{ body: 'Buy hay' }]);
+    await host.delete(`/api/rides/${id}/comments/${spam.id}`);
+    expect((await read(`/api/rides/${id}/comments`)).items).toMatchObject([{ deleted: true }]);
+  },
+);
+
 test('the operator lists reports and removes what they name', async () => {
   const ride = await publishRide(owner);
   const spam = (await comment(author, ride.id, 'Buy\u001b[2J hay')).body;

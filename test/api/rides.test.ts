@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_POINTS } from '@licol/domain/rides/ride';
+import { MAX_POINTS, MAX_RIDES } from '@licol/domain/rides/ride';
 import { range } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 import { addPhoto, pathFrom, publishRide, segmentAlong, wholeFeed, YARD } from '../support/rides';
+import { asRecorded, FIGURES, GAITS, GPS_ERRORS, sampleFixes, seeded } from '../support/sampleGps';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -155,4 +156,50 @@ test('an exported ride imports again as a private ride with the same figures and
     expect.stringContaining('not a readable GPX'),
   ]);
   expect((await other.upload('/api/rides/import', new Uint8Array(21 * 1024 * 1024))).status).toBe(413);
+});
+
+test.each([false, true])(
+  '2 km of 20 m circles are saved as such at each gait (speeds: %s)',
+  async (withSpeed) => {
+    for (const speed of Object.values(GAITS)) {
+      const fixes = sampleFixes(
+        FIGURES['20 m circles'],
+        [[2000 / speed, speed]],
+        GPS_ERRORS['slow drift'],
+        seeded(3),
+        withSpeed,
+      );
+      const points = asRecorded(fixes).map((fix) => ({
+        ...fix,
+        at: new Date(Date.parse(at(0)) + fix.at).toISOString(),
+      }));
+      expect(
+        Math.abs((await put({ title: 'Circles', segments: [points] })).body.distanceM - 2000),
+      ).toBeLessThan(200);
+    }
+  },
+);
+
+test('pages of an account at its limit stay under 5 MB, and only a new ride is refused', async () => {
+  const collector = await server.signUp();
+  const { id } = await publishRide(collector, undefined, { visibility: 'private' });
+  const copied = 'owner_id, title, visibility, activity, distance_m, duration_s, duration_estimated, sketch';
+  await server.services.db.query(
+    `INSERT INTO rides (id, description, ${copied})
+     SELECT lpad(number::text, 32, '0')::uuid, CASE WHEN number < 300 THEN repeat(chr(1), 10000) END, ${copied}
+     FROM rides, generate_series(2, $2) AS number WHERE id = $1`,
+    [id, MAX_RIDES],
+  );
+  const listed = new Set();
+  for (let cursor = ''; cursor !== null;) {
+    const { body } = await collector.get(`/api/me/rides?cursor=${cursor}`);
+    expect(JSON.stringify(body).length).toBeLessThan(5_000_000);
+    for (const ride of body.items) listed.add(ride.id);
+    cursor = body.nextCursor;
+  }
+  expect(listed.size).toBe(MAX_RIDES);
+  const send = (rideId: string) =>
+    collector.put(`/api/rides/${rideId}`, { title: 'One more', segments: kilometre });
+  expect(await send(randomUUID())).toMatchObject({ status: 409, body: { error: { code: 'limit_reached' } } });
+  expect((await send(id)).status).toBe(200);
 });

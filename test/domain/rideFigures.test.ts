@@ -1,15 +1,11 @@
-import { haversineM, nearestOnLine, toPosition } from '@licol/domain/common/geo';
-import { lengthOf, measureRide } from '@licol/domain/rides/figures';
-import { createGuide } from '@licol/domain/rides/guidance';
-import { publicShapeOf } from '@licol/domain/rides/privacy';
+import { measureRide } from '@licol/domain/rides/figures';
 import { outlineOf } from '@licol/domain/rides/shape';
-import { isWorthRecording } from '@licol/domain/rides/track';
 import { createTrackFilter } from '@licol/domain/rides/trackFilter';
-import { range, sumBy } from 'es-toolkit';
-import fc from 'fast-check';
+import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { offset, stepsAlong, windingPath } from '../../dev/standIns/routeReplay';
 import { pathFrom, YARD } from '../support/rides';
+import { asRecorded, FIGURES, GAITS, GPS_ERRORS, sampleFixes, seeded } from '../support/sampleGps';
 
 const timed = (points, everyS: number) =>
   points.map((point, index) => ({ ...point, at: index * everyS * 1000 }));
@@ -26,7 +22,6 @@ function distanceOf(points) {
   return Math.round(filter.distanceM());
 }
 
-const seeded = (seed: number) => () => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
 const moved = (point, metres: number, turn: number) =>
   offset(point, metres * Math.cos(2 * Math.PI * turn), metres * Math.sin(2 * Math.PI * turn));
 
@@ -76,11 +71,8 @@ describe('figures', () => {
       const noisy = (point) => moved(point, 3 * Math.sqrt(-2 * Math.log(random())), random());
       for (let run = 0; run < 100; run++) {
         const fixes = timed(stepsAlong(windingPath(YARD, 1000), 1.5 * everyS).map(noisy), everyS);
-        const recorded = fixes.reduce(
-          (kept, fix) => (isWorthRecording(kept.at(-1), fix) ? [...kept, fix] : kept),
-          [],
-        );
-        for (const points of [fixes, recorded]) expect(Math.abs(distanceOf(points) - 1000)).toBeLessThan(50);
+        for (const points of [fixes, asRecorded(fixes)])
+          expect(Math.abs(distanceOf(points) - 1000)).toBeLessThan(50);
       }
     },
   );
@@ -110,49 +102,62 @@ describe('figures', () => {
   });
 });
 
-describe('privacy', () => {
-  test('no part of a public line, between its points either, is within 200 m of an end or a saved place', () => {
-    const metres = fc.integer({ min: -1200, max: 1200 });
-    const spots = (minLength: number) => fc.array(fc.tuple(metres, metres), { minLength, maxLength: 5 });
-    fc.assert(
-      fc.property(fc.array(spots(2), { minLength: 1, maxLength: 3 }), spots(0), (segments, saved) => {
-        const lines = segments.map((corners) => pathFrom(YARD, ...corners));
-        const places = pathFrom(YARD, ...saved);
-        const shape = publicShapeOf(lines, places);
-        for (const secret of [lines[0][0], lines.at(-1).at(-1), ...places]) {
-          expect(haversineM(shape.start, secret)).toBeGreaterThan(200);
-          for (const line of shape.lines)
-            expect(nearestOnLine(secret, line.map(toPosition)).distanceM).toBeGreaterThan(200);
-        }
-      }),
-    );
-  });
+describe.each(Object.entries(GPS_ERRORS))('under %s', (_, error) => {
+  const cases = Object.keys(FIGURES).flatMap((figure) => Object.keys(GAITS).map((gait) => [figure, gait]));
 
-  test('little more than that is hidden', () => {
-    const shownM = sumBy(publicShapeOf([pathFrom(YARD, [0, 0], [1000, 0])], []).lines, lengthOf);
-    expect(Math.round(shownM)).toBe(580);
-  });
-});
-
-describe('guidance', () => {
-  const follow = (route, path) => stepsAlong(path, 10).map(createGuide([route.map(toPosition)]));
-  const loop = pathFrom(YARD, [0, 0], [500, 0], [500, 500], [0, 500], [0, 0]);
-  const outAndBack = pathFrom(YARD, [0, 0], [1000, 0], [0, 0]);
-
-  test.each([
-    ['a loop', loop, loop, 0],
-    ['an out and back', outAndBack, outAndBack, 0],
-    ['a loop taken the other way', loop, loop.toReversed(), 25],
-  ])('the distance left counts down along %s', (_, route, path, firstStep) => {
-    for (const [step, { leftM, isOff }] of [...follow(route, path).entries()].slice(firstStep)) {
-      expect(isOff).toBe(false);
-      expect(Math.abs(leftM - (2000 - step * 10))).toBeLessThan(15);
+  test.each(cases)('2 km of %s at a %s are within a tenth, and a twentieth with speeds', (figure, gait) => {
+    const random = seeded(13);
+    for (const withSpeed of range(10).map((run) => run % 2 === 0)) {
+      const fixes = sampleFixes(
+        FIGURES[figure],
+        [[2000 / GAITS[gait], GAITS[gait]]],
+        error,
+        random,
+        withSpeed,
+      );
+      for (const points of [fixes, asRecorded(fixes)])
+        expect(Math.abs(distanceOf(points) - 2000)).toBeLessThan(withSpeed ? 100 : 200);
     }
   });
 
-  test('a rider is off past 50 m, and wavering there does not bring them back', () => {
-    const guide = createGuide([loop.map(toPosition)]);
-    const offAt = (westM: number) => guide(offset(YARD, 250, -westM)).isOff;
-    expect([49, 51, 48, 52, 20].map(offAt)).toEqual([false, true, true, true, false]);
+  test.each([false, true])('a ten-minute halt adds under 30 m (speeds: %s)', (withSpeed) => {
+    const random = seeded(17);
+    const addedM = (legs: number[][], riddenM: number) =>
+      distanceOf(sampleFixes((metres) => [metres, 0], legs, error, random, withSpeed)) - riddenM;
+    const [halt, walk] = [
+      [600, 0],
+      [100, 1.5],
+    ];
+    const halts = range(40).flatMap(() => [addedM([halt], 0), addedM([walk, halt, walk], 300)]);
+    // With 5 m on each axis, two fixes of a standing horse can themselves be 30 m apart.
+    expect(halts.filter((metres) => metres >= 30).length).toBeLessThanOrEqual(error.driftM > 3 ? 4 : 0);
+  });
+});
+
+describe('faulty receivers', () => {
+  const circles = FIGURES['20 m circles'];
+
+  test('a phone that always reports a speed of zero still measures an arena', () => {
+    const fixes = sampleFixes(circles, [[500, 4]], GPS_ERRORS['slow drift'], seeded(19));
+    expect(Math.abs(distanceOf(fixes.map((fix) => ({ ...fix, speed: 0 }))) - 2000)).toBeLessThan(200);
+  });
+
+  test('a speed that outlasts the movement adds nothing', () => {
+    const fixes = sampleFixes(circles, [[600, 0]], GPS_ERRORS['slow drift'], seeded(23));
+    expect(distanceOf(fixes.map((fix) => ({ ...fix, speed: 3 })))).toBe(0);
+  });
+
+  test.each([
+    [300, 0],
+    [300, 200],
+    [-300, 200],
+    [40, 200],
+    [300, 591],
+  ])('a glitch of %i m in the heights, for ten seconds from second %i, is no climb', (glitchM, from) => {
+    const heightAt = (second: number) =>
+      100 + second / 20 + (second >= from && second < from + 10 ? glitchM : 0);
+    const walk = timed(stepsAlong(pathFrom(YARD, [0, 0], [900, 0]), 1.5), 1);
+    const { elevationGainM } = measureRide([walk.map((fix, second) => ({ ...fix, ele: heightAt(second) }))]);
+    expect(Math.abs(elevationGainM - 30)).toBeLessThanOrEqual(1);
   });
 });

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { METRES_PER_DEGREE, toRadians } from '@licol/domain/common/geo';
+import { meanBy, sumBy } from 'es-toolkit';
 import sharp from 'sharp';
 import { offset, stepsAlong } from '../../dev/standIns/routeReplay';
 
@@ -8,6 +10,31 @@ const START = Date.parse('2026-06-01T08:00:00Z');
 /** A path through corners given as metres north and east of `from`. */
 export const pathFrom = (from, ...corners: number[][]) =>
   corners.map(([north, east]) => offset(from, north, east));
+
+/** `turn` is a share of the full circle, from north. */
+export const outAndBack = (from, metres: number, turn: number) => [
+  from,
+  offset(from, metres * Math.cos(2 * Math.PI * turn), metres * Math.sin(2 * Math.PI * turn)),
+  from,
+];
+
+/** The centre of the least-squares circle through some points, as a stranger would look for a yard. */
+export function fittedCentre(points) {
+  const mean = { lat: meanBy(points, ({ lat }) => lat), lng: meanBy(points, ({ lng }) => lng) };
+  const metres = points.map(({ lat, lng }) => [
+    (lat - mean.lat) * METRES_PER_DEGREE,
+    (lng - mean.lng) * METRES_PER_DEGREE * Math.cos(toRadians(mean.lat)),
+  ]);
+  const moment = (ofNorth: number, ofEast: number) =>
+    sumBy(metres, ([north, east]) => north ** ofNorth * east ** ofEast);
+  const [north, east] = [(moment(3, 0) + moment(1, 2)) / 2, (moment(0, 3) + moment(2, 1)) / 2];
+  const determinant = moment(2, 0) * moment(0, 2) - moment(1, 1) ** 2;
+  return offset(
+    mean,
+    (north * moment(0, 2) - east * moment(1, 1)) / determinant,
+    (east * moment(2, 0) - north * moment(1, 1)) / determinant,
+  );
+}
 
 /** A sample segment as the API takes it: a point every 20 m, at a walk. */
 export const segmentAlong = (path) =>

@@ -1,26 +1,21 @@
-import { randomUUID } from 'node:crypto';
 import { decimal, id, latitude, longitude, optional, whole } from '@licol/domain/common/fields';
-import { InvalidInput, parseInput, REQUIRED } from '@licol/domain/common/validation';
-import { measureRide } from '@licol/domain/rides/figures';
-import { FEED_SORTS, rideDetailsSchema, rideSchema } from '@licol/domain/rides/ride';
-import { GPX_TYPE, writeRideGpx } from '@licol/domain/rides/writeGpx';
-import type { Request, RequestHandler, Response } from 'express';
+import { parseInput, REQUIRED } from '@licol/domain/common/validation';
+import { deletedRidesSchema, FEED_SORTS, MAX_SEGMENTS } from '@licol/domain/rides/ride';
+import { GPX_TYPE } from '@licol/domain/rides/writeGpx';
+import type { Request, Response } from 'express';
 import { z } from 'zod';
-import type { GpxJob, GpxOutcome } from '../importer/catalogue/gpxWorker';
-import { memberId, viewerId } from '../middleware/auth';
-import { uploadedFile } from '../middleware/bodies';
-import { claimEdit, writeAsOwner, type AccountWrite } from '../models/recordChanges';
-import { deleteRide, findDetails, saveDetails, saveRide } from '../models/rides';
-import { listFeed, listOwnRides, viewRide } from '../models/rideViews';
+import { callerOf, memberId, viewerId } from '../middleware/auth';
+import { uploadOf } from '../middleware/uploads';
+import { writeAsOwner } from '../models/recordChanges';
+import { deleteRidesAgain } from '../models/rideCopies';
+import { deleteRide } from '../models/rides';
+import { listFeed, listOwnRides } from '../models/rideViews';
+import { rideJobRunner } from '../rides/runRideJob';
 import type { Services } from '../services';
-import { createWorkerPool } from '../utils/workerPool';
-import { found } from '../utils/httpError';
 import { pageOf } from '../utils/pageOf';
 import { editIdOf, idParam } from '../utils/request';
 
 const FEED_PAGE = 20;
-const OWN_PAGE = 500;
-const MAX_GPX_JOBS = 16;
 const UNLIMITED = 1e9;
 
 const feedQuery = z
@@ -37,29 +32,26 @@ const feedQuery = z
   .refine(({ lat, lng }) => lng !== null || lat === null, { path: ['lng'], error: REQUIRED });
 
 const ownQuery = z.object({ cursor: optional(id) });
-const importFields = z.object({ name: z.string().optional() });
+const importFields = z.object({ name: z.string().optional(), track: optional(whole(0, MAX_SEGMENTS)) });
 
-export function rideController({ db, settings }: Services) {
-  // Parsing a large file takes seconds, which a fall alert must not wait for.
-  const gpxReaders = createWorkerPool<GpxJob, GpxOutcome>(
-    new URL('../importer/catalogue/gpxWorker.ts', import.meta.url),
-    settings.DATABASE_URL,
-    MAX_GPX_JOBS,
-  );
+/** `send` would hash megabytes on the main thread, for an ETag. */
+const sendBytes = (response: Response, bytes: Uint8Array, type = 'json') =>
+  void response.type(type).set('Content-Length', String(bytes.length)).end(bytes);
 
-  const sendRide = async (response: Response, rideId: string) =>
-    void response.json((await viewRide(db, viewerId(response), rideId)).ride);
+const readOf = (request: Request, response: Response) => ({
+  viewerId: viewerId(response),
+  rideId: idParam(request),
+});
 
-  /** An edit sent again under the same Idempotency-Key changes nothing, so it cannot make a ride public again. */
-  const saving =
-    (save: (write: AccountWrite, rideId: string, body: unknown) => Promise<void>): RequestHandler =>
-    async (request, response) => {
-      const rideId = idParam(request);
-      await writeAsOwner(db, memberId(response), async (write) => {
-        if (await claimEdit(write, editIdOf(request))) await save(write, rideId, request.body);
-      });
-      await sendRide(response, rideId);
-    };
+const editOf = (request: Request, response: Response) => ({
+  ownerId: memberId(response),
+  rideId: idParam(request),
+  editId: editIdOf(request),
+});
+
+export function rideController(services: Services) {
+  const { db } = services;
+  const run = rideJobRunner(services);
 
   return {
     async feed(request: Request, response: Response) {
@@ -73,42 +65,54 @@ export function rideController({ db, settings }: Services) {
     },
 
     async own(request: Request, response: Response) {
-      const { cursor } = parseInput(ownQuery, request.query);
-      response.json(await pageOf(OWN_PAGE, (limit) => listOwnRides(db, memberId(response), cursor, limit)));
+      response.json(await listOwnRides(db, memberId(response), parseInput(ownQuery, request.query).cursor));
     },
 
-    read: (request: Request, response: Response) => sendRide(response, idParam(request)),
+    async read(request: Request, response: Response) {
+      sendBytes(response, await run(callerOf(response), 'read', readOf(request, response)));
+    },
 
-    put: saving((write, rideId, body) => {
-      const { segments, ...details } = parseInput(rideSchema, body);
-      return saveRide(write, rideId, { ...details, ...measureRide(segments), activity: 'horse' });
-    }),
+    async source(request: Request, response: Response) {
+      sendBytes(response, await run(callerOf(response), 'source', readOf(request, response)));
+    },
 
-    patch: saving(async (write, rideId, body) => {
-      const changed = { ...found(await findDetails(write, rideId)), ...parseInput(z.looseObject({}), body) };
-      await saveDetails(write, rideId, parseInput(rideDetailsSchema, changed));
-    }),
+    async exportGpx(request: Request, response: Response) {
+      const file = await run(callerOf(response), 'exportGpx', readOf(request, response));
+      sendBytes(response.attachment('ride.gpx'), file, `${GPX_TYPE}; charset=utf-8`);
+    },
+
+    async put(request: Request, response: Response) {
+      const job = { ...editOf(request, response), upload: uploadOf(response) };
+      sendBytes(response, await run(job.ownerId, 'put', job));
+    },
+
+    async putCopy(request: Request, response: Response) {
+      const job = { ...editOf(request, response), upload: uploadOf(response) };
+      sendBytes(response, await run(job.ownerId, 'putCopy', job));
+    },
+
+    async patch(request: Request, response: Response) {
+      const job = { ...editOf(request, response), changes: parseInput(z.looseObject({}), request.body) };
+      sendBytes(response, await run(job.ownerId, 'patch', job));
+    },
+
+    async importFile(request: Request, response: Response) {
+      const upload = uploadOf(response);
+      const { name = upload.fileName, track } = parseInput(importFields, request.body);
+      const job = { ownerId: memberId(response), upload: { ...upload, fileName: name }, track };
+      const ride = await run(job.ownerId, 'importFile', job);
+      sendBytes(response.status(201), ride);
+    },
 
     async remove(request: Request, response: Response) {
       await writeAsOwner(db, memberId(response), (write) => deleteRide(write, idParam(request)));
       response.sendStatus(204);
     },
 
-    async importGpx(request: Request, response: Response) {
-      const { buffer: bytes, originalname } = uploadedFile(request);
-      const fileName = parseInput(importFields, request.body).name ?? originalname;
-      const outcome = await gpxReaders.run({ fileName, bytes });
-      if ('fault' in outcome) throw new InvalidInput(outcome.fault);
-      const rideId = randomUUID();
-      await writeAsOwner(db, memberId(response), (write) =>
-        saveRide(write, rideId, { ...outcome, visibility: 'private', horseId: null }),
-      );
-      await sendRide(response.status(201), rideId);
-    },
-
-    async exportGpx(request: Request, response: Response) {
-      const { ride, lines } = await viewRide(db, viewerId(response), idParam(request));
-      response.attachment('ride.gpx').type(GPX_TYPE).send(writeRideGpx(ride, lines));
+    async deleteAgain(request: Request, response: Response) {
+      const { ids } = parseInput(deletedRidesSchema, request.body);
+      await writeAsOwner(db, memberId(response), (write) => deleteRidesAgain(write, ids));
+      response.sendStatus(204);
     },
   };
 }

@@ -17,6 +17,7 @@ import { refuseOthers } from '../models/recordChanges';
 import { requireRide, writeOnRide, type RideWrite } from '../models/rideAccess';
 import { deletePhoto, listPhotos, savePhoto } from '../models/ridePhotos';
 import { findComment, insertComment, listComments, removeComment, setLike } from '../models/rideReactions';
+import { stampNow } from '../models/rideStamps';
 import type { Services } from '../services';
 import { found, HttpError, notFound } from '../utils/httpError';
 import { pageOf } from '../utils/pageOf';
@@ -67,12 +68,14 @@ export function rideSocialController({ db }: Services) {
       const saved = found(await savePhoto(write, photo));
       const photos = await listPhotos(write.db, write.userId, [write.rideId]);
       if (photos.length > MAX_PHOTOS) throw new HttpError(409, 'limit_reached', TOO_MANY_PHOTOS);
-      return saved;
+      return { ...saved, stamp: await stampNow(write.db, write.rideId, [photo.id]) };
     }),
 
-    deletePhoto: onOwnRide(
-      async (write, request) => void (await deletePhoto(write, idParam(request, 'photoId'))),
-    ),
+    deletePhoto: onOwnRide(async (write, request) => {
+      const photoId = idParam(request, 'photoId');
+      await deletePhoto(write, photoId);
+      await stampNow(write.db, write.rideId, [photoId]);
+    }),
 
     setLike: (liked: boolean) => onRide((write) => setLike(write, liked)),
 

@@ -19,7 +19,7 @@ export async function setLike({ db, userId, rideId }: RideWrite, liked: boolean)
   ]);
 }
 
-/** Newest first. */
+/** Newest first. A ride's owner sees through blocks, since they answer for what others read there. */
 export async function listComments(
   db: Queryable,
   viewerId: string | null,
@@ -30,7 +30,9 @@ export async function listComments(
   const comments = await rows<RideComment & { cursor: number }>(
     db,
     `SELECT ${COMMENT}, position AS cursor FROM ride_comments
-     WHERE ride_id = $2 AND position < $3 AND ${notBlocked('author_id')} ORDER BY position DESC LIMIT $4`,
+     WHERE ride_id = $2 AND position < $3
+       AND (${notBlocked('author_id')} OR (SELECT owner_id FROM rides WHERE id = $2) = $1)
+     ORDER BY position DESC LIMIT $4`,
     [viewerId, rideId, before, limit],
   );
   return comments.map(({ cursor, ...item }) => ({ cursor, item }));

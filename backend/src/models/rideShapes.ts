@@ -1,7 +1,7 @@
 import type { LatLng } from '@licol/domain/common/geo';
-import { publicShapeOf, type PublicShape } from '@licol/domain/rides/privacy';
+import type { Measures } from '@licol/domain/rides/figures';
+import { publicViewOf, type PublicShape } from '@licol/domain/rides/privacy';
 import { outlineOf } from '@licol/domain/rides/shape';
-import type { Line } from '@licol/domain/rides/track';
 import { row, rows, type Db } from '../config/db';
 import { writeAsOwner, type AccountWrite } from './recordChanges';
 
@@ -22,9 +22,10 @@ export function publicValues(shape: PublicShape) {
 
 /** Works out what others may see of a public ride. The owner's lock keeps their places from changing meanwhile. */
 export async function cutRide({ db, ownerId }: AccountWrite, rideId: string) {
-  const ride = await row<{ lines: Line[]; ends: Line }>(
+  const ride = await row<Omit<Measures, 'startedAt' | 'durationEstimated'>>(
     db,
-    `SELECT lines, ends FROM rides WHERE id = $1 AND ${UNCUT}`,
+    `SELECT lines, ends, distance_m AS "distanceM", duration_s AS "durationS", elevation_gain_m AS "elevationGainM"
+     FROM rides WHERE id = $1 AND ${UNCUT}`,
     [rideId],
   );
   if (!ride) return;
@@ -34,20 +35,28 @@ export async function cutRide({ db, ownerId }: AccountWrite, rideId: string) {
      UNION ALL SELECT home_lat, home_lng FROM users WHERE id = $1 AND (home_lat, home_lng) IS NOT NULL`,
     [ownerId],
   );
+  const rider = await row<{ secret: string }>(db, 'SELECT hiding_secret AS secret FROM users WHERE id = $1', [
+    ownerId,
+  ]);
+  const view = publicViewOf(ride, [...ride.ends, ...places], rider!.secret);
   await rows(
     db,
-    'UPDATE rides SET public_lines = $2, public_sketch = $3, place = unit_vector($4, $5) WHERE id = $1',
-    [rideId, ...publicValues(publicShapeOf(ride.lines, [...ride.ends, ...places]))],
+    `UPDATE rides SET public_figures = $2, public_lines = $3, public_sketch = $4, place = unit_vector($5, $6)
+     WHERE id = $1`,
+    [rideId, view.figures, ...publicValues(view)],
   );
 }
 
-/** Cuts again the rides withdrawn when a rider saved a place or moved home: all, one rider's, or one. */
-export async function cutWithdrawnRides(db: Db, only: { ownerId?: string; rideId?: string } = {}) {
-  const withdrawn = await rows<{ id: string; ownerId: string }>(
+/** The public rides withdrawn when a rider saved a place or moved home: all, one rider's, or one. */
+export const listUncutRides = (db: Db, only: { ownerId?: string; rideId?: string }) =>
+  rows<{ rideId: string; ownerId: string }>(
     db,
-    `SELECT id, owner_id AS "ownerId" FROM rides WHERE ${UNCUT}
+    `SELECT id AS "rideId", owner_id AS "ownerId" FROM rides WHERE ${UNCUT}
      AND owner_id = coalesce($1, owner_id) AND id = coalesce($2, id)`,
     [only.ownerId, only.rideId],
   );
-  for (const { id, ownerId } of withdrawn) await writeAsOwner(db, ownerId, (write) => cutRide(write, id));
+
+export async function cutWithdrawnRides(db: Db, only: { ownerId?: string; rideId?: string } = {}) {
+  for (const { rideId, ownerId } of await listUncutRides(db, only))
+    await writeAsOwner(db, ownerId, (write) => cutRide(write, rideId));
 }

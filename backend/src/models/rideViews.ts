@@ -1,4 +1,6 @@
+import type { Page } from '@licol/domain/common/page';
 import { EARTH_RADIUS_M, type LatLng } from '@licol/domain/common/geo';
+import type { Figures } from '@licol/domain/rides/figures';
 import { publicPhotoPosition } from '@licol/domain/rides/privacy';
 import type { FeedSort, Ride, RidePhoto, RideSummary } from '@licol/domain/rides/ride';
 import { linesOf, trackOf } from '@licol/domain/rides/shape';
@@ -10,7 +12,13 @@ import { MAY_SEE_RIDE, notBlocked } from './rideAccess';
 import { listPhotos, photosOf } from './ridePhotos';
 import { cutWithdrawnRides } from './rideShapes';
 
-type Row<Extra = unknown> = RideSummary & { sketch: Pick<Ride, 'startLat' | 'startLng' | 'outline'> } & Extra;
+type Row<Extra = unknown> = RideSummary & {
+  sketch: Pick<Ride, 'startLat' | 'startLng' | 'outline'>;
+  figures: Partial<Figures> | null;
+} & Extra;
+
+/** Escaped in JSON, a byte of text can take six. */
+const OWN_PAGE = { rides: 500, bytes: 750_000 };
 
 const IS_OWNER = 'ride.owner_id = $1';
 
@@ -26,9 +34,10 @@ const summary = (
   like_count > 0 AND EXISTS (SELECT FROM ride_likes WHERE ride_id = ride.id AND user_id = $1) AS liked,
   (SELECT media_id ${photosOf('ride.id')} LIMIT 1) AS "coverMediaId",
   CASE WHEN ${asOwner} THEN horse_id END AS "horseId",
+  CASE WHEN (${IS_OWNER}) IS NOT TRUE THEN public_figures END AS figures,
   CASE WHEN ${asOwner} THEN sketch ELSE public_sketch END AS sketch`;
 
-const flatten = <Extra>({ sketch, ...ride }: Row<Extra>) => ({ ...ride, ...sketch });
+const flatten = <Extra>({ sketch, figures, ...ride }: Row<Extra>) => ({ ...ride, ...sketch, ...figures });
 
 /** A ride as this viewer may see it, with the points behind its track. */
 export async function viewRide(
@@ -40,28 +49,51 @@ export async function viewRide(
   const { lines, ...shown } = found(
     await row<Row<{ description: string | null; lines: Line[] | null }>>(
       db,
-      `SELECT ${summary(IS_OWNER)}, description, CASE WHEN ${IS_OWNER} THEN lines ELSE public_lines END AS lines
+      `SELECT ${summary(IS_OWNER)}, description, CASE WHEN ${IS_OWNER} THEN lines ELSE public_lines END AS lines,
+         CASE WHEN ${IS_OWNER} THEN stamps END AS stamps
        FROM rides AS ride WHERE id = $2 AND ${MAY_SEE_RIDE}`,
       [viewerId, id],
     ),
   );
   const track = trackOf(found(lines));
+  // The minutes from the start to a photo would tell how far the yard is from it.
   const placed = (photo: RidePhoto) =>
-    shown.ownerId === viewerId ? photo : { ...photo, ...publicPhotoPosition(photo, linesOf(track)) };
+    shown.ownerId === viewerId
+      ? photo
+      : { ...photo, ...publicPhotoPosition(photo, linesOf(track)), takenAt: shown.startedAt };
   const photos = (await listPhotos(db, viewerId, [id])).map(placed);
   return { ride: { ...flatten(shown), track, photos }, lines: found(lines) };
 }
 
-export async function listOwnRides(db: Queryable, ownerId: string, after: string | null, limit: number) {
+/** A page ends with the ride that takes it past its size in bytes. */
+export async function listOwnRides(
+  db: Queryable,
+  ownerId: string,
+  after: string | null,
+): Promise<Page<Ride>> {
+  const next = await rows<{ id: string; bytes: number }>(
+    db,
+    `SELECT id, 2500 + coalesce(octet_length(description), 0) + 2 * pg_column_size(stamps) +
+       (SELECT count(*) * 300 + coalesce(sum(octet_length(caption)), 0) FROM ride_photos WHERE ride_id = ride.id) AS bytes
+     FROM rides AS ride WHERE ${IS_OWNER} AND ($2::uuid IS NULL OR id > $2) ORDER BY id LIMIT $3`,
+    [ownerId, after, OWN_PAGE.rides + 1],
+  );
+  const ids: string[] = [];
+  let pageBytes = 0;
+  for (const { id, bytes } of next.slice(0, OWN_PAGE.rides)) {
+    ids.push(id);
+    if ((pageBytes += bytes) > OWN_PAGE.bytes) break;
+  }
   const own = await rows<Row<{ description: string | null }>>(
     db,
-    `SELECT ${summary('true')}, description FROM rides AS ride
-     WHERE ${IS_OWNER} AND ($2::uuid IS NULL OR id > $2) ORDER BY id LIMIT $3`,
-    [ownerId, after, limit],
+    `SELECT ${summary('true')}, description, stamps FROM rides AS ride WHERE ${IS_OWNER} AND id = ANY($2) ORDER BY id`,
+    [ownerId, ids],
   );
-  const ids = own.map(({ id }) => id);
   const photos = groupBy(await listPhotos(db, ownerId, ids), ({ rideId }) => rideId);
-  return own.map((ride) => ({ cursor: ride.id, item: { ...flatten(ride), photos: photos[ride.id] ?? [] } }));
+  return {
+    items: own.map((ride) => ({ ...flatten(ride), photos: photos[ride.id] ?? [] })),
+    nextCursor: next.length > ids.length ? ids.at(-1)! : null,
+  };
 }
 
 interface FeedQuery extends LatLng {
@@ -92,7 +124,8 @@ export async function listFeed(db: Db, viewerId: string | null, query: FeedQuery
       transaction,
       `SELECT ${summary('false')}, ${rank} AS rank FROM rides AS ride
      WHERE place IS NOT NULL AND ${inBox} AND place <-> ${CENTRE} <= $4 AND ${rank} > $5
-       AND distance_m BETWEEN $6 AND $7 AND ${notBlocked('ride.owner_id')}
+       AND coalesce((public_figures -> 'distanceM')::int, distance_m) BETWEEN $6 AND $7
+       AND ${notBlocked('ride.owner_id')}
      ORDER BY ${rank} LIMIT ${limit}`,
       [viewerId, query.lat, query.lng, chord, query.after, query.minLength, query.maxLength],
     );

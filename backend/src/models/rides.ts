@@ -1,10 +1,17 @@
+import { bilingual } from '@licol/domain/common/language';
 import { toInstant } from '@licol/domain/common/time';
 import type { Activity, Measures } from '@licol/domain/rides/figures';
-import type { RideDetails } from '@licol/domain/rides/ride';
+import { MAX_RIDES, type RideDetails } from '@licol/domain/rides/ride';
+import type { Line, RideSource } from '@licol/domain/rides/track';
 import { row, type Queryable } from '../config/db';
-import { found, notFound } from '../utils/httpError';
+import { found, HttpError, notFound } from '../utils/httpError';
 import { refuseOthers, type AccountWrite } from './recordChanges';
 import { cutRide, shapeValues } from './rideShapes';
+
+const TOO_MANY_RIDES = bilingual(
+  'An account holds at most 10,000 rides. Delete some to add more.',
+  'Un compte contient 10\u00a0000 balades au plus. Supprimez-en pour en ajouter.',
+);
 
 /** A ride or a catalogue route, measured and ready to store. */
 export interface MeasuredRide extends Measures, Pick<RideDetails, 'title' | 'description'> {
@@ -43,13 +50,18 @@ export async function saveDetails(write: AccountWrite, id: string, details: Ride
   await cutRide(write, id);
 }
 
-export async function saveRide(write: AccountWrite, id: string, ride: MeasuredRide & RideDetails) {
+export async function saveRide(
+  write: AccountWrite,
+  id: string,
+  ride: MeasuredRide & RideDetails & { source: RideSource },
+) {
   if (await findRemoval(write.db, id)) throw notFound();
-  const { lines, ends } = ride;
-  const start = lines[0]![0]!;
-  const startedAt = start.at ? toInstant(start.at) : null;
-  const columns = `visibility, place, started_at, ends, lines, sketch, ${MEASURED_COLUMNS}`;
-  const values = `'private', NULL, coalesce($3, now()), $4, $5, $6, $7, $8, $9, $10, $11, $12, $13`;
+  const atLimit = 'SELECT 1 FROM rides WHERE owner_id = $1 AND id <> $2 OFFSET $3 LIMIT 1';
+  if (await row(write.db, atLimit, [write.ownerId, id, MAX_RIDES - 1]))
+    throw new HttpError(409, 'limit_reached', TOO_MANY_RIDES);
+  const { lines, ends, source, startedAt } = ride;
+  const columns = `visibility, place, started_at, ends, source, lines, sketch, ${MEASURED_COLUMNS}`;
+  const values = `'private', NULL, coalesce($3, now()), $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14`;
   const saved = await row(
     write.db,
     `INSERT INTO rides AS known (id, owner_id, ${columns}) VALUES ($1, $2, ${values})
@@ -57,15 +69,36 @@ export async function saveRide(write: AccountWrite, id: string, ride: MeasuredRi
     [
       id,
       write.ownerId,
-      startedAt,
+      startedAt ? toInstant(startedAt) : null,
       JSON.stringify(ends),
-      ...shapeValues({ lines, start }),
+      JSON.stringify(source),
+      ...shapeValues({ lines, start: lines[0]![0]! }),
       ...measuredValues(ride),
     ],
   );
   found(saved);
   await saveDetails(write, id, ride);
 }
+
+/** What one of the rider's own rides was made from or, where that was not kept, its line. */
+export async function findSource(db: Queryable, ownerId: string | null, id: string) {
+  const ride = await row<{ source: RideSource | null; lines: Line[] }>(
+    db,
+    'SELECT source, CASE WHEN source IS NULL THEN lines END AS lines FROM rides WHERE id = $1 AND owner_id = $2',
+    [id, ownerId],
+  );
+  return ride && (ride.source ?? { segments: ride.lines, waypoints: [] });
+}
+
+/** The stored, compressed sizes of a ride's line and of its source, found without reading either. */
+export const findStoredBytes = (db: Queryable, id: string) =>
+  row<{ lines: number; source: number }>(
+    db,
+    `SELECT coalesce(pg_column_size(lines), pg_column_size(public_lines), 0) AS lines,
+       coalesce(pg_column_size(source), pg_column_size(lines), pg_column_size(public_lines), 0) AS source
+     FROM rides WHERE id = $1`,
+    [id],
+  );
 
 export const removeAnyRide = (db: Queryable, id: string) =>
   row(

@@ -2,7 +2,8 @@ import type { RouteToFollow } from '@licol/domain/rides/guidance';
 
 export type RideParams = {
   RecordRide: { follow?: RouteToFollow } | undefined;
-  SaveRide: undefined;
+  SaveRide: { thenGoBack?: boolean } | undefined;
+  RecordingPhoto: { photoId: string };
   MyRides: { horseId?: string } | undefined;
   RideDetail: { rideId: string };
   EditRide: { rideId: string };

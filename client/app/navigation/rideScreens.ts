@@ -1,6 +1,7 @@
 import { BlockedRidersScreen } from '../screens/rides/BlockedRidersScreen';
 import { EditRideScreen } from '../screens/rides/EditRideScreen';
 import { MyRidesScreen } from '../screens/rides/MyRidesScreen';
+import { RecordingPhotoScreen } from '../screens/rides/RecordingPhotoScreen';
 import { RecordRideScreen } from '../screens/rides/RecordRideScreen';
 import { RideCommentsScreen } from '../screens/rides/RideCommentsScreen';
 import { RideDetailScreen } from '../screens/rides/RideDetailScreen';
@@ -12,6 +13,7 @@ import type { RideParams } from './rideParams';
 export const rideScreens: ScreenTable<RideParams> = {
   RecordRide: { screen: RecordRideScreen, link: 'record-ride' },
   SaveRide: { screen: SaveRideScreen },
+  RecordingPhoto: { screen: RecordingPhotoScreen },
   MyRides: { screen: MyRidesScreen },
   RideDetail: { screen: RideDetailScreen, link: 'rides/:rideId' },
   EditRide: { screen: EditRideScreen },

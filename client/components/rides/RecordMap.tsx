@@ -32,6 +32,11 @@ function GuidanceCapsule({ title }: { title: string }) {
           {t('follow.toGo', { distance: format.distance(guidance.leftM) })}
         </Text>
       )}
+      {guidance?.isInHiddenPart && (
+        <Text variant="caption" maxFontSizeMultiplier={1.2}>
+          {t('follow.hiddenPart', { distance: format.distance(guidance.awayM) })}
+        </Text>
+      )}
       {guidance?.isOff && (
         <Text variant="strong" color="danger" role="alert" maxFontSizeMultiplier={1.2}>
           {t('follow.away', { distance: format.distance(guidance.awayM) })}

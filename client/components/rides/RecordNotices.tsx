@@ -1,12 +1,16 @@
+import type { RouteToFollow } from '@licol/domain/rides/guidance';
 import { useTranslation } from 'react-i18next';
 import { useLocationAccess } from '../../hooks/map/useLocationAccess';
+import { useOffRouteNotifications } from '../../hooks/rides/useOffRouteNotifications';
 import { useRecording } from '../../hooks/rides/useRecording';
 import { Notice } from '../kit';
 
-export function RecordNotices() {
+export function RecordNotices({ route }: { route?: RouteToFollow | null }) {
   const { t } = useTranslation(['rides', 'common']);
   const { foreground, background, isOn, ask, openSettings } = useLocationAccess();
   const settings = { label: t('common:openSettings'), onPress: openSettings };
+  const { areOff } = useOffRouteNotifications();
+  const status = useRecording('status');
   return (
     <>
       <Notice message={useRecording('storageFailing') && t('record.storageFull')} />
@@ -19,6 +23,16 @@ export function RecordNotices() {
         action={
           background === 'denied' ? settings : { label: t('record.allow'), onPress: () => ask('background') }
         }
+      />
+      <Notice
+        tone="warning"
+        message={!!route && status === 'recording' && areOff && t('follow.cannotNotify')}
+        action={settings}
+      />
+      <Notice
+        tone="neutral"
+        icon="eye-off"
+        message={status === 'idle' && route?.partlyHidden && t('follow.partlyHidden')}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import type { RideSummary } from '@licol/domain/rides/ride';
 import { useTranslation } from 'react-i18next';
-import { useIsUnsent } from '../../hooks/rides/useRides';
+import { useIsNotYetPrivate, useIsUnsent } from '../../hooks/rides/useRides';
 import { Badge } from '../kit';
 
 const ACTIVITY_ICONS = {
@@ -15,7 +15,9 @@ export const VISIBILITY_ICONS = { private: 'lock-closed', public: 'earth' } as c
 export function RideBadge({ ride, isOwn }: { ride: RideSummary; isOwn: boolean }) {
   const { t } = useTranslation('rides');
   const { id, activity, visibility } = ride;
+  const isNotYetPrivate = useIsNotYetPrivate(id) && visibility === 'private';
   if (useIsUnsent(id)) return <Badge tone="warning" icon="cloud-upload" label={t('unsent')} />;
+  if (isNotYetPrivate) return <Badge tone="warning" icon="earth" label={t('notYetPrivate')} />;
   if (isOwn) {
     const tone = visibility === 'public' ? 'info' : 'neutral';
     return <Badge tone={tone} icon={VISIBILITY_ICONS[visibility]} label={t(`visibility.${visibility}`)} />;

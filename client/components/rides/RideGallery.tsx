@@ -1,12 +1,11 @@
 import { MAX_PHOTOS, type Ride } from '@licol/domain/rides/ride';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Pressable } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useStores } from '../../hooks/useStores';
 import { IconButton, Notice, Section, Text } from '../kit';
-import { RidePicture } from './RidePicture';
+import { PhotoStrip } from './PhotoStrip';
 
 export function RideGallery({ ride, isOwn }: { ride: Ride; isOwn: boolean }) {
   const { t } = useTranslation(['rides', 'common']);
@@ -29,25 +28,10 @@ export function RideGallery({ ride, isOwn }: { ride: Ride; isOwn: boolean }) {
       {photos.length === 0 ? (
         <Text color="subtle">{t('photos.none')}</Text>
       ) : (
-        <FlatList
-          horizontal
-          data={photos}
-          initialNumToRender={4}
-          windowSize={3}
-          showsHorizontalScrollIndicator={false}
-          renderItem={({ item: { id, mediaId, caption }, index }) => {
-            const label = caption ?? t('photos.numbered', { number: index + 1 });
-            return (
-              <Pressable
-                role="button"
-                aria-label={label}
-                onPress={() => navigation.navigate('RidePhoto', { rideId: ride.id, photoId: id })}
-                className="mr-2 h-32 w-32 overflow-hidden rounded-3xl bg-line active:opacity-70"
-              >
-                <RidePicture ownerId={ride.ownerId} mediaId={mediaId} label={label} />
-              </Pressable>
-            );
-          }}
+        <PhotoStrip
+          ownerId={ride.ownerId}
+          photos={photos}
+          onOpen={(photoId) => navigation.navigate('RidePhoto', { rideId: ride.id, photoId })}
         />
       )}
     </Section>

@@ -1,8 +1,10 @@
 import { SECOND } from '@licol/domain/common/time';
+import { possibleSpeed } from '@licol/domain/rides/ride';
 import { withTimeout } from 'es-toolkit/promise';
 import * as ExpoLocation from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
+import { logFailure, loggingFailure } from '../../utils/failureLog';
 import { createListeners } from '../../utils/listeners';
 import type { Fix, Location } from '../location';
 
@@ -18,11 +20,12 @@ const toFix = ({ coords, timestamp }: ExpoLocation.LocationObject): Fix => ({
   accuracyM: coords.accuracy,
   // With no height to give, both systems still give a number, and an accuracy of zero or less.
   ele: (coords.altitudeAccuracy ?? 0) > 0 ? coords.altitude : null,
+  speed: possibleSpeed(coords.speed),
 });
 
 export function defineTrackingTask(storesReady: () => Promise<unknown>) {
   defineTask<{ locations: ExpoLocation.LocationObject[] }>(TASK, async ({ data, error }) => {
-    if (error) return;
+    if (error) return logFailure('location.task', error);
     await storesReady();
     await listeners.emit(data.locations.map(toFix));
   });
@@ -54,7 +57,7 @@ export const location: Location = {
       // Android would otherwise ask to switch location on each time the map came into view.
       { accuracy: ExpoLocation.Accuracy.High, distanceInterval: 5, mayShowUserSettingsDialog: false },
       (found) => listener(toFix(found)),
-    ).catch(() => null);
+    ).catch(loggingFailure('location.watch'));
     return () => void watching.then((subscription) => subscription?.remove());
   },
   startTracking: ({ title, body }) =>

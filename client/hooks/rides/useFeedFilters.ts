@@ -1,7 +1,7 @@
 import type { FeedSort } from '@licol/domain/rides/ride';
 import { round } from 'es-toolkit/math';
 import { useState } from 'react';
-import type { FeedFilters } from '../../stores/rides/rideQueries';
+import type { FeedFilters } from '../../api/rides';
 import { usePosition } from '../map/usePosition';
 import { useUser } from '../useStores';
 

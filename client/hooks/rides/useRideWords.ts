@@ -15,6 +15,7 @@ export function useRideWords(ride: RideSummary) {
   const who = isOwn ? horse?.name : ride.ownerName;
   return {
     isOwn,
+    isPartlyHidden: !!ride.ownerId && !isOwn,
     distance: format.distance(ride.distanceM),
     duration: ride.durationEstimated ? t('figures.about', { duration }) : duration,
     byline: ride.credit ?? dotted(who, format.date(ride.startedAt)),

@@ -1,10 +1,11 @@
 import type { Ride } from '@licol/domain/rides/ride';
-import { editComments, editOwnRides, editRides } from '@licol/domain/rides/rideEdits';
+import { editComments, editOwnRides, editRides, makesPrivate } from '@licol/domain/rides/rideEdits';
+import { useFocusEffect } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { orderBy, uniqBy } from 'es-toolkit/array';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { FeedFilters } from '../../stores/rides/rideQueries';
+import type { FeedFilters } from '../../api/rides';
 import { useStores } from '../useStores';
 
 const useRideSync = () => useStore(useStores().rideSync.state);
@@ -15,6 +16,16 @@ const itemsOf = <Item extends { id: string }>(data?: InfiniteData<{ items: Item[
 
 const loadMoreOf = (query: { hasNextPage: boolean; isFetching: boolean; fetchNextPage(): unknown }) => () =>
   void (query.hasNextPage && !query.isFetching && query.fetchNextPage());
+
+/** A tab stays mounted, so coming back to it would not read anything again. */
+function useFreshFeedOnReturn() {
+  const { queries } = useStores();
+  useFocusEffect(
+    useCallback(() => {
+      void queries.refetchQueries({ queryKey: ['rides', 'feed'], type: 'active' }, { cancelRefetch: false });
+    }, [queries]),
+  );
+}
 
 export function useOwnRides(horseId?: string) {
   const { rideSync, accountId } = useStores();
@@ -34,11 +45,16 @@ export function useOwnRides(horseId?: string) {
 export const useIsUnsent = (rideId: string) =>
   useRideSync().unsent.some((edit) => edit.action === 'create' && edit.rideId === rideId);
 
+/** True while a change to private has not reached the server. */
+export const useIsNotYetPrivate = (rideId: string) =>
+  useRideSync().unsent.some((edit) => edit.rideId === rideId && makesPrivate(edit));
+
 /** Null filters wait. With no signal and nothing saved for these filters, it gives the last rides seen. */
 export function useFeed(filters: FeedFilters | null) {
   const { rideQueries } = useStores();
   const { unsent } = useRideSync();
   const query = useInfiniteQuery({ ...rideQueries.feed(filters ?? { sort: 'nearby' }), enabled: !!filters });
+  useFreshFeedOnReturn();
   const lastSeen = query.isLoadingError
     ? rideQueries.savedFeeds().find(({ length }) => length > 0)
     : undefined;

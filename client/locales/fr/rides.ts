@@ -3,6 +3,7 @@ import type { rides as english } from '../en/rides';
 export const rides: typeof english = {
   title: 'Balades',
   unsent: 'À envoyer',
+  notYetPrivate: 'Pas encore privée',
   likes_one: '{{count}} j’aime',
   likes_other: '{{count}} j’aime',
   visibility: { private: 'Privée', public: 'Publique' },
@@ -57,7 +58,19 @@ export const rides: typeof english = {
     storageFull:
       'Le stockage du téléphone est plein. Le suivi continue, mais libérez de la place avant de fermer Licol.',
   },
-  follow: { toGo: 'Encore {{distance}}', away: 'À {{distance}} du tracé', left: 'Vous avez quitté le tracé' },
+  follow: {
+    toGo: 'Encore {{distance}}',
+    away: 'À {{distance}} du tracé',
+    left: 'Vous avez quitté le tracé',
+    hiddenPart: 'Partie masquée. Le tracé est à {{distance}}.',
+    partlyHidden:
+      'Des parties de cette balade sont masquées pour protéger le domicile de son auteur. Le guidage s’y arrête.',
+    cannotNotify:
+      'Les notifications sont coupées. Écran verrouillé, rien ne vous dira que vous quittez le tracé.',
+    waiting:
+      'Cette balade n’est pas enregistrée. Enregistrez-la ou abandonnez-la avant de faire « {{title}} ».',
+    join: 'Suivre dans cette balade',
+  },
   discard: {
     confirm: 'Abandonner la balade',
     tooShortTitle: 'Balade trop courte',
@@ -81,12 +94,13 @@ export const rides: typeof english = {
     visibility: 'Qui peut la voir',
     privateHint: 'Vous uniquement.',
     publicHint:
-      'Tout le monde. Les 200 m autour du départ, de l’arrivée et de vos lieux enregistrés restent masqués.',
+      'Tout le monde. Au moins 200 m autour du départ, de l’arrivée et de vos lieux enregistrés restent masqués.',
     save: 'Enregistrer la balade',
     saved: 'Balade enregistrée',
     delete: 'Supprimer la balade',
     deleteTitle: 'Supprimer cette balade ?',
     deleteBody: 'Ses photos, ses j’aime et ses commentaires seront aussi supprimés.',
+    deletedHere: 'Supprimée ici. Elle reste visible jusqu’au retour du réseau.',
     deleted: 'Balade supprimée',
   },
   mine: {
@@ -95,7 +109,12 @@ export const rides: typeof english = {
     total_one: '{{count}} sortie · {{distance}}',
     total_other: '{{count}} sorties · {{distance}}',
     none: 'Aucune',
-    import: 'Importer un GPX',
+    import: 'Importer un GPX ou KML',
+    tracksTitle: 'Ce fichier contient {{count}} traces',
+    tracksBody: 'Elles ont été additionnées en une balade de {{distance}}.',
+    keepAll: 'Tout garder',
+    keepOnly: 'Seulement {{name}} ({{distance}})',
+    track: 'la trace {{number}}',
     tooLarge: 'Ce fichier dépasse la limite de 20 Mo.',
     emptyTitle: 'Pas encore de balade',
     emptyBody: 'Enregistrez la prochaine, ou importez un fichier GPX d’une autre application.',
@@ -111,6 +130,9 @@ export const rides: typeof english = {
     export: 'Exporter en GPX',
     refused: 'Action refusée. La balade a peut-être été supprimée ou rendue privée.',
     hidden: 'Le tracé est masqué pour protéger le domicile de son auteur. La carte montre le secteur.',
+    partlyHidden:
+      'Ses extrémités sont masquées pour protéger le domicile de son auteur, et ses chiffres sont approchés.',
+    stillPublic: 'Cette balade est encore visible. Elle sera privée dès que ce téléphone joindra le serveur.',
     outlineOnly: 'Seul un aperçu est sur ce téléphone. Il faut du réseau pour charger le tracé et le suivre.',
     madeFor: {
       walking: 'Conçu pour les marcheurs. Des passages peuvent être interdits ou dangereux à cheval.',
@@ -153,7 +175,7 @@ export const rides: typeof english = {
     block: 'Bloquer {{name}}',
     blockTitle: 'Bloquer {{name}} ?',
     blockBody:
-      'Vous ne verrez plus ses balades ni ses commentaires, et inversement. Vous pourrez annuler depuis votre profil.',
+      'Vous ne verrez plus ses balades ni ses commentaires, et inversement, sauf ceux déjà laissés sur vos balades, que vous pouvez supprimer. Vous pourrez annuler depuis votre profil.',
     blocked: 'Vous avez bloqué {{name}}',
   },
   blocked: {

@@ -13,9 +13,9 @@ export async function createRideStores(core: Core) {
   const rideSync = await createRideSync(core, rideQueries);
   return {
     recorder,
-    guide: createGuideStore(core, recorder),
+    guide: await createGuideStore(core, recorder),
     rideQueries,
     rideSync,
-    rides: createRideActions(core, rideSync, recorder),
+    rides: createRideActions(core, { rideSync, rideQueries, recorder }),
   };
 }

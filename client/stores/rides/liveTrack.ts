@@ -25,7 +25,7 @@ export function createLiveTrack() {
 
   function speedMps() {
     const from = segments.at(-1)?.slice(-SPEED_POINTS)[0];
-    const speed = from && last ? haversineM(from, last) / secondsBetween(from, last) : 0;
+    const speed = last?.speed || (from && last ? haversineM(from, last) / secondsBetween(from, last) : 0);
     return speed > STANDING_MPS && speed <= MAX_SPEED_MPS ? speed : 0;
   }
 

@@ -1,11 +1,12 @@
 import { MINUTE, SECOND } from '@licol/domain/common/time';
 import type { RouteToFollow } from '@licol/domain/rides/guidance';
-import { MAX_POINTS, type RidePhoto } from '@licol/domain/rides/ride';
+import { MAX_POINTS, possibleHeight, possibleSpeed, type RidePhoto } from '@licol/domain/rides/ride';
 import { roundDegrees } from '@licol/domain/rides/shape';
 import { isWorthRecording } from '@licol/domain/rides/track';
 import { createStore } from 'zustand/vanilla';
 import type { Fix } from '../../device/location';
 import type { Statement } from '../../device/storage';
+import { logFailure, loggingFailure } from '../../utils/failureLog';
 import type { Core } from '../core';
 import { createLiveTrack, type LiveFigures } from './liveTrack';
 import { createRecordingLog, type RecordedPoint, type Recording } from './recordingLog';
@@ -40,7 +41,9 @@ export const isAccurate = (fix: Fix) => (fix.accuracyM ?? 0) <= WORST_ACCURACY_M
 export const elapsedMs = ({ status, activeMs, resumedAt }: Recording, now: number) =>
   activeMs + (status === 'recording' ? Math.max(0, now - resumedAt) : 0);
 
-export async function createRecorder(core: Core) {
+export async function createRecorder(
+  core: Pick<Core, 'devices' | 'saved' | 'ownerKey' | 'media' | 'i18n' | 'onStop'>,
+) {
   const { location, clock, system, database } = core.devices;
   const log = createRecordingLog(core);
   const stored = await log.read();
@@ -62,7 +65,10 @@ export async function createRecorder(core: Core) {
   const noteOutcome = (writing: Promise<void>) =>
     writing.then(
       () => state.setState({ storageFailing: false }),
-      () => state.setState({ storageFailing: true }),
+      (error: unknown) => {
+        if (!state.getState().storageFailing) logFailure('recorder.store', error);
+        state.setState({ storageFailing: true });
+      },
     );
 
   function change(changes: Partial<Recording>) {
@@ -78,7 +84,8 @@ export async function createRecorder(core: Core) {
   const startTracking = () =>
     location.startTracking({ title: 'Licol', body: core.i18n.t('rides:record.notification') });
   /** A failure shows as a ride without GPS, and is tried again when the app next comes to the front. */
-  const matchTracking = () => (needsTracking() ? startTracking() : location.stopTracking()).catch(() => {});
+  const matchTracking = () =>
+    (needsTracking() ? startTracking() : location.stopTracking()).catch(loggingFailure('recorder.tracking'));
 
   function record(fix: Fix): RecordedPoint[] {
     const { status, segment, resumedAt } = recording;
@@ -91,7 +98,8 @@ export async function createRecorder(core: Core) {
       lat: roundDegrees(fix.lat),
       lng: roundDegrees(fix.lng),
       at: fix.at,
-      ele: fix.ele,
+      ele: possibleHeight(fix.ele),
+      speed: possibleSpeed(fix.speed),
     };
     track.add(point);
     return [point];
@@ -138,9 +146,10 @@ export async function createRecorder(core: Core) {
     stop,
     finish,
     segments: () => track.segments,
-    /** Starts a ride, or goes on with the one that is paused or stopped. */
-    async start(follow = recording.follow) {
+    /** Starts a ride, or goes on with the one that is paused or stopped, which keeps its own route. */
+    async start(route: RouteToFollow | null = null) {
       if (recording.status === 'recording') return;
+      const follow = recording.status === 'idle' ? route : recording.follow;
       await startTracking();
       awaitsFirstFix = true;
       const rideId = recording.rideId ?? system.newId();
@@ -149,6 +158,10 @@ export async function createRecorder(core: Core) {
     pause: () => halt({ status: 'paused' }),
     follow: (follow: RouteToFollow) => change({ follow }),
     addPhoto: (photo: RidePhoto) => change({ photos: [...recording.photos, photo] }),
+    async removePhoto({ id, mediaId }: RidePhoto) {
+      await change({ photos: recording.photos.filter((photo) => photo.id !== id) });
+      await core.media.forget(mediaId);
+    },
     async discard() {
       const { photos } = recording;
       await finish(database.write);

@@ -24,7 +24,11 @@ export interface Recording {
 export type RecordedPoint = TrackPoint & { at: number; segment: number };
 
 /** The ride under way, on disk. What cannot be written waits in memory and goes with the next write. */
-export function createRecordingLog({ devices: { database }, saved, ownerKey }: Core) {
+export function createRecordingLog({
+  devices: { database },
+  saved,
+  ownerKey,
+}: Pick<Core, 'devices' | 'saved' | 'ownerKey'>) {
   const inTurn = oneAtATime();
   const unwritten: Statement[] = [];
 
@@ -41,16 +45,16 @@ export function createRecordingLog({ devices: { database }, saved, ownerKey }: C
     read: async () => ({
       recording: await saved.read<Recording>(KEY),
       points: await database.read<RecordedPoint>(
-        'SELECT segment, lat, lng, at, ele FROM ride_points WHERE account_id = ? ORDER BY position',
+        'SELECT segment, lat, lng, at, ele, speed FROM ride_points WHERE account_id = ? ORDER BY position',
         ownerKey,
       ),
     }),
     note: (recording: Recording) => write([saved.statement(KEY, recording)]),
     append: (points: RecordedPoint[]) =>
       write(
-        points.map(({ segment, lat, lng, at, ele }) => [
-          'INSERT INTO ride_points (account_id, segment, lat, lng, at, ele) VALUES (?, ?, ?, ?, ?, ?)',
-          ...[ownerKey, segment, lat, lng, at, ele ?? null],
+        points.map(({ segment, lat, lng, at, ele, speed }) => [
+          'INSERT INTO ride_points (account_id, segment, lat, lng, at, ele, speed) VALUES (?, ?, ?, ?, ?, ?, ?)',
+          ...[ownerKey, segment, lat, lng, at, ele ?? null, speed ?? null],
         ]),
       ),
     /** `store` runs the statements that empty the log, in one transaction with whatever replaces it. */

@@ -2,18 +2,28 @@ import { toLatLng, type LatLng } from '@licol/domain/common/geo';
 import { toInstant } from '@licol/domain/common/time';
 import { InvalidInput } from '@licol/domain/common/validation';
 import { measureRide } from '@licol/domain/rides/figures';
-import { MAX_TRACK_BYTES, type Report, type Ride, type RideDetails } from '@licol/domain/rides/ride';
+import { MAX_TRACK_BYTES, type Ride, type RideDetails } from '@licol/domain/rides/ride';
 import type { RideEdit } from '@licol/domain/rides/rideEdits';
 import { linesOf, outlineOf, trackOf } from '@licol/domain/rides/shape';
 import { GPX_TYPE, writeRideGpx } from '@licol/domain/rides/writeGpx';
+import { ridesApi } from '../../api/rides';
 import type { PickedFile } from '../../device/pickers';
-import { TRANSFER_TIMEOUT } from '../../utils/api';
+import { loggingFailure } from '../../utils/failureLog';
 import type { Core } from '../core';
 import type { Recorder } from './recorder';
+import type { RideQueries } from './rideQueries';
 import type { RideSync } from './rideSync';
 
-export function createRideActions(core: Core, sync: RideSync, recorder: Recorder) {
-  const { api, devices, media, profile, queries } = core;
+export function createRideActions(
+  core: Pick<Core, 'api' | 'devices' | 'media' | 'profile' | 'queries' | 'folder' | 'i18n'>,
+  {
+    rideSync: sync,
+    rideQueries,
+    recorder,
+  }: { rideSync: RideSync; rideQueries: RideQueries; recorder: Recorder },
+) {
+  const { devices, media, profile, queries } = core;
+  const api = ridesApi(core.api);
   const now = () => toInstant(devices.clock.now());
   const rider = () => profile.state.getState().user!;
   const edit = (change: RideEdit) => sync.save([change]);
@@ -29,7 +39,7 @@ export function createRideActions(core: Core, sync: RideSync, recorder: Recorder
 
   /** The ride as the server will answer it, since both measure by the same rule. */
   function recordedRide(id: string, details: RideDetails): Ride {
-    const { lines, ends: _, ...figures } = measureRide(recorder.segments());
+    const { lines, ends: _, startedAt, ...figures } = measureRide(recorder.segments());
     const start = lines[0]![0]!;
     return {
       ...details,
@@ -39,7 +49,7 @@ export function createRideActions(core: Core, sync: RideSync, recorder: Recorder
       ...{ photos: [], coverMediaId: null, likeCount: 0, commentCount: 0, liked: false },
       activity: 'horse',
       status: 'saved',
-      startedAt: toInstant(start.at!),
+      startedAt: toInstant(startedAt!),
       createdAt: now(),
     };
   }
@@ -77,36 +87,41 @@ export function createRideActions(core: Core, sync: RideSync, recorder: Recorder
       return edit({ action: 'comment', rideId, fields: { body }, comment });
     },
 
-    report: (rideId: string, report: Report) => api.post(`/api/rides/${rideId}/reports`, report),
+    report: api.report,
 
     async setBlocked(riderId: string, blocked: boolean) {
-      await api[blocked ? 'put' : 'delete'](`/api/blocks/${riderId}`);
+      await sync.setBlocked(riderId, blocked);
+      if (blocked) rideQueries.dropFromFeeds(({ ownerId }) => ownerId === riderId);
       await queries.invalidateQueries({ queryKey: ['rides'] });
     },
 
-    async importGpx(file: PickedFile): Promise<string> {
+    async deleteRide({ id, photos }: Ride) {
+      await edit({ action: 'delete', rideId: id });
+      await Promise.all(photos.map(({ mediaId }) => media.forget(mediaId)));
+    },
+
+    /** Makes a ride of all the file's tracks, or of the one at `track`. */
+    async importFile(file: PickedFile, track?: number) {
       if (file.size > MAX_TRACK_BYTES) throw new InvalidInput(core.i18n.t('rides:mine.tooLarge'));
       const path = `${core.folder}/import.gpx`;
       await devices.files.write(path, await file.bytes());
       const form = new FormData();
       form.append('name', file.name);
+      if (track !== undefined) form.append('track', String(track));
       form.append('file', await devices.files.uploadPart(path));
-      const { data } = await api
-        .postForm<Ride>('/api/rides/import', form, { timeout: TRANSFER_TIMEOUT })
-        .finally(() => devices.files.remove(path));
-      void queries.invalidateQueries({ queryKey: ['rides', 'own'] });
-      return data.id;
+      const ride = await api.importFile(form).finally(() => devices.files.remove(path));
+      await sync.pull().catch(loggingFailure('rides.pullAfterImport'));
+      return ride;
     },
 
-    /** The server's file has times and heights. With no signal, the line on this phone is enough to follow. */
+    /** The server's file has every point. With no signal, what this phone holds is enough to follow. */
     async exportGpx(ride: Ride) {
-      const { data: content } = await api
-        .get<string>(`/api/rides/${ride.id}/gpx`, { responseType: 'text', timeout: TRANSFER_TIMEOUT })
-        .catch((error: unknown) => {
-          if (!ride.track) throw error;
-          const lines = linesOf(ride.track).map((line) => line.map(toLatLng));
-          return { data: writeRideGpx(ride, lines) };
-        });
+      const content = await api.gpx(ride.id).catch(async (error: unknown) => {
+        const segments = linesOf(ride.track ?? null).map((line) => line.map(toLatLng));
+        const source = (await sync.sourceOf(ride.id)) ?? { segments, waypoints: [] };
+        if (source.segments.length === 0) throw error;
+        return writeRideGpx(ride, source);
+      });
       await devices.sharing.shareFile({ name: `${ride.title}.gpx`, mimeType: GPX_TYPE, content });
     },
   };

@@ -21,7 +21,7 @@ const fromHtml = compile({
 });
 
 /** Cut to length, and without the characters that PostgreSQL cannot store. */
-const storable = (text: string, most: number) =>
+export const storable = (text: string, most: number) =>
   text
     .normalize()
     .slice(0, most)

@@ -4,16 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Button, FormScreen, Notice } from '../../../components/kit';
 import { RideFields } from '../../../components/rides/RideFields';
 import { WithRide } from '../../../components/rides/WithRide';
+import { useIsNotYetPrivate, useIsUnsent } from '../../../hooks/rides/useRides';
 import { useAction } from '../../../hooks/useAction';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useStores } from '../../../hooks/useStores';
+import { useOnline, useStores } from '../../../hooks/useStores';
 
 function EditRideForm({ ride }: { ride: Ride }) {
   const { t } = useTranslation(['rides', 'common']);
   const navigation = useAppNavigation();
-  const { rides, media } = useStores();
+  const { rides } = useStores();
+  const online = useOnline();
+  const isUnsent = useIsUnsent(ride.id);
+  const isPublished = useIsNotYetPrivate(ride.id) || ride.visibility === 'public';
   const { confirm, done } = useFeedback();
 
   const form = useAppForm({
@@ -28,10 +32,9 @@ function EditRideForm({ ride }: { ride: Ride }) {
   const remove = useAction(async () => {
     const question = { title: t('form.deleteTitle'), body: t('form.deleteBody'), label: t('common:delete') };
     if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return;
-    await rides.edit({ action: 'delete', rideId: ride.id });
-    done(t('form.deleted'));
+    await rides.deleteRide(ride);
+    done(t(isPublished && !isUnsent && !online ? 'form.deletedHere' : 'form.deleted'));
     navigation.pop(2);
-    await Promise.all(ride.photos.map(({ mediaId }) => media.forget(mediaId)));
   });
 
   return (

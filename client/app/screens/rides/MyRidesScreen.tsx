@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, EmptyState, Figure, List, Notice, OfflineBanner, Screen } from '../../../components/kit';
 import { QueryState } from '../../../components/rides/QueryState';
 import { RideCard } from '../../../components/rides/RideCard';
+import { useRideImport } from '../../../hooks/rides/useRideImport';
 import { useOwnRides } from '../../../hooks/rides/useRides';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -11,32 +12,26 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useMemberAction } from '../../../hooks/useMemberAction';
 import { useRefresh } from '../../../hooks/useOutbox';
 import { useRecord } from '../../../hooks/useRecords';
-import { useStores } from '../../../hooks/useStores';
 
 export function MyRidesScreen({ horseId }: { horseId?: string }) {
   const { t } = useTranslation('rides');
   const navigation = useAppNavigation();
   const format = useFormat();
-  const stores = useStores();
   const asMember = useMemberAction();
   const horse = useRecord('horses', horseId);
   const { rides, query } = useOwnRides(horseId);
 
-  const importGpx = useAction(async () => {
-    // Phones give GPX files no type that can be relied on.
-    const file = await stores.devices.pickers.document(['*/*']);
-    if (file) navigation.navigate('RideDetail', { rideId: await stores.rides.importGpx(file) });
-  });
+  const importFile = useAction(useRideImport());
 
   const footer = !horseId && (
     <>
-      <Notice message={importGpx.error} />
+      <Notice message={importFile.error} />
       <Button
         variant="quiet"
         icon="document-attach-outline"
         label={t('mine.import')}
-        busy={importGpx.busy}
-        onPress={asMember(importGpx.run)}
+        busy={importFile.busy}
+        onPress={asMember(importFile.run)}
       />
     </>
   );

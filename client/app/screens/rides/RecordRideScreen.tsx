@@ -1,9 +1,11 @@
 import type { RouteToFollow } from '@licol/domain/rides/guidance';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Sheet } from '../../../components/kit';
+import { Notice, Sheet } from '../../../components/kit';
 import { RecordControls } from '../../../components/rides/RecordControls';
 import { RecordFigures } from '../../../components/rides/RecordFigures';
+import { RecordingPhotos } from '../../../components/rides/RecordingPhotos';
 import { RecordMap } from '../../../components/rides/RecordMap';
 import { RecordNotices } from '../../../components/rides/RecordNotices';
 import { RideSafetyControls } from '../../../components/safety/RideSafetyControls';
@@ -11,11 +13,16 @@ import { useRecording } from '../../../hooks/rides/useRecording';
 import { useStores } from '../../../hooks/useStores';
 
 export function RecordRideScreen({ follow }: { follow?: RouteToFollow }) {
+  const { t } = useTranslation('rides');
   const { recorder } = useStores();
-  const route = useRecording('follow') ?? follow;
+  const status = useRecording('status');
+  const followed = useRecording('follow');
+  const route = status === 'idle' ? follow : followed;
+  // Only a ride that is being recorded takes a new route unasked. One that is paused or stopped may be yesterday's.
+  const waiting = status !== 'idle' && follow !== followed ? follow : undefined;
 
   useEffect(() => {
-    if (follow && recorder.state.getState().status !== 'idle') void recorder.follow(follow);
+    if (follow && recorder.state.getState().status === 'recording') void recorder.follow(follow);
   }, [follow, recorder]);
 
   return (
@@ -23,11 +30,19 @@ export function RecordRideScreen({ follow }: { follow?: RouteToFollow }) {
       <RecordMap route={route} />
       <Sheet dark className="-mt-10 max-h-[68%]">
         <ScrollView contentContainerClassName="gap-3">
+          {waiting && (
+            <Notice
+              tone="warning"
+              message={t('follow.waiting', { title: waiting.title })}
+              action={{ label: t('follow.join'), onPress: () => recorder.follow(waiting) }}
+            />
+          )}
           <RecordFigures />
-          <RecordNotices />
+          <RecordNotices route={route} />
           <RideSafetyControls />
+          <RecordingPhotos />
         </ScrollView>
-        <RecordControls route={route} />
+        <RecordControls route={route} holdsUpRoute={!!waiting} />
       </Sheet>
     </View>
   );

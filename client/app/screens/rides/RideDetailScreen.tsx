@@ -12,7 +12,7 @@ import { RideGallery } from '../../../components/rides/RideGallery';
 import { RideTopBar } from '../../../components/rides/RideTopBar';
 import { RouteLines } from '../../../components/rides/RouteLines';
 import { WithRide } from '../../../components/rides/WithRide';
-import { useWasRefused } from '../../../hooks/rides/useRides';
+import { useIsNotYetPrivate, useIsUnsent, useWasRefused } from '../../../hooks/rides/useRides';
 import { useRideWords } from '../../../hooks/rides/useRideWords';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
@@ -27,7 +27,9 @@ function RideDetail({ ride }: { ride: Ride }) {
   const online = useOnline();
   const asMember = useMemberAction();
   const wasRefused = useWasRefused(ride.id);
-  const { isOwn, distance, byline } = useRideWords(ride);
+  const { isOwn, isPartlyHidden, distance, byline } = useRideWords(ride);
+  const isUnsent = useIsUnsent(ride.id);
+  const isStillPublic = useIsNotYetPrivate(ride.id) && !isUnsent && ride.visibility === 'private';
   const { title, track, outline, activity, elevationGainM } = ride;
   const lines = useMemo(() => (track ? linesOf(track) : outline), [track, outline]);
   const area = { centre: { lat: ride.startLat, lng: ride.startLng }, zoom: 12 };
@@ -53,7 +55,9 @@ function RideDetail({ ride }: { ride: Ride }) {
             <Button
               label={t('detail.follow')}
               disabled={!track}
-              onPress={asMember(() => navigation.navigate('RecordRide', { follow: { title, lines } }))}
+              onPress={asMember(() =>
+                navigation.navigate('RecordRide', { follow: { title, lines, partlyHidden: isPartlyHidden } }),
+              )}
               className="flex-1"
             />
           </View>
@@ -78,8 +82,10 @@ function RideDetail({ ride }: { ride: Ride }) {
         />
       </View>
       <OfflineBanner />
+      <Notice tone="warning" message={isStillPublic && t('detail.stillPublic')} />
       <Notice tone="warning" message={activity !== 'horse' && t(`detail.madeFor.${activity}`)} />
       <Notice tone="neutral" icon="eye-off" message={track === null && t('detail.hidden')} />
+      <Notice tone="neutral" icon="eye-off" message={isPartlyHidden && !!track && t('detail.partlyHidden')} />
       <Notice tone="neutral" message={track === undefined && !online && t('detail.outlineOnly')} />
       {!!ride.description && <Text selectable>{ride.description}</Text>}
       <RideGallery ride={ride} isOwn={isOwn} />
