@@ -1,6 +1,6 @@
 import type { Live } from './live/live';
 import type { PlaceWorkers } from './places/placeWorkers';
-import type { MapWorkers } from './tiles/mapWorkers';
+import type { MapWorkers } from './mapWorkers';
 import type { CoreServices } from './coreServices';
 
 export interface Services extends CoreServices {

@@ -12,7 +12,7 @@ import { createSessions } from './models/sessions';
 import { createPlaceWorkers } from './places/placeWorkers';
 import type { Clock, CoreServices } from './coreServices';
 import type { Services } from './services';
-import { startMapWorkers } from './tiles/mapWorkers';
+import { startMapWorkers } from './mapWorkers';
 import { startCleaning } from './cleanUp';
 import { createAccountEvents } from './utils/accountEvents';
 import { createHeavyReads } from './utils/heavyReads';

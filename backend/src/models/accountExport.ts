@@ -5,8 +5,16 @@ import type { HeavyReads } from '../utils/heavyReads';
 
 /** As stored, which is compressed. */
 const PAGE_BYTES = 128 * 1024;
-const SECRET_COLUMNS = ['password_hash', 'token'];
-const DERIVED_COLUMNS = ['sync_version', 'sketch', 'public_sketch', 'public_lines', 'place', 'freshness'];
+const SECRET_COLUMNS = ['password_hash', 'token', 'hiding_secret'];
+const DERIVED_COLUMNS = [
+  'sync_version',
+  'sketch',
+  'public_sketch',
+  'public_lines',
+  'public_figures',
+  'place',
+  'freshness',
+];
 
 /** For each table, the rows that are the account's own. `$1` is its id. */
 const OWN_ROWS: Record<string, string> = {

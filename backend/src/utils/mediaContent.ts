@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { bilingual } from '@licol/domain/common/language';
-import { MAX_IMAGE_PIXELS } from '@licol/domain/common/media';
+import { isPdf, MAX_IMAGE_PIXELS } from '@licol/domain/common/media';
 import sharp, { type Metadata } from 'sharp';
 import { HttpError } from './httpError';
 import type { Upload } from './uploads';
@@ -11,7 +11,6 @@ const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif', 'tiff'];
 /** Only a plain JPEG or PNG is read a few lines at a time. The others take up to 8 bytes for each pixel. */
 const MAX_PIXELS_READ_WHOLE = 26_000_000;
 const MAX_SIDE = 32_000;
-const PDF_START = '%PDF-';
 
 const NOT_A_PHOTO = bilingual(
   'This file is not a readable image. Use JPEG, PNG or WebP.',
@@ -38,13 +37,8 @@ export interface MediaContent extends Pick<Upload, 'size' | 'content'> {
   contentType: string;
 }
 
-async function isPdf({ content }: Upload) {
-  const bytes =
-    typeof content === 'string'
-      ? await buffer(createReadStream(content, { end: PDF_START.length }))
-      : content;
-  return String.fromCharCode(...bytes.subarray(0, PDF_START.length)) === PDF_START;
-}
+const startOf = ({ content }: Upload) =>
+  typeof content === 'string' ? buffer(createReadStream(content, { end: 1023 })) : content;
 
 function refuseOversized({ format, isProgressive, width, height }: Metadata) {
   const isReadInLines = (format === 'jpeg' || format === 'png') && !isProgressive;
@@ -69,7 +63,8 @@ async function cleanPhoto({ content }: Upload): Promise<Buffer> {
 
 /** What is stored for an upload: a document's PDF as it is, and any image as a JPEG. */
 export async function mediaContentOf(upload: Upload, kind: 'photo' | 'document'): Promise<MediaContent> {
-  if (kind === 'document' && (await isPdf(upload))) return { ...upload, contentType: 'application/pdf' };
+  if (kind === 'document' && isPdf(await startOf(upload)))
+    return { ...upload, contentType: 'application/pdf' };
   try {
     const content = await cleanPhoto(upload);
     return { content, size: content.length, contentType: 'image/jpeg' };
