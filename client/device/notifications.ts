@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../utils/listeners';
 import type { Permission } from './permission';
 
-/** Each can be silenced by itself on Android. `safety` is urgent: it lights the screen and breaks through a Focus. */
+/** Each can be silenced by itself on Android. `safety` is urgent: it breaks through a Focus. */
 export const CHANNELS = ['care', 'doses', 'safety'] as const;
 export type Channel = (typeof CHANNELS)[number];
 
@@ -12,8 +12,15 @@ export interface Notice {
   body: string;
   /** The path in the app that a tap opens. */
   link?: string;
-  /** Buttons, which work without opening the app. */
-  actions?: { id: string; title: string }[];
+  /**
+   * Buttons. On iOS, JavaScript starts only with the app's window, so a press is lost once the app has been swiped away,
+   * unless the button `opensApp`. On Android none opens it.
+   */
+  actions?: { id: string; title: string; opensApp?: boolean }[];
+  /** Lights an Android screen, and keeps it lit. */
+  wakesScreen?: boolean;
+  /** Replaces a notice in the tray without ringing again. */
+  quiet?: boolean;
   data?: Record<string, string>;
 }
 
@@ -57,4 +64,6 @@ export interface Notifications {
   onResponse(listener: (response: NoticeResponse) => unknown): Unsubscribe;
   /** Called when a notice appears: on Android even with the app closed, on iOS only in front. */
   onDelivered(listener: (notice: Notice) => unknown): Unsubscribe;
+  /** Called about hourly with the app closed, on Android alone, and only while it has a network. */
+  onUpkeep(listener: () => unknown): Unsubscribe;
 }

@@ -1,16 +1,24 @@
+import { useEffect, useState } from 'react';
 import { useDevices } from './useStores';
 
 const DOUBLE_TAP_MS = 400;
-let lastTapAt = -Infinity;
+const shownTargets = new WeakSet<object>();
+let lastTap = { at: -Infinity, target: {} };
 
-function isFirstTap(now: number) {
-  if (Math.abs(now - lastTapAt) < DOUBLE_TAP_MS) return false;
-  lastTapAt = now;
+function isFirstTap(target: object, now: number) {
+  const isSamePlace = target === lastTap.target || !shownTargets.has(lastTap.target);
+  if (isSamePlace && Math.abs(now - lastTap.at) < DOUBLE_TAP_MS) return false;
+  lastTap = { at: now, target };
   return true;
 }
 
-/** For rows that leave once ticked, where the second half of a double tap would tick the row that moves up. */
+/** Drops the second half of a double tap, on the same row or on the one that moved up in its place. */
 export function useSingleTap(action: () => unknown) {
   const { clock } = useDevices();
-  return () => isFirstTap(clock.now()) && action();
+  const [target] = useState({});
+  useEffect(() => {
+    shownTargets.add(target);
+    return () => void shownTargets.delete(target);
+  }, [target]);
+  return () => isFirstTap(target, clock.now()) && action();
 }

@@ -12,6 +12,10 @@ import { askPermission, handOver, permissionOf, watch, type Phone } from './phon
 export function notificationsStandIn(phone: Phone, clock: Clock) {
   const responses = createListeners<NoticeResponse>();
   const deliveries = createListeners<Notice>();
+  const upkeeps = createListeners<void>();
+  // Nobody listens once the app has been swiped away.
+  const listening = new Set<unknown>();
+  let launchedBy: NoticeResponse | undefined;
   const isAndroid = () => phone.getState().os === 'android';
   const pendingLimit = () => (isAndroid() ? 50 : 64);
 
@@ -30,6 +34,24 @@ export function notificationsStandIn(phone: Phone, clock: Clock) {
     dismiss((id) => id === notice.id);
     phone.setState(({ fired }) => ({ fired: [...fired, notice] }));
     if (isAndroid() || phone.getState().inFront) void deliveries.emit(notice);
+  }
+
+  function show(notice: Notice) {
+    const shown = { at: clock.now(), ...notice };
+    const { fired } = phone.getState();
+    const replaced = notice.quiet && fired.find(({ id, dismissed }) => id === notice.id && !dismissed);
+    if (replaced) phone.setState({ fired: fired.map((each) => (each === replaced ? shown : each)) });
+    else fire(shown);
+  }
+
+  function onResponse(listener: (response: NoticeResponse) => unknown) {
+    const stop = responses.add(listener);
+    listening.add(listener);
+    if (launchedBy) void Promise.resolve(launchedBy).then(listener);
+    return () => {
+      if (listening.delete(listener)) launchedBy = undefined;
+      stop();
+    };
   }
 
   function fireDue() {
@@ -58,19 +80,29 @@ export function notificationsStandIn(phone: Phone, clock: Clock) {
       if (others.length >= pendingLimit()) throw new Error('Too many pending notifications.');
       phone.setState({ scheduled: [...others, notice] });
     },
-    show: async (notice) => fire({ ...notice, at: clock.now() }),
+    show: async (notice) => show(notice),
     cancel: async (id) => remove((each) => each === id),
     cancelAll: async () => remove(() => true),
-    onResponse: responses.add,
+    onResponse,
     onDelivered: deliveries.add,
+    onUpkeep: upkeeps.add,
   };
 
   async function tapNotification(id: string, actionId: string | null = null) {
     const notice = phone.getState().fired.findLast((each) => each.id === id);
     if (!notice) throw new Error(`No notification ${id} has fired.`);
     dismiss((each) => each === id);
-    await responses.emit({ notice, actionId });
+    if (listening.size > 0) return responses.emit({ notice, actionId });
+    // iOS starts JavaScript only for a press that opens the app, and forgets the others.
+    const opensApp = !actionId || notice.actions?.find((action) => action.id === actionId)?.opensApp;
+    if (isAndroid() || opensApp) launchedBy = { notice, actionId };
   }
 
-  return { device, controls: { fireDue, tapNotification } };
+  /** The turn that Android gives a closed app now and then. */
+  async function runUpkeep() {
+    const { online, inFront } = phone.getState();
+    if (isAndroid() && online && !inFront) await upkeeps.emit();
+  }
+
+  return { device, controls: { fireDue, tapNotification, runUpkeep } };
 }

@@ -13,6 +13,9 @@ export const competitionProfileSchema = z.object({
   /** The passport shows a valid course up to the booster of this day. */
   influenzaAttestedOn: optional(day),
   ehvAttestedOn: optional(day),
+  /** The horse had no valid course before the doses that are logged. */
+  influenzaLogComplete: z.boolean().default(false),
+  ehvLogComplete: z.boolean().default(false),
 });
 
 export type CompetitionProfile = z.output<typeof competitionProfileSchema>;

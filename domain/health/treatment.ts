@@ -2,7 +2,10 @@ import { uniq } from 'es-toolkit/array';
 import { z } from 'zod';
 import { day, id, instant, optional, text, timeOfDay, whole } from '../common/fields';
 import { bilingual } from '../common/language';
-import { addToDay, type Day } from '../common/time';
+import type { Day } from '../common/time';
+import { clockTime } from './clockTime';
+import { quantity } from './quantity';
+import { DAILY, scheduleSchema } from './schedule';
 
 export const ROUTES = ['oral', 'intramuscular', 'intravenous', 'skin', 'eye', 'inhaled', 'other'] as const;
 export const MAX_TIMES_A_DAY = 12;
@@ -13,44 +16,82 @@ const ENDS_TOO_SOON = bilingual(
   'Le dernier jour ne peut pas précéder le premier.',
 );
 
+/** How much is given, and when. */
+export const regimenSchema = z.object({
+  /** What is given each time, in the vet's words. Null for care with no dose, such as a poultice. */
+  dose: optional(text(1, 120)),
+  times: z
+    .array(timeOfDay)
+    .max(MAX_TIMES_A_DAY)
+    .transform((times) => uniq(times).sort())
+    .default([]),
+  schedule: scheduleSchema.default(DAILY),
+  stockPerDose: optional(quantity(0.001)),
+});
+
+export const stockSchema = z.object({
+  left: quantity(0),
+  /** Doses from this time on come out of `left`. */
+  countedAt: clockTime,
+  unit: optional(text(1, 30)),
+  boxSize: optional(quantity(0.001)),
+});
+
+/** When a regimen was entered. An unticked dose before then is not called missed. */
+const trackedFrom = optional(instant);
+
+/** Its own regimen is its first step. */
 export const treatmentSchema = z.object({
   horseId: id,
   product: text(1, 120),
-  /** What is given each time, in the vet's words. */
-  dose: text(1, 120),
+  ...regimenSchema.shape,
   route: z.enum(ROUTES).default('oral'),
-  times: z
-    .array(timeOfDay)
-    .min(1, NO_TIME)
-    .max(MAX_TIMES_A_DAY)
-    .transform((times) => uniq(times).sort()),
-  /** When it was entered, or its times last changed. An unticked dose before then is not called missed. */
-  trackedFrom: optional(instant),
+  trackedFrom,
   firstDay: day,
   /** Null while it is ongoing. */
   lastDay: optional(day),
+  stoppedAt: optional(clockTime),
+  stock: optional(stockSchema),
   withdrawalDays: optional(whole(0, 999)),
   prescription: optional(text(1, 120)),
   givenBy: optional(text(1, 120)),
   notes: optional(text(1, 2000)),
   reminds: z.boolean().default(true),
+  episodeId: optional(id),
 });
 
-export const checkTreatment = ({ firstDay, lastDay }: { firstDay: Day; lastDay: Day | null }) =>
-  lastDay && lastDay < firstDay ? { lastDay: ENDS_TOO_SOON } : undefined;
+/** A later regimen, which holds until the next. */
+export const treatmentStepSchema = z.object({
+  treatmentId: id,
+  horseId: optional(id),
+  startsAt: clockTime,
+  ...regimenSchema.shape,
+  trackedFrom,
+});
 
 /** A tick. A dose that nobody has touched has no record, and one that was unticked is `open`. */
 export const doseSchema = z.object({
   treatmentId: id,
+  horseId: optional(id),
+  /** The step that whoever ticked was shown: the treatment's own id for the first. */
+  stepId: optional(id),
   day,
   time: timeOfDay,
   state: z.enum(['given', 'skipped', 'open']),
   markedAt: optional(instant),
 });
 
-export type Treatment = z.output<typeof treatmentSchema> & { id: string; createdAt: string };
-export type Dose = z.output<typeof doseSchema> & { id: string; createdAt: string };
+type Saved<Schema extends z.ZodType> = z.output<Schema> & { id: string; createdAt: string };
 
-/** The last day of the withdrawal period, once the treatment has an end. */
-export const withdrawalEnd = ({ lastDay, withdrawalDays }: Treatment): Day | null =>
-  lastDay && withdrawalDays ? addToDay(lastDay, { days: withdrawalDays }) : null;
+export type Regimen = z.output<typeof regimenSchema>;
+export type TreatmentRecord = Saved<typeof treatmentSchema>;
+export type StepRecord = Saved<typeof treatmentStepSchema>;
+export type Dose = Saved<typeof doseSchema>;
+
+export type Treatment = TreatmentRecord;
+
+export const checkRegimen = ({ times, schedule }: Pick<Regimen, 'times' | 'schedule'>) =>
+  times.length === 0 && schedule.kind !== 'needed' ? { times: NO_TIME } : undefined;
+
+export const checkDays = ({ firstDay, lastDay }: { firstDay: Day; lastDay: Day | null }) =>
+  lastDay && lastDay < firstDay ? { lastDay: ENDS_TOO_SOON } : undefined;

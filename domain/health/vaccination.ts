@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
-import type { CareEvent, Disease } from '../care/careEvent';
-import { addToDay, dayOf, type Day } from '../common/time';
+import { dayOfEvent, type CareEvent, type Disease } from '../care/careEvent';
+import { addToDay, type Day } from '../common/time';
 import type { CompetitionProfile } from './competitionProfile';
 import { VACCINATION_RULES } from './vaccinationRules';
 import { coursesOn, isProven, windowOf, type DoseWindow, type VaccineHistory } from './vaccineCourse';
@@ -16,6 +16,8 @@ const VERDICT_FOR = {
   lastRestDay: 'check',
   resting: 'no',
   needsBooster: 'no',
+  needsFirst: 'no',
+  firstOnly: 'no',
   needsSecond: 'no',
   lapsed: 'no',
   unproven: 'unknown',
@@ -32,7 +34,8 @@ export interface Standing {
 }
 
 export const ATTESTED_FIELD = { influenza: 'influenzaAttestedOn', ehv: 'ehvAttestedOn' } as const;
-type RuledDisease = keyof typeof ATTESTED_FIELD;
+export const LOG_COMPLETE_FIELD = { influenza: 'influenzaLogComplete', ehv: 'ehvLogComplete' } as const;
+export type RuledDisease = keyof typeof ATTESTED_FIELD;
 
 export function ruledDiseases(profile?: Pick<CompetitionProfile, 'ruleSet' | 'needsEhv'>): RuledDisease[] {
   if (!profile?.ruleSet) return [];
@@ -51,11 +54,17 @@ export function vaccineHistory(
   zone: string,
   counts = (event: CareEvent) => event.status === 'done',
 ): VaccineHistory | null {
-  if (!profile?.ruleSet || !ruledDiseases(profile).some((each) => each === disease)) return null;
+  const ruled = ruledDiseases(profile).find((each) => each === disease);
+  if (!profile?.ruleSet || !ruled) return null;
   const days = horseEvents
     .filter((event) => event.type === 'vaccination' && event.diseases.includes(disease) && counts(event))
-    .map(({ scheduledAt }) => dayOf(scheduledAt, zone));
-  return { ruleSet: profile.ruleSet, doses: uniq(days).sort(), attestedOn: attestedOn(disease, profile) };
+    .map((event) => dayOfEvent(event, zone));
+  return {
+    ruleSet: profile.ruleSet,
+    doses: uniq(days).sort(),
+    attestedOn: attestedOn(disease, profile),
+    isComplete: profile[LOG_COMPLETE_FIELD[ruled]],
+  };
 }
 
 export function standingOn(history: VaccineHistory, day: Day): Standing {
@@ -67,36 +76,44 @@ export function standingOn(history: VaccineHistory, day: Day): Standing {
     competes,
     nextDose,
   });
-  if (!latest) return because('noDoses');
-  if (!wasProven) return because('unproven');
+  if (!latest) return because(history.isComplete ? 'needsFirst' : 'noDoses');
+  if (!wasProven && !history.isComplete) return because('unproven');
   if (!current || !nextDose) return because('lapsed');
-  if (!isProven(current)) return because('needsSecond');
+  if (!isProven(current)) return because(wasProven ? 'needsSecond' : 'firstOnly');
 
   const { competeAfter, competeWithin } = VACCINATION_RULES[history.ruleSet];
   const coveredUntil = addToDay(current.lastDose, competeWithin);
+  // The rest follows any injection, even one that the course does not count.
+  const injectedOn =
+    history.doses.findLast((dose) => dose > current.lastDose && dose <= day) ?? current.lastDose;
   const competes = {
-    from: addToDay(current.lastDose, competeAfter.sure),
+    from: addToDay(injectedOn, competeAfter.sure),
     until: coveredUntil < nextDose.until ? coveredUntil : nextDose.until,
   };
   if (day > coveredUntil) return because('needsBooster', competes);
-  if (day < addToDay(current.lastDose, competeAfter.possible ?? competeAfter.sure))
+  if (day < addToDay(injectedOn, competeAfter.possible ?? competeAfter.sure))
     return because('resting', competes);
   if (day < competes.from) return because('lastRestDay', competes);
   return because(current.doubtful ? 'doubtfulInterval' : 'valid', competes);
 }
 
+export const worstVerdict = (standings: Standing[]) =>
+  VERDICTS.find((verdict) => standings.some((standing) => standing.verdict === verdict));
+
 // Asked for every horse after each save, though a history seldom changes.
-const suggestedAfter = memoize(
-  (history: VaccineHistory): Day | null => {
+const outlookOf = memoize(
+  (history: VaccineHistory): { isUnknown: boolean; dueOn: Day | null } => {
     const lastDose = [history.doses.at(-1) ?? '', history.attestedOn ?? ''].sort()[1];
-    return lastDose
-      ? windowOf(history.ruleSet, coursesOn(history, lastDose).latest!, lastDose).suggested
-      : null;
+    if (!lastDose) return { isUnknown: !history.isComplete, dueOn: null };
+    const { verdict, nextDose } = standingOn(history, lastDose);
+    return verdict === 'unknown'
+      ? { isUnknown: true, dueOn: null }
+      : { isUnknown: false, dueOn: nextDose!.suggested };
   },
   { getCacheKey: (history) => JSON.stringify(history) },
 );
 
-/** When the rules want the next dose. Null where they say nothing, or no dose is known. */
+/** When the rules want the next dose. Null where they say nothing, or the status is unknown. */
 export function vaccineDueDay(
   disease: Disease,
   horseEvents: readonly CareEvent[],
@@ -104,7 +121,21 @@ export function vaccineDueDay(
   zone: string,
 ): Day | null {
   const history = vaccineHistory(disease, horseEvents, profile, zone);
-  return history && suggestedAfter(history);
+  return history && outlookOf(history).dueOn;
+}
+
+/** The rules ask for this vaccine, the log proves no course, and the owner has not said what came before it. */
+export function isStatusUnknown(
+  disease: Disease,
+  horseEvents: readonly CareEvent[],
+  profile: CompetitionProfile | undefined,
+  today: Day,
+  zone: string,
+): boolean {
+  const history = vaccineHistory(disease, horseEvents, profile, zone);
+  return (
+    !!history && outlookOf({ ...history, doses: history.doses.filter((dose) => dose <= today) }).isUnknown
+  );
 }
 
 interface WindowFault {

@@ -16,6 +16,8 @@ interface Rules {
   secondDoseAfter: { days: number };
   /** Dated by the course's first dose. */
   second: DatedLimits;
+  /** Days from the second dose. Sooner than `possible`, a dose is not the third. */
+  thirdDoseAfter: { sure: number; possible: number };
   /** Dated by the third dose itself. */
   third: DatedLimits;
   /** A course begun before this day needs no third dose. */
@@ -33,6 +35,7 @@ export const VACCINATION_RULES: Record<RuleSet, Rules> = {
   fei: {
     secondDoseAfter: { days: 21 },
     second: [{ from: '2024-01-01', sure: { days: 60 } }, { sure: { days: 92 } }],
+    thirdDoseAfter: { sure: 21, possible: 21 },
     third: [{ from: '2024-01-01', sure: { months: 6, days: 21 } }, { sure: { months: 7 } }],
     thirdDoseFrom: '2005-01-01',
     booster: [{ sure: { months: 12 } }],
@@ -43,6 +46,7 @@ export const VACCINATION_RULES: Record<RuleSet, Rules> = {
   ffe: {
     secondDoseAfter: { days: 21 },
     second: [{ sure: { days: 60 }, possible: { days: 92 } }],
+    thirdDoseAfter: { sure: 120, possible: 21 },
     third: [{ sure: { months: 6 }, possible: { months: 7 } }],
     thirdDoseFrom: '2013-01-01',
     booster: [{ sure: { months: 12 } }],

@@ -19,6 +19,8 @@ export interface VaccineHistory {
   /** Oldest first, each day once. */
   doses: Day[];
   attestedOn: Day | null;
+  /** No course came before these doses. */
+  isComplete: boolean;
 }
 
 export interface DoseWindow {
@@ -41,9 +43,12 @@ export function windowOf(ruleSet: RuleSet, course: Course, day: Day): DoseWindow
   const { next, lastDose } = course;
   const { sure, possible } = limitOf(ruleSet, course, day);
   const until = addToDay(lastDose, sure);
+  const wait = { second: rules.secondDoseAfter, third: { days: rules.thirdDoseAfter.sure }, booster: null }[
+    next
+  ];
   return {
     step: next,
-    from: next === 'second' ? addToDay(lastDose, rules.secondDoseAfter) : null,
+    from: wait && addToDay(lastDose, wait),
     suggested: addToDay(lastDose, rules.suggested[next]),
     until,
     possibleUntil: possible ? addToDay(lastDose, possible) : until,
@@ -59,11 +64,18 @@ function carriedTo(ruleSet: RuleSet, course: Course, day: Day): Course[] {
   return day > possibleUntil ? [] : [{ ...course, doubtful: course.doubtful || day > until }];
 }
 
-function withDose(ruleSet: RuleSet, course: Course, dose: Day): Course {
-  const rules = VACCINATION_RULES[ruleSet];
-  if (course.next !== 'second') return { ...course, next: 'booster', lastDose: dose };
-  if (daysBetween(course.lastDose, dose) < rules.secondDoseAfter.days) return course;
-  return { ...course, next: course.startedOn < rules.thirdDoseFrom ? 'booster' : 'third', lastDose: dose };
+/** A dose that comes too soon leaves the course, and its deadline, as they were. */
+function withDose(ruleSet: RuleSet, course: Course, dose: Day): Course[] {
+  const { secondDoseAfter, thirdDoseAfter, thirdDoseFrom } = VACCINATION_RULES[ruleSet];
+  const boosted: Course = { ...course, next: 'booster', lastDose: dose };
+  if (course.next === 'booster') return [boosted];
+  const gap = daysBetween(course.lastDose, dose);
+  if (course.next === 'third') {
+    if (gap >= thirdDoseAfter.sure) return [boosted];
+    return gap >= thirdDoseAfter.possible ? [course, { ...boosted, doubtful: true }] : [course];
+  }
+  if (gap < secondDoseAfter.days) return [course];
+  return [course.startedOn < thirdDoseFrom ? boosted : { ...boosted, next: 'third' }];
 }
 
 export const isProven = (course: Course) => course.next !== 'second';
@@ -83,7 +95,7 @@ export function coursesOn({ ruleSet, doses, attestedOn }: VaccineHistory, day: D
   for (const dose of doses.filter((each) => each > attested && each <= day)) {
     const continued = courses
       .flatMap((course) => carriedTo(ruleSet, course, dose))
-      .map((course) => withDose(ruleSet, course, dose));
+      .flatMap((course) => withDose(ruleSet, course, dose));
     courses = uniqBy(
       [begun('second', dose), ...continued],
       ({ next, lastDose, doubtful }) => `${next} ${lastDose} ${doubtful}`,

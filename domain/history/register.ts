@@ -1,28 +1,38 @@
 import { sortBy } from 'es-toolkit/array';
-import type { CareType } from '../care/careEvent';
-import type { Treatment } from '../health/treatment';
-import { yearOf } from './periods';
+import { dayOfEvent, type CareType } from '../care/careEvent';
+import { isKept } from '../care/horse';
+import { doneCare } from '../care/log';
+import { dayOf } from '../common/time';
+import { givenSteps, whileKept } from '../health/given';
+import type { Treatment } from '../health/steps';
+import type { Dose } from '../health/treatment';
 import type { Yard } from './yard';
 
 const MEDICAL_CARE: CareType[] = ['vet', 'vaccination', 'deworming'];
 
-export type RegisterSources = Yard & { treatments: readonly Treatment[] };
+export interface RegisterSources extends Pick<Yard, 'horses' | 'careEvents'> {
+  treatments: readonly Treatment[];
+  ticksOf(treatment: Treatment): readonly Dose[];
+}
 
-/** One year of what a keeper's register records, oldest first. */
-export function registerOf({ horses, careEvents, treatments }: RegisterSources, year: string, zone: string) {
-  const horseIds = new Set(horses.map(({ id }) => id));
-  const given = treatments.filter(
-    ({ horseId, firstDay, lastDay }) =>
-      horseIds.has(horseId) && firstDay.slice(0, 4) <= year && (!lastDay || lastDay > year),
-  );
-  const visits = careEvents.filter(
-    ({ status, type, scheduledAt }) =>
-      status === 'done' && MEDICAL_CARE.includes(type) && yearOf(scheduledAt, zone) === year,
+/** What a keeper's register records of one year, oldest first. It holds nothing that is still to come. */
+export function registerOf(sources: RegisterSources, year: string, now: number, zone: string) {
+  const horses = new Map(sources.horses.map((horse) => [horse.id, horse]));
+  const given = sources.treatments.flatMap((treatment) => {
+    const horse = horses.get(treatment.horseId);
+    if (!horse) return [];
+    const ticks = sources.ticksOf(treatment);
+    return givenSteps(whileKept(treatment, horse, ticks), ticks, now, zone)
+      .filter(({ firstDay, lastDay }) => firstDay.slice(0, 4) <= year && (lastDay ?? dayOf(now, zone)) > year)
+      .map((each) => ({ ...each, treatment, horseId: horse.id }));
+  });
+  const visits = doneCare(sources.careEvents).filter(
+    (event) => MEDICAL_CARE.includes(event.type) && dayOfEvent(event, zone).startsWith(year),
   );
   const cared = new Set([...given, ...visits].map(({ horseId }) => horseId));
   return {
-    horses: horses.filter(({ id, archiveReason }) => !archiveReason || cared.has(id)),
-    treatments: sortBy(given, ['firstDay']),
+    horses: sources.horses.filter((horse) => isKept(horse) || cared.has(horse.id)),
+    given: sortBy(given, ['firstDay']),
     visits: sortBy(visits, ['scheduledAt']),
   };
 }

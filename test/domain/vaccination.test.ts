@@ -1,5 +1,5 @@
 import { addToDay } from '@licol/domain/common/time';
-import { standingOn, vaccineDueDay, windowFault } from '@licol/domain/health/vaccination';
+import { isStatusUnknown, standingOn, vaccineDueDay, windowFault } from '@licol/domain/health/vaccination';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
@@ -95,6 +95,42 @@ describe('FFE', () => {
   });
 });
 
+test.each([
+  [fei, '2027-07-28'],
+  [ffe, '2027-07-07'],
+])('a dose the day after the second is not the third, but still asks for a rest', (under, until) => {
+  const hasty = under(['2026-12-10', '2027-01-07', '2027-01-08']);
+  expect(standingOn(hasty, '2027-02-01')).toMatchObject({
+    verdict: 'yes',
+    nextDose: { step: 'third', until },
+  });
+  expect(standingOn(hasty, '2027-01-14').reason).toBe('resting');
+  expect(standingOn(hasty, '2027-09-01').reason).toBe('lapsed');
+  expect(windowFault(hasty, '2027-01-08').fault).toBe('early');
+});
+
+test('under FFE rules a third dose after three months keeps the deadline, and is then to be checked', () => {
+  const early = ffe(['2026-12-10', '2027-01-07', '2027-04-20']);
+  expect(standingOn(early, '2027-03-01').nextDose).toMatchObject({ step: 'third', until: '2027-07-07' });
+  expect(standingOn(early, '2027-09-01').verdict).toBe('check');
+});
+
+test('a lone dose sets no due day until the owner says whether it was a booster', () => {
+  const shots: any = [
+    { type: 'vaccination', status: 'done', diseases: ['influenza'], scheduledAt: '2026-10-01T10:00Z' },
+  ];
+  const outlook = (answer) => {
+    const profile = { ruleSet: 'ffe', ...answer };
+    return [
+      isStatusUnknown('influenza', shots, profile, '2027-01-08', 'UTC'),
+      vaccineDueDay('influenza', shots, profile, 'UTC'),
+    ];
+  };
+  expect(outlook({})).toEqual([true, null]);
+  expect(outlook({ influenzaAttestedOn: '2026-10-01' })).toEqual([false, '2027-09-01']);
+  expect(outlook({ influenzaLogComplete: true })).toEqual([false, '2026-10-29']);
+});
+
 test('a booked dose outside its window is warned of', () => {
   const faults = (given) =>
     ['01-30', '01-31', '03-11', '03-12'].map((day) => windowFault(given, `2027-${day}`)?.fault);
@@ -111,6 +147,7 @@ test('the due day follows the course, from doses that were given against that di
     needsEhv: false,
     influenzaAttestedOn: null,
     ehvAttestedOn: null,
+    influenzaLogComplete: true,
   };
   const shot = (day, fields = {}) => ({
     type: 'vaccination',

@@ -261,11 +261,15 @@ describe('Done and Snooze, with the app in the background', () => {
 
   test('a snoozed dose that is then given does not come back', async () => {
     const app = await inBackground();
-    const id = await app.prescribe({ lastDay: '2027-03-01' });
+    const treatmentId = await app.prescribe({ lastDay: '2027-03-01' });
     await app.tapNotification((await app.waitForNext()).id, 'snooze');
     expect(await app.times()).toHaveLength(1);
-    const treatment = app.stores.records.get('treatments', id);
-    await app.stores.treatments.mark({ treatment, day: '2027-03-01', time: '08:00', state: 'open' }, 'given');
+    await app.stores.records.create('doses', {
+      treatmentId,
+      day: '2027-03-01',
+      time: '08:00',
+      state: 'given',
+    });
     expect(await app.times()).toEqual([]);
   });
 
@@ -279,6 +283,142 @@ describe('Done and Snooze, with the app in the background', () => {
     app.phone.setState({ storageFull: false });
     await app.tapNotification(notice.id, 'done');
     expect(app.stores.records.get('careEvents', id).status).toBe('done');
+  });
+});
+
+describe('what the tray says stays true', () => {
+  async function threeDaysAway() {
+    const app = await openApp({ permissions: { notifications: 'granted' } });
+    await app.book({ extraReminderMinutes: [24 * 60] });
+    await app.prescribe({ times: ['08:00', '20:00'] });
+    await app.addRoutine('dentist', '2027-03-03');
+    const scheduled = await app.scheduled();
+    await app.runtime.stop();
+    return { app, scheduled, back: Date.parse(utc('03-04T07:00')) };
+  }
+  const summary = {
+    title: 'Reminders to catch up',
+    body: [
+      '6 doses not ticked since Mon 1 Mar',
+      'Farrier · Comète · Tue 2 Mar at 10:00. Did the visit take place?',
+      'Dentist · Comète · 1 day overdue',
+    ].join('\n'),
+  };
+
+  test('nine alarms held back three days come as one summary, with no Done', async () => {
+    const { app, scheduled, back } = await threeDaysAway();
+    expect(scheduled.filter(({ at }) => at < back)).toHaveLength(9);
+    app.phone.setState({ scheduled: [] });
+    app.setClock(back);
+    app.phone.setState({ scheduled });
+    await app.reopen();
+    expect((await app.tray())[0].actions).toBeUndefined();
+    expect(app.phone.getState().fired).toMatchObject([summary]);
+  });
+
+  test('nine that came unseen are folded too, and the summary shrinks without ringing as care is done', async () => {
+    const { app, back } = await threeDaysAway();
+    app.setClock(back);
+    await app.reopen();
+    expect(await app.tray()).toMatchObject([summary]);
+    const { records } = app.stores;
+    await records.remove('treatments', records.list('treatments')[0].id);
+    expect((await app.tray())[0].body).toMatch(/^Farrier/);
+    expect(app.phone.getState().fired).toHaveLength(10);
+  });
+
+  test('a round in the tray no longer names a drug that was stopped since', async () => {
+    const app = await openApp({ permissions: { notifications: 'granted' } });
+    const id = await app.prescribe();
+    await app.prescribe({ product: 'Sample paste', dose: '5 ml' });
+    expect((await app.waitForNext()).body).toContain('Sample tablet');
+    await app.stores.treatments.stop({ id });
+    expect(await app.tray()).toMatchObject([
+      { title: 'Sample paste · Comète', body: '08:00 · 5 ml · By mouth' },
+    ]);
+  });
+});
+
+describe('wording', () => {
+  test('care is called by its title, and an all-day show has its day and no hour, in Martinique too', async () => {
+    const app = await openApp({ zone: 'America/Martinique' });
+    const show = { type: 'other', subtype: 'show', title: 'Sample Cup', allDay: true };
+    await app.book({ ...show, scheduledAt: '2027-03-28T12:00:00Z', reminderMinutes: 2 * 24 * 60 });
+    expect(await app.scheduled()).toMatchObject([
+      { title: 'Sample Cup · Comète', body: 'Sun 28 Mar', at: Date.parse('2027-03-26T09:00:00-04:00') },
+    ]);
+  });
+
+  test('a named routine has its name, and a paused one waits', async () => {
+    const app = await openApp();
+    const blood = { horseId: app.horseId, kind: 'vet', title: 'ACTH test', every: 12, unit: 'months' };
+    await app.stores.records.create('routines', {
+      ...blood,
+      startedOn: '2027-03-01',
+      pausedUntil: '2027-10-01',
+    });
+    const [first] = await app.scheduled();
+    expect([first.title, toInstant(first.at)]).toEqual(['ACTH test · Comète', '2027-10-01T07:00:00.000Z']);
+  });
+});
+
+describe('with no JavaScript running', () => {
+  test.each(['done', 'snooze'])('%s on an iPhone whose app was swiped away is not lost', async (action) => {
+    const app = await openApp({ os: 'ios', permissions: { notifications: 'granted' } });
+    await app.prescribe({ lastDay: '2027-03-01' });
+    const notice = await app.waitForNext();
+    await app.runtime.stop();
+    await app.tapNotification(notice.id, action);
+    await app.reopen();
+    const effects = async () => (action === 'done' ? app.stores.records.list('doses') : app.times());
+    await expect.poll(effects).toHaveLength(1);
+  });
+
+  test('Android moves 08:00 to a new time zone without the app being opened', async () => {
+    const app = await openApp({ inFront: false, permissions: { notifications: 'granted' } });
+    await app.prescribe({ firstDay: '2027-03-02', lastDay: '2027-03-02' });
+    await Promise.all([app.sync(), app.scheduled()]);
+    await app.scheduled();
+    app.phone.setState({ zone: 'America/Martinique' });
+    await app.runUpkeep();
+    expect(app.phone.getState().scheduled).toMatchObject([{ at: Date.parse('2027-03-02T08:00:00-04:00') }]);
+  });
+});
+
+describe('settings', () => {
+  test('they follow the account, and two phones that change different ones keep both', async () => {
+    const first = await openApp();
+    const second = await openApp({ as: first.rider, online: false });
+    await first.stores.reminders.settings.save({ dueTime: '18:30' });
+    await second.stores.reminders.settings.save({ leadMinutes: [15] });
+    second.setOnline(true);
+    for (const phone of [first, second, first]) await phone.sync();
+    for (const phone of [first, second])
+      expect(phone.stores.reminders.settings.getState()).toMatchObject({
+        dueTime: '18:30',
+        leadMinutes: [15],
+      });
+  });
+
+  test('those that 1.0.0 kept on the phone move to the account', async () => {
+    const app = await openApp();
+    await app.stores.saved.write('reminders.settings', { leadMinutes: [0], dueTime: '07:15' });
+    await app.reopen();
+    await app.sync();
+    expect((await app.rider.get('/api/reminder-settings')).body.items).toMatchObject([
+      { leadMinutes: [0], dueTime: '07:15' },
+    ]);
+  });
+
+  test('exact alarms are asked for at the first reminder, once', async () => {
+    const app = await openApp({ permissions: { notifications: 'granted', exactAlarms: 'denied' } });
+    const asks = () => app.scheduled().then(() => app.stores.reminders.state.getState().asksForExactAlarms);
+    expect(await asks()).toBe(false);
+    await app.book();
+    expect(await asks()).toBe(true);
+    await app.stores.reminders.answerExactAlarms(false);
+    await app.reopen();
+    expect(await asks()).toBe(false);
   });
 });
 

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, Text, type IconName } from '../../components/kit';
+import { useExactAlarmQuestion } from '../../hooks/health/useExactAlarmQuestion';
 import { OngoingRideBanner } from '../../components/rides/OngoingRideBanner';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { HorsesScreen } from '../screens/care/HorsesScreen';
@@ -49,6 +50,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function HomeTabs() {
+  useExactAlarmQuestion();
   return (
     <OngoingRideBanner>
       <Tabs.Navigator

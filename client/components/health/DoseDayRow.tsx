@@ -1,36 +1,43 @@
+import { dayOf } from '@licol/domain/common/time';
 import { doseStatus, type DoseSlot } from '@licol/domain/health/doses';
+import { weekdayOf } from '@licol/domain/health/schedule';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useTreatmentWords } from '../../hooks/health/useTreatments';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
 import { useStores } from '../../hooks/useStores';
+import { dotted } from '../../utils/dotted';
 import { Icon, Text } from '../kit';
 import { TONES } from '../kit/tones';
-import { DOSE_LOOKS } from './looks';
+import { doseLook } from './looks';
 
 const STATES = ['given', 'skipped', 'open'] as const;
 
 /** One day of a treatment's log. A tap on a dose asks what became of it. */
 export function DoseDayRow({ day, doses, now }: { day: string; doses: DoseSlot[]; now: number }) {
   const { t } = useTranslation('health');
-  const { treatments } = useStores();
+  const store = useStores().doses;
   const { ask, failed } = useFeedback();
   const format = useFormat();
+  const words = useTreatmentWords();
   const dayName = format.day(day, 'weekday');
+  const today = dayOf(now, format.zone);
+  const year = day.slice(0, 4);
 
   async function mark(dose: DoseSlot) {
-    const choices = STATES.filter((state) => state !== dose.state).map((answer) => ({
-      answer,
-      label: t(`doses.mark.${answer}`),
-    }));
-    const { product, dose: amount } = dose.treatment;
+    const { step } = dose;
+    const impossible = [dose.state, day > today && 'given', step.schedule.kind === 'needed' && 'skipped'];
     const state = await ask({
       title: `${dayName}, ${dose.time}`,
-      body: `${product} · ${amount}`,
+      body: dotted(dose.treatment.product, step.dose),
       icon: 'pill',
-      choices,
+      choices: STATES.filter((each) => !impossible.includes(each)).map((answer) => ({
+        answer,
+        label: t(`doses.mark.${answer === 'given' && !step.dose ? 'done' : answer}`),
+      })),
     });
-    if (state) await treatments.mark(dose, state);
+    if (state) await store.mark([dose], state);
   }
 
   return (
@@ -39,28 +46,33 @@ export function DoseDayRow({ day, doses, now }: { day: string; doses: DoseSlot[]
         <Text variant="strong" color="ink">
           {format.day(day, 'short')}
         </Text>
-        <Text variant="caption">{day.slice(0, 4)}</Text>
+        <Text variant="caption">{today.startsWith(year) ? words.weekday(weekdayOf(day)) : year}</Text>
       </View>
       <View className="flex-1 flex-row flex-wrap gap-2">
         {doses.map((dose) => {
-          const status = doseStatus(dose, now, format.zone);
-          const { fill, text } = TONES[DOSE_LOOKS[status].tone];
+          const { tone, icon, word } = doseLook(dose, doseStatus(dose, now, format.zone));
+          const { fill, text } = TONES[tone];
           return (
             <Pressable
               key={dose.time}
               role="button"
-              aria-label={`${dayName}, ${dose.time} ${t(`doses.status.${status}`)}`}
+              aria-label={`${dayName}, ${dose.time} ${t(`doses.status.${word}`)}`}
               onPress={() => mark(dose).catch(failed)}
               className={`min-h-14 grow basis-[126px] flex-row items-center gap-1.5 rounded-2xl px-2.5 py-1.5 active:opacity-70 ${fill}`}
             >
-              <Icon name={DOSE_LOOKS[status].icon} size={24} color={text} />
+              <Icon name={icon} size={24} color={text} />
               <View className="flex-1">
                 <Text variant="strong" color="ink">
                   {dose.time}
                 </Text>
                 <Text variant="caption" color={text}>
-                  {t(`doses.status.${status}`)}
+                  {t(`doses.status.${word}`)}
                 </Text>
+                {dose.treatment.steps.length > 1 && !!dose.step.dose && (
+                  <Text variant="caption" color="body" numberOfLines={2}>
+                    {dose.step.dose}
+                  </Text>
+                )}
               </View>
             </Pressable>
           );

@@ -1,6 +1,7 @@
+import { dayOf } from '@licol/domain/common/time';
+import { doseStatus, replacedDose, type DoseSlot } from '@licol/domain/health/doses';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import type { ShownDose } from '../../hooks/health/useDoses';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecord } from '../../hooks/useRecords';
 import { useSingleTap } from '../../hooks/useSingleTap';
@@ -8,44 +9,66 @@ import { useStores } from '../../hooks/useStores';
 import { dotted } from '../../utils/dotted';
 import { Icon, Text } from '../kit';
 import { TONES } from '../kit/tones';
-import { DOSE_LOOKS } from './looks';
+import { doseLook } from './looks';
 
-/** The whole row ticks and unticks the dose. */
-export function DoseRow({ dose, named, yesterday }: { dose: ShownDose; named: boolean; yesterday: boolean }) {
+interface Props {
+  dose: DoseSlot;
+  now: number;
+  /** Whether it says whose it is. */
+  named: boolean;
+  /** In place of its time. */
+  when?: string;
+  onMark?(): unknown;
+}
+
+/** The whole row ticks and unticks the dose, once its day has come. */
+export function DoseRow({ dose, now, named, when = dose.time, onMark }: Props) {
   const { t } = useTranslation('health');
-  const { treatments, devices } = useStores();
-  const { done, failed } = useFeedback();
-  const { treatment, time, status } = dose;
+  const { doses, devices } = useStores();
+  const { failed } = useFeedback();
+  const { treatment, step, state, day } = dose;
   const horse = useRecord('horses', treatment.horseId);
-  const { tone, icon } = DOSE_LOOKS[status];
-  const when = yesterday ? t('doses.yesterday', { time }) : time;
+  const zone = devices.clock.zone();
+  const status = doseStatus(dose, now, zone);
+  const { tone, icon, word } = doseLook(dose, status);
+  const isAhead = day > dayOf(now, zone);
+  const replaced = replacedDose(dose);
 
   async function toggle() {
-    await treatments.mark(dose, status === 'given' ? 'open' : 'given');
-    // Yesterday's row leaves the list once it is ticked, so the toast is the way back.
-    if (yesterday) done(t('doses.ticked'), () => treatments.mark(dose, 'open'));
-    else devices.haptics.signal('success');
+    onMark?.();
+    await doses.mark([dose], state === 'given' ? 'open' : 'given');
+    devices.haptics.signal('success');
   }
   const press = useSingleTap(() => toggle().catch(failed));
 
   return (
     <Pressable
       role="checkbox"
-      aria-checked={status === 'given'}
+      aria-checked={state === 'given'}
+      disabled={isAhead}
       onPress={press}
       className="min-h-14 flex-row items-center gap-3 py-1.5 active:opacity-70"
     >
       <View className="w-11 items-center">
-        <Icon name={icon} size={36} color={TONES[tone].text} />
+        <Icon
+          name={isAhead && state === 'open' ? 'time-outline' : icon}
+          size={isAhead ? 26 : 36}
+          color={TONES[tone].text}
+        />
       </View>
       <View className="flex-1">
         <Text variant="label" color={TONES[tone].text}>
-          {dotted(when, status !== 'later' && t(`doses.status.${status}`))}
+          {dotted(when, status !== 'later' && t(`doses.status.${word}`))}
         </Text>
         <Text variant="strong" color="ink">
           {treatment.product}
         </Text>
-        <Text variant="caption">{dotted(named && horse?.name, treatment.dose)}</Text>
+        {(named || !!step.dose) && <Text variant="caption">{dotted(named && horse?.name, step.dose)}</Text>}
+        {!!replaced && (
+          <Text variant="caption" color="info">
+            {t('doses.replaces', { dose: replaced })}
+          </Text>
+        )}
       </View>
     </Pressable>
   );

@@ -22,8 +22,8 @@ export function DoseWindowWarning({ horseId, day, diseases, eventId }: Props) {
   const { courses } = useVaccinations(horseId, eventId);
   if (!daySchema.safeParse(day).success) return null;
 
-  const warnings = courses.flatMap(({ disease, expected }) => {
-    const found = diseases.includes(disease) && windowFault(expected, day);
+  const warnings = courses.flatMap(({ disease, expected, standing }) => {
+    const found = diseases.includes(disease) && standing.verdict !== 'unknown' && windowFault(expected, day);
     if (!found) return [];
     return t(`vaccines.faults.${found.fault}`, {
       disease: `${horse?.name}, ${t(`care:diseases.${disease}`)}`,

@@ -1,47 +1,93 @@
+import { isGivenWhenNeeded, tickId, type DoseSlot } from '@licol/domain/health/doses';
+import { openRounds, roundsOf } from '@licol/domain/health/rounds';
+import { plusDays } from '@licol/domain/health/schedule';
+import { chunk } from 'es-toolkit/array';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDoses } from '../../hooks/health/useDoses';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button, Card, Text } from '../kit';
+import { CatchUpNotice } from './CatchUpNotice';
+import { DoseRound } from './DoseRound';
 import { DoseRow } from './DoseRow';
+import { StockWarning } from './StockWarning';
+import { WhenNeededRow } from './WhenNeededRow';
 
-/** With more than `most` doses, it shows the next ones to give and leads to the rest. */
-export function DosesToday({ horseId, most = 4 }: { horseId?: string; most?: number }) {
+/** With more doses than this, only the rounds to do now are listed, this many rows at a time. */
+const MOST_ROWS = 4;
+/** More than this from yesterday are caught up together. */
+const MOST_FROM_YESTERDAY = 2;
+
+const hasToGive = (doses: DoseSlot[]) => doses.some(({ state }) => state === 'open');
+
+/** Nothing for a yard with no treatment under way. */
+export function DosesToday({ horseId }: { horseId?: string }) {
   const { t } = useTranslation('health');
-  const navigation = useAppNavigation();
-  const { todays, missedYesterday } = useDoses(horseId);
-  const all = [...missedYesterday, ...todays];
-  if (all.length === 0) return null;
-  const toGive = [...todays.filter(({ state }) => state === 'open'), ...missedYesterday];
-  const shown = all.length > most ? toGive.slice(0, most - 1) : all;
+  const { navigate } = useAppNavigation();
+  const { treatments, now, zone, today, todays, earlier, dosesOn } = useDoses(horseId);
+  // Yesterday's rows stay once ticked, so that a slip can be unticked and no row moves up.
+  const [tickedHere, setTickedHere] = useState<string[]>([]);
+  const named = !horseId;
+  const seeAll = () => navigate('Doses', { horseId });
+
+  const yesterday = plusDays(today, -1);
+  const isBehind = earlier.length > MOST_FROM_YESTERDAY || earlier.some(({ day }) => day < yesterday);
+  const listed = [...tickedHere, ...(isBehind ? [] : earlier.map(tickId))];
+  const yesterdays =
+    listed.length > 0 ? dosesOn(yesterday).filter((dose) => listed.includes(tickId(dose))) : [];
+
+  const rounds = roundsOf(todays);
+  const open = openRounds(rounds, now, zone);
+  const toDo = open.some(hasToGive) ? open.filter(hasToGive) : rounds.filter(hasToGive).slice(0, 1);
+  const isLong = todays.length > MOST_ROWS;
   const given = todays.filter(({ state }) => state === 'given').length;
 
   return (
-    <Card className="gap-1">
-      <View className="flex-row justify-between gap-3">
-        <Text variant="label" role="heading" className="shrink">
-          {t('doses.title')}
-        </Text>
-        {todays.length > 0 && (
-          <Text variant="label">{t('doses.progress', { given, total: todays.length })}</Text>
-        )}
-      </View>
-      {shown.map((dose) => (
-        <DoseRow
-          key={dose.treatment.id + dose.day + dose.time}
-          dose={dose}
-          named={!horseId}
-          yesterday={missedYesterday.includes(dose)}
-        />
-      ))}
-      {shown.length < all.length && (
-        <Button
-          small
-          variant="quiet"
-          label={t('doses.all', { count: all.length })}
-          onPress={() => navigation.navigate('Doses', { horseId })}
+    <>
+      {todays.length + yesterdays.length > 0 && (
+        <Card className="gap-1">
+          <View className="flex-row justify-between gap-3">
+            <Text variant="label" role="heading" className="shrink">
+              {t('doses.title')}
+            </Text>
+            {todays.length > 0 && (
+              <Text variant="label">{t('doses.progress', { given, total: todays.length })}</Text>
+            )}
+          </View>
+          {yesterdays.map((dose) => (
+            <DoseRow
+              key={tickId(dose)}
+              {...{ dose, now, named }}
+              when={t('doses.yesterday', { time: dose.time })}
+              onMark={() => setTickedHere([...tickedHere, tickId(dose)])}
+            />
+          ))}
+          {(isLong ? toDo : rounds).map((round) => (
+            <DoseRound
+              key={round[0]!.time}
+              {...{ round, now, named }}
+              rows={chunk(round, MOST_ROWS).find(hasToGive)}
+              isOpen={open.includes(round)}
+            />
+          ))}
+          {isLong && (
+            <Button small variant="quiet" label={t('doses.all', { count: todays.length })} onPress={seeAll} />
+          )}
+        </Card>
+      )}
+      {isBehind && (
+        <CatchUpNotice
+          missed={earlier}
+          onChoose={() => navigate('Doses', { horseId, day: earlier[0]!.day })}
         />
       )}
-    </Card>
+      {treatments.map((each) => each.stock && <StockWarning key={each.id} treatment={each} named={named} />)}
+      {!!horseId &&
+        treatments.map(
+          (each) =>
+            isGivenWhenNeeded(each, today) && <WhenNeededRow key={each.id} treatment={each} named={false} />,
+        )}
+    </>
   );
 }

@@ -1,11 +1,12 @@
+import { dayOfEvent } from '@licol/domain/care/careEvent';
 import { phaseOn } from '@licol/domain/health/doses';
-import { VERDICTS } from '@licol/domain/health/vaccination';
+import { worstVerdict } from '@licol/domain/health/vaccination';
 import { useTranslation } from 'react-i18next';
+import { useTreatments } from '../../hooks/health/useTreatments';
 import { useVaccinations } from '../../hooks/health/useVaccinations';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
-import { useRecordsWhere } from '../../hooks/useRecords';
 import { Tile } from '../kit';
 import { VERDICT_LOOKS } from './looks';
 
@@ -15,10 +16,12 @@ export function HealthTiles({ horseId }: { horseId: string }) {
   const format = useFormat();
   const today = useToday();
   const { given, courses } = useVaccinations(horseId);
-  const treatments = useRecordsWhere('treatments', 'horseId', horseId);
+  const treatments = useTreatments(horseId);
   const count = treatments.filter((treatment) => phaseOn(treatment, today) === 'current').length;
-  const verdict = VERDICTS.find((each) => courses.some(({ standing }) => standing.verdict === each));
-  const last = given[0] ? t('vaccines.last', { day: format.date(given[0].scheduledAt) }) : t('vaccines.none');
+  const verdict = worstVerdict(courses.map(({ standing }) => standing));
+  const last = given[0]
+    ? t('vaccines.last', { day: format.day(dayOfEvent(given[0], format.zone)) })
+    : t('vaccines.none');
   return (
     <>
       <Tile
@@ -30,7 +33,7 @@ export function HealthTiles({ horseId }: { horseId: string }) {
       />
       <Tile
         icon="pill"
-        label={t('treatments.title')}
+        label={t('treatments.tile')}
         detail={count > 0 ? t('treatments.current', { count }) : t('treatments.none')}
         tone={count > 0 ? 'info' : 'neutral'}
         onPress={() => navigation.navigate('Treatments', { horseId })}

@@ -3,12 +3,23 @@ import { useReminderState } from '../../hooks/health/useReminders';
 import { useStores } from '../../hooks/useStores';
 import { Notice } from '../kit';
 
-/** Says why reminders will not come, when they will not. */
-export function NotificationsOffNotice() {
+/** Says why reminders will not come, or will come late. Lateness is told once there is a reminder, or `always`. */
+export function NotificationsOffNotice({ always }: { always?: boolean }) {
   const { t } = useTranslation(['health', 'common']);
   const { devices, reminders } = useStores();
-  const { permission, muted, failed } = useReminderState();
+  const { permission, muted, failed, inexact, upcoming } = useReminderState();
   const silenced = muted.find((channel) => channel !== 'safety');
+  if (permission === 'granted' && inexact && !silenced && !failed) {
+    const allow = { label: t('settings.allow'), onPress: devices.notifications.openAlarmSettings };
+    return (
+      <Notice
+        tone="warning"
+        icon="alarm"
+        message={(always || upcoming.length > 0) && t('settings.inexact')}
+        action={allow}
+      />
+    );
+  }
   if (permission !== 'denied' && !silenced) {
     const retry = { label: t('common:retry'), onPress: reminders.replan };
     return <Notice message={failed && permission === 'granted' && t('settings.failed')} action={retry} />;

@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
 import { Badge, Button, Card, Figure, Text } from '../kit';
+import { BoosterQuestion } from './BoosterQuestion';
 import { DoseWindowWarning } from './DoseWindowWarning';
 import { VerdictRow } from './VerdictRow';
 
@@ -30,21 +31,24 @@ export function StandingCard({ horseId, course }: { horseId: string; course: Rul
       day: suggested,
     });
 
+  const verdict = (
+    <VerdictRow
+      label={`${t(`vaccines.ruleSets.${expected.ruleSet}`)} · ${t(`care:diseases.${disease}`)}`}
+      standing={standing}
+    />
+  );
+  if (standing.verdict === 'unknown') {
+    return (
+      <Card className="gap-4">
+        {verdict}
+        <BoosterQuestion horseId={horseId} course={course} />
+      </Card>
+    );
+  }
+
   return (
     <Card className="gap-4">
-      <VerdictRow
-        label={`${t(`vaccines.ruleSets.${expected.ruleSet}`)} · ${t(`care:diseases.${disease}`)}`}
-        standing={standing}
-      />
-      {standing.verdict === 'unknown' && (
-        <Button
-          small
-          variant="quiet"
-          icon="passport"
-          label={t('vaccines.attest')}
-          onPress={() => navigation.navigate('CompetitionForm', { horseId })}
-        />
-      )}
+      {verdict}
       {competes && (
         <View className="flex-row flex-wrap gap-3 rounded-2xl bg-page p-3">
           <Figure label={t('vaccines.competesFrom')} value={format.day(competes.from)} className="grow" />

@@ -1,8 +1,10 @@
 import { phaseOn } from '@licol/domain/health/doses';
-import { withdrawalEnd, type Treatment } from '@licol/domain/health/treatment';
+import { withdrawalEnd } from '@licol/domain/health/given';
+import { stepOn, type Treatment } from '@licol/domain/health/steps';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTicks, useTreatmentWords } from '../../hooks/health/useTreatments';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
 import { Badge, Card, IconTile, Text } from '../kit';
@@ -16,29 +18,27 @@ interface Props {
 export function TreatmentCard({ treatment, onPress, children }: Props) {
   const { t } = useTranslation('health');
   const format = useFormat();
+  const words = useTreatmentWords();
   const today = useToday();
-  const { product, dose, times, firstDay, lastDay } = treatment;
+  const { dose, times, schedule } = stepOn(treatment, today);
   const phase = phaseOn(treatment, today);
   const tone = phase === 'current' ? 'info' : 'neutral';
-  const withdrawnUntil = withdrawalEnd(treatment);
-  const first = format.day(firstDay, lastDay?.startsWith(firstDay.slice(0, 4)) ? 'short' : 'medium');
+  const rhythm = words.rhythm(schedule);
+  const withdrawnUntil = withdrawalEnd(treatment, useTicks(treatment));
   return (
     <Card onPress={onPress} className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconTile name="pill" tone={tone} />
+        <IconTile name={dose ? 'pill' : 'bandage'} tone={tone} />
         <View className="flex-1">
-          <Text variant="value">{product}</Text>
-          <Text variant="strong">{dose}</Text>
-          <Text variant="caption">
-            {lastDay
-              ? t('treatments.between', { first, last: format.day(lastDay) })
-              : t('treatments.from', { first })}
-          </Text>
+          <Text variant="value">{treatment.product}</Text>
+          {!!dose && <Text variant="strong">{dose}</Text>}
+          <Text variant="caption">{words.period(treatment)}</Text>
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Badge label={t(`treatments.phases.${phase}`)} tone={tone} />
-        <Badge icon="time-outline" label={times.join(' · ')} />
+        <Badge label={t(`treatments.phases.${treatment.stoppedAt ? 'stopped' : phase}`)} tone={tone} />
+        {times.length > 0 && <Badge icon="time-outline" label={times.join(' · ')} />}
+        {!!rhythm && <Badge icon="repeat" label={rhythm} />}
         {!!withdrawnUntil && withdrawnUntil >= today && (
           <Badge
             tone="warning"

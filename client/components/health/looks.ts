@@ -1,10 +1,10 @@
-import type { DoseStatus } from '@licol/domain/health/doses';
+import { timesGiven, type DoseSlot, type DoseStatus } from '@licol/domain/health/doses';
 import type { Verdict } from '@licol/domain/health/vaccination';
 import type { IconName, Tone } from '../kit';
 
 type Looks<State extends string> = Record<State, { tone: Tone; icon: IconName }>;
 
-export const DOSE_LOOKS: Looks<DoseStatus> = {
+const DOSE_LOOKS: Looks<DoseStatus> = {
   given: { tone: 'success', icon: 'checkmark-circle' },
   skipped: { tone: 'neutral', icon: 'remove-circle-outline' },
   later: { tone: 'neutral', icon: 'ellipse-outline' },
@@ -12,6 +12,24 @@ export const DOSE_LOOKS: Looks<DoseStatus> = {
   missed: { tone: 'danger', icon: 'ellipse-outline' },
   unrecorded: { tone: 'neutral', icon: 'ellipse-outline' },
 };
+
+/** Care with no dose is done, not given. */
+const WITHOUT_DOSE = { given: 'done', later: 'toDo' } as const;
+
+export function doseLook(dose: DoseSlot, status: DoseStatus) {
+  if (dose.step.dose && timesGiven(dose) > 1)
+    return { tone: 'danger', icon: 'alert-circle', word: 'doubled' } as const;
+  const isWordedOtherwise = !dose.step.dose && (status === 'given' || status === 'later');
+  return { ...DOSE_LOOKS[status], word: isWordedOtherwise ? WITHOUT_DOSE[status] : status };
+}
+
+export const RATION_ICONS = {
+  morning: 'weather-sunset-up',
+  midday: 'sunny-outline',
+  evening: 'moon-outline',
+  forage: 'grass',
+  notes: 'information-circle-outline',
+} satisfies Record<string, IconName>;
 
 export const VERDICT_LOOKS: Looks<Verdict> = {
   yes: { tone: 'success', icon: 'trophy' },

@@ -51,7 +51,8 @@ export function androidNotification(notice: Notice): Notification {
       ...(!!body && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
       channelId: channel,
       category: channel === 'safety' ? AndroidCategory.ALARM : AndroidCategory.REMINDER,
-      lightUpScreen: channel === 'safety',
+      lightUpScreen: !!notice.wakesScreen,
+      onlyAlertOnce: !!notice.quiet,
       smallIcon: 'notification_icon',
       color: colors.ink,
       showTimestamp: true,
@@ -64,7 +65,7 @@ export function androidNotification(notice: Notice): Notification {
 /** On iOS, buttons belong to a category that is declared beforehand. */
 export const iosCategory = ({ channel, actions = [] }: Notice): IOSNotificationCategory => ({
   id: [channel, ...actions.map(({ id }) => id)].join('.'),
-  actions,
+  actions: actions.map(({ id, title, opensApp }) => ({ id, title, foreground: !!opensApp })),
 });
 
 export const iosNotification = (notice: Notice): Notification => ({
@@ -72,9 +73,13 @@ export const iosNotification = (notice: Notice): Notification => ({
   title: notice.title,
   body: notice.body,
   ios: {
-    sound: 'default',
     threadId: notice.channel,
     categoryId: iosCategory(notice).id,
-    interruptionLevel: notice.channel === 'care' ? 'active' : 'timeSensitive',
+    ...(notice.quiet
+      ? {
+          interruptionLevel: 'passive',
+          foregroundPresentationOptions: { banner: false, sound: false, list: true },
+        }
+      : { interruptionLevel: notice.channel === 'care' ? 'active' : 'timeSensitive', sound: 'default' }),
   },
 });

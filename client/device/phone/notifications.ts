@@ -10,6 +10,7 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { loggingFailure } from '../../utils/failureLog';
 import { createListeners } from '../../utils/listeners';
 import { CHANNELS, type Notice, type NoticeResponse, type Notifications } from '../notifications';
 import {
@@ -19,6 +20,7 @@ import {
   iosNotification,
   noticesIn,
 } from './notificationContent';
+import { runInBackground } from './notificationUpkeep';
 
 /** The tap that launches an Android app may be told twice: as an event, and as the initial notification. */
 const SAME_TAP_WITHIN = 3 * SECOND;
@@ -26,6 +28,7 @@ const SAME_TAP_WITHIN = 3 * SECOND;
 const isIos = Platform.OS === 'ios';
 const responses = createListeners<NoticeResponse>();
 const deliveries = createListeners<Notice>();
+const upkeeps = createListeners<void>();
 const categories = new Map<string, ReturnType<typeof iosCategory>>();
 
 async function prepare(notice: Notice) {
@@ -60,8 +63,10 @@ export function handleNotificationEvents(storesReady: () => Promise<unknown>) {
 
   notifee.onBackgroundEvent(handle);
   notifee.onForegroundEvent(handle);
+  if (isIos) return;
   // iOS keeps events until JavaScript listens. Android drops the tap that launched the app.
-  if (!isIos) void notifee.getInitialNotification().then((initial) => initial && respond(initial));
+  void notifee.getInitialNotification().then((initial) => initial && respond(initial));
+  runInBackground(() => storesReady().then(() => upkeeps.emit())).catch(loggingFailure('reminders.upkeep'));
 }
 
 function toPermission({ authorizationStatus }: NotificationSettings) {
@@ -100,4 +105,5 @@ export const notifications: Notifications = {
   cancelAll: () => notifee.cancelAllNotifications(),
   onResponse: responses.add,
   onDelivered: deliveries.add,
+  onUpkeep: upkeeps.add,
 };

@@ -1,41 +1,37 @@
-import { addToDay, dayOf } from '@licol/domain/common/time';
-import { dosesOn, doseStatus, type DoseSlot, type DoseStatus } from '@licol/domain/health/doses';
-import { sortBy } from 'es-toolkit/array';
+import { dayOf, type Day } from '@licol/domain/common/time';
+import { doseStatus } from '@licol/domain/health/doses';
+import { missedDoses, yardDosesOn } from '@licol/domain/health/rounds';
 import { useMemo } from 'react';
 import { useNow } from '../useNow';
-import { useRecords, useRecordsWhere } from '../useRecords';
-import { useDevices } from '../useStores';
+import { useRecords } from '../useRecords';
+import { useStores } from '../useStores';
+import { useYardTreatments } from './useTreatments';
 
-export interface ShownDose extends DoseSlot {
-  status: DoseStatus;
-}
-
-/** Today's doses and those missed yesterday, for one horse or for all that are not archived. */
+/** Today's doses and those missed before, for one horse or for all that are not archived. */
 export function useDoses(horseId?: string) {
   const now = useNow();
-  const zone = useDevices().clock.zone();
-  const today = dayOf(now, zone);
-  const yesterday = addToDay(today, { days: -1 });
-  const horses = useRecords('horses');
-  const treatments = useRecords('treatments');
-  const todaysTicks = useRecordsWhere('doses', 'day', today);
-  const yesterdaysTicks = useRecordsWhere('doses', 'day', yesterday);
+  const { records, devices } = useStores();
+  const zone = devices.clock.zone();
+  const treatments = useYardTreatments(horseId);
+  const ticks = useRecords('doses');
 
   return useMemo(() => {
-    const shown = horses.filter(({ id, archiveReason }) => !archiveReason && (!horseId || id === horseId));
-    const horseIds = new Set(shown.map(({ id }) => id));
-    const theirs = sortBy(
-      treatments.filter((each) => horseIds.has(each.horseId)),
-      ['horseId', 'product'],
-    );
-    const on = (day: string, ticks: typeof todaysTicks) =>
-      sortBy(
-        theirs.flatMap((treatment) => dosesOn(treatment, day, ticks)),
-        ['time'],
-      ).map((dose): ShownDose => ({ ...dose, status: doseStatus(dose, now, zone) }));
+    const ticksOn = (day: Day) => (ticks.length > 0 ? records.where('doses', 'day', day) : ticks);
+    const dosesOn = (day: Day) => yardDosesOn(treatments, day, ticksOn(day));
+    const today = dayOf(now, zone);
+    const todays = dosesOn(today);
+    const earlier = missedDoses(treatments, ticksOn, now, zone);
+    const missed = [...earlier, ...todays].filter((dose) => doseStatus(dose, now, zone) === 'missed');
     return {
-      todays: on(today, todaysTicks),
-      missedYesterday: on(yesterday, yesterdaysTicks).filter(({ status }) => status === 'missed'),
+      treatments,
+      now,
+      zone,
+      today,
+      todays: todays.map((dose) => ({ ...dose, status: doseStatus(dose, now, zone) })),
+      missedYesterday: earlier.map((dose) => ({ ...dose, status: doseStatus(dose, now, zone) })),
+      earlier,
+      missedCount: missed.length,
+      dosesOn,
     };
-  }, [horses, horseId, treatments, today, yesterday, todaysTicks, yesterdaysTicks, now, zone]);
+  }, [records, treatments, ticks, now, zone]);
 }

@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useStores } from '../useStores';
@@ -10,7 +11,12 @@ const LEAD_UNITS = [
 ] as const;
 
 export const useReminderState = () => useStore(useStores().reminders.state);
-export const useReminderSettings = () => useStore(useStores().reminders.settings);
+
+export function useReminderSettings() {
+  const { subscribe, getState } = useStores().reminders.settings;
+  return useSyncExternalStore(subscribe, getState);
+}
+
 export const useDefaultLeadMinutes = () => useReminderSettings().leadMinutes;
 
 /** Words a lead time: "1 hour before", or "1 hour" when short. */

@@ -1,6 +1,6 @@
-import type { CareEvent } from '@licol/domain/care/careEvent';
-import { dayOf, type Day } from '@licol/domain/common/time';
-import { ruledDiseases, standingOn, vaccineHistory } from '@licol/domain/health/vaccination';
+import { dayOfEvent, type CareEvent } from '@licol/domain/care/careEvent';
+import type { Day } from '@licol/domain/common/time';
+import { ruledDiseases, standingOn, vaccineHistory, worstVerdict } from '@licol/domain/health/vaccination';
 import { orderBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useToday } from '../useNow';
@@ -21,13 +21,13 @@ export function useVaccinations(horseId: string, withoutEventId?: string) {
       ['desc'],
     );
     const isGiven = ({ status }: CareEvent) => status === 'done';
-    const isBooked = ({ status, scheduledAt }: CareEvent) =>
-      status === 'planned' && dayOf(scheduledAt, zone) >= today;
+    const isBooked = (event: CareEvent) => event.status === 'planned' && dayOfEvent(event, zone) >= today;
     const courses = ruledDiseases(profile).map((disease) => {
       const historyOf = (counts: typeof isGiven) => vaccineHistory(disease, all, profile, zone, counts)!;
       return {
         disease,
         standing: standingOn(historyOf(isGiven), today),
+        lastGivenOn: historyOf(isGiven).doses.at(-1),
         bookedOn: historyOf(isBooked).doses[0] as Day | undefined,
         /** As it will be once the booked doses are given. */
         expected: historyOf((event) => isGiven(event) || isBooked(event)),
@@ -38,3 +38,12 @@ export function useVaccinations(horseId: string, withoutEventId?: string) {
 }
 
 export type RuledCourse = ReturnType<typeof useVaccinations>['courses'][number];
+
+/** Whether a horse may compete on a day, once its booked doses are given. Nothing for a horse with no rules. */
+export function useShowVerdict(horseId: string, day: Day) {
+  const { courses } = useVaccinations(horseId);
+  return useMemo(
+    () => worstVerdict(courses.map(({ expected }) => standingOn(expected, day))),
+    [courses, day],
+  );
+}

@@ -1,11 +1,16 @@
+import { loggingFailure } from '../../utils/failureLog';
 import type { Core } from '../core';
-import { competitionProfileSaver } from './competition';
+import { createCompetition } from './competition';
+import { createDoses } from './doses';
+import { createHorseFiles } from './horseFile';
+import { createRations } from './rations';
 import { isReminder } from './reminderNotice';
 import { createReminders } from './reminders';
+import { createStock } from './stock';
 import { createTreatments } from './treatments';
 
 // Notifications that fail must not keep the app from starting.
-const tolerate = (work: Promise<unknown>) => work.catch(() => {});
+const tolerate = (work: Promise<unknown>) => work.catch(loggingFailure('reminders.start'));
 
 function keepChannelsNamed({ devices, i18n, onStop }: Core) {
   const rename = () =>
@@ -31,9 +36,17 @@ async function clearLastAccount({ devices: { notifications, system }, i18n }: Co
 export async function createHealthStores(core: Core) {
   await keepChannelsNamed(core);
   if (!core.accountId) await tolerate(clearLastAccount(core));
+  const {
+    records,
+    devices: { clock },
+  } = core;
   return {
     reminders: await createReminders(core),
-    treatments: createTreatments(core),
-    saveCompetitionProfile: competitionProfileSaver(core),
+    treatments: createTreatments(records, clock),
+    doses: createDoses(records, clock),
+    stock: createStock(records, clock),
+    rations: createRations(records),
+    competition: createCompetition(records, clock),
+    horseFiles: createHorseFiles(core),
   };
 }

@@ -2,24 +2,24 @@ import { MINUTE } from '@licol/domain/common/time';
 import type { Devices } from '../../device/devices';
 import type { Notice, ScheduledNotice } from '../../device/notifications';
 import { isReminder } from './reminderNotice';
+import { trayChanges, type Retell } from './tray';
 
 /** A notice still pending this long after its time was put off or dropped by the phone. */
 const LATE_AFTER = MINUTE;
 
 interface Target {
   wanted: ScheduledNotice[];
-  /** Whether a notice whose time has come still speaks of something to do. */
-  isOpen(notice: Notice): boolean;
+  retell: Retell;
   /** When this changes, every alarm is set again. */
   conditions: unknown;
 }
 
 /** Makes the phone's reminders match those wanted. The returned function answers with the phone's refusals. */
-export function createScheduleMatcher({ notifications, clock }: Devices) {
+export function createScheduleMatcher({ notifications, clock }: Pick<Devices, 'notifications' | 'clock'>) {
   // Empty at launch, so every alarm is set again: Android still lists those that a forced stop has dropped.
   let armed = new Map<string, string>();
 
-  return async ({ wanted, isOpen, conditions }: Target): Promise<unknown[]> => {
+  return async ({ wanted, retell, conditions }: Target): Promise<unknown[]> => {
     const pending = (await notifications.scheduled()).filter(isReminder);
     const shown = (await notifications.shown()).filter(isReminder);
     const wasArmed = armed;
@@ -29,16 +29,18 @@ export function createScheduleMatcher({ notifications, clock }: Devices) {
     const attempt = (change: Promise<unknown>) => change.catch((error: unknown) => refusals.push(error));
     const isAmong = (notices: Notice[], { id }: Notice) => notices.some((each) => each.id === id);
 
-    for (const notice of shown.filter((each) => !isOpen(each)))
-      await attempt(notifications.cancel(notice.id));
-
+    const heldBack: ScheduledNotice[] = [];
     for (const notice of pending.filter((each) => !isAmong(wanted, each))) {
-      const isOwed = notice.at <= clock.now() && isOpen(notice);
+      const isOwed = notice.at <= clock.now() && !!retell([notice]);
       // Android lists a notice as pending for a moment after showing it.
       if (isOwed && (clock.now() - notice.at < LATE_AFTER || isAmong(shown, notice))) continue;
       await attempt(notifications.cancel(notice.id));
-      if (isOwed) await attempt(notifications.show(notice));
+      if (isOwed) heldBack.push(notice);
     }
+
+    const tray = trayChanges({ shown, heldBack, retell }, clock.now(), clock.zone());
+    for (const { id } of tray.withdrawn) await attempt(notifications.cancel(id));
+    for (const notice of tray.toShow) await attempt(notifications.show(notice));
 
     for (const notice of wanted) {
       const version = JSON.stringify([notice, conditions]);

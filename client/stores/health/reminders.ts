@@ -1,21 +1,25 @@
 import { SECOND } from '@licol/domain/common/time';
+import { doseStatus } from '@licol/domain/health/doses';
 import { planReminders, snoozedUntil, type Snooze } from '@licol/domain/health/reminders/plan';
-import { keyOf } from '@licol/domain/health/reminders/tasks';
-import { DEFAULT_REMINDER_SETTINGS } from '@licol/domain/health/reminderSettings';
+import { keyOf, type OpenTasks } from '@licol/domain/health/reminders/tasks';
+import { uniqBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
 import type { NoticeResponse, Restrictions, ScheduledNotice } from '../../device/notifications';
 import type { Permission } from '../../device/permission';
+import { logFailure } from '../../utils/failureLog';
 import type { Core } from '../core';
 import { createLane } from '../sync/lane';
 import { createScheduleMatcher } from './phoneSchedule';
-import { isReminder, keysIn, reminderWriter } from './reminderNotice';
+import { isReminder, keysIn, noticeOf, SUMMARY_ID } from './reminderNotice';
+import { createReminderSettings } from './reminderSettings';
+import { reminderWords } from './reminderWords';
 import { markTasksDone, tasksAt } from './tasks';
 
 /** Lets the screen show a save first, and makes one plan of a burst of changes. */
 const REPLAN_DELAY = 150;
-/** For the test reminder, a safety notice, and a reminder that the phone is about to show. */
-const SPARE_SLOTS = 3;
+/** Three for a ride's safety notices, and one for the test reminder or one that the phone is about to show. */
+const SPARE_SLOTS = 4;
 const TEST_DELAY = 5 * SECOND;
 
 interface ReminderState extends Restrictions {
@@ -23,6 +27,7 @@ interface ReminderState extends Restrictions {
   upcoming: ScheduledNotice[];
   /** Some of the plan is not on the phone. */
   failed: boolean;
+  asksForExactAlarms: boolean;
 }
 
 /** Keeps the phone's schedule equal to the plan. Nothing else schedules or cancels a reminder. */
@@ -30,25 +35,44 @@ export async function createReminders(core: Core) {
   const { devices, records, i18n } = core;
   const { notifications, clock, system } = devices;
   const t = i18n.getFixedT(null, 'health');
-  const settings = await core.saved.store('reminders.settings', DEFAULT_REMINDER_SETTINGS);
-  const memory = await core.saved.store('reminders.memory', { asked: false, snoozes: [] as Snooze[] });
+  const settings = await createReminderSettings(core);
+  const memory = await core.saved.store('reminders.memory', {
+    asked: false,
+    askedExact: false,
+    snoozes: [] as Snooze[],
+  });
   const state = createStore<ReminderState>(() => ({
     permission: 'undetermined',
     inexact: false,
     muted: [],
     upcoming: [],
     failed: false,
+    asksForExactAlarms: false,
   }));
   const matchSchedule = createScheduleMatcher(devices);
-  const writerFor = memoize((_languageAndZone: string) => reminderWriter(core, clock.zone()));
+  const wordsFor = memoize((_languageAndZone: string) => reminderWords(core, clock.zone()));
+  const words = () => wordsFor(i18n.language + clock.zone());
   const { wake: replan, stop } = createLane(() =>
     applyPlan().catch((error: unknown) => {
+      logFailure('reminders.replan', error);
       state.setState({ failed: true });
       // The lane tries a failed pass again.
       throw error;
     }),
   );
   let waiting: { since: number; timer: ReturnType<typeof setTimeout> } | undefined;
+
+  function retell(notices: ScheduledNotice[], open: OpenTasks) {
+    const now = clock.now();
+    // After a flight west, a dose can have called by the old zone's clock.
+    const tasks = uniqBy(notices.flatMap(keysIn), String)
+      .flatMap(open.find)
+      .filter((task) => task.kind !== 'dose' || doseStatus(task.dose, now, open.zone) !== 'later');
+    if (tasks.length === 0) return null;
+    if (notices.length === 1 && notices[0]!.data?.unsaved) return notices[0]!;
+    const { id, at } = notices.length > 1 ? { id: SUMMARY_ID, at: now } : notices[0]!;
+    return noticeOf({ id, at, tasks }, words(), now);
+  }
 
   async function applyPlan() {
     // From the moment of the change, so that a reminder which fell due meanwhile is not skipped.
@@ -57,20 +81,23 @@ export async function createReminders(core: Core) {
     waiting = undefined;
     const access = { permission: await notifications.permission(), ...(await notifications.restrictions()) };
     state.setState(access);
-    const open = tasksAt(core, since);
+    const open = tasksAt(records, since, clock.zone());
     const limit = notifications.pendingLimit() - SPARE_SLOTS;
     const plan = planReminders(open, { ...settings.getState(), ...memory.getState(), limit });
-    const upcoming = plan.map(writerFor(i18n.language + open.zone));
+    const planWords = words();
+    const upcoming = plan.map((reminder) => noticeOf(reminder, planWords));
     const [refusal] = await matchSchedule({
       wanted: upcoming,
-      isOpen: (notice) => keysIn(notice).some((key) => open.find(key).length > 0),
+      retell: (notices) => retell(notices, open),
       // An alarm's kind follows the permissions, and iOS ties it to the time zone.
       conditions: [access, open.zone],
     });
     // A phone may refuse to schedule for as long as notifications are off.
     const isAllowed = access.permission === 'granted';
     if (refusal && isAllowed) throw refusal;
-    state.setState({ upcoming, failed: false });
+    const asksForExactAlarms =
+      isAllowed && access.inexact && plan.length > 0 && !memory.getState().askedExact;
+    state.setState({ upcoming, failed: false, asksForExactAlarms });
     if (!isAllowed && plan.length > 0 && !memory.getState().asked && system.isInFront())
       await askPermission();
   }
@@ -81,6 +108,12 @@ export async function createReminders(core: Core) {
     void notifications.requestPermission().then(replan, replan);
   }
 
+  async function answerExactAlarms(allows: boolean) {
+    await memory.save({ askedExact: true });
+    state.setState({ asksForExactAlarms: false });
+    if (allows) await notifications.openAlarmSettings();
+  }
+
   function replanSoon() {
     // Timers stop on a locked Android phone.
     if (system.isInFront()) waiting ??= { since: clock.now(), timer: setTimeout(replan, REPLAN_DELAY) };
@@ -89,7 +122,7 @@ export async function createReminders(core: Core) {
 
   async function respond({ notice, actionId }: NoticeResponse) {
     if (!isReminder(notice) || !actionId) return;
-    const open = tasksAt(core, clock.now());
+    const open = tasksAt(records, clock.now(), clock.zone());
     // What was done or moved since the notice appeared is left alone.
     const tasks = keysIn(notice).flatMap(open.find);
     try {
@@ -103,8 +136,14 @@ export async function createReminders(core: Core) {
           snoozes: [...snoozes.filter(({ at }) => at > open.now), snooze],
         }));
       }
-    } catch {
-      await notifications.show({ ...notice, body: t('notice.notSaved') });
+    } catch (error) {
+      logFailure('reminders.respond', error);
+      await notifications.show({
+        ...notice,
+        body: t('notice.notSaved'),
+        quiet: false,
+        data: { ...notice.data, unsaved: actionId },
+      });
     }
     // With the app closed, the phone may end the process as soon as this resolves.
     await Promise.all([replan(), core.outbox.syncRecords()]);
@@ -119,9 +158,9 @@ export async function createReminders(core: Core) {
   i18n.on('languageChanged', replanSoon);
   core.onStop(() => i18n.off('languageChanged', replanSoon));
   core.onStop(records.subscribe(replanSoon));
-  core.onStop(settings.subscribe(replanSoon));
   core.onStop(system.onFrontChange(replanSoon));
   core.onStop(notifications.onDelivered((notice) => isReminder(notice) && replan()));
+  core.onStop(notifications.onUpkeep(() => replan().then(core.outbox.syncRecords).then(replan)));
   core.onStop(notifications.onResponse(respond));
   // The schedule stays, since this is also how the app closes. A pass under way ends before the next account's first.
   core.onStop(() => {
@@ -131,5 +170,5 @@ export async function createReminders(core: Core) {
   });
   replanSoon();
 
-  return { state, settings, replan, askPermission, sendTest };
+  return { state, settings, replan, askPermission, answerExactAlarms, sendTest };
 }

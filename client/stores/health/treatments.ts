@@ -1,44 +1,98 @@
-import { derivedId } from '@licol/domain/common/derivedId';
 import { dayOf, toInstant } from '@licol/domain/common/time';
-import { dosesOn, doseStatus, type DoseSlot } from '@licol/domain/health/doses';
-import type { Treatment } from '@licol/domain/health/treatment';
-import type { FieldsOf } from '@licol/domain/records/collections';
+import { clockTimeOf, clockTimeOn, type ClockTime } from '@licol/domain/health/clockTime';
+import { endOfPast, phaseOn } from '@licol/domain/health/doses';
+import { regimenOf, stepOn, withSteps, type Treatment } from '@licol/domain/health/steps';
+import type { Regimen } from '@licol/domain/health/treatment';
+import {
+  draftOf,
+  givesOtherwise,
+  hasPast,
+  type StepDraft,
+  type TreatmentForm,
+} from '@licol/domain/health/treatmentForm';
+import { omit, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
-import type { Core } from '../core';
-import type { Batch } from '../sync/records';
+import type { Clock } from '../../device/system';
+import type { Batch, Records } from '../sync/records';
 
-type Fields = FieldsOf<'treatments'>;
+export const treatmentsIn = (records: Records, horseId?: string) =>
+  withSteps(
+    horseId ? records.where('treatments', 'horseId', horseId) : records.list('treatments'),
+    records.list('treatmentSteps'),
+  );
 
-export function markDose(
-  batch: Batch,
-  { treatment, day, time }: DoseSlot,
-  state: DoseSlot['state'],
-  now: number,
-) {
-  const markedAt = state === 'open' ? null : toInstant(now);
-  const id = derivedId('dose', treatment.id, day, time);
-  batch.create('doses', { treatmentId: treatment.id, day, time, state, markedAt }, id);
+export function changeStep(batch: Batch, treatment: Treatment, stepId: string, changes: Partial<Regimen>) {
+  batch.update(stepId === treatment.id ? 'treatments' : 'treatmentSteps', stepId, changes);
 }
 
-export function createTreatments({ records, devices: { clock } }: Core) {
-  const trackedFromNow = () => ({ trackedFrom: toInstant(clock.now()) });
+const changesIn = (draft: Regimen, saved: Regimen) =>
+  pickBy(regimenOf(draft), (value, field) => !isEqual(value, saved[field]));
+
+export function createTreatments(records: Records, clock: Clock) {
+  const today = () => dayOf(clock.now(), clock.zone());
+  const tracked = (draft: Regimen) => ({ ...regimenOf(draft), trackedFrom: toInstant(clock.now()) });
+
+  function addStep(batch: Batch, treatmentId: string, draft: StepDraft, startsAt: ClockTime, id?: string) {
+    const step = { ...tracked(draft), treatmentId, startsAt };
+    batch.create('treatmentSteps', step, id, { implied: ['trackedFrom'] });
+  }
+
+  /** Two phones that change the same step from the same time make one record, in which the later change wins. */
+  function changeFrom(batch: Batch, treatmentId: string, draft: StepDraft, startsAt: ClockTime) {
+    addStep(
+      batch,
+      treatmentId,
+      draft,
+      startsAt,
+      records.derivedId('treatmentSteps', draft.stepId!, startsAt),
+    );
+  }
+
+  function changeSteps(batch: Batch, shown: Treatment, { steps: drafts, correctsPast }: TreatmentForm) {
+    const ticks = records.where('doses', 'treatmentId', shown.id);
+    const pastEndsAt = endOfPast(shown, ticks, clock.now(), clock.zone());
+    const startOf = ({ startsOn }: StepDraft) => (startsOn === today() ? pastEndsAt : clockTimeOn(startsOn!));
+    const underWay = phaseOn(shown, today()) === 'current' && stepOn(shown, today());
+    const keptIds = new Set([shown.id, ...drafts.map(({ stepId }) => stepId)]);
+
+    for (const draft of drafts) {
+      const step = shown.steps.find(({ id }) => id === draft.stepId);
+      if (!step) {
+        addStep(batch, shown.id, draft, startOf(draft));
+        continue;
+      }
+      if (draft.startsOn !== draftOf(step).startsOn)
+        batch.update('treatmentSteps', step.id, { startsAt: startOf(draft) });
+      if (step === underWay && !correctsPast && hasPast(step, pastEndsAt) && givesOtherwise(draft, step))
+        changeFrom(batch, shown.id, draft, pastEndsAt);
+      else changeStep(batch, shown, step.id, changesIn(draft, step));
+    }
+    for (const { id } of shown.steps) if (!keptIds.has(id)) batch.remove('treatmentSteps', id);
+  }
+
   return {
-    add: (fields: Fields) => records.create('treatments', { ...fields, ...trackedFromNow() }),
-    change(id: string, changes: Partial<Fields>) {
-      const hasNewTimes = changes.times && !isEqual(changes.times, records.get('treatments', id)?.times);
-      return records.update('treatments', id, { ...changes, ...(hasNewTimes && trackedFromNow()) });
-    },
-    mark: (dose: DoseSlot, state: DoseSlot['state']) =>
-      records.save((batch) => markDose(batch, dose, state, clock.now())),
-    /** Makes today the last day, and skips what is left of it. */
-    end: (treatment: Treatment) =>
-      records.saveUndoable((batch) => {
-        const today = dayOf(clock.now(), clock.zone());
-        batch.update('treatments', treatment.id, { lastDay: today });
-        for (const dose of dosesOn(treatment, today, records.where('doses', 'day', today))) {
-          if (doseStatus(dose, clock.now(), clock.zone()) === 'later')
-            markDose(batch, dose, 'skipped', clock.now());
-        }
+    add: ({ steps: [first, ...later], ...fields }: TreatmentForm) =>
+      records.save((batch) => {
+        const id = batch.create('treatments', { ...fields, ...tracked(first!) });
+        for (const draft of later) addStep(batch, id, draft, clockTimeOn(draft.startsOn!));
+        return id;
       }),
+    /** `shown` is the treatment as the form opened on it, so that only what the rider changed is written. */
+    change: (shown: Treatment, form: TreatmentForm, edited: Partial<TreatmentForm>) =>
+      records.save((batch) => {
+        const resumes = shown.stoppedAt && form.lastDay !== shown.lastDay;
+        const fields = omit(edited, ['steps', 'correctsPast']);
+        batch.update('treatments', shown.id, { ...fields, ...(resumes && { stoppedAt: null }) });
+        changeSteps(batch, shown, form);
+      }),
+    /** Sent at once. It writes no dose, so it cannot undo another phone's tick. Resolves to the function that resumes. */
+    async stop({ id, lastDay }: Treatment) {
+      await records.update('treatments', id, {
+        lastDay: today(),
+        stoppedAt: clockTimeOf(clock.now(), clock.zone()),
+      });
+      return () => records.update('treatments', id, { lastDay, stoppedAt: null });
+    },
+    remove: ({ id }: Treatment) => records.remove('treatments', id),
   };
 }

@@ -1,8 +1,10 @@
-import { uniq } from 'es-toolkit/array';
+import { compact, uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import { leadsOf } from '../../care/careEvent';
-import { addToDay, daysBetween, MINUTE, momentAt, type Day } from '../../common/time';
-import { phaseOn } from '../doses';
+import { leadsOf, momentOfEvent } from '../../care/careEvent';
+import { daysBetween, MINUTE, momentAt, type Day } from '../../common/time';
+import { nextDoseDay } from '../doses';
+import { plusDays } from '../schedule';
+import { STOCK_WARNING_DAYS } from '../stock';
 import type { OpenTasks, Task } from './tasks';
 
 const WEEK = 7;
@@ -22,24 +24,20 @@ const lowest = (numbers: number[], count: number) =>
     .sort((a, b) => a - b)
     .slice(0, count);
 
-export const visitCalls = ({ visits }: OpenTasks): Call[] =>
+export const visitCalls = ({ visits, zone }: OpenTasks): Call[] =>
   visits.flatMap((visit) =>
     uniq(visit.events.flatMap(leadsOf)).map((minutes) => ({
-      at: Date.parse(visit.lead.scheduledAt) - minutes * MINUTE,
+      at: momentOfEvent(visit.lead, zone) - minutes * MINUTE,
       task: { kind: 'visit', visit },
       repeats: false,
     })),
   );
 
 /** An unbooked routine calls when it becomes "soon", on its due day, and each week after. */
-export function dueCalls(
-  { dues, bookedUntil, today, zone }: OpenTasks,
-  dueTime: string,
-  enough: number,
-): Call[] {
+export function dueCalls({ dues, today, zone }: OpenTasks, dueTime: string, enough: number): Call[] {
   // Days are counted from today, so that only those kept pay for a time zone look-up.
   const schedules = dues.map((due) => {
-    const booked = due.booking && bookedUntil(due);
+    const booked = due.booking && due.bookedUntil;
     const from = booked ? daysBetween(today, booked) + 1 : 0;
     const dueIn = daysBetween(today, due.dueOn);
     const firstNudge = dueIn + WEEK * Math.max(1, Math.ceil((from - dueIn) / WEEK));
@@ -59,7 +57,7 @@ export function dueCalls(
     count,
   );
   return uniq([...noticeDays, ...nudgeDays]).flatMap((days) => {
-    const at = momentAt(addToDay(today, { days }), dueTime, zone);
+    const at = momentAt(plusDays(today, days), dueTime, zone);
     return schedules
       .filter(
         ({ notices, firstNudge }) =>
@@ -73,12 +71,19 @@ export function dueCalls(
   });
 }
 
+/** A stock calls two weeks before its last dose, a week before, and on the day. */
+export const stockCalls = ({ shortages, zone }: OpenTasks, dueTime: string): Call[] =>
+  shortages.flatMap((shortage) =>
+    [STOCK_WARNING_DAYS, WEEK, 0].map((days) => ({
+      at: momentAt(plusDays(shortage.level.lastDoseOn ?? shortage.level.shortOn!, -days), dueTime, zone),
+      task: { kind: 'stock', shortage },
+      repeats: false,
+    })),
+  );
+
 export function doseCalls({ treatments, doses, today, now, zone }: OpenTasks, enough: number): Call[] {
   const firstDayFrom = (day: Day): Day | undefined =>
-    treatments
-      .filter((treatment) => phaseOn(treatment, day) !== 'finished')
-      .map(({ firstDay }) => (firstDay > day ? firstDay : day))
-      .sort()[0];
+    compact(treatments.map((treatment) => nextDoseDay(treatment, day))).sort()[0];
   const calls: Call[] = [];
   const moments = new Set<number>();
   let day = firstDayFrom(today);
@@ -90,7 +95,7 @@ export function doseCalls({ treatments, doses, today, now, zone }: OpenTasks, en
       for (const dose of open)
         if (dose.time === time) calls.push({ at, task: { kind: 'dose', dose }, repeats: true });
     }
-    day = firstDayFrom(addToDay(day, { days: 1 }));
+    day = firstDayFrom(plusDays(day, 1));
   }
   return calls;
 }

@@ -1,12 +1,15 @@
-import { difference, groupBy, sortBy, uniqBy } from 'es-toolkit/array';
+import { compact, difference, groupBy, partition, sortBy, uniqBy } from 'es-toolkit/array';
+import { momentOfEvent } from '../../care/careEvent';
 import { addToDay, DAY, MINUTE, momentAt, SECOND } from '../../common/time';
-import { doseCalls, dueCalls, visitCalls, type Call } from './calls';
+import { doseCalls, dueCalls, stockCalls, visitCalls, type Call } from './calls';
 import { keyOf, type OpenTasks, type Task, type TaskKey } from './tasks';
 
 const SNOOZE = 30 * MINUTE;
 /** More routines than this at one moment come as a single list. */
 const MOST_ROUTINE_REMINDERS = 3;
-/** The part of the phone's slots that doses and nudges cannot take from appointments and due days. */
+/** Reminders that come this soon get their slots first. */
+const NEAR = 21 * DAY;
+/** The part of the free slots that doses and nudges cannot take from appointments and due days. */
 const RESERVED_SHARE = 2 / 3;
 
 export interface Reminder {
@@ -31,7 +34,10 @@ interface PlanOptions {
 /** Tasks of one kind that call at the same moment about the same subject share a reminder. */
 function subjectOf({ task }: Call): string {
   if (task.kind === 'visit') return task.visit.lead.id;
-  return task.kind === 'due' ? `${task.due.routine.kind}-${task.due.dueOn}` : 'all';
+  if (task.kind === 'stock') return task.shortage.treatment.id;
+  if (task.kind === 'dose') return 'all';
+  const { routine, dueOn, state } = task.due;
+  return compact([routine.kind, dueOn, routine.title, state === 'unknown' && state]).join('-');
 }
 
 function gather(calls: Call[]) {
@@ -49,15 +55,22 @@ function gather(calls: Call[]) {
   });
 }
 
+type Wanted = ReturnType<typeof gather>;
+
+function choose(wanted: Wanted, room: number): Wanted {
+  const reserved = wanted.filter(({ repeats }) => !repeats).slice(0, Math.ceil(room * RESERVED_SHARE));
+  return [...reserved, ...difference(wanted, reserved)].slice(0, room);
+}
+
 /** Keeps what fits, and asks for the app to be opened before the first reminder that does not. */
-function cutTo(limit: number, wanted: ReturnType<typeof gather>): Reminder[] {
-  const reserved = wanted.filter(({ repeats }) => !repeats).slice(0, (limit - 1) * RESERVED_SHARE);
-  const others = difference(wanted, reserved);
-  const room = limit - 1 - reserved.length;
-  const runsOutAt = others[room]!.at;
+function cutTo(limit: number, wanted: Wanted, now: number): Reminder[] {
+  const [near, far] = partition(wanted, ({ at }) => at <= now + NEAR);
+  const kept = choose(near, limit - 1);
+  kept.push(...choose(far, limit - 1 - kept.length));
+  const runsOutAt = difference(wanted, kept)[0]!.at;
   const lastBefore = wanted.filter(({ at }) => at < runsOutAt).at(-1);
   const at = lastBefore ? Math.max(lastBefore.at + SECOND, runsOutAt - DAY) : runsOutAt;
-  return sortBy([...reserved, ...others.slice(0, room), { id: `top-up-${at}`, at, tasks: [] }], ['at']);
+  return sortBy([...kept, { id: `top-up-${at}`, at, tasks: [] }], ['at']);
 }
 
 /** The reminders that the phone should hold, soonest first. */
@@ -65,18 +78,20 @@ export function planReminders(open: OpenTasks, { dueTime, snoozes, limit }: Plan
   const calls = [
     ...visitCalls(open),
     ...dueCalls(open, dueTime, limit + 1),
+    ...stockCalls(open, dueTime),
     ...doseCalls(open, limit + 1),
     ...snoozes.flatMap(({ at, keys }) =>
       keys.flatMap(open.find).map((task) => ({ at, task, repeats: false })),
     ),
   ];
   const wanted = sortBy(gather(calls.filter(({ at }) => at > open.now)), ['at', 'id']);
-  return wanted.length > limit ? cutTo(limit, wanted) : wanted;
+  return wanted.length > limit ? cutTo(limit, wanted, open.now) : wanted;
 }
 
-/** A routine comes back tomorrow, the rest in half an hour, and an appointment never after it has begun. */
+/** A routine or a stock comes back tomorrow, the rest in half an hour, and an appointment never after it has begun. */
 export function snoozedUntil(task: Task, { now, today, zone }: OpenTasks, dueTime: string): number {
-  if (task.kind === 'due') return momentAt(addToDay(today, { days: 1 }), dueTime, zone);
-  const start = task.kind === 'visit' ? Date.parse(task.visit.lead.scheduledAt) : now;
+  if (task.kind === 'due' || task.kind === 'stock')
+    return momentAt(addToDay(today, { days: 1 }), dueTime, zone);
+  const start = task.kind === 'visit' ? momentOfEvent(task.visit.lead, zone) : now;
   return start > now ? Math.min(start, now + SNOOZE) : now + SNOOZE;
 }

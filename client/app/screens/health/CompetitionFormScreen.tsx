@@ -1,8 +1,8 @@
+import { dayOfEvent } from '@licol/domain/care/careEvent';
 import { dayUpTo } from '@licol/domain/care/forms';
 import { optional } from '@licol/domain/common/fields';
-import { dayOf } from '@licol/domain/common/time';
 import { competitionProfileSchema, RULE_SETS } from '@licol/domain/health/competitionProfile';
-import { ATTESTED_FIELD, ruledDiseases } from '@licol/domain/health/vaccination';
+import { ATTESTED_FIELD, LOG_COMPLETE_FIELD, ruledDiseases } from '@licol/domain/health/vaccination';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +20,7 @@ export function CompetitionFormScreen({ horseId }: { horseId: string }) {
   const navigation = useAppNavigation();
   const format = useFormat();
   const today = useToday();
-  const { saveCompetitionProfile } = useStores();
+  const { competition } = useStores();
   const { profile, given } = useVaccinations(horseId);
 
   const attestedOn = optional(dayUpTo(today));
@@ -28,7 +28,7 @@ export function CompetitionFormScreen({ horseId }: { horseId: string }) {
     schema: competitionProfileSchema.extend({ influenzaAttestedOn: attestedOn, ehvAttestedOn: attestedOn }),
     defaultValues: profile ?? competitionProfileSchema.parse({ horseId }),
     async onSubmit(values, edited) {
-      await saveCompetitionProfile(values, edited);
+      await competition.save(values, edited);
       navigation.goBack();
     },
   });
@@ -40,6 +40,8 @@ export function CompetitionFormScreen({ horseId }: { horseId: string }) {
   const passportFields = ruledDiseases({ ruleSet, needsEhv: !!needsEhv.value }).map((disease) => {
     const name = ATTESTED_FIELD[disease];
     const last = given.find(({ diseases }) => diseases.includes(disease));
+    const lastDay = last && dayOfEvent(last, format.zone);
+    const complete = LOG_COMPLETE_FIELD[disease];
     return (
       <View key={disease} className="gap-2">
         <FormDate
@@ -49,13 +51,21 @@ export function CompetitionFormScreen({ horseId }: { horseId: string }) {
           maximumDay={today}
           clearable
         />
-        {last && !values[name] && (
+        {lastDay && !values[name] && (
           <Button
             small
             variant="quiet"
             className="self-start"
-            label={t('vaccines.useLast', { day: format.date(last.scheduledAt) })}
-            onPress={() => form.setValue(name, dayOf(last.scheduledAt, format.zone), { shouldDirty: true })}
+            label={t('vaccines.useLast', { day: format.day(lastDay) })}
+            onPress={() => form.setValue(name, lastDay, { shouldDirty: true })}
+          />
+        )}
+        {!values[name] && (
+          <SwitchRow
+            label={t(`vaccines.logComplete.${disease}`)}
+            detail={t('vaccines.logCompleteDetail')}
+            value={!!values[complete]}
+            onChange={(value) => form.setValue(complete, value, { shouldDirty: true })}
           />
         )}
       </View>

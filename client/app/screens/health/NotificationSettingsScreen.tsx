@@ -13,17 +13,17 @@ const NEXT_SHOWN = 5;
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation('health');
-  const { reminders, devices } = useStores();
+  const { reminders } = useStores();
   const { done, failed } = useFeedback();
   const format = useFormat();
-  const { permission, inexact, upcoming } = useReminderState();
+  const { permission, upcoming } = useReminderState();
   const { leadMinutes, dueTime } = useReminderSettings();
   const save = (changes: Partial<ReminderSettings>) => reminders.settings.save(changes).catch(failed);
   const sendTest = () => reminders.sendTest().then(() => done(t('settings.testSent')), failed);
 
   return (
     <Screen title={t('settings.title')}>
-      <NotificationsOffNotice />
+      <NotificationsOffNotice always />
       <Notice
         tone="info"
         icon="notifications"
@@ -31,23 +31,15 @@ export function NotificationSettingsScreen() {
         action={{ label: t('settings.allow'), onPress: () => reminders.askPermission().catch(failed) }}
       />
       {permission === 'granted' && (
-        <>
-          <Notice
-            tone="warning"
-            icon="alarm"
-            message={inexact && t('settings.inexact')}
-            action={{ label: t('settings.allow'), onPress: devices.notifications.openAlarmSettings }}
-          />
-          <Card className="gap-3">
-            <View className="flex-row items-center gap-3">
-              <IconTile name="notifications" tone="brand" />
-              <Text variant="strong" className="flex-1">
-                {t('settings.on')}
-              </Text>
-            </View>
-            <Button small label={t('settings.test')} onPress={sendTest} />
-          </Card>
-        </>
+        <Card className="gap-3">
+          <View className="flex-row items-center gap-3">
+            <IconTile name="notifications" tone="brand" />
+            <Text variant="strong" className="flex-1">
+              {t('settings.on')}
+            </Text>
+          </View>
+          <Button small label={t('settings.test')} onPress={sendTest} />
+        </Card>
       )}
       <Section title={t('settings.appointments')}>
         <Card>
@@ -69,6 +61,9 @@ export function NotificationSettingsScreen() {
           />
         </Card>
       </Section>
+      <Text variant="caption" className="px-1">
+        {t('settings.followAccount')}
+      </Text>
       <Section title={t('settings.next')}>
         <Card className="gap-3">
           {upcoming.length === 0 && <Text color="subtle">{t('settings.none')}</Text>}

@@ -1,9 +1,10 @@
-import { doseCount } from '@licol/domain/health/doses';
-import { ROUTES, treatmentSchema } from '@licol/domain/health/treatment';
+import { ROUTES } from '@licol/domain/health/treatment';
+import { plannedDoseCount } from '@licol/domain/health/treatmentForm';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TimesField, USUAL_TIMES } from '../../../components/health/TimesField';
+import { StepsField } from '../../../components/health/StepsField';
+import { EpisodeField } from '../../../components/history/EpisodeField';
 import {
   Button,
   FormChoice,
@@ -14,49 +15,22 @@ import {
   SwitchRow,
 } from '../../../components/kit';
 import { useHorseName } from '../../../hooks/care/useHorses';
-import { useAppForm } from '../../../hooks/useAppForm';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFeedback } from '../../../hooks/useFeedback';
-import { useToday } from '../../../hooks/useNow';
-import { useRecord } from '../../../hooks/useRecords';
-import { useStores } from '../../../hooks/useStores';
+import { useTreatmentForm, type TreatmentFormParams } from '../../../hooks/health/useTreatmentForm';
 
-export function TreatmentFormScreen({ horseId, treatmentId }: { horseId: string; treatmentId?: string }) {
+export function TreatmentFormScreen(params: TreatmentFormParams) {
   const { t } = useTranslation('health');
-  const navigation = useAppNavigation();
-  const { treatments } = useStores();
-  const { done } = useFeedback();
-  const today = useToday();
-  const saved = useRecord('treatments', treatmentId);
+  const { horseId } = params;
+  const { form, saved, pastSteps, stepWithPast } = useTreatmentForm(params);
   const [showsRegister, setShowsRegister] = useState(!!saved);
-
-  const form = useAppForm({
-    schema: treatmentSchema,
-    defaultValues: saved ?? {
-      horseId,
-      product: '',
-      dose: '',
-      route: 'oral',
-      times: USUAL_TIMES.slice(0, 1),
-      firstDay: today,
-      lastDay: '',
-      reminds: true,
-    },
-    async onSubmit(values, edited) {
-      await (treatmentId ? treatments.change(treatmentId, edited) : treatments.add(values));
-      done(t('treatments.saved'));
-      navigation.goBack();
-    },
-  });
   const { control } = form;
-  const times = useController({ control, name: 'times' }).field;
   const reminds = useController({ control, name: 'reminds' }).field;
-  const [firstDay, lastDay] = useWatch({ control, name: ['firstDay', 'lastDay'] });
-  const count = doseCount({ firstDay, lastDay: lastDay || null, times: times.value });
+  const [firstDay, lastDay, steps = []] = useWatch({ control, name: ['firstDay', 'lastDay', 'steps'] });
+  const count = !stepWithPast && plannedDoseCount({ horseId, firstDay, lastDay, steps });
+  const total = count ? t('treatments.total', { count }) : undefined;
 
   return (
     <FormScreen
-      title={t(treatmentId ? 'treatments.edit' : 'treatments.new')}
+      title={t(saved ? 'treatments.edit' : 'treatments.new')}
       subtitle={useHorseName(horseId)}
       form={form}
     >
@@ -64,26 +38,11 @@ export function TreatmentFormScreen({ horseId, treatmentId }: { horseId: string;
         control={control}
         name="product"
         label={t('treatments.product')}
+        placeholder={t('treatments.productPlaceholder')}
         icon="pill"
         autoCorrect={false}
       />
-      <FormText
-        control={control}
-        name="dose"
-        label={t('treatments.dose')}
-        icon="eyedrop-outline"
-        placeholder={t('treatments.dosePlaceholder')}
-        hint={t('treatments.doseHint')}
-        autoCapitalize="none"
-      />
-      <FormChoice
-        control={control}
-        name="route"
-        label={t('treatments.route')}
-        scroll
-        options={ROUTES.map((value) => ({ value, label: t(`routes.${value}`) }))}
-      />
-      <TimesField value={times.value} onChange={times.onChange} />
+      <StepsField form={form} pastSteps={pastSteps} stepWithPast={stepWithPast} />
       <FormDate control={control} name="firstDay" label={t('treatments.firstDay')} />
       <FormDate
         control={control}
@@ -91,9 +50,21 @@ export function TreatmentFormScreen({ horseId, treatmentId }: { horseId: string;
         label={t('treatments.lastDay')}
         clearable
         minimumDay={firstDay || undefined}
-        hint={count && count > 0 ? t('treatments.total', { count }) : t('treatments.ongoing')}
+        hint={saved?.stoppedAt ? t('treatments.resumes') : lastDay ? total : t('treatments.ongoing')}
       />
-      <SwitchRow label={t('treatments.reminds')} value={!!reminds.value} onChange={reminds.onChange} />
+      {steps.some(({ dose }) => dose) && (
+        <FormChoice
+          control={control}
+          name="route"
+          label={t('treatments.route')}
+          scroll
+          options={ROUTES.map((value) => ({ value, label: t(`routes.${value}`) }))}
+        />
+      )}
+      <EpisodeField control={control} name="episodeId" horseIds={[horseId]} />
+      {steps.some(({ schedule }) => schedule?.kind !== 'needed') && (
+        <SwitchRow label={t('treatments.reminds')} value={!!reminds.value} onChange={reminds.onChange} />
+      )}
       {showsRegister ? (
         <Section title={t('treatments.register')}>
           <FormText

@@ -1,65 +1,108 @@
-import { addToDay, dayOf, daysBetween } from '@licol/domain/common/time';
-import { doseCount, dosesOn, phaseOn } from '@licol/domain/health/doses';
-import { range } from 'es-toolkit/math';
+import { isKept } from '@licol/domain/care/horse';
+import { isGivenWhenNeeded, phaseOn } from '@licol/domain/health/doses';
+import type { Treatment } from '@licol/domain/health/steps';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CatchUpNotice } from '../../../components/health/CatchUpNotice';
 import { DoseDayRow } from '../../../components/health/DoseDayRow';
 import { NotificationsOffNotice } from '../../../components/health/NotificationsOffNotice';
+import { StockCard } from '../../../components/health/StockCard';
 import { TreatmentCard } from '../../../components/health/TreatmentCard';
-import {
-  Button,
-  Figure,
-  GoneScreen,
-  IconButton,
-  List,
-  Notice,
-  Screen,
-  Section,
-  Text,
-} from '../../../components/kit';
+import { TreatmentFacts } from '../../../components/health/TreatmentFacts';
+import { Button, GoneScreen, IconButton, List, Notice, Screen, Section } from '../../../components/kit';
+import { useDoseLog } from '../../../hooks/health/useDoseLog';
+import { useTreatment } from '../../../hooks/health/useTreatments';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useNow } from '../../../hooks/useNow';
-import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
+import { useRecord } from '../../../hooks/useRecords';
+import { useSingleTap } from '../../../hooks/useSingleTap';
 import { useStores } from '../../../hooks/useStores';
 
-export function TreatmentScreen({ treatmentId }: { treatmentId: string }) {
+function TreatmentPage({ treatment }: { treatment: Treatment }) {
   const { t } = useTranslation('health');
   const navigation = useAppNavigation();
-  const { treatments, records, devices } = useStores();
+  const { treatments } = useStores();
   const { confirm, done, failed } = useFeedback();
-  const now = useNow();
-  const treatment = useRecord('treatments', treatmentId);
-  const horse = useRecord('horses', treatment?.horseId);
-  const ticks = useRecordsWhere('doses', 'treatmentId', treatmentId);
-  if (!treatment || !horse) return <GoneScreen title={t('treatments.one')} />;
-
-  const today = dayOf(now, devices.clock.zone());
+  const { id: treatmentId, horseId } = treatment;
+  const horse = useRecord('horses', horseId);
+  const { now, today, past, ahead, missed, showMoreAhead, showEarlier } = useDoseLog(treatment);
   const phase = phaseOn(treatment, today);
-  const { route, withdrawalDays, prescription, givenBy, notes, reminds, lastDay } = treatment;
-  const given = ticks.filter(
-    ({ state, day }) => state === 'given' && phaseOn(treatment, day) === 'current',
-  ).length;
-  const newestDay = lastDay && lastDay < today ? lastDay : today;
-  const total = doseCount(treatment);
-  const facts = [
-    ['given', total ? t('doses.progress', { given, total }) : String(given)],
-    ['route', t(`routes.${route}`)],
-    ['withdrawal', withdrawalDays !== null && t('lead.days', { count: withdrawalDays })],
-    ['prescription', prescription],
-    ['givenBy', givenBy],
-  ] as const;
-  const stop = () => treatments.end(treatment).then((undo) => done(t('treatments.stopped'), undo), failed);
-  const edit = () => navigation.navigate('TreatmentForm', { horseId: horse.id, treatmentId });
+  const isWhenNeeded = isGivenWhenNeeded(treatment, today);
+  const stop = useSingleTap(() =>
+    treatments.stop(treatment).then((undo) => done(t('treatments.stopped'), undo), failed),
+  );
+  const edit = () => navigation.navigate('TreatmentForm', { horseId, treatmentId });
 
   async function remove() {
     const question = { title: t('treatments.deleteTitle'), body: t('treatments.deleteBody') };
     if (!(await confirm({ ...question, icon: 'trash', label: t('treatments.delete'), destructive: true })))
       return;
-    await records.remove('treatments', treatmentId);
+    await treatments.remove(treatment);
     navigation.goBack();
   }
 
+  const header = (
+    <>
+      <TreatmentCard treatment={treatment}>
+        <TreatmentFacts treatment={treatment} />
+        {phase === 'current' && (
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              small
+              variant="quiet"
+              icon="swap-vertical"
+              label={t('treatments.change')}
+              onPress={edit}
+              className="grow"
+            />
+            <Button
+              small
+              variant="quiet"
+              icon="stop-circle-outline"
+              label={t('treatments.stop')}
+              onPress={stop}
+              className="grow"
+            />
+          </View>
+        )}
+        {phase === 'finished' && horse && isKept(horse) && (
+          <Button
+            small
+            variant="quiet"
+            icon="refresh"
+            label={t('treatments.again')}
+            onPress={() => navigation.navigate('TreatmentForm', { horseId, likeId: treatmentId })}
+          />
+        )}
+      </TreatmentCard>
+      {phase !== 'finished' &&
+        !isWhenNeeded &&
+        (treatment.reminds ? (
+          <NotificationsOffNotice />
+        ) : (
+          <Notice tone="neutral" icon="notifications-off" message={t('treatments.silent')} />
+        ))}
+      {phase !== 'finished' && <StockCard treatment={treatment} />}
+      {ahead.length > 0 && (
+        <Section title={t(ahead[0]!.day === today ? 'treatments.fromToday' : 'treatments.ahead')}>
+          {ahead.map((each) => (
+            <DoseDayRow key={each.day} {...each} now={now} />
+          ))}
+          {showMoreAhead && (
+            <Button
+              small
+              variant="quiet"
+              icon="chevron-down"
+              label={t('treatments.moreDays')}
+              onPress={showMoreAhead}
+            />
+          )}
+        </Section>
+      )}
+      {past.length > 0 && <Section title={t('treatments.past')} />}
+      {missed.length > 1 && <CatchUpNotice missed={missed} />}
+    </>
+  );
   const actions = (
     <>
       <IconButton
@@ -70,56 +113,37 @@ export function TreatmentScreen({ treatmentId }: { treatmentId: string }) {
       <IconButton icon="pencil" label={t('treatments.edit')} onPress={edit} />
     </>
   );
-  const header = (
-    <>
-      <TreatmentCard treatment={treatment}>
-        <View className="rounded-2xl bg-page p-3">
-          <View className="flex-row flex-wrap gap-3">
-            {facts.map(
-              ([fact, value]) =>
-                !!value && (
-                  <Figure
-                    key={fact}
-                    label={t(`treatments.${fact}`)}
-                    value={value}
-                    className="min-w-[45%] max-w-full"
-                  />
-                ),
-            )}
-          </View>
-        </View>
-        {!!notes && <Text>{notes}</Text>}
-        {phase === 'current' && lastDay !== today && (
-          <Button
-            small
-            variant="quiet"
-            icon="stop-circle-outline"
-            label={t('treatments.stop')}
-            onPress={stop}
-          />
-        )}
-      </TreatmentCard>
-      {phase !== 'finished' &&
-        (reminds ? (
-          <NotificationsOffNotice />
-        ) : (
-          <Notice tone="neutral" icon="notifications-off" message={t('treatments.silent')} />
-        ))}
-      {phase !== 'upcoming' && <Section title={t('treatments.log')} />}
-    </>
-  );
+  const logDose = () => navigation.navigate('DoseForm', { treatmentId });
 
   return (
-    <Screen title={t('treatments.one')} subtitle={horse.name} scroll={false} action={actions}>
+    <Screen
+      title={t('treatments.one')}
+      subtitle={horse?.name}
+      scroll={false}
+      action={actions}
+      footer={isWhenNeeded && <Button icon="add" label={t('doses.log')} onPress={logDose} />}
+    >
       <List
         header={header}
-        items={range(Math.max(0, daysBetween(treatment.firstDay, newestDay) + 1))}
-        keyOf={String}
-        renderItem={(daysBack) => {
-          const day = addToDay(newestDay, { days: -daysBack });
-          return <DoseDayRow day={day} doses={dosesOn(treatment, day, ticks)} now={now} />;
-        }}
+        items={past}
+        keyOf={({ day }) => day}
+        renderItem={(each) => <DoseDayRow {...each} now={now} />}
+        footer={
+          showEarlier && (
+            <Button small variant="quiet" label={t('treatments.earlier')} onPress={showEarlier} />
+          )
+        }
       />
     </Screen>
+  );
+}
+
+export function TreatmentScreen({ treatmentId }: { treatmentId: string }) {
+  const { t } = useTranslation('health');
+  const treatment = useTreatment(treatmentId);
+  return treatment ? (
+    <TreatmentPage key={treatmentId} treatment={treatment} />
+  ) : (
+    <GoneScreen title={t('treatments.one')} />
   );
 }

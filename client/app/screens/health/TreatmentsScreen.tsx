@@ -1,18 +1,20 @@
 import { phaseOn } from '@licol/domain/health/doses';
 import { orderBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
+import { RationRow } from '../../../components/health/RationRow';
 import { TreatmentCard } from '../../../components/health/TreatmentCard';
-import { Button, EmptyState, GoneScreen, List, Screen } from '../../../components/kit';
+import { Button, EmptyState, GoneScreen, IconButton, List, Screen } from '../../../components/kit';
+import { useTreatments } from '../../../hooks/health/useTreatments';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useNow';
-import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
+import { useRecord } from '../../../hooks/useRecords';
 
 export function TreatmentsScreen({ horseId }: { horseId: string }) {
   const { t } = useTranslation('health');
   const navigation = useAppNavigation();
   const today = useToday();
   const horse = useRecord('horses', horseId);
-  const treatments = useRecordsWhere('treatments', 'horseId', horseId);
+  const treatments = useTreatments(horseId);
   if (!horse) return <GoneScreen title={t('treatments.title')} />;
 
   const add = () => navigation.navigate('TreatmentForm', { horseId });
@@ -21,9 +23,19 @@ export function TreatmentsScreen({ horseId }: { horseId: string }) {
       title={t('treatments.title')}
       subtitle={horse.name}
       scroll={false}
+      action={
+        treatments.length > 0 && (
+          <IconButton
+            icon="calendar"
+            label={t('doses.byDay')}
+            onPress={() => navigation.navigate('Doses', { horseId })}
+          />
+        )
+      }
       footer={<Button icon="add" label={t('treatments.add')} onPress={add} />}
     >
       <List
+        header={<RationRow horseId={horseId} />}
         items={orderBy(
           treatments,
           [(each) => phaseOn(each, today) === 'finished', 'firstDay'],

@@ -37,8 +37,15 @@ export function VaccinationsScreen({ horseId }: { horseId: string }) {
   const log = () =>
     navigation.navigate('CareEventForm', { horseIds: [horseId], type: 'vaccination', status: 'done' });
 
+  // The rules come first, since the toast after a save would hide a verdict in their place.
   const header = (
     <>
+      <SettingsRow
+        icon="ribbon-outline"
+        label={t('vaccines.rules')}
+        detail={rules}
+        onPress={() => navigation.navigate('CompetitionForm', { horseId })}
+      />
       {courses.map((course) => (
         <StandingCard key={course.disease} horseId={horseId} course={course} />
       ))}
@@ -50,12 +57,6 @@ export function VaccinationsScreen({ horseId }: { horseId: string }) {
           <ShowDayCard courses={courses} />
         </>
       )}
-      <SettingsRow
-        icon="ribbon-outline"
-        label={t('vaccines.rules')}
-        detail={rules}
-        onPress={() => navigation.navigate('CompetitionForm', { horseId })}
-      />
       {given.length > 0 && <Section title={t('vaccines.injections')} />}
     </>
   );

@@ -1,69 +1,46 @@
 import { stableSheetId, stableSheetSchema } from '@licol/domain/history/stableSheet';
-import { useRef } from 'react';
-import { OutputButtons } from '../../../components/history/DocumentCard';
-import { FormText, Notice, Screen, Text } from '../../../components/kit';
-import { useExports, type Output } from '../../../hooks/history/useExports';
-import { useWording } from '../../../hooks/history/useWording';
-import { useAppForm } from '../../../hooks/useAppForm';
-import { useRecords } from '../../../hooks/useRecords';
+import { useTranslation } from 'react-i18next';
+import { PHONE_INPUT, PrintFormScreen } from '../../../components/health/PrintFormScreen';
+import { RationRow } from '../../../components/health/RationRow';
+import { FormText } from '../../../components/kit';
+import { useHorseName } from '../../../hooks/care/useHorses';
+import { useOwnerPhone, usePrintForm } from '../../../hooks/health/usePrintForm';
+import { usePrints } from '../../../hooks/health/usePrints';
+import { useRecord } from '../../../hooks/useRecords';
 import { useStores } from '../../../hooks/useStores';
 
 export function StableSheetScreen({ horseId }: { horseId: string }) {
-  const { t, horse } = useWording();
-  const { records } = useStores();
-  const { horseDocument } = useExports(horseId);
-  const sheets = useRecords('stableSheets');
-  const saved = sheets.find((sheet) => sheet.horseId === horseId);
-  const output = useRef<Output>('print');
+  const { t } = useTranslation(['history', 'health']);
+  const { horseFiles } = useStores();
+  const { horseDocument } = usePrints(horseId);
+  const saved = useRecord('stableSheets', stableSheetId(horseId));
 
-  const { control, submit, reset, getValues, busy, error } = useAppForm({
+  const form = usePrintForm({
     schema: stableSheetSchema,
-    defaultValues: {
-      horseId,
-      phone: (saved ?? sheets[0])?.phone ?? '',
-      instructions: saved?.instructions ?? '',
-    },
-    async onSubmit(values) {
-      await records.create('stableSheets', values, stableSheetId(horseId));
-      reset(getValues());
-      await horseDocument('stableSheet', output.current);
+    defaultValues: { horseId, phone: useOwnerPhone(horseId), instructions: saved?.instructions ?? '' },
+    async onOutput(values, output) {
+      await horseFiles.saveSheet(values);
+      await horseDocument('stableSheet', output);
     },
   });
 
-  function send(chosen: Output) {
-    output.current = chosen;
-    return submit();
-  }
-
   return (
-    <Screen
-      white
+    <PrintFormScreen
       title={t('stableSheet.title')}
-      footer={
-        <>
-          <Notice message={error} />
-          <OutputButtons busy={busy} onPress={send} />
-        </>
-      }
+      intro={t('health:stableSheet.intro', { name: useHorseName(horseId) })}
+      form={form}
     >
-      <Text color="subtle">{t('stableSheet.intro', { horse: horse({ horseId }) })}</Text>
+      <FormText {...PHONE_INPUT} control={form.control} name="phone" label={t('stableSheet.phone')} />
+      <RationRow horseId={horseId} />
       <FormText
-        control={control}
-        name="phone"
-        label={t('stableSheet.phone')}
-        icon="call-outline"
-        inputMode="tel"
-        autoComplete="tel"
-      />
-      <FormText
-        control={control}
+        control={form.control}
         name="instructions"
         label={t('stableSheet.instructions')}
-        placeholder={t('stableSheet.example')}
+        placeholder={t('health:stableSheet.example')}
         hint={t('stableSheet.kept')}
         multiline
         numberOfLines={8}
       />
-    </Screen>
+    </PrintFormScreen>
   );
 }

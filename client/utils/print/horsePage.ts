@@ -1,9 +1,19 @@
 import { ageOf } from '@licol/domain/care/age';
 import { seriesOf } from '@licol/domain/history/measurement';
-import type { HorseFile } from '../../stores/history/horseFile';
+import { compact } from 'es-toolkit/array';
+import type { HorseFile } from '../../stores/health/horseFile';
+import { dotted } from '../dotted';
+import type { TreatmentWords } from '../health/treatmentWords';
 import { markup, type Content } from './html';
 import { facts, page, paragraph, withDetail, type Author } from './page';
-import { dotted } from '../dotted';
+
+export interface CareAuthor extends Author {
+  treatment: TreatmentWords;
+  now: number;
+}
+
+/** What anyone who treats or feeds the horse must know first. */
+export const warningsOf = ({ horse }: HorseFile, _author: Author) => compact([horse.allergies]);
 
 /** A document that opens with who the horse is and what it must not be given. */
 export function horsePage(

@@ -26,7 +26,7 @@ small { display: block; font-size: 8.5pt; font-weight: 400; color: ${colors.subt
 dl { display: flex; flex-wrap: wrap; gap: 8pt 20pt; margin-top: 12pt; }
 dd { font-size: 10.5pt; font-weight: 700; }
 .contacts dl { gap: 8pt; margin: 0; }
-.contacts dl div { flex: 1; min-width: 0; padding: 8pt 10pt; border: 0.75pt solid ${colors.skeleton}; border-radius: 10pt; }
+.contacts dl div { flex: 1 1 30%; min-width: 0; padding: 8pt 10pt; border: 0.75pt solid ${colors.skeleton}; border-radius: 10pt; }
 .contacts dd { font-size: 13pt; font-weight: 900; }
 .blank { display: block; height: 18pt; border-bottom: 0.75pt dotted ${colors.faint}; }
 .alert { margin-top: 12pt; padding: 8pt 12pt; border: 1pt solid ${colors.danger}; border-radius: 10pt; background: ${colors['danger-tint']}; font-weight: 700; break-inside: avoid; }
@@ -39,6 +39,15 @@ th, td { padding: 4.5pt 6pt; text-align: left; vertical-align: top; }
 th { background: ${colors.hairline}; }
 td { border-bottom: 0.5pt solid ${colors.skeleton}; }
 td:first-child { font-weight: 700; }
+.ration dl { margin: 0; }
+.warning { font-weight: 700; color: ${colors.danger}; }
+.chores td, .chores th { padding: 3pt 6pt; vertical-align: middle; }
+.chores .day { width: 30pt; padding: 3pt 0; text-align: center; letter-spacing: 0; }
+.chores .day b { display: block; font-size: 11pt; color: ${colors.ink}; }
+.chores .round { break-after: avoid; }
+.chores .round td { padding-top: 7pt; border-bottom: 1.5pt solid ${colors.brand}; font-size: 11pt; font-weight: 900; }
+.chores .off { text-align: center; color: ${colors.subtle}; }
+.box { display: block; width: 15pt; height: 15pt; margin: auto; border: 1pt solid ${colors.ink}; border-radius: 4pt; text-align: center; line-height: 13pt; font-weight: 900; }
 tr, footer { break-inside: avoid; }
 footer { margin-top: 14pt; font-size: 8pt; color: ${colors.subtle}; break-before: avoid; }
 `;

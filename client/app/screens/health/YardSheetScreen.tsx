@@ -1,0 +1,50 @@
+import { plusDays } from '@licol/domain/health/schedule';
+import { yardSheetSchema } from '@licol/domain/health/yardSheet';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { HorsesField } from '../../../components/care/HorsesField';
+import { PHONE_INPUT, PrintFormScreen } from '../../../components/health/PrintFormScreen';
+import { FormDate, FormText } from '../../../components/kit';
+import { useHorses } from '../../../hooks/care/useHorses';
+import { useOwnerPhone, usePrintForm } from '../../../hooks/health/usePrintForm';
+import { usePrints } from '../../../hooks/health/usePrints';
+import { useToday } from '../../../hooks/useNow';
+import { useStores } from '../../../hooks/useStores';
+
+export function YardSheetScreen({ horseId }: { horseId?: string }) {
+  const { t } = useTranslation(['health', 'history']);
+  const { horseFiles } = useStores();
+  const { yardSheet } = usePrints();
+  const { horses } = useHorses();
+  const today = useToday();
+
+  const form = usePrintForm({
+    schema: yardSheetSchema,
+    defaultValues: {
+      horseIds: horses.map(({ id }) => id).filter((id) => !horseId || id === horseId),
+      firstDay: today,
+      lastDay: plusDays(today, 6),
+      phone: useOwnerPhone(horseId),
+    },
+    async onOutput(sheet, output) {
+      if (sheet.phone) await horseFiles.savePhone(sheet.horseIds, sheet.phone);
+      await yardSheet(sheet, output);
+    },
+  });
+  const { control } = form;
+  const { field, fieldState } = useController({ control, name: 'horseIds' });
+
+  return (
+    <PrintFormScreen title={t('yardSheet.title')} intro={t('yardSheet.intro')} form={form}>
+      <HorsesField
+        label={t('yardSheet.horses')}
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+      <FormDate control={control} name="firstDay" label={t('treatments.firstDay')} />
+      <FormDate control={control} name="lastDay" label={t('treatments.lastDay')} />
+      <FormText {...PHONE_INPUT} control={control} name="phone" label={t('history:stableSheet.phone')} />
+    </PrintFormScreen>
+  );
+}

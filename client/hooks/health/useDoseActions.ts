@@ -1,0 +1,58 @@
+import type { DoseSlot } from '@licol/domain/health/doses';
+import type { Treatment } from '@licol/domain/health/steps';
+import { uniq } from 'es-toolkit/array';
+import { useTranslation } from 'react-i18next';
+import { dotted } from '../../utils/dotted';
+import { useAppNavigation } from '../useAppNavigation';
+import { useFeedback } from '../useFeedback';
+import { useFormat } from '../useFormat';
+import { useStores } from '../useStores';
+
+const TREATMENTS_NAMED = 6;
+
+/** Each says what it did in a toast that can undo it, or why it failed. */
+export function useDoseActions() {
+  const { t } = useTranslation('health');
+  const { navigate } = useAppNavigation();
+  const { doses: store, stock, records } = useStores();
+  const { ask, done, failed } = useFeedback();
+  const format = useFormat();
+
+  const markAll = (doses: readonly DoseSlot[], state: 'given' | 'skipped') =>
+    store
+      .mark(doses, state)
+      .then((undo) => done(t(`doses.marked.${state}`, { count: doses.length }), undo), failed);
+
+  /** `choose` is offered as the way to go through them one by one. */
+  async function catchUp(doses: readonly DoseSlot[], choose?: () => unknown) {
+    const names = uniq(doses.map(({ treatment }) => treatment)).map((treatment) =>
+      dotted(
+        records.get('horses', treatment.horseId)?.name,
+        `${treatment.product} ×\u00a0${doses.filter((dose) => dose.treatment === treatment).length}`,
+      ),
+    );
+    const days = uniq([doses[0]!.day, doses.at(-1)!.day]).map((day) => format.day(day, 'weekday'));
+    const answers = choose ? (['given', 'skipped', 'choose'] as const) : (['given', 'skipped'] as const);
+    const answer = await ask({
+      icon: 'checkmark-done',
+      title: days.join(' – '),
+      body: [...names.slice(0, TREATMENTS_NAMED), ...(names.length > TREATMENTS_NAMED ? ['…'] : [])].join(
+        '\n',
+      ),
+      choices: answers.map((each) => ({ answer: each, label: t(`doses.catchUp.${each}`) })),
+    });
+    if (answer === 'choose') choose?.();
+    else if (answer) await markAll(doses, answer);
+  }
+
+  return {
+    markAll,
+    catchUp,
+    giveNow: (treatment: Treatment) =>
+      store.give(treatment).then((undo) => done(t('doses.marked.given', { count: 1 }), undo), failed),
+    addBox: (treatment: Treatment) =>
+      treatment.stock?.boxSize
+        ? stock.addBox(treatment).then((undo) => done(t('stock.boxAdded'), undo), failed)
+        : navigate('StockForm', { treatmentId: treatment.id }),
+  };
+}

@@ -1,0 +1,90 @@
+import { compact } from 'es-toolkit/array';
+import { isKept, type Horse } from '../care/horse';
+import { dayOf, type Day } from '../common/time';
+import { clockTimeOn } from './clockTime';
+import { doseDays, doseStatus, phaseOn, stepOfTick } from './doses';
+import { plusDays } from './schedule';
+import type { Step, Treatment } from './steps';
+import type { Dose } from './treatment';
+
+/** A step of which something was given. */
+export interface GivenStep {
+  step: Step;
+  firstDay: Day;
+  /** Null while it goes on. */
+  lastDay: Day | null;
+  given: number;
+  skipped: number;
+}
+
+const daysGiven = (ticks: readonly Dose[]) =>
+  ticks
+    .filter(({ state }) => state === 'given')
+    .map(({ day }) => day)
+    .sort();
+
+/**
+ * What a record may say was given by now. Many owners never tick, so a dose whose time has gone by counts unless it
+ * was skipped. `ticks` are the treatment's own.
+ */
+export function givenSteps(
+  treatment: Treatment,
+  ticks: readonly Dose[],
+  now: number,
+  zone: string,
+): GivenStep[] {
+  const today = dayOf(now, zone);
+  const isFinished = phaseOn(treatment, today) === 'finished';
+
+  function hasDoseGoneBy(step: Step) {
+    const last = step.lastDay && step.lastDay < today ? step.lastDay : today;
+    for (const { doses } of doseDays(treatment, ticks, step.firstDay, last)) {
+      const statuses = doses.filter((dose) => dose.step === step).map((dose) => doseStatus(dose, now, zone));
+      if (statuses.includes('missed') || statuses.includes('unrecorded')) return true;
+    }
+    return false;
+  }
+
+  return treatment.steps.flatMap((step, index) => {
+    const own = ticks.filter((tick) => stepOfTick(treatment, tick) === step);
+    const given = daysGiven(own);
+    if (given.length === 0 && !hasDoseGoneBy(step)) return [];
+    const isPlanned = step.schedule.kind !== 'needed';
+    const days = compact([
+      given[0],
+      given.at(-1),
+      ...(isPlanned ? [step.firstDay, step.lastDay] : []),
+    ]).sort();
+    const next = treatment.steps[index + 1];
+    const isOver = isFinished || !isPlanned || (!!next && next.startsAt <= clockTimeOn(today, '23:59'));
+    const lastDay = days.at(-1)!;
+    return {
+      step,
+      firstDay: days[0]!,
+      lastDay: isOver || (step.lastDay && given.at(-1) === lastDay) ? lastDay : null,
+      given: given.length,
+      skipped: own.filter(({ state }) => state === 'skipped').length,
+    };
+  });
+}
+
+/** The last day of the withdrawal period, counted from the last day or from a dose given after it. */
+export function withdrawalEnd({ withdrawalDays, steps }: Treatment, ticks: readonly Dose[]): Day | null {
+  const lastPlanned = steps.findLast(({ schedule }) => schedule.kind !== 'needed');
+  if (!withdrawalDays || lastPlanned?.lastDay === null) return null;
+  const lastDay = compact([lastPlanned?.lastDay, daysGiven(ticks).at(-1)])
+    .sort()
+    .at(-1);
+  return lastDay ? plusDays(lastDay, withdrawalDays) : null;
+}
+
+/** A treatment ends when its horse is archived. If that day was not kept, the last tick stands for it. */
+export function whileKept(treatment: Treatment, horse: Horse, ticks: readonly Dose[]): Treatment {
+  if (isKept(horse)) return treatment;
+  const leftOn = horse.archivedOn ?? daysGiven(ticks).at(-1) ?? treatment.firstDay;
+  if (treatment.lastDay && (treatment.lastDay <= leftOn || !horse.archivedOn)) return treatment;
+  const steps = treatment.steps.map((step) =>
+    step.lastDay && step.lastDay < leftOn ? step : { ...step, lastDay: leftOn },
+  );
+  return { ...treatment, steps, lastDay: leftOn };
+}
