@@ -4,9 +4,9 @@ import { id } from '@licol/domain/common/fields';
 import { DAY, HOUR, MINUTE } from '@licol/domain/common/time';
 import { deleteExpiredRows, deleteUnusedMedia } from './models/cleanUp';
 import { foldersToDelete, forgetDeletedFolder, listMedia } from './models/media';
-import { cutWithdrawnRides } from './models/rideShapes';
 import { findUser } from './models/users';
 import type { CoreServices } from './coreServices';
+import { republishRides } from './rides/runRideJob';
 import { mediaFolder, mediaRoot } from './utils/mediaFiles';
 import { unlessMissing } from './utils/storageFaults';
 import { uploadFolder } from './utils/uploads';
@@ -41,14 +41,12 @@ export async function deleteFilesOfDeletedAccounts({ db, log, settings }: CoreSe
 }
 
 /** What a disk fault or a killed process left behind. */
-export async function deleteLeftovers(services: CoreServices) {
+async function deleteLeftovers(services: CoreServices) {
   await deleteFilesOfDeletedAccounts(services);
   await deleteFilesOlderThan(services.clock.now() - HOUR, uploadFolder(services.settings.STORAGE_DIR));
 }
 
 export async function cleanUp(services: CoreServices) {
-  // Left over when a process died while a place was being saved.
-  await cutWithdrawnRides(services.db);
   await deleteExpiredRows(services.db, services.clock.now());
   await deleteUnusedMedia(services.db, services.clock.now());
   await deleteStrayFiles(services);
@@ -68,6 +66,11 @@ export function startCleaning(services: CoreServices) {
       return running;
     };
   }
-  const stops = [repeat(deleteLeftovers, 0, 10 * MINUTE), repeat(cleanUp, 10 * MINUTE, 6 * HOUR)];
+  const stops = [
+    // Rides that an upgrade withdrew, or a process that died while a place was being saved.
+    repeat(republishRides, 0, 10 * MINUTE),
+    repeat(deleteLeftovers, 0, 10 * MINUTE),
+    repeat(cleanUp, 10 * MINUTE, 6 * HOUR),
+  ];
   return () => Promise.all(stops.map((stop) => stop()));
 }

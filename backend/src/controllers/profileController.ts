@@ -5,8 +5,8 @@ import { deleteFilesOfDeletedAccounts } from '../cleanUp';
 import { memberId } from '../middleware/auth';
 import { writeAsOwner } from '../models/recordChanges';
 import { changeProfile } from '../models/recordProfile';
-import { cutWithdrawnRides } from '../models/rideShapes';
 import { deleteUser, findUser } from '../models/users';
+import { republishRides } from '../rides/runRideJob';
 import type { Services } from '../services';
 import { found } from '../utils/httpError';
 
@@ -21,7 +21,7 @@ export function profileController(services: Services) {
       const userId = memberId(response);
       const fields = parseInput(profileChangesSchema, request.body);
       const user = await writeAsOwner(db, userId, (write) => changeProfile(write, { fields }, clock.now()));
-      await cutWithdrawnRides(db, { ownerId: userId });
+      await republishRides(services, userId);
       response.json(user);
     },
 

@@ -61,15 +61,3 @@ export function createWorkers(databaseUrl: string, limits: QueueLimits) {
     close: async () => pool?.close({ force: true }),
   };
 }
-
-/** Threads for one script alone. */
-export function createWorkerPool<Job, Result>(
-  script: URL,
-  databaseUrl: string,
-  maxJobs: number,
-  shareOfCores = 1 / 4,
-) {
-  const { task, close } = createWorkers(databaseUrl, { atOnce: threadsFor(shareOfCores), maxJobs });
-  const run = task<(job: Job) => Result>(script);
-  return { run: (job: Job): Promise<Result> => run('', job), close };
-}
