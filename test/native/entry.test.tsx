@@ -10,14 +10,16 @@ jest.mock('expo-sqlite', () => require('./sqliteMock'));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-audio', () => ({}));
+jest.mock('react-native-volume-manager', () => ({}));
 jest.mock('expo-sensors', () => ({}));
 jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => {} }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'fr' }],
-  getCalendars: () => [{ timeZone: 'Europe/Paris' }],
+  getCalendars: jest.fn(() => [{ timeZone: 'Europe/Paris' }]),
 }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -63,6 +65,20 @@ test('French plurals hold with no more of Intl than Hermes has', async () => {
   ]);
 });
 
+test('the phone’s zone is one that Hermes on an iPhone will take', () => {
+  const { DateTimeFormat } = Intl;
+  const known = new Set(['UTC', 'Europe/Paris']);
+  const asOnIphone = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (!options?.timeZone) known.add('Asia/Kolkata');
+    else if (!known.has(options.timeZone)) throw new RangeError('Incorrect timeZone information provided');
+    return new DateTimeFormat(locale, options);
+  });
+  require('expo-localization').getCalendars.mockReturnValueOnce([{ timeZone: 'Asia/Kolkata' }]);
+  const zone = require('../../client/device/phone/system').clock.zone();
+  expect(require('../../client/utils/format').createFormat('en', zone).time(0)).toBe('05:30');
+  asOnIphone.mockRestore();
+});
+
 test('with no screen, Done on a reminder reaches the care log', async () => {
   const { records, reminders } = await signIn();
   const eventId = await records.save((batch) =>
@@ -87,6 +103,6 @@ test('with no screen, the positions that the phone delivers are recorded', async
     timestamp: Date.now() + index * 10_000,
     coords: { latitude, longitude: 2, accuracy: 4 },
   }));
-  await jest.mocked(defineTask).mock.lastCall[1]({ data: { locations }, error: null });
+  await jest.mocked(defineTask).mock.calls[0][1]({ data: { locations }, error: null });
   expect(recorder.segments().flat()).toMatchObject([{ lat: 48 }, { lat: 48.0002 }]);
 });

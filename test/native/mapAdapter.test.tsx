@@ -99,6 +99,34 @@ test('a map that Android has built anew goes where it was last sent or dragged',
   }
 });
 
+test('a map that Android has built anew draws a line as it is now, not as it first was', () => {
+  const lineTo = (lng: number) => (
+    <Surface tileUrl="" tileFolder="" online camera={CAMERA} onMoved={jest.fn()}>
+      <Stroke
+        points={[
+          [0, 0],
+          [lng, 0],
+        ]}
+        color="blue"
+        width={3}
+        layer={0}
+      />
+    </Surface>
+  );
+  // Like MapPolyline.java, a line keeps the options that it was first added with.
+  const firstOptions = new Map();
+  function attachMap() {
+    act(() => propsOf('MapView')[0].onMapReady());
+    const line = screen.UNSAFE_getByType('Polyline' as any);
+    if (!firstOptions.has(line)) firstOptions.set(line, line.props);
+    return firstOptions.get(line).coordinates[1].longitude;
+  }
+  render(lineTo(1));
+  expect(attachMap()).toBe(1);
+  screen.rerender(lineTo(2));
+  expect(attachMap()).toBe(2);
+});
+
 test('a dash has the same length on both systems, and is not turned into dots', () => {
   renderSurface();
   const scale = isAndroid ? PixelRatio.get() : 1;

@@ -2,7 +2,7 @@ import { fromWorld, MAX_TILE_ZOOM, TILE_PIXELS, type WorldBox } from '@licol/dom
 import { boxOf, MAX_ZOOM, MIN_ZOOM } from '@licol/domain/map/camera';
 import Constants from 'expo-constants';
 import { Paths } from 'expo-file-system';
-import { useEffect, useRef, useState } from 'react';
+import { createContext, use, useEffect, useRef, useState } from 'react';
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, UrlTile, type Region } from 'react-native-maps';
 import type { MapDevices, MapPinProps, MapStrokeProps, MapSurfaceProps } from '../mapDevices';
@@ -10,6 +10,9 @@ import type { MapDevices, MapPinProps, MapStrokeProps, MapSurfaceProps } from '.
 const isAndroid = Platform.OS === 'android';
 const MOVE_MS = 350;
 const PIN_DRAWN_WITHIN_MS = 500;
+
+/** How often Android has built the map anew. It then draws each line as it first was, unless the line is new too. */
+const Rebuilds = createContext(0);
 
 function toRegion({ minX, minY, maxX, maxY }: WorldBox): Region {
   const { lat: north, lng: west } = fromWorld({ x: minX, y: minY });
@@ -32,6 +35,7 @@ function Surface(props: MapSurfaceProps) {
   const { tileUrl, tileFolder, online, camera, onMoved, onDrag, onPress, children } = props;
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
+  const [rebuilds, setRebuilds] = useState(0);
   const [firstCamera] = useState(camera);
   const wanted = useRef(toRegion(camera));
   useEffect(() => {
@@ -41,8 +45,9 @@ function Surface(props: MapSurfaceProps) {
 
   function onMapReady() {
     // Android builds the map anew when its screen comes back, and loses a move ordered while it was covered.
-    if (ready) map.current?.animateToRegion(wanted.current, MOVE_MS);
-    setReady(true);
+    if (!ready) return setReady(true);
+    map.current?.animateToRegion(wanted.current, MOVE_MS);
+    setRebuilds((count) => count + 1);
   }
 
   const tiles = { urlTemplate: tileUrl, tileSize: TILE_PIXELS, maximumNativeZ: MAX_TILE_ZOOM };
@@ -77,7 +82,7 @@ function Surface(props: MapSurfaceProps) {
         tileCachePath={Paths.join(Paths.document, tileFolder)}
       />
       <UrlTile {...tiles} zIndex={-1} offlineMode={!online} />
-      {children}
+      <Rebuilds value={rebuilds}>{children}</Rebuilds>
     </MapView>
   );
 }
@@ -85,6 +90,7 @@ function Surface(props: MapSurfaceProps) {
 function Stroke({ points, color, width, dash, layer }: MapStrokeProps) {
   return (
     <Polyline
+      key={use(Rebuilds)}
       coordinates={points.map(([longitude, latitude]) => ({ latitude, longitude }))}
       strokeColor={color}
       strokeWidth={width}

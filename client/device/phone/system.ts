@@ -2,6 +2,7 @@ import { LANGUAGES } from '@licol/domain/common/language';
 import { MINUTE } from '@licol/domain/common/time';
 import NetInfo from '@react-native-community/netinfo';
 import { getAdapter } from 'axios';
+import { memoize } from 'es-toolkit/function';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
@@ -12,9 +13,15 @@ import type { Clock, Haptics, Links, Network, System } from '../system';
 
 export const serverUrl = Constants.expoConfig?.extra?.serverUrl as string;
 
+/** On an iPhone, Hermes refuses names such as Asia/Kolkata until it has met them as the default zone. */
+const introduced = memoize((zone: string) => {
+  new Intl.DateTimeFormat();
+  return zone;
+});
+
 export const clock: Clock = {
   now: () => Date.now(),
-  zone: () => getCalendars()[0].timeZone ?? 'UTC',
+  zone: () => introduced(getCalendars()[0].timeZone ?? 'UTC'),
   at(moment, callback) {
     // Short waits, since timers neither count the time asleep nor follow a change of the clock.
     const wait = () => setTimeout(check, Math.min(MINUTE, Math.max(0, moment - Date.now())));
