@@ -25,14 +25,15 @@
     <main id="ride" class="ride" hidden>
       <div id="map"></div>
       <div class="sheet">
-        <div id="fall" class="fall" role="alert" hidden>
-          <h2 id="fall-title"></h2>
-          <p id="fall-body"></p>
+        <div id="alert" class="alert" role="alert" hidden>
+          <h2 id="alert-title"></h2>
+          <p id="alert-body"></p>
           <a id="call" class="button danger"></a>
         </div>
         <div>
           <h1 id="rider"></h1>
           <p id="seen"></p>
+          <p id="route" class="hint" hidden></p>
         </div>
         <div id="position" class="position" hidden>
           <div>

@@ -1,7 +1,7 @@
 import { LOCALES } from '@licol/domain/common/language';
 import { MINUTE, SECOND } from '@licol/domain/common/time';
 import { directionsUrl } from '@licol/domain/map/directions';
-import type { EventsFromServer, EventsToServer, LiveView, ViewedAlert } from '@licol/domain/safety/live';
+import type { EventsFromServer, EventsToServer, LiveView } from '@licol/domain/safety/live';
 import { minutesSince, withPosition } from '@licol/domain/safety/liveView';
 import { EMERGENCY_NUMBER, formatCoordinates } from '@licol/domain/safety/rescue';
 import { throttle } from 'es-toolkit/function';
@@ -32,19 +32,36 @@ const pointAt = (lat: number | null, lng: number | null) =>
 const spell = (minutes: number) =>
   minutes < 120 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 
-function drawAlert(alert: ViewedAlert, rider: string) {
-  const { cancelled, detectedAt } = alert;
-  const time = new Date(detectedAt).toLocaleTimeString(LOCALES[language], { timeStyle: 'short' });
-  element('fall').classList.toggle('cleared', cancelled);
-  show('fall-title', cancelled ? texts.allClear(rider) : texts.fall(rider));
-  show(
-    'fall-body',
-    cancelled ? texts.allClearDetail(time) : texts.fallDetail(time, formatCoordinates(alert)),
-  );
-  show('call', cancelled ? null : texts.call, `tel:${EMERGENCY_NUMBER}`);
+const timeOf = (instant: string) =>
+  new Date(instant).toLocaleTimeString(LOCALES[language], { timeStyle: 'short' });
+
+/** A fall comes before a delay, and the rider is OK only when neither stands. */
+function bannerOf({ fallAlert: fall, lateAlert: late, riderName }: LiveView) {
+  const rider = riderName ?? '';
+  if (fall && !fall.cancelled)
+    return {
+      title: texts.fall(rider),
+      body: texts.fallDetail(timeOf(fall.detectedAt), formatCoordinates(fall)),
+      stands: true,
+    };
+  if (late && !late.cancelled)
+    return { title: texts.late(rider), body: texts.lateDetail(timeOf(late.backBy)), stands: true };
+  const body = fall
+    ? texts.allClearDetail(timeOf(fall.detectedAt))
+    : late && texts.lateClearedDetail(timeOf(late.backBy));
+  return body ? { title: texts.allClear(rider), body, stands: false } : null;
 }
 
-function drawRide({ riderName, lastLat, lastLng, lastAt, now, trail, fallAlert }: LiveView) {
+function drawBanner(banner: ReturnType<typeof bannerOf>) {
+  element('alert').hidden = !banner;
+  element('alert').classList.toggle('cleared', !banner?.stands);
+  show('alert-title', banner?.title);
+  show('alert-body', banner?.body);
+  show('call', banner?.stands ? texts.call : null, `tel:${EMERGENCY_NUMBER}`);
+}
+
+function drawRide(ride: LiveView) {
+  const { riderName, lastLat, lastLng, lastAt, now, trail, fallAlert, lateAlert } = ride;
   const fall = fallAlert && !fallAlert.cancelled ? pointAt(fallAlert.lat, fallAlert.lng) : null;
   const rider = pointAt(lastLat, lastLng) ?? fall;
   const minutes = lastAt ? minutesSince(lastAt, Date.parse(now) + Date.now() - heardAt) : null;
@@ -58,9 +75,9 @@ function drawRide({ riderName, lastLat, lastLng, lastAt, now, trail, fallAlert }
     show('coordinates', formatCoordinates(rider));
     show('directions', texts.directions, directionsUrl(os, rider));
   }
-  element('fall').hidden = !fallAlert;
-  if (fallAlert) drawAlert(fallAlert, riderName ?? '');
-  drawMap(trail, rider, fall);
+  show('route', lateAlert?.route && texts.plannedRoute(lateAlert.route.title));
+  drawBanner(bannerOf(ride));
+  drawMap({ trail, rider, fall, planned: lateAlert?.route?.lines ?? [] });
 }
 
 // A backlog arrives as hundreds of events at once.
@@ -69,8 +86,9 @@ const draw = throttle(() => {
   element('ride').hidden = !isActive;
   element('message').hidden = isActive;
   if (view && isActive) return drawRide(view);
-  for (const id of ['badge', 'rider', 'coordinates', 'directions', 'fall-body']) show(id, null);
-  showMessage(view ? texts.ended : texts.connecting);
+  for (const id of ['badge', 'rider', 'coordinates', 'directions', 'alert-title', 'alert-body', 'route'])
+    show(id, null);
+  showMessage(view ? texts.closed[view.reason ?? 'ended'] : texts.connecting);
 }, SECOND / 10);
 
 function join() {
@@ -78,6 +96,8 @@ function join() {
   socket.emit('join', token, (answer) => {
     if (sinceJoin === overtaking) sinceJoin = undefined;
     if (answer === 'retry') return;
+    // A link that was known and no longer is belonged to an account that has been deleted.
+    if (answer.reason === 'unknown' && view && view.reason !== 'unknown') delete answer.reason;
     view = overtaking.reduce((changed, change) => change(changed), answer);
     heardAt = Date.now();
     draw();
@@ -97,11 +117,18 @@ socket.on('position', (position) => {
   apply((before) => withPosition(before, position));
 });
 socket.on('fall-alert', (fallAlert) => apply((before) => ({ ...before, fallAlert })));
-socket.on('ended', () => apply((before) => ({ ...before, state: 'ended' })));
+socket.on('late-alert', (lateAlert) => apply((before) => ({ ...before, lateAlert })));
+socket.on('ended', () => {
+  apply((before) => ({ ...before, state: 'ended' }));
+  // Asks how it ended.
+  join();
+});
 
 setInterval(() => {
   // A link sent by SMS may arrive before the server knows it, and silence may hide an event that was lost.
-  if (socket.connected && Date.now() - heardAt >= ASK_AGAIN_AFTER) join();
+  if (socket.connected && (view?.reason === 'unknown' || Date.now() - heardAt >= ASK_AGAIN_AFTER)) join();
+  // A socket that the server had no room for does not try again by itself.
+  if (!socket.active) socket.connect();
   draw();
 }, REDRAW_EVERY);
 

@@ -181,6 +181,11 @@ h1 {
   line-height: 48px;
 }
 
+.planned {
+  stroke: var(--ink);
+  stroke-width: 4px;
+  stroke-dasharray: 4 10;
+}
 .casing {
   stroke: white;
   stroke-width: 9px;
@@ -221,14 +226,14 @@ h1 {
 .position > * {
   flex: auto;
 }
-.fall {
+.alert {
   display: grid;
   gap: 4px;
   padding: 16px;
   border-radius: 24px;
   background: var(--danger-tint);
 }
-.fall h2 {
+.alert h2 {
   color: var(--danger);
   font-size: 20px;
   line-height: 1.2;

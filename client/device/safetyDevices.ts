@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../utils/listeners';
 
 export interface Motion {
   request(): Promise<'granted' | 'denied' | 'missing'>;
-  /** Android stops the samples, without a word, as soon as the app leaves the front. */
+  /** Android stops the samples, without a word, when the app leaves the front, and for good if it is swiped away. */
   watch(listener: (sample: MotionSample) => void): Unsubscribe;
 }
 
@@ -20,7 +20,9 @@ export interface Sms {
 export interface SafetyDevices {
   motion: Motion;
   sms: Sms;
-  /** Sounds and vibrates, in silent mode too, until the returned function is called. */
+  /** The media volume, at which the alarm plays, from 0 to 1. */
+  alarmVolume(): Promise<number>;
+  /** Turns that volume up, sounds and vibrates, in silent mode too, until the returned function is called. */
   soundAlarm(): Unsubscribe;
   keepScreenOn(): Unsubscribe;
 }

@@ -11,6 +11,7 @@ export function SafetySection({ controls }: SectionProps) {
       <h2>Safety</h2>
       <p>A fall is noticed while a ride is recording with fall detection on.</p>
       <button onClick={controls.simulateFall}>Simulate a fall</button>
+      <button onClick={controls.swipeAway}>Swipe the app away</button>
       <label>
         Motion sensor
         <select
@@ -19,6 +20,7 @@ export function SafetySection({ controls }: SectionProps) {
           }
         >
           <option>working</option>
+          <option>slow</option>
           <option>silent</option>
           <option>missing</option>
         </select>
@@ -43,6 +45,10 @@ export function SafetySection({ controls }: SectionProps) {
           onChange={({ target }) => controls.setCanText(target.checked)}
         />
         SMS composer
+      </label>
+      <label>
+        <input type="checkbox" onChange={({ target }) => controls.setVolume(target.checked ? 0 : 1)} />
+        Media volume at zero
       </label>
     </section>
   );

@@ -11,10 +11,12 @@ export function createFakePushSender(answer: PushAnswer, print?: (line: string) 
     answer,
     pushes: [] as (Push & { userId: string })[],
     choosePushSender: (production: PushSender): PushSender => ({
-      async send(userId, title, body, link) {
+      async send(userId, title, body, link, cause) {
         fake.pushes.push({ userId, title, body, link });
         print?.(`Push: ${title}. ${body} ${link}`);
-        return fake.answer === 'real' ? production.send(userId, title, body, link) : { status: fake.answer };
+        return fake.answer === 'real'
+          ? production.send(userId, title, body, link, cause)
+          : { status: fake.answer };
       },
     }),
   };

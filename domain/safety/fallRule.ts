@@ -9,6 +9,8 @@ const STILLNESS = 10 * SECOND;
 const QUIET_G = 0.3;
 const MOTIONLESS_G = 0.15;
 const LONGEST_GAP = SECOND;
+const SLOWEST_HZ = 20;
+const RATE_OVER = 2 * SECOND;
 
 const FRESH_FIX = 5 * SECOND;
 const SHORTEST_TRAVEL = 5 * SECOND;
@@ -69,4 +71,11 @@ export function createFallRule() {
     if (hasFallen) spikeAt = -Infinity;
     return hasFallen;
   };
+}
+
+/** Returns a function to give each sample to. It answers whether they come often enough to catch an impact. */
+export function createRateCheck() {
+  const times: number[] = [];
+  const needed = (SLOWEST_HZ * RATE_OVER) / SECOND;
+  return ({ at }: MotionSample) => times.push(at) > needed && at - times.shift()! <= RATE_OVER;
 }

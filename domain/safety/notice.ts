@@ -12,7 +12,7 @@ export interface Push {
   link: string;
 }
 
-export type NoticeKind = 'fall' | 'all_clear' | 'share';
+export type NoticeKind = 'fall' | 'late' | 'all_clear' | 'share';
 
 /** A push as it waits in the contact's inbox. */
 export interface SafetyNotice extends Push {
@@ -22,7 +22,7 @@ export interface SafetyNotice extends Push {
 
 /** All that a phone can know of an SMS. It is `waiting` until the app is in front. */
 export type ComposerState = 'waiting' | 'opened' | 'failed';
-export type ContactStatus = Delivery | 'composerOpened' | 'waiting';
+export type ContactStatus = Delivery | 'composerOpened' | 'waiting' | 'retrying';
 
 /** `sentTo` is null while the server has yet to say whom it reached. */
 export function contactStatus(

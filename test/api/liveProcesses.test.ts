@@ -45,6 +45,13 @@ test('each alert is sent once, whichever process holds the contact', async () =>
   expect(app.received('push')).toHaveLength(20);
 });
 
+test('signing out through one process cuts the socket that the other holds', async () => {
+  const leaver = await first.signUp();
+  const socket = await openSocket(second, leaver);
+  await leaver.post('/api/auth/sign-out');
+  await expect.poll(() => socket.connected, { timeout: 5000 }).toBe(false);
+});
+
 test('rooms are shared again after the database has cut every connection', async () => {
   const session = await openLiveSession(rider);
   const viewer = await watchLive(second, session.token);

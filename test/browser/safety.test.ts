@@ -78,7 +78,18 @@ test('contacts are added with no signal, and linked when the invitation is accep
   for (const inFront of [false, true]) await phone.set({ inFront });
   await expect(phone.text('Linked to the account of Alex Martin')).toBeVisible();
   await phone.inspect('contacts');
+  await phone.button('Add a contact').click();
+  await phone.field('Name').fill('Sam');
+  await phone.field('Phone').fill('+33612345678');
+  await phone.button('Save').click();
+  await expect(phone.text('Alex already has this number')).toBeVisible();
+  for (const field of ['Name', 'Phone']) await phone.field(field).fill('');
+  await phone.goTo('EmergencyContacts');
+
   await phone.button('Edit Alex').click();
+  await phone.field('Phone').fill('06 98 76 54 32');
+  await expect(phone.text('A new number unlinks the account of Alex Martin')).toBeVisible();
+  await phone.field('Phone').fill('+33 6 12 34 56 78');
   await phone.button('Delete contact').click();
   await phone.button('Delete').click();
   await expect(phone.text('Who should know if you fall?')).toBeVisible();
@@ -144,7 +155,7 @@ test('acceptance 9: at the deadline the linked contact gets a push with the view
   await viewer.inspect('viewer-fall');
 
   await phone.button("I'm OK").click();
-  await expect(viewer.text('Camille va bien')).toBeVisible();
+  await expect(viewer.text('Tout va bien')).toBeVisible();
   await expect(contact.text('Camille is OK')).toBeVisible();
   await expect.poll(() => handedOver(phone, 'sms')).toContainEqual(expect.stringContaining('I am OK'));
 });
@@ -164,7 +175,7 @@ test('a failed push is never shown as sent, and the SMS and 112 are offered', as
 
   await phone.set({ online: true });
   await expect(phone.text('Nobody was reached automatically')).toBeVisible();
-  await expect(phone.page.getByText('Failed')).toHaveCount(2);
+  for (const status of ['Still trying', 'Failed']) await expect(phone.page.getByText(status)).toHaveCount(1);
   expect(await alertStates(rider)).toEqual(['failed']);
   await phone.control('setCanText', true);
   await phone.button('Open the SMS').click();
@@ -176,8 +187,111 @@ test('a failed push is never shown as sent, and the SMS and 112 are offered', as
 
   await phone.button('Close').click();
   await expect(phone.text('Your fall alert still stands')).toBeVisible();
-  await phone.button('Show').click();
-  await expect(phone.button("I'm OK")).toBeVisible();
+  await phone.button(/Show$/).click();
+  push.answer = 'ok';
+  await phone.button("I'm OK").click();
+  await expect(phone.text('Delivered')).toBeVisible();
+});
+
+test('on the smallest phone, with five contacts, the alert’s buttons are in view and a double tap does one thing', async () => {
+  const rider = await server.signUp();
+  for (const digit of '12345')
+    await addContact(rider, `Sample contact ${digit}`, null, `+3363998000${digit}`);
+  const phone = await startRide(rider, { os: 'ios', width: 320, height: 568 });
+  /** The second tap lands where the harm would be. */
+  async function doubleTap(button: string, underneath) {
+    await phone.button(button).click({ trial: true });
+    await phone.page.clock.pauseAt(await phone.page.evaluate(() => Date.now() + 2000));
+    await phone.button(button).click();
+    const { x, y, width, height } = await underneath.boundingBox();
+    await phone.page.mouse.click(x + width / 2, y + height / 2);
+    await phone.page.clock.resume();
+  }
+  await phone.control('setVolume', 0);
+  await phone.toggle('Fall detection').click();
+  await expect(phone.text('Turn the volume up')).toBeVisible();
+  await phone.set({ online: false });
+  await phone.toggle('Live share').scrollIntoViewIfNeeded();
+  await phone.control('simulateFall');
+  const expectInView = async (...names: string[]) => {
+    for (const name of names) await expect(phone.button(name)).toBeInViewport({ ratio: 1 });
+  };
+  await expectInView('Call 112', "I'm OK", 'Send now');
+  await doubleTap('Send now', phone.button('Call 112'));
+  await expectInView('Call 112', "I'm OK", 'Close', 'Open the SMS');
+  await doubleTap('Close', phone.toggle('Live share'));
+  await expect(phone.text('Your fall alert still stands')).toBeVisible();
+  await expect(phone.toggle('Live share')).toBeChecked();
+  expect(await handedOver(phone, 'link')).toEqual([]);
+
+  const viewer = await openViewer((await handedOver(phone, 'sms'))[0].split(' ').at(-1));
+  await expect(viewer.text('No position has reached this link')).toBeVisible();
+  await viewer.inspect('viewer-waiting');
+  await phone.set({ online: true });
+  await expect(viewer.text('may have fallen')).toBeVisible();
+});
+
+test('Back by is set at Start, asks, tells the contacts, and warns when there is no signal', async () => {
+  push.answer = 'ok';
+  const { rider } = await riderWithContact(server);
+  await rider.create('practitioners', { name: 'Sample vet', trade: 'vet', phone: '02 61 91 00 00' });
+  const phone = await openPhone(server, {
+    as: rider,
+    now: clock.now(),
+    permissions: { location: 'granted', backgroundLocation: 'granted' },
+  });
+  const letPass = (time: number) => (clock.advance(time), phone.control('advanceClock', time));
+  const untilNextNotice = async () =>
+    Math.min(...(await phone.state()).scheduled.map(({ at }) => at)) - clock.now() + MINUTE;
+  const lines = [
+    [
+      [1.85, 47.55],
+      [1.87, 47.56],
+      [1.88, 47.545],
+      [1.85, 47.55],
+    ],
+  ];
+  await phone.goTo('RecordRide', { follow: { title: 'Sample loop', lines } });
+  await phone.toggle('Back by').click();
+  await expect(phone.text(/sunset/i)).toBeVisible();
+  await phone.button('15 minutes later').click();
+  await phone.button('Start').click();
+  await expect(phone.text('The server has it')).toBeVisible();
+  await phone.control('replay', { route: 20 });
+  await phone.inspect('back-by');
+
+  await phone.goTo('CallForHelp');
+  await expect(phone.text(COORDINATES)).toBeVisible();
+  await phone.inspect('call-for-help');
+  for (const name of [/^Call 112/, /Call Alex/, /Call Sample vet/]) await phone.button(name).click();
+  expect(await handedOver(phone, 'link')).toEqual(['tel:112', 'tel:+33612345678', 'tel:0261910000']);
+  await phone.goTo('RecordRide', {});
+
+  await letPass(await untilNextNotice());
+  await phone.set({ online: false });
+  await phone.button('30 min more').click();
+  await expect(phone.text('Change not sent yet')).toBeVisible();
+  await letPass(26 * MINUTE);
+  await expect.poll(() => push.pushes).toHaveLength(1);
+  const viewer = await openViewer(push.pushes[0].link);
+  await expect(viewer.page.getByRole('alert')).toContainText('Camille is late');
+  await expect(viewer.text('Sample loop')).toBeVisible();
+  await viewer.inspect('viewer-late');
+
+  await phone.set({ online: true });
+  await expect(phone.text('Your contacts know that you are late')).toBeVisible();
+  await phone.inspect('late-sent');
+  await phone.button("I'm OK, 30 min more").click();
+  await expect(viewer.text('The rider is OK')).toBeVisible();
+  await phone.button('Close').click();
+  await expect(phone.text('The server has it')).toBeVisible();
+
+  await phone.set({ online: false });
+  await phone.button('Stop').click();
+  await phone.button(/^Discard/).click();
+  await expect(phone.text('Your contacts may be told that you are late')).toBeVisible();
+  await phone.button('Text them').click();
+  expect(await handedOver(phone, 'sms')).toEqual([expect.stringContaining('I am OK')]);
 });
 
 test('acceptance 10: after Stop sharing, the link shows "sharing ended"', async () => {

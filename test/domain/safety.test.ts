@@ -1,6 +1,15 @@
 import { METRES_PER_DEGREE } from '@licol/domain/common/geo';
 import { phoneNumber } from '@licol/domain/common/phone';
-import { toInstant } from '@licol/domain/common/time';
+import { HOUR, MINUTE, toInstant } from '@licol/domain/common/time';
+import {
+  ASK_BEFORE,
+  expectedDuration,
+  FURTHEST_BACK_BY,
+  plannedRouteSchema,
+  proposeBackBy,
+  sunsetAt,
+  toPlannedRoute,
+} from '@licol/domain/safety/backBy';
 import { createFallRule, isTravelling } from '@licol/domain/safety/fallRule';
 import { withPosition } from '@licol/domain/safety/liveView';
 import { contactStatus } from '@licol/domain/safety/notice';
@@ -120,4 +129,48 @@ test('a viewer ends with the same trail and last position, however the events ar
       });
     }),
   );
+});
+
+test('12 km from 14:05 is proposed as back by 16:30, and no route as an hour and a half', () => {
+  const now = Date.parse('2027-06-12T14:05Z');
+  const route = {
+    title: 'Sample',
+    lines: [
+      [
+        [0, 0],
+        [0, 12_000 / METRES_PER_DEGREE],
+      ],
+    ],
+  };
+  const proposed = [route, null].map((each: any) =>
+    toInstant(proposeBackBy(now, expectedDuration(each))).slice(11, 16),
+  );
+  expect(proposed).toEqual(['16:30', '15:45']);
+});
+
+test('any proposed time leaves room to ask, and is one that the server takes', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 0, max: 2e9 }), fc.nat(100 * HOUR), (seconds, duration) => {
+      const ahead = proposeBackBy(seconds * 1000, duration) - seconds * 1000;
+      expect(ahead > ASK_BEFORE && ahead < FURTHEST_BACK_BY).toBe(true);
+    }),
+  );
+});
+
+test('any route, however long or broken, becomes one that the server takes', () => {
+  const lengths = fc.array(fc.integer({ min: 2, max: 3000 }), { minLength: 1, maxLength: 40, size: 'max' });
+  fc.assert(
+    fc.property(lengths, (counts) => {
+      const lines: any = counts.map((length) => Array.from({ length }, (_, index) => [index / 1e4, 47]));
+      plannedRouteSchema.parse(toPlannedRoute({ title: '🐴'.repeat(300), lines }));
+    }),
+    { numRuns: 20 },
+  );
+});
+
+test('the sun sets over Paris just before 22:00 at midsummer, and not at all over Tromsø', () => {
+  const noon = Date.parse('2027-06-21T12:00+02:00');
+  const sunset = sunsetAt(noon, { lat: 48.8566, lng: 2.3522 });
+  expect(Math.abs(sunset - Date.parse('2027-06-21T21:58+02:00'))).toBeLessThan(2 * MINUTE);
+  expect(sunsetAt(noon, { lat: 69.65, lng: 18.96 })).toBeNull();
 });

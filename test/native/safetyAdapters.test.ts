@@ -4,9 +4,13 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Accelerometer } from 'expo-sensors';
 import { sendSMSAsync } from 'expo-sms';
 import { Vibration } from 'react-native';
+import { VolumeManager } from 'react-native-volume-manager';
 import { safetyDevices } from '../../client/device/phone/safetyDevices';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn(async () => {}) }));
+jest.mock('react-native-volume-manager', () => ({
+  VolumeManager: { getVolume: jest.fn(async () => ({ volume: 0 })), setVolume: jest.fn(async () => {}) },
+}));
 jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -58,6 +62,15 @@ test('an SMS that was discarded is a failure, and one that Android cannot tell a
   await expect(sms.compose(['+33612345678'], 'Help')).rejects.toThrow();
   await sms.compose(['+33612345678'], 'Help');
   expect(sendSMSAsync).toHaveBeenLastCalledWith(['+33612345678'], 'Help');
+});
+
+test('a phone at zero volume is turned up for the siren, and back afterwards', async () => {
+  const volumes = () => mocked(VolumeManager.setVolume).mock.calls.map(([volume]) => volume);
+  expect(await safetyDevices.alarmVolume()).toBe(0);
+  const stop = soundAlarm();
+  await waitFor(() => expect(volumes()).toEqual([1]));
+  stop();
+  await waitFor(() => expect(volumes()).toEqual([1, 0]));
 });
 
 test('the alarm loops in silent mode, and stops even if it is stopped before it has started', async () => {

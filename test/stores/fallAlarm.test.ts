@@ -2,8 +2,8 @@ import { MINUTE, SECOND } from '@licol/domain/common/time';
 import { afterAll, expect, test } from 'vitest';
 import { createFakePushSender } from '../../dev/server/fakePushSender';
 import { startHeadlessApp } from '../support/headlessApp';
-import { startRidingApp } from '../support/ridingApp';
-import { movableClock, riderWithContact } from '../support/safety';
+import { startProtectedRide } from '../support/protectedRider';
+import { movableClock } from '../support/safety';
 import { startTestServer } from '../support/server';
 
 const clock = movableClock();
@@ -13,21 +13,7 @@ afterAll(() => server.close());
 
 const PAUSED = 'Fall detection is paused';
 
-async function protectedRider(state = {}) {
-  const { rider, friend, contact } = await riderWithContact(server);
-  const app = await startRidingApp(server, rider, state);
-  const status = () => app.stores.fallWatch.state.getState().status;
-  const alarm = () => app.stores.fallAlarm.current();
-  await app.stores.fallWatch.turnOn();
-  await expect.poll(status).toBe('watching');
-  async function fall() {
-    app.simulateFall();
-    await expect.poll(alarm).toMatchObject({ phase: 'countdown' });
-    await app.sync();
-  }
-  const pushes = () => push.pushes.filter(({ userId }) => userId === friend.user.id);
-  return { app, friend, contact, status, alarm, fall, pushes };
-}
+const protectedRider = (state = {}) => startProtectedRide(server, push, state);
 
 async function letServerWait(time: number) {
   clock.advance(time);
@@ -62,6 +48,58 @@ test('on Android, leaving the front is told at once, and coming back resumes', a
   await expect.poll(app.notifications).toEqual([PAUSED]);
   app.phone.setState({ inFront: true });
   await expect.poll(() => [status(), app.notifications()]).toEqual(['watching', []]);
+});
+
+test('detection resumes after Android has destroyed the activity in mid-ride', async () => {
+  const { app, status, fall } = await protectedRider();
+  app.swipeAway();
+  app.phone.setState({ inFront: true });
+  await expect.poll(status).toBe('watching');
+  await fall();
+});
+
+test('a locked Android phone promises nothing, but a fall that it does feel lights the screen and says to unlock', async () => {
+  const { app, status, fall } = await protectedRider();
+  app.phone.setState({ inFront: false });
+  await fall();
+  expect(status()).toBe('paused');
+  await app.stores.fallAlarm.raise();
+  const fired = () => app.phone.getState().fired;
+  await expect.poll(fired).toHaveLength(3);
+  expect(fired().filter(({ wakesScreen }) => wakesScreen)).toMatchObject([
+    { title: 'Did you fall?', body: expect.stringContaining('Unlock to cancel') },
+  ]);
+});
+
+test('a sensor that gives 5 samples a second does not count as watching', async () => {
+  const { app, status } = await protectedRider();
+  const statusASecondOn = () => (app.advanceClock(SECOND), status());
+  app.setSensor('slow');
+  await expect.poll(statusASecondOn).toBe('paused');
+  expect([statusASecondOn(), statusASecondOn()]).toEqual(['paused', 'paused']);
+  app.setSensor('working');
+  await expect.poll(statusASecondOn).toBe('watching');
+});
+
+test('the pocket screen hides a followed route only when asked', async () => {
+  const { app } = await protectedRider();
+  const { fallWatch, recorder } = app.stores;
+  await recorder.discard();
+  await recorder.start({
+    title: 'Sample loop',
+    lines: [
+      [
+        [1.85, 47.55],
+        [1.86, 47.56],
+      ],
+    ],
+  });
+  fallWatch.noteTouch();
+  app.advanceClock(MINUTE);
+  await new Promise((resolve) => app.devices.clock.at(app.now(), resolve));
+  expect(fallWatch.state.getState().inPocket).toBe(false);
+  fallWatch.cover();
+  expect(fallWatch.state.getState().inPocket).toBe(true);
 });
 
 test('the pocket screen comes back after 30 s without a touch', async () => {
@@ -132,11 +170,14 @@ test('an alert cancelled with no network is never sent when the network returns'
   await fall();
   const { id } = alarm();
   await app.stores.fallAlarm.cancel();
-  await app.stores.fallAlarm.dismiss();
+  await app.stores.alarms.dismiss();
   app.advanceClock(10 * MINUTE);
   app.setOnline(true);
   await app.sync();
-  expect(await app.stores.fallAlarm.refresh(id)).toMatchObject({ state: 'cancelled', raisedAt: null });
+  expect(await app.stores.alarms.refresh({ kind: 'fall', id })).toMatchObject({
+    state: 'cancelled',
+    raisedAt: null,
+  });
   expect([pushes(), app.stores.outbox.state.getState().jobs]).toEqual([[], []]);
 });
 
@@ -150,19 +191,11 @@ test('a cancel that the signal holds back until after the deadline becomes an al
   await expect.poll(pushes).toMatchObject([{ title: 'Camille may have fallen' }, { title: 'Camille is OK' }]);
 });
 
-test('an alert that was put aside lets a new fall through, and comes back when the ride stops', async () => {
-  const { app, fall } = await protectedRider();
-  const { fallAlarm, recorder } = app.stores;
-  for (let falls = 0; falls < 2; falls++) await fall().then(fallAlarm.raise).then(fallAlarm.dismiss);
-  expect(fallAlarm.shown()).toBeNull();
-  await recorder.stop();
-  expect(fallAlarm.shown()).toMatchObject({ phase: 'raised' });
-});
-
-test('a full phone still raises the alarm', async () => {
+test('a full phone still raises the alarm, once it has a signal', async () => {
   const { app, alarm, fall, pushes } = await protectedRider();
-  app.phone.setState({ storageFull: true });
+  app.phone.setState({ storageFull: true, online: false });
   await fall();
+  app.setOnline(true);
   await expect.poll(alarm).toMatchObject({ answer: { state: 'countdown' } });
   await letServerWait(30 * SECOND);
   await expect.poll(pushes).toHaveLength(1);
@@ -188,7 +221,7 @@ test('a contact’s app that can show nothing does not acknowledge, and has the 
   });
   await fall();
   await app.stores.fallAlarm.raise();
-  await expect.poll(() => app.stores.fallAlarm.refresh(alarm().id)).toMatchObject({ state: 'failed' });
+  await expect.poll(() => app.stores.alarms.refresh(alarm())).toMatchObject({ state: 'failed' });
   await contact.reopen();
   await expect.poll(contact.stores.safetyInbox.state.getState).toMatchObject({ notices: [{ kind: 'fall' }] });
 });
@@ -204,5 +237,5 @@ test('a 401 during a ride leaves the rider protected and told, and signs out at 
   expect(status()).toBe('watching');
 
   await app.stores.recorder.pause();
-  await expect.poll(() => app.runtime.account.getState().expired).toBe(true);
+  await expect.poll(() => app.runtime.account.getState().lapse).toBe('expired');
 });

@@ -70,10 +70,10 @@ test('a stop with no signal is shown as unsent, and takes the waiting positions 
   app.setOnline(false);
   await ride(30);
   await app.stores.liveShare.stop();
-  expect(app.stores.liveShare.isStopUnsent()).toBe(true);
+  expect(app.stores.liveShare.stillWorking()).toMatchObject({ id: share.id });
   expect(await app.devices.database.read('SELECT * FROM unsent_positions')).toEqual([]);
   app.setOnline(true);
-  await expect.poll(app.stores.liveShare.isStopUnsent).toBe(false);
+  await expect.poll(app.stores.liveShare.stillWorking).toBeNull();
   expect((await viewOf(share)).state).toBe('ended');
 });
 
@@ -82,4 +82,16 @@ test('a share that was ended elsewhere is no longer shown as running', async () 
   await rider.delete(`/api/live-sessions/${share.id}`);
   await ride(15);
   await expect.poll(app.stores.liveShare.active).toBeNull();
+});
+
+test('a link that was started and stopped with no signal says in the end that it ended', async () => {
+  const app = await startRidingApp(server, rider);
+  app.setOnline(false);
+  const share = await app.stores.liveShare.start();
+  await app.stores.liveShare.stop();
+  expect((await viewOf(share)).reason).toBe('unknown');
+  app.setOnline(true);
+  await app.sync();
+  const { state, reason } = await viewOf(share);
+  expect([state, reason]).toEqual(['ended', undefined]);
 });

@@ -28,10 +28,11 @@ export const openLiveSession = async (rider) =>
   (await rider.put(`/api/live-sessions/${randomUUID()}`, {})).body;
 
 /** A socket for one test, signed in when `account` is given. `received(name)` lists what came with that event. */
-export async function openSocket(server, account?) {
+export async function openSocket(server, account?, extraHeaders = {}) {
   const socket = io(server.url, {
     transports: ['websocket'],
     forceNew: true,
+    extraHeaders,
     auth: { token: account?.token },
   });
   const events = [];

@@ -3,7 +3,8 @@ import { DAY, toInstant } from '@licol/domain/common/time';
 import { INVITATION_DAYS, invitationUrl, type ContactLinks } from '@licol/domain/safety/contact';
 import { omit } from 'es-toolkit';
 import type { Request, Response } from 'express';
-import { memberId } from '../middleware/auth';
+import type { Queryable } from '../config/db';
+import { callerOf, memberId } from '../middleware/auth';
 import {
   deleteLink,
   findInvitation,
@@ -27,9 +28,9 @@ const ownInvitation = () =>
     ),
   );
 
-export function contactLinkController({ db, clock, mailer, publicUrl }: Services) {
-  const invitationIn = async ({ params }: Request) =>
-    found(await findInvitation(db, hashToken(String(params.token)), toInstant(clock.now())));
+export function contactLinkController({ db, clock, mailer, publicUrl, heavyReads }: Services) {
+  const invitationIn = async ({ params }: Request, reader: Queryable = db) =>
+    found(await findInvitation(reader, hashToken(String(params.token)), toInstant(clock.now())));
 
   return {
     async list(_request: Request, response: Response<ContactLinks>) {
@@ -56,7 +57,10 @@ export function contactLinkController({ db, clock, mailer, publicUrl }: Services
     },
 
     async readInvitation(request: Request, response: Response) {
-      response.set('Cache-Control', 'no-store').json({ riderName: (await invitationIn(request)).riderName });
+      const { riderName } = await heavyReads.run(callerOf(response), (reader) =>
+        invitationIn(request, reader),
+      );
+      response.set('Cache-Control', 'no-store').json({ riderName });
     },
 
     async accept(request: Request, response: Response) {

@@ -1,10 +1,11 @@
 import { bilingual } from '@licol/domain/common/language';
 import { parseInput } from '@licol/domain/common/validation';
+import { onServerClock } from '@licol/domain/safety/clockLag';
 import { followersSchema, liveSessionSchema, positionsSchema, viewerUrl } from '@licol/domain/safety/live';
 import { sortBy } from 'es-toolkit';
 import type { Request, Response } from 'express';
 import { shareWording } from '../live/wording';
-import { memberId } from '../middleware/auth';
+import { callerOf, memberId } from '../middleware/auth';
 import { sharedAllowance } from '../middleware/rateLimits';
 import { findSession, openSession } from '../models/liveSessions';
 import type { Services } from '../services';
@@ -30,14 +31,15 @@ export function liveController({ db, clock, live, publicUrl }: Services) {
 
     async end(request: Request, response: Response) {
       const { userId, id } = await ownSession(request, response);
-      await live.endSessionsOf(userId, id);
+      await live.links.end(userId, id);
       response.sendStatus(204);
     },
 
     async addPositions(request: Request, response: Response) {
       const session = await ownSession(request, response);
-      const { positions } = parseInput(positionsSchema, request.body);
-      if (!(await live.relay.publishNow(session, sortBy(positions, ['at'])))) throw sharingEnded();
+      const { positions, sentAt } = parseInput(positionsSchema, request.body);
+      const timed = onServerClock(sortBy(positions, ['at']), clock.now(), sentAt);
+      if (!(await live.relay.publishNow(session, timed))) throw sharingEnded();
       response.sendStatus(204);
     },
 
@@ -51,7 +53,9 @@ export function liveController({ db, clock, live, publicUrl }: Services) {
     },
 
     async view(request: Request, response: Response) {
-      response.set('Cache-Control', 'no-store').json(await live.relay.view(request.params.token));
+      response
+        .set('Cache-Control', 'no-store')
+        .json(await live.links.view(callerOf(response), request.params.token));
     },
   };
 }

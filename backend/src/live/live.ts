@@ -1,9 +1,11 @@
 import type { Server } from 'node:http';
 import { SECOND } from '@licol/domain/common/time';
-import { endSessions, expireSessions } from '../models/liveSessions';
+import { deleteAlertsOf } from '../models/alerts';
+import { deleteInvitationsOf, deleteLinksOf } from '../models/contactLinks';
 import { forgetOldAlerts } from '../models/safetyUpkeep';
 import type { CoreServices } from '../coreServices';
 import { createAlertSender } from './alertSender';
+import { createLinks, type Links } from './links';
 import { contactTeller, type TellContacts } from './notices';
 import { createPushSender, type PushSender } from './pushSender';
 import { createRelay, type Relay } from './relay';
@@ -15,10 +17,12 @@ const TIDY_EVERY = 30 * SECOND;
 
 export interface Live {
   relay: Relay;
+  links: Links;
   tellContacts: TellContacts;
-  sendDueAlerts(): Promise<void>;
-  /** Ends one of a rider's live sessions, or all of them. Trails are deleted and open viewers are told. */
-  endSessionsOf(userId: string, sessionId?: string): Promise<void>;
+  /** With an id, only that alert. */
+  sendDueAlerts(id?: string): Promise<void>;
+  /** Closes all of an account's links, alerts or not. Trails are deleted and open viewers are told. */
+  endSessionsOf(userId: string): Promise<void>;
   /** Called once Express is listening, so that Socket.IO sees its own requests first. */
   attach(server: Server): void;
   close(): Promise<void>;
@@ -29,12 +33,23 @@ export async function startLive(
   services: CoreServices,
   choosePushSender = (production: PushSender) => production,
 ): Promise<Live> {
-  const { db, clock, log } = services;
-  const { io, ...sockets } = await createSockets(services);
-  const relay = createRelay(services, io);
-  const tellContacts = contactTeller(services, choosePushSender(createPushSender(services, io)));
-  const alerts = createAlertSender(services, relay, tellContacts);
-  answerSocketEvents(services, io, relay);
+  const { db, clock, log, accountEvents } = services;
+  const sockets = await createSockets(services);
+  const relay = createRelay(services, sockets.io);
+  const links = createLinks(services, sockets, relay);
+  const tellContacts = contactTeller(services, choosePushSender(createPushSender(services, sockets)));
+  const alerts = createAlertSender(services, relay, links, tellContacts);
+  answerSocketEvents(services, sockets.io, relay, links);
+
+  const endSessionsOf = (userId: string) => deleteAlertsOf(db, userId).then(() => links.end(userId));
+
+  accountEvents.on('passwordReset', async ({ userId, wasConfirmed }) => {
+    await deleteInvitationsOf(db, userId);
+    if (wasConfirmed) return links.end(userId);
+    // Whoever held the account until now may not have owned its address.
+    await deleteLinksOf(db, userId);
+    await endSessionsOf(userId);
+  });
 
   let looking: NodeJS.Timeout | undefined;
   let tidying: Promise<void> | undefined;
@@ -42,7 +57,7 @@ export async function startLive(
 
   async function tidy() {
     tidiedAt = clock.now();
-    relay.closeRooms(await expireSessions(db, tidiedAt));
+    await links.expire();
     await sockets.dropSignedOut();
     await forgetOldAlerts(db, tidiedAt);
   }
@@ -56,17 +71,17 @@ export async function startLive(
 
   return {
     relay,
+    links,
     tellContacts,
+    endSessionsOf,
     sendDueAlerts: alerts.sendDue,
-    endSessionsOf: async (userId, sessionId) =>
-      relay.closeRooms(await endSessions(db, clock.now(), userId, sessionId)),
     attach(server) {
       sockets.attach(server);
       looking = setInterval(look, LOOK_EVERY);
     },
     async close() {
       clearInterval(looking);
-      await Promise.all([alerts.finish(), relay.finish(), tidying]);
+      await Promise.all([alerts.finish(), relay.flush(), tidying]);
       await sockets.close();
     },
   };

@@ -7,7 +7,7 @@ import { fileNotice, recordDelivery } from '../models/safetyNotices';
 import { findUser } from '../models/users';
 import type { CoreServices } from '../coreServices';
 import { found } from '../utils/httpError';
-import type { PushSender } from './pushSender';
+import type { PushCause, PushSender } from './pushSender';
 import type { Wording } from './wording';
 
 interface Announcement {
@@ -23,9 +23,9 @@ export type TellContacts = ReturnType<typeof contactTeller>;
 
 /** Files a notice in each linked contact's inbox and pushes it. A repeat goes only to those who were not reached. */
 export function contactTeller({ db, clock, log, publicUrl }: CoreServices, sender: PushSender) {
-  async function deliver(userId: string, { title, body, link }: Push): Promise<Delivery> {
+  async function deliver(userId: string, { title, body, link }: Push, cause: PushCause): Promise<Delivery> {
     try {
-      const { status, byEmailOnly } = await sender.send(userId, title, body, link);
+      const { status, byEmailOnly } = await sender.send(userId, title, body, link, cause);
       if (status === 'ok') return byEmailOnly ? 'emailed' : 'delivered';
     } catch (err) {
       log.warn({ err }, 'push not sent');
@@ -42,7 +42,7 @@ export function contactTeller({ db, clock, log, publicUrl }: CoreServices, sende
       const push = { title: inLanguage(title, language), body: inLanguage(body, language), link };
       const notice = await fileNotice(db, clock.now(), { ...push, kind, subjectId, contactId });
       if (notice?.status !== 'failed') return { contactId, status: notice?.status ?? 'failed' };
-      const status = await deliver(linkedUserId, push);
+      const status = await deliver(linkedUserId, push, { kind, riderId: session.userId });
       await recordDelivery(db, notice.id, status);
       return { contactId, status };
     }

@@ -1,19 +1,11 @@
 import { toInstant } from '@licol/domain/common/time';
-import {
-  liveToken,
-  type LivePosition,
-  type LiveSession,
-  type LiveView,
-  type ViewedAlert,
-} from '@licol/domain/safety/live';
-import { findViewedAlert } from '../models/fallAlerts';
-import { findViewedSession, storePositions, trailOf } from '../models/liveSessions';
+import type { LivePosition, LiveSession } from '@licol/domain/safety/live';
+import { storePositions } from '../models/liveSessions';
 import type { CoreServices } from '../coreServices';
 import { createBatcher } from './batcher';
 import type { LiveServer, RelayedPosition } from './sockets';
 
 const STORE_EVERY_MS = 100;
-const NOTHING = { riderName: null, lastLat: null, lastLng: null, lastAt: null, trail: [], fallAlert: null };
 
 export type Relay = ReturnType<typeof createRelay>;
 
@@ -59,22 +51,9 @@ export function createRelay({ db, clock }: CoreServices, io: LiveServer) {
   return {
     closeRooms,
     publish,
-    finish: batcher.flush,
+    flush: batcher.flush,
     async publishNow(session: LiveSession, positions: LivePosition[]) {
       return (await Promise.all([publish(session, positions), batcher.flush()]))[0];
-    },
-    showAlert: ({ token }: LiveSession, alert: ViewedAlert) => io.to(token).emit('fall-alert', alert),
-    async view(token: unknown): Promise<LiveView> {
-      // What the room was shown before this viewer joined it must be in the trail.
-      await batcher.flush();
-      const now = clock.now();
-      const { data: wellFormed } = liveToken.safeParse(token);
-      const viewed = wellFormed ? await findViewedSession(db, now, wellFormed) : undefined;
-      if (viewed?.state !== 'active')
-        return { state: viewed?.state ?? 'ended', now: toInstant(now), ...NOTHING };
-      const { id, ...session } = viewed;
-      const [trail, fallAlert = null] = await Promise.all([trailOf(db, id), findViewedAlert(db, id)]);
-      return { ...session, now: toInstant(now), trail, fallAlert };
     },
   };
 }

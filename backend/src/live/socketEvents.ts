@@ -1,14 +1,22 @@
+import { onServerClock } from '@licol/domain/safety/clockLag';
 import { liveToken, positionEventSchema, type PositionAnswer } from '@licol/domain/safety/live';
 import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 import { findSession } from '../models/liveSessions';
 import type { CoreServices } from '../coreServices';
+import { HttpError } from '../utils/httpError';
+import type { Links } from './links';
 import type { Relay } from './relay';
 import type { LiveServer, LiveSocket } from './sockets';
 
 /** A rider's phone sends four. */
 const EVENTS_PER_MINUTE = 600;
 
-export function answerSocketEvents({ db, clock, log }: CoreServices, io: LiveServer, relay: Relay) {
+export function answerSocketEvents(
+  { db, clock, log }: CoreServices,
+  io: LiveServer,
+  relay: Relay,
+  links: Links,
+) {
   const limiter = new RateLimiterMemory({ points: EVENTS_PER_MINUTE, duration: 60 });
 
   async function join(socket: LiveSocket, token: unknown) {
@@ -16,7 +24,7 @@ export function answerSocketEvents({ db, clock, log }: CoreServices, io: LiveSer
     const room = (socket.data.watching = liveToken.safeParse(token).data);
     // Joining before reading leaves no moment in which a position could be missed.
     if (room) void socket.join(room);
-    const view = await relay.view(room);
+    const view = await links.view(socket.data.caller, room, () => socket.connected);
     if (room && view.state !== 'active') void socket.leave(room);
     return view;
   }
@@ -28,7 +36,8 @@ export function answerSocketEvents({ db, clock, log }: CoreServices, io: LiveSer
       data.publishing?.token === position.token
         ? data.publishing
         : await findSession(db, clock.now(), data.member.userId, 'token', position.token);
-    const isStored = !!session && (await relay.publish(session, [position]));
+    const isStored =
+      !!session && (await relay.publish(session, onServerClock([position], clock.now(), position.sentAt)));
     data.publishing = isStored ? session : undefined;
     return isStored ? 'stored' : 'refused';
   }
@@ -40,7 +49,8 @@ export function answerSocketEvents({ db, clock, log }: CoreServices, io: LiveSer
         .consume(this.id)
         .then(() => handle(this, payload))
         .catch((err: unknown) => {
-          if (!(err instanceof RateLimiterRes)) log.error({ err }, 'socket event failed');
+          const mustWait = err instanceof RateLimiterRes || err instanceof HttpError;
+          if (!mustWait) log.error({ err }, 'socket event failed');
           return 'retry';
         });
       if (typeof answer === 'function') answer(outcome);

@@ -2,10 +2,12 @@ import type { Server as HttpServer } from 'node:http';
 import { SECOND } from '@licol/domain/common/time';
 import type { EventsFromServer, EventsToServer, LiveSession } from '@licol/domain/safety/live';
 import { Server, type Socket } from 'socket.io';
-import { endedSignIns } from '../models/safetyUpkeep';
-import { openSharedRooms } from '../models/sharedRooms';
+import { endedSignIns, signInsOf } from '../models/safetyUpkeep';
 import type { CoreServices } from '../coreServices';
+import { callerBehind } from '../utils/callers';
 import { hashToken } from '../utils/tokens';
+import { openSharedRooms } from './sharedRooms';
+import { placesFor, SOCKET_LIMITS } from './socketLimits';
 
 const MAX_EVENT_BYTES = 4096;
 /** As rare as the usual 60 s timeout of a proxy allows: each ping wakes a phone's radio. */
@@ -18,6 +20,8 @@ interface EventsBetweenServers {
 }
 
 interface SocketData {
+  /** The account, or else the address. */
+  caller: string;
   /** Missing for a viewer, who needs no account. */
   member?: { userId: string; tokenHash: string };
   /** The session that this rider was last found to own. */
@@ -29,9 +33,11 @@ export type LiveServer = Server<EventsToServer, EventsFromServer, EventsBetweenS
 export type LiveSocket = Socket<EventsToServer, EventsFromServer, EventsBetweenServers, SocketData>;
 
 /** No link's token has this shape, so no viewer can join it. */
-export const roomOfUser = (userId: string) => `user:${userId}`;
+const roomOfSignIn = (tokenHash: string) => `sign-in:${tokenHash}`;
 
-export async function createSockets({ settings, sessions, db, clock, log }: CoreServices) {
+export type Sockets = Awaited<ReturnType<typeof createSockets>>;
+
+export async function createSockets({ settings, sessions, db, clock, log, accountEvents }: CoreServices) {
   const rooms = await openSharedRooms(settings.DATABASE_URL, (err) => log.warn({ err }, 'rooms not shared'));
   const io: LiveServer = new Server({
     adapter: rooms.adapter,
@@ -40,26 +46,52 @@ export async function createSockets({ settings, sessions, db, clock, log }: Core
     maxHttpBufferSize: MAX_EVENT_BYTES,
   });
 
-  io.use((socket, next) => {
-    const { token } = socket.handshake.auth;
-    if (typeof token !== 'string') return next();
-    sessions.userIdFor(token).then(
-      (userId) => {
-        if (!userId) return next(new Error('unauthorized'));
-        socket.data.member = { userId, tokenHash: hashToken(token) };
-        next();
-      },
-      // A client gives up after a refusal, but tries again after a cut.
-      () => socket.conn.close(),
-    );
+  const addresses = new WeakMap<object, string>();
+  const admitAddress = placesFor(SOCKET_LIMITS.address);
+  const admitViewer = placesFor(SOCKET_LIMITS.viewersAtAddress);
+  const admitMember = placesFor(SOCKET_LIMITS.account);
+
+  async function refusalOf({ handshake, data, conn }: LiveSocket) {
+    const { token } = handshake.auth;
+    if (typeof token === 'string') {
+      const userId = await sessions.userIdFor(token);
+      if (!userId) return new Error('unauthorized');
+      data.member = { userId, tokenHash: hashToken(token) };
+    }
+    data.caller = data.member?.userId ?? addresses.get(conn)!;
+    const admit = data.member ? admitMember : admitViewer;
+    return conn.readyState === 'open' && admit(data.caller, conn) ? undefined : new Error('too_many_sockets');
+  }
+
+  // A client gives up after a refusal, but tries again after a cut.
+  io.use((socket, next) => void refusalOf(socket).then(next, () => socket.conn.close()));
+  io.on(
+    'connection',
+    (socket) => socket.data.member && socket.join(roomOfSignIn(socket.data.member.tokenHash)),
+  );
+
+  accountEvents.on('sessionsEnded', async ({ tokenHashes }) => {
+    if (tokenHashes.length === 0) return;
+    const ended = tokenHashes.map(roomOfSignIn);
+    for (const processes of [io.local, io]) processes.in(ended).disconnectSockets(true);
   });
-  io.on('connection', (socket) => socket.data.member && socket.join(roomOfUser(socket.data.member.userId)));
 
   return {
     io,
+    /** The database is asked each time, so a socket that outlives its sign-in by a moment is told nothing. */
+    async appsOf(userIds: string[]) {
+      const signIns = userIds.length > 0 ? await signInsOf(db, clock.now(), userIds) : [];
+      // To Socket.IO, no room means everyone.
+      return signIns.length > 0 ? io.to(signIns.map(roomOfSignIn)) : null;
+    },
     attach(server: HttpServer) {
-      // As Socket.IO's guide to memory advises: each connection would otherwise keep its whole first request.
-      io.attach(server).engine.on('connection', (connection) => (connection.request = null));
+      io.attach(server).engine.on('connection', (connection) => {
+        const address = callerBehind(settings.TRUST_PROXY, connection.request);
+        if (!admitAddress(address, connection)) return connection.close(true);
+        addresses.set(connection, address);
+        // As Socket.IO's guide to memory advises: each connection would otherwise keep its whole first request.
+        connection.request = null;
+      });
     },
     async dropSignedOut() {
       const members = [...io.sockets.sockets.values()].filter(({ data }) => data.member);

@@ -58,3 +58,20 @@ export const linkContact = (db: Queryable, contactId: string, userId: string) =>
      INSERT INTO contact_links SELECT contact_id, $2 FROM used LIMIT 1 ON CONFLICT DO NOTHING RETURNING 1`,
     [contactId, userId],
   );
+
+export async function contactNumbersOf(db: Queryable, riderId: string) {
+  const contacts = await rows<{ id: string; phone: string }>(
+    db,
+    'SELECT id, phone_e_164 AS phone FROM emergency_contacts WHERE owner_id = $1',
+    [riderId],
+  );
+  return Object.fromEntries(contacts.map(({ id, phone }) => [id, phone]));
+}
+
+const OF_RIDER = 'contact_id IN (SELECT id FROM emergency_contacts WHERE owner_id = $1)';
+
+export const deleteInvitationsOf = (db: Queryable, riderId: string) =>
+  rows(db, `DELETE FROM contact_invitations WHERE ${OF_RIDER}`, [riderId]);
+
+export const deleteLinksOf = (db: Queryable, riderId: string) =>
+  rows(db, `DELETE FROM contact_links WHERE ${OF_RIDER}`, [riderId]);

@@ -28,19 +28,30 @@ export const deliveriesOf = (db: Queryable, alertId: string, kind: NoticeKind) =
     [alertId, kind],
   );
 
-/** Falls first. An all-clear takes the place of its alert, and a share leaves with its session. */
-export const inboxOf = (db: Queryable, userId: string) =>
+/** Alerts first. An all-clear takes the place of its alert, and a share leaves with its session. */
+export const inboxOf = (db: Queryable, now: number, userId: string) =>
   rows<SafetyNotice>(
     db,
     `SELECT id, kind, title, body, link FROM safety_notices notice JOIN contact_links USING (contact_id)
      WHERE user_id = $1 AND NOT dismissed AND CASE kind
-       WHEN 'fall' THEN NOT EXISTS (
-         SELECT FROM safety_notices WHERE subject_id = notice.subject_id AND kind = 'all_clear')
-       WHEN 'share' THEN EXISTS (SELECT FROM live_sessions WHERE id = notice.subject_id AND state = 'active')
-       ELSE true END
-     ORDER BY kind = 'fall' DESC, created_at DESC LIMIT 50`,
-    [userId],
+       WHEN 'all_clear' THEN true
+       WHEN 'share' THEN EXISTS (
+         SELECT FROM live_sessions WHERE id = notice.subject_id AND state = 'active' AND ends_at > $2)
+       ELSE NOT EXISTS (SELECT FROM safety_notices WHERE subject_id = notice.subject_id AND kind = 'all_clear') END
+     ORDER BY kind = 'fall' DESC, kind = 'late' DESC, created_at DESC LIMIT 50`,
+    [userId, toInstant(now)],
   );
+
+/** The accounts that still show a card about one of these sessions. */
+export async function followersOf(db: Queryable, sessionIds: string[]) {
+  const followers = await rows<{ userId: string }>(
+    db,
+    `SELECT DISTINCT user_id AS "userId" FROM safety_notices JOIN contact_links USING (contact_id)
+     WHERE subject_id = ANY($1) AND kind = 'share' AND NOT dismissed`,
+    [sessionIds],
+  );
+  return followers.map(({ userId }) => userId);
+}
 
 /** Whoever dismisses a notice has seen it, so it now counts as delivered. */
 export const dismissNotice = (db: Queryable, userId: string, id: string) =>

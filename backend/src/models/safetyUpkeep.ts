@@ -23,3 +23,13 @@ export async function endedSignIns(db: Queryable, now: number, tokenHashes: stri
   );
   return new Set(ended.map(({ hash }) => hash));
 }
+
+/** The hashes of the sign-in tokens that hold at this moment. */
+export async function signInsOf(db: Queryable, now: number, userIds: string[]) {
+  const signIns = await rows<{ hash: string }>(
+    db,
+    'SELECT token_hash AS hash FROM sessions WHERE user_id = ANY($2) AND expires_at > $1',
+    [toInstant(now), userIds],
+  );
+  return signIns.map(({ hash }) => hash);
+}

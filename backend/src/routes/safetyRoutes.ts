@@ -1,5 +1,5 @@
+import { alertController } from '../controllers/alertController';
 import { contactLinkController } from '../controllers/contactLinkController';
-import { fallAlertController } from '../controllers/fallAlertController';
 import { liveController } from '../controllers/liveController';
 import { viewerController } from '../controllers/viewerController';
 import { jsonBody } from '../middleware/bodies';
@@ -9,7 +9,7 @@ import { route, type Route } from './route';
 export function safetyRoutes(services: Services): Route[] {
   const links = contactLinkController(services);
   const live = liveController(services);
-  const alerts = fallAlertController(services);
+  const alerts = alertController(services);
   const viewer = viewerController();
   return [
     route('get', '/api/contact-links', 'member', links.list),
@@ -24,8 +24,10 @@ export function safetyRoutes(services: Services): Route[] {
     route('post', '/api/live-sessions/:id/notices', 'member', jsonBody(), live.tellFollowers),
     route('get', '/api/live/:token', 'open', live.view),
 
-    route('put', '/api/fall-alerts/:id', 'member', jsonBody(), alerts.report),
-    route('get', '/api/fall-alerts/:id', 'member', alerts.read),
+    route('put', '/api/fall-alerts/:id', 'member', jsonBody(), alerts.reportFall),
+    route('get', '/api/fall-alerts/:id', 'member', alerts.read('fall')),
+    route('put', '/api/late-alerts/:id', 'member', jsonBody(), alerts.reportBackBy),
+    route('get', '/api/late-alerts/:id', 'member', alerts.read('late')),
     route('get', '/api/safety-notices', 'member', alerts.inbox),
     route('delete', '/api/safety-notices/:id', 'member', alerts.dismiss),
 

@@ -1,4 +1,5 @@
 export type SafetyParams = {
+  CallForHelp: undefined;
   EmergencyContacts: undefined;
   EmergencyContactForm: { contactId?: string };
   Invitation: { token: string };

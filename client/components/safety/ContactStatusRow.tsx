@@ -8,6 +8,7 @@ const LOOKS: Record<ContactStatus, { tone: Tone; icon: IconName }> = {
   emailed: { tone: 'success', icon: 'mail' },
   composerOpened: { tone: 'warning', icon: 'chatbubble' },
   waiting: { tone: 'neutral', icon: 'time' },
+  retrying: { tone: 'warning', icon: 'refresh' },
   failed: { tone: 'danger', icon: 'close-circle' },
 };
 

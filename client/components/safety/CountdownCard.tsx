@@ -1,11 +1,11 @@
 import { SECOND } from '@licol/domain/common/time';
-import { COUNTDOWN_S } from '@licol/domain/safety/fallAlert';
+import type { Alarm } from '@licol/domain/safety/alarm';
+import { COUNTDOWN_S } from '@licol/domain/safety/alert';
 import { clamp } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAlarmActions } from '../../hooks/safety/useFallAlarm';
+import { useAlarmActions } from '../../hooks/safety/useAlarms';
 import { useNow } from '../../hooks/useNow';
-import type { Alarm } from '../../stores/safety/fallAlarm';
 import { Button, Text } from '../kit';
 import { RescuePanel } from './RescuePanel';
 import { UrgentCard } from './UrgentCard';
@@ -16,25 +16,9 @@ export function CountdownCard({ alarm }: { alarm: Alarm }) {
   const secondsLeft = clamp((alarm.deadline - useNow(SECOND / 4)) / SECOND, 0, COUNTDOWN_S);
   const count = Math.ceil(secondsLeft);
 
-  return (
-    <UrgentCard
-      icon="warning"
-      title={t('alarm.countdown.title')}
-      body={t('alarm.countdown.body')}
-      remaining={secondsLeft / COUNTDOWN_S}
-    >
-      <View accessible role="timer" className="items-center pb-2">
-        <Text
-          variant="figure"
-          color="brand"
-          style={{ fontSize: 72, lineHeight: 80, fontVariant: ['tabular-nums'] }}
-        >
-          {count}
-        </Text>
-        <Text variant="label" color="faint">
-          {t('alarm.seconds', { count })}
-        </Text>
-      </View>
+  const actions = (
+    <>
+      <RescuePanel position={alarm} />
       <View className="min-h-20">
         <Button
           variant="gold"
@@ -44,8 +28,29 @@ export function CountdownCard({ alarm }: { alarm: Alarm }) {
           className="grow"
         />
       </View>
-      <Button variant="quietOnDark" label={t('alarm.sendNow')} onPress={raise} />
-      <RescuePanel alarm={alarm} />
+      <Button small variant="quietOnDark" label={t('alarm.sendNow')} onPress={raise} />
+    </>
+  );
+  return (
+    <UrgentCard
+      icon="warning"
+      title={t('alarm.countdown.title')}
+      body={t('alarm.countdown.body')}
+      remaining={secondsLeft / COUNTDOWN_S}
+      actions={actions}
+    >
+      <View accessible role="timer" className="items-center">
+        <Text
+          variant="figure"
+          color="brand"
+          style={{ fontSize: 72, lineHeight: 76, fontVariant: ['tabular-nums'] }}
+        >
+          {count}
+        </Text>
+        <Text variant="label" color="faint">
+          {t('alarm.seconds', { count })}
+        </Text>
+      </View>
     </UrgentCard>
   );
 }

@@ -5,7 +5,7 @@ import { Button } from '../kit';
 import { EmergencyCallButton } from './RescuePanel';
 import { UrgentCard } from './UrgentCard';
 
-const ICONS = { fall: 'warning', all_clear: 'checkmark', share: 'radio' } as const;
+const ICONS = { fall: 'warning', late: 'alarm', all_clear: 'checkmark', share: 'radio' } as const;
 
 export function InboxCard({
   notice: { kind, title, body, link },
@@ -16,13 +16,14 @@ export function InboxCard({
 }) {
   const { t } = useTranslation(['safety', 'common']);
   const openLink = useOpenLink();
-  return (
-    <UrgentCard icon={ICONS[kind]} title={title} body={body}>
+  const actions = (
+    <>
       {kind !== 'all_clear' && (
         <Button variant="gold" icon="map" label={t('inbox.open')} onPress={() => openLink(link)} />
       )}
-      {kind === 'fall' && <EmergencyCallButton />}
+      {(kind === 'fall' || kind === 'late') && <EmergencyCallButton />}
       <Button variant="quietOnDark" label={t('common:close')} onPress={onClose} />
-    </UrgentCard>
+    </>
   );
+  return <UrgentCard icon={ICONS[kind]} title={title} body={body} actions={actions} />;
 }

@@ -8,7 +8,7 @@ import { Badge, Button, Notice, Text } from '../kit';
 export function LinkCard({ share }: { share: Share }) {
   const { t } = useTranslation('safety');
   const format = useFormat();
-  const { description, isLive } = useLiveShare();
+  const { progress, isLive, isHeld } = useLiveShare();
   const { toAnyone } = useLinkSending(share);
 
   return (
@@ -19,7 +19,7 @@ export function LinkCard({ share }: { share: Share }) {
         <Badge icon="time" label={t('status.waiting')} />
       )}
       <Text variant="title" color="white">
-        {description}
+        {progress}
       </Text>
       <View className="rounded-2xl bg-body p-3">
         <Text selectable variant="caption" color="brand">
@@ -29,7 +29,7 @@ export function LinkCard({ share }: { share: Share }) {
       <Button variant="gold" icon="share-social" label={t('share.shareLink')} onPress={toAnyone.run} />
       <Notice message={toAnyone.error} />
       <Text variant="caption" color="faint">
-        {t('share.terms', { time: format.time(share.endsAt) })}
+        {isHeld ? t('share.heldTerms') : t('share.terms', { time: format.time(share.endsAt) })}
       </Text>
     </View>
   );

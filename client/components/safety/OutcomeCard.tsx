@@ -1,10 +1,10 @@
+import type { Alarm } from '@licol/domain/safety/alarm';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useAlarmActions, useAlarmOutcome } from '../../hooks/safety/useFallAlarm';
-import type { Alarm } from '../../stores/safety/fallAlarm';
-import { Button } from '../kit';
-import { RescuePanel } from './RescuePanel';
+import { useAlarmActions, useAlarmOutcome } from '../../hooks/safety/useAlarms';
+import { useFormat } from '../../hooks/useFormat';
+import { Button, Text } from '../kit';
 import { ContactStatusRow } from './ContactStatusRow';
+import { RescuePanel } from './RescuePanel';
 import { UrgentCard } from './UrgentCard';
 
 const ICONS = {
@@ -18,35 +18,55 @@ const ICONS = {
 
 export function OutcomeCard({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation(['safety', 'common']);
-  const { cancel, dismiss, openComposer } = useAlarmActions(alarm);
+  const format = useFormat();
+  const { cancel, extend, dismiss, openComposer } = useAlarmActions(alarm);
   const { headline, recipients } = useAlarmOutcome(alarm);
-  const isRaised = alarm.phase === 'raised';
+  const { kind, answer, composer } = alarm;
+  const stands = alarm.phase === 'raised';
+  const words = `alarm.${kind}.${headline}` as const;
 
+  const actions = (
+    <>
+      {stands && kind === 'fall' && <RescuePanel position={alarm} />}
+      {stands && kind === 'late' && (
+        <Button variant="gold" icon="time" label={t('backBy.okAndMore')} onPress={extend} />
+      )}
+      {stands && (
+        <Button
+          small
+          variant="quietOnDark"
+          icon="checkmark-circle"
+          label={t('alarm.imOk')}
+          onPress={cancel}
+        />
+      )}
+      <Button small variant="quietOnDark" label={t('common:close')} onPress={dismiss} />
+    </>
+  );
   return (
     <UrgentCard
       icon={ICONS[headline]}
-      title={t(`alarm.${headline}.title`)}
-      body={t(`alarm.${headline}.body`)}
+      title={t(`${words}.title`)}
+      body={t(`${words}.body`, { deadline: format.time(alarm.heldDeadline ?? alarm.deadline) })}
+      actions={actions}
     >
+      {(composer || headline === 'cancelling') && (
+        <Button
+          small
+          variant={headline === 'sent' || headline === 'cancelled' ? 'quietOnDark' : 'gold'}
+          icon="chatbubble"
+          label={t(composer ? 'alarm.openSms' : 'alarm.textThem')}
+          onPress={openComposer}
+        />
+      )}
       {recipients.map(({ id, name, status }) => (
         <ContactStatusRow key={id} onDark name={name} status={status} />
       ))}
-      {alarm.composer && (
-        <Button
-          variant={isRaised && headline !== 'sent' ? 'gold' : 'quietOnDark'}
-          icon="chatbubble"
-          label={t('alarm.openSms')}
-          onPress={openComposer}
-          className="mt-1"
-        />
+      {stands && answer?.state === 'failed' && answer.dueAt && (
+        <Text variant="caption" color="faint">
+          {t('alarm.keepsTrying')}
+        </Text>
       )}
-      {isRaised && <RescuePanel alarm={alarm} />}
-      <View className="flex-row gap-3">
-        {isRaised && (
-          <Button small variant="quietOnDark" label={t('alarm.imOk')} onPress={cancel} className="flex-1" />
-        )}
-        <Button small variant="quietOnDark" label={t('common:close')} onPress={dismiss} className="flex-1" />
-      </View>
     </UrgentCard>
   );
 }

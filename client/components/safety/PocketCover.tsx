@@ -7,7 +7,7 @@ import { Icon, Text } from '../kit';
 import { Cover } from './Cover';
 
 /** Black, so that a screen that has to stay on draws little power, and deaf to all but one long press. */
-export function PocketCover({ onUnlock }: { onUnlock(): void }) {
+export function PocketCover({ hidesCard, onUnlock }: { hidesCard: boolean; onUnlock(): void }) {
   const { t } = useTranslation('safety');
   const status = useFallWatchStatus();
   const color = status === 'paused' ? 'brand' : 'faint';
@@ -26,6 +26,11 @@ export function PocketCover({ onUnlock }: { onUnlock(): void }) {
         <Text color="faint" className="text-center">
           {t('pocket.body')}
         </Text>
+        {hidesCard && (
+          <Text variant="value" color="brand" role="alert" className="pt-3 text-center">
+            {t('pocket.hidesCard')}
+          </Text>
+        )}
       </View>
       <View className="items-center gap-3">
         <Pressable

@@ -2,8 +2,7 @@ import { EMERGENCY_NUMBER, formatCoordinates } from '@licol/domain/safety/rescue
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import type { Alarm } from '../../stores/safety/fallAlarm';
-import { Button, Figure } from '../kit';
+import { Button, Figure, Text } from '../kit';
 
 export function EmergencyCallButton() {
   const { t } = useTranslation('safety');
@@ -18,18 +17,30 @@ export function EmergencyCallButton() {
   );
 }
 
+interface Props {
+  position: { lat: number | null; lng: number | null } | null;
+  detail?: string;
+}
+
 /** The first thing that rescuers ask for, right above the button that calls them. */
-export function RescuePanel({ alarm }: { alarm: Alarm }) {
+export function RescuePanel({ position, detail }: Props) {
   const { t } = useTranslation('safety');
   return (
-    <View className="gap-3 rounded-3xl bg-body p-3">
-      <Figure
-        onDark
-        className="items-center"
-        label={t('alarm.position')}
-        value={formatCoordinates(alarm) ?? t('alarm.unknown')}
-      />
+    <>
+      <View className="items-center">
+        <Figure
+          onDark
+          className="items-center"
+          label={t('alarm.position')}
+          value={(position && formatCoordinates(position)) ?? t('alarm.unknown')}
+        />
+        {!!detail && (
+          <Text variant="caption" color="faint">
+            {detail}
+          </Text>
+        )}
+      </View>
       <EmergencyCallButton />
-    </View>
+    </>
   );
 }

@@ -1,16 +1,17 @@
+import type { PlannedRoute } from '@licol/domain/safety/backBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAlarmAside } from '../../hooks/safety/useFallAlarm';
 import { useFallWatchSwitch, usePocket } from '../../hooks/safety/useFallWatch';
-import { useHasLapsed, useLiveShare } from '../../hooks/safety/useLiveShare';
+import { useLapsedWarning, useLiveShare } from '../../hooks/safety/useLiveShare';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { IconButton, Notice, SwitchRow } from '../kit';
+import { BackByRow } from './BackByRow';
 
 function FallDetectionRow() {
   const { t } = useTranslation(['safety', 'common']);
   const asMember = useMemberAction();
-  const { status, isOn, setOn, cannotNotify, openSettings } = useFallWatchSwitch();
+  const { status, isOn, setOn, cannotNotify, isTooQuiet, openSettings } = useFallWatchSwitch();
   const navigation = useAppNavigation();
   const pocket = usePocket();
   return (
@@ -42,6 +43,7 @@ function FallDetectionRow() {
         message={cannotNotify && t('watch.cannotNotify')}
         action={{ label: t('common:openSettings'), onPress: openSettings }}
       />
+      <Notice tone="warning" icon="volume-mute" message={isTooQuiet && t('watch.tooQuiet')} />
     </>
   );
 }
@@ -68,20 +70,13 @@ function LiveShareRow() {
   );
 }
 
-export function RideSafetyControls() {
-  const { t } = useTranslation('safety');
-  const { isAside, bringBack } = useAlarmAside();
+export function RideSafetyControls({ route }: { route?: PlannedRoute | null }) {
   return (
     <View className="gap-2">
-      <Notice
-        message={isAside && t('alarm.standing')}
-        action={{ label: t('alarm.show'), onPress: bringBack }}
-      />
-      <Notice
-        message={useHasLapsed() && `${t('notification.lapsed.title')}. ${t('notification.lapsed.body')}`}
-      />
+      <Notice message={useLapsedWarning()} />
       <FallDetectionRow />
       <LiveShareRow />
+      <BackByRow route={route} />
     </View>
   );
 }

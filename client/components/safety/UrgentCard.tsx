@@ -10,24 +10,26 @@ interface Props {
   body: string;
   /** How much of the gold bar along the top is left, from 0 to 1. */
   remaining?: number;
-  children: ReactNode;
+  children?: ReactNode;
+  /** These never scroll away, and keep their place while the words above them change. */
+  actions: ReactNode;
 }
 
-export function UrgentCard({ icon, title, body, remaining, children }: Props) {
+export function UrgentCard({ icon, title, body, remaining, children, actions }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Cover label={title} className="bg-black/85">
-      <ScrollView
+      <View
         style={{ marginTop: top, marginBottom: bottom }}
-        contentContainerClassName="grow items-center justify-center p-3 roomy:p-5"
+        className="flex-1 items-center justify-end p-2 roomy:p-4"
       >
-        <View className="w-full max-w-[420px] overflow-hidden rounded-[32px] border border-edge bg-ink">
+        <View className="w-full max-w-[420px] shrink overflow-hidden rounded-[32px] border border-edge bg-ink">
           {remaining !== undefined && (
             <View className="h-2.5 bg-edge">
               <View className="h-full bg-brand" style={{ width: `${remaining * 100}%` }} />
             </View>
           )}
-          <View className="gap-3 p-4 roomy:p-6">
+          <ScrollView persistentScrollbar className="grow-0" contentContainerClassName="gap-3 p-4 roomy:p-5">
             <View className="flex-row items-center gap-3">
               <View className="h-12 w-12 items-center justify-center rounded-full bg-brand">
                 <Icon name={icon} size={24} />
@@ -45,9 +47,10 @@ export function UrgentCard({ icon, title, body, remaining, children }: Props) {
             </View>
             <Text color="skeleton">{body}</Text>
             {children}
-          </View>
+          </ScrollView>
+          <View className="gap-2 border-t border-edge p-3 roomy:gap-3 roomy:p-5">{actions}</View>
         </View>
-      </ScrollView>
+      </View>
     </Cover>
   );
 }

@@ -6,11 +6,13 @@ import { getLocales } from 'expo-localization';
 import { Accelerometer } from 'expo-sensors';
 import { sendSMSAsync } from 'expo-sms';
 import { Vibration } from 'react-native';
+import { VolumeManager } from 'react-native-volume-manager';
 import alarmSound from '../../assets/fall_alarm.wav';
+import { loggingFailure } from '../../utils/failureLog';
 import type { Motion, SafetyDevices, Sms } from '../safetyDevices';
 
-/** An impact is over in a few hundredths of a second. */
-const SAMPLE_EVERY_MS = 20;
+/** Android drops a sample unless more than this has passed, so asking for 20 ms would halve a 50 Hz sensor. */
+const SAMPLE_EVERY_MS = 16;
 const PAUSES_AND_PULSES_MS = [0, 700, 500];
 const AWAKE_TAG = 'fall-detection';
 
@@ -49,13 +51,25 @@ async function playAlarm() {
   return player;
 }
 
+const alarmVolume = async () => (await VolumeManager.getVolume()).volume;
+
+/** Resolves to the function that puts the volume back. */
+async function turnVolumeUp() {
+  const before = await alarmVolume();
+  await VolumeManager.setVolume(1);
+  // Without `showUI`, the library leaves an iPhone's own volume display hidden.
+  return () => VolumeManager.setVolume(before, { showUI: true });
+}
+
 export const safetyDevices: SafetyDevices = {
   motion,
   sms,
+  alarmVolume,
   soundAlarm() {
     Vibration.vibrate(PAUSES_AND_PULSES_MS, true);
     // During a call the phone refuses the sound. The vibration and the countdown go on.
-    const playing = playAlarm().catch(() => null);
+    const playing = playAlarm().catch(loggingFailure('siren.play'));
+    const turningUp = turnVolumeUp().catch(loggingFailure('siren.volume'));
     return () => {
       Vibration.cancel();
       void playing.then((player) => {
@@ -63,6 +77,7 @@ export const safetyDevices: SafetyDevices = {
         player?.remove();
         player?.release();
       });
+      turningUp.then((turnBack) => turnBack?.()).catch(loggingFailure('siren.volume'));
     };
   },
   keepScreenOn() {

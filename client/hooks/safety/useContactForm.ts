@@ -1,5 +1,6 @@
 import { contactSchema, type EmergencyContact } from '@licol/domain/safety/contact';
 import { formatPhone } from '@licol/domain/common/phone';
+import { invalidFields } from '@licol/domain/common/validation';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { useStores } from '../useStores';
 
 export function useContactForm(contact?: EmergencyContact) {
   const { t } = useTranslation(['safety', 'common']);
-  const { records, devices } = useStores();
+  const { records, devices, contactLinks } = useStores();
   const navigation = useAppNavigation();
   const { confirm, failed } = useFeedback();
   const schema = useMemo(() => contactSchema(devices.sms.region()), [devices]);
@@ -19,8 +20,14 @@ export function useContactForm(contact?: EmergencyContact) {
     schema,
     defaultValues: { name: contact?.name ?? '', phoneE164: contact ? formatPhone(contact.phoneE164) : '' },
     async onSubmit(values, edited) {
+      const isNewNumber = values.phoneE164 !== contact?.phoneE164;
+      const holder =
+        isNewNumber &&
+        records.list('emergencyContacts').find(({ phoneE164 }) => phoneE164 === values.phoneE164);
+      if (holder) throw invalidFields({ phoneE164: t('form.numberTaken', { name: holder.name }) });
       if (contact) await records.update('emergencyContacts', contact.id, edited);
       else await records.create('emergencyContacts', values);
+      if (contact && isNewNumber) contactLinks.forgetLink(contact.id);
       navigation.goBack();
     },
   });
@@ -39,5 +46,10 @@ export function useContactForm(contact?: EmergencyContact) {
   }
 
   /** `understoodNumber` lets the rider see which country a short number was taken to be in. */
-  return { form, remove, understoodNumber: number && formatPhone(number) };
+  return {
+    form,
+    remove,
+    understoodNumber: number && formatPhone(number),
+    hasNewNumber: !!number && number !== contact?.phoneE164,
+  };
 }

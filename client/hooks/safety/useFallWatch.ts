@@ -1,9 +1,24 @@
+import { SECOND } from '@licol/domain/common/time';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
 import { useStores } from '../useStores';
+
+const QUIETEST_VOLUME = 0.3;
+const CHECK_VOLUME_EVERY = 3 * SECOND;
+
+export function useCannotNotify(isNeeded: boolean) {
+  const { permission } = useStores().devices.notifications;
+  const { data } = useQuery({
+    queryKey: ['safety-notifications'],
+    queryFn: permission,
+    enabled: isNeeded,
+    staleTime: 0,
+  });
+  return isNeeded && data === 'denied';
+}
 
 export const useFallWatchStatus = () => useStore(useStores().fallWatch.state, ({ status }) => status);
 
@@ -25,10 +40,12 @@ export function useFallWatchSwitch() {
   const { ask, failed } = useFeedback();
   const status = useFallWatchStatus();
   const isOn = status !== 'off';
-  const { data: notifications } = useQuery({
-    queryKey: ['fall-watch-notifications'],
-    queryFn: devices.notifications.permission,
+  const cannotNotify = useCannotNotify(isOn);
+  const { data: volume = 1 } = useQuery({
+    queryKey: ['alarm-volume'],
+    queryFn: devices.alarmVolume,
     enabled: isOn,
+    refetchInterval: CHECK_VOLUME_EVERY,
     staleTime: 0,
   });
 
@@ -56,7 +73,8 @@ export function useFallWatchSwitch() {
     status,
     isOn,
     setOn: (on: boolean) => (on ? turnOn() : fallWatch.turnOff()).catch(failed),
-    cannotNotify: isOn && notifications === 'denied',
+    cannotNotify,
+    isTooQuiet: isOn && volume < QUIETEST_VOLUME,
     openSettings: devices.system.openSettings,
   };
 }

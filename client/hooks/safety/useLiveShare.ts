@@ -12,15 +12,20 @@ import { useOnline, useStores } from '../useStores';
 
 export function useLiveShare() {
   const { t } = useTranslation('safety');
-  const { liveShare, outbox } = useStores();
+  const { liveShare, alarms } = useStores();
   const format = useFormat();
   const online = useOnline();
   const now = useNow(POSITION_EVERY);
-  const share = useStore(liveShare.state, liveShare.active);
-  const isStopUnsent = useStore(outbox.state, liveShare.isStopUnsent);
+  const session = useStore(liveShare.state, liveShare.active);
+  const isStopUnsent = !!useStore(liveShare.state, liveShare.stillWorking);
+  const isHeld = useStore(alarms.state, liveShare.isHeld);
+  const isCancelUnsent = useStore(alarms.state, alarms.isCancelUnsent);
+  /** A session that runs for a Back by time alone has a link that nobody has been given. */
+  const share = session?.wanted || isHeld ? session : null;
 
-  function describe() {
-    if (!share) return t(isStopUnsent ? 'share.stopUnsent' : 'share.off');
+  function progress() {
+    if (!share && (isStopUnsent || isCancelUnsent)) return t('share.stopUnsent');
+    if (!share) return t(session ? 'share.onlyIfLate' : 'share.off');
     if (!share.confirmed) return t('share.unconfirmed');
     if (!online) return t('share.noSignal');
     return share.lastSentAt
@@ -30,25 +35,32 @@ export function useLiveShare() {
 
   return {
     share,
-    description: describe(),
+    isHeld,
+    progress: progress(),
+    description: isHeld && !share?.wanted ? t('share.held') : progress(),
     /** True only while positions are really getting through. */
     isLive: online && !!share?.lastSentAt && now - Date.parse(share.lastSentAt) < 2 * POSITION_EVERY,
     start: liveShare.start,
-    stop: liveShare.stop,
+    /** Only the all-clear closes the link of an alert that stands, so its card comes up. */
+    stop: () => Promise.all([liveShare.stop(), isHeld && alarms.bringBack()]),
   };
 }
 
 export function useLinkSending(share: Share) {
   const { t } = useTranslation('safety');
-  const { liveShare, devices } = useStores();
+  const { contactLinks, devices } = useStores();
   const [statuses, setStatuses] = useState<Record<string, ContactStatus>>({});
   return {
     statuses,
     toContacts: useAction(async (contacts: EmergencyContact[]) =>
-      setStatuses({ ...statuses, ...(await liveShare.sendLink(share, contacts)) }),
+      setStatuses({ ...statuses, ...(await contactLinks.sendLink(share, contacts)) }),
     ),
     toAnyone: useAction(() => devices.sharing.shareText(t('sms.share', { url: share.url }))),
   };
 }
 
-export const useHasLapsed = () => useStore(useStores().lapsedSession.state, ({ hasLapsed }) => hasLapsed);
+export function useLapsedWarning() {
+  const { t } = useTranslation('safety');
+  const { warning } = useStore(useStores().lapsedSession.state);
+  return warning && `${t(`notification.${warning}.title`)}. ${t(`notification.${warning}.body`)}`;
+}

@@ -10,8 +10,8 @@ export function useInbox() {
 
 /** Whether the safety overlay is hiding the screens. */
 export function useIsCovered() {
-  const { fallAlarm } = useStores();
-  const alarm = useStore(fallAlarm.state, fallAlarm.shown);
+  const { alarms } = useStores();
+  const alarm = useStore(alarms.state, alarms.onCard);
   const { notice } = useInbox();
   return usePocket().inPocket || !!alarm || !!notice;
 }

@@ -1,7 +1,7 @@
 export const safety = {
   contacts: {
     title: 'Emergency contacts',
-    intro: 'If you fall on a ride with fall detection on, these are the people Licol tries to reach.',
+    intro: 'If Licol detects a fall, or you miss your Back by time, these are the people it tries to reach.',
     emptyTitle: 'Who should know if you fall?',
     emptyBody: 'Add up to {{max}} people to alert. Fall detection needs at least one of them.',
     add: 'Add a contact',
@@ -35,6 +35,9 @@ export const safety = {
     phoneHint: 'A mobile number. For another country, start with +.',
     savedAs: 'Will be saved as {{number}}',
     linked: 'Linked to the account of {{name}}.',
+    numberTaken: '{{name}} already has this number.',
+    willUnlink:
+      'A new number unlinks the account of {{name}}. Send an invitation again for automatic alerts.',
     delete: 'Delete contact',
     deleteTitle: 'Delete {{name}}?',
     deleteBody: 'They will no longer be alerted. With no contact left, fall detection turns off.',
@@ -54,7 +57,7 @@ export const safety = {
     message:
       'Will you be my emergency contact on Licol? You would be alerted if I fall while riding. {{url}}',
     question: '{{name}} asks you to be their emergency contact',
-    alerts: 'If they fall while riding, you get an alert with their position.',
+    alerts: 'If they fall while riding, or are late back, you get an alert with their position.',
     rides: 'They can invite you to follow a ride live.',
     privacy: 'They see your name, never your position. You can stop at any time.',
     accept: 'Accept',
@@ -71,8 +74,9 @@ export const safety = {
       watching: 'Watching for a fall',
       paused: 'Paused',
     },
-    paused: 'The motion sensor has stopped. A fall would not be noticed.',
+    paused: 'The motion sensor has stopped or slowed. A fall would not be noticed.',
     cannotNotify: 'Notifications are off, so Licol cannot warn you if detection pauses.',
+    tooQuiet: 'Turn the volume up. Licol tries to raise it for the siren, but a locked phone may refuse.',
     noContact: {
       title: 'Add an emergency contact first',
       body: 'Fall detection needs someone to alert.',
@@ -90,6 +94,7 @@ export const safety = {
     title: 'Pocket screen',
     body: 'Put the phone in your pocket as it is. Locking it or leaving Licol pauses detection.',
     unlock: 'Hold to unlock',
+    hidesCard: 'Unlock: Licol has something to tell you.',
   },
   alarm: {
     imOk: "I'm OK",
@@ -100,30 +105,62 @@ export const safety = {
     unknown: 'unknown',
     call: 'Call {{number}}',
     openSms: 'Open the SMS',
-    standing: 'Your fall alert still stands.',
+    textThem: 'Text them',
+    keepsTrying: 'The server keeps trying the linked contacts that it has not reached.',
+    cancelUnsent: 'The server has not heard that you are OK.',
     show: 'Show',
     nothingSent: 'Alert cancelled. Nothing was sent.',
     countdown: {
       title: 'Did you fall?',
       body: 'If you don’t answer, Licol raises the alarm with your emergency contacts.',
     },
-    unsent: {
-      title: 'Alert not sent yet',
-      body: 'Licol keeps trying to reach the server. An SMS may get through first: press Send in it.',
+    fall: {
+      standing: 'Your fall alert still stands.',
+      unsent: {
+        title: 'Alert not sent yet',
+        body: 'Licol keeps trying to reach the server. An SMS may get through first: press Send in it.',
+      },
+      sent: {
+        title: 'Alert sent',
+        body: 'Your contacts have a link to find you. If you are hurt, stay where you are.',
+      },
+      partlySent: {
+        title: 'Alert sent to some contacts',
+        body: 'To reach the others, press Send in the SMS.',
+      },
+      failed: { title: 'Nobody was reached automatically', body: 'Press Send in the SMS, or call for help.' },
+      cancelling: {
+        title: 'Cancelling the alert',
+        body: 'The server has not heard yet. Anyone it alerts meanwhile gets an all-clear once you have a signal.',
+      },
+      cancelled: {
+        title: 'Alert cancelled',
+        body: 'It may have been read already, so an all-clear follows it.',
+      },
     },
-    sent: {
-      title: 'Alert sent',
-      body: 'Your contacts have a link to find you. If you are hurt, stay where you are.',
-    },
-    partlySent: { title: 'Alert sent to some contacts', body: 'To reach the others, press Send in the SMS.' },
-    failed: { title: 'Nobody was reached automatically', body: 'Press Send in the SMS, or call for help.' },
-    cancelling: {
-      title: 'Cancelling the alert',
-      body: 'The server has not heard yet. Anyone it alerts meanwhile gets an all-clear once you have a signal.',
-    },
-    cancelled: {
-      title: 'Alert cancelled',
-      body: 'It may have been read already, so an all-clear follows it.',
+    late: {
+      standing: 'Your late alert still stands.',
+      unsent: {
+        title: 'You are late',
+        body: 'Your contacts may have been told. Licol is asking the server.',
+      },
+      sent: {
+        title: 'Your contacts know that you are late',
+        body: 'They have your last position. Tell them if you are OK.',
+      },
+      partlySent: {
+        title: 'Some contacts know that you are late',
+        body: 'They have your last position. Tell them if you are OK.',
+      },
+      failed: {
+        title: 'You are late, and nobody was reached',
+        body: 'If you need help, close this and use Call for help.',
+      },
+      cancelling: {
+        title: 'Your contacts may be told that you are late',
+        body: 'The server has not heard that you are OK, and its alert is set for {{deadline}}. Find a signal, or text them.',
+      },
+      cancelled: { title: 'Late alert cancelled', body: 'It had gone out, so an all-clear follows it.' },
     },
   },
   status: {
@@ -131,13 +168,55 @@ export const safety = {
     emailed: 'Emailed',
     composerOpened: 'SMS composer opened',
     waiting: 'Waiting',
+    retrying: 'Still trying',
     failed: 'Failed',
+  },
+  backBy: {
+    label: 'Back by',
+    off: 'Tell contacts if you are late',
+    planned: 'Once you start: contacts are told at {{deadline}}',
+    held: 'The server has it: contacts are told at {{deadline}}',
+    unsent: 'Not on the server yet: nobody would be told.',
+    changeUnsent: 'Change not sent yet: contacts are still told at {{deadline}}',
+    earlier: '15 minutes earlier',
+    later: '15 minutes later',
+    sunset: 'Sunset {{time}}',
+    afterSunset: 'After sunset ({{time}})',
+    more: '30 min more',
+    okAndMore: "I'm OK, 30 min more",
+    nobody: 'No contact is linked, so nobody would be told.',
+    appOnly: 'This server sends no email: contacts are told only if their Licol is open.',
+    cannotNotify: 'Notifications are off, so a locked phone cannot ask you before your contacts are told.',
+    inexact: 'Allow “Alarms & reminders”, or a locked phone may ask you only after your contacts are told.',
+    needsLink: {
+      title: 'Link a contact first',
+      body: 'Back by works even if your phone is dead, so it cannot use an SMS. It needs a contact who has accepted your invitation.',
+    },
+  },
+  help: {
+    title: 'Call for help',
+    call: 'Call {{name}}',
+    sendPosition: 'Send my position',
+    vets: 'Vet',
+    addVet: 'Add your vet’s number',
+  },
+  signOut: {
+    title: 'Before you sign out',
+    anyway: 'Sign out anyway',
+    standing:
+      'Your alert still stands. Signed out, you cannot give the all-clear, and its link goes on showing your position.',
+    link: 'The server cannot be reached, so your live link goes on showing your trail and last position until {{time}}. Stay signed in to stop it once you have a signal.',
+    alert:
+      'The server has not heard that you are OK. Signed out, you cannot keep it from alerting your contacts.',
   },
   share: {
     title: 'Live share',
     live: 'Live',
     offTitle: 'You are not sharing',
     off: 'Nobody can see your position',
+    onlyIfLate: 'Contacts see your position only if you are late',
+    held: 'Open to your contacts until you give the all-clear',
+    heldTerms: 'Anyone with this link can see where you are for as long as your alert stands.',
     stopUnsent: 'Stopping: the link works until the server is reached',
     unconfirmed: 'The link will work once the server is reached',
     noSignal: 'No signal: positions are kept for later',
@@ -159,13 +238,33 @@ export const safety = {
       title: 'You have been signed out',
       body: 'The ride goes on, without live share or automatic alerts. Pause it to sign in again.',
     },
+    lapsedWithBackBy: {
+      title: 'You have been signed out',
+      body: 'Your Back by time still runs, but live share and fall alerts do not. Pause the ride and sign in, or your contacts will be told that you are late.',
+    },
+    backBy: {
+      title: 'Back by {{backBy}}?',
+      body: 'Unless you stop the ride or add time, your contacts are told at {{deadline}}.',
+    },
+    late: {
+      title: 'You are late',
+      body: 'Your contacts may have been told. Open Licol to say that you are OK.',
+    },
+    countdownLocked: {
+      title: 'Did you fall?',
+      body: 'Unlock to cancel. The alert starts within 30 seconds.',
+    },
     countdown: { title: 'Did you fall?', body: 'The alert starts within 30 seconds unless you answer.' },
     raised: { title: 'Fall alert started', body: 'Open Licol to see who was reached and to send the SMS.' },
     paused: { title: 'Fall detection is paused', body: 'A fall would not be noticed. Open Licol to resume.' },
   },
   sms: {
     fall: 'Licol alert: I may have fallen while riding, at {{time}}. Position: {{position}}. Call me, or 112 if I do not answer. {{url}}',
-    allClear: 'Licol: I am OK. Please ignore my fall alert.',
+    allClear: {
+      fall: 'Licol: I am OK. Please ignore my fall alert.',
+      late: 'Licol: I am OK. Please ignore any alert that says I am late.',
+    },
+    position: 'I need help on a ride. My position: {{position}}',
     share: 'Follow my ride live: {{url}}',
   },
 };

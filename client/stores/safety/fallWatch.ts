@@ -2,7 +2,7 @@ import { SECOND } from '@licol/domain/common/time';
 import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../utils/listeners';
 import type { Core } from '../core';
-import type { RideStores } from '../rides';
+import type { Recorder } from '../rides/recorder';
 import type { FallAlarm } from './fallAlarm';
 import { watchSensor } from './sensorWatch';
 
@@ -17,7 +17,11 @@ interface FallWatchState {
 }
 
 /** Keeps the sensor watched while the rider wants it, has a contact and is recording. The choice lasts between rides. */
-export async function createFallWatch(core: Core, { recorder }: RideStores, fallAlarm: FallAlarm) {
+export async function createFallWatch(
+  core: Pick<Core, 'devices' | 'i18n' | 'records' | 'saved' | 'onStop'>,
+  recorder: Recorder,
+  fallAlarm: FallAlarm,
+) {
   const { devices, records, saved, onStop } = core;
   const choice = await saved.store('fallWatch', { wanted: false });
   const state = createStore<FallWatchState>(() => ({ status: 'off', inPocket: false }));
@@ -26,10 +30,13 @@ export async function createFallWatch(core: Core, { recorder }: RideStores, fall
   let cancelTimeout: Unsubscribe | undefined;
 
   const cover = () => state.setState({ inPocket: !!stopWatching && devices.system.os() === 'android' });
+  /** A rider who follows a route is reading the screen. */
+  const coverUnasked = () => !recorder.state.getState().follow && cover();
 
   function noteTouch() {
     cancelTimeout?.();
-    if (stopWatching) cancelTimeout = devices.clock.at(devices.clock.now() + BACK_IN_POCKET_AFTER, cover);
+    if (stopWatching)
+      cancelTimeout = devices.clock.at(devices.clock.now() + BACK_IN_POCKET_AFTER, coverUnasked);
   }
 
   function stop() {
@@ -48,7 +55,7 @@ export async function createFallWatch(core: Core, { recorder }: RideStores, fall
       stopWatching = watchSensor(core, fallAlarm, (isSampling) =>
         state.setState({ status: isSampling ? 'watching' : 'paused' }),
       );
-      cover();
+      coverUnasked();
     }
   }
 

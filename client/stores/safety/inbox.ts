@@ -1,13 +1,18 @@
-import type { Page } from '@licol/domain/common/page';
 import type { Push, SafetyNotice } from '@licol/domain/safety/notice';
-import { noop } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
+import { safetyApi } from '../../api/safety';
+import { loggingFailure } from '../../utils/failureLog';
 import type { AppSocket } from '../../utils/socket';
 import type { Core } from '../core';
 import { createLane } from '../sync/lane';
 
 /** What the riders who count on this account have sent it, whether or not the app was open at the time. */
-export function createInbox({ api, devices, accountId, onStop, onWake }: Core, socket: AppSocket) {
+export function createInbox(
+  core: Pick<Core, 'api' | 'devices' | 'accountId' | 'onStop' | 'onWake'>,
+  socket: AppSocket,
+) {
+  const { devices, accountId, onStop, onWake } = core;
+  const api = safetyApi(core.api);
   const { notifications, system, links } = devices;
   const state = createStore<{ notices: SafetyNotice[] }>(() => ({ notices: [] }));
   const dismissed = new Set<string>();
@@ -15,7 +20,13 @@ export function createInbox({ api, devices, accountId, onStop, onWake }: Core, s
     state.setState({ notices: notices.filter(({ id }) => !dismissed.has(id)) });
 
   const pulling = createLane(async () => {
-    if (accountId) publish((await api.get<Page<SafetyNotice>>('/api/safety-notices')).data.items);
+    if (!accountId) return;
+    const notices = await api.notices();
+    const ended = state
+      .getState()
+      .notices.filter(({ kind, link }) => kind === 'share' && !notices.some((each) => each.link === link));
+    publish(notices);
+    await Promise.all(ended.map(({ link }) => notifications.cancel(link)));
   });
 
   /** The rider is told "delivered" on the strength of this answer. */
@@ -34,10 +45,11 @@ export function createInbox({ api, devices, accountId, onStop, onWake }: Core, s
   }
 
   socket.on('push', (push, answer) => void show(push).then(answer, () => answer(false)));
-  socket.on('connect', pulling.wake);
+  socket.on('connect', pulling.wake).on('notices-changed', pulling.wake);
   onStop(
     notifications.onResponse(
-      ({ notice: { data } }) => data?.viewerUrl && links.open(data.viewerUrl).catch(noop),
+      ({ notice: { data } }) =>
+        data?.viewerUrl && links.open(data.viewerUrl).catch(loggingFailure('inbox.open')),
     ),
   );
   onStop(pulling.stop);
@@ -50,7 +62,7 @@ export function createInbox({ api, devices, accountId, onStop, onWake }: Core, s
     dismiss(id: string) {
       dismissed.add(id);
       publish(state.getState().notices);
-      api.delete(`/api/safety-notices/${id}`).catch(noop);
+      api.dismissNotice(id).catch(loggingFailure('inbox.dismiss'));
     },
   };
 }

@@ -1,6 +1,14 @@
 import { MINUTE, SECOND } from '@licol/domain/common/time';
-import { createFallRule, isTravelling, recentFixes, type TimedFix } from '@licol/domain/safety/fallRule';
+import {
+  createFallRule,
+  createRateCheck,
+  isTravelling,
+  recentFixes,
+  type MotionSample,
+  type TimedFix,
+} from '@licol/domain/safety/fallRule';
 import { noop } from 'es-toolkit/function';
+import { loggingFailure } from '../../utils/failureLog';
 import type { Unsubscribe } from '../../utils/listeners';
 import { oneAtATime } from '../../utils/oneAtATime';
 import type { Core } from '../core';
@@ -9,18 +17,19 @@ import type { FallAlarm } from './fallAlarm';
 const SILENCE = 2 * SECOND;
 const NOTICE_ID = 'fall-watch-paused';
 /** A killed app cannot say so. The notice is therefore always scheduled this far ahead, and put off while samples come. */
-const LAST_WORD = MINUTE;
+const KILLED_NOTICE_DELAY = MINUTE;
 const PUT_OFF_EVERY = 20 * SECOND;
 
-/** Runs the fall rule on the sensor until the returned function is called, and says when samples start and stop. */
+/** Runs the fall rule on the sensor until the returned function is called, and says whether enough samples come. */
 export function watchSensor(
-  { devices, i18n }: Core,
+  { devices, i18n }: Pick<Core, 'devices' | 'i18n'>,
   fallAlarm: FallAlarm,
   onSampling: (isSampling: boolean) => void,
 ): Unsubscribe {
   const { clock, notifications, system } = devices;
   const isAndroid = system.os() === 'android';
   const hasFallen = createFallRule();
+  const isFastEnough = createRateCheck();
   const inTurn = oneAtATime();
   let fixes: TimedFix[] = [];
   let isSampling: boolean | undefined;
@@ -41,7 +50,7 @@ export function watchSensor(
       await notifications.cancel(NOTICE_ID);
       if (delay) await notifications.schedule({ ...notice, at: clock.now() + delay });
       else if (delay === 0) await notifications.show(notice);
-    }).catch(noop);
+    }).catch(loggingFailure('fallWatch.notify'));
   }
 
   function pause() {
@@ -59,25 +68,29 @@ export function watchSensor(
     else cancelCheck = clock.at(sampledAt + SILENCE, check);
   }
 
+  function take(sample: MotionSample) {
+    if (hasFallen(sample, () => isTravelling(fixes, clock.now()))) void fallAlarm.begin();
+    // Out of the front Android may stop them at any moment, and no timer would run to say so.
+    if (!isFastEnough(sample) || (isAndroid && !system.isInFront())) return;
+    sampledAt = clock.now();
+    if (!isSampling) {
+      onSampling((isSampling = true));
+      check();
+    }
+    if (Math.abs(sampledAt - putOffAt) >= PUT_OFF_EVERY) {
+      putOffAt = sampledAt;
+      resetNotice(KILLED_NOTICE_DELAY);
+    }
+  }
+
+  let stopSamples = devices.motion.watch(take);
   const subscriptions = [
-    devices.motion.watch((sample) => {
-      // One that was already on its way when the app left the front must not take the notice back.
-      if (isAndroid && !system.isInFront()) return;
-      sampledAt = clock.now();
-      if (!isSampling) {
-        onSampling((isSampling = true));
-        check();
-      }
-      if (Math.abs(sampledAt - putOffAt) >= PUT_OFF_EVERY) {
-        putOffAt = sampledAt;
-        resetNotice(LAST_WORD);
-      }
-      if (hasFallen(sample, () => isTravelling(fixes, sampledAt))) void fallAlarm.begin();
-    }),
     devices.location.onFixes((batch) => void (fixes = recentFixes([...fixes, ...batch], clock.now()))),
     system.onFrontChange((inFront) => {
       if (!isAndroid) return;
-      // Timers stop along with the samples, so waiting for the silence would be waiting for ever.
+      // The library stops the sensor when the activity pauses, and for good when it is destroyed. Subscribing starts it.
+      stopSamples();
+      stopSamples = devices.motion.watch(take);
       if (!inFront) return pause();
       // It may be a new window, which knows nothing of the old one's lock.
       releaseScreen();
@@ -86,7 +99,7 @@ export function watchSensor(
   ];
 
   return () => {
-    for (const stop of [...subscriptions, cancelCheck, releaseScreen]) stop();
+    for (const stop of [...subscriptions, stopSamples, cancelCheck, releaseScreen]) stop();
     resetNotice();
   };
 }

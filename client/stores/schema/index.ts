@@ -1,7 +1,7 @@
 import type { Database, Statement } from '../../device/storage';
 import { mapTables } from './mapTables';
 import { rideChanges, rideTables } from './rideTables';
-import { safetyTables } from './safetyTables';
+import { safetyChanges, safetyTables } from './safetyTables';
 
 const syncTables = [
   `CREATE TABLE saved_values (account_id TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL,
@@ -24,7 +24,7 @@ const syncChanges = [
 /** One list of statements for each version. A released list is never edited: add the next. */
 export const VERSIONS: string[][] = [
   [...syncTables, ...mapTables, ...rideTables, ...safetyTables],
-  [...syncChanges, ...rideChanges],
+  [...syncChanges, ...safetyChanges, ...rideChanges],
 ];
 
 export async function migrate(database: Database, versions = VERSIONS) {

@@ -7,6 +7,31 @@ export async function safetyCalls(owner, friend) {
   const noticeId = (await owner.get('/api/safety-notices')).body.items[0].id;
   const invitation = { token: await invitationFrom(friend) };
   const live = { id: ids.liveSessions };
+  const route = {
+    title: 'Sample route',
+    lines: [
+      [
+        [1.85, 47.55],
+        [1.86, 47.56],
+      ],
+    ],
+  };
+  const now = new Date().toISOString();
+  const late = {
+    params: { id: crypto.randomUUID() },
+    body: {
+      backBy: now,
+      seenAt: now,
+      sentAt: now,
+      revision: 1,
+      lat: 48,
+      lng: 2,
+      sessionId: live.id,
+      token: liveToken,
+      route,
+    },
+  };
+  await owner.put(`/api/late-alerts/${late.params.id}`, late.body);
   return {
     calls: [
       ['GET /live', ANYONE],
@@ -22,6 +47,8 @@ export async function safetyCalls(owner, friend) {
       ],
       ['PUT /api/fall-alerts/:id', OWNER, { params: { id: ids.fallAlerts }, body: bodies.fallAlerts }],
       ['GET /api/fall-alerts/:id', OWNER, { params: { id: ids.fallAlerts } }],
+      ['PUT /api/late-alerts/:id', OWNER, late],
+      ['GET /api/late-alerts/:id', OWNER, { params: late.params }],
       ['GET /api/safety-notices', MEMBERS],
       ['DELETE /api/safety-notices/:id', OWNER, { params: { id: noticeId } }],
       ['GET /api/contact-links', MEMBERS],

@@ -7,7 +7,7 @@ import { useRecord } from '../../../hooks/useRecords';
 
 function ContactForm({ contact }: { contact?: EmergencyContact }) {
   const { t } = useTranslation('safety');
-  const { form, remove, understoodNumber } = useContactForm(contact);
+  const { form, remove, understoodNumber, hasNewNumber } = useContactForm(contact);
   const link = useContactLinks()?.contacts.find(({ contactId }) => contactId === contact?.id);
   const unlink = useUnlink('unlink');
 
@@ -28,7 +28,10 @@ function ContactForm({ contact }: { contact?: EmergencyContact }) {
         inputMode="tel"
         hint={understoodNumber ? t('form.savedAs', { number: understoodNumber }) : t('form.phoneHint')}
       />
-      {link && (
+      {link && hasNewNumber && (
+        <Notice tone="warning" message={t('form.willUnlink', { name: link.displayName })} />
+      )}
+      {link && !hasNewNumber && (
         <Notice
           tone="success"
           icon="link"

@@ -1,0 +1,34 @@
+import { formatCoordinates } from '@licol/domain/safety/rescue';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOwnPosition } from '../../hooks/safety/useHelp';
+import { useAction } from '../../hooks/useAction';
+import { useFormat } from '../../hooks/useFormat';
+import { useDevices } from '../../hooks/useStores';
+import { Button, Notice } from '../kit';
+import { RescuePanel } from './RescuePanel';
+
+export function PositionCard() {
+  const { t } = useTranslation('safety');
+  const { sharing } = useDevices();
+  const format = useFormat();
+  const { fix, position } = useOwnPosition();
+  const coordinates = position && formatCoordinates(position);
+  const send = useAction(() => sharing.shareText(t('sms.position', { position: coordinates })));
+  const detail = [fix && format.time(fix.at), fix?.accuracyM && `±\u00a0${format.distance(fix.accuracyM)}`];
+
+  return (
+    <View className="gap-3 rounded-[32px] bg-ink p-5">
+      <RescuePanel position={position} detail={detail.filter(Boolean).join(' · ')} />
+      <Button
+        small
+        variant="quietOnDark"
+        icon="share-social"
+        label={t('help.sendPosition')}
+        disabled={!position}
+        onPress={send.run}
+      />
+      <Notice message={send.error} />
+    </View>
+  );
+}
