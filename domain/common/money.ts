@@ -14,3 +14,7 @@ export function parseAmount(typed: string): string | null {
 /** Sums are done in whole cents, which are exact. */
 export const toCents = (amount: string): number => Math.round(Number(amount) * 100);
 export const fromCents = (cents: number): string => (cents / 100).toFixed(2);
+
+/** One of so many equal parts. They add up exactly: the first ones take the odd cents. */
+export const partOf = (cents: number, parts: number, index: number) =>
+  Math.floor(cents / parts) + (index < cents % parts ? 1 : 0);

@@ -4,9 +4,9 @@ import { bilingual } from './language';
 import { fold } from './text';
 import { InvalidInput } from './validation';
 
-const SEPARATORS = [',', ';', '\t', '|'];
+export const SEPARATORS = [',', ';', '\t', '|'];
 /** Excel saves every row of a column that was formatted to its end. */
-const MAX_EMPTY_ROWS = 2 ** 20;
+export const MAX_EMPTY_ROWS = 2 ** 20;
 const HEADER_SEARCH = { rows: 50, characters: 50_000 };
 
 export interface SheetLayout<Column extends string> {
@@ -29,15 +29,15 @@ const NOT_UTF8 = bilingual(
   'This file is not UTF-8 text. In your spreadsheet, choose Save As, then “CSV UTF-8”.',
   'Ce fichier n’est pas du texte UTF-8. Dans votre tableur, choisissez Enregistrer sous, puis « CSV UTF-8 ».',
 );
-const BAD_QUOTES = bilingual(
+export const BAD_QUOTES = bilingual(
   'A quotation mark is not closed, or has text after it.',
   'Un guillemet n’est pas refermé, ou est suivi de texte.',
 );
-const TOO_MANY_CELLS = bilingual(
+export const TOO_MANY_CELLS = bilingual(
   'This row has more cells than there are headings.',
   'Cette ligne a plus de cellules qu’il n’y a d’en-têtes.',
 );
-const tooLong = (maxRows: number) =>
+export const tooLong = (maxRows: number) =>
   new InvalidInput(
     bilingual(
       `This file has more than ${maxRows} rows. Split it.`,
@@ -47,7 +47,7 @@ const tooLong = (maxRows: number) =>
 
 const isFilled = (cell: string) => cell.trim() !== '';
 /** "Coût (€)" is the heading "cout". */
-const headingKey = (cell: string) => fold(cell.replace(/[([].*|[€£]/g, '')).replaceAll(' ', '');
+export const headingKey = (cell: string) => fold(cell.replace(/[([].*|[€£]/g, '')).replaceAll(' ', '');
 
 function decode(bytes: Uint8Array) {
   try {

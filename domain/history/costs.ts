@@ -1,42 +1,70 @@
-import { range } from 'es-toolkit/math';
-import type { CareEvent, CareType } from '../care/careEvent';
+import { range, sumBy } from 'es-toolkit/math';
+import { kindOf, type CareEvent, type CareKind } from '../care/careEvent';
+import { doneCare } from '../care/log';
 import { toCents } from '../common/money';
-import { toInstant } from '../common/time';
-import { monthOf, yearOf } from './periods';
+import type { Day } from '../common/time';
+import { paymentsMade, shareOf, type Expense, type ExpenseCategory, type Payer } from './expense';
+import { monthOf } from './periods';
+
+export interface Spending {
+  horses: readonly Payer[];
+  careEvents: readonly CareEvent[];
+  expenses: readonly Expense[];
+}
+
+/** In cents. */
+export type YearCosts = ReturnType<typeof emptyYear>;
+
+export const emptyYear = (year: string) => ({
+  total: 0,
+  byMonth: new Map(range(1, 13).map((month) => [`${year}-${String(month).padStart(2, '0')}`, 0])),
+  /** Each horse's own costs, with its share of the yard's. Null holds what no horse bears. */
+  byHorse: new Map<string | null, number>(),
+  byKind: new Map<CareKind, number>(),
+  byCategory: new Map<ExpenseCategory, number>(),
+  /** How much care was done with no cost given. */
+  unpriced: 0,
+});
 
 const add = <Key>(totals: Map<Key, number>, key: Key, cents: number) =>
   totals.set(key, (totals.get(key) ?? 0) + cents);
 
-/** What care that was done has cost, in cents. All but `byYear` cover the one year. */
-export function costsOf(events: readonly CareEvent[], year: string, zone: string) {
-  const byYear = new Map<string, number>();
-  const byMonth = new Map(range(1, 13).map((month) => [`${year}-${String(month).padStart(2, '0')}`, 0]));
-  const byHorse = new Map<string, number>();
-  const byKind = new Map<CareType, number>();
-  let unpriced = 0;
-
-  for (const { status, scheduledAt, cost, horseId, type } of events) {
-    if (status !== 'done') continue;
-    const itsYear = yearOf(scheduledAt, zone);
-    if (cost === null) {
-      if (itsYear === year) unpriced++;
-      continue;
-    }
-    const cents = toCents(cost);
-    add(byYear, itsYear, cents);
-    if (itsYear !== year) continue;
-    add(byMonth, monthOf(scheduledAt, zone), cents);
-    add(byHorse, horseId, cents);
-    add(byKind, type, cents);
+/** What the care that was done and the payments made so far have cost, for the yard or for one horse. */
+export function costsByYear(
+  { horses, careEvents, expenses }: Spending,
+  today: Day,
+  zone: string,
+  horseId?: string,
+) {
+  const years = new Map<string, YearCosts>();
+  function spend(month: string, cents: number) {
+    const year = month.slice(0, 4);
+    let costs = years.get(year);
+    if (!costs) years.set(year, (costs = emptyYear(year)));
+    costs.total += cents;
+    add(costs.byMonth, month, cents);
+    return costs;
   }
-  return { total: byYear.get(year) ?? 0, byYear, byMonth, byHorse, byKind, unpriced };
+
+  for (const event of doneCare(careEvents)) {
+    if (horseId && event.horseId !== horseId) continue;
+    const cents = toCents(event.cost ?? '0');
+    const costs = spend(monthOf(event.scheduledAt, event.allDay, zone), cents);
+    if (event.cost === null) costs.unpriced++;
+    add(costs.byHorse, event.horseId, cents);
+    add(costs.byKind, kindOf(event), cents);
+  }
+  for (const payment of paymentsMade(expenses, horses, today)) {
+    const bearers = horseId ? [horseId] : payment.horseIds;
+    const cents = horseId ? shareOf(payment, horseId) : toCents(payment.amount);
+    const costs = spend(payment.day.slice(0, 7), cents);
+    add(costs.byCategory, payment.expense.category, cents);
+    for (const bearer of bearers) add(costs.byHorse, bearer, shareOf(payment, bearer));
+    if (bearers.length === 0) add(costs.byHorse, null, cents);
+  }
+  return years;
 }
 
-export function latestYearWithCosts(events: readonly CareEvent[], zone: string) {
-  let latest = toInstant(0);
-  for (const { status, cost, scheduledAt } of events)
-    if (status === 'done' && cost && scheduledAt > latest) latest = scheduledAt;
-  return yearOf(latest, zone);
-}
-
-export type Costs = ReturnType<typeof costsOf>;
+/** In cents, for the care among these that was done. */
+export const spentOn = (events: readonly CareEvent[]) =>
+  sumBy(doneCare(events), ({ cost }) => toCents(cost ?? '0'));

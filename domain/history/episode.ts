@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { day, id, optional, text } from '../common/fields';
 import { bilingual } from '../common/language';
-import type { Day } from '../common/time';
+import { daysBetween, type Day } from '../common/time';
 
 export const ENDS_BEFORE_START = bilingual(
   'The end cannot be before the start.',
@@ -25,6 +25,10 @@ export const IN_EPISODE = { episodeId: { collection: 'episodes', onDelete: 'clea
 
 export const checkEpisode = ({ startedOn, endedOn }: { startedOn: Day; endedOn: Day | null }) =>
   endedOn && endedOn < startedOn ? { endedOn: ENDS_BEFORE_START } : undefined;
+
+/** 1 on its first day, and null before it. */
+export const episodeDayOf = ({ startedOn }: Episode, on: Day) =>
+  on < startedOn ? null : daysBetween(startedOn, on) + 1;
 
 /** Open ones first, then the newest. */
 export const sortEpisodes = (episodes: readonly Episode[]) =>

@@ -16,3 +16,11 @@ export type JournalEntry = z.output<typeof journalEntrySchema> & { id: string; c
 
 export const checkJournalEntry = ({ notes, mediaId }: Pick<JournalEntry, 'notes' | 'mediaId'>) =>
   notes || mediaId ? undefined : { notes: EMPTY };
+
+export type JournalPhoto = JournalEntry & { mediaId: string };
+
+/** Oldest first. */
+export const photosAmong = (entries: readonly JournalEntry[]) =>
+  entries
+    .filter((entry): entry is JournalPhoto => !!entry.mediaId)
+    .sort((a, b) => (a.notedAt < b.notedAt ? -1 : 1));

@@ -7,6 +7,7 @@ export const MAX_PAPER_TITLE = 120;
 export const paperSchema = z.object({
   horseId: id,
   careEventId: optional(id),
+  episodeId: optional(id),
   mediaId: id,
   format: z.enum(['image', 'pdf']),
   kind: z.enum(PAPER_KINDS).default('other'),

@@ -1,12 +1,13 @@
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
 import { dayOf } from '../common/time';
 
-// Only an instant near a period's edge needs a look at the zone, which counts over years of care.
-const MONTH_EDGE = /-(?:01|2[89]|3.)T/;
-const YEAR_EDGE = /-(?:01-01|12-31)T/;
+/** For a caller that names none. */
+export const DEFAULT_ZONE = 'Europe/Paris';
+export const zoneName = z.string().max(60).refine(IANAZone.isValidZone);
 
-/** `YYYY-MM` */
-export const monthOf = (instant: string, zone: string) =>
-  (MONTH_EDGE.test(instant) ? dayOf(instant, zone) : instant).slice(0, 7);
-
-export const yearOf = (instant: string, zone: string) =>
-  (YEAR_EDGE.test(instant) ? dayOf(instant, zone) : instant).slice(0, 4);
+/** `YYYY-MM`. Only an instant near a month's edge needs a look at the zone, which counts over years of care. */
+export function monthOf(instant: string, allDay: boolean, zone: string) {
+  const date = instant.slice(8, 10);
+  return (allDay || (date > '01' && date < '28') ? instant : dayOf(instant, zone)).slice(0, 7);
+}

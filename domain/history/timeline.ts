@@ -1,101 +1,78 @@
 import { groupBy } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
-import { CARE_TYPES, type CareEvent, type CareType, type Disease } from '../care/careEvent';
+import { allDayAt, CARE_KINDS, dayOfEvent, kindOf, type CareEvent, type CareKind } from '../care/careEvent';
 import type { Day } from '../common/time';
-import type { Treatment } from '../health/treatment';
-import type { Measurement, MeasurementKind } from './measurement';
-import { monthOf } from './periods';
+import type { Treatment } from '../health/steps';
+import type { Episode } from './episode';
+import { paymentsMade, type Expense, type Payment, type Payer } from './expense';
+import type { JournalEntry } from './journal';
+import type { Measurement } from './measurement';
 import type { Paper } from './paper';
-import { searchPatterns } from './search';
-import type { Names } from './yard';
+import { monthOf } from './periods';
 
-export const ENTRY_KINDS = [...CARE_TYPES, 'treatment', 'measurement', 'paper'] as const;
+export const RECORD_KINDS = ['treatment', 'episode', 'journal', 'measurement', 'expense', 'paper'] as const;
+export const ENTRY_KINDS = [...CARE_KINDS, ...RECORD_KINDS] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
-export type Entry = { at: string; month: string } & (
-  | { kind: CareType; record: CareEvent }
+export type Entry = { at: string; allDay: boolean; month: string } & (
+  | { kind: CareKind; record: CareEvent }
   | { kind: 'treatment'; record: Treatment }
+  | { kind: 'episode'; record: Episode }
+  | { kind: 'journal'; record: JournalEntry }
   | { kind: 'measurement'; record: Measurement }
+  | { kind: 'expense'; record: Expense; payment: Payment }
   | { kind: 'paper'; record: Paper }
 );
 
-interface Sources {
-  careEvents: readonly CareEvent[];
-  treatments: readonly Treatment[];
-  measurements: readonly Measurement[];
-  papers: readonly Paper[];
+export interface Sources {
+  careEvents?: readonly CareEvent[];
+  treatments?: readonly Treatment[];
+  episodes?: readonly Episode[];
+  journalEntries?: readonly JournalEntry[];
+  measurements?: readonly Measurement[];
+  papers?: readonly Paper[];
+  expenses?: readonly Expense[];
+  /** Needed with expenses. */
+  horses?: readonly Payer[];
 }
 
-/** All that has happened, newest first. Bookings are the agenda's. */
-export function timelineOf(sources: Sources, today: Day, zone: string): Entry[] {
-  const month = (instant: string) => monthOf(instant, zone);
+/** All that has happened, in no order. Bookings and treatments to come are left out, unless asked for. */
+export function entriesOf(sources: Sources, today: Day, zone: string, withPlans = false): Entry[] {
   const entries: Entry[] = [];
-  for (const record of sources.careEvents) {
-    const { type: kind, scheduledAt: at, status } = record;
-    if (status !== 'planned') entries.push({ kind, record, at, month: month(at) });
+  const add = (kind: EntryKind, record: Entry['record'], at: string, allDay: boolean, payment?: Payment) =>
+    entries.push({ kind, record, at, allDay, month: monthOf(at, allDay, zone), payment } as Entry);
+
+  for (const event of sources.careEvents ?? [])
+    if (withPlans || event.status !== 'planned') add(kindOf(event), event, event.scheduledAt, event.allDay);
+  for (const treatment of sources.treatments ?? [])
+    if (withPlans || treatment.firstDay <= today)
+      add('treatment', treatment, allDayAt(treatment.firstDay), true);
+  for (const episode of sources.episodes ?? []) add('episode', episode, allDayAt(episode.startedOn), true);
+  for (const note of sources.journalEntries ?? []) add('journal', note, note.notedAt, false);
+  for (const reading of sources.measurements ?? []) add('measurement', reading, reading.takenAt, false);
+  for (const paper of sources.papers ?? []) add('paper', paper, paper.createdAt, false);
+  for (const payment of paymentsMade(sources.expenses ?? [], sources.horses ?? [], today))
+    add('expense', payment.expense, allDayAt(payment.day), true, payment);
+  return entries;
+}
+
+/** Sorts only the months that the first `most` entries need. */
+export function newestFirst(entries: readonly Entry[], most = Infinity): Entry[] {
+  const byMonth = groupBy(entries, ({ month }) => month);
+  const sorted: Entry[] = [];
+  for (const month of Object.keys(byMonth).sort().reverse()) {
+    if (sorted.length >= most) break;
+    for (const entry of byMonth[month]!.sort((a, b) => (a.at < b.at ? 1 : -1))) sorted.push(entry);
   }
-  for (const record of sources.treatments) {
-    const at = record.firstDay;
-    if (at <= today) entries.push({ kind: 'treatment', record, at: `${at}T12`, month: at.slice(0, 7) });
-  }
-  for (const record of sources.measurements)
-    entries.push({ kind: 'measurement', record, at: record.takenAt, month: month(record.takenAt) });
-  for (const record of sources.papers)
-    entries.push({ kind: 'paper', record, at: record.createdAt, month: month(record.createdAt) });
-
-  const byMonth = groupBy(entries, (entry) => entry.month);
-  return Object.keys(byMonth)
-    .sort()
-    .reverse()
-    .flatMap((each) => byMonth[each]!.sort((a, b) => (a.at < b.at ? 1 : -1)));
+  return sorted.slice(0, most);
 }
 
-export interface TimelineFilter {
-  horseId?: string;
-  kind?: EntryKind;
-  /** A year, or a month as `YYYY-MM`. */
-  period?: string;
-}
+export const entryDay = ({ at, allDay }: Entry, zone: string) =>
+  dayOfEvent({ scheduledAt: at, allDay }, zone);
 
-/** The words that the rider sees for what is stored as a code. */
-interface Labels extends Names {
-  kind(kind: EntryKind): string;
-  disease(disease: Disease): string;
-  measurement(kind: MeasurementKind): string;
-  paper(kind: Paper['kind']): string;
-}
+/** A repeating expense has an entry for each payment. */
+export const entryKey = ({ record, at }: Entry) => record.id + at;
 
-function mentions(pattern: RegExp, labels: Labels) {
-  const has = (text: string | null) => !!text && pattern.test(text);
-  const hasName = memoize(has);
-  function inDetails({ kind, record }: Entry) {
-    if (kind === 'paper') return has(record.title) || hasName(labels.paper(record.kind));
-    if (has(record.notes)) return true;
-    if (kind === 'measurement') return hasName(labels.measurement(record.kind));
-    if (kind === 'treatment') return has(record.product) || has(record.prescription) || has(record.givenBy);
-    return (
-      hasName(labels.practitioner(record)) ||
-      has(record.product) ||
-      has(record.batch) ||
-      record.diseases.some((disease) => hasName(labels.disease(disease)))
-    );
-  }
-  return (entry: Entry) =>
-    hasName(labels.horse(entry.record)) || hasName(labels.kind(entry.kind)) || inDetails(entry);
-}
+export const episodeIdOf = ({ record }: Entry) => ('episodeId' in record ? record.episodeId : null);
 
-/** The entries that pass the filter and mention every word of the query. */
-export function searchTimeline(
-  entries: readonly Entry[],
-  { horseId, kind, period }: TimelineFilter,
-  query: string,
-  labels: Labels,
-) {
-  const filtered = entries.filter(
-    (entry) =>
-      (!horseId || entry.record.horseId === horseId) &&
-      (!kind || entry.kind === kind) &&
-      (!period || entry.month.startsWith(period)),
-  );
-  return searchPatterns(query).reduce((found, pattern) => found.filter(mentions(pattern, labels)), filtered);
-}
+export const isAboutHorse = (entry: Entry, horseId: string) =>
+  entry.kind === 'expense' ? entry.payment.horseIds.includes(horseId) : entry.record.horseId === horseId;

@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { careLines, sampleSheet, SHEET_CASES, SHEET_HORSES } from '../support/careSheets';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -29,7 +30,7 @@ test('two imports of one file at once store it once, and phones hear of it', asy
     ]),
   );
   expect(await rider.events()).toMatchObject([
-    { scheduledAt: '2026-04-03T10:00:00.000Z', cost: '85.50' },
+    { scheduledAt: '2026-04-03T12:00:00.000Z', cost: '85.50' },
     { cost: null },
   ]);
   expect((await rider.get('/api/sync')).body.records.careEvents).toHaveLength(2);
@@ -40,7 +41,7 @@ test.each([
   ['?dateOrder=day-first&zone=America/Martinique', '2026-04-03T16:00:00.000Z'],
 ])('an English account with the query "%s" reads 03/04/2026 as %s', async (query, instant) => {
   const rider = await owner({ language: 'en' });
-  await rider.send(SHEET, query);
+  await rider.send(SHEET.replace('2026', '2026 12:00'), query);
   expect((await rider.events())[0].scheduledAt).toBe(instant);
 });
 
@@ -59,14 +60,56 @@ test('bad rows are named, another account’s horse among them, and nothing is s
 test('what is no care sheet is refused', async () => {
   const rider = await owner();
   const answers = await Promise.all([
-    rider.send(Buffer.from(SHEET, 'latin1')),
+    rider.send(Buffer.from('PK\x03\x04')),
     rider.send(),
     rider.send('horse,type,date,notes\nComète,vet,2026-01-01,a\0b'),
     rider.send(SHEET, '?zone=Nowhere'),
     server.guest.post('/api/care-events/import', SHEET),
   ]);
   expect(answers.map(({ status }) => status)).toEqual([422, 422, 422, 422, 401]);
-  expect(answers[0].body.error.message).toContain('UTF-8');
+  expect(answers[0].body.error.message).toContain('.xlsx');
+});
+
+test.each(SHEET_CASES)('%s gives its right result, also when sent twice', async (files, care) => {
+  const rider = await owner({ language: 'fr' });
+  const horses = [rider.horse];
+  for (const name of SHEET_HORSES.slice(1))
+    horses.push(await rider.create('horses', { name, sex: 'gelding' }));
+  for (const file of [...files, ...files]) expect((await rider.send(sampleSheet(file))).status).toBe(200);
+  expect(careLines(await rider.events(), horses)).toEqual(care);
+});
+
+test('an unknown word is other care under its title, and a row finds its event however that was edited', async () => {
+  const rider = await owner({ language: 'fr' });
+  const sheet = 'Cheval;Soin;Date;Prix;Notes\nComète;Bemer;mars 2026;40;Dos';
+  expect((await rider.send(sheet)).body).toEqual({ imported: 1, skipped: 0, daysAssumed: 1 });
+  const [event] = await rider.events();
+  expect(event).toMatchObject({ type: 'other', title: 'Bemer' });
+
+  const edits = { type: 'osteopath', scheduledAt: '2025-11-02T12:00:00.000Z', cost: '45.00', notes: null };
+  await rider.patch(`/api/care-events/${event.id}`, edits);
+  expect((await rider.send(sheet)).body).toEqual({ imported: 0, skipped: 1 });
+  expect(await rider.events()).toMatchObject([edits]);
+});
+
+test('an import is undone whole, and can then be made again', async () => {
+  const rider = await owner({ language: 'fr' });
+  await rider.create('care-events', {
+    horseId: rider.horse.id,
+    type: 'vet',
+    scheduledAt: '2026-04-15T08:00Z',
+  });
+  const sheet =
+    'Cheval;Soin;Date;Prix;Praticien\nComète;véto;15/04/2026;90;Dr Exemple\nComète;foin;16/04/2026;60';
+  const count = async (path) => (await rider.get(`/api/${path}`)).body.items.length;
+  expect((await rider.send(sheet)).body).toEqual({ imported: 1, skipped: 1, completed: 1 });
+  expect(await rider.events()).toMatchObject([{ status: 'done', cost: '90.00' }]);
+
+  const [{ id }] = (await rider.get('/api/imports')).body.items;
+  for (let time = 0; time < 2; time++) expect((await rider.post(`/api/imports/${id}/undo`)).status).toBe(204);
+  expect(await rider.events()).toMatchObject([{ status: 'planned', cost: null, practitionerName: null }]);
+  expect([await count('expenses'), await count('practitioners')]).toEqual([0, 0]);
+  expect((await rider.send(sheet)).body).toEqual({ imported: 1, skipped: 1, completed: 1 });
 });
 
 test('a paper outlives its event, but not its horse', async () => {

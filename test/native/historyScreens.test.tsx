@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
 
-test('a spreadsheet is imported with Expo’s own decoder, and every history screen renders', async () => {
+test('a spreadsheet is imported from Windows-1252, which Expo’s own decoder lacks, and every history screen renders', async () => {
   const { stores, goTo } = await renderApp({ now: '2026-11-20T09:00:00Z' });
   const { records, devices } = stores;
-  const { horseId, paperId } = await act(() =>
+  const { horseId, episodeId, paperId } = await act(() =>
     records.save((batch) => {
       const horseId = batch.create('horses', { name: 'Comète', sex: 'mare' });
       batch.create('measurements', {
@@ -13,7 +13,13 @@ test('a spreadsheet is imported with Expo’s own decoder, and every history scr
         value: 39,
         takenAt: '2026-11-01T08:00:00Z',
       });
-      return { horseId, paperId: batch.create('papers', { horseId, mediaId: horseId, format: 'pdf' }) };
+      const episodeId = batch.create('episodes', { horseId, title: 'Abscess', startedOn: '2026-11-01' });
+      batch.create('journalEntries', { horseId, episodeId, mediaId: horseId, notedAt: '2026-11-02T08:00Z' });
+      return {
+        horseId,
+        episodeId,
+        paperId: batch.create('papers', { horseId, mediaId: horseId, format: 'pdf' }),
+      };
     }),
   );
   const press = async (name: string | RegExp) => {
@@ -23,7 +29,8 @@ test('a spreadsheet is imported with Expo’s own decoder, and every history scr
 
   expect(() => new TextDecoder('windows-1252')).toThrow('Unknown encoding');
   const bytes = Buffer.from(
-    '\ufeffCheval;Soin;Date;Coût\nComète;Véto;25/03/2026;85,50\nComète;Véto;25/12/2026;',
+    'Cheval;Soin;Date;Coût\nComète;Véto;25/03/2026;85,50\nComète;Véto;25/12/2026;',
+    'latin1',
   );
   devices.pickers.document = async () => ({
     name: 'soins.csv',
@@ -31,9 +38,9 @@ test('a spreadsheet is imported with Expo’s own decoder, and every history scr
     bytes: async () => bytes,
   });
   await goTo('CareImport');
-  await press('Choose a CSV file');
-  await press('Import 2 rows');
-  expect(await screen.findByText('3 records')).toBeOnTheScreen();
+  await press('Choose a file');
+  await press('Import 2 records');
+  expect(await screen.findByText('5 records')).toBeOnTheScreen();
 
   for (const [name, params, axisLabel] of [
     ['Costs', {}, '100'],
@@ -55,12 +62,18 @@ test('a spreadsheet is imported with Expo’s own decoder, and every history scr
     ['PaperForm', { paperId }, 'Name this paper'],
     ['StableSheet', { horseId }, 'Daily instructions'],
     ['Export', { horseId }, 'Health record'],
+    ['Journal', { horseId }, 'Abscess'],
+    ['JournalEntry', { horseId }, 'Part of an episode'],
+    ['Episode', { episodeId }, 'Day 2'],
+    ['EpisodeForm', { horseId, episodeId }, 'What belongs to it'],
+    ['ExpenseForm', {}, 'How often'],
+    ['CalendarLink', {}, 'A secret link'],
   ]) {
     await goTo(name, params);
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 
   devices.sharing.shareFile = jest.fn();
-  await press(/Export to a calendar/);
-  expect(devices.sharing.shareFile.mock.calls[0][0].content).toContain('DTSTART:20261225T110000Z');
+  await press(/Export a calendar file/);
+  expect(devices.sharing.shareFile.mock.calls[0][0].content).toContain('DTSTART;VALUE=DATE:20261225');
 });

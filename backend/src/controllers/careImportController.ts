@@ -1,24 +1,39 @@
 import { optional } from '@licol/domain/common/fields';
 import { parseInput } from '@licol/domain/common/validation';
-import { DATE_ORDERS } from '@licol/domain/history/typedDate';
+import { DATE_ORDERS } from '@licol/domain/history/import/typedDate';
+import { importSchema } from '@licol/domain/history/importRecord';
+import { DEFAULT_ZONE, zoneName } from '@licol/domain/history/periods';
 import type { RequestHandler } from 'express';
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { memberId } from '../middleware/auth';
 import { uploadOf } from '../middleware/uploads';
 import type { Services } from '../services';
-import type careImportWorker from './careImportWorker';
+import { idParam } from '../utils/request';
+import type * as worker from './careImportWorker';
+
+const WORKER = new URL('./careImportWorker.ts', import.meta.url);
 
 const importQuery = z.object({
-  zone: z.string().refine(IANAZone.isValidZone).default('Europe/Paris'),
+  zone: zoneName.default(DEFAULT_ZONE),
   dateOrder: optional(z.enum(DATE_ORDERS)),
+  fileName: importSchema.shape.fileName.default('API'),
 });
 
-export function careImportController({ clock, workers }: Services): RequestHandler {
-  const importCare = workers.task<typeof careImportWorker>(new URL('./careImportWorker.ts', import.meta.url));
-  return async (request, response) => {
-    const ownerId = memberId(response);
-    const options = { ...parseInput(importQuery, request.query), now: clock.now() };
-    response.json(await importCare(ownerId, { ownerId, upload: uploadOf(response), options }));
-  };
+export function careImportController({ clock, workers }: Services) {
+  const importCare = workers.task<typeof worker.default>(WORKER);
+  const undoImport = workers.task<typeof worker.undoImport>(WORKER, 'undoImport');
+  return {
+    async importFile(request, response) {
+      const accountId = memberId(response);
+      const { fileName, ...query } = parseInput(importQuery, request.query);
+      const options = { ...query, accountId, now: clock.now() };
+      response.json(await importCare(accountId, { upload: uploadOf(response), fileName, options }));
+    },
+
+    async undo(request, response) {
+      const ownerId = memberId(response);
+      await undoImport(ownerId, { ownerId, importId: idParam(request) });
+      response.sendStatus(204);
+    },
+  } satisfies Record<string, RequestHandler>;
 }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Output } from '../../hooks/history/useExports';
 import { useAction } from '../../hooks/useAction';
-import { Button, Card, IconTile, Notice, Text, type IconName } from '../kit';
+import { Button, Card, Notice, type IconName } from '../kit';
+import { FactRow } from './FactList';
 
 export function OutputButtons({ busy, onPress }: { busy: boolean; onPress(output: Output): unknown }) {
   const { t } = useTranslation('history');
@@ -44,15 +45,7 @@ export function DocumentCard({ icon, title, purpose, onOutput, children }: Props
   return (
     <Card>
       <View role="group" aria-label={title} className="gap-3">
-        <View className="flex-row gap-3">
-          <IconTile name={icon} tone="brand" />
-          <View className="flex-1">
-            <Text variant="strong" color="ink">
-              {title}
-            </Text>
-            <Text variant="caption">{purpose}</Text>
-          </View>
-        </View>
+        <FactRow icon={icon} title={title} body={purpose} />
         {children}
         <Notice message={error} />
         <OutputButtons busy={busy} onPress={run} />

@@ -1,74 +1,62 @@
-import type { ImportedEvent } from '@licol/domain/history/careImport';
+import { seriesKey } from '@licol/domain/history/measurement';
 import type { Entry } from '@licol/domain/history/timeline';
 import { memo } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { dotted } from '../../utils/dotted';
+import { entryWords } from '../../utils/history/entryWords';
 import type { Wording } from '../../utils/history/wording';
-import { KIND_ICONS, MEASUREMENT_ICONS } from './icons';
+import { CATEGORY_ICONS, KIND_ICONS, MEASUREMENT_ICONS } from './icons';
 import { RecordCard, type RecordLook } from './RecordCard';
-
-export function careLook(event: ImportedEvent, wording: Wording, caption: string): RecordLook {
-  const isDone = event.status === 'done';
-  return {
-    icon: KIND_ICONS[event.type],
-    title: wording.kind(event.type),
-    figure: isDone && event.cost ? wording.format.money(event.cost) : null,
-    caption: dotted(caption, wording.practitioner(event)),
-    notes: dotted(wording.diseases(event), event.product, event.notes),
-    warning: isDone ? null : wording.t(`care:statuses.${event.status}`),
-  };
-}
 
 interface Props {
   entry: Entry;
   wording: Wording;
-  namesHorse: boolean;
+  /** The horse that the whole list is about, which no card then names. */
+  horseId?: string;
 }
 
-export const EntryCard = memo(function EntryCard({ entry, wording, namesHorse }: Props) {
-  const { navigate } = useAppNavigation();
-  const { format } = wording;
-  const { kind, record, at } = entry;
-  const day = kind === 'treatment' ? format.day(record.firstDay, 'short') : format.date(at, 'short');
-  const caption = dotted(day, namesHorse && wording.horse(record));
+function iconOf({ kind, record }: Entry) {
+  if (kind === 'measurement') return MEASUREMENT_ICONS[record.kind];
+  return kind === 'expense' ? CATEGORY_ICONS[record.category] : KIND_ICONS[kind];
+}
 
-  switch (kind) {
-    case 'treatment':
-      return (
-        <RecordCard
-          icon={KIND_ICONS[kind]}
-          title={record.product}
-          caption={caption}
-          notes={`${wording.dailyDose(record)}\n${wording.course(record)}`}
-          onPress={() => navigate('Treatment', { treatmentId: record.id })}
-        />
-      );
-    case 'measurement':
-      return (
-        <RecordCard
-          icon={MEASUREMENT_ICONS[record.kind]}
-          title={wording.measurement(record.kind)}
-          figure={wording.reading(record)}
-          caption={caption}
-          notes={record.notes}
-          onPress={() => navigate('Measurements', { horseId: record.horseId, kind: record.kind })}
-        />
-      );
-    case 'paper':
-      return (
-        <RecordCard
-          icon={KIND_ICONS[kind]}
-          title={wording.paperTitle(record)}
-          caption={dotted(caption, record.title && wording.paper(record.kind))}
-          onPress={() => navigate('Paper', { paperId: record.id })}
-        />
-      );
-    default:
-      return (
-        <RecordCard
-          {...careLook(record, wording, caption)}
-          onPress={() => navigate('CareEvent', { eventId: record.id })}
-        />
-      );
+export function entryLook({ entry, wording, horseId }: Props, dayStyle: 'short' | 'medium'): RecordLook {
+  const { day, detail, value, cost, ...words } = entryWords(entry, wording, horseId);
+  return {
+    ...words,
+    icon: iconOf(entry),
+    mediaId: entry.kind === 'journal' ? entry.record.mediaId : null,
+    figure: dotted(value, cost),
+    caption: dotted(
+      wording.format.day(day, dayStyle),
+      entry.kind === 'journal' && wording.format.time(entry.at),
+      !horseId && wording.horseOrYard(entry.record),
+      detail,
+    ),
+    noteLines: entry.kind === 'journal' ? 6 : 3,
+  };
+}
+
+export const EntryCard = memo(function EntryCard(props: Props) {
+  const { navigate } = useAppNavigation();
+  function open() {
+    const { kind, record } = props.entry;
+    switch (kind) {
+      case 'treatment':
+        return navigate('Treatment', { treatmentId: record.id });
+      case 'episode':
+        return navigate('Episode', { episodeId: record.id });
+      case 'journal':
+        return navigate('JournalEntry', { horseId: record.horseId, entryId: record.id });
+      case 'measurement':
+        return navigate('Measurements', { horseId: record.horseId, series: seriesKey(record) });
+      case 'expense':
+        return navigate('ExpenseForm', { expenseId: record.id });
+      case 'paper':
+        return navigate('Paper', { paperId: record.id });
+      default:
+        return navigate('CareEvent', { eventId: record.id });
+    }
   }
+  return <RecordCard {...entryLook(props, 'short')} onPress={open} />;
 });

@@ -8,7 +8,7 @@ import { PaperCard } from './PaperCard';
 export function EventPapers({ eventId, horseId }: { eventId: string; horseId: string }) {
   const { t } = useTranslation('history');
   const papers = useRecordsWhere('papers', 'careEventId', eventId);
-  const add = useAddPaper(horseId, eventId);
+  const add = useAddPaper({ horseId, careEventId: eventId });
   return (
     <Section title={t('papers.title')}>
       {sortBy(papers, ['createdAt']).map((paper) => (

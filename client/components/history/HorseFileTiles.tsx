@@ -1,4 +1,6 @@
+import { seriesKey } from '@licol/domain/history/measurement';
 import { maxBy } from 'es-toolkit/array';
+import { useReadings } from '../../hooks/history/useReadings';
 import { useWording } from '../../hooks/history/useWording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRecordsWhere } from '../../hooks/useRecords';
@@ -8,17 +10,21 @@ import { KIND_ICONS } from './icons';
 export function HorseFileTiles({ horseId }: { horseId: string }) {
   const { t, reading } = useWording();
   const { navigate } = useAppNavigation();
-  const latest = maxBy(useRecordsWhere('measurements', 'horseId', horseId), ({ takenAt }) =>
-    Date.parse(takenAt),
-  );
+  const latest = maxBy(useReadings(horseId), ({ takenAt }) => Date.parse(takenAt));
   const count = useRecordsWhere('papers', 'horseId', horseId).length;
   return (
     <>
       <Tile
+        icon={KIND_ICONS.journal}
+        label={t('journal.title')}
+        detail={t('tiles.journal')}
+        onPress={() => navigate('Journal', { horseId })}
+      />
+      <Tile
         icon={KIND_ICONS.measurement}
         label={t('measurements.title')}
         detail={latest ? reading(latest) : t('tiles.measurements')}
-        onPress={() => navigate('Measurements', { horseId, kind: latest?.kind })}
+        onPress={() => navigate('Measurements', { horseId, series: latest && seriesKey(latest) })}
       />
       <Tile
         icon={KIND_ICONS.paper}

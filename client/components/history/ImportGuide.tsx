@@ -1,36 +1,61 @@
-import { HEADINGS, wordIn } from '@licol/domain/history/careSheet';
+import type { Import } from '@licol/domain/history/importRecord';
+import { orderBy } from 'es-toolkit/array';
 import { View } from 'react-native';
 import { useWording } from '../../hooks/history/useWording';
-import { Card, Text } from '../kit';
+import { useRecordsWhere } from '../../hooks/useRecords';
+import { dotted } from '../../utils/dotted';
+import { Button, Card, Section, Text } from '../kit';
+import { FactList } from './FactList';
 
-const GROUPS = {
-  required: ['horse', 'type', 'date'],
-  optional: ['practitioner', 'cost', 'notes'],
-} as const;
+const MOST_LISTED = 20;
+const FACTS = [
+  ['layout', 'grid-outline'],
+  ['words', 'chatbubble-outline'],
+  ['once', 'checkmark-done-outline'],
+] as const;
 
-export function ImportGuide() {
+export function ImportGuide({ onUndo }: { onUndo(earlier: Import): unknown }) {
   const { t, format } = useWording();
+  const imports = orderBy(useRecordsWhere('imports', 'undone', false), ['createdAt'], ['desc']);
   return (
     <>
       <Text variant="title" role="heading">
         {t('import.guideTitle')}
       </Text>
       <Text color="subtle">{t('import.guideBody')}</Text>
-      {(['required', 'optional'] as const).map((group) => (
-        <Card key={group} className="gap-2.5">
-          <Text variant="label">{t(`import.${group}`)}</Text>
-          {GROUPS[group].map((column) => (
-            <View key={column} className="flex-row items-baseline gap-3 border-t border-hairline pt-2.5">
-              <Text variant="strong" color="ink" className="min-w-[36%]">
-                {wordIn(format.language, HEADINGS[column])}
-              </Text>
-              <Text variant="caption" className="flex-1">
-                {t(`import.columns.${column}`)}
-              </Text>
-            </View>
+      <FactList
+        facts={FACTS.map(([fact, icon]) => ({
+          icon,
+          title: t(`import.guide.${fact}.title`),
+          body: t(`import.guide.${fact}.body`),
+        }))}
+      />
+      {imports.length > 0 && (
+        <Section title={t('import.earlier')}>
+          {imports.slice(0, MOST_LISTED).map((earlier) => (
+            <Card key={earlier.id} className="flex-row items-center gap-3">
+              <View className="flex-1">
+                <Text variant="strong" color="ink" numberOfLines={2}>
+                  {earlier.fileName}
+                </Text>
+                <Text variant="caption">
+                  {dotted(
+                    format.date(earlier.createdAt),
+                    t('timeline.count', { count: earlier.added + earlier.completed }),
+                  )}
+                </Text>
+              </View>
+              <Button
+                small
+                variant="quiet"
+                label={t('common:undo')}
+                spokenLabel={t('import.undoLabel', { fileName: earlier.fileName })}
+                onPress={() => onUndo(earlier)}
+              />
+            </Card>
           ))}
-        </Card>
-      ))}
+        </Section>
+      )}
     </>
   );
 }

@@ -1,21 +1,35 @@
-import type { CareSheet, ImportPlan } from '@licol/domain/history/careImport';
-import { DATE_ORDERS, type DateOrder } from '@licol/domain/history/typedDate';
+import type { ImportPlan } from '@licol/domain/history/import/plan';
+import { countBy } from 'es-toolkit/array';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useWording } from '../../hooks/history/useWording';
-import { Card, ChoiceChips, Figure, IconButton, Notice, Text } from '../kit';
+import { dotted } from '../../utils/dotted';
+import { Figure, IconButton, Notice, Text } from '../kit';
 
 interface Props {
   name: string;
-  sheet: CareSheet;
   plan: ImportPlan;
-  onDateOrder(order: DateOrder): void;
   onChooseAgain(): void;
 }
 
-export function ImportSummary({ name, sheet, plan, onDateOrder, onChooseAgain }: Props) {
+export function ImportSummary({ name, plan, onChooseAgain }: Props) {
   const { t, format } = useWording();
-  const { events, skipped, faults, doubt } = plan;
-  const ignored = sheet.ignoredHeadings;
+  const { added, completed, known, faults, unreadSheets } = plan;
+  const [byCollection, assumed] = useMemo(
+    () => [countBy(added, ({ collection }) => collection), added.filter((each) => each.isDayAssumed).length],
+    [added],
+  );
+  const totals = {
+    ...byCollection,
+    horses: plan.newHorses.length,
+    practitioners: plan.newPractitioners.length,
+  };
+  const counts = dotted(
+    ...Object.entries(totals).map(
+      ([what, total]) =>
+        total > 0 && t(`import.counts.${what as keyof typeof totals}`, { total }).replaceAll(' ', '\u00a0'),
+    ),
+  );
   return (
     <>
       <View className="gap-3 rounded-3xl bg-ink p-4">
@@ -31,33 +45,30 @@ export function ImportSummary({ name, sheet, plan, onDateOrder, onChooseAgain }:
           />
         </View>
         <View className="flex-row flex-wrap justify-between gap-3">
-          <Figure large onDark label={t('import.new')} value={format.number(events.length)} />
-          <Figure large onDark label={t('import.known')} value={format.number(skipped)} />
+          <Figure large onDark label={t('import.new')} value={format.number(added.length)} />
+          <Figure large onDark label={t('import.known')} value={format.number(known)} />
           <Figure large onDark label={t('import.faulty')} value={format.number(faults.length)} />
         </View>
+        {!!counts && (
+          <Text variant="caption" color="skeleton">
+            {counts}
+          </Text>
+        )}
       </View>
-      {doubt && (
-        <Card className="gap-2">
-          <Text variant="strong">{t('import.whichDate', doubt)}</Text>
-          <ChoiceChips
-            label={t('import.whichDate', doubt)}
-            options={DATE_ORDERS.map((value) => ({ value, label: format.day(doubt.date[value]!) }))}
-            value={doubt.order}
-            onChange={onDateOrder}
-          />
-          <Text variant="caption">{t('import.sameOrder')}</Text>
-        </Card>
-      )}
+      <Notice tone="warning" message={assumed > 0 && t('import.daysAssumed', { count: assumed })} />
       <Notice
         tone="neutral"
         message={
-          ignored.length > 0 && t('import.ignored', { count: ignored.length, names: ignored.join(', ') })
+          unreadSheets.length > 0 &&
+          t('import.unreadSheets', { count: unreadSheets.length, names: unreadSheets.join(', ') })
         }
       />
-      <Notice tone="warning" message={faults.length > 0 && t('import.faultsAdvice')} />
       <Notice
         tone="info"
-        message={events.length + faults.length === 0 && t(skipped > 0 ? 'import.allKnown' : 'import.noRows')}
+        message={
+          added.length + completed.length + faults.length === 0 &&
+          t(known > 0 ? 'import.allKnown' : 'import.noRows')
+        }
       />
     </>
   );

@@ -1,3 +1,5 @@
+import { dayOfEvent } from '@licol/domain/care/careEvent';
+import { careName } from '@licol/domain/care/names';
 import type { Paper } from '@licol/domain/history/paper';
 import { View } from 'react-native';
 import { useWording } from '../../hooks/history/useWording';
@@ -21,6 +23,7 @@ export function PaperThumbnail({ paper: { format, mediaId } }: { paper: Paper })
 
 export function PaperCard({ paper }: { paper: Paper }) {
   const wording = useWording();
+  const { format } = wording;
   const { navigate } = useAppNavigation();
   const event = useRecord('careEvents', paper.careEventId);
   return (
@@ -33,8 +36,8 @@ export function PaperCard({ paper }: { paper: Paper }) {
         </Text>
         <Text variant="caption">
           {dotted(
-            wording.format.date(event?.scheduledAt ?? paper.createdAt),
-            event && wording.kind(event.type),
+            event ? format.day(dayOfEvent(event, format.zone)) : format.date(paper.createdAt),
+            event && careName(event, format.language),
           )}
         </Text>
       </View>

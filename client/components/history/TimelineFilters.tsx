@@ -1,8 +1,10 @@
-import { ENTRY_KINDS, type Entry, type TimelineFilter } from '@licol/domain/history/timeline';
+import { ENTRY_KINDS, type Entry } from '@licol/domain/history/timeline';
+import type { TimelineFilter } from '@licol/domain/history/timelineSearch';
 import { compact, uniq } from 'es-toolkit/array';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useWording } from '../../hooks/history/useWording';
-import { useCareLog } from '../../hooks/history/useCareLog';
+import { useRecords } from '../../hooks/useRecords';
+import { byName } from '../../utils/byName';
 import { ChoiceChips, type Option } from '../kit';
 import { KIND_ICONS } from './icons';
 
@@ -16,19 +18,22 @@ interface Props {
 
 export const TimelineFilters = memo(function TimelineFilters({ entries, filter, onChange, expanded }: Props) {
   const { t, kind, period } = useWording();
-  const { horses } = useCareLog();
+  const horses = useRecords('horses');
+  const kindsLogged = useMemo(() => new Set(entries.map((entry) => entry.kind)), [entries]);
   const periods = () =>
-    compact(
-      uniq([filter.period?.includes('-') && filter.period, ...entries.map(({ month }) => month.slice(0, 4))]),
-    );
+    compact(uniq([filter.period, ...entries.map(({ month }) => month.slice(0, 4))]))
+      .sort()
+      .reverse();
 
-  const chips = (field: keyof TimelineFilter, options: Option<string | undefined>[]) => (
+  const chips = (field: 'kind' | 'horseId' | 'period', options: Option<string | undefined>[]) => (
     <ChoiceChips
       scroll
       label={t(`timeline.filters.${field}`)}
       options={[{ value: undefined, label: t(`timeline.any.${field}`) }, ...options]}
       value={filter[field]}
-      onChange={(value) => onChange({ ...filter, [field]: value })}
+      onChange={(value) =>
+        onChange({ ...filter, [field]: value, ...(field === 'kind' && { category: undefined }) })
+      }
     />
   );
 
@@ -36,12 +41,16 @@ export const TimelineFilters = memo(function TimelineFilters({ entries, filter, 
     <>
       {chips(
         'kind',
-        ENTRY_KINDS.map((value) => ({ value, label: kind(value), icon: KIND_ICONS[value] })),
+        ENTRY_KINDS.filter((value) => kindsLogged.has(value) || value === filter.kind).map((value) => ({
+          value,
+          label: kind(value),
+          icon: KIND_ICONS[value],
+        })),
       )}
       {expanded &&
         chips(
           'horseId',
-          horses.map(({ id, name }) => ({ value: id, label: name })),
+          byName(horses).map(({ id, name }) => ({ value: id, label: name })),
         )}
       {expanded &&
         chips(

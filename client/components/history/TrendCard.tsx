@@ -34,7 +34,7 @@ export function TrendCard({ series }: { series: readonly Measurement[] }) {
         {previous && (
           <Text variant="strong" color="subtle">
             {t(change ? 'measurements.change' : 'measurements.steady', {
-              change: `${change > 0 ? '+' : '−'}${reading({ kind, value: Math.abs(change) })}`,
+              change: `${change > 0 ? '+' : '−'}${reading({ ...latest, value: Math.abs(change) })}`,
               day: format.date(previous.takenAt),
             })}
           </Text>
@@ -50,7 +50,7 @@ export function TrendCard({ series }: { series: readonly Measurement[] }) {
           onChange={setSpan}
         />
       )}
-      {usual && kind !== 'weight' && (
+      {usual && kind !== 'weight' && kind !== 'other' && (
         <Text variant="caption">
           {t(`measurements.usual.${kind}`, {
             low: format.number(usual[0], 1),

@@ -1,37 +1,34 @@
 import { InvalidInput } from '@licol/domain/common/validation';
-import { careCalendar } from '@licol/domain/history/careCalendar';
-import { careCsv } from '@licol/domain/history/careCsv';
+import { calendarFile, spreadsheetFile } from '../../stores/history/exports';
+import { useAction } from '../useAction';
+import { useFeedback } from '../useFeedback';
 import { useToday } from '../useNow';
 import { useStores } from '../useStores';
 import { useWording } from './useWording';
-import { useCareLog } from './useCareLog';
 
 export type Output = 'print' | 'sharePdf';
 
-/** What leaves the app, for one horse or the whole yard. Each is made on the phone, with no signal. */
+/** The files that leave the app, for one horse or the whole yard. Each is made on the phone, with no signal. */
 export function useExports(horseId?: string) {
-  const { sharing, clock } = useStores().devices;
-  const yard = useCareLog(horseId);
-  const today = useToday();
-  const author = useWording();
-  const { t, format } = author;
-  const fileName = (what: string) => `${horseId ? author.horse({ horseId }) : 'Licol'} ${what}`;
+  const { records, devices } = useStores();
+  const { t, format, horse } = useWording();
+  const { failed } = useFeedback();
+  const name = `${horseId ? horse({ horseId }) : 'Licol'} ${useToday()}`;
 
-  return {
-    spreadsheet: () =>
-      sharing.shareFile({
-        name: `${fileName(today)}.csv`,
+  async function share(extension: 'csv' | 'ics') {
+    const scope = { horseId, language: format.language, zone: format.zone, now: devices.clock.now() };
+    const file = { name: `${name}.${extension}` };
+    if (extension === 'csv')
+      return devices.sharing.shareFile({
+        ...file,
         mimeType: 'text/csv',
-        content: careCsv(yard, format.language, format.zone),
-      }),
-    async calendar() {
-      if (!yard.careEvents.some(({ status }) => status === 'planned'))
-        throw new InvalidInput(t('export.nothingBooked'));
-      await sharing.shareFile({
-        name: `${fileName(today)}.ics`,
-        mimeType: 'text/calendar',
-        content: careCalendar(yard, author.kind, clock.now()),
+        content: spreadsheetFile(records, scope),
       });
-    },
-  };
+    const { isEmpty, text } = calendarFile(records, scope);
+    if (isEmpty) throw new InvalidInput(t('export.nothingBooked'));
+    return devices.sharing.shareFile({ ...file, mimeType: 'text/calendar', content: text });
+  }
+
+  const { run } = useAction((extension: 'csv' | 'ics') => share(extension).catch(failed));
+  return { spreadsheet: () => run('csv'), calendar: () => run('ics') };
 }

@@ -1,44 +1,44 @@
-import { dayUpTo } from '@licol/domain/care/forms';
-import { timeOfDay } from '@licol/domain/common/fields';
-import { localTime, momentAt, toInstant } from '@licol/domain/common/time';
-import { measurementSchema, type Measurement, type MeasurementKind } from '@licol/domain/history/measurement';
+import { measurementSchema, type Measure, type Measurement } from '@licol/domain/history/measurement';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
-import { useFeedback } from '../useFeedback';
-import { useToday } from '../useNow';
 import { useStores } from '../useStores';
+import { useDeleteAndLeave } from './useDeleteAndLeave';
+import { useMomentFields } from './useMomentFields';
 import { useWording } from './useWording';
 
-const schema = measurementSchema.pick({ value: true, notes: true }).extend({ time: timeOfDay });
+const schema = measurementSchema.omit({ horseId: true, takenAt: true });
 
-export function useMeasurementForm(horseId: string, kind: MeasurementKind, measurement?: Measurement) {
+export interface NewMeasurement extends Partial<Measure> {
+  horseId: string;
+  episodeId?: string | null;
+}
+
+export function useMeasurementForm(opened: NewMeasurement, saved?: Measurement) {
   const { t, format } = useWording();
   const navigation = useAppNavigation();
-  const { records, devices } = useStores();
-  const { done, failed } = useFeedback();
-  const usualInstant = () => measurement?.takenAt ?? toInstant(devices.clock.now());
+  const { records } = useStores();
+  const moment = useMomentFields(saved?.takenAt);
+  const { horseId, kind = 'temperature', name, unit, episodeId = null } = saved ?? opened;
 
   const form = useAppForm({
-    schema: schema.extend({ day: dayUpTo(useToday()) }),
+    schema: schema.extend(moment.shape),
     defaultValues: {
-      ...localTime(usualInstant(), format.zone),
-      value: format.toEdit(measurement?.value),
-      notes: measurement?.notes ?? '',
+      ...moment.defaults,
+      kind,
+      episodeId,
+      name: name ?? '',
+      unit: unit ?? '',
+      value: format.toEdit(saved?.value),
+      notes: saved?.notes ?? '',
     },
     async onSubmit(values, edited) {
-      const isMoved = edited.day || edited.time;
-      const takenAt = isMoved ? toInstant(momentAt(values.day, values.time, format.zone)) : usualInstant();
-      if (measurement) await records.update('measurements', measurement.id, { ...edited, takenAt });
-      else await records.create('measurements', { ...values, horseId, kind, takenAt });
+      const takenAt = moment.instantOf(values, edited);
+      const unnamed = values.kind !== 'other' && { name: null, unit: null };
+      if (saved) await records.update('measurements', saved.id, { ...edited, takenAt });
+      else await records.create('measurements', { ...values, ...unnamed, horseId, takenAt });
       navigation.goBack();
     },
   });
 
-  async function remove(id: string) {
-    const undo = await records.saveUndoable((batch) => batch.remove('measurements', id));
-    navigation.goBack();
-    done(t('measurements.deleted'), undo);
-  }
-
-  return { form, remove: measurement && (() => remove(measurement.id).catch(failed)) };
+  return { form, remove: useDeleteAndLeave('measurements', saved?.id, t('measurements.deleted')) };
 }

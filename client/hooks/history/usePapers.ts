@@ -1,6 +1,9 @@
-import { MAX_PAPER_TITLE, type Paper } from '@licol/domain/history/paper';
+import { InvalidInput } from '@licol/domain/common/validation';
+import { MAX_PAPER_TITLE, paperSchema, type Paper } from '@licol/domain/history/paper';
 import { useTranslation } from 'react-i18next';
+import { fileContent } from '../../stores/history/fileContent';
 import { useAction } from '../useAction';
+import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
 import { usePhotoPicker } from '../usePhotoPicker';
@@ -11,6 +14,8 @@ const FILE_TYPES = {
   pdf: { extension: 'pdf', mimeType: 'application/pdf' },
 };
 
+const startsAsPdf = (bytes: Uint8Array) => String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');
+
 const titleFrom = (fileName: string) =>
   fileName
     .replace(/\.pdf$/i, '')
@@ -18,7 +23,7 @@ const titleFrom = (fileName: string) =>
     .replace(/[\ud800-\udbff]$/, '');
 
 /** Saves the file as soon as it is picked, then offers to name it. */
-export function useAddPaper(horseId: string, careEventId?: string) {
+export function useAddPaper(place: { horseId: string; careEventId?: string; episodeId?: string }) {
   const { t } = useTranslation(['history', 'common']);
   const navigation = useAppNavigation();
   const { records, media, devices } = useStores();
@@ -39,13 +44,25 @@ export function useAddPaper(horseId: string, careEventId?: string) {
     const isPdf = source === 'pdf';
     const file = await (isPdf ? devices.pickers.document([FILE_TYPES.pdf.mimeType]) : pickPhoto(source));
     if (!file) return;
+    if (isPdf && !startsAsPdf(await file.bytes())) throw new InvalidInput(t('papers.notPdf'));
     const paperId = await records.create('papers', {
-      horseId,
-      careEventId,
+      ...place,
       mediaId: await media.add(file, 'document'),
       ...(isPdf ? { format: 'pdf', title: titleFrom(file.name) } : { format: 'image', kind: 'photo' }),
     });
     navigation.navigate('PaperForm', { paperId });
+  });
+}
+
+const formSchema = paperSchema.pick({ kind: true, title: true });
+
+export function usePaperForm(paperId: string, paper?: Paper) {
+  const navigation = useAppNavigation();
+  const { records } = useStores();
+  return useAppForm({
+    schema: formSchema,
+    defaultValues: { kind: paper?.kind, title: paper?.title ?? '' },
+    onSubmit: (_values, edited) => records.update('papers', paperId, edited).then(navigation.goBack),
   });
 }
 
@@ -61,7 +78,7 @@ export function usePaperActions({ id, mediaId, format }: Paper, title: string) {
       return devices.sharing[action]({
         name: `${title}.${extension}`,
         mimeType,
-        content: await media.bytes(mediaId),
+        content: await fileContent(media, mediaId),
       });
     const question = {
       title: t('papers.deleteTitle'),

@@ -1,17 +1,16 @@
 import { PrintCards } from '../../../components/health/PrintCards';
+import { CalendarLinkRow } from '../../../components/history/CalendarLinkRow';
 import { GoneScreen, Screen, Section, SettingsRow } from '../../../components/kit';
 import { useExports } from '../../../hooks/history/useExports';
 import { useWording } from '../../../hooks/history/useWording';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFeedback } from '../../../hooks/useFeedback';
 import { useRecord } from '../../../hooks/useRecords';
 
 export function ExportScreen({ horseId }: { horseId?: string }) {
   const { t } = useWording();
   const { navigate } = useAppNavigation();
-  const { failed } = useFeedback();
   const horse = useRecord('horses', horseId);
-  const { spreadsheet, calendar } = useExports(horseId);
+  const { spreadsheet } = useExports(horseId);
 
   if (horseId && !horse) return <GoneScreen title={t('export.title')} />;
   return (
@@ -24,14 +23,9 @@ export function ExportScreen({ horseId }: { horseId?: string }) {
           icon="grid-outline"
           label={t('export.csv')}
           detail={t('export.csvDetail')}
-          onPress={() => spreadsheet().catch(failed)}
+          onPress={spreadsheet}
         />
-        <SettingsRow
-          icon="calendar-outline"
-          label={t('export.ics')}
-          detail={t('export.icsDetail')}
-          onPress={() => calendar().catch(failed)}
-        />
+        <CalendarLinkRow horseId={horseId} />
         <SettingsRow
           icon="download-outline"
           label={t('import.title')}

@@ -1,9 +1,9 @@
-import type { TimelineFilter } from '@licol/domain/history/timeline';
+import type { TimelineFilter } from '@licol/domain/history/timelineSearch';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { EntryCard } from '../../../components/history/EntryCard';
+import { EntryList } from '../../../components/history/EntryList';
 import { TimelineFilters } from '../../../components/history/TimelineFilters';
-import { EmptyState, IconButton, List, Screen, Section, Text, TextField } from '../../../components/kit';
+import { EmptyState, IconButton, Screen, Text, TextField } from '../../../components/kit';
 import { useTimeline } from '../../../hooks/history/useTimeline';
 import { useWording } from '../../../hooks/history/useWording';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -16,8 +16,8 @@ export function HistoryScreen(opened: TimelineFilter) {
   const [filter, setFilter] = useState(opened);
   const [query, setQuery] = useState('');
   const [expanded, setExpanded] = useState(false);
-  const { all, rows, count } = useTimeline(filter, query);
-  const { horseId, kind, period } = filter;
+  const { all, found } = useTimeline(filter, query);
+  const { horseId, kind, category, period } = filter;
 
   function clear() {
     setFilter({});
@@ -49,9 +49,9 @@ export function HistoryScreen(opened: TimelineFilter) {
       <TimelineFilters entries={all} filter={filter} onChange={setFilter} expanded={expanded} />
       <Text variant="label" aria-live="polite" className="px-1 pt-1">
         {dotted(
-          t('timeline.count', { count }),
+          t('timeline.count', { count: found.length }),
           horseId && wording.horse({ horseId }),
-          kind && wording.kind(kind),
+          category ? wording.category(category) : kind && wording.kind(kind),
           period && wording.period(period),
         )}
       </Text>
@@ -72,18 +72,10 @@ export function HistoryScreen(opened: TimelineFilter) {
   }
   return (
     <Screen title={t('timeline.title')} scroll={false}>
-      <List
-        items={rows}
+      <EntryList
+        entries={found}
+        horseId={horseId}
         header={header}
-        keyOf={(row) => (typeof row === 'string' ? row : row.record.id)}
-        getItemType={(row) => typeof row}
-        renderItem={(row) =>
-          typeof row === 'string' ? (
-            <Section title={wording.period(row)} />
-          ) : (
-            <EntryCard entry={row} wording={wording} namesHorse={!horseId} />
-          )
-        }
         empty={
           <EmptyState
             icon="search-outline"

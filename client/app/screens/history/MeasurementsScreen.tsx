@@ -1,50 +1,90 @@
 import {
+  allSeriesOf,
   MEASUREMENT_KINDS,
   outsideUsual,
-  seriesOf,
+  seriesKey,
+  type Measure,
   type Measurement,
-  type MeasurementKind,
 } from '@licol/domain/history/measurement';
 import { useMemo, useState } from 'react';
 import { MEASUREMENT_ICONS } from '../../../components/history/icons';
 import { RecordCard } from '../../../components/history/RecordCard';
 import { TrendCard } from '../../../components/history/TrendCard';
-import { Button, EmptyState, GoneScreen, List, Screen, Segments } from '../../../components/kit';
+import { Button, Chip, ChipRow, EmptyState, GoneScreen, List, Screen } from '../../../components/kit';
+import { useReadings } from '../../../hooks/history/useReadings';
 import { useWording } from '../../../hooks/history/useWording';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
+import { useRecord } from '../../../hooks/useRecords';
 import { dotted } from '../../../utils/dotted';
+
+/** The chosen series, which moves to one that the owner has just named. */
+function useChosenKey(keys: string[], opened: string) {
+  const [state, setState] = useState({ keys, chosen: opened });
+  if (state.keys.join() !== keys.join())
+    setState({ keys, chosen: keys.find((key) => !state.keys.includes(key)) ?? state.chosen });
+  return [state.chosen, (chosen: string) => setState({ keys, chosen })] as const;
+}
 
 export function MeasurementsScreen({
   horseId,
-  kind: openedKind = 'weight',
+  series: opened = 'weight',
 }: {
   horseId: string;
-  kind?: MeasurementKind;
+  series?: string;
 }) {
   const { t, format, reading } = useWording();
   const { navigate } = useAppNavigation();
-  const [kind, setKind] = useState(openedKind);
   const horse = useRecord('horses', horseId);
-  const measurements = useRecordsWhere('measurements', 'horseId', horseId);
-  const series = useMemo(() => seriesOf(measurements, kind), [measurements, kind]);
-  const openForm = (measurementId?: string) => navigate('MeasurementForm', { horseId, kind, measurementId });
+  const measurements = useReadings(horseId);
+  const everySeries = useMemo(() => allSeriesOf(measurements), [measurements]);
+  const measures: Measure[] = [
+    ...MEASUREMENT_KINDS.map((kind) => ({ kind })),
+    ...everySeries.map(([latest]) => latest!).filter(({ kind }) => kind === 'other'),
+  ];
+  const [key, setKey] = useChosenKey(measures.map(seriesKey), opened);
+  const shown = measures.find((each) => seriesKey(each) === key) ?? measures[0]!;
+  const series = everySeries.find(([latest]) => seriesKey(latest!) === seriesKey(shown)) ?? [];
+  const { kind, name, unit } = shown;
+  const openForm = (measurementId?: string) =>
+    navigate('MeasurementForm', { horseId, kind, name, unit, measurementId });
 
   function renderReading(measurement: Measurement) {
+    const { id, takenAt, careEventId } = measurement;
     const outside = outsideUsual(measurement);
     return (
       <RecordCard
         icon={MEASUREMENT_ICONS[kind]}
         title={reading(measurement)}
-        caption={dotted(format.date(measurement.takenAt), format.time(measurement.takenAt))}
+        caption={dotted(format.date(takenAt), !careEventId && format.time(takenAt))}
         notes={measurement.notes}
         warning={outside && t(`measurements.${outside}`)}
-        onPress={() => openForm(measurement.id)}
+        onPress={() => (careEventId ? navigate('CareEvent', { eventId: careEventId }) : openForm(id))}
       />
     );
   }
 
   if (!horse) return <GoneScreen title={t('measurements.title')} />;
+  const header = (
+    <>
+      <ChipRow label={t('measurements.title')}>
+        {measures.map((each) => (
+          <Chip
+            key={seriesKey(each)}
+            role="radio"
+            label={each.kind === 'other' ? each.name! : t(`measurements.tabs.${each.kind}`)}
+            chosen={each === shown}
+            onPress={() => setKey(seriesKey(each))}
+          />
+        ))}
+        <Chip
+          icon="add"
+          label={t('measurements.kinds.other')}
+          onPress={() => navigate('MeasurementForm', { horseId, kind: 'other' })}
+        />
+      </ChipRow>
+      {series.length > 0 && <TrendCard key={key} series={series} />}
+    </>
+  );
   return (
     <Screen
       title={t('measurements.title')}
@@ -56,22 +96,15 @@ export function MeasurementsScreen({
         items={series}
         keyOf={({ id }) => id}
         renderItem={renderReading}
-        header={
-          <>
-            <Segments
-              options={MEASUREMENT_KINDS.map((value) => ({ value, label: t(`measurements.tabs.${value}`) }))}
-              value={kind}
-              onChange={setKind}
-            />
-            {series.length > 0 && <TrendCard key={kind} series={series} />}
-          </>
-        }
+        header={header}
         empty={
-          <EmptyState
-            icon={MEASUREMENT_ICONS[kind]}
-            title={t('measurements.emptyTitle')}
-            body={t(`measurements.empty.${kind}`)}
-          />
+          kind !== 'other' && (
+            <EmptyState
+              icon={MEASUREMENT_ICONS[kind]}
+              title={t('measurements.emptyTitle')}
+              body={t(`measurements.empty.${kind}`)}
+            />
+          )
         }
       />
     </Screen>

@@ -1,25 +1,15 @@
-import { PAPER_KINDS, paperSchema } from '@licol/domain/history/paper';
+import { PAPER_KINDS } from '@licol/domain/history/paper';
 import { View } from 'react-native';
 import { PaperThumbnail } from '../../../components/history/PaperCard';
 import { FormChoice, FormScreen, FormText, GoneScreen, Text } from '../../../components/kit';
+import { usePaperForm } from '../../../hooks/history/usePapers';
 import { useWording } from '../../../hooks/history/useWording';
-import { useAppForm } from '../../../hooks/useAppForm';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRecord } from '../../../hooks/useRecords';
-import { useStores } from '../../../hooks/useStores';
-
-const schema = paperSchema.pick({ kind: true, title: true });
 
 export function PaperFormScreen({ paperId }: { paperId: string }) {
   const { t, horse, paper: labelOf } = useWording();
-  const navigation = useAppNavigation();
-  const { records } = useStores();
   const paper = useRecord('papers', paperId);
-  const form = useAppForm({
-    schema,
-    defaultValues: { kind: paper?.kind, title: paper?.title ?? '' },
-    onSubmit: (_values, edited) => records.update('papers', paperId, edited).then(navigation.goBack),
-  });
+  const form = usePaperForm(paperId, paper);
 
   if (!paper) return <GoneScreen title={t('papers.title')} />;
   return (

@@ -12,7 +12,7 @@ export function PapersScreen({ horseId }: { horseId: string }) {
   const { t, paper: labelOf } = useWording();
   const horse = useRecord('horses', horseId);
   const papers = useRecordsWhere('papers', 'horseId', horseId);
-  const add = useAddPaper(horseId);
+  const add = useAddPaper({ horseId });
   const [chosen, setChosen] = useState<Paper['kind']>();
   const kinds = PAPER_KINDS.filter((each) => papers.some((paper) => paper.kind === each));
   const kind = kinds.length > 1 ? kinds.find((each) => each === chosen) : undefined;

@@ -1,6 +1,6 @@
-import { deburr } from 'es-toolkit/string';
-import { day } from '../common/fields';
-import type { Day } from '../common/time';
+import { deburr, trim } from 'es-toolkit/string';
+import { day } from '../../common/fields';
+import type { Day } from '../../common/time';
 
 export const DATE_ORDERS = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -11,7 +11,11 @@ interface TypedTime {
 }
 
 /** The day under each order, where that gives one. The two differ only for a date such as 03/04/2026. */
-export type TypedDate = Record<DateOrder, Day | undefined> & Partial<TypedTime>;
+export type TypedDate = Record<DateOrder, Day | undefined> &
+  Partial<TypedTime> & {
+    /** Only the month was given, and its first day stands for it. */
+    isDayAssumed?: boolean;
+  };
 
 const MONTHS = [
   'january janvier',
@@ -33,6 +37,9 @@ const WEEKDAY = /^(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mer|jeu|ven|sam|dim)[a-z
 const FILLERS = ['st', 'nd', 'rd', 'th', 'er', 'of', 'le', 'at', 'a', 't'];
 const TIME =
   /(?<![\d:])(\d{1,2})(?: ?[:h] ?(\d\d)(?::\d\d(?:[.,]\d+)?)?| ?h|(?= ?[ap]m)) ?([ap]m)? ?(z|utc|[+-]\d\d(?::?\d\d)?)?$/;
+/** As in mars 2025, 06/2025, 2025-06 or oct-25. "March 25" could be a day. */
+const MONTH_ALONE = /^(?:(?:[a-z]+|\d\d?)[-/. ]+\d{4}|\d{4}[-/]\d\d?|[a-z]+\.?-\d\d)$/;
+const NUMERIC_DATE = /\d{1,4}[-/.]\d\d?[-/.]\d{2,4}/g;
 const LONGEST_DATE = 60;
 const YEARS_AHEAD = 10;
 
@@ -67,6 +74,8 @@ export function readDate(typed: string, thisYear: number): TypedDate | null {
     (word) => !FILLERS.includes(word),
   );
   if (words.length === 4 && WEEKDAY.test(words[0]!)) words.shift();
+  const isDayAssumed = words.length === 2 && MONTH_ALONE.test(text);
+  if (isDayAssumed) words.splice(/^\d{4}/.test(text) ? 2 : 0, 0, '1');
   if (words.length !== 3 || (clock && !time)) return null;
 
   function dayFrom(date: string, month: string, year: string) {
@@ -78,7 +87,7 @@ export function readDate(typed: string, thisYear: number): TypedDate | null {
   const [first, second, third] = words as [string, string, string];
   const isYearFirst = /^\d{4}$/.test(first);
   const dayFirst = isYearFirst ? dayFrom(third, second, first) : dayFrom(first, second, third);
-  const monthFirst = isYearFirst ? dayFirst : dayFrom(second, first, third);
+  const monthFirst = isYearFirst || isDayAssumed ? dayFirst : dayFrom(second, first, third);
   const either = dayFirst ?? monthFirst;
   if (!either) return null;
 
@@ -88,6 +97,25 @@ export function readDate(typed: string, thisYear: number): TypedDate | null {
   return {
     'day-first': isSpelledOut ? either : dayFirst,
     'month-first': isSpelledOut ? either : monthFirst,
+    isDayAssumed,
     ...(hasTime && time),
   };
+}
+
+const ANY_YEAR = 2000;
+
+export const isDate = (typed: string) => /\d/.test(typed) && readDate(typed, ANY_YEAR) !== null;
+
+export const isMonthName = (typed: string) => MONTHS.some((names) => names.includes(simplify(typed)));
+
+/** The dates of a cell such as "12/01/2026, 15/03/2026 (Equest)", each with the words that go with it. */
+export function datesIn(cell: string): { date: string; rest: string }[] {
+  if (isDate(cell)) return [{ date: cell, rest: '' }];
+  const [before = '', ...after] = cell.split(NUMERIC_DATE);
+  return (cell.match(NUMERIC_DATE) ?? []).map((date, index) => ({
+    date,
+    rest: trim(`${index === 0 ? before : ''} ${after[index]}`.replace(/\s(?:et|and)\s$/, ''), [
+      ...' \n,;:+-()',
+    ]),
+  }));
 }

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit/array';
-import type { Language } from '../common/language';
+import type { Language } from '../../common/language';
 import { DATE_ORDERS, type DateOrder, type TypedDate } from './typedDate';
 
 interface FileOrder {

@@ -1,0 +1,24 @@
+import type { Language } from '@licol/domain/common/language';
+import { careCalendar } from '@licol/domain/history/careCalendar';
+import type { CollectionName } from '@licol/domain/records/collections';
+import { listRecords } from '../models/records';
+import { workerDb } from '../utils/workerDb';
+
+interface FeedJob {
+  userId: string;
+  language: Language;
+  zone: string;
+  now: number;
+}
+
+export default async function writeFeed({ userId, ...options }: FeedJob) {
+  const list = <Name extends CollectionName>(name: Name) => listRecords(workerDb, userId, name);
+  const sources = {
+    horses: await list('horses'),
+    practitioners: await list('practitioners'),
+    careEvents: await list('careEvents'),
+    routines: await list('routines'),
+    competitionProfiles: await list('competitionProfiles'),
+  };
+  return careCalendar(sources, { ...options, as: 'feed' }).text;
+}

@@ -1,0 +1,58 @@
+import { sortEpisodes } from '@licol/domain/history/episode';
+import { View } from 'react-native';
+import { EntryList } from '../../../components/history/EntryList';
+import { EpisodeRow } from '../../../components/history/EpisodeRow';
+import { KIND_ICONS } from '../../../components/history/icons';
+import { Button, EmptyState, GoneScreen, IconButton, Screen, SettingsRow } from '../../../components/kit';
+import { useJournalActions } from '../../../hooks/history/useJournal';
+import { useEntries } from '../../../hooks/history/useTimeline';
+import { useWording } from '../../../hooks/history/useWording';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
+
+export function JournalScreen({ horseId }: { horseId: string }) {
+  const { t } = useWording();
+  const { navigate } = useAppNavigation();
+  const horse = useRecord('horses', horseId);
+  const episodes = useRecordsWhere('episodes', 'horseId', horseId);
+  const entries = useEntries({ journalEntries: useRecordsWhere('journalEntries', 'horseId', horseId) });
+  const { writeNote, takePhoto } = useJournalActions({ horseId });
+  if (!horse) return <GoneScreen title={t('journal.title')} />;
+
+  const header = (
+    <>
+      {sortEpisodes(episodes).map((episode) => (
+        <EpisodeRow key={episode.id} episode={episode} />
+      ))}
+      <SettingsRow
+        icon="add"
+        tone="brand"
+        label={t('episodes.start')}
+        detail={episodes.length === 0 ? t('episodes.purpose') : undefined}
+        onPress={() => navigate('EpisodeForm', { horseId })}
+      />
+    </>
+  );
+  const footer = (
+    <View className="flex-row items-center gap-2">
+      <Button icon="create-outline" label={t('journal.writeNote')} onPress={writeNote} className="flex-1" />
+      <IconButton icon="camera-outline" label={t('journal.takePhoto')} onPress={takePhoto} />
+    </View>
+  );
+  return (
+    <Screen title={t('journal.title')} subtitle={horse.name} scroll={false} footer={footer}>
+      <EntryList
+        entries={entries}
+        horseId={horseId}
+        header={header}
+        empty={
+          <EmptyState
+            icon={KIND_ICONS.journal}
+            title={t('journal.emptyTitle')}
+            body={t('journal.emptyBody')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

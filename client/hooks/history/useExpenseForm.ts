@@ -1,0 +1,47 @@
+import { isKept } from '@licol/domain/care/horse';
+import { expenseFormSchema, latestAmount, nextPaymentDay, type Expense } from '@licol/domain/history/expense';
+import { addExpense, changeExpense } from '../../stores/history/expenses';
+import { byName } from '../../utils/byName';
+import { useAppForm } from '../useAppForm';
+import { useAppNavigation } from '../useAppNavigation';
+import { useFeedback } from '../useFeedback';
+import { useToday } from '../useNow';
+import { useRecords } from '../useRecords';
+import { useStores } from '../useStores';
+import { useDeleteAndLeave } from './useDeleteAndLeave';
+import { useWording } from './useWording';
+
+export function useExpenseForm(openedHorseId?: string, saved?: Expense) {
+  const { t, format } = useWording();
+  const navigation = useAppNavigation();
+  const { records } = useStores();
+  const { done } = useFeedback();
+  const today = useToday();
+  const namedIds = saved ? [saved.horseId, ...saved.sharedBy] : [openedHorseId];
+  const horses = byName(useRecords('horses').filter((horse) => isKept(horse) || namedIds.includes(horse.id)));
+  const isOnlyHorse = !saved && horses.length === 1;
+
+  const form = useAppForm({
+    schema: expenseFormSchema,
+    defaultValues: {
+      category: saved?.category,
+      title: saved?.title ?? '',
+      amount: format.toEdit(saved && latestAmount(saved)),
+      day: saved?.day ?? today,
+      repeat: saved?.repeat ?? null,
+      lastDay: saved?.lastDay ?? '',
+      notes: saved?.notes ?? '',
+      horseIds: horses.map(({ id }) => id).filter((id) => isOnlyHorse || namedIds.includes(id)),
+      priceFrom: (saved?.repeat && nextPaymentDay(saved, today)) ?? '',
+    },
+    async onSubmit(values, edited) {
+      await records.save((batch) =>
+        saved ? changeExpense(batch, records, saved, values, edited) : addExpense(batch, records, values),
+      );
+      navigation.goBack();
+      done(t('expenses.saved'));
+    },
+  });
+
+  return { form, horses, remove: useDeleteAndLeave('expenses', saved?.id, t('expenses.deleted')) };
+}

@@ -1,0 +1,64 @@
+import type { Language } from '@licol/domain/common/language';
+import { IMPORTED } from '@licol/domain/history/import/drafts';
+import { planImport, writesOf, type ImportPlan, type Write } from '@licol/domain/history/import/plan';
+import type { Answers } from '@licol/domain/history/import/questions';
+import { undoWrites } from '@licol/domain/history/import/undo';
+import type { Sheet } from '@licol/domain/history/import/workbook';
+import { chunk } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
+import { delay } from 'es-toolkit/promise';
+import { inSlices } from '../../utils/inSlices';
+import type { Core } from '../core';
+import type { Records } from '../sync/records';
+import { listsOf } from './exports';
+
+const SAVED_AT_ONCE = 100;
+
+type OnProgress = (share: number) => void;
+
+interface Preview {
+  language: Language;
+  answers?: Answers;
+  onProgress?: OnProgress;
+  signal?: AbortSignal;
+}
+
+export function previewImport(
+  { records, devices: { clock }, ownerKey }: Pick<Core, 'records' | 'devices' | 'ownerKey'>,
+  sheets: readonly Sheet[],
+  { language, answers, onProgress = noop, signal }: Preview,
+) {
+  const logged = listsOf(records, ['horses', 'practitioners', 'imports', ...IMPORTED]);
+  const options = { accountId: ownerKey, language, answers, zone: clock.zone(), now: clock.now() };
+  return inSlices(planImport(sheets, logged, options), onProgress, signal);
+}
+
+/** In several saves, so that the screen stays alive. If the app dies between two, the same file or Undo finishes the job. */
+async function saveWrites(records: Pick<Records, 'save'>, writes: Write[], onProgress: OnProgress) {
+  for (const [index, run] of chunk(writes, SAVED_AT_ONCE).entries()) {
+    onProgress((index * SAVED_AT_ONCE) / writes.length);
+    await delay(0);
+    await records.save((batch) => {
+      for (const { action, collection, id, fields } of run) {
+        // What a file says never beats what the owner typed on another phone.
+        if (action === 'create') batch.create(collection, fields as never, id, { implied: true });
+        else if (action === 'update')
+          batch.update(collection, id, fields, { implied: collection !== 'imports' });
+        else batch.remove(collection, id);
+      }
+    });
+  }
+}
+
+export const saveImport = (
+  records: Pick<Records, 'save'>,
+  plan: ImportPlan,
+  fileName: string,
+  onProgress: OnProgress = noop,
+) => saveWrites(records, writesOf(plan, fileName), onProgress);
+
+export const undoImport = (
+  records: Pick<Records, 'save' | 'list'>,
+  importId: string,
+  onProgress: OnProgress = noop,
+) => saveWrites(records, undoWrites(importId, records.list), onProgress);

@@ -1,0 +1,168 @@
+import { compact, sortBy, uniq, uniqBy } from 'es-toolkit/array';
+import { z } from 'zod';
+import { isKept, type Horse } from '../care/horse';
+import { amount, day, id, optional, text } from '../common/fields';
+import { partOf, toCents } from '../common/money';
+import { addToDay, type Day } from '../common/time';
+import { ENDS_BEFORE_START } from './episode';
+
+export const EXPENSE_CATEGORIES = [
+  'board',
+  'feed',
+  'insurance',
+  'tack',
+  'shows',
+  'lessons',
+  'transport',
+  'other',
+] as const;
+export const EXPENSE_REPEATS = ['weekly', 'monthly', 'quarterly', 'yearly'] as const;
+
+export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
+
+export const expenseSchema = z.object({
+  /** Null for an expense of the yard. */
+  horseId: optional(id),
+  /** The horses that share an expense of the yard. Empty for all of them. */
+  sharedBy: z
+    .array(id)
+    .max(1000)
+    .transform((ids) => uniq(ids).sort())
+    .default([]),
+  category: z.enum(EXPENSE_CATEGORIES),
+  title: optional(text(1, 120)),
+  amount,
+  /** When it repeats, the day of the first payment. */
+  day,
+  repeat: optional(z.enum(EXPENSE_REPEATS)),
+  lastDay: optional(day),
+  priceChanges: z
+    .array(z.object({ from: day, amount }))
+    .max(200)
+    .transform((changes) =>
+      sortBy(
+        uniqBy(changes, ({ from }) => from),
+        ['from'],
+      ),
+    )
+    .default([]),
+  notes: optional(text(1, 5000)),
+});
+
+export const expenseFormSchema = expenseSchema
+  .omit({ horseId: true, sharedBy: true, priceChanges: true })
+  .extend({
+    horseIds: z.array(id),
+    /** When a changed amount takes effect. Null corrects every payment. */
+    priceFrom: optional(day),
+  });
+
+export type ExpenseForm = z.output<typeof expenseFormSchema>;
+export type Expense = z.output<typeof expenseSchema> & { id: string; createdAt: string };
+type Prices = Pick<Expense, 'day' | 'amount' | 'priceChanges'>;
+
+/** Worked out from its expense and never stored, so two phones cannot count one twice. */
+export interface Payment {
+  expense: Expense;
+  day: Day;
+  amount: string;
+  /** The horses that bear it, in equal parts. */
+  horseIds: string[];
+}
+
+export const checkExpense = ({ day: first, lastDay }: Pick<Expense, 'day' | 'lastDay'>) =>
+  lastDay && lastDay < first ? { lastDay: ENDS_BEFORE_START } : undefined;
+
+export const latestAmount = (expense: Prices) => expense.priceChanges.at(-1)?.amount ?? expense.amount;
+
+const amountOn = ({ amount: first, priceChanges }: Prices, on: Day) =>
+  priceChanges.reduce((current, change) => (change.from <= on ? change.amount : current), first);
+
+/** The fields that give an expense a new price from a day on. Earlier payments keep theirs. */
+export function repriced(
+  expense: Prices,
+  from: Day,
+  price: string,
+): Pick<Expense, 'amount' | 'priceChanges'> {
+  if (from <= expense.day) return { amount: price, priceChanges: [] };
+  const earlier = expense.priceChanges.filter((change) => change.from < from);
+  const isSame = amountOn({ ...expense, priceChanges: earlier }, from) === price;
+  return { amount: expense.amount, priceChanges: isSame ? earlier : [...earlier, { from, amount: price }] };
+}
+
+const MONTHS_APART = { monthly: 1, quarterly: 3, yearly: 12 };
+
+/** Each is counted from the first, so that the 31st comes back after February. */
+function* paymentDays({ day: first, repeat, lastDay }: Expense): Generator<Day> {
+  yield first;
+  for (let count = 1; repeat; count++) {
+    const next = addToDay(
+      first,
+      repeat === 'weekly' ? { weeks: count } : { months: count * MONTHS_APART[repeat] },
+    );
+    if (lastDay && next > lastDay) return;
+    yield next;
+  }
+}
+
+// A record keeps its identity until it is edited, and years of months are slow to count on a phone.
+const counted = new WeakMap<Expense, { today: Day; paid: Day[]; next?: Day }>();
+
+function scheduleOf(expense: Expense, today: Day) {
+  let schedule = counted.get(expense);
+  if (schedule?.today === today) return schedule;
+  counted.set(expense, (schedule = { today, paid: [] }));
+  for (const on of paymentDays(expense)) {
+    if (on > today) return Object.assign(schedule, { next: on });
+    schedule.paid.push(on);
+  }
+  return schedule;
+}
+
+export const nextPaymentDay = (expense: Expense, today: Day) => scheduleOf(expense, today).next;
+
+export type Payer = Pick<Horse, 'id' | 'archiveReason' | 'archivedOn'>;
+
+/**
+ * The payments on the given days. A horse that has left the yard bears no more: its part of a shared expense goes to
+ * the others, and its own repeating expense stops.
+ */
+function paymentsOn(
+  expenses: readonly Expense[],
+  horses: readonly Payer[],
+  daysOf: (expense: Expense) => Day[],
+) {
+  const lastDays = new Map(
+    horses.map((horse) => [horse.id, isKept(horse) ? '9999' : (horse.archivedOn ?? '')]),
+  );
+  const everyone = [...lastDays.keys()].sort();
+  const payments: Payment[] = [];
+  for (const expense of expenses) {
+    const { horseId, sharedBy } = expense;
+    const named = horseId ? [horseId] : sharedBy.length > 0 ? sharedBy : everyone;
+    for (const on of daysOf(expense)) {
+      const isOwnFirst = horseId && on === expense.day;
+      const horseIds = isOwnFirst ? named : named.filter((each) => on <= (lastDays.get(each) ?? ''));
+      if (!horseId || horseIds.length > 0)
+        payments.push({ expense, day: on, amount: amountOn(expense, on), horseIds });
+    }
+  }
+  return payments;
+}
+
+/** Every payment up to today. */
+export const paymentsMade = (expenses: readonly Expense[], horses: readonly Payer[], today: Day) =>
+  paymentsOn(expenses, horses, (expense) => scheduleOf(expense, today).paid);
+
+/** The next payment of each expense that has one, soonest first. */
+export const nextPayments = (expenses: readonly Expense[], horses: readonly Payer[], today: Day) =>
+  sortBy(
+    paymentsOn(expenses, horses, (expense) => compact([nextPaymentDay(expense, today)])),
+    ['day'],
+  );
+
+/** One horse's part of a payment, in cents. */
+export function shareOf({ amount: total, horseIds }: Payment, horseId: string) {
+  const index = horseIds.indexOf(horseId);
+  return index < 0 ? 0 : partOf(toCents(total), horseIds.length, index);
+}

@@ -1,0 +1,37 @@
+import { bilingual, inLanguage, type Language } from '../../common/language';
+import { REQUIRED } from '../../common/validation';
+import { HEADINGS, wordIn, type Column, type Words } from './columns';
+
+const LONGEST_QUOTE = 40;
+
+const inBoth = (say: (language: Language) => string) => bilingual(say('en'), say('fr'));
+
+export const quote = (typed: string) =>
+  typed.length > LONGEST_QUOTE ? `${typed.slice(0, LONGEST_QUOTE)}…` : typed;
+
+export const oneOf = (words: Words<string>) =>
+  inBoth((language) => {
+    const choices = Object.values(words).map((each) => wordIn(language, each));
+    return `${wordIn(language, ['Use one of:', 'Choisissez parmi\u00a0:'])} ${choices.join(', ')}.`;
+  });
+
+/** A cell that cannot be read. The message is bilingual. */
+export class CellFault extends Error {
+  constructor(
+    readonly column: Column,
+    message: string,
+  ) {
+    super(message);
+  }
+
+  /** Names the column and what it holds, then the reason. */
+  describe(typed: string) {
+    const [en, fr] = HEADINGS[this.column];
+    const subject = typed
+      ? [`${en} “${quote(typed)}”:`, `${fr} «\u00a0${quote(typed)}\u00a0»\u00a0:`]
+      : [`${en}:`, `${fr}\u00a0:`];
+    return inBoth(
+      (language) => `${wordIn(language, subject)} ${inLanguage(typed ? this.message : REQUIRED, language)}`,
+    );
+  }
+}

@@ -1,0 +1,143 @@
+import { afterAll, expect, test } from 'vitest';
+import { addExpense, changeExpense } from '../../client/stores/history/expenses';
+import { listsOf } from '../../client/stores/history/exports';
+import { previewImport, saveImport, undoImport } from '../../client/stores/history/imports';
+import { addJournalPhoto, setEpisodeOf } from '../../client/stores/history/journal';
+import { costsByYear } from '../../domain/history/costs';
+import { expenseFormSchema } from '../../domain/history/expense';
+import { readWorkbook } from '../../domain/history/import/workbook';
+import { careLines, sampleSheet, SHEET_CASES, SHEET_HORSES } from '../support/careSheets';
+import { startHeadlessApp } from '../support/headlessApp';
+import { samplePhoto } from '../support/rides';
+import { startTestServer } from '../support/server';
+
+const NOW = '2027-01-08T09:00Z';
+const startedAt = Date.now();
+const server = await startTestServer({ clock: { now: () => Date.parse(NOW) + Date.now() - startedAt } });
+afterAll(() => server.close());
+
+async function phonesOfOneOwner(count: number) {
+  const rider = await server.signUp();
+  for (const name of SHEET_HORSES) await rider.create('horses', { name, sex: 'mare' });
+  const phones = await Promise.all(
+    Array.from({ length: count }, () => startHeadlessApp(server, { as: rider, now: NOW })),
+  );
+  async function syncAll() {
+    for (const phone of phones) phone.setOnline(true);
+    for (const phone of [...phones, ...phones]) await phone.sync();
+    for (const phone of phones) expect(phone.stores.outbox.state.getState().jobs).toEqual([]);
+    for (const phone of phones) phone.setOnline(false);
+  }
+  await syncAll();
+  return { phones, syncAll, horseId: phones[0].stores.records.where('horses', 'name', 'Comète')[0].id };
+}
+
+async function importFile({ stores }, file: string | Buffer, answers = {}) {
+  const sheets = await readWorkbook(Buffer.from(file));
+  const plan = await previewImport(stores, sheets, {
+    language: 'fr',
+    answers: new Map(Object.entries(answers)),
+  });
+  await saveImport(stores.records, plan, 'sample.csv');
+  return plan;
+}
+
+const countsOn = ({ stores }, ...names) => names.map((name) => stores.records.list(name).length);
+
+test.each(SHEET_CASES)('%s gives its right result with no signal, and syncs', async (files, care) => {
+  const { phones, syncAll } = await phonesOfOneOwner(1);
+  for (const file of files) expect((await importFile(phones[0], sampleSheet(file))).questions).toEqual([]);
+  await syncAll();
+  const { records } = phones[0].stores;
+  expect(careLines(records.list('careEvents'), records.list('horses'))).toEqual(care);
+});
+
+const SHEET = `Cheval;Soin;Date;Prix;Praticien;Poids
+Tornado;parage;13/01/2026;45;Paul Exemple;480
+Tornado;parage;13/01/2026;45;Paul Exemple
+Comète;pension;14/01/2026;320`;
+const NEW_HORSE = { 'horse tornado': 'gelding' };
+const ADDED_TO = ['horses', 'practitioners', 'careEvents', 'expenses', 'measurements'];
+
+test('two offline phones that import one file add everything once, and either can undo it', async () => {
+  const { phones, syncAll } = await phonesOfOneOwner(2);
+  for (const phone of phones) await importFile(phone, SHEET, NEW_HORSE);
+  await syncAll();
+  for (const phone of phones) expect(countsOn(phone, 'imports', ...ADDED_TO)).toEqual([1, 4, 1, 2, 1, 1]);
+
+  const { records } = phones[1].stores;
+  await undoImport(records, records.list('imports')[0].id);
+  await syncAll();
+  expect(countsOn(phones[0], ...ADDED_TO)).toEqual([3, 0, 0, 0, 0]);
+  await importFile(phones[0], SHEET, NEW_HORSE);
+  await syncAll();
+  expect(countsOn(phones[1], ...ADDED_TO)).toEqual([4, 1, 2, 1, 1]);
+});
+
+test('a later import on an offline phone does not replace what the owner has corrected since', async () => {
+  const { phones, syncAll } = await phonesOfOneOwner(2);
+  const { records } = phones[0].stores;
+  await importFile(phones[0], sampleSheet('heading-nom.csv'));
+  await records.update('careEvents', records.list('careEvents')[0].id, { cost: '54.00' });
+  await importFile(phones[1], sampleSheet('heading-nom.csv'));
+  await syncAll();
+  expect(phones[1].stores.records.list('careEvents')).toMatchObject([{ cost: '54.00' }]);
+});
+
+test('undoing keeps a new horse that has since been given something else', async () => {
+  const [phone] = (await phonesOfOneOwner(1)).phones;
+  const { id, newHorses } = await importFile(phone, SHEET, NEW_HORSE);
+  await phone.stores.records.create('journalEntries', {
+    horseId: newHorses[0].id,
+    notedAt: NOW,
+    notes: 'Calme',
+  });
+  await undoImport(phone.stores.records, id);
+  expect(countsOn(phone, 'journalEntries', ...ADDED_TO)).toEqual([1, 4, 0, 0, 0, 0]);
+});
+
+test('the board counts once when two phones are offline over the first of the month, and both raise it', async () => {
+  const { phones, syncAll, horseId } = await phonesOfOneOwner(2);
+  const form = expenseFormSchema.parse({
+    horseIds: [horseId],
+    category: 'board',
+    amount: 320,
+    day: '2027-01-01',
+    repeat: 'monthly',
+  });
+  await phones[0].stores.records.save((batch) => addExpense(batch, phones[0].stores.records, form));
+  await syncAll();
+  const raise = { amount: '340.00', priceFrom: '2027-02-01' };
+  for (const { records } of phones.map(({ stores }) => stores))
+    await records.save((batch) =>
+      changeExpense(batch, records, records.list('expenses')[0], { ...form, ...raise }, raise),
+    );
+  await syncAll();
+  for (const { stores } of phones) {
+    const spending = listsOf(stores.records, ['horses', 'careEvents', 'expenses']);
+    expect(costsByYear(spending, '2027-02-02', 'Europe/Paris').get('2027').total).toBe(66_000);
+  }
+});
+
+test('a photo joins the one open episode, and deleting the episode keeps what it gathered', async () => {
+  const { phones, syncAll, horseId } = await phonesOfOneOwner(2);
+  const { records } = phones[0].stores;
+  const eventId = await records.create('careEvents', {
+    horseId,
+    type: 'vet',
+    status: 'done',
+    scheduledAt: NOW,
+  });
+  const episodeId = await records.create('episodes', { horseId, title: 'Abscess', startedOn: '2027-01-07' });
+  await records.save((batch) => setEpisodeOf(batch, records, [eventId], episodeId));
+  const photo = await samplePhoto();
+  await addJournalPhoto(phones[0].stores, { size: photo.length, bytes: async () => photo }, horseId);
+  await syncAll();
+
+  const other = phones[1].stores;
+  const gathered = () => [...other.records.list('journalEntries'), ...other.records.list('careEvents')];
+  expect(gathered()).toMatchObject([{ episodeId }, { episodeId }]);
+  await records.remove('episodes', episodeId);
+  await syncAll();
+  expect(gathered()).toMatchObject([{ episodeId: null }, { episodeId: null }]);
+});
