@@ -59,15 +59,26 @@ export type CareEvent = z.output<typeof careEventSchema> & { id: string; created
 export type Schedule = Pick<CareEvent, 'scheduledAt' | 'allDay'>;
 type Typed = Pick<CareEvent, 'type' | 'subtype'>;
 
+/** The fields that say who gave the care. */
+export const WHO = ['practitionerId', 'practitionerName', 'placeId'] as const;
+
 const isSubtype = (kind: CareKind): kind is CareSubtype => CARE_SUBTYPES.includes(kind as CareSubtype);
 
-export const kindOf = ({ type, subtype }: Typed): CareKind => subtype ?? type;
+const typeOf = (subtype: CareSubtype) => (subtype === 'scan' ? 'vet' : 'other');
+
+/** A subtype counts only under its own type, so that changing the type alone changes the kind. */
+export const kindOf = ({ type, subtype }: Typed): CareKind =>
+  subtype && typeOf(subtype) === type ? subtype : type;
 
 /** An egg count is `other`, so that nothing that reads the type alone takes it for a worming. */
 export const careOfKind = (kind: CareKind): Typed =>
-  isSubtype(kind)
-    ? { type: kind === 'scan' ? 'vet' : 'other', subtype: kind }
-    : { type: kind, subtype: null };
+  isSubtype(kind) ? { type: typeOf(kind), subtype: kind } : { type: kind, subtype: null };
+
+/** The keeper's register wants the product of these. */
+export const hasProduct = (kind: CareKind | undefined) => kind === 'vaccination' || kind === 'deworming';
+
+/** Vets usually advise worming from about this count. */
+export const WORMING_EGGS_PER_GRAM = 200;
 
 /** How many minutes ahead each of an event's reminders comes. */
 export const leadsOf = ({ reminderMinutes, extraReminderMinutes }: CareEvent) =>

@@ -1,6 +1,7 @@
 import { IN_EPISODE } from '../history/episode';
 import { defineCollection, OF_HORSE } from '../records/collection';
-import { careEventSchema } from './careEvent';
+import { careEventSchema, WHO } from './careEvent';
+import { doneKeeps } from './conflicts';
 import { horseSchema } from './horse';
 import { practitionerSchema } from './practitioner';
 import { routineFaults, routineSchema } from './routine';
@@ -21,16 +22,23 @@ export const careCollections = {
     ],
   }),
   practitioners: defineCollection({ schema: practitionerSchema, limit: 1000 }),
-  visits: defineCollection({ schema: visitSchema, limit: 250_000 }),
+  visits: defineCollection({
+    schema: visitSchema,
+    limit: 250_000,
+    resolve: doneKeeps(({ isDone }) => isDone, ['day', 'time', 'zone']),
+  }),
   careEvents: defineCollection({
     schema: careEventSchema,
     limit: 250_000,
     references: { ...OF_HORSE, ...IN_EPISODE, practitionerId },
+    together: [['type', 'subtype'], ['scheduledAt', 'allDay'], [...WHO]],
+    resolve: doneKeeps(({ status }) => status === 'done', ['scheduledAt', 'allDay']),
   }),
   routines: defineCollection({
     schema: routineSchema,
     limit: 20_000,
     references: OF_HORSE,
+    together: [['every', 'unit']],
     check: routineFaults,
   }),
   usualPractitioners: defineCollection({

@@ -1,11 +1,12 @@
-import { compact, groupBy, uniq } from 'es-toolkit/array';
+import { compact, keyBy, uniq } from 'es-toolkit/array';
 import { daysBetween, type Day } from '../common/time';
 import type { CompetitionProfile, RuleSet } from '../health/competitionProfile';
-import { attestedOn, vaccineDueDay } from '../health/vaccination';
+import { attestedOn, isStatusUnknown, vaccineDueDay } from '../health/vaccination';
 import { dayOfEvent, type CareEvent } from './careEvent';
 import { isKept, type Horse } from './horse';
+import { doneCare } from './log';
 import { afterPause, nextDueDay, noticeDaysFor } from './repeat';
-import { isDisease, routinesMetBy, type Routine } from './routine';
+import { isDisease, routinesMetBy, type Routine, type RoutineKind } from './routine';
 
 export type DueState = 'overdue' | 'soon' | 'unknown' | 'booked' | 'fine' | 'paused';
 
@@ -50,11 +51,12 @@ const latestOf = (events: readonly CareEvent[]) =>
     undefined,
   );
 
-function unbookedState({ pausedUntil }: Routine, daysLeft: number, noticeDays: number, today: Day): DueState {
-  if (pausedUntil && today < pausedUntil) return 'paused';
-  if (daysLeft < 0) return 'overdue';
-  return daysLeft <= noticeDays ? 'soon' : 'fine';
-}
+const doneDaysOf = (
+  kind: RoutineKind,
+  done: readonly CareEvent[],
+  profile: HorseLog['profile'],
+  zone: string,
+) => uniq(compact([...done.map((event) => dayOfEvent(event, zone)), attestedOn(kind, profile)])).sort();
 
 /** `events` are those that meet the routine. */
 function dueOf(
@@ -66,10 +68,9 @@ function dueOf(
 ): Due {
   const { kind, fixedOn } = routine;
   const dayOf = (event: CareEvent) => dayOfEvent(event, zone);
-  const done = events.filter(({ status }) => status === 'done');
+  const done = doneCare(events);
   const lastDone = latestOf(done);
-  const counted = fixedOn ? done : compact([lastDone]);
-  const doneDays = uniq(compact([...counted.map(dayOf), attestedOn(kind, profile)])).sort();
+  const doneDays = doneDaysOf(kind, fixedOn ? done : compact([lastDone]), profile, zone);
 
   const dueByRules = isDisease(kind) && vaccineDueDay(kind, events, profile, zone);
   const dueOn = afterPause(compact([nextDueDay(routine, doneDays), dueByRules]).sort()[0]!, routine);
@@ -87,9 +88,17 @@ function dueOf(
     planned.filter((event) => dayOf(event) < today && event.scheduledAt > (lastDone?.scheduledAt ?? '')),
   );
 
+  function stateOf(daysLeft: number): DueState {
+    if (booking) return 'booked';
+    if (routine.pausedUntil && today < routine.pausedUntil) return 'paused';
+    if (isDisease(kind) && isStatusUnknown(kind, events, profile, today, zone)) return 'unknown';
+    if (daysLeft < 0) return 'overdue';
+    return daysLeft <= noticeDays ? 'soon' : 'fine';
+  }
+
   return {
     routine,
-    state: booking ? 'booked' : unbookedState(routine, daysBetween(today, dueOn), noticeDays, today),
+    state: stateOf(daysBetween(today, dueOn)),
     dueOn,
     ruleSet: dueOn === dueByRules ? profile?.ruleSet : null,
     noticeDays,
@@ -112,19 +121,40 @@ export function duesOfHorse({ routines, events, profile }: HorseLog, today: Day,
     .sort(soonestDueFirst);
 }
 
+/** The `lastDoneOn` that a horse's usual routine of this kind has, or would have if it were started. */
+export function lastDoneOn(kind: RoutineKind, { routines, events, profile }: HorseLog, zone: string) {
+  const usual = { kind, title: null, formerTitles: [] };
+  const running = [usual, ...routines.filter(({ active, title }) => active && title)];
+  const last = latestOf(doneCare(events).filter((event) => routinesMetBy(event, running).includes(usual)));
+  return doneDaysOf(kind, compact([last]), profile, zone).at(-1);
+}
+
+/** A save changes one horse or a few, and records are never changed in place, so the others' answers still hold. */
+const lastAnswers = new WeakMap<object, { inputs: unknown[]; dues: Due[] }>();
+
+function rememberedDues(horse: object, log: HorseLog, today: Day, zone: string) {
+  const inputs = ([today, zone, log.profile] as unknown[]).concat(log.routines, log.events);
+  const last = lastAnswers.get(horse);
+  if (last?.inputs.length === inputs.length && last.inputs.every((each, index) => each === inputs[index]))
+    return last.dues;
+  const dues = duesOfHorse(log, today, zone);
+  lastAnswers.set(horse, { inputs, dues });
+  return dues;
+}
+
 /** The same for every horse that is not archived, soonest due first. */
 export function duesOf(yard: Yard, today: Day, zone: string): Due[] {
-  const routines = groupBy(yard.routines, ({ horseId }) => horseId);
-  const events = groupBy(yard.events, ({ horseId }) => horseId);
-  const profiles = groupBy(yard.profiles, ({ horseId }) => horseId);
-  return yard.horses
-    .filter(isKept)
-    .flatMap(({ id }) =>
-      duesOfHorse(
-        { routines: routines[id] ?? [], events: events[id] ?? [], profile: profiles[id]?.[0] },
-        today,
-        zone,
-      ),
+  const logs = new Map(
+    yard.horses
+      .filter(isKept)
+      .map((horse) => [horse.id, { horse, routines: [] as Routine[], events: [] as CareEvent[] }]),
+  );
+  for (const routine of yard.routines) logs.get(routine.horseId)?.routines.push(routine);
+  for (const event of yard.events) logs.get(event.horseId)?.events.push(event);
+  const profiles = keyBy(yard.profiles, ({ horseId }) => horseId);
+  return [...logs.values()]
+    .flatMap(({ horse, ...log }) =>
+      rememberedDues(horse, { ...log, profile: profiles[horse.id] }, today, zone),
     )
     .sort(soonestDueFirst);
 }

@@ -1,8 +1,8 @@
-import { dayOf } from '../common/time';
-import type { CareEvent } from './careEvent';
+import { sortBy } from 'es-toolkit/array';
+import { dayOfEvent, type CareEvent } from './careEvent';
 import type { Due } from './due';
 import { dueAfter } from './repeat';
-import { kindsMetBy, suggestedInterval, type RoutineKind } from './routine';
+import { careFor, kindsMetBy, suggestedInterval } from './routine';
 
 /** The visit to offer after a done one. There is none once it has a successor, or for care that does not recur. */
 export function nextVisit(
@@ -11,18 +11,24 @@ export function nextVisit(
   dues: readonly Due[],
   zone: string,
 ) {
+  const byRoutine = dues
+    .filter(({ lastDone, booking, unconfirmed }) => lastDone?.id === done.id && !booking && !unconfirmed)
+    .map(({ routine, dueOn }) => ({ ...careFor(routine.kind, routine.title), day: dueOn }));
+
   const followed = horseEvents
     .filter(({ status, scheduledAt }) => status !== 'cancelled' && scheduledAt > done.scheduledAt)
     .flatMap(kindsMetBy);
+  const recurs = done.type !== 'vet' && done.type !== 'other' && !done.coveringId;
+  const byCustom = (recurs ? kindsMetBy(done) : [])
+    .filter((kind) => !followed.includes(kind) && !dues.some(({ routine }) => routine.kind === kind))
+    .map((kind) => ({ ...careFor(kind), day: dueAfter(dayOfEvent(done, zone), suggestedInterval(kind)) }));
 
-  function dueDayOf(kind: RoutineKind) {
-    if (followed.includes(kind)) return undefined;
-    const due = dues.find(({ routine }) => routine.kind === kind);
-    if (due || kind === 'vet') return due?.dueOn;
-    return dueAfter(dayOf(done.scheduledAt, zone), suggestedInterval(kind));
-  }
-
-  const day = kindsMetBy(done).map(dueDayOf).sort()[0];
-  if (!day) return undefined;
-  return { day, type: done.type, diseases: done.diseases.filter((disease) => dueDayOf(disease) === day) };
+  const offers = sortBy([...byRoutine, ...byCustom], ['day']);
+  const [first] = offers;
+  return (
+    first && {
+      ...first,
+      diseases: offers.flatMap(({ day, diseases }) => (day === first.day ? diseases : [])),
+    }
+  );
 }

@@ -22,6 +22,10 @@ export const TRADE_FOR: Record<CareType, Trade> = {
   other: 'other',
 };
 
+/** Vets also do teeth, backs and the rest, but they do not shoe. */
+export const canGive = (trade: Trade, type: CareType) =>
+  trade === TRADE_FOR[type] || (trade === 'vet' && type !== 'farrier');
+
 const phone = text(1, 40).refine(
   (typed) => numberToDial(typed).length > 1,
   bilingual('Enter a phone number.', 'Saisissez un numéro de téléphone.'),

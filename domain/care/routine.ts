@@ -80,14 +80,19 @@ const KINDS_MET: Partial<Record<string, readonly RoutineKind[]>> = {
 export const kindsMetBy = (care: Omit<Care, 'title'>): readonly RoutineKind[] =>
   care.type === 'vaccination' ? care.diseases : (KINDS_MET[kindOf(care)] ?? []);
 
-export const isCalled = ({ title, formerTitles }: Routine, name: string) =>
+type RoutineName = Pick<Routine, 'kind' | 'title' | 'formerTitles'>;
+
+const isCalled = ({ title, formerTitles }: RoutineName, name: string) =>
   !!title && (title === name || [title, ...formerTitles].some((each) => fold(each) === fold(name)));
 
 /**
  * Which of its horse's routines some care meets. Care named after a routine is that routine's alone among those of its
  * kind, so that a blood test is not the yearly check-up. A vaccine protects whatever it is called.
  */
-export function routinesMetBy(care: Care, horseRoutines: readonly Routine[]): Routine[] {
+export function routinesMetBy<Named extends RoutineName>(
+  care: Care,
+  horseRoutines: readonly Named[],
+): Named[] {
   const kinds = kindsMetBy(care);
   const alike = horseRoutines.filter(({ kind }) => kinds.includes(kind));
   if (care.type === 'vaccination' || !alike.some(({ title }) => title)) return alike;

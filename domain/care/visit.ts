@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { amount, day, optional, text, timeOfDay } from '../common/fields';
 import { bilingual } from '../common/language';
 import { fromCents, toCents } from '../common/money';
-import type { CareEvent } from './careEvent';
+import type { Day } from '../common/time';
+import { dayOfEvent, type CareEvent, type Schedule } from './careEvent';
 
 const timeZone = text(1, 60).refine(
   (name) => Info.normalizeZone(name).isValid,
@@ -51,6 +52,10 @@ export function groupVisits(events: readonly CareEvent[]): Visit[] {
   }
   return [...visits.values()].sort(soonestFirst);
 }
+
+/** Before its day, a visit is still to come for the horses that were not seen. */
+export const keepsBooking = (booked: Schedule, doneOn: Day, zone: string) =>
+  doneOn < dayOfEvent(booked, zone);
 
 /** The shares add up to the total exactly: the first ones take the odd cents. */
 export function shareCost(total: string, horses: number): string[] {

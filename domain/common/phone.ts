@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit/array';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import { text } from './fields';
@@ -9,7 +10,7 @@ const BAD_NUMBER = bilingual(
 );
 
 /** Groups of digits with what may stand between them. One that runs into a letter, as in "24h", is not part of it. */
-const DIGIT_GROUPS = /\+?\d+(?:(?:[\s().]+|[/-])\d+\b)*/;
+const DIGIT_GROUPS = /\+?\d+(?:(?:[\s().]+|[/-])\d+\b)*/g;
 
 function validNumber(typed: string, region: string) {
   const defaultCountry = isSupportedCountry(region) ? region : undefined;
@@ -33,9 +34,15 @@ export const formatPhone = (e164: string) => parsePhoneNumberFromString(e164)?.f
  * Short and foreign numbers, which are not valid in `region`, are dialled whole.
  */
 export function numberToDial(typed: string, region = 'FR') {
-  const groups = DIGIT_GROUPS.exec(typed.replace('(0)', ''))?.[0].match(/\+?\d+/g) ?? [];
-  const longestFirst = groups.map((_, dropped) => groups.slice(0, groups.length - dropped).join(''));
-  return longestFirst.find((digits) => validNumber(digits, region)) ?? groups.join('');
+  const runs = (typed.replace('(0)', '').match(DIGIT_GROUPS) ?? []).map((run) => run.match(/\+?\d+/g)!);
+  const longestFirst = runs.flatMap((groups) =>
+    groups.map((_, dropped) => groups.slice(0, groups.length - dropped).join('')),
+  );
+  return (
+    longestFirst.find((digits) => validNumber(digits, region)) ??
+    maxBy(longestFirst, ({ length }) => length) ??
+    ''
+  );
 }
 
 /** Spaces each number that was typed in one block, and leaves the rest of the text alone. */

@@ -26,7 +26,7 @@ test('from My Horses, a due routine is done in 2 taps, the farrier booked for th
   await expect(phone.text('3 days overdue')).toBeVisible();
   await phone.inspect('horses');
   expect(await tapsFor(phone.button(/^Done: Farrier/), phone.button('Save'))).toBe(2);
-  await expect(phone.text('All is well today.')).toBeVisible();
+  await expect(phone.text('Nothing is overdue.')).toBeVisible();
 
   const booking = [
     phone.button('Add care'),
@@ -45,7 +45,7 @@ test('from My Horses, a due routine is done in 2 taps, the farrier booked for th
 
 test('one visit for three horses is booked, moved, cancelled, done for two and booked again', async () => {
   const { phone } = await openYard();
-  await phone.button(/^Book: Farrier/).click();
+  await phone.button(/^Plan: Farrier/).click();
   await expect(phone.field('Practitioner')).toHaveValue('Yann Morvan');
   await phone.inspect('care-form');
   await phone.button('Save').click();
@@ -71,12 +71,12 @@ test('one visit for three horses is booked, moved, cancelled, done for two and b
   await expect(phone.button('Comète €85.50')).toBeVisible();
   await expect(phone.button('Nougat €85.50')).toBeVisible();
 
-  await phone.button('Book the next visit').click();
+  await phone.button('Plan the next visit').click();
   await expect(phone.field('Date')).toHaveValue('2027-04-22');
   await expect(phone.field('Time')).toHaveValue('15:00');
   await phone.button('Save').click();
   await expect(phone.text('In the same visit')).toBeVisible();
-  await expect(phone.button('Book the next visit')).toBeHidden();
+  await expect(phone.button('Plan the next visit')).toBeHidden();
   await phone.button('Back').click();
   await expect(phone.button('Farrier Ulysse 5 days overdue')).toBeVisible();
 });
@@ -95,7 +95,7 @@ test('marking done and deleting can be undone', async () => {
     return (await undone).jsonValue();
   }
 
-  expect(await undoAfter(phone.button(/^Done: Farrier/))).toContain('All is well today.');
+  expect(await undoAfter(phone.button(/^Done: Farrier/))).toContain('Nothing is overdue.');
   await expect(phone.text('3 days overdue')).toBeVisible();
 
   await phone.button(/^Comète/).click();
@@ -148,7 +148,7 @@ test('routines are set up in one step, and a vaccination logged as done moves it
   await phone.button('Save').click();
   await expect(phone.button('Flu vaccine Every 12 months 9 days overdue')).toBeVisible();
   await expect(phone.button('Dentist Every 12 months Due today')).toBeVisible();
-  await expect(phone.button(/^Book: /)).toHaveCount(3);
+  await expect(phone.button(/^Plan: /)).toHaveCount(3);
   await phone.inspect('horse-care');
 
   await phone.button('Farrier Every 6 weeks Due in 7 days').click();
@@ -231,7 +231,7 @@ test('a practitioner is added, called, texted, booked, replaced as the usual one
   await phone.button('Élise Roux Dentist').click();
   await phone.button('Call').click();
   await lastLink.toBe('tel:0639980003');
-  await phone.button('Book a visit').click();
+  await phone.button('Plan a visit').click();
   await phone.button('Save').click();
   await expect(phone.button('Dentist Nougat Tomorrow, 10:00')).toBeVisible();
   await phone.inspect('practitioner');

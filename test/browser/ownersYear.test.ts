@@ -93,7 +93,7 @@ test('in a year with three horses, every reminder comes once and on time', async
 
   for (const day of SHOEINGS) {
     await live();
-    await phone.button(/^Book: Farrier/).click();
+    await phone.button(/^Plan: Farrier/).click();
     await phone.field('Date').fill(day);
     await phone.field('Time').fill('10:00');
     await save();

@@ -44,7 +44,7 @@ test('the care screens render, and a visit is marked done', async () => {
   await see('3 days overdue');
 
   await app.goTo('HorseDetail', { horseId });
-  await see('Allergies: Penicillin');
+  await see('Good to know: Penicillin');
   await press('tab', 'Identity');
   await see('168 cm');
   await app.goTo('Agenda');
@@ -55,6 +55,8 @@ test('the care screens render, and a visit is marked done', async () => {
     ['ArchivedHorses', undefined, 'Sold'],
     ['HorseForm', { horseId }, 'Microchip number'],
     ['Routines', { horseId }, 'When was it last done?'],
+    ['RoutineForm', { horseId }, 'By the calendar'],
+    ['CoveringForm', { horseId }, 'Pregnancy scan'],
     ['Practitioners', undefined, 'Dr Le Gall'],
     ['Practitioner', { practitionerId }, '02 61 91 00 01'],
     ['PractitionerForm', { practitionerId }, 'Usually sees'],
@@ -66,5 +68,5 @@ test('the care screens render, and a visit is marked done', async () => {
     await see(text);
   }
   await press('button', 'Mark done');
-  await see('Book the next visit');
+  await see('Plan the next visit');
 });

@@ -1,7 +1,9 @@
+import type { MemberChange } from '@licol/domain/care/settleVisit';
 import type { AnyRecord, CollectionName } from '@licol/domain/records/collections';
+import { republishRides } from '../rides/runRideJob';
 import type { Services } from '../services';
 import type { AccountWrite } from './recordChanges';
-import { cutWithdrawnRides } from './rideShapes';
+import { settleVisits, settleVisitsOf } from './visits';
 
 interface Extras {
   /** SQL for fields of an answer that no request can set. */
@@ -12,8 +14,6 @@ interface Extras {
   afterSave?(services: Services, ownerId: string): Promise<unknown>;
 }
 
-const hideFromPublicRides: Extras['afterSave'] = ({ db }, ownerId) => cutWithdrawnRides(db, { ownerId });
-
 /** What collections declare for the server alone. The rest is in their area's `collections.ts`. */
 export const SERVER_EXTRAS: Partial<Record<CollectionName | 'profile', Extras>> = {
   emergencyContacts: {
@@ -22,6 +22,14 @@ export const SERVER_EXTRAS: Partial<Record<CollectionName | 'profile', Extras>> 
       '(SELECT user_id FROM contact_links WHERE contact_id = id) AS "linkedUserId"',
     ],
   },
-  savedPlaces: { afterSave: hideFromPublicRides },
-  profile: { afterSave: hideFromPublicRides },
+  visits: {
+    afterWrite: (write, changed) =>
+      settleVisits(
+        write,
+        changed.flatMap(({ after }) => after?.id ?? []),
+      ),
+  },
+  careEvents: { afterWrite: (write, changed) => settleVisitsOf(write, changed as MemberChange[]) },
+  savedPlaces: { afterSave: republishRides },
+  profile: { afterSave: republishRides },
 };

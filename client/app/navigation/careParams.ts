@@ -1,17 +1,19 @@
-import type { CareType, Disease } from '@licol/domain/care/careEvent';
+import type { Horse } from '@licol/domain/care/horse';
 import type { Trade } from '@licol/domain/care/practitioner';
-import type { RoutineKind } from '@licol/domain/care/routine';
+import type { Care } from '@licol/domain/care/routine';
 import type { Day } from '@licol/domain/common/time';
 
 /** What a new visit starts with. */
-export interface VisitDraft {
+export interface VisitDraft extends Partial<Care> {
   horseIds?: string[];
-  type?: CareType;
   practitionerId?: string;
   status?: 'planned' | 'done';
   day?: Day;
   time?: string;
-  diseases?: Disease[];
+  allDay?: boolean;
+  episodeId?: string;
+  /** It comes from the Done button of a routine. */
+  isRoutine?: boolean;
 }
 
 export interface PractitionerDraft {
@@ -25,11 +27,13 @@ export type CareParams = {
   ArchivedHorses: undefined;
   CareEventForm: (VisitDraft & { eventId?: string }) | undefined;
   CareEvent: { eventId: string };
+  CoveringForm: { horseId: string; coveringId?: string };
   HorseDetail: { horseId: string };
-  HorseForm: { horseId?: string } | undefined;
+  HorseForm: { horseId?: string; draft?: Partial<Horse> } | undefined;
   PractitionerForm: (PractitionerDraft & { practitionerId?: string }) | undefined;
   Practitioner: { practitionerId: string };
   Practitioners: undefined;
-  Routines: { horseId: string; kind?: RoutineKind };
-  VisitDone: { eventId: string };
+  RoutineForm: { horseId: string; routineId?: string };
+  Routines: { horseId: string };
+  VisitDone: { eventId: string; isOnlySeen?: boolean };
 };

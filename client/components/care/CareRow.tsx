@@ -13,13 +13,25 @@ interface Props {
   /** Where the care stands, in the row's tone. */
   status?: string;
   tone?: Tone;
+  /** Shown under the status. */
+  note?: ReactNode;
   figure?: string | null;
   onPress(): unknown;
   /** Buttons beside the row. */
   children?: ReactNode;
 }
 
-export function CareRow({ icon, title, detail, status, tone = 'neutral', figure, onPress, children }: Props) {
+export function CareRow({
+  icon,
+  title,
+  detail,
+  status,
+  tone = 'neutral',
+  note,
+  figure,
+  onPress,
+  children,
+}: Props) {
   return (
     <View className="flex-row items-center gap-1.5 px-3">
       <Pressable
@@ -44,6 +56,7 @@ export function CareRow({ icon, title, detail, status, tone = 'neutral', figure,
               {status}
             </Text>
           )}
+          {note}
         </View>
         {figure ? (
           <Text variant="strong" color="ink">

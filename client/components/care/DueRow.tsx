@@ -1,5 +1,6 @@
 import type { DueGroup } from '@licol/domain/care/agenda';
-import type { DueState } from '@licol/domain/care/due';
+import { kindOf } from '@licol/domain/care/careEvent';
+import { isPressing, type DueState } from '@licol/domain/care/due';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,25 +29,25 @@ export const DueRow = memo(function DueRow({ group, ofHorse }: { group: DueGroup
   const { book, finishDue } = useCareActions();
   const { first, kinds, care, horseIds } = group;
   const { routine, state, booking, ruleSet } = first;
-  const { horseId, kind } = routine;
-  const visit = first.unconfirmed ?? booking;
-  const title = kinds.length > 1 ? words.diseases(care.diseases) : t(`kinds.${kind}`);
+  const { horseId } = routine;
+  const title = kinds.length > 1 ? words.diseases(care.diseases) : words.routine(routine);
   const horses = words.horses(horseIds);
-  const rhythm = ruleSet ? t('due.rules', { rules: ruleSet.toUpperCase() }) : words.interval(routine);
+  const rhythm = ruleSet ? t('due.rules', { rules: ruleSet.toUpperCase() }) : words.rhythm(routine);
   const subject = dotted(title, horses);
 
   function open() {
-    if (ofHorse) navigation.navigate('Routines', { horseId, kind });
+    if (state === 'unknown') navigation.navigate('Vaccinations', { horseId });
+    else if (ofHorse) navigation.navigate('RoutineForm', { horseId, routineId: routine.id });
     else if (horseIds.length > 1) book(group);
     else navigation.navigate('HorseDetail', { horseId });
   }
 
   return (
     <CareRow
-      icon={CARE_ICONS[care.type]}
+      icon={CARE_ICONS[kindOf(care)]}
       title={title}
       detail={ofHorse ? rhythm : horses}
-      status={words.due(first)}
+      status={words.due(first, group.lastDueOn)}
       tone={STATE_TONES[state]}
       onPress={open}
     >
@@ -62,14 +63,11 @@ export const DueRow = memo(function DueRow({ group, ofHorse }: { group: DueGroup
           icon="calendar-outline"
           label={t('actions.book')}
           subject={subject}
-          main={state !== 'fine'}
+          main={isPressing(first)}
           onPress={() => book(group)}
         />
       )}
-      <DoneAction
-        subject={subject}
-        onPress={() => (visit ? navigation.navigate('VisitDone', { eventId: visit.id }) : finishDue(group))}
-      />
+      <DoneAction subject={subject} onPress={() => finishDue(group)} />
     </CareRow>
   );
 }, isEqual);

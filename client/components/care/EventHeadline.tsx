@@ -1,7 +1,8 @@
-import type { CareEvent } from '@licol/domain/care/careEvent';
+import { dayOfEvent, kindOf, type CareEvent } from '@licol/domain/care/careEvent';
 import { upperFirst } from 'es-toolkit/string';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useCareWords } from '../../hooks/care/useCareWords';
 import { useEventStanding } from '../../hooks/care/useEventStanding';
 import type { VisitEvent } from '../../hooks/care/useVisitEvents';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -35,16 +36,22 @@ export function EventHeadline({ event, events }: { event: CareEvent; events: Vis
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const format = useFormat();
+  const words = useCareWords();
+  const kind = kindOf(event);
+  const eggs = words.eggs(event);
   const { tone, label } = useEventStanding(event);
   return (
     <Rows>
       <View className="gap-4 p-4">
         <View className="flex-row items-center gap-3">
-          <IconTile name={CARE_ICONS[event.type]} tone="dark" />
+          <IconTile name={CARE_ICONS[kind]} tone="dark" />
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-            <Text variant="title" role="heading">
-              {t(`types.${event.type}`)}
-            </Text>
+            <View className="shrink">
+              {!!event.title && kind !== 'other' && <Text variant="label">{t(`types.${kind}`)}</Text>}
+              <Text variant="title" role="heading">
+                {words.name(event)}
+              </Text>
+            </View>
             <View>
               <Badge tone={tone} label={label} />
             </View>
@@ -53,11 +60,14 @@ export function EventHeadline({ event, events }: { event: CareEvent; events: Vis
         <View className="flex-row gap-3">
           <Figure
             label={t('event.day')}
-            value={upperFirst(format.date(event.scheduledAt, 'full'))}
+            value={upperFirst(format.day(dayOfEvent(event, format.zone), 'full'))}
             className="flex-1"
           />
-          <Figure label={t('event.time')} value={format.time(event.scheduledAt)} className="items-end" />
+          {!event.allDay && (
+            <Figure label={t('event.time')} value={format.time(event.scheduledAt)} className="items-end" />
+          )}
         </View>
+        {!!eggs && <Figure label={t('eggs.label')} value={eggs} />}
       </View>
       {events.map((each) => (
         <EventHorseRow

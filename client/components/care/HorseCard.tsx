@@ -1,10 +1,11 @@
-import type { CareEvent } from '@licol/domain/care/careEvent';
+import { kindOf, type CareEvent } from '@licol/domain/care/careEvent';
 import type { Horse } from '@licol/domain/care/horse';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Color } from '../../constants/tokens';
 import { useCareWords } from '../../hooks/care/useCareWords';
+import { usePregnancy } from '../../hooks/care/usePregnancy';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLargeText } from '../../hooks/useLargeText';
 import { dotted } from '../../utils/dotted';
@@ -33,6 +34,7 @@ export const HorseCard = memo(function HorseCard({ horse, next, overdue }: Props
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const words = useCareWords();
+  const pregnancy = usePregnancy(horse.id);
   const isStacked = useLargeText();
   const age = !horse.archiveReason && (
     <Figure label={t('horse.age')} value={words.age(horse)} className={isStacked ? 'pt-1' : 'items-end'} />
@@ -58,14 +60,16 @@ export const HorseCard = memo(function HorseCard({ horse, next, overdue }: Props
           {!!overdue && (
             <Line icon="alert-circle" color="danger" text={t('home.overdue', { kinds: overdue })} />
           )}
-          {next ? (
+          {pregnancy && <Line icon={CARE_ICONS.foaling} color="info" text={words.pregnancy(pregnancy)} />}
+          {next && next.id !== pregnancy?.foaling?.id ? (
             <Line
-              icon={CARE_ICONS[next.type]}
+              icon={CARE_ICONS[kindOf(next)]}
               color="ink"
-              text={dotted(t(`types.${next.type}`), words.moment(next.scheduledAt))}
+              text={dotted(words.name(next), words.moment(next))}
             />
           ) : (
-            !overdue && <Line icon="calendar-clear-outline" color="subtle" text={t('home.nothingBooked')} />
+            !overdue &&
+            !pregnancy && <Line icon="calendar-clear-outline" color="subtle" text={t('home.nothingBooked')} />
           )}
         </View>
       )}

@@ -55,7 +55,7 @@ export const HorseSummary = memo(function HorseSummary({ horse }: { horse: Horse
       </View>
       <Notice
         tone="warning"
-        message={horse.allergies && t('horse.allergicTo', { allergies: horse.allergies })}
+        message={horse.allergies && t('horse.healthNotice', { allergies: horse.allergies })}
       />
       {horse.archiveReason ? (
         <Notice

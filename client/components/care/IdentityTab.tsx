@@ -1,10 +1,11 @@
-import type { Horse } from '@licol/domain/care/horse';
+import { isKept, type Horse } from '@licol/domain/care/horse';
 import { MAIN_TRADES } from '@licol/domain/care/practitioner';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCareWords } from '../../hooks/care/useCareWords';
 import { useChooseUsual, usePractitioners } from '../../hooks/care/usePractitioners';
 import { useArchive } from '../../hooks/care/useRemoval';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { Button, Section } from '../kit';
 import { CareRow, Rows } from './CareRow';
@@ -13,6 +14,7 @@ import { CARE_ICONS } from './icons';
 
 export function IdentityTab({ horse }: { horse: Horse }) {
   const { t } = useTranslation('care');
+  const navigation = useAppNavigation();
   const format = useFormat();
   const words = useCareWords();
   const { usualFor } = usePractitioners();
@@ -49,7 +51,16 @@ export function IdentityTab({ horse }: { horse: Horse }) {
           ))}
         </Rows>
       </Section>
-      {!horse.archiveReason && (
+      {isKept(horse) && horse.sex === 'mare' && (
+        <Button
+          small
+          variant="quiet"
+          icon={CARE_ICONS.covering}
+          label={t('mare.addCovering')}
+          onPress={() => navigation.navigate('CoveringForm', { horseId: horse.id })}
+        />
+      )}
+      {isKept(horse) && (
         <Button small variant="quiet" icon="archive-outline" label={t('archive.action')} onPress={archive} />
       )}
     </View>

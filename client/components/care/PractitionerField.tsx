@@ -1,3 +1,4 @@
+import { careOfKind } from '@licol/domain/care/careEvent';
 import { TRADE_FOR } from '@licol/domain/care/practitioner';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,8 @@ import { Suggestions } from './Suggestions';
 export function PractitionerField({ control }: Pick<VisitFormState, 'control'>) {
   const { t } = useTranslation('care');
   const { book, usualFor, ableIn } = usePractitioners();
-  const [type, horseIds] = useWatch({ control, name: ['type', 'horseIds'] });
+  const [kind, horseIds] = useWatch({ control, name: ['kind', 'horseIds'] });
+  const type = kind && careOfKind(kind).type;
   const { field: id } = useController({ control, name: 'practitionerId' });
   const { field: name, fieldState } = useController({ control, name: 'practitionerName' });
   const chosen =

@@ -1,15 +1,16 @@
-import { careFor, INTERVAL_UNITS, kindsMetBy, RARER_KINDS } from '@licol/domain/care/routine';
+import { careFor, INTERVAL_UNITS, RARER_KINDS } from '@licol/domain/care/routine';
 import { compact } from 'es-toolkit/array';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCareWords } from '../../hooks/care/useCareWords';
+import { useLastDoneOn } from '../../hooks/care/useHorseCare';
 import type { RoutinesFormState } from '../../hooks/care/useRoutinesForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
-import { useRecordsWhere } from '../../hooks/useRecords';
-import { DateField, FormChoice, FormText, IconTile, SwitchRow } from '../kit';
+import { DateField, IconTile, SwitchRow } from '../kit';
 import { CARE_ICONS } from './icons';
+import { IntervalFields } from './IntervalFields';
 
 interface Props extends Pick<RoutinesFormState, 'control'> {
   horseId: string;
@@ -26,13 +27,9 @@ export function RoutineFields({ control, horseId, index }: Props) {
   const { field: active } = useController({ control, name: `${path}.active` });
   const { field: lastDoneOn, fieldState } = useController({ control, name: `${path}.lastDoneOn` });
   const intervalState = useController({ control, name: `${path}.every` }).fieldState;
-  const logged = useRecordsWhere('careEvents', 'horseId', horseId)
-    .filter((event) => event.status === 'done' && kindsMetBy(event).includes(kind))
-    .map(({ scheduledAt }) => scheduledAt)
-    .sort()
-    .at(-1);
+  const logged = useLastDoneOn(horseId, kind);
   const interval = Number(every) > 0 && words.interval({ every: Number(every), unit });
-  const lastDone = logged && t('routines.lastDoneOn', { day: format.date(logged) });
+  const lastDone = logged && t('routines.lastDoneOn', { day: format.day(logged) });
 
   function setLastDone(day: string) {
     lastDoneOn.onChange(day);
@@ -64,25 +61,12 @@ export function RoutineFields({ control, horseId, index }: Props) {
         />
       )}
       {(active.value || intervalState.invalid) && (
-        <View className="flex-row flex-wrap items-start gap-2">
-          <FormText
-            hideLabel
-            icon="repeat"
-            control={control}
-            name={`${path}.every`}
-            label={t('routines.every')}
-            keyboardType="number-pad"
-            className="grow basis-20"
-          />
-          <FormChoice
-            hideLabel
-            control={control}
-            name={`${path}.unit`}
-            label={t('routines.unit')}
-            className="pt-1"
-            options={INTERVAL_UNITS.map((value) => ({ value, label: t(`routines.${value}`) }))}
-          />
-        </View>
+        <IntervalFields
+          control={control}
+          everyName={`${path}.every`}
+          unitName={`${path}.unit`}
+          units={INTERVAL_UNITS.filter((each) => each !== 'days' || each === unit)}
+        />
       )}
     </View>
   );

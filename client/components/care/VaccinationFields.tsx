@@ -1,11 +1,10 @@
 import { DISEASES, type CareEvent } from '@licol/domain/care/careEvent';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useVisitEvents } from '../../hooks/care/useVisitEvents';
 import type { VisitFormState } from '../../hooks/care/useVisitForm';
 import { DoseWindowWarning } from '../health/DoseWindowWarning';
-import { FormChoice, FormText } from '../kit';
+import { FormChoice } from '../kit';
 
 export function VaccinationFields({
   control,
@@ -34,17 +33,6 @@ export function VaccinationFields({
             eventId={events.find((each) => each.horseId === horseId)?.id}
           />
         ))}
-      <View className="flex-row gap-3">
-        <FormText control={control} name="product" label={t('event.product')} className="flex-1" />
-        <FormText
-          control={control}
-          name="batch"
-          label={t('event.batch')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          className="flex-1"
-        />
-      </View>
     </>
   );
 }

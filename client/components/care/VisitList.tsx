@@ -1,12 +1,18 @@
-import type { CareEvent } from '@licol/domain/care/careEvent';
+import { hasPassed, type CareEvent } from '@licol/domain/care/careEvent';
+import { shownCare } from '@licol/domain/care/log';
 import { groupVisits, type Visit } from '@licol/domain/care/visit';
-import { toInstant } from '@licol/domain/common/time';
-import { partition } from 'es-toolkit/array';
-import { useMemo, type ReactNode } from 'react';
+import { difference, partition } from 'es-toolkit/array';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { useRecords } from '../../hooks/useRecords';
+import { Button } from '../kit';
 import { block, section, SectionedList } from './SectionedList';
 import { VisitRow } from './VisitRow';
+
+/** A mare in foal has a year of appointments, which would push her routines out of reach. */
+const UPCOMING_SHOWN = 3;
 
 interface Props {
   events: readonly CareEvent[];
@@ -19,10 +25,30 @@ interface Props {
 /** What is still booked, soonest first, then what is over, latest first. */
 export function VisitList({ events, ofHorse, header, children }: Props) {
   const { t } = useTranslation('care');
-  const now = toInstant(useNow());
-  const visits = useMemo(() => groupVisits(events), [events]);
+  const now = useNow();
+  const { zone } = useFormat();
+  const horses = useRecords('horses');
+  const [showsAll, setShowsAll] = useState(!ofHorse);
+  const { visits, suspended } = useMemo(() => {
+    const shown = shownCare(events, horses);
+    const isArchived = ofHorse && shown.length < events.length;
+    return {
+      visits: groupVisits(shown),
+      suspended: isArchived ? groupVisits(difference(events, shown)) : [],
+    };
+  }, [events, horses, ofHorse]);
   const [planned, past] = partition(visits, ({ lead }) => lead.status === 'planned');
-  const [unconfirmed, upcoming] = partition(planned, ({ lead }) => lead.scheduledAt < now);
+  const [unconfirmed, upcoming] = partition(planned, ({ lead }) => hasPassed(lead, now, zone));
+  const later = showsAll || upcoming.length <= UPCOMING_SHOWN + 1 ? [] : upcoming.splice(UPCOMING_SHOWN);
+  const more = (
+    <Button
+      small
+      variant="quiet"
+      icon="chevron-down"
+      label={t('home.more', { count: later.length })}
+      onPress={() => setShowsAll(true)}
+    />
+  );
   const entries = (title: string, list: Visit[]) =>
     section(
       title,
@@ -36,6 +62,8 @@ export function VisitList({ events, ofHorse, header, children }: Props) {
       entries={[
         ...entries(t('sections.unconfirmed'), unconfirmed),
         ...entries(t('sections.upcoming'), upcoming),
+        ...(later.length > 0 ? [block('more', more)] : []),
+        ...entries(t('sections.suspended'), suspended),
         ...(children ? [block('between', children)] : []),
         ...entries(t('sections.past'), past.reverse()),
       ]}

@@ -1,7 +1,8 @@
 import { agendaOf } from '@licol/domain/care/agenda';
-import type { CareEvent, CareType } from '@licol/domain/care/careEvent';
+import { dayOfEvent, type CareEvent, type CareType } from '@licol/domain/care/careEvent';
+import { doneCare } from '@licol/domain/care/log';
 import { careFor } from '@licol/domain/care/routine';
-import { addToDay, momentAt, toInstant, type Day } from '@licol/domain/common/time';
+import { addToDay } from '@licol/domain/common/time';
 import { useMemo } from 'react';
 import { useYard } from './useYard';
 
@@ -14,17 +15,18 @@ export interface AgendaFilter {
 export function useAgenda({ horseId, type }: AgendaFilter, month?: string) {
   const { zone, events, planned, dues } = useYard();
   return useMemo(() => {
-    const matches = (care: Pick<CareEvent, 'horseId' | 'type'>) =>
-      (!horseId || care.horseId === horseId) && (!type || care.type === type);
+    // An egg count is found where the form offers it, under worming.
+    const matches = (care: Pick<CareEvent, 'horseId' | 'type' | 'subtype'>) =>
+      (!horseId || care.horseId === horseId) &&
+      (!type || (care.subtype === 'egg_count' ? 'deworming' : care.type) === type);
     const wanted = dues.filter(({ routine }) => matches({ ...routine, ...careFor(routine.kind) }));
     if (!month) return agendaOf(planned.filter(matches), wanted, zone);
 
-    const startOf = (day: Day) => toInstant(momentAt(day, '00:00', zone));
-    const from = startOf(`${month}-01`);
-    const until = startOf(addToDay(`${month}-01`, { months: 1 }));
-    const done = events.filter(
-      ({ status, scheduledAt }) => status === 'done' && scheduledAt >= from && scheduledAt < until,
-    );
+    // Comparing strings first spares working out the day of every event in the log.
+    const from = addToDay(`${month}-01`, { days: -1 });
+    const until = addToDay(`${month}-01`, { months: 1, days: 1 });
+    const near = events.filter(({ scheduledAt }) => scheduledAt >= from && scheduledAt < until);
+    const done = doneCare(near).filter((event) => dayOfEvent(event, zone).startsWith(month));
     return agendaOf([...done, ...planned].filter(matches), wanted, zone, { byDay: true });
   }, [horseId, type, month, zone, events, planned, dues]);
 }

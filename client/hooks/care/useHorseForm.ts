@@ -5,12 +5,12 @@ import { useAppNavigation } from '../useAppNavigation';
 import { useToday } from '../useNow';
 import { useStores } from '../useStores';
 
-export function useHorseForm(horse: Horse | undefined) {
+export function useHorseForm(horse: Horse | undefined, draft?: Partial<Horse>) {
   const { records } = useStores();
   const navigation = useAppNavigation();
   return useAppForm({
     schema: horseFormSchema(useToday()),
-    defaultValues: horse ?? { name: '' },
+    defaultValues: horse ?? { name: '', ...draft },
     async onSubmit(values, changes) {
       if (!horse)
         return navigation.replace('HorseDetail', { horseId: await records.create('horses', values) });

@@ -1,3 +1,4 @@
+import { isKept } from '@licol/domain/care/horse';
 import { partition } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { byName } from '../../utils/byName';
@@ -6,7 +7,7 @@ import { useRecord, useRecords } from '../useRecords';
 export function useHorses() {
   const all = useRecords('horses');
   return useMemo(() => {
-    const [horses, archived] = partition(byName(all), ({ archiveReason }) => !archiveReason);
+    const [horses, archived] = partition(byName(all), isKept);
     return { horses, archived };
   }, [all]);
 }

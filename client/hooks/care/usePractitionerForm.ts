@@ -10,7 +10,8 @@ export function usePractitionerForm(
   practitioner: Practitioner | undefined,
   { trade = 'vet', horseId }: PractitionerDraft,
 ) {
-  const { records } = useStores();
+  const stores = useStores();
+  const { records } = stores;
   const navigation = useAppNavigation();
   const horseIdsOf = (known: Practitioner) =>
     records
@@ -25,7 +26,7 @@ export function usePractitionerForm(
       : { name: '', trade, phone: '', email: '', notes: '', usualFor: horseId ? [horseId] : [] },
     async onSubmit(values, changes) {
       await records.save((batch) =>
-        savePractitioner(batch, records, values, practitioner && { practitioner, changes }),
+        savePractitioner(batch, stores, values, practitioner && { practitioner, changes }),
       );
       navigation.goBack();
     },

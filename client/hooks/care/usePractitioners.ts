@@ -1,6 +1,6 @@
 import type { CareType } from '@licol/domain/care/careEvent';
-import type { Trade } from '@licol/domain/care/practitioner';
-import { numberToDial } from '@licol/domain/common/phone';
+import { canGive, type Trade } from '@licol/domain/care/practitioner';
+import { numberToDial, spacedPhone } from '@licol/domain/common/phone';
 import { useTranslation } from 'react-i18next';
 import { setUsualPractitioner, usualForHorses } from '../../stores/care/practitioners';
 import { byName } from '../../utils/byName';
@@ -8,7 +8,7 @@ import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
 import { useOpenLink } from '../useOpenLink';
 import { useRecords } from '../useRecords';
-import { useStores } from '../useStores';
+import { useDevices, useStores } from '../useStores';
 
 export function usePractitioners() {
   const { records } = useStores();
@@ -17,17 +17,23 @@ export function usePractitioners() {
   return {
     book,
     usualFor: (horseIds: readonly string[], type: CareType) => usualForHorses(records, horseIds, type),
-    /** Those of the trade, then the vets, who also do teeth and backs. */
+    /** Those of the trade come first. */
     ableIn: (trade: Trade) => [
       ...book.filter((each) => each.trade === trade),
-      ...(trade === 'vet' || trade === 'farrier' ? [] : book.filter((each) => each.trade === 'vet')),
+      ...book.filter((each) => each.trade !== trade && canGive(each.trade, trade)),
     ],
   };
 }
 
 export function usePhoneLink() {
   const openLink = useOpenLink();
-  return (scheme: 'tel' | 'sms', phone: string) => openLink(`${scheme}:${numberToDial(phone)}`);
+  const { sms } = useDevices();
+  return (scheme: 'tel' | 'sms', phone: string) => openLink(`${scheme}:${numberToDial(phone, sms.region())}`);
+}
+
+export function useSpacedPhone() {
+  const { sms } = useDevices();
+  return (phone: string) => spacedPhone(phone, sms.region());
 }
 
 export function useChooseUsual(horseId: string) {

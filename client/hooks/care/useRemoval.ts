@@ -1,5 +1,6 @@
 import { ARCHIVE_REASONS, type Horse } from '@licol/domain/care/horse';
 import { useTranslation } from 'react-i18next';
+import { archiveHorse, bringHorseBack } from '../../stores/care/horses';
 import { useFeedback } from '../useFeedback';
 import { useStores } from '../useStores';
 
@@ -22,12 +23,10 @@ export function useDelete(collection: 'horses' | 'practitioners') {
 
 export function useArchive({ id, name }: Horse) {
   const { t } = useTranslation('care');
-  const { records } = useStores();
+  const stores = useStores();
   const { ask, failed } = useFeedback();
-  const save = (archiveReason: Horse['archiveReason']) =>
-    records.update('horses', id, { archiveReason }).catch(failed);
   return {
-    restore: () => save(null),
+    restore: () => stores.records.save((batch) => bringHorseBack(batch, id)).catch(failed),
     async archive() {
       const choices = ARCHIVE_REASONS.map((answer) => ({ answer, label: t(`archive.reasons.${answer}`) }));
       const reason = await ask({
@@ -36,7 +35,7 @@ export function useArchive({ id, name }: Horse) {
         icon: 'archive',
         choices,
       });
-      if (reason) await save(reason);
+      if (reason) await stores.records.save((batch) => archiveHorse(batch, stores, id, reason)).catch(failed);
     },
   };
 }

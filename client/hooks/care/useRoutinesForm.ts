@@ -1,27 +1,25 @@
 import { routinesFormSchema } from '@licol/domain/care/forms';
-import { suggestedInterval, type RoutineKind } from '@licol/domain/care/routine';
+import { suggestedInterval, USUAL_KINDS } from '@licol/domain/care/routine';
 import { differenceWith } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
-import { saveRoutines } from '../../stores/care/routines';
+import { findRoutine, saveRoutines } from '../../stores/care/routines';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useToday } from '../useNow';
-import { useRecordsWhere } from '../useRecords';
 import { useStores } from '../useStores';
 
-export function useRoutinesForm(horseId: string, kinds: readonly RoutineKind[]) {
+export function useRoutinesForm(horseId: string) {
   const stores = useStores();
   const navigation = useAppNavigation();
-  const saved = useRecordsWhere('routines', 'horseId', horseId);
   const [routines] = useState(() =>
-    kinds.map((kind) => {
-      const routine = saved.find((each) => each.kind === kind);
+    USUAL_KINDS.map((kind) => {
+      const routine = findRoutine(stores.records, horseId, kind);
       const { every, unit } = routine ?? suggestedInterval(kind);
       return { kind, every, unit, active: !!routine?.active, lastDoneOn: null };
     }),
   );
-  return useAppForm({
+  const form = useAppForm({
     schema: routinesFormSchema(useToday()),
     defaultValues: { routines },
     async onSubmit(values) {
@@ -30,6 +28,12 @@ export function useRoutinesForm(horseId: string, kinds: readonly RoutineKind[]) 
       navigation.goBack();
     },
   });
+  /** With dates typed, this form waits behind the other. */
+  const addOwn = () =>
+    Object.keys(form.formState.dirtyFields).length > 0
+      ? navigation.navigate('RoutineForm', { horseId })
+      : navigation.replace('RoutineForm', { horseId });
+  return { ...form, addOwn };
 }
 
 export type RoutinesFormState = ReturnType<typeof useRoutinesForm>;

@@ -1,5 +1,5 @@
 import type { CareEvent } from '@licol/domain/care/careEvent';
-import { eventsOfVisit } from '../../stores/care/markDone';
+import { eventsOfVisit, sharedCostOf } from '../../stores/care/visitMembers';
 import { byName } from '../../utils/byName';
 import { useRecords } from '../useRecords';
 import { useStores } from '../useStores';
@@ -15,6 +15,12 @@ export function useVisitEvents(event: CareEvent | undefined) {
       return { ...each, name, photoUrl };
     }),
   );
+}
+
+export function useSharedCost(events: readonly CareEvent[]) {
+  const { records } = useStores();
+  useRecords('visits');
+  return sharedCostOf(records, events);
 }
 
 export type VisitEvent = ReturnType<typeof useVisitEvents>[number];

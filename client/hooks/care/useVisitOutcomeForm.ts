@@ -1,34 +1,42 @@
-import type { CareEvent } from '@licol/domain/care/careEvent';
+import { dayOfEvent, type CareEvent } from '@licol/domain/care/careEvent';
 import { visitOutcomeSchema } from '@licol/domain/care/forms';
-import { dayOf } from '@licol/domain/common/time';
 import { useTranslation } from 'react-i18next';
-import { finishVisit } from '../../stores/care/visits';
+import { finishVisit } from '../../stores/care/markDone';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
 import { useFormat } from '../useFormat';
 import { useToday } from '../useNow';
 import { useStores } from '../useStores';
+import { useSharedCost } from './useVisitEvents';
 
-export function useVisitOutcomeForm(event: CareEvent, events: readonly CareEvent[]) {
+export function useVisitOutcomeForm(event: CareEvent, events: readonly CareEvent[], isOnlySeen?: boolean) {
   const { t } = useTranslation('care');
   const stores = useStores();
   const navigation = useAppNavigation();
   const { done } = useFeedback();
   const today = useToday();
   const { zone, toEdit } = useFormat();
-  const bookedDay = dayOf(event.scheduledAt, zone);
+  const sharedCost = useSharedCost(events);
+  const bookedDay = dayOfEvent(event, zone);
+  const byEvent = (field: 'cost' | 'eggsPerGram') =>
+    Object.fromEntries(events.map((each) => [each.id, toEdit(each[field])]));
 
   return useAppForm({
     schema: visitOutcomeSchema(today),
     defaultValues: {
       day: bookedDay < today ? bookedDay : today,
-      seenIds: events.map(({ id }) => id),
-      isCostShared: false,
-      sharedCost: '',
-      costs: Object.fromEntries(events.map(({ id, cost }) => [id, toEdit(cost)])),
+      seenIds: isOnlySeen ? [event.id] : events.map(({ id }) => id),
+      isCostShared: !!sharedCost && !isOnlySeen && events.length > 1,
+      sharedCost: toEdit(sharedCost),
+      costs: byEvent('cost'),
+      eggs: byEvent('eggsPerGram'),
+      product: event.product ?? '',
+      batch: event.batch ?? '',
+      isEmpty: false,
     },
-    async onSubmit(outcome) {
+    async onSubmit(values, { product, batch: batchNumber }) {
+      const outcome = { ...values, product, batch: batchNumber };
       done(
         t('toasts.done'),
         await stores.records.saveUndoable((batch) => finishVisit(batch, stores, events, outcome)),

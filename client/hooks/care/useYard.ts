@@ -1,4 +1,5 @@
 import { duesOf } from '@licol/domain/care/due';
+import { bookedCare } from '@licol/domain/care/log';
 import { useMemo } from 'react';
 import { useFormat } from '../useFormat';
 import { useToday } from '../useNow';
@@ -13,10 +14,7 @@ export function useYard() {
   const today = useToday();
   const { zone } = useFormat();
   return useMemo(() => {
-    const archivedIds = horses.filter(({ archiveReason }) => archiveReason).map(({ id }) => id);
-    const planned = events.filter(
-      ({ status, horseId }) => status === 'planned' && !archivedIds.includes(horseId),
-    );
+    const planned = bookedCare(events, horses);
     const dues = duesOf({ horses, routines, events, profiles }, today, zone);
     return { today, zone, events, planned, dues };
   }, [horses, routines, events, profiles, today, zone]);

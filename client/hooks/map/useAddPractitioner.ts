@@ -1,5 +1,6 @@
 import { practitionerSchema, TRADES } from '@licol/domain/care/practitioner';
 import type { Place } from '@licol/domain/places/place';
+import { addPractitioner } from '../../stores/care/practitioners';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
 import { useRecordsWhere } from '../useRecords';
@@ -10,7 +11,7 @@ const { name: nameField, phone: phoneField } = practitionerSchema.shape;
 
 /** Puts a place in the practitioner book, once, and opens a care event with it. */
 export function useAddPractitioner(place: Place) {
-  const { records } = useStores();
+  const stores = useStores();
   const navigation = useAppNavigation();
   const labels = useLabels();
   const trade = TRADES.find((each) => each === place.category) ?? 'other';
@@ -21,13 +22,15 @@ export function useAddPractitioner(place: Place) {
   const action = useAction(async () => {
     const practitionerId =
       known?.id ??
-      (await records.create('practitioners', {
-        name: labels.place(place).slice(0, nameField.maxLength!),
-        trade,
-        phone: phoneField.safeParse(place.phone).data,
-        notes: place.address,
-        placeId: place.sourceId,
-      }));
+      (await stores.records.save((batch) =>
+        addPractitioner(batch, stores, {
+          name: labels.place(place).slice(0, nameField.maxLength!),
+          trade,
+          phone: phoneField.safeParse(place.phone).data,
+          notes: place.address,
+          placeId: place.sourceId,
+        }),
+      ));
     navigation.navigate('CareEventForm', { practitionerId, type: trade });
   });
   return { ...action, isKnown: !!known };

@@ -1,134 +1,127 @@
-import type { CareEvent } from '@licol/domain/care/careEvent';
-import type { VisitForm, VisitOutcome } from '@licol/domain/care/forms';
-import { TRADE_FOR } from '@licol/domain/care/practitioner';
-import { shareCost } from '@licol/domain/care/visit';
-import { fold } from '@licol/domain/common/text';
-import { dayOf, localTime, momentAt, toInstant } from '@licol/domain/common/time';
-import { isSubset, partition } from 'es-toolkit/array';
-import { omitBy, pick } from 'es-toolkit/object';
-import { isNull } from 'es-toolkit/predicate';
-import type { Batch, Records } from '../sync/records';
-import type { Sources } from './markDone';
-import { setUsualPractitioner, usualForHorses, usualPractitioner } from './practitioners';
-
-const WHO = ['practitionerId', 'practitionerName', 'placeId'] as const;
-
-/** The event's fields that an edit to each of the form's fields changes. */
-const FIELDS_BEHIND = {
-  type: ['type', 'diseases', 'product', 'batch'],
-  day: ['scheduledAt'],
-  time: ['scheduledAt'],
-  practitionerId: WHO,
-  practitionerName: WHO,
-  leads: ['reminderMinutes', 'extraReminderMinutes'],
-  horseIds: ['visitId', 'scheduledAt'],
-  isCostShared: ['cost'],
-  cost: ['cost'],
-  status: ['status'],
-  notes: ['notes'],
-  diseases: ['diseases'],
-  product: ['product'],
-  batch: ['batch'],
-} as const satisfies Record<keyof VisitForm, readonly (keyof CareEvent)[]>;
-
-/** A name that the book lacks is added to it. */
-function practitionerOf(batch: Batch, records: Records, form: VisitForm) {
-  const { practitionerId, practitionerName: name, horseIds, type } = form;
-  if (name === null) return usualForHorses(records, horseIds, type);
-  if (name === '') return undefined;
-  const known =
-    records.get('practitioners', practitionerId) ??
-    records.list('practitioners').find((each) => fold(each.name) === fold(name));
-  return (
-    known ?? { id: batch.create('practitioners', { name, trade: TRADE_FOR[type] }), name, placeId: null }
-  );
-}
-
-/** The same care, booked for the same day: logging it as done must not leave that booking open beside a twin. */
-function bookingMetBy(
-  records: Records,
-  done: Pick<CareEvent, 'type' | 'diseases' | 'horseId' | 'scheduledAt'>,
-  zone: string,
-) {
-  return records
-    .where('careEvents', 'horseId', done.horseId)
-    .find(
-      ({ status, type, diseases, scheduledAt }) =>
-        status === 'planned' &&
-        type === done.type &&
-        type !== 'other' &&
-        isSubset(done.diseases, diseases) &&
-        dayOf(scheduledAt, zone) === dayOf(done.scheduledAt, zone),
-    );
-}
+import { dayOfEvent, scheduleAt, timeOfEvent, WHO, type CareEvent } from '@licol/domain/care/careEvent';
+import type { VisitForm } from '@licol/domain/care/forms';
+import { plannedFor } from '@licol/domain/care/pregnancy';
+import { pick } from 'es-toolkit/object';
+import type { Batch } from '../sync/records';
+import { choosePractitioner, type BookSources } from './practitioners';
+import { newSharedId, type Sources } from './sources';
+import { changingVisits, type EventChanges, type VisitBatch } from './visitBatch';
+import { detailsChangedBy, detailsFor } from './visitFields';
+import { idAfterLeaving, leaveVisit, openVisit } from './visitMembers';
 
 interface VisitEdit {
+  /** Those that the form showed. */
   events: readonly CareEvent[];
   changes: Partial<VisitForm>;
 }
 
-/** Gives each horse its own event, and returns their ids. A horse that is taken off a visit keeps its event, cancelled. */
-export function saveVisit(
-  batch: Batch,
-  { records, devices }: Sources,
-  form: VisitForm,
-  { events, changes }: VisitEdit = { events: [], changes: {} },
-) {
-  const { horseIds, type, status, notes, cost, leads } = form;
-  const zone = devices.clock.zone();
-  const keptFrom = WHO.some((field) => field in changes) ? undefined : events[0];
-  const practitioner = keptFrom ? undefined : practitionerOf(batch, records, form);
-  const shares = cost && form.isCostShared ? shareCost(cost, horseIds.length) : [];
-  const visit = {
-    type,
-    status,
-    notes,
-    scheduledAt: toInstant(momentAt(form.day, form.time, zone)),
-    visitId: events[0]?.visitId ?? (horseIds.length > 1 ? devices.system.newId() : null),
-    practitionerId: practitioner?.id ?? null,
-    practitionerName: practitioner?.name ?? null,
-    placeId: practitioner?.placeId ?? null,
-    ...(keptFrom && pick(keptFrom, WHO)),
-    reminderMinutes: leads[0] ?? null,
-    extraReminderMinutes: leads.slice(1),
-    ...(type === 'vaccination'
-      ? pick(form, ['diseases', 'product', 'batch'])
-      : { diseases: [], product: null, batch: null }),
-  };
-  const changed = (Object.keys(changes) as (keyof VisitForm)[]).flatMap((name) => FIELDS_BEHIND[name]);
+const hasAny = (changes: Partial<VisitForm>, ...names: (keyof VisitForm)[]) =>
+  names.some((name) => name in changes);
 
-  const eventIds = horseIds.map((horseId, index) => {
-    const fields = { ...visit, horseId, cost: shares[index] ?? cost };
-    const event = events.find((each) => each.horseId === horseId);
-    const booking = status === 'done' && bookingMetBy(records, fields, zone);
-    if (practitioner && !usualPractitioner(records, horseId, type))
-      setUsualPractitioner(batch, horseId, TRADE_FOR[type], practitioner.id);
-    const known = event ?? booking;
-    if (!known) return batch.create('careEvents', fields);
-    batch.update('careEvents', known.id, event ? pick(fields, changed) : omitBy(fields, isNull));
-    return known.id;
+/** Only the half that the rider changed is written, unless the visit was booked in another zone. */
+function moveVisit(care: VisitBatch, visitId: string, form: VisitForm, changes: Partial<VisitForm>) {
+  const zone = care.devices.clock.zone();
+  const visit = care.visitOf(visitId)!;
+  const booked = scheduleAt(visit.day, visit.time, visit.zone);
+  care.updateVisit(visitId, {
+    zone,
+    day: changes.day ?? dayOfEvent(booked, zone),
+    time: hasAny(changes, 'time', 'allDay') ? (form.allDay ? null : form.time) : timeOfEvent(booked, zone),
   });
-  for (const { id, horseId } of events) {
-    if (!horseIds.includes(horseId)) batch.update('careEvents', id, { status: 'cancelled' });
-  }
-  return eventIds;
 }
 
-/** A horse that was not seen has its event cancelled, so its routine stays due. */
-export function finishVisit(
-  batch: Batch,
-  { devices: { clock } }: Sources,
-  events: readonly CareEvent[],
-  { day, seenIds, isCostShared, sharedCost, costs }: VisitOutcome,
+/** A horse that was taken off this visit gets its own event back. Two phones that add one horse make one event. */
+function addHorse(
+  care: VisitBatch,
+  visitId: string,
+  horseId: string,
+  fields: EventChanges & Pick<CareEvent, 'type'>,
 ) {
-  const booked = momentAt(day, localTime(events[0]!.scheduledAt, clock.zone()).time, clock.zone());
-  const scheduledAt = toInstant(Math.min(booked, clock.now()));
-  const [seen, missed] = partition(events, ({ id }) => seenIds.includes(id));
-  const shares = sharedCost ? shareCost(sharedCost, seen.length) : [];
-  seen.forEach(({ id, cost: costShown }, index) => {
-    const cost = (isCostShared ? shares[index] : costs[id]) ?? null;
-    // A cost left as it was shown must not erase one that another phone has given since.
-    batch.update('careEvents', id, { status: 'done', scheduledAt, ...(cost !== costShown && { cost }) });
+  const former = care.records
+    .where('careEvents', 'horseId', horseId)
+    .find(
+      (event) =>
+        event.status !== 'done' && [visitId, idAfterLeaving(visitId, event.id)].includes(event.visitId!),
+    );
+  const { day, time, zone, sharedCost } = care.visitOf(visitId)!;
+  if (former) {
+    const kept = { notes: former.notes ?? fields.notes, cost: sharedCost ? former.cost : fields.cost };
+    care.updateEvent(former.id, { ...fields, ...kept, visitId });
+    return former.id;
+  }
+  return care.createEvent(
+    { ...fields, ...scheduleAt(day, time, zone), horseId, visitId },
+    newSharedId(care, 'careEvents', 'joins', visitId, horseId),
+    { implied: true },
+  );
+}
+
+/** Returns the ids of the horses' events. A horse that is taken off the visit keeps its event, cancelled and apart. */
+export function editVisit(
+  batch: Batch,
+  sources: BookSources,
+  form: VisitForm,
+  { events, changes }: VisitEdit,
+) {
+  const { records, devices } = sources;
+  const first = events[0]!;
+  const isDone = first.status === 'done';
+  const isMoved = hasAny(changes, 'day', 'time', 'allDay');
+  const isRepriced = hasAny(changes, 'cost', 'isCostShared');
+  const sharedCost = form.isCostShared ? form.cost : null;
+  const cost = sharedCost ? null : form.cost;
+  const who = hasAny(changes, 'practitionerId', 'practitionerName')
+    ? choosePractitioner(batch, sources, form)
+    : pick(first, WHO);
+  const own = {
+    ...(isRepriced && !sharedCost && { cost }),
+    ...(isMoved && isDone && scheduleAt(form.day, form.allDay ? null : form.time, devices.clock.zone())),
+  };
+
+  return changingVisits(batch, sources, (care) => {
+    const wasShared = care.visitOf(first.visitId)?.sharedCost;
+    const needsVisit = changes.horseIds || (isMoved && !isDone) || (isRepriced && (sharedCost || wasShared));
+    const visitId = needsVisit ? openVisit(care, first) : undefined;
+    if (visitId && isMoved && !isDone) moveVisit(care, visitId, form, changes);
+    if (visitId && isRepriced) care.updateVisit(visitId, { sharedCost });
+    if (visitId && isRepriced && wasShared && form.isCostShared && !sharedCost)
+      for (const { id } of care.membersOf(visitId)) care.updateEvent(id, { cost: null });
+
+    const eventIds = form.horseIds.map((horseId) => {
+      const details = { ...detailsFor(records, form, horseId), ...who };
+      const event = events.find((each) => each.horseId === horseId);
+      if (!event) return addHorse(care, visitId!, horseId, { ...details, cost, status: first.status });
+      care.updateEvent(event.id, { ...pick(details, detailsChangedBy(changes)), ...own });
+      return event.id;
+    });
+    for (const { id } of events) if (!eventIds.includes(id)) leaveVisit(care, id, { status: 'cancelled' });
+    return eventIds;
   });
-  for (const { id } of missed) batch.update('careEvents', id, { status: 'cancelled' });
+}
+
+/** Cancels or restores the events shown. Care that was not done after all goes back to the time for which it was booked. */
+export function setStatus(
+  batch: Batch,
+  sources: Sources,
+  events: readonly CareEvent[],
+  status: 'planned' | 'cancelled',
+) {
+  changingVisits(batch, sources, (care) => {
+    for (const { id } of events) care.updateEvent(id, { status });
+    const visit = care.visitOf(events[0]!.visitId);
+    if (visit) {
+      const isDone = care.membersOf(visit.id).some((event) => event.status === 'done');
+      care.updateVisit(visit.id, { isDone }, { implied: true });
+    }
+  });
+}
+
+/** What was still planned for a covering goes with it. */
+export function removeEvents(batch: Batch, sources: Sources, events: readonly CareEvent[]) {
+  changingVisits(batch, sources, (care) => {
+    for (const event of events) {
+      const steps = plannedFor(event.id, sources.records.where('careEvents', 'horseId', event.horseId));
+      for (const { id } of [...steps, event]) care.removeEvent(id);
+    }
+  });
 }

@@ -24,7 +24,10 @@ export function AgendaScreen() {
   const today = useToday();
   const { horses } = useHorses();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
-  const [{ horseId, type }, setFilter] = useState<AgendaFilter>({});
+  const [filter, setFilter] = useState<AgendaFilter>({});
+  const { type } = filter;
+  // The chosen horse may since have been archived or deleted, and its chip with it.
+  const horseId = horses.length > 1 ? horses.find(({ id }) => id === filter.horseId)?.id : undefined;
   const [day, setDay] = useState(today);
   const isMonth = view === 'month';
   const items = useAgenda({ horseId, type }, isMonth ? day.slice(0, 7) : undefined);

@@ -1,20 +1,20 @@
-import { leadsOf } from '@licol/domain/care/careEvent';
-import { dayOf } from '@licol/domain/common/time';
+import { dayOfEvent, leadsOf } from '@licol/domain/care/careEvent';
 import { partition } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Rows } from '../../../components/care/CareRow';
 import { EventHeadline, EventHorseRow } from '../../../components/care/EventHeadline';
+import { EventOffers } from '../../../components/care/EventOffers';
 import { FactsCard } from '../../../components/care/FactsCard';
-import { NextVisitOffer } from '../../../components/care/NextVisitOffer';
 import { PractitionerRow } from '../../../components/care/PractitionerRow';
 import { DoseWindowWarning } from '../../../components/health/DoseWindowWarning';
 import { NotificationsOffNotice } from '../../../components/health/NotificationsOffNotice';
+import { ShowCheck } from '../../../components/health/ShowCheck';
 import { EventPapers } from '../../../components/history/EventPapers';
 import { Button, Card, GoneScreen, IconButton, Screen, Section } from '../../../components/kit';
 import { useCareActions } from '../../../hooks/care/useCareActions';
 import { useCareWords } from '../../../hooks/care/useCareWords';
-import { useVisitEvents } from '../../../hooks/care/useVisitEvents';
+import { useSharedCost, useVisitEvents } from '../../../hooks/care/useVisitEvents';
 import { useLeadLabel } from '../../../hooks/health/useReminders';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
@@ -23,7 +23,7 @@ import { useRecord } from '../../../hooks/useRecords';
 export function CareEventScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation(['care', 'common']);
   const navigation = useAppNavigation();
-  const { zone } = useFormat();
+  const format = useFormat();
   const words = useCareWords();
   const leadLabel = useLeadLabel();
   const { setStatus, remove } = useCareActions();
@@ -35,8 +35,14 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
     useVisitEvents(event),
     ({ id, status }) => status !== 'done' || id === eventId,
   );
+  const sharedCost = useSharedCost(events);
   if (!event) return <GoneScreen title={t('event.title')} />;
 
+  const day = dayOfEvent(event, format.zone);
+  const edit = () =>
+    event.subtype === 'covering' && event.status === 'done'
+      ? navigation.navigate('CoveringForm', { horseId: event.horseId, coveringId: eventId })
+      : navigation.navigate('CareEventForm', { eventId });
   const leads = isPlanned ? leadsOf(event) : [];
   function deleteEvents() {
     navigation.goBack();
@@ -46,13 +52,7 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
   return (
     <Screen
       title={t('event.title')}
-      action={
-        <IconButton
-          icon="pencil"
-          label={t('event.edit')}
-          onPress={() => navigation.navigate('CareEventForm', { eventId })}
-        />
-      }
+      action={<IconButton icon="pencil" label={t('event.edit')} onPress={edit} />}
       footer={
         isPlanned && (
           <Button
@@ -66,16 +66,14 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
       <EventHeadline event={event} events={events} />
       {leads.length > 0 && <NotificationsOffNotice />}
       {isPlanned &&
-        events.map(({ id, horseId, scheduledAt, diseases }) => (
-          <DoseWindowWarning
-            key={id}
-            eventId={id}
-            horseId={horseId}
-            day={dayOf(scheduledAt, zone)}
-            diseases={diseases}
-          />
-        ))}
-      {event.status === 'done' && <NextVisitOffer event={event} events={[...events, ...others]} />}
+        events.map(({ id, horseId, diseases }) =>
+          event.subtype === 'show' ? (
+            <ShowCheck key={id} horseId={horseId} day={day} />
+          ) : (
+            <DoseWindowWarning key={id} eventId={id} horseId={horseId} day={day} diseases={diseases} />
+          ),
+        )}
+      {event.status === 'done' && <EventOffers event={event} events={[...events, ...others]} />}
       {practitioner && (
         <Card flush>
           <PractitionerRow practitioner={practitioner} />
@@ -85,6 +83,10 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
         facts={[
           { label: t('event.practitioner'), value: !practitioner && event.practitionerName },
           { label: t('event.diseases'), value: words.diseases(event.diseases) },
+          {
+            label: t('event.sharedCost'),
+            value: events.length + others.length > 1 && sharedCost && format.money(sharedCost),
+          },
           { label: t('event.product'), value: event.product, shape: 'short' },
           { label: t('event.batch'), value: event.batch, shape: 'short' },
           {

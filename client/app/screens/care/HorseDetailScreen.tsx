@@ -1,8 +1,10 @@
+import { isKept } from '@licol/domain/care/horse';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HorseRoutines } from '../../../components/care/HorseRoutines';
 import { HorseSummary } from '../../../components/care/HorseSummary';
 import { IdentityTab } from '../../../components/care/IdentityTab';
+import { PregnancyCard } from '../../../components/care/PregnancyCard';
 import { VisitList } from '../../../components/care/VisitList';
 import { DosesToday } from '../../../components/health/DosesToday';
 import { HealthTiles } from '../../../components/health/HealthTiles';
@@ -33,7 +35,7 @@ export function HorseDetailScreen({ horseId }: { horseId: string }) {
   if (!horse) return <GoneScreen title={t('horse.title')} />;
 
   const contents = {
-    care: !horse.archiveReason && <HorseRoutines horseId={horseId} />,
+    care: isKept(horse) && <HorseRoutines horseId={horseId} />,
     records: (
       <Tiles>
         <HealthTiles horseId={horseId} />
@@ -55,6 +57,7 @@ export function HorseDetailScreen({ horseId }: { horseId: string }) {
       />
       {tab === 'care' && <NotificationsOffNotice />}
       {tab === 'care' && <DosesToday horseId={horseId} />}
+      {tab === 'care' && isKept(horse) && <PregnancyCard horse={horse} />}
     </>
   );
 
@@ -71,7 +74,7 @@ export function HorseDetailScreen({ horseId }: { horseId: string }) {
       }
       footer={
         tab === 'care' &&
-        !horse.archiveReason && (
+        isKept(horse) && (
           <Button
             icon="add"
             label={t('actions.addCare')}

@@ -21,12 +21,12 @@ import { useRecord } from '../../../hooks/useRecords';
 
 const EDITED = { shouldDirty: true };
 
-export function HorseFormScreen({ horseId }: { horseId?: string }) {
+export function HorseFormScreen({ horseId, draft }: { horseId?: string; draft?: Partial<Horse> }) {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const today = useToday();
   const [horse] = useState(useRecord('horses', horseId));
-  const form = useHorseForm(horse);
+  const form = useHorseForm(horse, draft);
   const { control, setValue } = form;
   const values = useWatch({ control });
   const { field: birthDate, fieldState } = useController({ control, name: 'birthDate' });
@@ -136,7 +136,13 @@ export function HorseFormScreen({ horseId }: { horseId?: string }) {
             unit="cm"
             keyboardType="number-pad"
           />
-          <FormText control={control} name="allergies" label={t('horse.allergies')} icon="warning-outline" />
+          <FormText
+            control={control}
+            name="allergies"
+            label={t('horse.allergies')}
+            hint={t('horse.healthHint')}
+            icon="warning-outline"
+          />
           <FormText multiline control={control} name="notes" label={t('notes')} />
         </>
       ) : (

@@ -1,9 +1,11 @@
 import { agendaOf, needsOf } from '@licol/domain/care/agenda';
+import { hasPassed } from '@licol/domain/care/careEvent';
+import { routineName } from '@licol/domain/care/names';
 import { fold } from '@licol/domain/common/text';
-import { toInstant } from '@licol/domain/common/time';
 import { sortBy } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { HorseCard } from '../../../components/care/HorseCard';
 import { NeedsCard } from '../../../components/care/NeedsCard';
 import { NoHorses } from '../../../components/care/NoHorses';
@@ -38,7 +40,7 @@ export function HorsesScreen() {
   const navigation = useAppNavigation();
   const format = useFormat();
   const user = useUser();
-  const now = toInstant(useNow());
+  const now = useNow();
   const { horses, archived } = useHorses();
   const { today, zone, planned, dues } = useYard();
   const doses = useDoses();
@@ -52,16 +54,18 @@ export function HorsesScreen() {
     [planned, dues, zone, today],
   );
   const upcoming = sortBy(
-    planned.filter(({ scheduledAt }) => scheduledAt >= now),
+    planned.filter((event) => !hasPassed(event, now, zone)),
     ['scheduledAt'],
   );
   const overdueFor = (horseId: string) =>
     dues
       .filter(({ state, routine }) => state === 'overdue' && routine.horseId === horseId)
-      .map(({ routine }) => t(`kinds.${routine.kind}`))
+      .map(({ routine }) => routineName(routine, format.language))
       .join(', ');
-  const count =
-    pressing + [...doses.missedYesterday, ...doses.todays].filter(({ status }) => status === 'missed').length;
+  const count = pressing + doses.missedCount;
+  // Today's doses come before next week's visits.
+  const hasDoses = doses.todays.length > 0;
+  const needsCard = hasHorses && <NeedsCard {...needs} />;
   const headline = count > 0 ? t('home.pressing', { count }) : t('home.calm');
 
   const hero = (
@@ -80,13 +84,13 @@ export function HorsesScreen() {
         )
       }
     >
-      {hasHorses && <NeedsCard {...needs} />}
+      {hasHorses && <View className="gap-3">{hasDoses ? <DosesToday /> : needsCard}</View>}
     </HeroHeader>
   );
   const header = (
     <>
       <OfflineBanner />
-      <DosesToday />
+      {hasDoses ? needsCard : <DosesToday />}
       {hasHorses && (
         <Section
           title={t('home.horses')}

@@ -1,6 +1,6 @@
 import { TRADES, type Practitioner } from '@licol/domain/care/practitioner';
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { HorsesField } from '../../../components/care/HorsesField';
 import { KindField } from '../../../components/care/KindField';
@@ -22,7 +22,7 @@ export function PractitionerFormScreen({
   const [practitioner] = useState(useRecord('practitioners', practitionerId));
   const form = usePractitionerForm(practitioner, draft);
   const { control } = form;
-  const trade = useWatch({ control, name: 'trade' });
+  const { field: trade } = useController({ control, name: 'trade' });
   const { field: usualFor } = useController({ control, name: 'usualFor' });
   const deletePractitioner = useDelete('practitioners');
 
@@ -50,8 +50,8 @@ export function PractitionerFormScreen({
         autoCorrect={false}
       />
       <KindField
-        control={control}
-        name="trade"
+        value={trade.value}
+        onChange={trade.onChange}
         label={t('book.trade')}
         options={TRADES.map((value) => ({ value, label: t(`trades.${value}`) }))}
       />
@@ -71,7 +71,7 @@ export function PractitionerFormScreen({
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {horses.length > 0 && trade !== 'other' && (
+      {horses.length > 0 && trade.value !== 'other' && (
         <HorsesField label={t('book.usualFor')} value={usualFor.value} onChange={usualFor.onChange} />
       )}
       <FormText multiline control={control} name="notes" label={t('notes')} />

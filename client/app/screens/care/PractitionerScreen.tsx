@@ -6,7 +6,7 @@ import { VisitList } from '../../../components/care/VisitList';
 import { Button, Card, GoneScreen, IconButton, IconTile, Screen, Text } from '../../../components/kit';
 import { useCareWords } from '../../../hooks/care/useCareWords';
 import { useHorses } from '../../../hooks/care/useHorses';
-import { usePhoneLink } from '../../../hooks/care/usePractitioners';
+import { usePhoneLink, useSpacedPhone } from '../../../hooks/care/usePractitioners';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
@@ -18,6 +18,7 @@ export function PractitionerScreen({ practitionerId }: { practitionerId: string 
   const navigation = useAppNavigation();
   const words = useCareWords();
   const phoneLink = usePhoneLink();
+  const spaced = useSpacedPhone();
   const openLink = useOpenLink();
   const { horses } = useHorses();
   const practitioner = useRecord('practitioners', practitionerId);
@@ -76,7 +77,7 @@ export function PractitionerScreen({ practitionerId }: { practitionerId: string 
       </Card>
       <FactsCard
         facts={[
-          { label: t('book.phone'), value: phone },
+          { label: t('book.phone'), value: phone && spaced(phone) },
           { label: t('book.email'), value: email },
           { label: t('book.usualFor'), value: words.horses(horseIds) },
           { label: t('notes'), value: notes, shape: 'prose' },

@@ -1,28 +1,26 @@
-import { USUAL_KINDS, type RoutineKind } from '@licol/domain/care/routine';
+import { USUAL_KINDS } from '@licol/domain/care/routine';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RoutineFields } from '../../../components/care/RoutineFields';
-import { FormScreen, Text } from '../../../components/kit';
+import { Button, FormScreen, Text } from '../../../components/kit';
 import { useHorseName } from '../../../hooks/care/useHorses';
 import { useRoutinesForm } from '../../../hooks/care/useRoutinesForm';
 
-/** All of a horse's routines in one step, or the one that `kind` names. */
-export function RoutinesScreen({ horseId, kind }: { horseId: string; kind?: RoutineKind }) {
+/** All of a horse's usual routines in one step. */
+export function RoutinesScreen({ horseId }: { horseId: string }) {
   const { t } = useTranslation('care');
-  const kinds = kind ? [kind] : USUAL_KINDS;
-  const form = useRoutinesForm(horseId, kinds);
+  const form = useRoutinesForm(horseId);
   return (
     <FormScreen title={t('routines.title')} subtitle={useHorseName(horseId)} form={form}>
-      {!kind && (
-        <View className="gap-1">
-          <Text variant="title" role="heading">
-            {t('routines.question')}
-          </Text>
-          <Text color="subtle">{t('routines.help')}</Text>
-        </View>
-      )}
-      {kinds.map((each, index) => (
-        <RoutineFields key={each} control={form.control} horseId={horseId} index={index} />
+      <View className="gap-1">
+        <Text variant="title" role="heading">
+          {t('routines.question')}
+        </Text>
+        <Text color="subtle">{t('routines.help')}</Text>
+      </View>
+      <Button small variant="quiet" icon="add" label={t('routines.addOwn')} onPress={form.addOwn} />
+      {USUAL_KINDS.map((kind, index) => (
+        <RoutineFields key={kind} control={form.control} horseId={horseId} index={index} />
       ))}
     </FormScreen>
   );

@@ -1,29 +1,36 @@
-import type { CareEvent } from '@licol/domain/care/careEvent';
+import { hasProduct, kindOf, type CareEvent } from '@licol/domain/care/careEvent';
+import { keepsBooking } from '@licol/domain/care/visit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ProductFields } from '../../../components/care/ProductFields';
 import { FormChoice, FormDate, FormScreen, FormText, GoneScreen, Text } from '../../../components/kit';
+import { useCareWords } from '../../../hooks/care/useCareWords';
 import { useCostFields } from '../../../hooks/care/useCostFields';
 import { useVisitEvents } from '../../../hooks/care/useVisitEvents';
 import { useVisitOutcomeForm } from '../../../hooks/care/useVisitOutcomeForm';
+import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
 import { dotted } from '../../../utils/dotted';
 
-function VisitDoneForm({ event }: { event: CareEvent }) {
+function VisitDoneForm({ event, isOnlySeen }: { event: CareEvent; isOnlySeen?: boolean }) {
   const { t } = useTranslation('care');
   const today = useToday();
+  const { zone } = useFormat();
+  const words = useCareWords();
   const cost = useCostFields();
   const [events] = useState(useVisitEvents(event));
-  const form = useVisitOutcomeForm(event, events);
+  const form = useVisitOutcomeForm(event, events, isOnlySeen);
   const { control } = form;
-  const [seenIds, isCostShared] = useWatch({ control, name: ['seenIds', 'isCostShared'] });
+  const [seenIds, isCostShared, day] = useWatch({ control, name: ['seenIds', 'isCostShared', 'day'] });
+  const seen = events.filter(({ id }) => seenIds.includes(id));
   const hasSeveral = events.length > 1;
 
   return (
     <FormScreen title={t('event.markDone')} form={form} submitLabel={t('event.markDone')}>
       <Text variant="title" role="heading">
-        {dotted(t(`types.${event.type}`), event.practitionerName)}
+        {dotted(words.name(event), event.practitionerName)}
       </Text>
       {hasSeveral && (
         <FormChoice
@@ -31,11 +38,39 @@ function VisitDoneForm({ event }: { event: CareEvent }) {
           control={control}
           name="seenIds"
           label={t('event.seen')}
-          hint={t('event.seenHint')}
+          hint={
+            keepsBooking(event, day, zone)
+              ? t('event.seenEarlyHint', { moment: words.moment(event) })
+              : t('event.seenHint')
+          }
           options={events.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
       <FormDate control={control} name="day" label={t('event.doneOn')} maximumDay={today} />
+      {hasProduct(kindOf(event)) && <ProductFields control={control} />}
+      {event.subtype === 'egg_count' &&
+        seen.map(({ id, name }) => (
+          <FormText
+            key={id}
+            control={control}
+            name={`eggs.${id}`}
+            label={t('eggs.labelFor', { name })}
+            unit={t('eggs.unit')}
+            keyboardType="number-pad"
+          />
+        ))}
+      {event.subtype === 'scan' && !hasSeveral && (
+        <FormChoice
+          control={control}
+          name="isEmpty"
+          label={t('eggs.label')}
+          hint={t('mare.scanHint')}
+          options={[
+            { value: false, label: t('mare.inFoal') },
+            { value: true, label: t('mare.empty') },
+          ]}
+        />
+      )}
       {hasSeveral && <FormChoice {...cost.sharing} control={control} name="isCostShared" />}
       {isCostShared ? (
         <FormText
@@ -46,24 +81,26 @@ function VisitDoneForm({ event }: { event: CareEvent }) {
           hint={t('event.sharedHint')}
         />
       ) : (
-        events
-          .filter(({ id }) => seenIds.includes(id))
-          .map(({ id, name }) => (
-            <FormText
-              {...cost.input}
-              key={id}
-              control={control}
-              name={`costs.${id}`}
-              label={t('event.costFor', { name })}
-            />
-          ))
+        seen.map(({ id, name }) => (
+          <FormText
+            {...cost.input}
+            key={id}
+            control={control}
+            name={`costs.${id}`}
+            label={t('event.costFor', { name })}
+          />
+        ))
       )}
     </FormScreen>
   );
 }
 
-export function VisitDoneScreen({ eventId }: { eventId: string }) {
+export function VisitDoneScreen({ eventId, isOnlySeen }: { eventId: string; isOnlySeen?: boolean }) {
   const { t } = useTranslation('care');
   const event = useRecord('careEvents', eventId);
-  return event ? <VisitDoneForm event={event} /> : <GoneScreen title={t('event.markDone')} />;
+  return event ? (
+    <VisitDoneForm event={event} isOnlySeen={isOnlySeen} />
+  ) : (
+    <GoneScreen title={t('event.markDone')} />
+  );
 }

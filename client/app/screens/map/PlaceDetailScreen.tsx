@@ -6,7 +6,7 @@ import { FloatingBack, MapCanvas, MapMarker, MapWithSheet } from '../../../compo
 import { CATEGORY_ICONS } from '../../../components/map/looks';
 import { Row } from '../../../components/map/Row';
 import { SheetTitle } from '../../../components/map/SheetTitle';
-import { usePhoneLink } from '../../../hooks/care/usePractitioners';
+import { usePhoneLink, useSpacedPhone } from '../../../hooks/care/usePractitioners';
 import { useAddPractitioner } from '../../../hooks/map/useAddPractitioner';
 import { useDirections } from '../../../hooks/map/useDirections';
 import { useLabels } from '../../../hooks/map/useLabels';
@@ -18,6 +18,7 @@ export function PlaceDetailScreen({ place }: { place: Place }) {
   const { t } = useTranslation('map');
   const name = useLabels().place(place);
   const phoneLink = usePhoneLink();
+  const spaced = useSpacedPhone();
   const directions = useDirections();
   const asMember = useMemberAction();
   const isTight = useLargeText();
@@ -55,7 +56,7 @@ export function PlaceDetailScreen({ place }: { place: Place }) {
       {!!phone && (
         <Row
           leading={<IconTile name="call" tone="success" />}
-          title={phone}
+          title={spaced(phone)}
           details={[t('place.call')]}
           onPress={() => phoneLink('tel', phone)}
         />

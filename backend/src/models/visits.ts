@@ -1,0 +1,85 @@
+import { settleVisit, type MemberChange, type VisitMember } from '@licol/domain/care/settleVisit';
+import type { VisitRecord } from '@licol/domain/care/visit';
+import { compact, groupBy, keyBy, uniq } from 'es-toolkit';
+import { rows } from '../config/db';
+import { logChanges, type AccountWrite } from './recordChanges';
+
+const visitIdsOf = ({ before, after }: MemberChange) => uniq(compact([before?.visitId, after?.visitId]));
+
+async function saveMembers(write: AccountWrite, members: VisitMember[]) {
+  if (members.length === 0) return;
+  await write.db.query(
+    `UPDATE care_events SET visit_id = "visitId", scheduled_at = "scheduledAt", all_day = "allDay", cost = settled.cost
+     FROM json_to_recordset($1) AS settled (id uuid, "visitId" uuid, "scheduledAt" timestamptz, "allDay" boolean, cost numeric)
+     WHERE care_events.id = settled.id`,
+    [JSON.stringify(members)],
+  );
+  await logChanges(
+    write,
+    'careEvents',
+    members.map(({ id }) => id),
+  );
+}
+
+async function stopSharing(write: AccountWrite, ids: string[]) {
+  if (ids.length === 0) return;
+  await write.db.query('UPDATE visits SET shared_cost = null WHERE id = ANY($1)', [ids]);
+  await logChanges(write, 'visits', ids);
+}
+
+async function deleteVisits(write: AccountWrite, ids: string[]) {
+  if (ids.length === 0) return;
+  await write.db.query(
+    `WITH deleted AS (DELETE FROM visits WHERE id = ANY($2))
+     UPDATE record_counts SET total = total - cardinality($2) WHERE owner_id = $1 AND collection = 'visits'`,
+    [write.ownerId, ids],
+  );
+  await logChanges(write, 'visits', ids, { deleted: true });
+}
+
+/** Brings the events of these visits into line with them. A visit goes when its last event does. */
+export async function settleVisits(write: AccountWrite, ids: string[], written: MemberChange[] = []) {
+  if (ids.length === 0) return;
+  const { db, ownerId } = write;
+  // OFFSET 0 keeps the look-ups off the owner's index, which would read the whole account.
+  const visits = await rows<VisitRecord>(
+    db,
+    `SELECT id, day, time, zone, shared_cost AS "sharedCost", is_done AS "isDone"
+     FROM (SELECT * FROM visits WHERE id = ANY($2) OFFSET 0) AS wanted WHERE owner_id = $1`,
+    [ownerId, ids],
+  );
+  if (visits.length === 0) return;
+  const members = await rows<VisitMember>(
+    db,
+    `SELECT id, visit_id AS "visitId", status, scheduled_at AS "scheduledAt", all_day AS "allDay", cost
+     FROM (SELECT * FROM care_events WHERE visit_id = ANY($2) OFFSET 0) AS wanted WHERE owner_id = $1`,
+    [ownerId, visits.map(({ id }) => id)],
+  );
+  const byId = keyBy(members, ({ id }) => id);
+  const membersOf = groupBy(members, ({ visitId }) => visitId!);
+  const writtenTo = groupBy(
+    written.flatMap((change) => visitIdsOf(change).map((visitId) => ({ ...change, visitId }))),
+    ({ visitId }) => visitId,
+  );
+
+  const settled = visits.map((visit) => ({
+    id: visit.id,
+    isEmptied: !membersOf[visit.id] && !!writtenTo[visit.id],
+    ...settleVisit(visit, membersOf[visit.id] ?? [], writtenTo[visit.id] ?? []),
+  }));
+  await saveMembers(
+    write,
+    settled.flatMap(({ events }) => events.map(({ id, changes }) => ({ ...byId[id]!, ...changes }))),
+  );
+  await stopSharing(
+    write,
+    settled.flatMap(({ id, stopsSharing }) => (stopsSharing ? id : [])),
+  );
+  await deleteVisits(
+    write,
+    settled.flatMap(({ id, isEmptied }) => (isEmptied ? id : [])),
+  );
+}
+
+export const settleVisitsOf = (write: AccountWrite, written: MemberChange[]) =>
+  settleVisits(write, uniq(written.flatMap(visitIdsOf)), written);
