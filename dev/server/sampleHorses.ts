@@ -1,4 +1,6 @@
+import { careOfKind, scheduleAt } from '@licol/domain/care/careEvent';
 import { TRADE_FOR } from '@licol/domain/care/practitioner';
+import { PREGNANCY_STEPS, stepIdParts } from '@licol/domain/care/pregnancy';
 import { careFor, routineId, suggestedInterval, type RoutineKind } from '@licol/domain/care/routine';
 import { usualPractitionerId } from '@licol/domain/care/usualPractitioner';
 import { derivedId } from '@licol/domain/common/derivedId';
@@ -64,9 +66,28 @@ const HORSES = [
     kilos: 395,
     care: { farrier: [150, 100, 55, 12], influenza: [255], dentist: [200], deworming: [355, 175] },
   },
+  {
+    horse: { name: 'Hermine', sex: 'mare', breed: 'Breton', colour: 'Chestnut', birthYear: 2017 },
+    kilos: 720,
+    care: { farrier: [55, 12], influenza: [255], tetanus: [255], deworming: [250, 70] },
+  },
 ];
 
-/** One horse that competes, one that hacks out and an old one on a daily tablet, with a year of invented care. */
+/** Covered 100 days ago and scanned three times since. */
+async function addPregnancy(create: ApiCaller['create'], horseId: string) {
+  const allDay = (day: string) => ({
+    ...scheduleAt(day, null, ZONE),
+    horseId,
+    status: day < dayAgo(0) ? 'done' : 'planned',
+  });
+  const coveringId = await create('care-events', { ...careOfKind('covering'), ...allDay(dayAgo(100)) });
+  for (const { key, care, after } of PREGNANCY_STEPS) {
+    const step = { ...care, ...allDay(addToDay(dayAgo(100), after)), coveringId };
+    await create('care-events', step, derivedId(...stepIdParts(coveringId, key)));
+  }
+}
+
+/** One horse that competes, one that hacks out, an old one on a daily tablet and a mare in foal, with a year of invented care. */
 export async function addSampleHorses({ create }: ApiCaller) {
   const book = await Promise.all(
     PRACTITIONERS.map(async (each) => ({ ...each, id: await create('practitioners', each) })),
@@ -111,13 +132,37 @@ export async function addSampleHorses({ create }: ApiCaller) {
     }
   }
 
-  const [competitor, hack, veteran] = horseIds as [string, string, string];
+  const [competitor, hack, veteran, broodmare] = horseIds as [string, string, string, string];
+  await addPregnancy(create, broodmare);
   await create('competition-profiles', { horseId: competitor, ruleSet: 'fei' });
   await create('care-events', {
     horseId: hack,
     type: 'dentist',
     scheduledAt: timeAgo(-2, '14:30'),
     reminderMinutes: 60,
+  });
+  await create('care-events', {
+    ...careOfKind('show'),
+    ...scheduleAt(dayAgo(-23), null, ZONE),
+    horseId: competitor,
+    title: 'Sample show jumping',
+  });
+  await create('care-events', {
+    ...careOfKind('egg_count'),
+    horseId: hack,
+    status: 'done',
+    scheduledAt: timeAgo(20),
+    eggsPerGram: 50,
+    cost: 18,
+  });
+  await create('routines', {
+    horseId: veteran,
+    kind: 'vet',
+    title: 'ACTH test',
+    every: 12,
+    unit: 'months',
+    startedOn: dayAgo(0),
+    fixedOn: dayAgo(-60),
   });
   await create('treatments', {
     horseId: veteran,
