@@ -178,6 +178,9 @@ test('a ride that 1.0.0 published is hidden anew, and is whole for its owner', a
   const upgraded = await startTestServer({ settings: scratch.settings });
   onTestFinished(() => upgraded.close().then(scratch.remove));
 
+  await expect
+    .poll(async () => (await feedAround(YARD, 20_000, upgraded.guest)).length, { timeout: 20_000 })
+    .toBe(1);
   const url = `/api/rides/${rows[0].id}`;
   const cuts = linesOf((await upgraded.guest.get(url)).body.track).map(([first]) => toLatLng(first));
   expect(haversineM(fittedCentre(cuts), YARD)).toBeGreaterThan(95);

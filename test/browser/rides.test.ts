@@ -1,3 +1,4 @@
+import { toLatLng, toPosition } from '@licol/domain/common/geo';
 import { HOUR } from '@licol/domain/common/time';
 import { afterAll, test } from 'vitest';
 import { windingPath } from '../../dev/standIns/routeReplay';
@@ -105,9 +106,21 @@ test('a photo stays in the gallery after a restart; the ride is exported, delete
   await phone.button('Delete ride').click();
   await phone.button('Delete').click();
   await expect(phone.text('No rides yet')).toBeVisible();
-  await phone.pickFile(() => phone.button('Import a GPX file').click(), await download.path());
+  await phone.pickFile(() => phone.button('Import a GPX or KML file').click(), await download.path());
   await expect(phone.page.getByRole('heading', { name: 'By the pond' })).toBeVisible();
   await expect(phone.text('3 km')).toBeVisible();
+
+  await phone.button('Back').click();
+  await phone.pickFile(
+    () => phone.button('Import a GPX or KML file').click(),
+    'test/samples/tracks/two-variants.gpx',
+  );
+  await expect(phone.text('added up into one ride of 5 km')).toBeVisible();
+  await phone.inspect('choose-track');
+  await phone.button(/^Only Sample short way/).click();
+  await expect
+    .poll(async () => (await rider.get('/api/me/rides')).body.items.map(({ title }) => title).sort())
+    .toEqual(['By the pond', 'Sample short way']);
 });
 
 test('a rider likes and comments on a public ride, and never sees a private one', async () => {
@@ -121,6 +134,11 @@ test('a rider likes and comments on a public ride, and never sees a private one'
   await expect(phone.button(/Oak avenue/)).toBeVisible();
   await expect(phone.text('Secret meadow')).toBeHidden();
   await phone.inspect('rides');
+  await phone.tab('Profile').click();
+  await anna.put(`/api/rides/${rideId}/like`);
+  await phone.tab('Rides').click();
+  await expect(phone.button(/Oak avenue.*1 like/)).toBeVisible();
+  await anna.delete(`/api/rides/${rideId}/like`);
   await phone.button('Filters').click();
   await phone.radio('Over 20 km').click();
   await phone.button('Look everywhere').click();
@@ -161,7 +179,8 @@ test('a rider likes and comments on a public ride, and never sees a private one'
 
 test('a refused like is taken back, and a started ride guides with no signal', async () => {
   const owner = await server.signUp();
-  const { id: rideId } = await publishRide(owner, pathFrom(SAMPLE_YARD, [0, 0], [1420, 0]));
+  const { id: rideId } = await publishRide(owner, pathFrom(SAMPLE_YARD, [0, 0], [2000, 0]));
+  const lineEnd = (await server.guest.get(`/api/rides/${rideId}`)).body.track.coordinates.at(-1);
   const phone = await openPhone(server, { as: await server.signUp(), permissions });
   await phone.goTo('RideDetail', { rideId });
   await expect(phone.button('Start this ride')).toBeEnabled();
@@ -174,8 +193,61 @@ test('a refused like is taken back, and a started ride guides with no signal', a
   await phone.set({ online: false });
   await phone.button('Start').click();
   await expect(phone.button('Pause')).toBeVisible();
-  await phone.control('replay', { route: pathFrom(SAMPLE_YARD, [210, 0], [410, 0], [410, 100]), noiseM: 0 });
+  await expect.poll(async () => (await phone.state()).permissions.notifications).toBe('granted');
+  await phone.control('replay', { route: pathFrom(SAMPLE_YARD, [0, 0], [50, 0]), noiseM: 0 });
+  await expect(phone.text('Hidden part')).toBeVisible();
+  await phone.inspect('follow-hidden-part');
+  await phone.control('replay', {
+    route: pathFrom(toLatLng(lineEnd), [-900, 0], [-800, 0], [-800, 100]),
+    noiseM: 0,
+  });
   await expect(phone.text('800 m to go')).toBeVisible();
   await expect(phone.text(/^(9\d|100)\sm off the route/)).toBeVisible();
   await phone.inspect('follow-ride');
+});
+
+test('a route waits for an unsaved ride, whose photo can be removed; private is said only once it is true', async () => {
+  const rider = await server.signUp();
+  const phone = await openPhone(server, {
+    as: rider,
+    permissions: { ...permissions, notifications: 'denied' },
+  });
+  await phone.goTo('RecordRide');
+  await phone.button('Start').click();
+  await phone.button('Add a photo').click();
+  const photo = { name: 'yard.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() };
+  await phone.pickFile(() => phone.button('Choose from library').click(), photo);
+  await phone.control('replay', { route: 200 });
+  await phone.button('Stop').click();
+  await expect(phone.button('Photo 1')).toBeVisible();
+  await phone.inspect('save-with-photo');
+
+  await phone.reopen();
+  const lines = [windingPath(SAMPLE_YARD, 1000).map(toPosition)];
+  await phone.goTo('RecordRide', { follow: { title: 'Oak avenue', lines } });
+  await expect(phone.text('Save or discard it before you start “Oak avenue”')).toBeVisible();
+  await phone.inspect('route-waiting');
+  await phone.button('Save').click();
+  await expect(phone.field('Title')).toHaveValue(/ ride$/);
+  await phone.button('Photo 1').click();
+  await phone.inspect('recording-photo');
+  await phone.button('Delete photo').click();
+  await phone.button('Delete').click();
+  await phone.radio('Public').click();
+  await phone.button('Save ride').click();
+  await phone.button('Start').click();
+  await expect(phone.text('you will not be told when you leave the route')).toBeVisible();
+  const ownRides = async () => (await rider.get('/api/me/rides')).body.items;
+  await expect.poll(ownRides).toMatchObject([{ visibility: 'public', photos: [] }]);
+
+  await phone.goTo('RideDetail', { rideId: (await ownRides())[0].id });
+  await expect(phone.text(/^Public$/)).toBeVisible();
+  await phone.set({ online: false });
+  await phone.button('Edit ride').click();
+  await phone.radio('Private').click();
+  await phone.button('Save').click();
+  await expect(phone.text('Not private yet')).toBeVisible();
+  await phone.inspect('not-private-yet');
+  await phone.set({ online: true });
+  await expect(phone.text(/^Private$/)).toBeVisible();
 });

@@ -20,8 +20,8 @@ test('the task hands on every fix of a batch, once the stores listen', async () 
   const [, task] = jest.mocked(defineTask).mock.calls[0];
   const coords = { latitude: 48, longitude: 2, accuracy: 4 };
   const locations = [
-    { timestamp: 1000.4, coords: { ...coords, altitude: 0, altitudeAccuracy: -1 } },
-    { timestamp: 2000, coords: { ...coords, altitude: 217, altitudeAccuracy: 3 } },
+    { timestamp: 1000.4, coords: { ...coords, altitude: 0, altitudeAccuracy: -1, speed: -1 } },
+    { timestamp: 2000, coords: { ...coords, altitude: 217, altitudeAccuracy: 3, speed: 1.5 } },
   ];
   await task({ data: null, error: { message: 'No position yet' } });
   await task({ data: { locations }, error: null });
@@ -30,7 +30,7 @@ test('the task hands on every fix of a batch, once the stores listen', async () 
     [
       [
         { ...fix, at: 1000, ele: null },
-        { ...fix, at: 2000, ele: 217 },
+        { ...fix, at: 2000, ele: 217, speed: 1.5 },
       ],
     ],
   ]);

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
 
 async function press(name: string) {
-  const button = await screen.findByLabelText(name);
+  const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));
 }
 
@@ -15,6 +15,9 @@ test('a ride is recorded, saved and looked at with no signal', async () => {
   await act(() => app.replay({ route: 150 }));
   await act(() => app.stores.rides.addPhotoToRecording({ size: 1, bytes: async () => new Uint8Array(1) }));
   const { rideId, photos } = app.stores.recorder.state.getState();
+  await press('Photo 1');
+  expect(await screen.findByText('Delete photo')).toBeOnTheScreen();
+  await press('Back');
   await press('Stop');
   await press('Save ride');
   expect(await screen.findByText('Start this ride')).toBeOnTheScreen();
@@ -23,7 +26,7 @@ test('a ride is recorded, saved and looked at with no signal', async () => {
     ['RidePhoto', 'Caption'],
     ['EditRide', 'Delete ride'],
     ['RideComments', 'Be the first'],
-    ['MyRides', 'Import a GPX file'],
+    ['MyRides', 'Import a GPX or KML file'],
     ['BlockedRiders', 'Blocked riders'],
   ]) {
     await app.goTo(name, { rideId, photoId: photos[0].id });

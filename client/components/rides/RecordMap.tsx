@@ -10,6 +10,7 @@ import { useGuidance, useRecording } from '../../hooks/rides/useRecording';
 import { useFormat } from '../../hooks/useFormat';
 import { IconButton, Text } from '../kit';
 import { FloatingBack, MapCanvas, MapLine, RiderMarker } from '../map';
+import { CallForHelpButton } from '../safety/CallForHelpButton';
 import { RouteLines } from './RouteLines';
 
 const RIDING_ZOOM = 15;
@@ -86,6 +87,7 @@ export function RecordMap({ route }: { route?: RouteToFollow | null }) {
           onPress={() => setMoved(false)}
         />
       </View>
+      <CallForHelpButton className="absolute bottom-14 right-4" />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { isKept } from '@licol/domain/care/horse';
 import { VISIBILITIES, type RideDetails, type rideDetailsSchema } from '@licol/domain/rides/ride';
 import { sortBy } from 'es-toolkit/array';
 import { useWatch, type Control } from 'react-hook-form';
@@ -14,7 +15,7 @@ export function RideFields({
 }) {
   const { t } = useTranslation('rides');
   const [visibility = 'private', horseId] = useWatch({ control, name: ['visibility', 'horseId'] });
-  const horses = useRecords('horses').filter(({ id, archiveReason }) => !archiveReason || id === horseId);
+  const horses = useRecords('horses').filter((horse) => isKept(horse) || horse.id === horseId);
   return (
     <>
       <FormText control={control} name="title" label={t('form.title')} icon="trail-sign-outline" />

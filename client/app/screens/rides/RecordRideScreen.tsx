@@ -39,7 +39,7 @@ export function RecordRideScreen({ follow }: { follow?: RouteToFollow }) {
           )}
           <RecordFigures />
           <RecordNotices route={route} />
-          <RideSafetyControls />
+          <RideSafetyControls route={route} />
           <RecordingPhotos />
         </ScrollView>
         <RecordControls route={route} holdsUpRoute={!!waiting} />

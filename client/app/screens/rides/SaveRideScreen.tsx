@@ -1,3 +1,4 @@
+import { isKept } from '@licol/domain/care/horse';
 import { measureTrack, type Measures } from '@licol/domain/rides/figures';
 import { rideDetailsSchema } from '@licol/domain/rides/ride';
 import { outlineOf } from '@licol/domain/rides/shape';
@@ -43,7 +44,7 @@ export function SaveRideScreen({ thenGoBack }: { thenGoBack?: boolean }) {
   const [measures] = useState(() => measureTrack(recorder.segments()));
   const { done } = useFeedback();
   const { zone } = useFormat();
-  const horses = useRecords('horses').filter(({ archiveReason }) => !archiveReason);
+  const horses = useRecords('horses').filter(isKept);
   const { hour } = DateTime.fromMillis(measures.startedAt ?? 0, { zone });
   const followed = useRecording('follow');
   const isOver = useRecording('status') === 'idle';
