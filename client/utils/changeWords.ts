@@ -8,7 +8,7 @@ import {
   type Fields,
 } from '@licol/domain/records/collections';
 import type { i18n as I18n } from 'i18next';
-import type { FindRecord, RecordNames } from '../stores/sync/recordNames';
+import type { FindRecord, RecordNames } from '@licol/domain/records/names';
 import { dotted } from './dotted';
 import type { Format } from './format';
 
@@ -21,6 +21,7 @@ const CODE_WORDS: Record<string, string> = {
   route: 'health:routes',
   state: 'health:doses.status',
   ruleSet: 'health:vaccines.ruleSets',
+  repeat: 'history:expenses.repeats',
   visibility: 'rides:visibility',
   'measurements.kind': 'history:measurements.kinds',
   'papers.kind': 'history:papers.kinds',
@@ -61,6 +62,8 @@ export function changeWords(i18n: I18n, format: Format, find: FindRecord) {
       return other ? nameOf(reference.parent, other) : undefined;
     }
     if (instant.safeParse(text).success) return `${format.date(text)}, ${format.time(text)}`;
+    if (instant.safeParse(`${text}Z`).success)
+      return `${format.day(text.slice(0, 10))}, ${text.slice(11, 16)}`;
     if (day.safeParse(text).success) return format.day(text);
     if (MONEY_FIELD.test(field)) return format.money(text);
     const schema = collection && collections[collection].schema.shape[field];
@@ -105,8 +108,8 @@ export function changeWords(i18n: I18n, format: Format, find: FindRecord) {
       Object.entries(fields).flatMap(([field, entered]) => {
         const label = wordAt(`account:changes.fields.${field}`);
         const value = valueOf(subject, field, entered);
-        // With no label, only text speaks for itself.
-        if (!value || (!label && typeof entered !== 'string')) return [];
+        // With no label, only typed text speaks for itself.
+        if (!value || (!label && value !== entered)) return [];
         return {
           field,
           label: label ?? t('otherField'),

@@ -52,6 +52,9 @@ export const rulesOf = memoize((name: CollectionName): MergeRules => ({
   defaults: defaultsOf(name),
 }));
 
+/** `isEqual`, which is slow on the plain values that most fields hold. */
+export const isSame = (a: unknown, b: unknown) => a === b || (!!a && typeof a === 'object' && isEqual(a, b));
+
 export const groupOf = ({ together }: MergeRules, field: string) =>
   together?.find((group) => group.includes(field)) ?? [field];
 
@@ -61,7 +64,7 @@ export function updateFor(
   shown: Fields,
   { fields: wanted, implied = [], made }: Entry,
 ): Update | undefined {
-  const changed = Object.keys(wanted).filter((field) => !isEqual(wanted[field], shown[field]));
+  const changed = Object.keys(wanted).filter((field) => !isSame(wanted[field], shown[field]));
   if (changed.length === 0) return undefined;
   const sent = union(
     changed,

@@ -1,12 +1,12 @@
 import { mapValues, pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
 import type { Fields } from './collections';
-import { groupOf, type Change, type MergeRules, type Stamps } from './edit';
+import { groupOf, isSame, type Change, type MergeRules, type Stamps } from './edit';
 import { correctedTime } from './editTime';
 
 const REST = '*';
 /** An implied value only just passes the one it replaces, so any entry made since then beats it. */
-const IMPLIED_STEP = 1;
+const IMPLIED_STEP = 20;
+const DERIVED_STEP = 1;
 const OWN_STEP = 1000;
 
 /** For each field, the phone on which its value was typed. `*` is as in `Stamps`. */
@@ -32,7 +32,7 @@ export interface Origin {
 
 function noteOn<Note>(rules: MergeRules, fields: Fields, notes: Record<string, Note>, field: string) {
   if (field in notes) return notes[field];
-  return isEqual(fields[field], rules.defaults[field]) ? undefined : notes[REST];
+  return isSame(fields[field], rules.defaults[field]) ? undefined : notes[REST];
 }
 
 /** A default has 0. A value from before stamps were kept is older than any edit. */
@@ -47,7 +47,7 @@ export function withSeen<Kind extends Change>(rules: MergeRules, known: Stamped 
   if (change.action !== 'update' || !known) return change;
   const { was = known.fields } = change;
   const seen = mapValues(change.fields, (_, field) =>
-    isEqual(was[field], known.fields[field]) ? stampOf(rules, known, field) : 0,
+    isSame(was[field], known.fields[field]) ? stampOf(rules, known, field) : 0,
   );
   return { ...change, seen };
 }
@@ -61,7 +61,7 @@ function stamp(rules: MergeRules, change: Change, { at, phoneId }: Origin): Requ
   const listed =
     change.action === 'update'
       ? Object.keys(fields)
-      : [REST, ...implied.filter((field) => !isEqual(fields[field], rules.defaults[field]))];
+      : [REST, ...implied.filter((field) => !isSame(fields[field], rules.defaults[field]))];
   for (const field of listed) {
     const seen = (change.action === 'update' && change.seen?.[field]) || 0;
     const isImplied = implied.includes(field);
@@ -73,7 +73,7 @@ function stamp(rules: MergeRules, change: Change, { at, phoneId }: Origin): Requ
 
 /** A plain PUT or PATCH replaces what differs, whatever its stamp. */
 function overriding(rules: MergeRules, stored: Stamped, { fields }: Change): Change {
-  const differing = Object.keys(fields).filter((field) => !isEqual(fields[field], stored.fields[field]));
+  const differing = Object.keys(fields).filter((field) => !isSame(fields[field], stored.fields[field]));
   return withSeen(rules, stored, { action: 'update', fields: pick(fields, differing), was: stored.fields });
 }
 
@@ -94,11 +94,11 @@ export function merge(rules: MergeRules, stored: Stamped | undefined, asked: Cha
     const group = groupOf(rules, field).filter((each) => sent.includes(each));
     const latest = (side: Stamped) => Math.max(...group.map((each) => stampOf(rules, side, each)));
     if (latest(incoming) < latest(stored) || latest(incoming) === 0) continue;
-    const isSame = isEqual(incoming.fields[field], stored.fields[field]);
+    const isUnchanged = isSame(incoming.fields[field], stored.fields[field]);
     result.fields[field] = incoming.fields[field];
     result.stamps[field] = latest(incoming);
     result.typists[field] =
-      typistOf(rules, incoming, field) ?? (isSame ? typistOf(rules, stored, field) : null);
+      typistOf(rules, incoming, field) ?? (isUnchanged ? typistOf(rules, stored, field) : null);
   }
   if (change.action === 'restore') return result;
 
@@ -108,13 +108,13 @@ export function merge(rules: MergeRules, stored: Stamped | undefined, asked: Cha
   const unseen = rules.fields.filter((field) =>
     field in seen
       ? seen[field] !== stampOf(rules, stored, field)
-      : !base || !isEqual(base[field], stored.fields[field]),
+      : !base || !isSame(base[field], stored.fields[field]),
   );
   if (unseen.length === 0) return result;
 
   const overrides = rules.resolve?.({ base, stored: stored.fields, incoming: wanted, merged: result.fields });
   for (const [field, value] of Object.entries(overrides ?? {})) {
-    if (value === undefined || isEqual(value, result.fields[field])) continue;
+    if (value === undefined || isSame(value, result.fields[field])) continue;
     result.stamps[field] = stampOf(rules, result, field) + IMPLIED_STEP;
     result.typists[field] = null;
     result.fields[field] = value;
@@ -122,14 +122,23 @@ export function merge(rules: MergeRules, stored: Stamped | undefined, asked: Cha
 
   for (const field of rules.fields) {
     const [kept, theirs, ours] = [result.fields[field], stored.fields[field], wanted[field]];
-    if (isEqual(theirs, ours)) continue;
+    if (isSame(theirs, ours)) continue;
     const [theirPhone, ourPhone] = [typistOf(rules, stored, field), typistOf(rules, incoming, field)];
-    if (ourPhone && isEqual(kept, theirs)) result.losses.push({ phoneId: ourPhone, field, value: ours });
-    if (theirPhone && theirPhone !== origin.phoneId && unseen.includes(field) && isEqual(kept, ours))
+    if (ourPhone && isSame(kept, theirs)) result.losses.push({ phoneId: ourPhone, field, value: ours });
+    if (theirPhone && theirPhone !== origin.phoneId && unseen.includes(field) && isSame(kept, ours))
       result.losses.push({ phoneId: theirPhone, field, value: theirs });
   }
   return result;
 }
+
+/** Stamps values that the server worked out itself, so that they come back after a restore. `was` has the old ones. */
+export const stampDerived = (rules: MergeRules, was: Stamped) => ({
+  stamps: {
+    ...was.stamps,
+    ...mapValues(was.fields, (_, field) => stampOf(rules, was, field) + DERIVED_STEP),
+  },
+  typists: { ...was.typists, ...mapValues(was.fields, () => null) },
+});
 
 /** A deletion always wins. These are the values that were typed since its phone saw the record. */
 export const lossesToDeletion = (

@@ -1,53 +1,38 @@
 import { pick } from 'es-toolkit/object';
 import { referencesOf, withDefaults, type AnyRecord, type CollectionName } from './collections';
-import { rulesOf, type Edit, type Stamps } from './edit';
-import { foresee } from './merge';
+import { rulesOf, type Edit } from './edit';
+import { foresee, type Stamped } from './merge';
+import type { FindRecord } from './names';
 
-export type RecordsById = ReadonlyMap<string, AnyRecord>;
-
-/** One collection as the server last told it. */
-export interface Confirmed {
-  records: RecordsById;
-  stamps: ReadonlyMap<string, Stamps>;
+/** One record as the server will hold it once its edits are through. */
+export function layEditsOver(confirmed: Stamped<AnyRecord> | undefined, edits: readonly Edit[]) {
+  return edits.reduce((known, edit): typeof confirmed => {
+    if (edit.action === 'delete' || (edit.action === 'update' && !known)) return undefined;
+    if (edit.action === 'expect') return known && { ...known, fields: { ...known.fields, ...edit.fields } };
+    const { collection, id, createdAt = '' } = edit;
+    const { fields, stamps } = foresee(rulesOf(collection), known, edit);
+    return {
+      stamps,
+      fields: withDefaults(collection, { ...fields, id, createdAt: known?.fields.createdAt ?? createdAt }),
+    };
+  }, confirmed)?.fields;
 }
 
-/** One collection as the server will hold it once the edits are through. `viewOf` gives the same for its parents. */
-export function layEditsOver(
+/** A record as its references leave it: the same one, a copy with a field cleared or filled, or none. */
+export function underParents(
   name: CollectionName,
-  confirmed: Confirmed,
-  edits: readonly Edit[],
-  viewOf: (parent: CollectionName) => RecordsById,
-): RecordsById {
-  const view = new Map(confirmed.records);
-  const foreseen = new Map<string, Stamps>();
-  for (const edit of edits) {
-    if (edit.collection !== name) continue;
-    const { id } = edit;
-    const current = view.get(id);
-    if (edit.action === 'delete') view.delete(id);
-    else if (edit.action === 'expect') {
-      if (current) view.set(id, { ...current, ...edit.fields });
-    } else if (current || edit.action !== 'update') {
-      const known = current && {
-        fields: current,
-        stamps: foreseen.get(id) ?? confirmed.stamps.get(id) ?? {},
-      };
-      const { fields, stamps } = foresee(rulesOf(name), known, edit);
-      view.set(id, withDefaults(name, { createdAt: edit.createdAt!, ...fields, id }));
-      foreseen.set(id, stamps);
-    }
-  }
+  record: AnyRecord,
+  find: FindRecord,
+): AnyRecord | undefined {
+  let shown = record;
   for (const { field, parent, onDelete, copies } of referencesOf(name)) {
-    const parents = parent === name ? view : viewOf(parent);
-    for (const record of view.values()) {
-      const parentId = record[field] as string | null;
-      if (!parentId) continue;
-      const found = parents.get(parentId);
-      if (!found && onDelete === 'delete') view.delete(record.id);
-      else if (!found) view.set(record.id, { ...record, [field]: null });
-      else if (copies.length > 0 && copies.some((copied) => record[copied] !== found[copied]))
-        view.set(record.id, { ...record, ...pick(found, copies) });
-    }
+    const parentId = record[field] as string | null;
+    if (!parentId) continue;
+    const found = find(parent, parentId);
+    if (!found && onDelete === 'delete') return undefined;
+    if (!found) shown = { ...shown, [field]: null };
+    else if (copies.length > 0 && copies.some((copied) => record[copied] !== found[copied]))
+      shown = { ...shown, ...pick(found, copies) };
   }
-  return view;
+  return shown;
 }

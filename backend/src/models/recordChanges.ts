@@ -1,6 +1,7 @@
 import { bilingual } from '@licol/domain/common/language';
-import type { CollectionName } from '@licol/domain/records/collections';
-import type { Stamped } from '@licol/domain/records/merge';
+import type { CollectionName, Fields } from '@licol/domain/records/collections';
+import { rulesOf } from '@licol/domain/records/edit';
+import { stampDerived, type Stamped } from '@licol/domain/records/merge';
 import { inTransaction, row, rows, type Db, type Queryable } from '../config/db';
 import { createFairQueue } from '../utils/fairQueue';
 import { found, HttpError, notFound } from '../utils/httpError';
@@ -91,6 +92,29 @@ export async function logChanges(
     ],
   );
   return logged.length;
+}
+
+/** Logs changes that the server worked out itself. `was` holds the changed fields alone, with their old values. */
+export async function logDerived(
+  write: AccountWrite,
+  collection: CollectionName,
+  changed: { id: string; was: Fields }[],
+) {
+  const formerly = new Map(changed.map(({ id, was }) => [id, was]));
+  const known = await rows<Omit<Stamped, 'fields'> & { id: string }>(
+    write.db,
+    'SELECT record_id AS id, stamps, typists FROM record_changes WHERE record_id = ANY($1) AND collection = $2',
+    [[...formerly.keys()], collection],
+  );
+  const notes = known.map(({ id, ...before }) =>
+    stampDerived(rulesOf(collection), { ...before, fields: formerly.get(id)! }),
+  );
+  await logChanges(
+    write,
+    collection,
+    known.map(({ id }) => id),
+    { notes },
+  );
 }
 
 /** One page of an account's changes, bounded in number and in bytes. */

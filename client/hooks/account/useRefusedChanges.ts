@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { GONE, type QueuedEdit } from '../../stores/sync/batch';
 import type { NamedLoss } from '../../stores/sync/lostEntries';
 import type { Job } from '../../stores/sync/outbox';
-import { recordNames, type RecordNames } from '../../stores/sync/recordNames';
+import { recordNames, type RecordNames } from '@licol/domain/records/names';
 import { changeWords } from '../../utils/changeWords';
 import { useFeedback } from '../useFeedback';
 import { useFormat } from '../useFormat';

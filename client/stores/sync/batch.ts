@@ -13,7 +13,7 @@ import {
 import { rulesOf, updateFor, type Edit } from '@licol/domain/records/edit';
 import type { Made } from '@licol/domain/records/editTime';
 import { pick } from 'es-toolkit/object';
-import { recordNames, type FindRecord, type RecordNames } from './recordNames';
+import { recordNames, type FindRecord, type RecordNames } from '@licol/domain/records/names';
 
 export type QueuedEdit = Edit & { names?: RecordNames };
 

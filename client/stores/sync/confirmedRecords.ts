@@ -6,6 +6,7 @@ import {
 } from '@licol/domain/records/collections';
 import type { Stamps } from '@licol/domain/records/edit';
 import type { RecordChanges } from '@licol/domain/records/sync';
+import { noop } from 'es-toolkit/function';
 import type { Database, Statement } from '../../device/storage';
 
 export type ConfirmedRecords = Awaited<ReturnType<typeof loadConfirmedRecords>>;
@@ -20,6 +21,7 @@ const emptyTable = () => ({
 export async function loadConfirmedRecords(database: Database, ownerKey: string) {
   const tables = new Map(collectionNames.map((name) => [name, emptyTable()]));
   const of = (name: CollectionName) => tables.get(name)!;
+  let touch: (name: CollectionName, id: string) => void = noop;
 
   /** Returns the collections that it touched. */
   function remember({ records, stamps, deleted }: RecordChanges): CollectionName[] {
@@ -28,11 +30,13 @@ export async function loadConfirmedRecords(database: Database, ownerKey: string)
       records[name]?.forEach((record, index) => {
         table.records.set(record.id, withDefaults(name, record));
         table.stamps.set(record.id, stamps[name]![index]!);
+        touch(name, record.id);
       });
     }
     for (const { collection, id } of deleted) {
       tables.get(collection)?.records.delete(id);
       tables.get(collection)?.deleted.add(id);
+      touch(collection, id);
     }
     return collectionNames.filter(
       (name) => records[name] || deleted.some(({ collection }) => collection === name),
@@ -81,13 +85,19 @@ export async function loadConfirmedRecords(database: Database, ownerKey: string)
     of,
     statementsFor,
     remember,
+    onChange: (listener: typeof touch) => void (touch = listener),
     stamped(name: CollectionName, id: string) {
       const fields = of(name).records.get(id);
       return fields && { fields, stamps: of(name).stamps.get(id)! };
     },
     forgetting: {
       statement: ['DELETE FROM records WHERE account_id = ?', ownerKey] as Statement,
-      apply: () => tables.forEach(({ records }) => records.clear()),
+      apply() {
+        for (const [name, { records }] of tables) {
+          for (const id of records.keys()) touch(name, id);
+          records.clear();
+        }
+      },
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { LostEntry } from '@licol/domain/records/sync';
 import { uniqBy } from 'es-toolkit/array';
 import type { SavedValues } from '../savedValues';
-import { recordNames, type FindRecord, type RecordNames } from './recordNames';
+import { recordNames, type FindRecord, type RecordNames } from '@licol/domain/records/names';
 
 const MOST_KEPT = 200;
 

@@ -57,14 +57,12 @@ export function createRecordQueue(outbox: Outbox, link: ServerLink, confirmed: C
   return queue;
 }
 
-/** All that the phone holds, as edits. Deletions come first, since they make room under the limits. */
-export const editsRestoring = (confirmed: ConfirmedRecords): Edit[] => [
-  ...parentsFirst.flatMap((collection) =>
-    [...confirmed.of(collection).deleted].map((id): Edit => ({ action: 'delete', collection, id })),
-  ),
-  ...parentsFirst.flatMap((collection) => {
-    const { records, stamps } = confirmed.of(collection);
-    return [...records.values()].map(({ id, createdAt, ...fields }): Edit => ({
+/** All that the phone holds, as edits. */
+export const editsRestoring = (confirmed: ConfirmedRecords): Edit[] =>
+  parentsFirst.flatMap((collection) => {
+    const { records, stamps, deleted } = confirmed.of(collection);
+    const deletions = [...deleted].map((id): Edit => ({ action: 'delete', collection, id }));
+    const copies = [...records.values()].map(({ id, createdAt, ...fields }): Edit => ({
       action: 'restore',
       collection,
       id,
@@ -72,5 +70,7 @@ export const editsRestoring = (confirmed: ConfirmedRecords): Edit[] => [
       fields,
       stamps: stamps.get(id)!,
     }));
-  }),
-];
+    // Deleting first could empty a group, such as a visit, that a newer record belongs to.
+    const needsRoom = records.size + deleted.size > collections[collection].limit;
+    return needsRoom ? deletions.concat(copies) : copies.concat(deletions);
+  });

@@ -4,7 +4,7 @@ import { SECOND } from '@licol/domain/common/time';
 import { InvalidInput } from '@licol/domain/common/validation';
 import { collectionNames, type CollectionName, type InputOf } from '@licol/domain/records/collections';
 import type { SyncPage } from '@licol/domain/records/sync';
-import { xor } from 'es-toolkit/array';
+import { difference, uniq } from 'es-toolkit/array';
 import type { Statement } from '../../device/storage';
 import { createListeners } from '../../utils/listeners';
 import type { AccountBase } from '../accountBase';
@@ -41,18 +41,17 @@ export async function createRecords(
   const queue = createRecordQueue(outbox, link, confirmed);
 
   let unsent = queue.pending().map(({ payload }) => payload);
-  const { reads, invalidate } = createRecordViews(confirmed.of, () => unsent);
-
-  function announce(names: CollectionName[]) {
-    names.forEach(invalidate);
-    void listeners.emit(names);
-  }
+  const { reads, touch } = createRecordViews(confirmed.of, () => unsent);
+  confirmed.onChange(touch);
+  const announce = (names: CollectionName[]) => void listeners.emit(names);
 
   let unsentDeletions: Set<string> | undefined;
   queue.onPendingChange((now, before) => {
     unsent = now.map(({ payload }) => payload);
     unsentDeletions = undefined;
-    announce([...new Set(xor(before, now).map(({ payload }) => payload.collection))]);
+    const changed = [...difference(before, now), ...difference(now, before)].map(({ payload }) => payload);
+    for (const { collection, id } of changed) touch(collection, id);
+    announce(uniq(changed.map(({ collection }) => collection)));
   });
 
   function isDeleted(name: CollectionName, id: string) {

@@ -3,6 +3,7 @@ import { SERVER_WENT_BACK, type Push, type PushAnswer } from '@licol/domain/reco
 import { syncApi } from '../../api/sync';
 import type { Statement } from '../../device/storage';
 import { ApiError } from '../../utils/api';
+import { loggingFailure } from '../../utils/failureLog';
 import { createListeners } from '../../utils/listeners';
 import type { AccountBase } from '../accountBase';
 
@@ -49,7 +50,7 @@ export async function createServerLink({
       turn: answer.turn,
       lastContact: { phoneTime: clock.now(), serverTime: answer.serverTime },
     };
-    await saved.write(LINK_KEY, link);
+    await saved.write(LINK_KEY, link).catch(loggingFailure('sync.keepTurn'));
     counts.answers++;
     return answer;
   }

@@ -1,4 +1,4 @@
-import { referencesOf, type CollectionName, type Fields } from '@licol/domain/records/collections';
+import { referencesOf, type CollectionName, type Fields } from './collections';
 
 const NAMING_FIELDS = [
   'name',
