@@ -1,6 +1,7 @@
 import type { CareEvent } from '@licol/domain/care/careEvent';
 import { careName, DISEASE_NAMES, KIND_NAMES, ROUTINE_NAMES } from '@licol/domain/care/names';
 import { day, id, instant } from '@licol/domain/common/fields';
+import { CATEGORY_NAMES } from '@licol/domain/history/names';
 import {
   collections,
   referencesOf,
@@ -26,6 +27,7 @@ const CODE_WORDS: Record<string, string> = {
   'measurements.kind': 'history:measurements.kinds',
   'papers.kind': 'history:papers.kinds',
 };
+const UNSHOWN = ['zone', 'fingerprint'];
 const MONEY_FIELD = /(cost|amount)$/i;
 
 const isCollection = (subject: string): subject is CollectionName => subject in collections;
@@ -45,6 +47,7 @@ export function changeWords(i18n: I18n, format: Format, find: FindRecord) {
     const names: Record<string, Record<string, string>> = {
       type: KIND_NAMES[language],
       subtype: KIND_NAMES[language],
+      category: CATEGORY_NAMES[language],
       diseases: DISEASE_NAMES[language],
       'routines.kind': ROUTINE_NAMES[language],
     };
@@ -77,6 +80,7 @@ export function changeWords(i18n: I18n, format: Format, find: FindRecord) {
     if (typeof value === 'number') return format.toEdit(value);
     if (typeof value === 'boolean') return t(value ? 'yes' : 'no');
     if (value === undefined) return undefined;
+    if (value === null && field === 'time') return t('fields.allDay');
     if (value === null || (Array.isArray(value) && value.length === 0)) return t('empty');
     if (!Array.isArray(value) || typeof value[0] === 'object') return t('changed');
     return value.flatMap((each) => valueOf(subject, field, each) ?? []).join(', ') || undefined;
@@ -109,7 +113,7 @@ export function changeWords(i18n: I18n, format: Format, find: FindRecord) {
         const label = wordAt(`account:changes.fields.${field}`);
         const value = valueOf(subject, field, entered);
         // With no label, only typed text speaks for itself.
-        if (!value || (!label && value !== entered)) return [];
+        if (!value || UNSHOWN.includes(field) || (!label && value !== entered)) return [];
         return {
           field,
           label: label ?? t('otherField'),

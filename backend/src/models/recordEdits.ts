@@ -114,9 +114,14 @@ async function applyWrites(write: AccountWrite, edits: SentEdit[], fresh: Set<st
   await keepLosses(write, name, results);
   const { afterWrite } = SERVER_EXTRAS[name] ?? {};
   if (afterWrite) {
+    // A copy that comes back is nobody's action on the stored record, so it is passed on as new.
+    const copies = new Set(edits.flatMap(({ action, id }) => (action === 'restore' ? id : [])));
     await afterWrite(
       write,
-      saved.map((after) => ({ before: living.get(after.id)?.fields, after })),
+      saved.map((after) => ({
+        before: copies.has(after.id) ? undefined : living.get(after.id)?.fields,
+        after,
+      })),
     );
     living = await read();
   } else for (const fields of saved) living.set(fields.id, { fields, stamps: merged.get(fields.id)!.stamps });

@@ -48,12 +48,25 @@ export function useRefusedChanges(): RefusedChange[] {
     return {};
   }
 
+  /** A visit has no horse or kind of its own, and is known by its events. */
+  function headingOf(collection: string, id: string, names: RecordNames) {
+    const events = collection === 'visits' ? records.where('careEvents', 'visitId', id) : [];
+    const name = events
+      .map(({ horseId }) => records.get('horses', horseId)?.name)
+      .sort()
+      .join(', ');
+    return words.headingOf(collection, {
+      ...(events[0] && { horses: { name }, careEvents: events[0] }),
+      ...names,
+    });
+  }
+
   function describeEdit(edit: QueuedEdit) {
     const { collection, id } = edit;
     const { fields = {}, implied = [] } = edit as { fields?: Fields; implied?: string[] };
     const names =
       edit.names ?? recordNames(records.get, collection, { ...records.get(collection, id), ...fields });
-    const heading = words.headingOf(collection, names);
+    const heading = headingOf(collection, id, names);
     if (edit.action === 'delete')
       return { ...heading, detail: `${t('changes.deletion')} · ${heading.detail}`, lines: [] };
     const entered =
@@ -103,7 +116,7 @@ export function useRefusedChanges(): RefusedChange[] {
     const dismiss = () => lostEntries.dismiss(id).catch(failed);
     return {
       id,
-      ...words.headingOf(collection, names),
+      ...headingOf(collection, recordId, names),
       cause: 'lost',
       reason: kept ? t('changes.lost') : inLanguage(GONE, format.language),
       lines: words.linesOf(collection, fields, kept),

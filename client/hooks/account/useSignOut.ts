@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useLeaveSafely } from '../safety/useLeaveSafely';
 import { useFeedback } from '../useFeedback';
 import { useStores } from '../useStores';
 import { useAccount } from './useAccount';
@@ -7,6 +8,7 @@ export function useSignOut() {
   const { t } = useTranslation('account');
   const { outbox, recorder } = useStores();
   const { signOut } = useAccount();
+  const leaveSafely = useLeaveSafely();
   const { confirm, failed } = useFeedback();
 
   return async () => {
@@ -23,6 +25,6 @@ export function useSignOut() {
       label: t(warnings.length > 0 ? 'signOut.anyway' : 'signOut.action'),
       destructive: warnings.length > 0,
     });
-    if (agreed) await signOut().catch(failed);
+    if (agreed && (await leaveSafely())) await signOut().catch(failed);
   };
 }

@@ -8,7 +8,7 @@ import { carryPhoneCopy, erasePhoneCopy, findEarlierCopy } from './phoneCopy';
 
 export function accountActions(
   { setSession, setLanguage, forgetAccount, feedback }: Runtime,
-  stores: Pick<Stores, 'api' | 'devices' | 'i18n' | 'profile' | 'accountId' | 'outbox' | 'liveShare'>,
+  stores: Pick<Stores, 'api' | 'devices' | 'i18n' | 'profile' | 'accountId' | 'outbox'>,
 ) {
   const { devices, i18n, profile, outbox, accountId } = stores;
   const api = accountApi(stores.api);
@@ -59,7 +59,6 @@ export function accountActions(
     },
 
     async signOut() {
-      if (stores.liveShare.active()) await stores.liveShare.stop().then(outbox.wake);
       await setSession(null);
       // With no signal the server is not told. The phone has forgotten the token, which then expires unused.
       api.signOut().catch(loggingFailure('account.signOut'));

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { ConfirmEmailCard } from '../../../components/account/ConfirmEmailCard';
 import { PreferencesCard } from '../../../components/account/PreferencesCard';
+import { CalendarLinkRow } from '../../../components/history/CalendarLinkRow';
 import {
   Avatar,
   Button,
@@ -80,6 +81,7 @@ export function ProfileScreen() {
             <Section title={t('profile.riding')}>
               {rowTo('EmergencyContacts')}
               {rowTo('NotificationSettings')}
+              <CalendarLinkRow />
               {rowTo('MyRides')}
               {rowTo('Practitioners')}
               {rowTo('SavedPlaces')}
