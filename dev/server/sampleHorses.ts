@@ -87,6 +87,23 @@ async function addPregnancy(create: ApiCaller['create'], horseId: string) {
   }
 }
 
+async function addAbscess(create: ApiCaller['create'], horseId: string) {
+  const episodeId = await create('episodes', {
+    horseId,
+    title: 'Abscess, left fore',
+    startedOn: dayAgo(34),
+    endedOn: dayAgo(25),
+  });
+  const visit = { type: 'vet', title: 'Lameness', status: 'done', scheduledAt: timeAgo(33), cost: 120 };
+  await create('care-events', { ...visit, horseId, episodeId });
+  await create('journal-entries', {
+    horseId,
+    episodeId,
+    notedAt: timeAgo(30),
+    notes: 'Sample note: sound at walk.',
+  });
+}
+
 /** One horse that competes, one that hacks out, an old one on a daily tablet and a mare in foal, with a year of invented care. */
 export async function addSampleHorses({ create }: ApiCaller) {
   const book = await Promise.all(
@@ -171,5 +188,35 @@ export async function addSampleHorses({ create }: ApiCaller) {
     times: ['18:00'],
     firstDay: dayAgo(120),
     trackedFrom: timeAgo(0, '00:00'),
+    stock: { left: 12, countedAt: `${dayAgo(0)}T00:00`, unit: 'tablets', boxSize: 60 },
+    stockPerDose: 1,
   });
+  await create('rations', {
+    horseId: veteran,
+    firstDay: dayAgo(120),
+    morning: '1 L of senior mix',
+    evening: '1 L of senior mix',
+    forage: 'Soaked hay',
+  });
+  for (const [days, value] of [
+    [305, 112],
+    [120, 96],
+    [60, 41],
+  ] as const)
+    await create('measurements', {
+      horseId: veteran,
+      kind: 'other',
+      name: 'ACTH',
+      unit: 'pg/ml',
+      takenAt: timeAgo(days),
+      value,
+    });
+  await create('expenses', {
+    horseId: competitor,
+    category: 'board',
+    amount: 320,
+    day: dayAgo(340),
+    repeat: 'monthly',
+  });
+  await addAbscess(create, competitor);
 }

@@ -31,9 +31,16 @@ function openTurn(first: Day, interval: Interval, doneDays: readonly Day[]): Day
 
 /** When a routine next falls due by its own rhythm. `doneDays` are distinct and in order. */
 export function nextDueDay(routine: Routine, doneDays: readonly Day[]): Day {
-  if (routine.fixedOn) return openTurn(routine.fixedOn, routine, doneDays);
+  const { fixedOn, startedOn } = routine;
+  // The owner chose the first turn knowing of the care before it, so that care does not meet it.
+  if (fixedOn)
+    return openTurn(
+      fixedOn,
+      routine,
+      doneDays.filter((day) => day >= fixedOn || day >= startedOn),
+    );
   const lastDoneOn = doneDays.at(-1);
-  return lastDoneOn ? dueAfter(lastDoneOn, routine) : routine.startedOn;
+  return lastDoneOn ? dueAfter(lastDoneOn, routine) : startedOn;
 }
 
 /** What falls in a pause waits for its end, or for the first turn after it. */

@@ -3,7 +3,7 @@ import { Info } from 'luxon';
 import { z } from 'zod';
 import { amount, day, optional, text, timeOfDay } from '../common/fields';
 import { bilingual } from '../common/language';
-import { fromCents, toCents } from '../common/money';
+import { fromCents, partOf, toCents } from '../common/money';
 import type { Day } from '../common/time';
 import { dayOfEvent, type CareEvent, type Schedule } from './careEvent';
 
@@ -60,9 +60,7 @@ export const keepsBooking = (booked: Schedule, doneOn: Day, zone: string) =>
 /** The shares add up to the total exactly: the first ones take the odd cents. */
 export function shareCost(total: string, horses: number): string[] {
   const cents = toCents(total);
-  return Array.from({ length: horses }, (_, index) =>
-    fromCents(Math.floor(cents / horses) + (index < cents % horses ? 1 : 0)),
-  );
+  return Array.from({ length: horses }, (_, index) => fromCents(partOf(cents, horses, index)));
 }
 
 /** Null when no cost was given. */

@@ -81,6 +81,35 @@ test('one visit for three horses is booked, moved, cancelled, done for two and b
   await expect(phone.button('Farrier Ulysse 5 days overdue')).toBeVisible();
 });
 
+test('the app asks before it touches other care, and says how late each horse is', async () => {
+  const yard: any = sampleYard({ horses: 2 });
+  const [comete, nougat] = yard.horses.map(({ id }) => id);
+  yard.careEvents.find(({ horseId }) => horseId === nougat).scheduledAt = '2026-12-09T10:00Z';
+  yard.careEvents.push({ horseId: comete, type: 'vet', scheduledAt: '2027-03-10T16:00Z' });
+  const { phone } = await openYard(yard);
+  await phone.button('Farrier Comète, Nougat 3 to 49 days overdue').click();
+  await phone.field('Date').fill('2026-04-20');
+  await phone.button('Save').click();
+  await phone.button('Change the date').click();
+  await phone.field('Date').fill('2027-04-20');
+  await phone.button('Save').click();
+
+  await phone.button(/^Comète/).click();
+  await phone.button(/^Done: Farrier/).click();
+  await phone.button('Keep it: today was an extra').click();
+  await phone.button('Add care').click();
+  await phone.tab('Already done').click();
+  await phone.radio('Vet').click();
+  await phone.button('Save').click();
+  await phone.button('No, keep both').click();
+  await expect(phone.button('Vet Today, 17:00')).toBeVisible();
+
+  await phone.button(/^Farrier Yann Morvan Tue,? 20 Apr/).click();
+  await phone.button('Edit care').click();
+  await phone.radio('Vet').click();
+  await expect(phone.field('Practitioner')).toHaveValue('Dr Le Gall');
+});
+
 test('marking done and deleting can be undone', async () => {
   const { phone } = await openYard(sampleYard({ horses: 1 }));
   // Tapped from inside the page, so that a slow machine cannot outlast the toast.

@@ -214,6 +214,11 @@ describe('routines of the owner’s own', () => {
     ).toBe(dueOn);
   });
 
+  test('care from before a first turn was chosen does not meet it', () => {
+    const chosenSince = { ...acth, startedOn: '2027-09-25' };
+    expect(dues('2027-09-25', [tested('2027-09-20')], [chosenSince])[0].dueOn).toBe('2027-10-01');
+  });
+
   test('the 31st of each month comes back after February', () => {
     const monthly = [routine({ every: 1, unit: 'months', fixedOn: '2027-01-31' })];
     const log = [event('2027-02-02'), event('2027-02-28')];
@@ -227,7 +232,7 @@ describe('routines of the owner’s own', () => {
         const [{ dueOn }] = dues(
           fixedOn,
           days.map((day) => event(day)),
-          [routine({ every, unit: 'days', fixedOn })],
+          [routine({ every, unit: 'days', fixedOn, startedOn: '2019-01-01' })],
         );
         expect(daysBetween(fixedOn, dueOn) % every).toBe(0);
         expect(days.filter((day) => day >= dueOn)).toEqual([]);

@@ -198,6 +198,7 @@ export const care = {
     totalCost: 'Total cost',
     sharedCost: 'Cost shared by the horses',
     costSharing: 'The cost is',
+    costOwn: 'For this horse',
     costEach: 'For each horse',
     costShared: 'To share',
     sharedHint: 'Split evenly between the horses seen.',

@@ -211,6 +211,7 @@ export const care: typeof english = {
     totalCost: 'Coût total',
     sharedCost: 'Coût partagé entre les chevaux',
     costSharing: 'Le coût est',
+    costOwn: 'Pour ce cheval',
     costEach: 'Par cheval',
     costShared: 'À partager',
     sharedHint: 'Réparti à parts égales entre les chevaux vus.',

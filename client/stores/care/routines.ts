@@ -113,6 +113,7 @@ export function saveRoutine(
   const { kind, title, every, unit, lastDoneOn } = form;
   const fixedOn = form.isFixed ? form.fixedOn : null;
   const pausedUntil = form.isPaused ? form.pausedUntil : null;
+  const startedOn = dayOf(devices.clock.now(), devices.clock.zone());
   const twin = findRoutine(records, horseId, kind, title);
   if (twin?.active && twin.id !== edit?.routine.id && (!edit || 'title' in edit.changes))
     throw invalidFields({ title: NAME_TAKEN });
@@ -124,11 +125,10 @@ export function saveRoutine(
     batch.update('routines', routine.id, {
       ...pick(changes, ['every', 'unit']),
       // The form shows the next turn, from which a new rhythm counts.
-      ...(has('isFixed', 'fixedOn', 'every', 'unit') && { fixedOn }),
+      ...(has('isFixed', 'fixedOn', 'every', 'unit') && { fixedOn, ...(fixedOn && { startedOn }) }),
       ...(has('isPaused', 'pausedUntil') && { pausedUntil }),
     });
   } else {
-    const startedOn = dayOf(devices.clock.now(), devices.clock.zone());
     const id =
       twin?.id ??
       (title

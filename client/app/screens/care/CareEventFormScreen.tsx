@@ -40,10 +40,10 @@ function CareEventForm({ eventId, ...draft }: Props) {
   const { t } = useTranslation('care');
   const today = useToday();
   const { horses } = useHorses();
-  const cost = useCostFields();
   const [event] = useState(useRecord('careEvents', eventId));
   const form = useVisitForm(event, draft);
   const { control } = form;
+  const cost = useCostFields({ isForOneHorse: form.hasOtherHorses });
   const { errors } = form.formState;
   const [kind, status, day, typedCost] = useWatch({ control, name: ['kind', 'status', 'day', 'cost'] });
   const { field: allDay } = useController({ control, name: 'allDay' });

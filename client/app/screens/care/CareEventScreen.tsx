@@ -10,6 +10,7 @@ import { PractitionerRow } from '../../../components/care/PractitionerRow';
 import { DoseWindowWarning } from '../../../components/health/DoseWindowWarning';
 import { NotificationsOffNotice } from '../../../components/health/NotificationsOffNotice';
 import { ShowCheck } from '../../../components/health/ShowCheck';
+import { EpisodeRow } from '../../../components/history/EpisodeRow';
 import { EventPapers } from '../../../components/history/EventPapers';
 import { Button, Card, GoneScreen, IconButton, Screen, Section } from '../../../components/kit';
 import { useCareActions } from '../../../hooks/care/useCareActions';
@@ -36,6 +37,7 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
     ({ id, status }) => status !== 'done' || id === eventId,
   );
   const sharedCost = useSharedCost(events);
+  const episode = useRecord('episodes', events.find(({ episodeId }) => episodeId)?.episodeId);
   if (!event) return <GoneScreen title={t('event.title')} />;
 
   const day = dayOfEvent(event, format.zone);
@@ -97,6 +99,7 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
           { label: t('notes'), value: event.notes, shape: 'prose' },
         ]}
       />
+      {episode && <EpisodeRow episode={episode} />}
       {others.length > 0 && (
         <Section title={t('event.sameVisit')}>
           <Rows>

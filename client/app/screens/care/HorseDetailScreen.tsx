@@ -1,6 +1,7 @@
 import { isKept } from '@licol/domain/care/horse';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { HorseRoutines } from '../../../components/care/HorseRoutines';
 import { HorseSummary } from '../../../components/care/HorseSummary';
 import { IdentityTab } from '../../../components/care/IdentityTab';
@@ -11,6 +12,8 @@ import { HealthTiles } from '../../../components/health/HealthTiles';
 import { NotificationsOffNotice } from '../../../components/health/NotificationsOffNotice';
 import { HistoryTiles } from '../../../components/history/HistoryTiles';
 import { HorseFileTiles } from '../../../components/history/HorseFileTiles';
+import { JournalButtons } from '../../../components/history/JournalButtons';
+import { OpenEpisodes } from '../../../components/history/OpenEpisodes';
 import {
   Button,
   GoneScreen,
@@ -57,6 +60,7 @@ export function HorseDetailScreen({ horseId }: { horseId: string }) {
       />
       {tab === 'care' && <NotificationsOffNotice />}
       {tab === 'care' && <DosesToday horseId={horseId} />}
+      {tab === 'care' && <OpenEpisodes horseId={horseId} />}
       {tab === 'care' && isKept(horse) && <PregnancyCard horse={horse} />}
     </>
   );
@@ -75,11 +79,16 @@ export function HorseDetailScreen({ horseId }: { horseId: string }) {
       footer={
         tab === 'care' &&
         isKept(horse) && (
-          <Button
-            icon="add"
-            label={t('actions.addCare')}
-            onPress={() => navigation.navigate('CareEventForm', { horseIds: [horseId] })}
-          />
+          <View className="flex-row items-center gap-2">
+            <Button
+              small
+              icon="add"
+              label={t('actions.addCare')}
+              onPress={() => navigation.navigate('CareEventForm', { horseIds: [horseId] })}
+              className="flex-1"
+            />
+            <JournalButtons horseId={horseId} />
+          </View>
         )
       }
     >
