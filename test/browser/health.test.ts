@@ -39,7 +39,7 @@ test('a treatment reminds of each dose, shows a missed one, and can be stopped',
 
   await phone.control('setClock', Date.parse('2027-04-12T20:00:00+02:00'));
   await phone.control('tapNotification', (await phone.state()).fired.at(-1).id);
-  await expect(phone.button(/08:00 Missed/)).toBeVisible();
+  await expect(phone.button(/08:00 Not ticked/)).toBeVisible();
   await phone.button(/20:00 Due now/).click();
   await phone.button('Mark as given').click();
   await expect(phone.text('1 of 10')).toBeVisible();
@@ -47,13 +47,46 @@ test('a treatment reminds of each dose, shows a missed one, and can be stopped',
 
   await phone.control('advanceClock', DAY / 2);
   await phone.goTo('Doses');
-  await expect(phone.checkbox(/Yesterday 08:00.*Missed/)).toBeVisible();
+  await expect(phone.checkbox(/Yesterday 08:00.*Not ticked/)).toBeVisible();
   await phone.checkbox(/08:00.*Due now/).click();
   await expect(phone.checkbox(/08:00.*Given/)).toBeChecked();
   await phone.inspect('doses');
   await phone.button('Back').click();
   await phone.button('Stop the treatment').click();
   await expect.poll(scheduled).toEqual([]);
+});
+
+test('from My Horses: a round in one tap, two quick ticks, a week caught up and a new box', async () => {
+  const { rider, horseId } = await riderWithHorse();
+  const stock = { left: 12, countedAt: '2027-04-05T00:00', unit: 'tablets', boxSize: 60 };
+  const tablet = { horseId, product: 'Sample tablet', dose: '1 tablet', stockPerDose: 1, stock };
+  const { id: treatmentId } = await rider.create('treatments', { ...tablet, times: ['08:00'], firstDay: '2027-04-05' });
+  await rider.create('treatments', { horseId, product: 'Poultice', times: ['07:30', '19:00'], firstDay: '2027-04-12' });
+  const phone = await openPhone(server, { as: rider, now, permissions: { notifications: 'granted' } });
+  await phone.button('Tick all 2: Morning').click();
+  await expect(phone.text('2 of 3')).toBeVisible();
+  await phone.button('Undo').click();
+  await expect(phone.text('0 of 3')).toBeVisible();
+  await phone.control('advanceClock', SECOND);
+  // In one task, so that no load on the machine can part the taps. The third is the second half of a double tap.
+  await phone.page.getByRole('checkbox').evaluateAll((rows: HTMLElement[]) => [0, 1, 1].forEach((index) => rows[index].click()));
+  await expect(phone.text('2 of 3')).toBeVisible();
+  await phone.inspect('home-doses');
+
+  await phone.button('Catch up').click();
+  await phone.button('Tick them all').click();
+  await expect(phone.text('7 doses ticked')).toBeVisible();
+  await expect(phone.text('Last dose on 16 Apr 2027')).toBeVisible();
+  await phone.button('New box').click();
+
+  await phone.goTo('Treatment', { treatmentId });
+  await expect(phone.text('64 tablets')).toBeVisible();
+  await phone.button('Change the dose').click();
+  await phone.field('Dose').fill('½ tablet');
+  await expect(phone.radio('From now on')).toBeChecked();
+  await phone.button('Save').click();
+  await expect(phone.text('5 Apr 2027 – 12 Apr 2027')).toBeVisible();
+  await expect(phone.text('Last dose on 18 Aug 2027')).toBeVisible();
 });
 
 test('a horse may compete only once its course is proven, and a show day counts the booked dose', async () => {
@@ -74,10 +107,11 @@ test('a horse may compete only once its course is proven, and a show day counts 
   await phone.radio('FEI').click();
   await phone.button('Save').click();
   await expect(phone.text('do not prove a valid course')).toBeVisible();
-  await expect(phone.text(/after 31 May 2027, this dose starts the course again/)).toBeVisible();
   await phone.inspect('vaccinations-unknown');
+  await phone.button('No, a first course').click();
+  await expect(phone.text(/after 31 May 2027, this dose starts the course again/)).toBeVisible();
 
-  await phone.button('The passport shows a valid course').click();
+  await phone.goTo('CompetitionForm', { horseId });
   await phone.inspect('competition-form');
   await phone.button('Use the dose of 1 Apr 2027').click();
   await phone.button('Save').click();
@@ -109,7 +143,8 @@ test('the settings say what holds reminders back, move their hour and send a tes
   await expect.poll(handedOver).toContainEqual({ kind: 'settings', detail: '' });
   await phone.set({ inFront: false });
   await phone.set({ inFront: true, permissions: { notifications: 'granted', exactAlarms: 'denied' } });
-  await phone.button('Allow').click();
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Allow' }).click();
+  await expect(phone.text('up to an hour late')).toBeVisible();
   await expect.poll(handedOver).toContainEqual({ kind: 'settings', detail: 'alarms' });
 
   await phone.field('Remind me at').fill('18:30');

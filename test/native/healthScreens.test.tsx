@@ -27,10 +27,15 @@ test('the treatment, vaccination and notification screens render', async () => {
     ['Treatments', { horseId }, 'Add a treatment'],
     ['Treatment', { treatmentId }, 'Doses given'],
     ['TreatmentForm', { horseId, treatmentId }, 'Times of day'],
+    ['StockForm', { treatmentId }, 'What is left'],
+    ['DoseForm', { treatmentId }, 'Given at'],
+    ['Rations', { horseId }, 'Add the ration'],
+    ['RationForm', { horseId }, 'Forage'],
+    ['YardSheet', {}, 'Your phone number'],
     ['Vaccinations', { horseId }, 'May compete from'],
     ['CompetitionForm', { horseId }, 'Latest EHV booster'],
     ['NotificationSettings', undefined, 'Send a test reminder'],
-    ['Doses', undefined, '08:00 · Missed'],
+    ['Doses', undefined, '08:00 · Not ticked'],
   ] as const) {
     await app.goTo(name, params);
     expect(await screen.findByText(text)).toBeOnTheScreen();

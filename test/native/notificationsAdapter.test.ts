@@ -1,6 +1,14 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { allowed, inBackground, native } from './nativeNotifee';
 
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(async () => {}),
+  BackgroundTaskResult: { Success: 1 },
+}));
+
+const { registerTaskAsync } = require('expo-background-task');
+const { defineTask } = require('expo-task-manager');
 const { AlarmType, EventType } = require('@notifee/react-native');
 const { handleNotificationEvents, notifications } = require('../../client/device/phone/notifications');
 
@@ -11,7 +19,7 @@ const notice = {
   title: 'Farrier · <b>Tom & Jerry',
   body: 'Today\nat 10:00',
   link: 'care-events/1',
-  actions: [{ id: 'done', title: 'Done' }],
+  actions: [{ id: 'done', title: 'Done', opensApp: true }],
   at: Date.parse('2100-01-01'),
 };
 const alarm = {
@@ -71,7 +79,7 @@ if (isAndroid) {
     expect(android.actions).toEqual([{ title: 'Done', pressAction: { id: 'done' } }]);
   });
 
-  test('channels are named, and the safety one is urgent', async () => {
+  test('channels are named, the safety one is urgent, and only a notice that asks lights the screen', async () => {
     await notifications.nameChannels((id) => `Nom de ${id}`);
     expect(native.createChannels.mock.lastCall[0]).toMatchObject([
       { id: 'care', name: 'Nom de care', sound: 'default' },
@@ -81,8 +89,10 @@ if (isAndroid) {
     await notifications.show(alarm);
     expect(native.displayNotification.mock.lastCall[0].android).toMatchObject({
       category: 'alarm',
-      lightUpScreen: true,
+      lightUpScreen: false,
     });
+    await notifications.show({ ...alarm, wakesScreen: true });
+    expect(native.displayNotification.mock.lastCall[0].android.lightUpScreen).toBe(true);
   });
 } else {
   test('each set of buttons has a category, which a later one does not replace', async () => {
@@ -91,11 +101,18 @@ if (isAndroid) {
     const urgent = native.displayNotification.mock.lastCall[0].ios;
     expect(urgent).toMatchObject({ interruptionLevel: 'timeSensitive', sound: 'default' });
     expect(native.setNotificationCategories.mock.lastCall[0]).toMatchObject([
-      { id: ios.categoryId, actions: [{ id: 'done', title: 'Done' }] },
-      { id: urgent.categoryId, actions: [{ id: 'ok' }] },
+      { id: ios.categoryId, actions: [{ id: 'done', title: 'Done', foreground: true }] },
+      { id: urgent.categoryId, actions: [{ id: 'ok', foreground: false }] },
     ]);
   });
 }
+
+test('a notice reworded in the tray does not ring again', async () => {
+  await notifications.show({ ...notice, quiet: true });
+  const { android, ios } = native.displayNotification.mock.lastCall[0];
+  if (isAndroid) expect(android.onlyAlertOnce).toBe(true);
+  else expect([ios.sound, ios.interruptionLevel, ios.foregroundPresentationOptions.banner]).toEqual([undefined, 'passive', false]);
+});
 
 test('the tap that launches the app, and a button pressed with it closed, each arrive once the stores are ready', async () => {
   const { notification } = await scheduled();
@@ -118,4 +135,17 @@ test('the tap that launches the app, and a button pressed with it closed, each a
   await inBackground({ type: EventType.DELIVERED, detail: { notification } });
   await inBackground({ type: EventType.DISMISSED, detail: { notification } });
   expect(heard).toEqual([{ notice, actionId: null }, { notice, actionId: 'done' }, notice.id]);
+});
+
+test('Android’s background turn starts the stores, and lasts until they have replanned', async () => {
+  const steps = [];
+  defineTask.mockClear();
+  native.getInitialNotification.mockResolvedValue(null);
+  handleNotificationEvents(async () => steps.push('started'));
+  if (!isAndroid) return expect(defineTask).not.toHaveBeenCalled();
+  notifications.onUpkeep(() => new Promise(setImmediate).then(() => steps.push('replanned')));
+  const [name, task] = defineTask.mock.lastCall;
+  expect(registerTaskAsync).toHaveBeenLastCalledWith(name, { minimumInterval: 60 });
+  await task();
+  expect(steps).toEqual(['started', 'replanned']);
 });

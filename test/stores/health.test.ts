@@ -228,7 +228,7 @@ describe.each(['first', 'last'])('two phones, with the offline one arriving %s',
     await meet();
     for (const phone of [app, other])
       expect(phone.treatment().steps).toMatchObject([{ dose: 'Wednesday’s' }]);
-    const isTold = (phone) => JSON.stringify(phone.stores.records.lost.getState()).includes('Monday’s');
+    const isTold = (phone) => JSON.stringify(phone.stores.lostEntries.state.getState()).includes('Monday’s');
     expect([isTold(app), isTold(other)]).toEqual([true, false]);
   });
 });
