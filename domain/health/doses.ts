@@ -23,8 +23,10 @@ export type DoseStatus = 'given' | 'skipped' | 'later' | 'due' | 'missed' | 'unr
 export const minutesOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 export const earliestFirst = (a: DoseSlot, b: DoseSlot) => (a.time < b.time ? -1 : Number(a.time > b.time));
 
+export const doseKey = ({ treatment, day, time }: DoseSlot) => `${treatment.id} ${day} ${time}`;
+
 /** The same on each of a person's phones, so that ticking on two makes one record. */
-export const tickId = ({ treatment, day, time }: DoseSlot) => derivedId('dose', treatment.id, day, time);
+export const tickId = (dose: DoseSlot) => derivedId('dose', doseKey(dose));
 
 export const timesGiven = ({ ticks }: DoseSlot) => ticks.filter(({ state }) => state === 'given').length;
 

@@ -5,7 +5,7 @@ import { clockTimeOn } from './clockTime';
 import { doseDays, doseStatus, phaseOn, stepOfTick } from './doses';
 import { plusDays } from './schedule';
 import type { Step, Treatment } from './steps';
-import type { Dose } from './treatment';
+import type { Dose, TreatmentRecord } from './treatment';
 
 /** A step of which something was given. */
 export interface GivenStep {
@@ -78,13 +78,19 @@ export function withdrawalEnd({ withdrawalDays, steps }: Treatment, ticks: reado
   return lastDay ? plusDays(lastDay, withdrawalDays) : null;
 }
 
-/** A treatment ends when its horse is archived. If that day was not kept, the last tick stands for it. */
-export function whileKept(treatment: Treatment, horse: Horse, ticks: readonly Dose[]): Treatment {
-  if (isKept(horse)) return treatment;
-  const leftOn = horse.archivedOn ?? daysGiven(ticks).at(-1) ?? treatment.firstDay;
-  if (treatment.lastDay && (treatment.lastDay <= leftOn || !horse.archivedOn)) return treatment;
-  const steps = treatment.steps.map((step) =>
-    step.lastDay && step.lastDay < leftOn ? step : { ...step, lastDay: leftOn },
-  );
-  return { ...treatment, steps, lastDay: leftOn };
+/** A treatment stops when its horse is archived. If that day was not kept, the last tick stands for it. */
+export function whileKept(
+  record: TreatmentRecord,
+  horse: Pick<Horse, 'archiveReason' | 'archivedOn'> | undefined,
+  ticksOf: (record: TreatmentRecord) => readonly Dose[],
+): TreatmentRecord {
+  if (!horse || isKept(horse)) return record;
+  const { firstDay, lastDay } = record;
+  const leftOn = horse.archivedOn ?? lastDay ?? daysGiven(ticksOf(record)).at(-1) ?? firstDay;
+  if (record.stoppedAt || (lastDay && lastDay <= leftOn)) return record;
+  return {
+    ...record,
+    lastDay: leftOn < firstDay ? firstDay : leftOn,
+    stoppedAt: clockTimeOn(leftOn, '23:59'),
+  };
 }

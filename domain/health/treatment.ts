@@ -88,8 +88,6 @@ export type TreatmentRecord = Saved<typeof treatmentSchema>;
 export type StepRecord = Saved<typeof treatmentStepSchema>;
 export type Dose = Saved<typeof doseSchema>;
 
-export type Treatment = TreatmentRecord;
-
 export const checkRegimen = ({ times, schedule }: Pick<Regimen, 'times' | 'schedule'>) =>
   times.length === 0 && schedule.kind !== 'needed' ? { times: NO_TIME } : undefined;
 

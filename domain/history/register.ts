@@ -3,14 +3,14 @@ import { dayOfEvent, type CareType } from '../care/careEvent';
 import { isKept } from '../care/horse';
 import { doneCare } from '../care/log';
 import { dayOf } from '../common/time';
-import { givenSteps, whileKept } from '../health/given';
+import { givenSteps } from '../health/given';
 import type { Treatment } from '../health/steps';
 import type { Dose } from '../health/treatment';
-import type { Yard } from './yard';
+import type { CareLog } from './yard';
 
 const MEDICAL_CARE: CareType[] = ['vet', 'vaccination', 'deworming'];
 
-export interface RegisterSources extends Pick<Yard, 'horses' | 'careEvents'> {
+export interface RegisterSources extends Pick<CareLog, 'horses' | 'careEvents'> {
   treatments: readonly Treatment[];
   ticksOf(treatment: Treatment): readonly Dose[];
 }
@@ -21,8 +21,7 @@ export function registerOf(sources: RegisterSources, year: string, now: number, 
   const given = sources.treatments.flatMap((treatment) => {
     const horse = horses.get(treatment.horseId);
     if (!horse) return [];
-    const ticks = sources.ticksOf(treatment);
-    return givenSteps(whileKept(treatment, horse, ticks), ticks, now, zone)
+    return givenSteps(treatment, sources.ticksOf(treatment), now, zone)
       .filter(({ firstDay, lastDay }) => firstDay.slice(0, 4) <= year && (lastDay ?? dayOf(now, zone)) > year)
       .map((each) => ({ ...each, treatment, horseId: horse.id }));
   });

@@ -60,8 +60,17 @@ test('from My Horses: a round in one tap, two quick ticks, a week caught up and 
   const { rider, horseId } = await riderWithHorse();
   const stock = { left: 12, countedAt: '2027-04-05T00:00', unit: 'tablets', boxSize: 60 };
   const tablet = { horseId, product: 'Sample tablet', dose: '1 tablet', stockPerDose: 1, stock };
-  const { id: treatmentId } = await rider.create('treatments', { ...tablet, times: ['08:00'], firstDay: '2027-04-05' });
-  await rider.create('treatments', { horseId, product: 'Poultice', times: ['07:30', '19:00'], firstDay: '2027-04-12' });
+  const { id: treatmentId } = await rider.create('treatments', {
+    ...tablet,
+    times: ['08:00'],
+    firstDay: '2027-04-05',
+  });
+  await rider.create('treatments', {
+    horseId,
+    product: 'Poultice',
+    times: ['07:30', '19:00'],
+    firstDay: '2027-04-12',
+  });
   const phone = await openPhone(server, { as: rider, now, permissions: { notifications: 'granted' } });
   await phone.button('Tick all 2: Morning').click();
   await expect(phone.text('2 of 3')).toBeVisible();
@@ -69,15 +78,17 @@ test('from My Horses: a round in one tap, two quick ticks, a week caught up and 
   await expect(phone.text('0 of 3')).toBeVisible();
   await phone.control('advanceClock', SECOND);
   // In one task, so that no load on the machine can part the taps. The third is the second half of a double tap.
-  await phone.page.getByRole('checkbox').evaluateAll((rows: HTMLElement[]) => [0, 1, 1].forEach((index) => rows[index].click()));
+  await phone.page
+    .getByRole('checkbox')
+    .evaluateAll((rows: HTMLElement[]) => [0, 1, 1].forEach((index) => rows[index].click()));
   await expect(phone.text('2 of 3')).toBeVisible();
   await phone.inspect('home-doses');
 
-  await phone.button('Catch up').click();
+  await phone.button(/^Catch up/).click();
   await phone.button('Tick them all').click();
   await expect(phone.text('7 doses ticked')).toBeVisible();
   await expect(phone.text('Last dose on 16 Apr 2027')).toBeVisible();
-  await phone.button('New box').click();
+  await phone.button(/^New box/).click();
 
   await phone.goTo('Treatment', { treatmentId });
   await expect(phone.text('64 tablets')).toBeVisible();
@@ -85,7 +96,7 @@ test('from My Horses: a round in one tap, two quick ticks, a week caught up and 
   await phone.field('Dose').fill('½ tablet');
   await expect(phone.radio('From now on')).toBeChecked();
   await phone.button('Save').click();
-  await expect(phone.text('5 Apr 2027 – 12 Apr 2027')).toBeVisible();
+  await expect(phone.text('5 Apr – 12 Apr 2027')).toBeVisible();
   await expect(phone.text('Last dose on 18 Aug 2027')).toBeVisible();
 });
 

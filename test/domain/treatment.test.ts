@@ -1,6 +1,6 @@
 import { addToDay } from '@licol/domain/common/time';
 import { doseCount, doseDays, dosesOn, doseStatus, endOfPast, timesGiven } from '@licol/domain/health/doses';
-import { givenSteps, withdrawalEnd } from '@licol/domain/health/given';
+import { givenSteps, whileKept, withdrawalEnd } from '@licol/domain/health/given';
 import { quantity, quantityIn } from '@licol/domain/health/quantity';
 import { missedDoses, openRounds, roundsOf, yardDosesOn } from '@licol/domain/health/rounds';
 import { stockLevel } from '@licol/domain/health/stock';
@@ -209,10 +209,10 @@ describe('stock', () => {
 
 describe('the register', () => {
   const comete: any = { id: 'comete', archiveReason: null };
-  const rowsOf = (treatment, year: string, now: string, { ticks = [], horse = comete } = {}) =>
+  const rowsOf = (treatment, year: string, now: string, { ticks = [] } = {}) =>
     registerOf(
       {
-        horses: [horse],
+        horses: [comete],
         careEvents: [],
         treatments: [{ ...treatment, horseId: 'comete' }],
         ticksOf: () => ticks,
@@ -244,11 +244,14 @@ describe('the register', () => {
   });
 
   test('a year has the treatments that touch it, and a sold horse’s end when it left', () => {
-    const years = (treatment, options = {}) =>
-      ['2025', '2026', '2027'].filter((year) => rowsOf(treatment, year, '01-20T12:00', options)[0]);
+    const years = (treatment) =>
+      ['2025', '2026', '2027'].filter((year) => rowsOf(treatment, year, '01-20T12:00')[0]);
     expect(years(tablet({ firstDay: '2025-12-28', lastDay: '2026-01-01' }))).toEqual(['2025', '2026']);
-    const horse = { ...comete, archiveReason: 'sold', archivedOn: '2026-05-01' };
-    expect(years(tablet({ firstDay: '2025-12-28' }), { horse })).toEqual(['2025', '2026']);
+    const horse: any = { archiveReason: 'sold', archivedOn: '2026-05-01' };
+    expect(years(tablet(whileKept({ firstDay: '2025-12-28' } as any, horse, () => [])))).toEqual([
+      '2025',
+      '2026',
+    ]);
   });
 
   test('a dose given after another phone’s stop is on record, and withdrawal counts from it', () => {

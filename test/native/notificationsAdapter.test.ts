@@ -111,7 +111,12 @@ test('a notice reworded in the tray does not ring again', async () => {
   await notifications.show({ ...notice, quiet: true });
   const { android, ios } = native.displayNotification.mock.lastCall[0];
   if (isAndroid) expect(android.onlyAlertOnce).toBe(true);
-  else expect([ios.sound, ios.interruptionLevel, ios.foregroundPresentationOptions.banner]).toEqual([undefined, 'passive', false]);
+  else
+    expect([ios.sound, ios.interruptionLevel, ios.foregroundPresentationOptions.banner]).toEqual([
+      undefined,
+      'passive',
+      false,
+    ]);
 });
 
 test('the tap that launches the app, and a button pressed with it closed, each arrive once the stores are ready', async () => {

@@ -1,10 +1,13 @@
-import sqlite from 'node-sqlite3-wasm';
+import { createRequire } from 'node:module';
 import { createStandIns } from '../../dev/standIns';
 import { createPhone, handOver } from '../../dev/standIns/phoneState';
 import { failingWhenFull } from '../../dev/standIns/system';
 import { testMapDevices } from './mapDevices';
 
-export function openSqlite(connection = new sqlite.Database()) {
+// Loaded on use, since it needs WebAssembly and `--jitless` has none.
+const sqlite = () => createRequire(`${process.cwd()}/`)('node-sqlite3-wasm');
+
+export function openSqlite(connection = new (sqlite().Database)()) {
   return {
     read: async (sql, ...values) => connection.all(sql, values),
     async write(statements) {
@@ -35,7 +38,7 @@ function memoryFiles() {
 }
 
 /** A pretend phone for tests that run without a browser: the dev stand-ins around a real SQLite. */
-export function createTestDevices({ now, ...state }: any = {}) {
+export function createTestDevices({ now, database = openSqlite(), ...state }: any = {}) {
   const phone = createPhone(state);
   const { devices, controls } = createStandIns(phone);
   const handOverFile = async ({ name }) => handOver(phone, 'file', name);
@@ -45,7 +48,7 @@ export function createTestDevices({ now, ...state }: any = {}) {
     devices: {
       ...devices,
       ...testMapDevices(phone),
-      database: failingWhenFull(phone, openSqlite()),
+      database: failingWhenFull(phone, database),
       files: memoryFiles(),
       pickers: { photo: async () => null, document: async () => null },
       sharing: {

@@ -1,4 +1,4 @@
-import type { DoseSlot } from '@licol/domain/health/doses';
+import { doseKey, type DoseSlot } from '@licol/domain/health/doses';
 import { mealAt } from '@licol/domain/health/ration';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -41,13 +41,13 @@ export function DoseRound({ round, rows = round, now, named, isOpen }: Props) {
     <>
       {isOpen && round.length > 1 && (
         // It keeps its height without the button, so that no row moves under a thumb.
-        <View className="min-h-12 flex-row items-center justify-between gap-3">
+        <View className="my-1 min-h-12 flex-row items-center justify-between gap-3">
           <Text variant="value">{name}</Text>
           {toGive.length > 0 && <TickAll doses={toGive} name={name} />}
         </View>
       )}
       {rows.map((dose) => (
-        <DoseRow key={dose.treatment.id + dose.day + dose.time} dose={dose} now={now} named={named} />
+        <DoseRow key={doseKey(dose)} dose={dose} now={now} named={named} />
       ))}
     </>
   );

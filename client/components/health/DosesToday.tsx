@@ -1,4 +1,4 @@
-import { isGivenWhenNeeded, tickId, type DoseSlot } from '@licol/domain/health/doses';
+import { isGivenWhenNeeded, doseKey, type DoseSlot } from '@licol/domain/health/doses';
 import { openRounds, roundsOf } from '@licol/domain/health/rounds';
 import { plusDays } from '@licol/domain/health/schedule';
 import { chunk } from 'es-toolkit/array';
@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useDoses } from '../../hooks/health/useDoses';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button, Card, Text } from '../kit';
-import { CatchUpNotice } from './CatchUpNotice';
+import { CatchUpRow } from './CatchUpRow';
 import { DoseRound } from './DoseRound';
 import { DoseRow } from './DoseRow';
 import { StockWarning } from './StockWarning';
@@ -16,8 +16,6 @@ import { WhenNeededRow } from './WhenNeededRow';
 
 /** With more doses than this, only the rounds to do now are listed, this many rows at a time. */
 const MOST_ROWS = 4;
-/** More than this from yesterday are caught up together. */
-const MOST_FROM_YESTERDAY = 2;
 
 const hasToGive = (doses: DoseSlot[]) => doses.some(({ state }) => state === 'open');
 
@@ -25,17 +23,16 @@ const hasToGive = (doses: DoseSlot[]) => doses.some(({ state }) => state === 'op
 export function DosesToday({ horseId }: { horseId?: string }) {
   const { t } = useTranslation('health');
   const { navigate } = useAppNavigation();
-  const { treatments, now, zone, today, todays, earlier, dosesOn } = useDoses(horseId);
+  const { treatments, now, zone, today, todays, earlier, isBehind, dosesOn } = useDoses(horseId);
   // Yesterday's rows stay once ticked, so that a slip can be unticked and no row moves up.
   const [tickedHere, setTickedHere] = useState<string[]>([]);
   const named = !horseId;
   const seeAll = () => navigate('Doses', { horseId });
 
   const yesterday = plusDays(today, -1);
-  const isBehind = earlier.length > MOST_FROM_YESTERDAY || earlier.some(({ day }) => day < yesterday);
-  const listed = [...tickedHere, ...(isBehind ? [] : earlier.map(tickId))];
+  const listed = [...tickedHere, ...(isBehind ? [] : earlier.map(doseKey))];
   const yesterdays =
-    listed.length > 0 ? dosesOn(yesterday).filter((dose) => listed.includes(tickId(dose))) : [];
+    listed.length > 0 ? dosesOn(yesterday).filter((dose) => listed.includes(doseKey(dose))) : [];
 
   const rounds = roundsOf(todays);
   const open = openRounds(rounds, now, zone);
@@ -57,10 +54,10 @@ export function DosesToday({ horseId }: { horseId?: string }) {
           </View>
           {yesterdays.map((dose) => (
             <DoseRow
-              key={tickId(dose)}
+              key={doseKey(dose)}
               {...{ dose, now, named }}
               when={t('doses.yesterday', { time: dose.time })}
-              onMark={() => setTickedHere([...tickedHere, tickId(dose)])}
+              onMark={() => setTickedHere([...tickedHere, doseKey(dose)])}
             />
           ))}
           {(isLong ? toDo : rounds).map((round) => (
@@ -77,10 +74,7 @@ export function DosesToday({ horseId }: { horseId?: string }) {
         </Card>
       )}
       {isBehind && (
-        <CatchUpNotice
-          missed={earlier}
-          onChoose={() => navigate('Doses', { horseId, day: earlier[0]!.day })}
-        />
+        <CatchUpRow missed={earlier} onChoose={() => navigate('Doses', { horseId, day: earlier[0]!.day })} />
       )}
       {treatments.map((each) => each.stock && <StockWarning key={each.id} treatment={each} named={named} />)}
       {!!horseId &&

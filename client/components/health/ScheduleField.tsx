@@ -1,4 +1,5 @@
 import { DAILY, WEEKDAYS } from '@licol/domain/health/schedule';
+import { union } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TreatmentFormState } from '../../hooks/health/useTreatmentForm';
@@ -23,6 +24,8 @@ export function ScheduleField({ form, index }: { form: TreatmentFormState; index
     const schedule = form.getValues(name)!;
     return schedule.kind === 'days' && schedule.every === 1 ? 'daily' : schedule.kind;
   });
+  // The saved choice comes first, where the row shows it without scrolling.
+  const [choices] = useState(union([choice], Object.keys(STARTING_POINTS) as Choice[]));
 
   function choose(chosen: Choice) {
     setChoice(chosen);
@@ -36,7 +39,7 @@ export function ScheduleField({ form, index }: { form: TreatmentFormState; index
         <ChoiceChips
           scroll
           label={t('schedule.label')}
-          options={(Object.keys(STARTING_POINTS) as Choice[]).map((value) => ({
+          options={choices.map((value) => ({
             value,
             label: t(`schedule.choices.${value}`),
           }))}

@@ -32,7 +32,7 @@ export function TreatmentCard({ treatment, onPress, children }: Props) {
         <View className="flex-1">
           <Text variant="value">{treatment.product}</Text>
           {!!dose && <Text variant="strong">{dose}</Text>}
-          <Text variant="caption">{words.period(treatment)}</Text>
+          <Text variant="caption">{words.days(treatment, today)}</Text>
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTicks, useTreatmentWords } from '../../hooks/health/useTreatments';
 import { useToday } from '../../hooks/useNow';
-import { Badge, Figure, Text } from '../kit';
+import { dotted } from '../../utils/dotted';
+import { Figure, Text } from '../kit';
 
 export function TreatmentFacts({ treatment }: { treatment: Treatment }) {
   const { t } = useTranslation('health');
@@ -32,15 +33,12 @@ export function TreatmentFacts({ treatment }: { treatment: Treatment }) {
           <View
             key={step.id}
             accessible
-            className={`flex-row items-center gap-2 border-l-4 pl-3 ${step === underWay ? 'border-brand' : 'border-line'}`}
+            className={`border-l-4 pl-3 ${step === underWay ? 'border-brand' : 'border-line'}`}
           >
-            <View className="flex-1">
-              <Text variant="strong" color="ink">
-                {words.regimen(step)}
-              </Text>
-              <Text variant="caption">{words.days(step)}</Text>
-            </View>
-            {step === underWay && <Badge tone="info" label={t('steps.now')} />}
+            <Text variant="strong" color="ink">
+              {words.regimen(step)}
+            </Text>
+            <Text variant="caption">{dotted(step === underWay && t('steps.now'), words.days(step))}</Text>
           </View>
         ))}
       <View className="flex-row flex-wrap gap-3 rounded-2xl bg-page p-3">

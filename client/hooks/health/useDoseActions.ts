@@ -35,10 +35,12 @@ export function useDoseActions() {
     const answers = choose ? (['given', 'skipped', 'choose'] as const) : (['given', 'skipped'] as const);
     const answer = await ask({
       icon: 'checkmark-done',
-      title: days.join(' – '),
-      body: [...names.slice(0, TREATMENTS_NAMED), ...(names.length > TREATMENTS_NAMED ? ['…'] : [])].join(
-        '\n',
-      ),
+      title: t('doses.catchUp.count', { count: doses.length }),
+      body: [
+        days.join(' – '),
+        ...names.slice(0, TREATMENTS_NAMED),
+        ...(names.length > TREATMENTS_NAMED ? ['…'] : []),
+      ].join('\n'),
       choices: answers.map((each) => ({ answer: each, label: t(`doses.catchUp.${each}`) })),
     });
     if (answer === 'choose') choose?.();

@@ -1,11 +1,15 @@
 import { dayOf, type Day } from '@licol/domain/common/time';
 import { doseStatus } from '@licol/domain/health/doses';
 import { missedDoses, yardDosesOn } from '@licol/domain/health/rounds';
+import { plusDays } from '@licol/domain/health/schedule';
 import { useMemo } from 'react';
 import { useNow } from '../useNow';
 import { useRecords } from '../useRecords';
 import { useStores } from '../useStores';
 import { useYardTreatments } from './useTreatments';
+
+/** More than this from yesterday are caught up together. */
+const MOST_FROM_YESTERDAY = 2;
 
 /** Today's doses and those missed before, for one horse or for all that are not archived. */
 export function useDoses(horseId?: string) {
@@ -21,7 +25,11 @@ export function useDoses(horseId?: string) {
     const today = dayOf(now, zone);
     const todays = dosesOn(today);
     const earlier = missedDoses(treatments, ticksOn, now, zone);
-    const missed = [...earlier, ...todays].filter((dose) => doseStatus(dose, now, zone) === 'missed');
+    const isBehind =
+      earlier.length > MOST_FROM_YESTERDAY || earlier.some(({ day }) => day < plusDays(today, -1));
+    const missed = [...(isBehind ? [] : earlier), ...todays].filter(
+      (dose) => doseStatus(dose, now, zone) === 'missed',
+    );
     return {
       treatments,
       now,
@@ -30,7 +38,9 @@ export function useDoses(horseId?: string) {
       todays: todays.map((dose) => ({ ...dose, status: doseStatus(dose, now, zone) })),
       missedYesterday: earlier.map((dose) => ({ ...dose, status: doseStatus(dose, now, zone) })),
       earlier,
-      missedCount: missed.length,
+      isBehind,
+      /** Doses to catch up together count as one thing to do. */
+      missedCount: missed.length + Number(isBehind),
       dosesOn,
     };
   }, [records, treatments, ticks, now, zone]);

@@ -1,23 +1,26 @@
 import { keptIds } from '@licol/domain/care/horse';
-import { withSteps, type Treatment } from '@licol/domain/health/steps';
+import type { Treatment } from '@licol/domain/health/steps';
 import { stockLevel } from '@licol/domain/health/stock';
 import { sortBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { asTreatments } from '../../stores/health/treatments';
 import { byName } from '../../utils/byName';
 import { treatmentWords } from '../../utils/health/treatmentWords';
 import { useFormat } from '../useFormat';
 import { useNow } from '../useNow';
 import { useRecord, useRecords, useRecordsWhere } from '../useRecords';
+import { useStores } from '../useStores';
 
 /** One horse's, or every horse's. */
 export function useTreatments(horseId?: string): Treatment[] {
+  const { records } = useStores();
   const all = useRecords('treatments');
+  const own = useRecordsWhere('treatments', 'horseId', horseId ?? '');
+  const saved = horseId === undefined ? all : own;
+  const horses = useRecords('horses');
   const steps = useRecords('treatmentSteps');
-  return useMemo(
-    () => withSteps(horseId ? all.filter((each) => each.horseId === horseId) : all, steps),
-    [all, steps, horseId],
-  );
+  return useMemo(() => asTreatments(records, saved, horses, steps), [records, saved, horses, steps]);
 }
 
 /** Those of horses that are not archived, by horse and then by product. */
@@ -34,9 +37,8 @@ export function useYardTreatments(horseId?: string): Treatment[] {
 }
 
 export function useTreatment(treatmentId: string | undefined): Treatment | undefined {
-  const record = useRecord('treatments', treatmentId);
-  const steps = useRecords('treatmentSteps');
-  return useMemo(() => record && withSteps([record], steps)[0], [record, steps]);
+  const horseId = useRecord('treatments', treatmentId)?.horseId ?? '';
+  return useTreatments(horseId).find(({ id }) => id === treatmentId);
 }
 
 export const useTicks = (treatment: Treatment | undefined) =>

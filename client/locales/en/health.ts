@@ -95,6 +95,8 @@ export const health = {
       ahead: 'In {{days}} days',
     },
     catchUp: {
+      count_one: '{{count}} dose not ticked',
+      count_other: '{{count}} doses not ticked',
       since_one: '{{count}} dose not ticked on {{day}}',
       since_other: '{{count}} doses not ticked since {{day}}',
       action: 'Catch up',
@@ -156,6 +158,7 @@ export const health = {
   },
   stock: {
     title: 'Stock',
+    of: '{{name}} stock',
     track: 'Track the stock',
     offer: 'Be warned two weeks before it runs out',
     intro: 'Licol counts down each dose that you do not skip, and warns you two weeks before the last.',
@@ -195,7 +198,7 @@ export const health = {
     parts: { morning: 'Morning', midday: 'Midday', evening: 'Evening', forage: 'Forage', notes: 'Notes' },
     examples: {
       meal: '1 l of pellets…',
-      forage: '8 kg of hay, grass by day…',
+      forage: '8 kg of hay…',
       notes: 'Soak the hay, no treats…',
     },
   },
@@ -236,8 +239,9 @@ export const health = {
     emptyBody: 'Enter what the vet prescribed for {{name}}, and get a reminder for each dose.',
     phases: { current: 'Under way', upcoming: 'Not started', finished: 'Finished', stopped: 'Stopped' },
     from: 'From {{first}}',
+    since: 'Since {{first}}',
     product: 'Product',
-    productPlaceholder: 'Medicine, supplement, poultice…',
+    productPlaceholder: 'Tablet, poultice…',
     dose: 'Dose',
     dosePlaceholder: '1 tablet, 10 ml…',
     doseHint: 'For each time, as the vet prescribed it. Leave it empty for care with no dose.',

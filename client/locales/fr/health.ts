@@ -103,6 +103,8 @@ export const health: typeof english = {
       ahead: 'Dans {{days}} jours',
     },
     catchUp: {
+      count_one: '{{count}} prise non cochée',
+      count_other: '{{count}} prises non cochées',
       since_one: '{{count}} prise non cochée le {{day}}',
       since_other: '{{count}} prises non cochées depuis le {{day}}',
       action: 'Rattraper',
@@ -169,6 +171,7 @@ export const health: typeof english = {
   },
   stock: {
     title: 'Stock',
+    of: 'Stock {{name, de}}',
     track: 'Suivre le stock',
     offer: 'Une alerte deux semaines avant la fin',
     intro:
@@ -209,7 +212,7 @@ export const health: typeof english = {
     parts: { morning: 'Matin', midday: 'Midi', evening: 'Soir', forage: 'Fourrage', notes: 'Notes' },
     examples: {
       meal: '1 l de granulés…',
-      forage: '8 kg de foin, au pré le jour…',
+      forage: '8 kg de foin…',
       notes: 'Foin trempé, pas de friandises…',
     },
   },
@@ -250,8 +253,9 @@ export const health: typeof english = {
     emptyBody: 'Notez ce que le vétérinaire a prescrit à {{name}} et recevez un rappel à chaque prise.',
     phases: { current: 'En cours', upcoming: 'À venir', finished: 'Terminé', stopped: 'Arrêté' },
     from: 'À partir du {{first}}',
+    since: 'Depuis le {{first}}',
     product: 'Produit ou soin',
-    productPlaceholder: 'Médicament, cataplasme…',
+    productPlaceholder: 'Sirop, cataplasme…',
     dose: 'Dose',
     dosePlaceholder: '1 comprimé, 10 ml…',
     doseHint: 'Par prise, selon l’ordonnance. Laissez vide pour un soin sans dose.',
@@ -303,7 +307,7 @@ export const health: typeof english = {
     injections: 'Injections',
     batch: 'Lot {{batch}}',
     emptyTitle: 'Aucun vaccin noté',
-    emptyBody: 'Recopiez les dernières injections que {{name}} a reçues, d’après son livret.',
+    emptyBody: 'Recopiez les dernières injections {{name, que}} a reçues, d’après son livret.',
     noDisease: 'Sans maladie indiquée, cette injection ne compte pour aucun règlement.',
     rules: 'Règlement de concours',
     rulesOffer: 'Sachez quand {{name}} peut concourir en FEI ou en FFE',

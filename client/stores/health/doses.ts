@@ -9,7 +9,7 @@ type State = DoseSlot['state'];
 
 export const tickReaders = (records: Records) => ({
   ticksOn: (day: Day) => records.where('doses', 'day', day),
-  ticksOf: ({ id }: Treatment) => records.where('doses', 'treatmentId', id),
+  ticksOf: ({ id }: { id: string }) => records.where('doses', 'treatmentId', id),
 });
 
 export function markDose(batch: Batch, dose: DoseSlot, state: State, now: number) {

@@ -1,8 +1,9 @@
 import { dayOf, toInstant } from '@licol/domain/common/time';
 import { clockTimeOf, clockTimeOn, type ClockTime } from '@licol/domain/health/clockTime';
 import { endOfPast, phaseOn } from '@licol/domain/health/doses';
+import { whileKept } from '@licol/domain/health/given';
 import { regimenOf, stepOn, withSteps, type Treatment } from '@licol/domain/health/steps';
-import type { Regimen } from '@licol/domain/health/treatment';
+import type { Regimen, TreatmentRecord } from '@licol/domain/health/treatment';
 import {
   draftOf,
   givesOtherwise,
@@ -14,11 +15,27 @@ import { omit, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Clock } from '../../device/system';
 import type { Batch, Records } from '../sync/records';
+import { tickReaders } from './doses';
+
+/** Records as every rule must read them: with their steps, and ended if their horse has left. */
+export const asTreatments = (
+  records: Records,
+  saved: readonly TreatmentRecord[],
+  horses = records.list('horses'),
+  steps = records.list('treatmentSteps'),
+) => {
+  const byId = new Map(horses.map((horse) => [horse.id, horse]));
+  const { ticksOf } = tickReaders(records);
+  return withSteps(
+    saved.map((record) => whileKept(record, byId.get(record.horseId), ticksOf)),
+    steps,
+  );
+};
 
 export const treatmentsIn = (records: Records, horseId?: string) =>
-  withSteps(
+  asTreatments(
+    records,
     horseId ? records.where('treatments', 'horseId', horseId) : records.list('treatments'),
-    records.list('treatmentSteps'),
   );
 
 export function changeStep(batch: Batch, treatment: Treatment, stepId: string, changes: Partial<Regimen>) {

@@ -6,7 +6,7 @@ import { plusDays, type Schedule } from '@licol/domain/health/schedule';
 import { routeOf, type Step, type Treatment } from '@licol/domain/health/steps';
 import type { StockLevel } from '@licol/domain/health/stock';
 import type { Regimen } from '@licol/domain/health/treatment';
-import { compact, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { upperFirst } from 'es-toolkit/string';
 import type { i18n as I18n } from 'i18next';
@@ -37,17 +37,18 @@ export function treatmentWords(i18n: I18n, format: Format) {
   }
 
   function regimen({ dose, times, schedule }: Regimen) {
-    const days = rhythm(schedule);
-    const daily = times.length > (days ? 1 : 0) && t('schedule.daily', { count: times.length });
-    return compact([dose, daily, days]).join(', ');
+    const onDays = rhythm(schedule);
+    const daily = times.length > (onDays ? 1 : 0) && t('schedule.daily', { count: times.length });
+    return compact([dose, daily, onDays]).join(', ');
   }
 
-  const days = ({ firstDay, lastDay }: { firstDay: Day; lastDay: Day | null }) =>
-    lastDay
-      ? uniq([firstDay, lastDay])
-          .map((day) => format.day(day))
-          .join(' – ')
-      : t('treatments.from', { first: format.day(firstDay) });
+  function days({ firstDay, lastDay }: { firstDay: Day; lastDay: Day | null }, today = firstDay) {
+    if (!lastDay)
+      return t(firstDay < today ? 'treatments.since' : 'treatments.from', { first: format.day(firstDay) });
+    if (firstDay === lastDay) return format.day(firstDay);
+    const isSameYear = lastDay.startsWith(firstDay.slice(0, 4));
+    return `${format.day(firstDay, isSameYear ? 'short' : 'medium')} – ${format.day(lastDay)}`;
+  }
 
   const quantity = ({ stock }: Treatment, amount: number) =>
     compact([format.number(amount, 2), stock?.unit]).join(' ');

@@ -2,8 +2,8 @@ import { kindOf, type CareEvent } from '@licol/domain/care/careEvent';
 import { doneCare } from '@licol/domain/care/log';
 import { kindName, routineName } from '@licol/domain/care/names';
 import { spacedPhone } from '@licol/domain/common/phone';
-import { givenSteps, whileKept } from '@licol/domain/health/given';
-import { MEASUREMENT_KINDS, seriesOf } from '@licol/domain/history/measurement';
+import { givenSteps } from '@licol/domain/health/given';
+import { allSeriesOf, readingsOf } from '@licol/domain/history/measurement';
 import { compact, partition } from 'es-toolkit/array';
 import type { HorseFile } from '../../stores/health/horseFile';
 import { dotted } from '../dotted';
@@ -19,12 +19,12 @@ function treatmentTable(file: HorseFile, author: CareAuthor) {
   const { t, format, now, today, treatment: words } = author;
   const given = file.treatments.flatMap((treatment) => {
     const ticks = file.ticksOf(treatment);
-    return givenSteps(whileKept(treatment, file.horse, ticks), ticks, now, format.zone)
+    return givenSteps(treatment, ticks, now, format.zone)
       .map((each) => {
         const { step, lastDay } = each;
         const until =
           !lastDay && step.lastDay && t('health:print.plannedUntil', { day: format.day(step.lastDay) });
-        return { treatment, step, days: words.days(each), detail: dotted(words.tally(each), until) };
+        return { treatment, step, days: words.days(each, today), detail: dotted(words.tally(each), until) };
       })
       .reverse();
   });
@@ -55,8 +55,8 @@ export function healthRecord(file: HorseFile, author: CareAuthor) {
       event.product,
       event.eggsPerGram !== null && t('health:print.eggsPerGram', { eggs: format.number(event.eggsPerGram) }),
     );
-  const readings = MEASUREMENT_KINDS.flatMap((kind) =>
-    seriesOf(file.measurements, kind).slice(0, READINGS_OF_EACH_KIND),
+  const readings = allSeriesOf(readingsOf(file.measurements, file.events)).flatMap((series) =>
+    series.slice(0, READINGS_OF_EACH_KIND),
   );
 
   const sections = {
@@ -68,24 +68,24 @@ export function healthRecord(file: HorseFile, author: CareAuthor) {
       ['state', 26, ({ state, booking }) => dotted(t(`care:states.${state}`), booking && day(booking))],
     ]),
     vaccinations: table(author, vaccinations, [
-      ['date', 16, day],
-      ['diseases', 29, (event) => withDetail(author.diseases(event), dotted(event.title, event.notes))],
+      ['date', 18, day],
+      ['diseases', 27, (event) => withDetail(author.diseases(event), dotted(event.title, event.notes))],
       ['product', 20, (event) => event.product],
       ['batch', 13, (event) => event.batch],
       ['practitioner', 22, author.practitioner],
     ]),
     treatments: treatmentTable(file, author),
     care: table(author, otherCare, [
-      ['date', 16, day],
-      ['care', 18, (event) => withDetail(nameOf(event), detailOf(event))],
-      ['notes', 44, (event) => event.notes],
+      ['date', 18, day],
+      ['care', 24, (event) => withDetail(nameOf(event), detailOf(event))],
+      ['notes', 36, (event) => event.notes],
       ['practitioner', 22, author.practitioner],
     ]),
     measurements: table(author, readings, [
-      ['date', 16, ({ takenAt }) => format.date(takenAt)],
-      ['measurement', 18, ({ kind }) => author.measurement(kind)],
+      ['date', 18, ({ takenAt }) => format.date(takenAt)],
+      ['measurement', 18, author.readingName],
       ['value', 18, author.reading],
-      ['notes', 48, ({ notes }) => notes],
+      ['notes', 46, ({ notes }) => notes],
     ]),
     practitioners: table(author, compact([file.vet, file.farrier]), [
       ['practitioner', 34, ({ name, trade }) => withDetail(name, t(`care:trades.${trade}`))],

@@ -48,6 +48,6 @@ td:first-child { font-weight: 700; }
 .chores .round td { padding-top: 7pt; border-bottom: 1.5pt solid ${colors.brand}; font-size: 11pt; font-weight: 900; }
 .chores .off { text-align: center; color: ${colors.subtle}; }
 .box { display: block; width: 15pt; height: 15pt; margin: auto; border: 1pt solid ${colors.ink}; border-radius: 4pt; text-align: center; line-height: 13pt; font-weight: 900; }
-tr, footer { break-inside: avoid; }
+tr, footer, .week { break-inside: avoid; }
 footer { margin-top: 14pt; font-size: 8pt; color: ${colors.subtle}; break-before: avoid; }
 `;

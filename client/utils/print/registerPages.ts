@@ -29,11 +29,11 @@ export function registerPages(sources: RegisterSources, year: string, author: Ca
   const treatments = table(author, given, [
     [
       'firstAndLastDay',
-      15,
+      17,
       ({ firstDay, lastDay }) =>
         withDetail(format.day(firstDay), lastDay ? format.day(lastDay) : t('register.ongoing')),
     ],
-    ['horse', 14, author.horse],
+    ['horse', 12, author.horse],
     ['productAndPrescription', 19, ({ treatment }) => withDetail(treatment.product, treatment.prescription)],
     [
       'doseAndRoute',
@@ -44,8 +44,8 @@ export function registerPages(sources: RegisterSources, year: string, author: Ca
     ['givenBy', 14, ({ treatment }) => treatment.givenBy],
   ]);
   const seen = table(author, visits, [
-    ['date', 15, day],
-    ['horse', 14, author.horse],
+    ['date', 17, day],
+    ['horse', 12, author.horse],
     [
       'care',
       25,

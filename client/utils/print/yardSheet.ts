@@ -58,7 +58,7 @@ function standingNotes(file: HorseFile, { firstDay, lastDay }: YardSheet, author
     text && markup`<p><b>${label}</b> · ${text}</p>`;
   const from = (day: Day) => day > firstDay && words.days({ firstDay: day, lastDay: null });
   return [
-    warningsOf(file, author).map((warning) => markup`<p class="warning">${warning}</p>`),
+    markup`<div class="warning">${line(t('care:horse.allergies'), dotted(...warningsOf(file, author)))}</div>`,
     rationsFrom(file.rations, firstDay, lastDay).map((ration) =>
       line(dotted(t('health:ration.title'), from(ration.firstDay)), dotted(ration.forage, ration.notes)),
     ),
@@ -104,7 +104,9 @@ export function yardSheet(files: HorseFile[], sheet: YardSheet, author: CareAuth
     },
     whoToCall(files, sheet.phone, author),
     section(t('health:yardSheet.horses'), horses),
-    chunk(days, WEEKDAYS.length).map((week) => weekOfChores(files, week, author)),
+    chunk(days, WEEKDAYS.length).map(
+      (week) => markup`<div class="week">${weekOfChores(files, week, author)}</div>`,
+    ),
     section(t('stableSheet.visits'), visits),
   );
 }

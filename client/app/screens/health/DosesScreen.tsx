@@ -6,7 +6,7 @@ import { chunk } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CatchUpNotice } from '../../../components/health/CatchUpNotice';
+import { CatchUpRow } from '../../../components/health/CatchUpRow';
 import { DoseRound } from '../../../components/health/DoseRound';
 import { WhenNeededRow } from '../../../components/health/WhenNeededRow';
 import { Card, EmptyState, IconButton, List, Screen, Text } from '../../../components/kit';
@@ -51,7 +51,7 @@ export function DosesScreen({ horseId, day: opensOn }: { horseId?: string; day?:
           onPress={() => setDay(plusDays(day, 1))}
         />
       </View>
-      {day === today && <CatchUpNotice missed={earlier} onChoose={() => setDay(earlier[0]!.day)} />}
+      {day === today && <CatchUpRow missed={earlier} onChoose={() => setDay(earlier[0]!.day)} />}
     </>
   );
   const whenNeeded = day === today ? treatments.filter((each) => isGivenWhenNeeded(each, day)) : [];

@@ -3,7 +3,7 @@ import { isGivenWhenNeeded, phaseOn } from '@licol/domain/health/doses';
 import type { Treatment } from '@licol/domain/health/steps';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CatchUpNotice } from '../../../components/health/CatchUpNotice';
+import { CatchUpRow } from '../../../components/health/CatchUpRow';
 import { DoseDayRow } from '../../../components/health/DoseDayRow';
 import { NotificationsOffNotice } from '../../../components/health/NotificationsOffNotice';
 import { StockCard } from '../../../components/health/StockCard';
@@ -100,7 +100,7 @@ function TreatmentPage({ treatment }: { treatment: Treatment }) {
         </Section>
       )}
       {past.length > 0 && <Section title={t('treatments.past')} />}
-      {missed.length > 1 && <CatchUpNotice missed={missed} />}
+      {missed.length > 1 && <CatchUpRow missed={missed} />}
     </>
   );
   const actions = (
