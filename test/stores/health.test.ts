@@ -289,15 +289,42 @@ test('the records print titles, products and a booster from the passport, and an
   const done = { horseId, status: 'done', scheduledAt: '2027-02-10T12:00:00Z', allDay: true };
   await app.stores.records.save((batch) => {
     batch.create('careEvents', { ...done, type: 'other', subtype: 'egg_count', eggsPerGram: 150 });
+    batch.create('careEvents', { ...done, type: 'other', subtype: 'covering' });
+    batch.create('measurements', {
+      horseId,
+      kind: 'other',
+      name: 'ACTH',
+      unit: 'pg/ml',
+      value: 48,
+      takenAt: done.scheduledAt,
+    });
     batch.create('careEvents', { ...done, type: 'vet', title: 'Blood test' });
   });
   await app.stores.competition.save({ horseId, ruleSet: 'ffe', influenzaAttestedOn: '2026-11-30' }, {});
   const record = app.prints.healthRecord(horseId);
-  for (const words of ['Flu vaccine 30 Nov 2026 30 Oct 2027', 'Egg count 150 eggs/g', 'Blood test Vet'])
+  for (const words of [
+    'Flu vaccine 30 Nov 2026 30 Oct 2027',
+    'Egg count 150 eggs/g',
+    'Blood test Vet',
+    'ACTH 48 pg/ml',
+    'Covered · Due about 16 Jan 2028',
+  ])
     expect(record).toContain(words);
   expect(record + app.prints.register('2027')).not.toContain('Worming');
   await app.stores.records.create('careEvents', { ...done, type: 'deworming', product: 'Sample paste' });
   expect(app.prints.register('2027')).toContain('Worming Sample paste');
+});
+
+test('a lone booster under FFE rules prints as unknown, never overdue, until the owner answers', async () => {
+  const { app, horseId, goTo } = await openYard();
+  const shot = { horseId, type: 'vaccination', diseases: ['influenza'], status: 'done' };
+  await app.stores.records.create('careEvents', { ...shot, scheduledAt: '2026-10-01T10:00:00Z' });
+  await app.stores.competition.save({ horseId, ruleSet: 'ffe' }, {});
+  goTo('10T07:00');
+  expect(app.prints.healthRecord(horseId)).toContain('Flu vaccine 1 Oct 2026 — Status unknown');
+  expect(JSON.stringify(await app.reminders())).not.toContain('overdue');
+  await app.stores.competition.answer(horseId, 'influenza', '2026-10-01');
+  expect(app.prints.healthRecord(horseId)).toContain('Flu vaccine 1 Oct 2026 1 Sept 2027');
 });
 
 test('a dose sent as 1.0.0 sent it gains its horse, and can be unticked whatever its id', async () => {

@@ -35,8 +35,7 @@ export function useDoses(horseId?: string) {
       now,
       zone,
       today,
-      todays: todays.map((dose) => ({ ...dose, status: doseStatus(dose, now, zone) })),
-      missedYesterday: earlier.map((dose) => ({ ...dose, status: doseStatus(dose, now, zone) })),
+      todays,
       earlier,
       isBehind,
       /** Doses to catch up together count as one thing to do. */

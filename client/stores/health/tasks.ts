@@ -1,7 +1,7 @@
 import { duesOf } from '@licol/domain/care/due';
 import { dayOf } from '@licol/domain/common/time';
 import { openTasks, type Task } from '@licol/domain/health/reminders/tasks';
-import { markRoutineDone, markVisitDone } from '../care/markDone';
+import { markHorseSeen, markRoutineDone, markVisitDone } from '../care/markDone';
 import type { Core } from '../core';
 import type { Records } from '../sync/records';
 import { markDose, tickReaders } from './doses';
@@ -24,7 +24,7 @@ export const markTasksDone = (core: Core, tasks: Task[]) =>
       if (task.kind === 'visit') markVisitDone(batch, core, task.visit.lead.id);
       else if (task.kind === 'dose') markDose(batch, task.dose, 'given', core.devices.clock.now());
       else if (task.kind !== 'due') continue;
-      else if (task.due.unconfirmed) batch.update('careEvents', task.due.unconfirmed.id, { status: 'done' });
+      else if (task.due.unconfirmed) markHorseSeen(batch, core, task.due.unconfirmed.id);
       else markRoutineDone(batch, core, task.due.routine.id);
     }
   });

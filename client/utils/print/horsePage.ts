@@ -1,4 +1,6 @@
 import { ageOf } from '@licol/domain/care/age';
+import { isKept } from '@licol/domain/care/horse';
+import { pregnancyOf } from '@licol/domain/care/pregnancy';
 import { seriesOf } from '@licol/domain/history/measurement';
 import { compact } from 'es-toolkit/array';
 import type { HorseFile } from '../../stores/health/horseFile';
@@ -13,16 +15,27 @@ export interface CareAuthor extends Author {
 }
 
 /** What anyone who treats or feeds the horse must know first. */
-export const warningsOf = ({ horse }: HorseFile, _author: Author) => compact([horse.allergies]);
+export function warningsOf({ horse, events }: HorseFile, { t, format }: Author) {
+  const pregnancy = isKept(horse) && pregnancyOf(events, format.zone);
+  const inFoal =
+    pregnancy &&
+    dotted(
+      t(pregnancy.isConfirmed ? 'care:mare.inFoal' : 'care:mare.covered'),
+      t('care:mare.termAbout', { day: format.day(pregnancy.termOn) }),
+    );
+  return compact([horse.allergies, inFoal]);
+}
 
 /** A document that opens with who the horse is and what it must not be given. */
 export function horsePage(
   kind: 'healthRecord' | 'stableSheet',
-  { horse, photo, measurements }: HorseFile,
+  file: HorseFile,
   author: Author,
   ...body: Content[]
 ) {
   const { t, format, today } = author;
+  const { horse, photo, measurements } = file;
+  const warnings = warningsOf(file, author).join('\n');
   const age = ageOf(horse, today);
   const [weight] = seriesOf(measurements, 'weight');
   const subtitle = dotted(
@@ -45,8 +58,8 @@ export function horsePage(
         weight && withDetail(author.reading(weight), format.date(weight.takenAt)),
       ],
     ]),
-    horse.allergies &&
-      markup`<div class="alert"><p class="label">${t('care:horse.allergies')}</p>${paragraph(horse.allergies)}</div>`,
+    warnings &&
+      markup`<div class="alert"><p class="label">${t('care:horse.allergies')}</p>${paragraph(warnings)}</div>`,
     body,
   );
 }
