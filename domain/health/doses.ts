@@ -136,7 +136,7 @@ export function doseStatus({ step, day, time, state }: DoseSlot, now: number, zo
   return step.trackedFrom && at < Date.parse(step.trackedFrom) ? 'unrecorded' : 'missed';
 }
 
-/** Where the past ends: just after the last of today's doses that was ticked or missed. A change starts there. */
+/** Where the past ends: just after the last of today's doses that is settled. A change starts there. */
 export function endOfPast(
   treatment: Treatment,
   ticks: readonly Dose[],
@@ -144,8 +144,10 @@ export function endOfPast(
   zone: string,
 ): ClockTime {
   const today = dayOf(now, zone);
-  const settled = dosesOn(treatment, today, ticks).findLast(
-    (dose) => dose.state !== 'open' || doseStatus(dose, now, zone) === 'missed',
+  const settled = dosesOn(treatment, today, ticks).findLast((dose) =>
+    dose.state === 'skipped'
+      ? momentAt(today, dose.time, zone) <= now
+      : ['given', 'missed'].includes(doseStatus(dose, now, zone)),
   );
   return settled ? clockTimeAfter(clockTimeOn(today, settled.time), MINUTE) : clockTimeOn(today);
 }

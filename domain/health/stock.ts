@@ -2,7 +2,7 @@ import { round } from 'es-toolkit/math';
 import { z } from 'zod';
 import { id } from '../common/fields';
 import { dayOf, type Day } from '../common/time';
-import { clockTimeOn, dayAt } from './clockTime';
+import { clockTimeOn, dayAt, type ClockTime } from './clockTime';
 import { doseDays, endOfPast, phaseOn, timesGiven } from './doses';
 import { quantity } from './quantity';
 import { plusDays } from './schedule';
@@ -31,18 +31,14 @@ export interface StockLevel {
   state: 'enough' | 'low' | 'empty';
 }
 
-/** Every dose that was not skipped uses the stock, ticked or not. `ticks` are the treatment's own. */
-export function stockLevel(
+function levelAfter(
   treatment: Treatment,
   ticks: readonly Dose[],
-  now: number,
-  zone: string,
-): StockLevel | null {
-  const today = dayOf(now, zone);
-  if (!treatment.stock || phaseOn(treatment, today) === 'finished') return null;
-  const { countedAt } = treatment.stock;
-  const pastEndsAt = endOfPast(treatment, ticks, now, zone);
-  let remaining = treatment.stock.left;
+  today: Day,
+  pastEndsAt: ClockTime,
+): StockLevel {
+  const { countedAt, left: counted } = treatment.stock!;
+  let remaining = counted;
   let left = remaining;
   let lastDoseOn: Day | null = null;
   let shortOn: Day | null = null;
@@ -70,4 +66,24 @@ export function stockLevel(
     lastDoseOn: shortOn && lastDoseOn,
     state: isWanted && isEmpty ? 'empty' : isWanted && isLow ? 'low' : 'enough',
   };
+}
+
+// Working a level out walks months of doses, and it is asked for after each save.
+const lastLevels = new WeakMap<Treatment, { ticks: readonly Dose[]; asOf: string; level: StockLevel }>();
+
+/** Every dose that was not skipped uses the stock, ticked or not. `ticks` are the treatment's own. */
+export function stockLevel(
+  treatment: Treatment,
+  ticks: readonly Dose[],
+  now: number,
+  zone: string,
+): StockLevel | null {
+  const today = dayOf(now, zone);
+  if (!treatment.stock || phaseOn(treatment, today) === 'finished') return null;
+  const pastEndsAt = endOfPast(treatment, ticks, now, zone);
+  const last = lastLevels.get(treatment);
+  if (last?.ticks === ticks && last.asOf === today + pastEndsAt) return last.level;
+  const level = levelAfter(treatment, ticks, today, pastEndsAt);
+  lastLevels.set(treatment, { ticks, asOf: today + pastEndsAt, level });
+  return level;
 }

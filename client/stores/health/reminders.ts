@@ -79,9 +79,10 @@ export async function createReminders(core: Core) {
     const since = Math.min(waiting?.since ?? Infinity, clock.now());
     clearTimeout(waiting?.timer);
     waiting = undefined;
+    const open = tasksAt(records, since, clock.zone());
+    // Asked between reading and planning, so that the screen gets a turn on a large yard.
     const access = { permission: await notifications.permission(), ...(await notifications.restrictions()) };
     state.setState(access);
-    const open = tasksAt(records, since, clock.zone());
     const limit = notifications.pendingLimit() - SPARE_SLOTS;
     const plan = planReminders(open, { ...settings.getState(), ...memory.getState(), limit });
     const planWords = words();

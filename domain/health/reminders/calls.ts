@@ -82,8 +82,9 @@ export const stockCalls = ({ shortages, zone }: OpenTasks, dueTime: string): Cal
   );
 
 export function doseCalls({ treatments, doses, today, now, zone }: OpenTasks, enough: number): Call[] {
+  const ahead = treatments.filter((treatment) => nextDoseDay(treatment, today));
   const firstDayFrom = (day: Day): Day | undefined =>
-    compact(treatments.map((treatment) => nextDoseDay(treatment, day))).sort()[0];
+    compact(ahead.map((treatment) => nextDoseDay(treatment, day))).sort()[0];
   const calls: Call[] = [];
   const moments = new Set<number>();
   let day = firstDayFrom(today);
