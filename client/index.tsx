@@ -10,6 +10,13 @@ import { defineTrackingTask } from './device/phone/location';
 import { handleNotificationEvents } from './device/phone/notifications';
 import { serverUrl } from './device/phone/system';
 import { runtimeStarter } from './stores/runtime';
+import { logFailure } from './utils/failureLog';
+
+const crash = ErrorUtils.getGlobalHandler();
+ErrorUtils.setGlobalHandler((error, isFatal) => {
+  logFailure('uncaught', error);
+  crash(error, isFatal);
+});
 
 const start = runtimeStarter(phoneDevices, serverUrl);
 

@@ -154,15 +154,15 @@ test('an alert is its rider’s alone, refuses bad input, and is forgotten after
   expect(await inboxOf(friend)).toEqual([]);
 });
 
-test('an alert that failed is sent again, later each time and across a restart, to those who were missed', async () => {
-  push.answer = 'failed';
+test('an alert whose mail failed is sent again, later each time and across a restart, to those who were missed', async () => {
+  push.answer = 'real';
   const { rider, friend } = await riderWithContact(server);
+  mailbox.unreachable.add(friend.user.email);
   const other = await server.signUp();
   await addContact(rider, 'Sam', other, '+33698765432');
   const fall = fallOf(rider);
   await fall.sendNow();
   await expect.poll(fall.read).toMatchObject({ state: 'failed' });
-  await other.delete(`/api/safety-notices/${(await inboxOf(other))[0].id}`);
 
   const waitNow = async () => Date.parse((await fall.read()).dueAt) - clock.now();
   for (const wait of [30, 60, 120]) {
@@ -171,10 +171,11 @@ test('an alert that failed is sent again, later each time and across a restart, 
     expect(await waitNow()).toBeLessThanOrEqual(wait * SECOND);
   }
   await server.restart();
-  Object.assign(push, { answer: 'ok', pushes: [] });
+  mailbox.unreachable.clear();
   await letPass(2 * MINUTE);
   await expect.poll(fall.read).toMatchObject({ state: 'sent', dueAt: null });
-  expect(push.pushes).toMatchObject([{ userId: friend.user.id }]);
+  for (const { user } of [friend, other])
+    expect(mailbox.mails.filter(({ to }) => to === user.email)).toHaveLength(1);
 });
 
 test('retries stop when the alert expires, and turn to the all-clear when it is cancelled', async () => {

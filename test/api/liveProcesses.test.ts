@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '@licol/domain/common/time';
 import { afterAll, expect, test } from 'vitest';
+import { createPool } from '../../backend/src/config/db';
 import { asAdministrator } from '../../dev/server/database';
 import { openLiveSession, openSocket, riderWithContact, watchLive } from '../support/safety';
 import { createScratch, httpClient } from '../support/server';
@@ -68,10 +69,17 @@ test('rooms are shared again after the database has cut every connection', async
     .toBeGreaterThan(0);
 });
 
-test('the other process sends the alert of one that was killed mid-countdown', async () => {
+test('the other process sends the alert of one that was killed mid-countdown, and retries what it had missed', async () => {
+  const missed = await reportFall(0);
+  await expect.poll(missed).toBe('failed');
   const app = (await openSocket(second, friend)).on('push', (_, answer) => answer(true));
   await reportFall(1.5);
   await first.stop('SIGKILL');
-  await expect.poll(() => app.received('push')).toHaveLength(1);
+  // Spares the test the 15 s before the first retry.
+  const db = createPool(scratch.settings.DATABASE_URL, 1);
+  await db.query(`UPDATE fall_alerts SET due_at = due_at - interval '15 s' WHERE state = 'failed'`);
+  await db.end();
+  await expect.poll(missed).toBe('sent');
+  await expect.poll(() => app.received('push')).toHaveLength(2);
   await second.stop('SIGKILL');
 });

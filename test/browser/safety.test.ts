@@ -260,7 +260,7 @@ test('Back by is set at Start, asks, tells the contacts, and warns when there is
   await phone.control('replay', { route: 20 });
   await phone.inspect('back-by');
 
-  await phone.goTo('CallForHelp');
+  await phone.button('SOS, Call for help').click();
   await expect(phone.text(COORDINATES)).toBeVisible();
   await phone.inspect('call-for-help');
   for (const name of [/^Call 112/, /Call Alex/, /Call Sample vet/]) await phone.button(name).click();
@@ -316,6 +316,21 @@ test('acceptance 10: after Stop sharing, the link shows "sharing ended"', async 
   await expect(viewer.text(COORDINATES)).not.toHaveText(before);
   await viewer.inspect('viewer');
 
+  await phone.set({ online: false });
+  await phone.goTo('Home', { screen: 'Profile' });
+  await phone.button(/Sign out/).click();
+  await phone.button('Sign out anyway').click();
+  await expect(phone.text('your live link goes on showing')).toBeVisible();
+  await phone.inspect('sign-out-sharing');
+  await phone.button('Cancel').click();
+  await phone.set({ online: true });
+  await expect(viewer.text('Sharing ended')).toBeVisible();
+
+  await phone.goTo('RecordRide', {});
+  await phone.toggle('Live share').click();
+  await expect(phone.text('Last position sent')).toBeVisible();
+  await viewer.page.goto(await phone.text('/live#').textContent());
+  await expect(viewer.text(COORDINATES)).toBeVisible();
   await phone.button('Stop sharing').click();
   await expect(viewer.text('Sharing ended')).toBeVisible();
   await expect(phone.toggle('Live share')).not.toBeChecked();

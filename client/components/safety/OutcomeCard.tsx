@@ -23,7 +23,8 @@ export function OutcomeCard({ alarm }: { alarm: Alarm }) {
   const { headline, recipients } = useAlarmOutcome(alarm);
   const { kind, answer, composer } = alarm;
   const stands = alarm.phase === 'raised';
-  const words = `alarm.${kind}.${headline}` as const;
+  const wasNeverHeld = kind === 'late' && headline === 'unsent' && !alarm.heldDeadline;
+  const words = wasNeverHeld ? 'alarm.late.neverHeld' : (`alarm.${kind}.${headline}` as const);
 
   const actions = (
     <>

@@ -140,6 +140,10 @@ export const safety = {
     },
     late: {
       standing: 'Your late alert still stands.',
+      neverHeld: {
+        title: 'You are late, and nobody knows yet',
+        body: 'Your time has not reached the server. Your contacts will be told as soon as you have a signal.',
+      },
       unsent: {
         title: 'You are late',
         body: 'Your contacts may have been told. Licol is asking the server.',
@@ -154,7 +158,7 @@ export const safety = {
       },
       failed: {
         title: 'You are late, and nobody was reached',
-        body: 'If you need help, close this and use Call for help.',
+        body: 'If you need help, close this and press SOS.',
       },
       cancelling: {
         title: 'Your contacts may be told that you are late',
@@ -248,7 +252,7 @@ export const safety = {
     },
     late: {
       title: 'You are late',
-      body: 'Your contacts may have been told. Open Licol to say that you are OK.',
+      body: 'Open Licol to see who was told, or to say that you are OK.',
     },
     countdownLocked: {
       title: 'Did you fall?',

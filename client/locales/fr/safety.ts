@@ -148,6 +148,10 @@ export const safety: typeof english = {
     },
     late: {
       standing: 'Votre alerte de retard est toujours en cours.',
+      neverHeld: {
+        title: 'Personne ne vous sait encore en retard',
+        body: 'Votre heure de retour n’a pas atteint le serveur. Vos contacts seront prévenus dès le retour du réseau.',
+      },
       unsent: {
         title: 'Vous êtes en retard',
         body: 'Vos contacts ont peut-être été prévenus. Licol interroge le serveur.',
@@ -162,7 +166,7 @@ export const safety: typeof english = {
       },
       failed: {
         title: 'Vous êtes en retard, et personne n’a été joint',
-        body: 'En cas de besoin, fermez ce message et touchez «\u00a0Appeler à l’aide\u00a0».',
+        body: 'En cas de besoin, fermez ce message et touchez SOS.',
       },
       cancelling: {
         title: 'Vos contacts risquent de vous croire en retard',
@@ -269,7 +273,7 @@ export const safety: typeof english = {
     },
     late: {
       title: 'Vous êtes en retard',
-      body: 'Vos contacts ont peut-être été prévenus. Ouvrez Licol pour les rassurer.',
+      body: 'Ouvrez Licol pour voir qui a été prévenu, ou dire que tout va bien.',
     },
     raised: {
       title: 'Alerte de chute déclenchée',

@@ -28,11 +28,11 @@ export function openAlarmTexts(
     const everyone = uniq(records.list('emergencyContacts').map(({ phoneE164 }) => phoneE164));
     // An all-clear goes to those who had the alert, whatever has become of their cards since.
     const numbers = phase === 'cancelled' && textedTo.length > 0 ? textedTo : everyone;
+    void alarms.amend(id, {
+      composer: 'opened',
+      textedTo: phase === 'raised' ? union(textedTo, numbers) : textedTo,
+    });
     try {
-      await alarms.amend(id, {
-        composer: 'opened',
-        textedTo: phase === 'raised' ? union(textedTo, numbers) : textedTo,
-      });
       await devices.sms.compose(numbers, textOf(alarm));
     } catch (error) {
       logFailure('alarm.sms', error);

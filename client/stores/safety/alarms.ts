@@ -114,11 +114,12 @@ export async function createAlarms(core: ReportingCore & Pick<Core, 'api' | 'onS
       const alarms = standing();
       const first = mostUrgent(alarms);
       const textedTo = uniq(alarms.flatMap((alarm) => alarm.textedTo));
-      await Promise.all(
-        alarms.map((alarm) =>
-          report(cancelled({ ...alarm, textedTo }, clock.now(), { quietly: alarm !== first })),
-        ),
+      const ended = alarms.map((alarm): Alarm =>
+        alarm === first
+          ? cancelled({ ...alarm, textedTo }, clock.now())
+          : { ...cancelled(alarm, clock.now()), composer: null, display: 'bar' },
       );
+      await Promise.all(ended.map(report));
     },
 
     /** Asks the server whom it has reached by now. */

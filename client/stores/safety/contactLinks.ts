@@ -51,7 +51,8 @@ export function createContactLinks(
 
     /** Linked contacts get a notice. Those whom it does not reach get the SMS composer. */
     async sendLink({ id, url }: Share, contacts: EmergencyContact[]): Promise<Record<string, ContactStatus>> {
-      await outbox.syncRecords();
+      // A card may have just been edited into someone else.
+      if (outbox.state.getState().jobs.length > 0) await outbox.syncRecords();
       const contactIds = contacts.map((contact) => contact.id);
       const sentTo = (await api.tellFollowers(id, contactIds).catch(loggingFailure('liveShare.tell'))) ?? [];
       let composer: ComposerState = 'opened';

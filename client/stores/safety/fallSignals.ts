@@ -48,7 +48,8 @@ export function signalFalls(
     if (alarm?.phase !== before?.phase || cameBackUnseen) announce(alarm);
   }
 
-  if (announced?.phase !== 'raised') announce(announced);
+  const wasSeenRaised = announced?.phase === 'raised' && announced.composer !== 'waiting';
+  if (!wasSeenRaised) announce(announced);
   onStop(alarms.state.subscribe(follow));
   onStop(notifications.onResponse(({ actionId }) => actionId === IM_OK && fallAlarm.cancel()));
   onStop(() => stopSiren?.());
