@@ -24,7 +24,11 @@ export interface Ground {
 export type OpenGraph = ReturnType<typeof createOpenGraph>;
 
 /** A graph of the ways that are open under the rules, which grows square by square. No other edge is ever linked. */
-export function createOpenGraph({ squareAt, pause }: Ground, { mode, day, avoid, blocked = [] }: RideRules) {
+export function createOpenGraph(
+  { squareAt, pause }: Ground,
+  { mode, day, avoid, blocked = [] }: RideRules,
+  trafficWeight = 1,
+) {
   const graph = new Graph();
   const avoided = new Set(avoid);
   const asked = new Set<number>();
@@ -56,8 +60,10 @@ export function createOpenGraph({ squareAt, pause }: Ground, { mode, day, avoid,
 
   async function addEdges(square: Square, nodes: Int32Array) {
     const { from, to, lengthM, steepCost, wayId, traitsIndex, isOnBusyRoad, mayHaveTwin } = square;
-    const costs = square.traits.map((traits) => wayCost(traits, mode, day) ?? 0);
-    const crossingCosts = square.traits.map(({ kind }) => (kind === 'busy_road' ? 0 : CROSSING_COST / 2));
+    const costs = square.traits.map((traits) => wayCost(traits, mode, day, trafficWeight) ?? 0);
+    const crossingCosts = square.traits.map(({ kind }) =>
+      kind === 'busy_road' ? 0 : (trafficWeight * CROSSING_COST) / 2,
+    );
     // Each edge that meets an obstacle gets an end of its own there, which leads nowhere.
     const deadEnd = (node: number) => graph.addNode({ x: square.nodeX[node]!, y: square.nodeY[node]! });
     const isAvoiding = avoided.size > 0;

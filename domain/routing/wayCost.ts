@@ -21,21 +21,24 @@ const COST_PER_METRE: Record<WayKind, number> = {
   pedestrian: 1.5,
   cycleway: 1.5,
   steps: 2,
-  service: 4,
-  quiet_road: 5,
-  busy_road: 25,
+  service: 2.6,
+  quiet_road: 2.75,
+  busy_road: 26,
 };
-const PAVEMENT_COST = 4;
+const PAVEMENT_COST = 2.5;
 const PAVED_PATH_EXTRA = 0.3;
-const DEMANDING_EXTRA = 3.5;
+const DEMANDING_EXTRA = 6;
 const HORSE_ROUTE_FACTOR = 0.8;
 /** For each time that a route comes to a busy road. */
-export const CROSSING_COST = 500;
+export const CROSSING_COST = 170;
 export const LEAST_COST_PER_METRE = HORSE_ROUTE_FACTOR;
 
+/** A loop has its length to spend anyway, so going round costs it nothing, and traffic weighs this much more. */
+export const TRAFFIC_WEIGHT_IN_LOOPS = 4;
+
 const EASY_GRADE = 0.15;
-/** At a grade of 35%, a track is as bad as a quiet road. */
-const COST_PER_GRADE = 20;
+/** At a grade of 35%, a loop would rather take a quiet road. */
+const COST_PER_GRADE = 35;
 
 export const accessFor = (way: WayTraits, mode: TravelMode) =>
   mode === 'horse' ? way.horseAccess : way.footAccess;
@@ -58,16 +61,16 @@ function isUnfitForHorses(way: WayTraits, day: Day) {
 }
 
 /** The cost of one metre. Null where a route may not go. */
-export function wayCost(way: WayTraits, mode: TravelMode, day: Day): number | null {
+export function wayCost(way: WayTraits, mode: TravelMode, day: Day, trafficWeight = 1): number | null {
   const isRidden = mode === 'horse';
   if (!isLawful(way, mode, day) || (isRidden && isUnfitForHorses(way, day))) return null;
-  if (way.terrain === 'dangerous' || way.kind === 'busy_road') return COST_PER_METRE.busy_road;
-  if (way.kind === 'footway' && !way.isPath) return PAVEMENT_COST;
+  if (way.terrain === 'dangerous') return COST_PER_METRE.busy_road;
+  const usual = way.kind === 'footway' && !way.isPath ? PAVEMENT_COST : COST_PER_METRE[way.kind];
   const cost =
-    COST_PER_METRE[way.kind] +
-    (way.isPath && way.surface === 'paved' ? PAVED_PATH_EXTRA : 0) +
-    (isRidden && way.terrain === 'demanding' ? DEMANDING_EXTRA : 0);
-  return isRidden && way.isOnHorseRoute ? cost * HORSE_ROUTE_FACTOR : cost;
+    (way.isPath
+      ? usual + (way.surface === 'paved' ? PAVED_PATH_EXTRA : 0)
+      : 1 + (usual - 1) * trafficWeight) + (isRidden && way.terrain === 'demanding' ? DEMANDING_EXTRA : 0);
+  return isRidden && way.isOnHorseRoute && way.kind !== 'busy_road' ? cost * HORSE_ROUTE_FACTOR : cost;
 }
 
 /** What very steep ground adds to a stretch. It is as bad down as up. */

@@ -13,6 +13,7 @@ export const CELL_UNITS = SQUARE_UNITS / PATCH_CELLS;
 export type HeightPatch = Uint16Array;
 
 export const NO_HEIGHT = 0;
+export const SEA = 1;
 const LOWEST_M = -500;
 const HIGHEST_M = 9000;
 const STEPS_PER_M = 5;
@@ -26,17 +27,49 @@ export type HeightAt = (x: number, y: number) => number;
 
 export const squareKey = (x: number, y: number) => (x << SQUARE_ZOOM) + y;
 
-export function heightsFrom(patches: { x: number; y: number; heights: HeightPatch }[]): HeightAt {
+export interface PlacedPatch {
+  x: number;
+  y: number;
+  heights: HeightPatch;
+}
+
+function patchFinder(patches: PlacedPatch[]) {
   const bySquare = new Map(patches.map(({ x, y, heights }) => [squareKey(x, y), heights]));
+  return (x: number, y: number) => bySquare.get(squareKey((x / SQUARE_UNITS) | 0, (y / SQUARE_UNITS) | 0));
+}
+
+/** Of the cell that holds a point. */
+const northWestCorner = (x: number, y: number) =>
+  (((y % SQUARE_UNITS) / CELL_UNITS) | 0) * PATCH_SIDE + (((x % SQUARE_UNITS) / CELL_UNITS) | 0);
+
+export function heightsFrom(patches: PlacedPatch[]): HeightAt {
+  const patchAt = patchFinder(patches);
   return (x, y) => {
-    const patch = bySquare.get(squareKey(Math.floor(x / SQUARE_UNITS), Math.floor(y / SQUARE_UNITS)));
+    const patch = patchAt(x, y);
     if (!patch?.length) return NaN;
-    const across = (x % SQUARE_UNITS) / CELL_UNITS;
-    const down = (y % SQUARE_UNITS) / CELL_UNITS;
-    const at = (down | 0) * PATCH_SIDE + (across | 0);
-    const east = across % 1;
-    const above = (patch[at] || NaN) * (1 - east) + (patch[at + 1] || NaN) * east;
-    const below = (patch[at + PATCH_SIDE] || NaN) * (1 - east) + (patch[at + PATCH_SIDE + 1] || NaN) * east;
-    return (above + (below - above) * (down % 1)) / STEPS_PER_M + LOWEST_M;
+    const top = northWestCorner(x, y);
+    const bottom = top + PATCH_SIDE;
+    if (patch[top]! <= SEA || patch[top + 1]! <= SEA || patch[bottom]! <= SEA || patch[bottom + 1]! <= SEA)
+      return NaN;
+    const east = (x / CELL_UNITS) % 1;
+    const above = patch[top]! * (1 - east) + patch[top + 1]! * east;
+    const below = patch[bottom]! * (1 - east) + patch[bottom + 1]! * east;
+    return (above + (below - above) * ((y / CELL_UNITS) % 1)) / STEPS_PER_M + LOWEST_M;
   };
+}
+
+/** The stored value at a corner of a cell, which may be `SEA` or `NO_HEIGHT`. */
+export function packedHeightsFrom(patches: PlacedPatch[]) {
+  const patchAt = patchFinder(patches);
+  return (x: number, y: number) => patchAt(x, y)?.[northWestCorner(x, y)] ?? NO_HEIGHT;
+}
+
+/** From its lowest ground to its highest, in metres. */
+export function reliefOf(heights: HeightPatch): number {
+  let [lowest, highest] = [Infinity, 0];
+  for (const height of heights) {
+    if (height > SEA && height < lowest) lowest = height;
+    if (height > highest) highest = height;
+  }
+  return Math.max(0, highest - lowest) / STEPS_PER_M;
 }

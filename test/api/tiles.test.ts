@@ -1,14 +1,17 @@
 import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { toLatLng, type Position } from '@licol/domain/common/geo';
+import { haversineM, toLatLng, type Position } from '@licol/domain/common/geo';
 import { tileAt, toWorld } from '@licol/domain/common/mercator';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createPool } from '../../backend/src/config/db';
+import { contoursOf } from '../../backend/src/tiles/contours';
 import { BUILDING, GROUND, LAND, ROADS, WATER } from '../../backend/src/tiles/style';
 import { createTileCache } from '../../backend/src/tiles/tileCache';
+import { readTileContent } from '../../backend/src/tiles/tileContent';
+import { positionsOf } from '../../backend/src/utils/shapes';
 import { startTestServer } from '../support/server';
-import { importSketch, sketchAround, square } from '../support/sketchedMap';
+import { importHills, importSketch, sketchAround, square } from '../support/sketchedMap';
 
 const COAST = { natural: 'coastline' };
 const TRACK = { highway: 'track' };
@@ -117,6 +120,58 @@ test('an estuary with one bank cut short does not flood the land behind it', asy
   ]);
   expect(await colourAt(position([1500, 50]), 14)).toBe(WATER);
   expect(await colourAt(position([-500, -300]), 14)).toBe(LAND);
+});
+
+test('an open coast keeps its sea right up to where the extract cuts it', async () => {
+  // The world's outline puts the shore over a kilometre further west.
+  const { position, way } = sketchAround({ lat: 44.3, lng: -1.255 });
+  expect(await colourAt(position([-600, 1900]), 14)).toBe(LAND);
+  await importSketch(importer, 'Sample beach', [
+    way(COAST, [0, 2000], [0, -2000]),
+    way(TRACK, [500, 0], [900, 0]),
+  ]);
+  await expect.poll(() => colourAt(position([-600, 1900]), 14)).toBe(WATER);
+  expect(await colourAt(position([100, 1900]), 14)).toBe(LAND);
+});
+
+test('heights place the shore where no coast was imported, and a gap in them inland is no sea', async () => {
+  for (const [origin, beyond] of [
+    [{ lat: 45, lng: -1.19 }, WATER],
+    [{ lat: 45, lng: 1 }, LAND],
+  ] as const) {
+    const { position, hills } = sketchAround(origin);
+    expect(await colourAt(position([-300, 0]), 13)).toBe(LAND);
+    await importHills(
+      importer,
+      `Sample dunes ${origin.lng}`,
+      hills((east) => (east > 0 ? 15 : NaN)),
+    );
+    await expect.poll(() => colourAt(position([-300, 0]), 14)).toBe(beyond);
+    expect(await colourAt(position([300, 0]), 14)).toBe(LAND);
+  }
+});
+
+test('contours run at their heights, stop where heights do, and renew a cached tile', async () => {
+  const { position, way, hills } = sketchAround({ lat: 46.5, lng: 0.5 });
+  await importSketch(importer, 'Sample hill paths', [way(TRACK, ...square(4000, [-2000, -2000]))]);
+  const flat = (await getTile(position([0, 0]), 14)).body;
+  await importHills(
+    importer,
+    'Sample hill',
+    hills((east, north) => (east > 300 ? NaN : Math.max(95, 205 - Math.hypot(east, north) / 10))),
+  );
+  await expect
+    .poll(async () => (await getTile(position([0, 0]), 14)).body.length)
+    .toBeGreaterThan(2 * flat.length);
+
+  const summit = toLatLng(position([0, 0]));
+  const tile = tileAt(toWorld(summit), 14);
+  const contours = contoursOf(tile, (await readTileContent(importer, tile)).patches);
+  expect(new Set(contours.map(({ heightM }) => heightM)).size).toBe(11);
+  for (const { heightM, line } of contours) {
+    for (const point of positionsOf(line))
+      expect(Math.abs(haversineM(summit, toLatLng(point)) - 10 * (205 - heightM))).toBeLessThan(25);
+  }
 });
 
 test('a path with no coastline near it still stands on land', async () => {

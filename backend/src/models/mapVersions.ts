@@ -1,5 +1,6 @@
 import type { WorldBox } from '@licol/domain/common/mercator';
 import { row, rows, type Queryable } from '../config/db';
+import { boxText } from '../utils/shapes';
 
 export interface VersionedBox extends WorldBox {
   /** Differs after each import, also from one database to another. */
@@ -21,3 +22,6 @@ export async function mapDataVersion(db: Queryable): Promise<string> {
   const sql = `SELECT concat(sum(revision), ' ', max(imported_at)) AS version FROM datasets`;
   return (await row<{ version: string }>(db, sql))!.version;
 }
+
+export const touchesExtract = async (db: Queryable, box: WorldBox) =>
+  (await rows(db, 'SELECT FROM datasets WHERE bounds && $1::box LIMIT 1', [boxText(box)])).length > 0;

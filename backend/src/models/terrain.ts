@@ -1,14 +1,8 @@
 import { tileAt, type WorldBox } from '@licol/domain/common/mercator';
-import { SQUARE_ZOOM, squareKey, type HeightPatch } from '@licol/domain/terrain/heights';
+import { SEA, SQUARE_ZOOM, squareKey, type PlacedPatch } from '@licol/domain/terrain/heights';
 import { rows, type Queryable } from '../config/db';
 import { boxText } from '../utils/shapes';
 import { createCopier } from './copy';
-
-export interface PlacedPatch {
-  x: number;
-  y: number;
-  heights: HeightPatch;
-}
 
 /** Returns how many patches there were. */
 export async function replaceTerrain(
@@ -54,7 +48,8 @@ export async function patchesIn(db: Queryable, { minX, minY, maxX, maxY }: World
     merged.set(squareKey(x, y), {
       x,
       y,
-      heights: finer?.map((height, at) => height || heights[at]!) ?? heights,
+      heights:
+        finer?.map((height, at) => (height > SEA ? height : Math.max(height, heights[at]!))) ?? heights,
     });
   }
   return [...merged.values()];

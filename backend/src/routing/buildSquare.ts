@@ -3,9 +3,8 @@ import type { Tile } from '@licol/domain/common/mercator';
 import type { Obstacle } from '@licol/domain/paths/way';
 import { COLUMN_NAMES, encodeSquare, type ColumnName, type Town } from '@licol/domain/routing/square';
 import { steepCost } from '@licol/domain/routing/wayCost';
-import { heightsFrom, SQUARE_UNITS } from '@licol/domain/terrain/heights';
+import { heightsFrom, SQUARE_UNITS, type PlacedPatch } from '@licol/domain/terrain/heights';
 import { profileOf } from '@licol/domain/terrain/profile';
-import type { PlacedPatch } from '../models/terrain';
 import type { Way } from '../models/ways';
 import { numberVertices } from './vertices';
 import { tabulateTraits } from './wayTraits';
@@ -121,7 +120,8 @@ export function buildSquare(tile: Tile, { ways, patches, towns, isOnHorseRoute }
   columns.firstBend.push(columns.bends.length);
 
   const { x, y } = tile;
-  const heights = patches.find((patch) => patch.x === x && patch.y === y)?.heights;
+  const hasWays = columns.from.length > 0;
+  const heights = patches.find((patch) => hasWays && patch.x === x && patch.y === y)?.heights;
   return encodeSquare(
     {
       x,

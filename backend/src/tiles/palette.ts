@@ -1,6 +1,6 @@
 import { range, uniq, uniqBy } from 'es-toolkit';
 import { HALO, INKS } from './labels/typefaces';
-import { BORDER, BUILDING, GROUND, LAND, ROADS, WATER, WATERWAYS } from './style';
+import { BORDER, BUILDING, CONTOUR, GROUND, INDEX_CONTOUR, LAND, ROADS, WATER, WATERWAYS } from './style';
 
 type Rgb = number[];
 
@@ -18,7 +18,15 @@ function blends(from: string, to: string, count: number): Rgb[] {
 const grounds = [LAND, WATER, BUILDING, ...Object.values(GROUND)];
 const roads = Object.values({ ...ROADS, ...WATERWAYS });
 const edges = uniq([BORDER, ...roads.map((road) => road.casing ?? road.colour)]);
-const flats = uniq([...grounds, ...edges, ...roads.map((road) => road.colour), HALO, ...INKS]).map(toRgb);
+const contours = [CONTOUR.colour, INDEX_CONTOUR.colour];
+const flats = uniq([
+  ...grounds,
+  ...edges,
+  ...roads.map((road) => road.colour),
+  ...contours,
+  HALO,
+  ...INKS,
+]).map(toRgb);
 
 /**
  * The style's colours, and those that appear where two of them meet. One palette for all tiles keeps a colour

@@ -1,19 +1,25 @@
-import { lengthOf, nearestShare } from '@licol/domain/common/grid';
+import { lengthOf, metresPerUnitAt, nearestShare } from '@licol/domain/common/grid';
 import { TILE_POINTS, type Tile } from '@licol/domain/common/mercator';
+import { packedHeightsFrom, packHeight, SEA, type PlacedPatch } from '@licol/domain/terrain/heights';
 import type { SKRSContext2D } from '@napi-rs/canvas';
 import { xorBy } from 'es-toolkit';
 import type { Shape } from '../utils/shapes';
 import { pointsPerMetre, pointsPerUnit } from './frame';
+import { sampleGrid } from './heightGrid';
 import type { Pen } from './pen';
 import { LAND, WATER } from './style';
+import { isWorldSea, OUTLINE_ERROR_M } from './worldOutlines';
 
 export const FIRST_COAST_ZOOM = 10;
 
-/** The world's outline can be this far off, so within this distance an imported coastline overrules it. */
-const OVERRULE_M = 3000;
-/** An extract may cut the coast in a creek, with unseen land across it. So the sea narrows to nothing toward a cut. */
+/** Within this distance, an imported coastline overrules the world's outline. */
+const OVERRULE_M = OUTLINE_ERROR_M;
+/** An extract may cut the coast in a creek, with unseen land across it. So the water narrows toward such a cut. */
 const TAPER_M = 1800;
 export const COAST_REACH_M = OVERRULE_M + TAPER_M;
+
+/** Lower ground may be sea bed. */
+const SURELY_DRY = packHeight(1);
 
 const SMALLEST_SQUARE = 1;
 const TIE = 1e-7;
@@ -46,6 +52,13 @@ function nearestPieces(pieces: Piece[], x: number, y: number, slack: number) {
 const corners = (x: number, y: number, side: number) =>
   [0, 1, 2, 3].map((corner) => [x + (corner % 2) * side, y + (corner >> 1) * side] as const);
 
+/** Whether the world's outline also has sea off a vertex, on the right of the line as a whole. */
+function facesOpenSea(line: Shape, at: number) {
+  const [stepX, stepY] = [line.at(-2)! - line[0]!, line.at(-1)! - line[1]!];
+  const reach = OVERRULE_M / metresPerUnitAt(line[1]!) / lengthOf(stepX, stepY);
+  return isWorldSea({ x: line[at]! - stepY * reach, y: line[at + 1]! + stepX * reach });
+}
+
 function readCoast(tile: Tile, coastline: Shape[]) {
   const scale = pointsPerUnit(tile.z);
   const pointAt = (line: Shape, at: number) => ({
@@ -61,11 +74,11 @@ function readCoast(tile: Tile, coastline: Shape[]) {
     }
   }
   const cuts = xorBy(
-    coastline.map((line) => pointAt(line, 0)),
-    coastline.map((line) => pointAt(line, line.length - 2)),
+    coastline.map((line) => ({ ...pointAt(line, 0), line, at: 0 })),
+    coastline.map((line) => ({ ...pointAt(line, line.length - 2), line, at: line.length - 2 })),
     ({ x, y }) => `${x} ${y}`,
   );
-  return { pieces, cuts };
+  return { pieces, cuts, creekCuts: cuts.filter(({ line, at }) => !facesOpenSea(line, at)) };
 }
 
 /**
@@ -73,7 +86,7 @@ function readCoast(tile: Tile, coastline: Shape[]) {
  * is no closed ring, so each square goes by which side of the nearest piece it lies on.
  */
 export function drawCoast(context: SKRSContext2D, pen: Pen, tile: Tile, coastline: Shape[]) {
-  const { pieces, cuts } = readCoast(tile, coastline);
+  const { pieces, cuts, creekCuts } = readCoast(tile, coastline);
   const overrule = OVERRULE_M * pointsPerMetre(tile);
   const taper = TAPER_M * pointsPerMetre(tile);
 
@@ -87,13 +100,15 @@ export function drawCoast(context: SKRSContext2D, pen: Pen, tile: Tile, coastlin
     }
     const shore = nearest[0]!;
     const along = nearestShare(x - shore.x, y - shore.y, shore.stepX, shore.stepY);
-    const toCut = Math.min(
-      ...cuts.map((cut) =>
-        lengthOf(shore.x + along * shore.stepX - cut.x, shore.y + along * shore.stepY - cut.y),
-      ),
-    );
-    if (seaward <= 0) return toCut > TIE ? LAND : undefined;
-    return distance < overrule * (toCut / taper) ** 3 ? WATER : undefined;
+    const toNearest = (some: typeof cuts) =>
+      Math.min(
+        ...some.map((cut) =>
+          lengthOf(shore.x + along * shore.stepX - cut.x, shore.y + along * shore.stepY - cut.y),
+        ),
+      );
+    if (toNearest(cuts) <= TIE) return undefined;
+    if (seaward <= 0) return LAND;
+    return distance < overrule * (toNearest(creekCuts) / taper) ** 3 ? WATER : undefined;
   }
 
   function paint(candidates: Piece[], x: number, y: number, side: number): void {
@@ -117,4 +132,16 @@ export function drawCoast(context: SKRSContext2D, pen: Pen, tile: Tile, coastlin
   paint(pieces, 0, 0, TILE_POINTS);
   // Hides the steps of the smallest squares.
   pen.stroke(coastline, WATER, SMALLEST_SQUARE * Math.SQRT2);
+}
+
+/** Where heights reach the coast, they place it far better than the world's outline, also beyond an extract. */
+export function drawShoreFromHeights(pen: Pen, tile: Tile, patches: PlacedPatch[], showsSea: boolean) {
+  if (!patches.some(({ heights }) => showsSea || heights.includes(SEA))) return;
+  const packedAt = packedHeightsFrom(patches);
+  function fill(colour: string, isCovered: (packed: number) => boolean) {
+    const { ringsAt, smooth } = sampleGrid(tile, (x, y) => Number(isCovered(packedAt(x, y))));
+    pen.fill([ringsAt(0.5).map(smooth)], colour);
+  }
+  fill(LAND, (packed) => packed > SURELY_DRY);
+  fill(WATER, (packed) => packed === SEA);
 }

@@ -1,7 +1,7 @@
 import type { AREA_KINDS, LINE_KINDS } from '../importer/osm/featureKinds';
 
 /** Part of each cached tile's name. Raise it with any change to how tiles look. */
-export const STYLE_VERSION = 1;
+export const STYLE_VERSION = 2;
 
 // Everything is pale and low in contrast, so that the app's own lines and controls stand out.
 export const LAND = '#F6F4EE';
@@ -26,6 +26,19 @@ export const GROUND = {
 
 export const BUILDING = '#DFD9D0';
 export const BUILDING_EDGE = '#C7C0B2';
+
+/** Widths are in points. A stroke of one pixel or less is much the quickest to draw. */
+export const CONTOUR = { colour: '#CDBE9F', width: 0.5 };
+export const INDEX_CONTOUR = { colour: '#B39A72', width: 0.5 };
+export const INDEX_CONTOUR_M = 100;
+/** By zoom. Wider views have no contours. As on paper maps, mountains get fewer, or they would double a tile's size. */
+export const CONTOUR_INTERVALS_M: Record<number, { lowland: number; mountain: number } | undefined> = {
+  13: { lowland: 20, mountain: 100 },
+  14: { lowland: 10, mountain: 50 },
+  15: { lowland: 10, mountain: 50 },
+  16: { lowland: 10, mountain: 20 },
+  17: { lowland: 10, mountain: 10 },
+};
 
 /** A value at some zooms. Between them it is interpolated. */
 export type ByZoom = Record<number, number>;

@@ -1,18 +1,21 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import type { Position } from '@licol/domain/common/geo';
-import type { Tile } from '@licol/domain/common/mercator';
+import type { GridPoint } from '@licol/domain/common/grid';
+import type { Tile, WorldBox } from '@licol/domain/common/mercator';
 import { memoize, once } from 'es-toolkit';
 import Flatbush from 'flatbush';
 import type { MultiPolygon } from 'geojson';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import { toShape, WORLD_UNITS, type Shape } from '../utils/shapes';
-import { tileBox } from './frame';
+import { overlaps, pointsPerMetre, tileBox } from './frame';
 
 type Atlas = Topology<{ land: GeometryCollection; countries: GeometryCollection }>;
 
 const FIRST_FINE_ZOOM = 5;
+/** How far the outline of the land can be off. */
+export const OUTLINE_ERROR_M = 3000;
 
 /** The atlas is drawn on a sphere, so a line may jump across the date line. Such a line is shown on both sides. */
 function flatten(line: number[][]): Shape[] {
@@ -44,10 +47,8 @@ function indexLines(lines: number[][][]) {
     index.add(minX, minY, maxX, maxY);
   }
   index.finish();
-  return (tile: Tile) => {
-    const { minX, minY, maxX, maxY } = tileBox(tile, 1, WORLD_UNITS);
-    return index.search(minX, minY, maxX, maxY).map((found) => shapes[found]!);
-  };
+  return ({ minX, minY, maxX, maxY }: WorldBox) =>
+    index.search(minX, minY, maxX, maxY).map((found) => shapes[found]!);
 }
 
 const outlinesAt = memoize((scale: '10m' | '50m') => {
@@ -69,5 +70,37 @@ const outlinesAt = memoize((scale: '10m' | '50m') => {
 /** Natural Earth's land and borders around a tile. Each is read when first wanted. */
 export function worldOutlines(tile: Tile) {
   const { land, borders } = outlinesAt(tile.z < FIRST_FINE_ZOOM ? '50m' : '10m');
-  return { land: () => land()(tile), borders: () => borders()(tile) };
+  const box = tileBox(tile, 1, WORLD_UNITS);
+  return { land: () => land()(box), borders: () => borders()(box) };
+}
+
+/** The segments of the land's outline that may come within a distance of a tile. */
+export function worldCoastNear(tile: Tile, metres: number): Shape[] {
+  const box = tileBox(tile, metres * pointsPerMetre(tile), WORLD_UNITS);
+  const segments = [];
+  for (const ring of outlinesAt('10m').land()(box)) {
+    for (let at = 2; at < ring.length; at += 2) {
+      const [x, y, lastX, lastY] = [ring[at]!, ring[at + 1]!, ring[at - 2]!, ring[at - 1]!];
+      const bounds = {
+        minX: Math.min(x, lastX),
+        minY: Math.min(y, lastY),
+        maxX: Math.max(x, lastX),
+        maxY: Math.max(y, lastY),
+      };
+      if (overlaps(box, bounds)) segments.push(ring.subarray(at - 2, at + 2));
+    }
+  }
+  return segments;
+}
+
+export function isWorldSea({ x, y }: GridPoint): boolean {
+  let crossings = 0;
+  for (const ring of outlinesAt('10m').land()({ minX: x, minY: y, maxX: x, maxY: y })) {
+    for (let at = 2; at < ring.length; at += 2) {
+      if (ring[at - 1]! > y === ring[at + 1]! > y) continue;
+      const share = (y - ring[at - 1]!) / (ring[at + 1]! - ring[at - 1]!);
+      if (x < ring[at - 2]! + share * (ring[at]! - ring[at - 2]!)) crossings++;
+    }
+  }
+  return crossings % 2 === 0;
 }

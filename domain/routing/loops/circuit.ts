@@ -6,6 +6,8 @@ export interface Circuit {
   links: number[];
   /** By pair of links, 1 if it is covered. */
   covers: Uint8Array;
+  /** By junction, 1 if it is passed. */
+  passes: Uint8Array;
   lengthM: number;
   /** Covered for the second time or more. */
   repeatedM: number;
@@ -14,8 +16,8 @@ export interface Circuit {
 }
 
 /** A loop with a penalty of this much or more is not offered, but may be mended. */
-export const UNFIT = 100;
-const NOT_GOOD = 10;
+export const UNFIT = 1000;
+const NOT_GOOD = 30;
 /** A good loop is within 10% of the length and repeats at most 15%. These leave room for rounding. */
 const GOOD_ERROR = 0.097;
 const GOOD_REPEATED = 0.147;
@@ -26,12 +28,19 @@ const MAX_SHARED = 0.6;
 /** Below this roundness, the way back is in sight of the way out. */
 const THIN = 0.12;
 
+/** For each time that a loop runs into itself. Without it, loops make up their length with little side rounds. */
+export const CURL_COST = 600;
+
 export function measure(network: Network, links: number[]): Circuit {
   const covers = new Uint8Array(network.to.length / 2);
-  const circuit = { links, covers, lengthM: 0, repeatedM: 0, cost: 0, area: 0 };
+  const passes = new Uint8Array(network.x.length);
+  const circuit = { links, covers, passes, lengthM: 0, repeatedM: 0, cost: 0, area: 0 };
   for (const link of links) {
+    const end = network.to[link]!;
+    passes[network.to[link ^ 1]!] = 1;
     if (covers[link >> 1]) circuit.repeatedM += network.lengthM[link]!;
-    covers[link >> 1] = 1;
+    else if (passes[end]) circuit.cost += CURL_COST;
+    covers[link >> 1] = passes[end] = 1;
     circuit.lengthM += network.lengthM[link]!;
     circuit.cost += network.cost[link]!;
     circuit.area += network.area[link]!;
@@ -40,7 +49,7 @@ export function measure(network: Network, links: number[]): Circuit {
 }
 
 /**
- * Lower is better. It is mostly the mean cost of a metre, so that 1% more of quiet road adds 0.04. Length and shape
+ * Lower is better. It is mostly the mean cost of a metre, so that 1% more of quiet road adds 0.07. Length and shape
  * decide only between loops that are about as safe.
  */
 export function loopPenalty(wantedM: number, lengthM: number, repeatedM: number, cost: number, area: number) {
@@ -50,9 +59,9 @@ export function loopPenalty(wantedM: number, lengthM: number, repeatedM: number,
   if (error > LOOP_TOLERANCE) return UNFIT + 10 * error;
   // 1 for a circle. The two halves of a figure of eight cancel out.
   const roundness = (4 * Math.PI * (area < 0 ? -area : area)) / (lengthM * lengthM);
-  const shape = 0.5 * (1 - roundness) + (roundness < THIN ? 4 * (THIN - roundness) : 0);
+  const shape = 0.6 * (1 - roundness) + (roundness < THIN ? 6 * (THIN - roundness) : 0);
   const isGood = error <= GOOD_ERROR && repeated <= GOOD_REPEATED;
-  return cost / lengthM + 1.5 * error + 2.5 * repeated + shape + (isGood ? 0 : NOT_GOOD);
+  return cost / lengthM + 1.2 * error + 2.5 * repeated + shape + (isGood ? 0 : NOT_GOOD);
 }
 
 export const isLoop = ({ repeatedM, lengthM }: Circuit) => repeatedM <= MAX_REPEATED * lengthM;

@@ -1,6 +1,6 @@
 import { LOOP_TOLERANCE } from '../../loops/loop';
 import { inSlices, type Pause } from '../pause';
-import { loopPenalty, measure, UNFIT, type Circuit } from './circuit';
+import { CURL_COST, loopPenalty, measure, UNFIT, type Circuit } from './circuit';
 import { reversed, type Network } from './network';
 import { RouteTree } from './routeTree';
 
@@ -9,21 +9,28 @@ export function createJoiner(network: Network, wantedM: number, pause: Pause) {
   const { firstLink, nextLink, to, lengthM: linkM, cost: linkCost, area: linkArea } = network;
   const out = new RouteTree(network, pause);
   const back = new RouteTree(network, pause);
-  const visits = new Int32Array(to.length / 2);
+  const visits = new Int32Array(firstLink.length);
   let visit = 0;
 
-  /** What the two routes to the ends of a link have in common, which their trees cannot know. */
-  function overlapM({ covers }: Circuit, from: number, link: number) {
-    visits[link >> 1] = ++visit;
-    for (let here = from; here !== out.reached[0]; here = to[out.arrival[here]! ^ 1]!) {
-      visits[out.arrival[here]! >> 1] = visit;
+  /** Where the routes to the two ends of a link run together or into each other, which their trees cannot know. */
+  function overlapOf({ covers, passes }: Circuit, link: number) {
+    visit++;
+    for (let here = to[link ^ 1]!; here !== out.reached[0]; here = to[out.arrival[here]! ^ 1]!) {
+      visits[here] = visit;
     }
-    let sum = 0;
-    for (let here = to[link]!; here !== back.reached[0]; here = to[back.arrival[here]! ^ 1]!) {
-      const pair = back.arrival[here]! >> 1;
-      if (visits[pair] === visit && !covers[pair]) sum += linkM[2 * pair]!;
+    const overlap = { repeatedM: 0, cost: 0 };
+    for (
+      let here = to[link]!, isApart = true;
+      here !== back.reached[0];
+      here = to[back.arrival[here]! ^ 1]!
+    ) {
+      const came = back.arrival[here]!;
+      const meets = visits[here] === visit;
+      if (meets && isApart && !passes[here]) overlap.cost += CURL_COST;
+      isApart = !meets || came !== out.arrival[here];
+      if (!isApart && !covers[came >> 1]) overlap.repeatedM += linkM[came]!;
     }
-    return sum;
+    return overlap;
   }
 
   let best: number | undefined;
@@ -49,7 +56,8 @@ export function createJoiner(network: Network, wantedM: number, pause: Pause) {
         const repeatedM =
           kept.repeatedM + out.reusedM[from]! + kept.covers[link >> 1]! * linkM[link]! + back.reusedM[next]!;
         if (loopPenalty(wantedM, lengthM, repeatedM, cost, area) >= leastPenalty) continue;
-        const penalty = loopPenalty(wantedM, lengthM, repeatedM + overlapM(kept, from, link), cost, area);
+        const more = overlapOf(kept, link);
+        const penalty = loopPenalty(wantedM, lengthM, repeatedM + more.repeatedM, cost + more.cost, area);
         if (penalty >= leastPenalty) continue;
         leastPenalty = penalty;
         best = link;
@@ -62,8 +70,8 @@ export function createJoiner(network: Network, wantedM: number, pause: Pause) {
     const ending = reversed(tail);
     const kept = measure(network, [...head, ...ending]);
     const endOf = (links: number[]) => to[links.at(-1)!] ?? 0;
-    await out.grow(head, kept.covers, endOf(tail), maxM - kept.lengthM);
-    await back.grow(tail, kept.covers, endOf(head), maxM - kept.lengthM);
+    await out.grow(head, kept, endOf(tail), maxM - kept.lengthM);
+    await back.grow(tail, kept, endOf(head), maxM - kept.lengthM);
     best = undefined;
     leastPenalty = Infinity;
     await inSlices(out.reached.length, pause, (first, end) => weighBridges(kept, first, end));

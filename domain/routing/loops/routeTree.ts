@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 import { NONE } from '../graph';
 import { SLICE, type Pause } from '../pause';
+import { CURL_COST, type Circuit } from './circuit';
 import type { Network } from './network';
 
 /** Added to the cost of a metre that the loop has already covered. */
@@ -37,7 +38,7 @@ export class RouteTree {
   }
 
   /** Goes on from the end of some links, without turning on the spot, while `goal` is within `maxM` in all. */
-  async grow(after: number[], covers: Uint8Array, goal: number, maxM: number) {
+  async grow(after: number[], kept: Circuit, goal: number, maxM: number) {
     const { to, firstLink, nextLink } = this.network;
     const last = after.at(-1) ?? NONE;
     const root = to[last] ?? 0;
@@ -49,12 +50,12 @@ export class RouteTree {
     this.arrival[root] = isDeadEnd ? NONE : last;
     this.queue.push(root, 0);
     while (this.queue.length > 0) {
-      this.advance(covers, goal, maxM);
+      this.advance(kept, goal, maxM);
       await this.pause();
     }
   }
 
-  private advance(covers: Uint8Array, goal: number, maxM: number) {
+  private advance({ covers, passes }: Circuit, goal: number, maxM: number) {
     const { arrival, lengthM, cost, area, reusedM, isReached, effort, queue, reached } = this;
     const { x, y, firstLink, nextLink, to, lengthM: linkM, cost: linkCost, area: linkArea } = this.network;
     const goalX = x[goal]!;
@@ -66,7 +67,7 @@ export class RouteTree {
       const back = came ^ 1;
       if (reached.push(here) > 1) {
         const before = to[back]!;
-        cost[here] = cost[before]! + linkCost[came]!;
+        cost[here] = cost[before]! + linkCost[came]! + (passes[here] && !covers[came >> 1] ? CURL_COST : 0);
         area[here] = area[before]! + linkArea[came]!;
         reusedM[here] = covers[came >> 1] ? reusedM[before]! + linkM[came]! : reusedM[before]!;
       }

@@ -50,9 +50,9 @@ export function createSearch(network: Network, wantedM: number, pause: Pause) {
 
   /** The way to `via`, and from there the straightest and most pleasant way on in each direction. */
   async function findOpenings(variant: number) {
-    await tree.grow([], measure(network, []).covers, 0, Infinity);
+    await tree.grow([], measure(network, []), 0, Infinity);
     const toVia = measure(network, tree.routeTo(network.via));
-    if (network.via !== 0) await tree.grow(toVia.links, toVia.covers, 0, wantedM - toVia.lengthM);
+    if (network.via !== 0) await tree.grow(toVia.links, toVia, 0, wantedM - toVia.lengthM);
     const openingM =
       OPENING_SHARES[variant % OPENING_SHARES.length]! * Math.max(wantedM - 2 * toVia.lengthM, wantedM / 5);
     const turn = (variant * GOLDEN_RATIO) % 1;

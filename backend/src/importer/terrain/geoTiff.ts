@@ -1,3 +1,4 @@
+import { stat } from 'node:fs/promises';
 import { isOnEarth } from '@licol/domain/terrain/heights';
 import { identity } from 'es-toolkit';
 import { fromFile, type GeoTIFFImage } from 'geotiff';
@@ -25,6 +26,15 @@ function projectionOf(image: GeoTIFFImage) {
       'it must be in degrees or in Lambert-93. Convert it with "gdalwarp -t_srs EPSG:4326".',
     );
   return { project: toLambert93, unproject: fromLambert93 };
+}
+
+/** The library reads zeros past the end of a file, which would pass for sea level. */
+async function refuseIfCut({ fileDirectory, isTiled }: GeoTIFFImage, file: string) {
+  const offsets = await fileDirectory.loadValue(isTiled ? 'TileOffsets' : 'StripOffsets');
+  const lengths = await fileDirectory.loadValue(isTiled ? 'TileByteCounts' : 'StripByteCounts');
+  const { size } = await stat(file);
+  if (Array.from(offsets!, Number).some((offset, at) => offset + Number(lengths![at]) > size))
+    unreadable('it ends too soon');
 }
 
 function rasterOf(image: GeoTIFFImage): Raster {
@@ -59,7 +69,7 @@ export async function withGeoTiff<Result>(file: string, work: (raster: Raster) =
   try {
     const raster = await tiff
       .getImage()
-      .then(rasterOf)
+      .then((image) => refuseIfCut(image, file).then(() => rasterOf(image)))
       .catch((error: unknown) => (error instanceof SetupError ? Promise.reject(error) : unreadable(error)));
     return await work(raster);
   } finally {

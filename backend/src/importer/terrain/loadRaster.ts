@@ -1,16 +1,25 @@
 import { haversineM, toLatLng, type Position } from '@licol/domain/common/geo';
 import { fromWorld, tilesIn, type Tile } from '@licol/domain/common/mercator';
-import { packHeight, PATCH_CELLS, PATCH_SIDE, SQUARE_ZOOM } from '@licol/domain/terrain/heights';
+import {
+  packHeight,
+  PATCH_CELLS,
+  PATCH_SIDE,
+  SEA,
+  SQUARE_ZOOM,
+  type PlacedPatch,
+} from '@licol/domain/terrain/heights';
 import { chunk, clamp, groupBy, range } from 'es-toolkit';
 import type { Queryable } from '../../config/db';
 import { SetupError } from '../../config/settings';
 import type { Counts, Dataset } from '../../models/datasets';
-import { replaceTerrain, type PlacedPatch } from '../../models/terrain';
+import { replaceTerrain } from '../../models/terrain';
 import { boundsOf, toShape } from '../../utils/shapes';
 import type { Cell, Raster, Window } from './raster';
+import { coastFinder } from './seaCells';
 
 /** One square of a finer file would not fit in memory. */
 const SMALLEST_CELL_M = 0.9;
+const WIDEST_CELL_M = 300;
 /** Squares are read several at a time, up to about this many cells, since a file in strips unpacks whole rows. */
 const CELLS_AT_ONCE = 8e6;
 const SQUARE_M = 7000;
@@ -62,6 +71,19 @@ const samplerOf =
     return weights >= 1 / 4 ? sum / weights : NaN;
   };
 
+function patchOf({ toCell, width, height }: Raster, tile: Tile, heightAt: (cell: Cell) => number) {
+  const diagonal = range(PATCH_SIDE).map((step) => positionIn(tile, step / PATCH_CELLS, step / PATCH_CELLS));
+  const isNearCoast = coastFinder(tile);
+  return new Uint16Array(PATCH_SIDE ** 2).map((_, at) => {
+    const column = at % PATCH_SIDE;
+    const row = Math.floor(at / PATCH_SIDE);
+    const cell = toCell([diagonal[column]![0], diagonal[row]![1]]);
+    const heightM = heightAt(cell);
+    const isInFile = cell[0] >= -0.5 && cell[1] >= -0.5 && cell[0] <= width - 0.5 && cell[1] <= height - 0.5;
+    return !heightM && isInFile && isNearCoast(column, row) ? SEA : packHeight(heightM);
+  });
+}
+
 async function* patchesOf(raster: Raster, tiles: Tile[], cellM: number): AsyncGenerator<PlacedPatch> {
   const atOnce = Math.ceil(CELLS_AT_ONCE / (SQUARE_M / cellM) ** 2);
   const runs = Object.values(groupBy(tiles, ({ y }) => y)).flatMap((row) => chunk(row, Math.min(atOnce, 32)));
@@ -70,14 +92,7 @@ async function* patchesOf(raster: Raster, tiles: Tile[], cellM: number): AsyncGe
     if (window[0] === window[2] || window[1] === window[3]) continue;
     const heightAt = samplerOf(await raster.read(window), window);
     for (const tile of run) {
-      const diagonal = range(PATCH_SIDE).map((step) =>
-        positionIn(tile, step / PATCH_CELLS, step / PATCH_CELLS),
-      );
-      const heights = new Uint16Array(PATCH_SIDE ** 2).map((_, at) =>
-        packHeight(
-          heightAt(raster.toCell([diagonal[at % PATCH_SIDE]![0], diagonal[Math.floor(at / PATCH_SIDE)]![1]])),
-        ),
-      );
+      const heights = patchOf(raster, tile, heightAt);
       if (heights.some(Boolean)) yield { x: tile.x, y: tile.y, heights };
     }
   }
@@ -91,6 +106,8 @@ export async function loadRaster(transaction: Queryable, dataset: Dataset, raste
   const cellM = haversineM(toLatLng(raster.toPosition([0, 0])), toLatLng(raster.toPosition([0, 1])));
   if (cellM < SMALLEST_CELL_M)
     throw new SetupError('its cells are under a metre wide. Make them wider with "gdalwarp -tr 25 25".');
+  if (cellM > WIDEST_CELL_M)
+    throw new SetupError(`its cells are too wide to tell a path's slope: over ${WIDEST_CELL_M} m.`);
   const bounds = boundsOf([toShape(outline)]);
   const patches = patchesOf(raster, tilesIn(bounds, SQUARE_ZOOM), cellM);
   const count = await replaceTerrain(transaction, dataset.id, { cellM, bounds }, patches);

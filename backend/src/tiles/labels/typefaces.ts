@@ -43,6 +43,8 @@ export const POINT_TYPE = {
   locality: { face: '500Medium_Italic', size: { 15: 9.5, 17: 11 }, ink: GREY },
 } satisfies Partial<Record<FeatureKind, Typeface>>;
 
+export const CONTOUR_TYPE: Typeface = { face: '500Medium_Italic', size: { 14: 7.5, 17: 9 }, ink: BROWN };
+
 const ROAD: Typeface = { face: '500Medium', size: { 15: 8.5, 17: 10 }, ink: GREY };
 // The app draws its own line over each path.
 const TRAIL: Typeface = { ...ROAD, ink: BROWN, rise: 9 };
