@@ -93,8 +93,9 @@ export function merge(rules: MergeRules, stored: Stamped | undefined, asked: Cha
   for (const field of sent) {
     const group = groupOf(rules, field).filter((each) => sent.includes(each));
     const latest = (side: Stamped) => Math.max(...group.map((each) => stampOf(rules, side, each)));
-    if (latest(incoming) < latest(stored) || latest(incoming) === 0) continue;
     const isUnchanged = isSame(incoming.fields[field], stored.fields[field]);
+    const lead = latest(incoming) - latest(stored);
+    if (lead < 0 || (lead === 0 && isUnchanged)) continue;
     result.fields[field] = incoming.fields[field];
     result.stamps[field] = latest(incoming);
     result.typists[field] =
@@ -132,10 +133,10 @@ export function merge(rules: MergeRules, stored: Stamped | undefined, asked: Cha
 }
 
 /** Stamps values that the server worked out itself, so that they come back after a restore. `was` has the old ones. */
-export const stampDerived = (rules: MergeRules, was: Stamped) => ({
+export const stampDerived = (rules: MergeRules, was: Stamped, isNews: boolean) => ({
   stamps: {
     ...was.stamps,
-    ...mapValues(was.fields, (_, field) => stampOf(rules, was, field) + DERIVED_STEP),
+    ...mapValues(was.fields, (_, field) => stampOf(rules, was, field) + (isNews ? DERIVED_STEP : 0)),
   },
   typists: { ...was.typists, ...mapValues(was.fields, () => null) },
 });

@@ -1,8 +1,11 @@
+import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { accountActions } from '../../client/stores/account/accountActions';
+import { markVisitDone } from '../../client/stores/care/markDone';
 import { DAY, toInstant } from '../../domain/common/time';
 import { backUp } from '../support/backup';
 import { startHeadlessApp } from '../support/headlessApp';
+import { openYard } from '../support/openYard';
 import { jobsOf } from '../support/poorSignal';
 import { pathFrom, publishRide, samplePhoto, YARD } from '../support/rides';
 import { httpClient, PASSWORD, startTestServer } from '../support/server';
@@ -86,6 +89,50 @@ test('after a restore, a phone sends again its records, files, deletions, profil
     ]);
   }
   expect([await publicTrack(), (await rider.get(`/api/media/${mediaId}`)).status]).toEqual([cut, 200]);
+});
+
+test('visits come back as they were, with the times and shares that the server worked out', async () => {
+  const ACTIONS = {
+    move: ({ edit }, pick) => edit({ day: `2027-04-1${pick}` }),
+    reprice: ({ edit }, pick) => edit({ cost: `${pick + 1}00` }),
+    changeHorses: ({ edit, horseIds }, pick) => edit({ horseIds: horseIds.toSpliced(pick, 1) }),
+    ownCost: ({ records, planned }, pick) =>
+      records.update('careEvents', planned()[0].id, { cost: pick + 1 }),
+    finish: ({ run, planned }) => run(markVisitDone, planned()[0].id),
+  };
+  const step = fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(3));
+  const scripts = fc.sample(fc.noBias(fc.array(step, { minLength: 6, maxLength: 6 })), 10);
+  async function play(yard, steps) {
+    for (const [action, pick] of steps) {
+      if (yard.planned().length === 0)
+        await yard.book({ day: '2027-04-01', cost: '100', isCostShared: true });
+      await ACTIONS[action](yard, pick);
+      await settle(yard.app);
+    }
+  }
+  const stored = ({ rider }) => Promise.all([itemsOf(rider, 'visits'), itemsOf(rider, 'care-events')]);
+
+  const yards = await Promise.all(scripts.map(() => openYard(server)));
+  await Promise.all(yards.map((yard, index) => play(yard, scripts[index].slice(0, 1))));
+  const restore = await backUp(server);
+  const cases = await Promise.all(
+    yards.map(async (yard, index) => {
+      await play(yard, scripts[index].slice(1, 3));
+      const apps = [yard.app, (await openYard(server, yard.rider)).app];
+      apps[1].setOnline(false);
+      await play(yard, scripts[index].slice(3));
+      apps[0].setOnline(false);
+      return { yard, before: await stored(yard), apps: index % 2 ? apps.toReversed() : apps };
+    }),
+  );
+  await restore();
+  for (const [index, { yard, before, apps }] of cases.entries()) {
+    for (const app of apps) {
+      app.setOnline(true);
+      await settle(app);
+    }
+    expect(await stored(yard), scripts[index].join(' ')).toEqual(before);
+  }
 });
 
 test.each([

@@ -16,6 +16,8 @@ export const bytesBefore = (order: string) =>
 export interface AccountWrite {
   db: Queryable;
   ownerId: string;
+  /** True while copies come back after a restore. What is derived from some must not beat those still to come. */
+  isRestoring?: boolean;
 }
 
 export interface Change {
@@ -107,7 +109,7 @@ export async function logDerived(
     [[...formerly.keys()], collection],
   );
   const notes = known.map(({ id, ...before }) =>
-    stampDerived(rulesOf(collection), { ...before, fields: formerly.get(id)! }),
+    stampDerived(rulesOf(collection), { ...before, fields: formerly.get(id)! }, !write.isRestoring),
   );
   await logChanges(
     write,

@@ -38,7 +38,8 @@ export const originOf = (
 
 /** Edits that follow each other, and can share their statements. */
 function runsOf(edits: SentEdit[]): SentEdit[][] {
-  const kindOf = ({ collection, action }: SentEdit) => `${collection} ${action === 'delete'}`;
+  const kindOf = ({ collection, action }: SentEdit) =>
+    `${collection} ${action === 'delete'} ${action === 'restore'}`;
   const runs: SentEdit[][] = [];
   for (const edit of edits) {
     const run = runs.at(-1);
@@ -115,11 +116,11 @@ async function applyWrites(write: AccountWrite, edits: SentEdit[], fresh: Set<st
   const { afterWrite } = SERVER_EXTRAS[name] ?? {};
   if (afterWrite) {
     // A copy that comes back is nobody's action on the stored record, so it is passed on as new.
-    const copies = new Set(edits.flatMap(({ action, id }) => (action === 'restore' ? id : [])));
+    const isRestoring = edits[0]!.action === 'restore';
     await afterWrite(
-      write,
+      { ...write, isRestoring },
       saved.map((after) => ({
-        before: copies.has(after.id) ? undefined : living.get(after.id)?.fields,
+        before: isRestoring ? undefined : living.get(after.id)?.fields,
         after,
       })),
     );

@@ -8,7 +8,7 @@ import { settleVisits, settleVisitsOf } from './visits';
 interface Extras {
   /** SQL for fields of an answer that no request can set. */
   readOnly?: string[];
-  /** Runs in the transaction of an edit or a deletion, and may change other records. */
+  /** Runs in the transaction of an edit or a deletion, and logs what it changes with `logDerived`. */
   afterWrite?(write: AccountWrite, changed: { before?: AnyRecord; after?: AnyRecord }[]): Promise<unknown>;
   /** Runs once a save is committed, before it is answered. */
   afterSave?(services: Services, ownerId: string): Promise<unknown>;

@@ -1,30 +1,42 @@
 import { settleVisit, type MemberChange, type VisitMember } from '@licol/domain/care/settleVisit';
 import type { VisitRecord } from '@licol/domain/care/visit';
-import { compact, groupBy, keyBy, uniq } from 'es-toolkit';
+import { compact, groupBy, keyBy, pick, uniq } from 'es-toolkit';
 import { rows } from '../config/db';
-import { logChanges, type AccountWrite } from './recordChanges';
+import { logChanges, logDerived, type AccountWrite } from './recordChanges';
 
 const visitIdsOf = ({ before, after }: MemberChange) => uniq(compact([before?.visitId, after?.visitId]));
 
-async function saveMembers(write: AccountWrite, members: VisitMember[]) {
-  if (members.length === 0) return;
+async function saveMembers(
+  write: AccountWrite,
+  changed: { member: VisitMember; changes: Partial<VisitMember> }[],
+) {
+  if (changed.length === 0) return;
+  const members = changed.map(({ member, changes }) => ({ ...member, ...changes }));
   await write.db.query(
     `UPDATE care_events SET visit_id = "visitId", scheduled_at = "scheduledAt", all_day = "allDay", cost = settled.cost
      FROM json_to_recordset($1) AS settled (id uuid, "visitId" uuid, "scheduledAt" timestamptz, "allDay" boolean, cost numeric)
      WHERE care_events.id = settled.id`,
     [JSON.stringify(members)],
   );
-  await logChanges(
+  await logDerived(
     write,
     'careEvents',
-    members.map(({ id }) => id),
+    changed.map(({ member, changes }) => ({
+      id: member.id,
+      was: pick(member, Object.keys(changes) as (keyof VisitMember)[]),
+    })),
   );
 }
 
-async function stopSharing(write: AccountWrite, ids: string[]) {
-  if (ids.length === 0) return;
+async function stopSharing(write: AccountWrite, visits: VisitRecord[]) {
+  if (visits.length === 0) return;
+  const ids = visits.map(({ id }) => id);
   await write.db.query('UPDATE visits SET shared_cost = null WHERE id = ANY($1)', [ids]);
-  await logChanges(write, 'visits', ids);
+  await logDerived(
+    write,
+    'visits',
+    visits.map(({ id, sharedCost }) => ({ id, was: { sharedCost } })),
+  );
 }
 
 async function deleteVisits(write: AccountWrite, ids: string[]) {
@@ -69,11 +81,11 @@ export async function settleVisits(write: AccountWrite, ids: string[], written: 
   }));
   await saveMembers(
     write,
-    settled.flatMap(({ events }) => events.map(({ id, changes }) => ({ ...byId[id]!, ...changes }))),
+    settled.flatMap(({ events }) => events.map(({ id, changes }) => ({ member: byId[id]!, changes }))),
   );
   await stopSharing(
     write,
-    settled.flatMap(({ id, stopsSharing }) => (stopsSharing ? id : [])),
+    visits.filter((_, index) => settled[index]!.stopsSharing),
   );
   await deleteVisits(
     write,

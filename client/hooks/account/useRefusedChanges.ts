@@ -113,15 +113,19 @@ export function useRefusedChanges(): RefusedChange[] {
     const kept = collection === 'profile' ? { ...user } : records.get(collection, recordId);
     const putBack = () =>
       collection === 'profile' ? profile.change(fields) : records.update(collection, recordId, fields);
+    const movesDoneVisit =
+      collection === 'visits' && records.get(collection, recordId)?.isDone && !('sharedCost' in fields);
     const dismiss = () => lostEntries.dismiss(id).catch(failed);
     return {
       id,
       ...headingOf(collection, recordId, names),
       cause: 'lost',
-      reason: kept ? t('changes.lost') : inLanguage(GONE, format.language),
-      lines: words.linesOf(collection, fields, kept),
+      reason: kept
+        ? t(movesDoneVisit ? 'changes.alreadyDone' : 'changes.lost')
+        : inLanguage(GONE, format.language),
+      lines: words.linesOf(collection, fields, movesDoneVisit ? undefined : kept),
       dismiss,
-      insist: kept && (() => putBack().then(dismiss, failed)),
+      insist: kept && !movesDoneVisit ? () => putBack().then(dismiss, failed) : undefined,
     };
   }
 

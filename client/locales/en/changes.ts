@@ -6,6 +6,7 @@ export const changes = {
   kept: 'Kept: {{value}}',
   stuck: 'The server keeps failing on this change. It is safe on this phone, and Licol goes on trying.',
   lost: 'This was also changed on another phone, and that change was kept.',
+  alreadyDone: 'This visit was marked done on another phone, so it was not moved.',
   discard: 'Discard',
   discardTitle: 'Discard this change?',
   discardBody: 'It has not been sent, and will be removed from this phone.',

@@ -8,6 +8,7 @@ export const changes: typeof english = {
   kept: 'Valeur gardée : {{value}}',
   stuck: 'Le serveur bute sur cette modification. Elle reste sur ce téléphone, et Licol continue d’essayer.',
   lost: 'Un autre téléphone a aussi modifié cet élément, et sa version a été gardée.',
+  alreadyDone: 'Cette visite a été marquée faite sur un autre téléphone : elle n’a pas été déplacée.',
   discard: 'Abandonner',
   discardTitle: 'Abandonner cette modification ?',
   discardBody: 'Elle n’a pas été envoyée, et sera retirée de ce téléphone.',
