@@ -42,6 +42,20 @@ function fitArc([one = 0, two = 0, three = 0]: number[], stepS: number) {
   return { arcM, stretch: arcM / Math.sqrt(squaredChord + jitter / 2 - corners / 4) };
 }
 
+function sumUp(strides: Stride[]) {
+  let seconds = 0;
+  let reportedM = 0;
+  const meanSquares = [0, 0, 0];
+  for (let index = 0; index < strides.length; index++) {
+    const { fix, seconds: stepS, chordsM } = strides[index]!;
+    seconds += stepS;
+    reportedM += (fix.speed ?? NaN) * stepS;
+    for (let lag = 0; lag <= index && lag < 3; lag++)
+      meanSquares[lag]! += (chordsM[lag]! * chordsM[lag]!) / (strides.length - lag);
+  }
+  return { seconds, reportedM, meanSquares };
+}
+
 const isUnderWay = ({ chordsM }: Stride) => Math.max(...chordsM) >= UNDER_WAY_M;
 
 /** Tells small circles from a halt, which no single fix can: both stay within the error of GPS. */
@@ -60,14 +74,7 @@ export function watchMovement(first: TrackPoint) {
     if (strides.length > WINDOW_STEPS) for (const list of [fixes, strides]) list.shift();
     if (strides.length < WINDOW_STEPS) return { kind: 'trail' };
 
-    let [seconds, reportedM] = [0, 0];
-    const meanSquares = [0, 0, 0];
-    strides.forEach((each, index) => {
-      seconds += each.seconds;
-      reportedM += (each.fix.speed ?? NaN) * each.seconds;
-      for (let lag = 0; lag <= Math.min(2, index); lag++)
-        meanSquares[lag]! += each.chordsM[lag]! ** 2 / (WINDOW_STEPS - lag);
-    });
+    const { seconds, reportedM, meanSquares } = sumUp(strides);
     const { arcM, stretch } = fitArc(meanSquares, seconds / WINDOW_STEPS);
     const fittedM = arcM * WINDOW_STEPS;
     // Android reports zero when it has no speed, and a speed can outlast the movement.

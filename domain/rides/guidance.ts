@@ -55,18 +55,20 @@ export function createGuide(
   const isLoop = gapM < Math.min(totalM / 3, partlyHidden ? 2.2 * HIDDEN_AREA_M : LOOP_GAP_M);
   const withinLap = (metres: number) => (isLoop ? metres - totalM * Math.round(metres / totalM) : metres);
   let lastOnRoute: LatLng | undefined;
+  let nearest = toLatLng(cuts[0]!);
   let isAway = false;
 
   /** Where the route passes a spot twice, the passage just ahead is the likelier one. */
   function locate(position: LatLng) {
     const { alongM = 0, direction = 1 } = progress ?? {};
-    let awayM = Infinity;
+    let awayM = haversineM(position, nearest);
     let best: { doubt: number; atM: number } | undefined;
     let tooFarUntilM = 0;
-    for (const { ends, start, startM, endM, beginsLine } of legs) {
-      if (endM < tooFarUntilM && !beginsLine) continue;
+    for (const leg of legs) {
+      if (leg.endM < tooFarUntilM && !leg.beginsLine) continue;
+      const { ends, start, startM, endM } = leg;
       const { point, distanceM } = nearestOnLine(position, ends);
-      awayM = Math.min(awayM, distanceM);
+      if (distanceM < awayM) [awayM, nearest] = [distanceM, point];
       tooFarUntilM = endM + distanceM - Math.max(awayM, OFF_ROUTE_M);
       if (distanceM > OFF_ROUTE_M) continue;
       const movedM = withinLap(startM + haversineM(start, point) - alongM);

@@ -43,13 +43,20 @@ export const possibleHeight = (ele: number | null | undefined) =>
 export const possibleSpeed = (speed: number | null | undefined) =>
   typeof speed === 'number' && speed >= 0 && speed < 1000 ? Math.round(speed * 100) / 100 : undefined;
 
-const pointSchema = z.object({
+const positionSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
-  at: instant.in.transform((iso) => Date.parse(iso)),
-  ele: z.number().nullish().transform(possibleHeight),
-  speed: z.number().nullish().transform(possibleSpeed),
+  ele: z.number().nullish(),
+  speed: z.number().nullish(),
 });
+
+const pointSchema = positionSchema.extend({ at: instant.in }).transform(({ lat, lng, at, ele, speed }) => ({
+  lat,
+  lng,
+  at: Date.parse(at),
+  ele: possibleHeight(ele),
+  speed: possibleSpeed(speed),
+}));
 
 /** Counted first, so that too many points are refused before each is checked. */
 const segmentsOf = <Point>(point: z.ZodType<Point>) =>
@@ -69,7 +76,10 @@ export const photoSchema = z.object({
   caption: optional(text(1, 200)),
 });
 
-const storedPointSchema = pointSchema.extend({ at: z.number().min(0).max(LATEST_TIME).nullish() });
+const storedPointSchema = positionSchema.extend({
+  at: z.number().min(0).max(LATEST_TIME).nullish(),
+  ele: positionSchema.shape.ele.transform(possibleHeight),
+});
 const waypointText = optional(text(1, MAX_WAYPOINT_TEXT));
 const figure = z
   .int()

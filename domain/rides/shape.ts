@@ -1,5 +1,5 @@
 import simplify from 'simplify-js';
-import { toPosition, type Position } from '../common/geo';
+import { haversineM, toPosition, type Position } from '../common/geo';
 import type { Line } from './track';
 
 export type Track =
@@ -7,6 +7,7 @@ export type Track =
 
 const OUTLINE_POINTS = 64;
 const OUTLINE_LINES = 16;
+const ARENA_M = 80;
 /** Simplifying can cost the square of a line's points, so long lines are thinned first. */
 const MOST_TO_SIMPLIFY = 1000;
 
@@ -26,6 +27,15 @@ export const linesOf = (track: Track | null): Position[][] =>
 /** Enough of the points to draw the route on a card. */
 export function outlineOf(lines: Line[]): Position[][] {
   const longest = new Set([...lines].sort((a, b) => b.length - a.length).slice(0, OUTLINE_LINES));
+  const [main = []] = longest;
+  // Simplified, a hundred laps would come down to one stroke. A few from the middle show them all.
+  if (
+    main.length > OUTLINE_POINTS &&
+    lines.every((line) => line.every((point) => haversineM(main[0]!, point) < ARENA_M))
+  ) {
+    const from = Math.floor((main.length - OUTLINE_POINTS) / 2);
+    return [main.slice(from, from + OUTLINE_POINTS).map((point) => rounded(toPosition(point)))];
+  }
   let outline = lines
     .filter((line) => longest.has(line))
     .map((line) => {

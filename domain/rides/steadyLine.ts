@@ -33,13 +33,14 @@ function averagedWith(fix: TrackPoint, recent: Line): TrackPoint {
 function bendAmong(steps: Step[], from: LatLng, to: LatLng) {
   if (steps.length === 0) return undefined;
   const straight = [toPosition(from), toPosition(to)];
-  const offM = (point: LatLng) => nearestOnLine(point, straight).distanceM;
-  const isBent = steps.some(({ averaged }) => offM(averaged) > WOBBLE_M);
+  const isBent = steps.some(({ averaged }) => nearestOnLine(averaged, straight).distanceM > WOBBLE_M);
   const isLong = haversineM(from, to) > LONGEST_STRAIGHT.metres || steps.length > LONGEST_STRAIGHT.fixes;
   if (!isBent && !isLong) return undefined;
   const isClean = medianBy(steps, ({ fix, averaged }) => haversineM(fix, averaged)) < CLEAN_M;
   const points = steps.map(({ fix, averaged }) => (isClean ? fix : averagedWith(fix, [fix, averaged])));
-  const point = isBent ? maxBy(points, offM)! : points[Math.floor((points.length - 1) / 2)]!;
+  const point = isBent
+    ? maxBy(points, (each) => nearestOnLine(each, straight).distanceM)!
+    : points[Math.floor((points.length - 1) / 2)]!;
   return { point, later: steps.slice(points.indexOf(point) + 1) };
 }
 

@@ -1,3 +1,4 @@
+import { lineLengthM } from '@licol/domain/common/geo';
 import { measureRide } from '@licol/domain/rides/figures';
 import { outlineOf } from '@licol/domain/rides/shape';
 import { createTrackFilter } from '@licol/domain/rides/trackFilter';
@@ -95,6 +96,11 @@ describe('figures', () => {
     expect(
       measureRide([line.map((point, index) => ({ ...point, ele: heights[index] }))]).elevationGainM,
     ).toBe(climb);
+  });
+
+  test('the outline of an hour of circles is still circles', () => {
+    const fixes = sampleFixes(FIGURES['20 m circles'], [[3600, 3.6]], GPS_ERRORS['slow drift'], seeded(5));
+    expect(lineLengthM(outlineOf(measureRide([fixes]).lines)[0])).toBeGreaterThan(500);
   });
 
   test('an outline stays small however long the ride', () => {

@@ -3,7 +3,7 @@ import type { Measures } from '@licol/domain/rides/figures';
 import { publicViewOf, type PublicShape } from '@licol/domain/rides/privacy';
 import { outlineOf } from '@licol/domain/rides/shape';
 import { row, rows, type Db } from '../config/db';
-import { writeAsOwner, type AccountWrite } from './recordChanges';
+import type { AccountWrite } from './recordChanges';
 
 const UNCUT = `visibility = 'public' AND place IS NULL`;
 
@@ -55,8 +55,3 @@ export const listUncutRides = (db: Db, only: { ownerId?: string; rideId?: string
      AND owner_id = coalesce($1, owner_id) AND id = coalesce($2, id)`,
     [only.ownerId, only.rideId],
   );
-
-export async function cutWithdrawnRides(db: Db, only: { ownerId?: string; rideId?: string } = {}) {
-  for (const { rideId, ownerId } of await listUncutRides(db, only))
-    await writeAsOwner(db, ownerId, (write) => cutRide(write, rideId));
-}

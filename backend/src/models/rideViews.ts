@@ -8,9 +8,10 @@ import type { Line } from '@licol/domain/rides/track';
 import { groupBy } from 'es-toolkit';
 import { inTransaction, row, rows, type Db, type Queryable } from '../config/db';
 import { found } from '../utils/httpError';
+import { writeAsOwner } from './recordChanges';
 import { MAY_SEE_RIDE, notBlocked } from './rideAccess';
 import { listPhotos, photosOf } from './ridePhotos';
-import { cutWithdrawnRides } from './rideShapes';
+import { cutRide, listUncutRides } from './rideShapes';
 
 type Row<Extra = unknown> = RideSummary & {
   sketch: Pick<Ride, 'startLat' | 'startLng' | 'outline'>;
@@ -45,7 +46,8 @@ export async function viewRide(
   viewerId: string | null,
   id: string,
 ): Promise<{ ride: Ride; lines: Line[] }> {
-  await cutWithdrawnRides(db, { rideId: id });
+  const [uncut] = await listUncutRides(db, { rideId: id });
+  if (uncut) await writeAsOwner(db, uncut.ownerId, (write) => cutRide(write, id));
   const { lines, ...shown } = found(
     await row<Row<{ description: string | null; lines: Line[] | null }>>(
       db,

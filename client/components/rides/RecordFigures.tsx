@@ -16,13 +16,15 @@ export function RecordFigures() {
   const format = useFormat();
   const status = useRecording('status');
   const { elapsed, distanceM, speedKmh, lacksGps } = useLiveFigures();
+  const photos = useRecording('photos');
   const distance =
     distanceM < 1000 ? format.distance(distanceM) : `${format.number(distanceM / 1000, 2)}\u00a0km`;
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View>
+        <View className="flex-row gap-2">
           <Badge {...BADGES[status]} label={t(`record.${status}`)} />
+          {photos.length > 0 && <Badge icon="camera" label={String(photos.length)} />}
         </View>
         <View className="flex-row items-center gap-1.5">
           <Icon name="speedometer" color="faint" />

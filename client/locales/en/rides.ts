@@ -115,7 +115,7 @@ export const rides = {
     track: 'track {{number}}',
     tooLarge: 'This file is over the limit of 20 MB.',
     emptyTitle: 'No rides yet',
-    emptyBody: 'Record your next one, or import a GPX file from another app.',
+    emptyBody: 'Record your next one, or import a GPX or KML file from another app.',
     emptyForHorse: 'Choose this horse when you save a ride, and it will show here.',
   },
   detail: {

@@ -81,8 +81,8 @@ function RideDetail({ ride }: { ride: Ride }) {
           value={elevationGainM === null ? '—' : `${format.number(elevationGainM)}\u00a0m`}
         />
       </View>
-      <OfflineBanner />
       <Notice tone="warning" message={isStillPublic && t('detail.stillPublic')} />
+      <OfflineBanner />
       <Notice tone="warning" message={activity !== 'horse' && t(`detail.madeFor.${activity}`)} />
       <Notice tone="neutral" icon="eye-off" message={track === null && t('detail.hidden')} />
       <Notice tone="neutral" icon="eye-off" message={isPartlyHidden && !!track && t('detail.partlyHidden')} />
