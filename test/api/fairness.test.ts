@@ -10,7 +10,7 @@ import { createFairQueue } from '../../backend/src/utils/fairQueue';
 import { uploadFolder } from '../../backend/src/utils/uploads';
 import { loadSampleMap } from '../../dev/server/sampleMap';
 import { SAMPLE_YARD } from '../../dev/standIns/samplePosition';
-import { plainImage, samplePdf, startUnfinishedUpload } from '../support/heavyInputs';
+import { longTrack, plainImage, samplePdf, startUnfinishedUpload } from '../support/heavyInputs';
 import { samplePhoto } from '../support/rides';
 import { riderWithContact } from '../support/safety';
 import { startTestServer } from '../support/server';
@@ -27,6 +27,12 @@ const reportFall = (rider) =>
     secondsLeft: 0,
     zone: 'Europe/Paris',
   });
+
+async function shareOfMainThread(work: () => Promise<unknown>) {
+  const before = performance.eventLoopUtilization();
+  await work();
+  return performance.eventLoopUtilization(before).utilization;
+}
 
 test('a queue keeps its limits and each caller’s order, and settles every job', () =>
   fc.assert(
@@ -114,12 +120,38 @@ test('paths at 50 km and a first name search leave the main thread free, and a s
     expect([status, body.items.length > 0]).toEqual([200, true]);
     order.push(address);
   }
-  const before = performance.eventLoopUtilization();
-  await ask('192.0.2.1', '/api/places/search?q=lannion');
-  expect(performance.eventLoopUtilization(before).utilization).toBeLessThan(0.5);
+  expect(await shareOfMainThread(() => ask('192.0.2.1', '/api/places/search?q=lannion'))).toBeLessThan(0.5);
 
   await Promise.all([...range(30).map(() => ask('192.0.2.1')), ask('192.0.2.2')]);
   expect(order.indexOf('192.0.2.2')).toBeLessThan(15);
+});
+
+test('while one account’s 40 imports wait, a fall is reported and another account imports', async () => {
+  const [greedy, other] = await Promise.all([server.signUp(), server.signUp()]);
+  for (const owner of [greedy, other]) await owner.create('horses', { name: 'Comète', sex: 'mare' });
+  const importYear = (owner, year: number) =>
+    owner.post('/api/care-events/import', `horse,type,date\nComète,farrier,${year}-06-01`);
+  const holder = await db.connect();
+  await holder.query(`BEGIN; SELECT FROM users WHERE id = '${greedy.user.id}' FOR UPDATE`);
+  const imports = range(40).map((index) => importYear(greedy, 1985 + index));
+  expect((await importYear(other, 2020)).body.imported).toBe(1);
+  expect((await reportFall(other)).status).toBe(200);
+  await holder.query('COMMIT');
+  holder.release();
+  expect((await Promise.all(imports)).map(({ body }) => body.imported)).toEqual(range(40).map(() => 1));
+});
+
+test('a 20 MB ride and its GPX export leave the main thread free', async () => {
+  const rider = await server.signUp();
+  const route = `/api/rides/${randomUUID()}`;
+  const ride = Buffer.from(
+    JSON.stringify({ title: 'Long ride', segments: [longTrack(100_000)] }).padEnd(20e6),
+  );
+  const share = await shareOfMainThread(async () => {
+    expect((await rider.put(route, ride, { 'Content-Type': 'application/json' })).status).toBe(200);
+    expect((await rider.get(`${route}/gpx`)).body.length).toBeGreaterThan(5e6);
+  });
+  expect(share).toBeLessThan(0.5);
 });
 
 test('80 unfinished uploads wait on disk, hold up no other, and go with their connections', async () => {

@@ -9,10 +9,11 @@ import { memberId } from '../middleware/auth';
 import { deletedAmong, writeAsOwner } from '../models/recordChanges';
 import { applyEdits, type SentEdit } from '../models/recordEdits';
 import { SERVER_EXTRAS } from '../models/recordExtras';
-import { deleteRecords, findRecords, pageOfRecords } from '../models/records';
+import { deleteRecords, findRecords, pageOfIds } from '../models/records';
 import type { Services } from '../services';
 import { found, notFound } from '../utils/httpError';
 import { editIdOf, idParam } from '../utils/request';
+import { pageWriters } from './recordPages';
 
 const LIST_PAGE = 500;
 
@@ -26,12 +27,15 @@ const putManyBody = z.object({
 
 export function recordController(services: Services, collection: CollectionName) {
   const { db, clock } = services;
+  const { listPage } = pageWriters(services);
   const findOne = async (request: Request, response: Response, name = collection) =>
     found((await findRecords(db, memberId(response), name, [idParam(request)]))[0]);
 
   async function sendPage(request: Request, response: Response, under?: { field: string; id: string }) {
     const from = parseInput(listQuery, request.query).cursor ?? undefined;
-    response.json(await pageOfRecords(db, memberId(response), collection, { from, limit: LIST_PAGE, under }));
+    const ownerId = memberId(response);
+    const listed = await pageOfIds(db, ownerId, collection, { from, limit: LIST_PAGE, under });
+    response.type('json').send(await listPage({ ...listed, ownerId, collection }));
   }
 
   async function save(response: Response, edits: SentEdit[]) {

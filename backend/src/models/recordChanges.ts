@@ -2,15 +2,17 @@ import { bilingual } from '@licol/domain/common/language';
 import type { CollectionName, Fields } from '@licol/domain/records/collections';
 import { rulesOf } from '@licol/domain/records/edit';
 import { stampDerived, type Stamped } from '@licol/domain/records/merge';
+import { sumBy } from 'es-toolkit';
 import { inTransaction, row, rows, type Db, type Queryable } from '../config/db';
 import { createFairQueue } from '../utils/fairQueue';
 import { found, HttpError, notFound } from '../utils/httpError';
 
 /** A page ends with the record that passes this size, which keeps it well under 5 MB. */
 export const PAGE_BYTES = 1_500_000;
+export const RECORD_BYTES = 'coalesce(bytes, 1000)';
 /** The size of the rows before this one, in a window over `record_changes`. */
 export const bytesBefore = (order: string) =>
-  `coalesce(sum(coalesce(bytes, 1000)) OVER (ORDER BY ${order} ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING), 0)`;
+  `coalesce(sum(${RECORD_BYTES}) OVER (ORDER BY ${order} ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING), 0)`;
 
 /** A transaction that holds one account's lock. Every write to its records goes through one. */
 export interface AccountWrite {
@@ -121,14 +123,19 @@ export async function logDerived(
 
 /** One page of an account's changes, bounded in number and in bytes. */
 export async function changesSince(db: Queryable, ownerId: string, version: number, limit: number) {
-  const listed = await rows<Change & { fits: boolean }>(
+  const listed = await rows<Change & { bytes: number; fits: boolean }>(
     db,
-    `SELECT collection, record_id AS id, version, deleted, ${bytesBefore('version')} < $4 AS fits
+    `SELECT collection, record_id AS id, version, deleted, ${RECORD_BYTES} AS bytes,
+       ${bytesBefore('version')} < $4 AS fits
      FROM record_changes WHERE owner_id = $1 AND version > $2 ORDER BY version LIMIT $3`,
     [ownerId, version, limit, PAGE_BYTES],
   );
-  const changes: Change[] = listed.filter(({ fits }) => fits);
-  return { changes, more: listed.length === limit || changes.length < listed.length };
+  const page = listed.filter(({ fits }) => fits);
+  return {
+    changes: page as Change[],
+    bytes: sumBy(page, ({ bytes }) => bytes),
+    more: listed.length === limit || page.length < listed.length,
+  };
 }
 
 /** A few small edits could otherwise load, and be answered with, hundreds of large records. */

@@ -11,13 +11,14 @@ import {
   type RecordOf,
 } from '@licol/domain/records/collections';
 import type { Stamped } from '@licol/domain/records/merge';
-import { mapKeys, memoize, pick, snakeCase, uniq } from 'es-toolkit';
+import { mapKeys, memoize, pick, snakeCase, sumBy, uniq } from 'es-toolkit';
 import { row, rows, type Queryable } from '../config/db';
 import { HttpError, notFound } from '../utils/httpError';
 import {
   bytesBefore,
   logChanges,
   PAGE_BYTES,
+  RECORD_BYTES,
   refuseOthers,
   type AccountWrite,
   type ChangeNotes,
@@ -91,23 +92,26 @@ interface Listing {
 }
 
 /** One page in order of id, bounded in number and in bytes. */
-export async function pageOfRecords(
+export async function pageOfIds(
   db: Queryable,
   ownerId: string,
   name: CollectionName,
   { from = FIRST_ID, limit, under }: Listing,
 ) {
-  const listed = await rows<{ id: string; fits: boolean }>(
+  const listed = await rows<{ id: string; bytes: number; fits: boolean }>(
     db,
-    `SELECT id, ${bytesBefore('id')} < ${PAGE_BYTES} AS fits FROM (
+    `SELECT id, ${RECORD_BYTES} AS bytes, ${bytesBefore('id')} < ${PAGE_BYTES} AS fits FROM (
        SELECT id, (SELECT bytes FROM record_changes WHERE record_id = id AND collection = $3)
        FROM ${tableOf(name).table} WHERE ${OWNED_BY_CALLER} AND id >= $2
        ${under ? `AND ${quoted(under.field)} = $4` : ''} ORDER BY id LIMIT ${limit + 1}) AS listed ORDER BY id`,
     [ownerId, from, name, ...(under ? [under.id] : [])],
   );
-  const ids = listed.flatMap(({ id, fits }, index) => (fits && index < limit ? id : []));
-  const items = await findRecords(db, ownerId, name, ids);
-  return { items: items.sort((a, b) => (a.id < b.id ? -1 : 1)), nextCursor: listed[ids.length]?.id ?? null };
+  const page = listed.filter(({ fits }, index) => fits && index < limit);
+  return {
+    ids: page.map(({ id }) => id),
+    bytes: sumBy(page, ({ bytes }) => bytes),
+    nextCursor: listed[page.length]?.id ?? null,
+  };
 }
 
 async function countRecords({ db, ownerId }: AccountWrite, name: CollectionName, added: number) {

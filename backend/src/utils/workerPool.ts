@@ -9,7 +9,8 @@ import type { WorkerCall, WorkerOutcome } from './workerEntry';
 
 const MAX_THREADS = 4;
 const IDLE_MS = 15 * 60_000;
-const HEAP_MEGABYTES = 384;
+/** Left to itself, each thread would also keep 48 MB for new objects. */
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 12 };
 const TOO_HEAVY = bilingual(
   'This is too large to handle in one go. Try a smaller part.',
   'C’est trop volumineux pour être traité en une fois. Essayez avec une partie.',
@@ -33,7 +34,7 @@ export function createWorkers(databaseUrl: string, limits: QueueLimits) {
       minThreads: 0,
       maxThreads: limits.atOnce,
       idleTimeout: IDLE_MS,
-      resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
+      resourceLimits: HEAP_LIMITS,
       // The rest of the API gets the processor first.
       niceIncrement: 5,
       // A thread parked on Atomics would not notice that its database connection was cut.
