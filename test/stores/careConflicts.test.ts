@@ -95,6 +95,12 @@ describe.each(['A', 'B'])('with phone %s the first to find a signal', (first) =>
     expect(totalCost(events)).toBe(horses > 1 ? '100.00' : null);
   });
 
+  test('a visit marked done on both stays one, at its shared cost', async () => {
+    const act = ({ run, planned }) => run(markVisitDone, planned()[0].id);
+    const { events, lost } = await apart(booking(3, { cost: '100', isCostShared: true }), act, act);
+    expect([groupVisits(events).length, totalCost(events), lost]).toEqual([1, '100.00', []]);
+  });
+
   test('a horse added on both is there once', async () => {
     const act = ({ edit, horseIds }) => edit({ horseIds });
     expect((await apart(booking(2), act, act)).events).toHaveLength(3);
@@ -176,7 +182,7 @@ test(
         expect(phone.app.stores.outbox.state.getState().jobs).toEqual([]);
         expect(logOf(phone)).toEqual(shown);
       }),
-      { numRuns: 2 * ROUNDS },
+      { numRuns: 2 * ROUNDS, endOnFailure: true },
     ),
   600_000,
 );
@@ -208,7 +214,7 @@ test(
             ).toEqual([]);
         },
       ),
-      { numRuns: ROUNDS },
+      { numRuns: ROUNDS, endOnFailure: true },
     ),
   600_000,
 );

@@ -95,6 +95,15 @@ test('a visit done before its hour remembers the hour, and goes back to it if it
   expect(events(ids)[0].scheduledAt).toBe('2027-03-10T10:00:00.000Z');
 });
 
+test('horses done before their hour stay one visit, however slow the phone', async () => {
+  const { app, run, book, events } = await openYard(server);
+  const ids = await book();
+  let now = app.devices.clock.now();
+  app.devices.clock.now = () => now++;
+  await run(markVisitDone, ids[0]);
+  expect(groupVisits(events(ids))).toHaveLength(1);
+});
+
 test('a visit booked in Paris and moved from Martinique is at the time that the form showed', async () => {
   const paris = await openYard(server);
   await paris.book({ day: '2027-03-12', time: '15:00' });

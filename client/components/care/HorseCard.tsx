@@ -1,5 +1,5 @@
 import { kindOf, type CareEvent } from '@licol/domain/care/careEvent';
-import type { Horse } from '@licol/domain/care/horse';
+import { isKept, type Horse } from '@licol/domain/care/horse';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,7 +36,7 @@ export const HorseCard = memo(function HorseCard({ horse, next, overdue }: Props
   const words = useCareWords();
   const pregnancy = usePregnancy(horse.id);
   const isStacked = useLargeText();
-  const age = !horse.archiveReason && (
+  const age = isKept(horse) && (
     <Figure label={t('horse.age')} value={words.age(horse)} className={isStacked ? 'pt-1' : 'items-end'} />
   );
   return (
@@ -55,7 +55,7 @@ export const HorseCard = memo(function HorseCard({ horse, next, overdue }: Props
         </View>
         {!isStacked && age}
       </View>
-      {!horse.archiveReason && (
+      {isKept(horse) && (
         <View className="gap-1.5 border-t border-hairline pt-3">
           {!!overdue && (
             <Line icon="alert-circle" color="danger" text={t('home.overdue', { kinds: overdue })} />

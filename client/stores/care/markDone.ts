@@ -38,8 +38,8 @@ function doneAt({ devices: { clock } }: Sources, booked: Schedule, day: Day): Sc
 function splitOffSeen(care: VisitBatch, seen: CareEvent[], waiting: CareEvent[], paid?: string | null) {
   const { visitId } = seen[0]!;
   if (paid && paid === sharedCostOf(care.records, seen)) {
-    care.updateVisit(visitId!, { sharedCost: null }, { implied: true });
-    for (const { id } of waiting) care.updateEvent(id, { cost: null }, { implied: true });
+    care.updateVisit(visitId!, { sharedCost: null });
+    for (const { id } of waiting) care.updateEvent(id, { cost: null });
   }
   return startVisitFor(care, seen);
 }
@@ -56,6 +56,7 @@ export function finishEvents(
   const visitId = isSplit ? splitOffSeen(care, seen, missed, sharedCost) : openVisit(care, seen[0]!);
   care.updateVisit(visitId, { isDone: true, ...(sharedCost !== undefined && { sharedCost }) });
 
+  const schedule = doneAt(care, seen[0]!, day);
   for (const event of seen) {
     const typed = {
       cost: isCostShared ? undefined : costs?.[event.id],
@@ -67,7 +68,7 @@ export function finishEvents(
     const changed = pickBy(typed, (value, field) => value !== undefined && value !== event[field]);
     care.updateEvent(
       event.id,
-      { status: 'done', ...doneAt(care, event, day), ...changed, ...detailsOf(event) },
+      { status: 'done', ...schedule, ...changed, ...detailsOf(event) },
       {
         implied: ['scheduledAt', 'allDay'],
       },

@@ -55,9 +55,15 @@ function createVisitBatch(batch: Batch, { records, devices }: Sources) {
       const written = [...events].map(([id, after]) => ({ before: records.get('careEvents', id), after }));
       const touched = written.flatMap(({ before, after }) => [before?.visitId, after?.visitId]);
       for (const visit of compact(uniq(compact([...visits.keys(), ...touched])).map(visitOf))) {
-        const settlement = settleVisit(visit, membersOf(visit.id), written);
+        const members = membersOf(visit.id);
+        const settlement = settleVisit(visit, members, written);
         if (settlement.stopsSharing) batch.expect('visits', visit.id, { sharedCost: null });
-        for (const { id, changes } of settlement.events) batch.expect('careEvents', id, changes);
+        for (const { id, cost } of members) {
+          const { changes } = settlement.events.find((each) => each.id === id) ?? {};
+          // A save may reach the server in parts, so even a share that ends unchanged can be answered with another.
+          if (changes || (visit.sharedCost && events.has(id)))
+            batch.expect('careEvents', id, { ...(visit.sharedCost && { cost }), ...changes });
+        }
       }
     },
   };

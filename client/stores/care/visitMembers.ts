@@ -31,7 +31,7 @@ export function leaveVisit(care: VisitBatch, eventId: string, changes: EventChan
     visitId: idAfterLeaving(visit.id, eventId),
     ...(visit.sharedCost && { cost: null }),
   };
-  care.updateEvent(eventId, { ...changes, ...leaving }, { implied: ['cost'] });
+  care.updateEvent(eventId, { ...changes, ...leaving });
 }
 
 /** Gives some events a visit of their own, at the time that they have. Two phones that do so make one record. */
