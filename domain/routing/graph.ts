@@ -14,7 +14,7 @@ export interface Foothold extends PointOnGridLine {
   edge: number;
 }
 
-export function widened<Column extends Int32Array | Float64Array | Uint8Array>(
+export function widened<Column extends Int32Array | Float32Array | Float64Array | Uint8Array>(
   column: Column,
   length: number,
 ) {
@@ -38,7 +38,7 @@ export class Graph {
   nextStep = new Int32Array(0);
 
   edgeCount = 0;
-  lengthM = new Float64Array(0);
+  lengthM = new Float32Array(0);
   /** 0 for an edge that is closed, or was cut in two. */
   cost = new Float64Array(0);
 

@@ -21,24 +21,24 @@ const COST_PER_METRE: Record<WayKind, number> = {
   pedestrian: 1.5,
   cycleway: 1.5,
   steps: 2,
-  service: 2.6,
+  service: 2.7,
   quiet_road: 2.75,
   busy_road: 26,
 };
-const PAVEMENT_COST = 2.5;
+const PAVEMENT_COST = 2.6;
 const PAVED_PATH_EXTRA = 0.3;
-const DEMANDING_EXTRA = 6;
+const DEMANDING_EXTRA = 8;
 const HORSE_ROUTE_FACTOR = 0.8;
 /** For each time that a route comes to a busy road. */
-export const CROSSING_COST = 170;
+export const CROSSING_COST = 150;
 export const LEAST_COST_PER_METRE = HORSE_ROUTE_FACTOR;
 
 /** A loop has its length to spend anyway, so going round costs it nothing, and traffic weighs this much more. */
-export const TRAFFIC_WEIGHT_IN_LOOPS = 4;
+export const TRAFFIC_WEIGHT_IN_LOOPS = 7;
 
 const EASY_GRADE = 0.15;
-/** At a grade of 35%, a loop would rather take a quiet road. */
-const COST_PER_GRADE = 35;
+/** At a grade of 40%, a loop would rather take a quiet road. */
+const COST_PER_GRADE = 50;
 
 export const accessFor = (way: WayTraits, mode: TravelMode) =>
   mode === 'horse' ? way.horseAccess : way.footAccess;

@@ -17,7 +17,7 @@ export interface Circuit {
 
 /** A loop with a penalty of this much or more is not offered, but may be mended. */
 export const UNFIT = 1000;
-const NOT_GOOD = 30;
+const NOT_GOOD = 40;
 /** A good loop is within 10% of the length and repeats at most 15%. These leave room for rounding. */
 const GOOD_ERROR = 0.097;
 const GOOD_REPEATED = 0.147;
@@ -29,7 +29,7 @@ const MAX_SHARED = 0.6;
 const THIN = 0.12;
 
 /** For each time that a loop runs into itself. Without it, loops make up their length with little side rounds. */
-export const CURL_COST = 600;
+export const CURL_COST = 700;
 
 export function measure(network: Network, links: number[]): Circuit {
   const covers = new Uint8Array(network.to.length / 2);
@@ -49,7 +49,7 @@ export function measure(network: Network, links: number[]): Circuit {
 }
 
 /**
- * Lower is better. It is mostly the mean cost of a metre, so that 1% more of quiet road adds 0.07. Length and shape
+ * Lower is better. It is mostly the mean cost of a metre, so that 1% more of quiet road adds 0.12. Length and shape
  * decide only between loops that are about as safe.
  */
 export function loopPenalty(wantedM: number, lengthM: number, repeatedM: number, cost: number, area: number) {
@@ -59,9 +59,9 @@ export function loopPenalty(wantedM: number, lengthM: number, repeatedM: number,
   if (error > LOOP_TOLERANCE) return UNFIT + 10 * error;
   // 1 for a circle. The two halves of a figure of eight cancel out.
   const roundness = (4 * Math.PI * (area < 0 ? -area : area)) / (lengthM * lengthM);
-  const shape = 0.6 * (1 - roundness) + (roundness < THIN ? 6 * (THIN - roundness) : 0);
+  const shape = 0.8 * (1 - roundness) + (roundness < THIN ? 8 * (THIN - roundness) : 0);
   const isGood = error <= GOOD_ERROR && repeated <= GOOD_REPEATED;
-  return cost / lengthM + 1.2 * error + 2.5 * repeated + shape + (isGood ? 0 : NOT_GOOD);
+  return cost / lengthM + error + 2.5 * repeated + shape + (isGood ? 0 : NOT_GOOD);
 }
 
 export const isLoop = ({ repeatedM, lengthM }: Circuit) => repeatedM <= MAX_REPEATED * lengthM;
