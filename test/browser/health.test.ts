@@ -47,7 +47,7 @@ test('a treatment reminds of each dose, shows a missed one, and can be stopped',
 
   await phone.control('advanceClock', DAY / 2);
   await phone.goTo('Doses');
-  await expect(phone.checkbox(/Yesterday 08:00.*Not ticked/)).toBeVisible();
+  await expect(phone.button('Catch up: 1 dose not ticked')).toBeVisible();
   await phone.checkbox(/08:00.*Due now/).click();
   await expect(phone.checkbox(/08:00.*Given/)).toBeChecked();
   await phone.inspect('doses');

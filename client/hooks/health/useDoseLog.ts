@@ -55,7 +55,7 @@ export function useDoseLog(treatment: Treatment) {
     missed: [...past]
       .reverse()
       .flatMap(({ doses }) =>
-        doses.filter((dose) => ['missed', 'unrecorded'].includes(doseStatus(dose, now, zone))),
+        doses.filter((dose) => doseStatus(dose, now, zone) === 'missed'),
       ),
     showMoreAhead: ahead.length > rowsAhead ? () => setRowsAhead(rowsAhead + MORE_ROWS_AHEAD) : undefined,
     showEarlier: hasEarlier ? () => setDaysBack(daysBack + 3 * DAYS_BACK) : undefined,
