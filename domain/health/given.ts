@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit/array';
 import { isKept, type Horse } from '../care/horse';
-import { dayOf, type Day } from '../common/time';
-import { clockTimeOn } from './clockTime';
+import { dayOf, MINUTE, type Day } from '../common/time';
+import { clockTimeAfter, clockTimeOn } from './clockTime';
 import { doseDays, doseStatus, phaseOn, stepOfTick } from './doses';
 import { plusDays } from './schedule';
-import type { Step, Treatment } from './steps';
+import { GRACE, type Step, type Treatment } from './steps';
 import type { Dose, TreatmentRecord } from './treatment';
 
 /** A step of which something was given. */
@@ -91,6 +91,8 @@ export function whileKept(
   return {
     ...record,
     lastDay: leftOn < firstDay ? firstDay : leftOn,
-    stoppedAt: clockTimeOn(leftOn, '23:59'),
+
+    // This withdraws the unticked doses of that day, and of no other.
+    stoppedAt: clockTimeAfter(clockTimeOn(leftOn), GRACE - MINUTE),
   };
 }

@@ -60,13 +60,17 @@ export function DosesToday({ horseId }: { horseId?: string }) {
               onMark={() => setTickedHere([...tickedHere, doseKey(dose)])}
             />
           ))}
-          {(isLong ? toDo : rounds).map((round) => (
-            <DoseRound
+          {(isLong ? toDo : rounds).map((round, index) => (
+            <View
               key={round[0]!.time}
-              {...{ round, now, named }}
-              rows={chunk(round, MOST_ROWS).find(hasToGive)}
-              isOpen={open.includes(round)}
-            />
+              className={index + yesterdays.length > 0 ? 'border-t border-line pt-1' : ''}
+            >
+              <DoseRound
+                {...{ round, now, named }}
+                rows={chunk(round, MOST_ROWS).find(hasToGive)}
+                isOpen={open.includes(round)}
+              />
+            </View>
           ))}
           {isLong && (
             <Button small variant="quiet" label={t('doses.all', { count: todays.length })} onPress={seeAll} />

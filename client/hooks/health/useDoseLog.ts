@@ -54,9 +54,7 @@ export function useDoseLog(treatment: Treatment) {
     ahead: ahead.slice(0, rowsAhead),
     missed: [...past]
       .reverse()
-      .flatMap(({ doses }) =>
-        doses.filter((dose) => doseStatus(dose, now, zone) === 'missed'),
-      ),
+      .flatMap(({ doses }) => doses.filter((dose) => doseStatus(dose, now, zone) === 'missed')),
     showMoreAhead: ahead.length > rowsAhead ? () => setRowsAhead(rowsAhead + MORE_ROWS_AHEAD) : undefined,
     showEarlier: hasEarlier ? () => setDaysBack(daysBack + 3 * DAYS_BACK) : undefined,
   };

@@ -15,7 +15,6 @@ import { useTreatment } from '../../../hooks/health/useTreatments';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useRecord } from '../../../hooks/useRecords';
-import { useSingleTap } from '../../../hooks/useSingleTap';
 import { useStores } from '../../../hooks/useStores';
 
 function TreatmentPage({ treatment }: { treatment: Treatment }) {
@@ -28,9 +27,7 @@ function TreatmentPage({ treatment }: { treatment: Treatment }) {
   const { now, today, past, ahead, missed, showMoreAhead, showEarlier } = useDoseLog(treatment);
   const phase = phaseOn(treatment, today);
   const isWhenNeeded = isGivenWhenNeeded(treatment, today);
-  const stop = useSingleTap(() =>
-    treatments.stop(treatment).then((undo) => done(t('treatments.stopped'), undo), failed),
-  );
+  const stop = () => treatments.stop(treatment).then((undo) => done(t('treatments.stopped'), undo), failed);
   const edit = () => navigation.navigate('TreatmentForm', { horseId, treatmentId });
 
   async function remove() {
