@@ -5,7 +5,7 @@ import { failingWhenFull } from '../../dev/standIns/system';
 import { testMapDevices } from './mapDevices';
 
 // Loaded on use, since it needs WebAssembly and `--jitless` has none.
-const sqlite = () => createRequire(`${process.cwd()}/`)('node-sqlite3-wasm');
+const sqlite = () => createRequire(`${process.cwd()}/package.json`)('node-sqlite3-wasm');
 
 export function openSqlite(connection = new (sqlite().Database)()) {
   return {
