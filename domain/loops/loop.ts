@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { decimal, latitude, longitude, whole } from '../common/fields';
 import type { Page } from '../common/page';
 import { TRAVEL_MODES, type TravelMode } from '../paths/way';
-import { pointParameter, pointsText, rideRuleParameters, rideRuleParams } from '../routing/query';
+import { pointParameter, rideRuleParameters } from '../routing/query';
 import type { DrawnRoute, Route, RouteFigures } from '../routing/route';
 
 export { MAX_APPROACH_M } from '../routing/query';
@@ -26,16 +26,6 @@ export const loopQuerySchema = z.object({
 });
 
 export type LoopQuery = z.output<typeof loopQuerySchema>;
-
-/** For `GET /api/loops`. */
-export const loopParams = ({ lat, lng, distance, variant, via, ...rules }: LoopQuery) => ({
-  ...rideRuleParams(rules),
-  lat,
-  lng,
-  distance,
-  variant,
-  via: via && pointsText([via]),
-});
 
 /** A loop or a drawn route as it is saved. One that an earlier release saved has its figures alone. */
 export type Loop = RouteFigures & Partial<DrawnRoute & OfferedLoop>;

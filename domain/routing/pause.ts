@@ -3,11 +3,11 @@ import { delay } from 'es-toolkit/promise';
 /** Awaited between short pieces of work. It may let other tasks run, or throw to end the search. */
 export type Pause = () => Promise<void> | void;
 
-const WORK_MS = 20;
+const WORK_MS = 16;
 /** Nodes or edges between two pauses: a millisecond or two on a phone. */
 export const SLICE = 1000;
 
-/** Gives the thread back every 20 ms, so that the screen keeps answering. */
+/** Gives the thread back every 16 ms, so that the screen keeps answering. */
 export function pauseNowAndThen(signal?: AbortSignal): Pause {
   let since = performance.now();
   return () => {

@@ -74,22 +74,3 @@ export const routeQuerySchema = z
     ...rest,
     points: points.map((point, index): Waypoint => ({ ...point, straight: straight.includes(index) })),
   }));
-
-export const pointsText = (points: LatLng[] = []) =>
-  points.map(({ lat, lng }) => `${lng},${lat}`).join(';') || undefined;
-
-export const rideRuleParams = ({ mode, day, avoid, blocked, pace }: Partial<RideRules>) => ({
-  mode,
-  day,
-  pace,
-  avoid: avoid?.join() || undefined,
-  blocked: pointsText(blocked),
-});
-
-/** For `GET /api/routes`. */
-export const routeParams = (query: RouteQuery) => ({
-  ...rideRuleParams(query),
-  points: pointsText(query.points),
-  straight: query.points.flatMap(({ straight }, at) => (straight && at > 0 ? at : [])).join() || undefined,
-  reach: query.reach,
-});

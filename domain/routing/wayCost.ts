@@ -23,7 +23,7 @@ const COST_PER_METRE: Record<WayKind, number> = {
   steps: 2,
   service: 2.7,
   quiet_road: 2.75,
-  busy_road: 26,
+  busy_road: 16,
 };
 const PAVEMENT_COST = 2.6;
 const PAVED_PATH_EXTRA = 0.3;

@@ -1,18 +1,16 @@
 import { haversineM, lineLengthM, nearestOnLine, toLatLng } from '@licol/domain/common/geo';
 import { fromWorld } from '@licol/domain/common/mercator';
-import { loopParams } from '@licol/domain/loops/loop';
 import { findLeg } from '@licol/domain/routing/leg';
-import { routeParams } from '@licol/domain/routing/query';
 import { createRouter } from '@licol/domain/routing/router';
 import { decodeSquare } from '@licol/domain/routing/square';
-import { isUndefined, omitBy, range, sumBy, windowed } from 'es-toolkit';
+import { range, sumBy, windowed } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { removeSource } from '../../backend/src/importer/importSource';
 import { createWayReader } from '../../backend/src/importer/osm/wayReader';
 import { positionAt, positionsOf } from '../../backend/src/utils/shapes';
 import { exhaustiveCost } from '../support/exhaustiveSearch';
-import { phoneRouter, squaresOf } from '../support/routingSite';
+import { phoneRouter, queryString, squaresOf } from '../support/routingSite';
 import { startTestServer } from '../support/server';
 import { importHills, importSketch, sketchAround } from '../support/sketchedMap';
 
@@ -216,8 +214,7 @@ test('a phone that holds the squares gives the server’s answers', async () => 
   const server = await startTestServer();
   onTestFinished(() => server.close());
   const { db } = server.services;
-  const ask = (path: string, params: object) =>
-    server.guest.get(`${path}?${new URLSearchParams(omitBy(params, isUndefined) as any)}`);
+  const ask = (path: string, params: object) => server.guest.get(`${path}?${queryString(params)}`);
   await importHills(
     db,
     'Sample hills',
@@ -232,11 +229,11 @@ test('a phone that holds the squares gives the server’s answers', async () => 
 
       const { missing, ...loops } = await phone.loops(scene.loop);
       expect(missing).toEqual([]);
-      expect(loops).toEqual((await ask('/api/loops', loopParams(scene.loop))).body);
+      expect(loops).toEqual((await ask('/api/loops', scene.loop)).body);
       climbsSeen += loops.items.filter(({ ascentM }) => ascentM > 0).length;
 
       const { route, unreachable } = await phone.route(scene.route);
-      const { body } = await ask('/api/routes', routeParams(scene.route));
+      const { body } = await ask('/api/routes', scene.route);
       if (route) expect(body).toEqual(route);
       else
         expect([body.error.code, ...Object.keys(body.error.fields)]).toEqual([

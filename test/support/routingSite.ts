@@ -1,6 +1,7 @@
+import { toPosition } from '@licol/domain/common/geo';
 import { createRouter } from '@licol/domain/routing/router';
 import { squareAddress } from '@licol/domain/routing/square';
-import { range } from 'es-toolkit';
+import { mapValues, range } from 'es-toolkit';
 import { buildSquare } from '../../backend/src/routing/buildSquare';
 import { importSketch, sketchAround } from './sketchedMap';
 
@@ -36,3 +37,9 @@ export const phoneRouter = (server: any) =>
 /** Loads squares that are made on the spot, with no server. */
 export const squaresOf = (ways: any[]) => async (tile: any) =>
   buildSquare(tile, { ways, patches: [], towns: [], isOnHorseRoute: () => false });
+
+/** A query of the router, as the HTTP calls take it. */
+export const queryString = (query: object) =>
+  new URLSearchParams(
+    mapValues(query, (value: any) => (value[0]?.lat ? value.map(toPosition).join(';') : String(value))),
+  );

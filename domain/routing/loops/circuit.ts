@@ -29,7 +29,7 @@ const MAX_SHARED = 0.6;
 const THIN = 0.12;
 
 /** For each time that a loop runs into itself. Without it, loops make up their length with little side rounds. */
-export const CURL_COST = 700;
+export const CURL_COST = 1500;
 
 export function measure(network: Network, links: number[]): Circuit {
   const covers = new Uint8Array(network.to.length / 2);
@@ -49,8 +49,8 @@ export function measure(network: Network, links: number[]): Circuit {
 }
 
 /**
- * Lower is better. It is mostly the mean cost of a metre, so that 1% more of quiet road adds 0.12. Length and shape
- * decide only between loops that are about as safe.
+ * Lower is better. It is mostly the cost for each metre of new ground, so that 1% more of quiet road adds 0.12, and a
+ * spur ridden out and back makes no loop look safer. Length and shape decide between loops that are about as safe.
  */
 export function loopPenalty(wantedM: number, lengthM: number, repeatedM: number, cost: number, area: number) {
   const error = (lengthM > wantedM ? lengthM - wantedM : wantedM - lengthM) / wantedM;
@@ -61,7 +61,7 @@ export function loopPenalty(wantedM: number, lengthM: number, repeatedM: number,
   const roundness = (4 * Math.PI * (area < 0 ? -area : area)) / (lengthM * lengthM);
   const shape = 0.8 * (1 - roundness) + (roundness < THIN ? 8 * (THIN - roundness) : 0);
   const isGood = error <= GOOD_ERROR && repeated <= GOOD_REPEATED;
-  return cost / lengthM + error + 2.5 * repeated + shape + (isGood ? 0 : NOT_GOOD);
+  return cost / (lengthM - repeatedM) + 2 * error + 0.5 * repeated + shape + (isGood ? 0 : NOT_GOOD);
 }
 
 export const isLoop = ({ repeatedM, lengthM }: Circuit) => repeatedM <= MAX_REPEATED * lengthM;

@@ -1,10 +1,12 @@
 import { meanBy, sumBy } from 'es-toolkit/math';
-import { toRadians } from '../../common/geo';
+import { METRES_PER_DEGREE, toRadians } from '../../common/geo';
 import type { LoopLabel, OfferedLoop } from '../../loops/loop';
 import type { Route } from '../route';
 
 const BUSY_ROAD_WEIGHT = 5;
 const CROSSING_AS_ROAD_M = 100;
+/** As a share of the loop's length. */
+const CLEAR_SHIFT = 0.04;
 
 /** How much traffic a metre of the loop meets, where quiet road counts 1. */
 const exposureOf = ({ roadShare, busyRoadM, busyCrossings, distanceM }: Route) =>
@@ -20,16 +22,21 @@ const softShare = ({ surfaces, distanceM }: Route) =>
 const climbsMuchMore = ({ ascentM }: Route, other: Route) =>
   ascentM !== null && other.ascentM !== null && ascentM >= Math.max(1.3 * other.ascentM, other.ascentM + 30);
 
-function headingOf({ geometry: { coordinates } }: Route) {
-  const [lng, lat] = coordinates[0]!;
-  const east = (meanBy(coordinates, (position) => position[0]) - lng) * Math.cos(toRadians(lat));
-  const north = meanBy(coordinates, (position) => position[1]) - lat;
-  return Math.abs(east) > Math.abs(north) ? (east > 0 ? 'east' : 'west') : north > 0 ? 'north' : 'south';
+/** Which way the middle of a loop lies from that of another, the clearer direction first. */
+function shifts(loop: Route, other: Route): [LoopLabel, boolean][] {
+  const middle = ({ geometry }: Route, axis: 0 | 1) =>
+    meanBy(geometry.coordinates, (position) => position[axis]);
+  const shiftM = (axis: 0 | 1) => (middle(loop, axis) - middle(other, axis)) * METRES_PER_DEGREE;
+  const [eastM, northM] = [shiftM(0) * Math.cos(toRadians(middle(loop, 1))), shiftM(1)];
+  const both: [LoopLabel, boolean][] = [
+    [eastM > 0 ? 'east' : 'west', Math.abs(eastM) > CLEAR_SHIFT * loop.distanceM],
+    [northM > 0 ? 'north' : 'south', Math.abs(northM) > CLEAR_SHIFT * loop.distanceM],
+  ];
+  return Math.abs(eastM) > Math.abs(northM) ? both : both.reverse();
 }
 
 /** All that a rider would notice between a loop and the first, the most telling first. */
 function differences(loop: Route, first: Route): LoopLabel[] {
-  const heading = headingOf(loop);
   const holds: [LoopLabel, boolean][] = [
     ['flatter', climbsMuchMore(first, loop)],
     ['fewer_crossings', loop.busyCrossings < first.busyCrossings],
@@ -37,7 +44,7 @@ function differences(loop: Route, first: Route): LoopLabel[] {
     ['less_repeated', loop.repeatedShare <= first.repeatedShare - 0.05],
     ['no_gates', loop.gates === 0 && first.gates > 0],
     ['hillier', climbsMuchMore(loop, first)],
-    [heading, heading !== headingOf(first)],
+    ...shifts(loop, first),
     ['shorter', loop.distanceM <= 0.93 * first.distanceM],
     ['longer', loop.distanceM >= 1.07 * first.distanceM],
   ];
