@@ -22,6 +22,12 @@ export interface PractitionerDraft {
   horseId?: string;
 }
 
+export interface NewHorse {
+  draft?: Partial<Horse>;
+  /** The screen behind was waiting for a horse, so it shows next, in place of the horse's page. */
+  thenGoBack?: boolean;
+}
+
 export type CareParams = {
   Agenda: undefined;
   ArchivedHorses: undefined;
@@ -29,7 +35,7 @@ export type CareParams = {
   CareEvent: { eventId: string };
   CoveringForm: { horseId: string; coveringId?: string };
   HorseDetail: { horseId: string };
-  HorseForm: { horseId?: string; draft?: Partial<Horse> } | undefined;
+  HorseForm: (NewHorse & { horseId?: string }) | undefined;
   PractitionerForm: (PractitionerDraft & { practitionerId?: string }) | undefined;
   Practitioner: { practitionerId: string };
   Practitioners: undefined;

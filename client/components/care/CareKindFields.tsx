@@ -1,27 +1,18 @@
-import type { CareKind } from '@licol/domain/care/careEvent';
+import { CARE_TYPES, type CareKind } from '@licol/domain/care/careEvent';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { VisitFormState } from '../../hooks/care/useVisitForm';
 import { ChoiceChips } from '../kit';
 import { KindField } from './KindField';
 
-const TILES = [
-  'vet',
-  'farrier',
-  'osteopath',
-  'dentist',
-  'vaccination',
-  'deworming',
-  'show',
-  'other',
-] as const;
+const TILES: CareKind[] = [...CARE_TYPES.filter((type) => type !== 'other'), 'show', 'other'];
 
 /** A mare's foaling and the like stay what they are, so the form offers no choice for them. */
 export function CareKindFields({ form: { control, chooseKind } }: { form: VisitFormState }) {
   const { t } = useTranslation('care');
   const { field, fieldState } = useController({ control, name: 'kind' });
   const tile = field.value === 'egg_count' ? 'deworming' : field.value;
-  if (tile && !TILES.some((each) => each === tile)) return null;
+  if (tile && !TILES.includes(tile)) return null;
   return (
     <>
       <KindField

@@ -5,10 +5,10 @@ import { useHasSynced } from '../../hooks/useRecords';
 import { useOnline } from '../../hooks/useStores';
 import { EmptyState, LoadingCards } from '../kit';
 
-export function NoHorses() {
+export function NoHorses({ thenGoBack }: { thenGoBack?: boolean }) {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
-  const addHorse = useMemberAction()(() => navigation.navigate('HorseForm'));
+  const addHorse = useMemberAction()(() => navigation.navigate('HorseForm', { thenGoBack }));
   const online = useOnline();
   if (!useHasSynced() && online) return <LoadingCards />;
   return (

@@ -125,7 +125,7 @@ export function CareEventFormScreen(props: Props) {
   if (horses.length > 0 || props.eventId || props.horseIds) return <CareEventForm {...props} />;
   return (
     <Screen title={t('actions.addCare')}>
-      <NoHorses />
+      <NoHorses thenGoBack />
     </Screen>
   );
 }

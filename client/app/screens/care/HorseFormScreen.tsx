@@ -18,15 +18,16 @@ import { useDelete } from '../../../hooks/care/useRemoval';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
+import type { NewHorse } from '../../navigation/careParams';
 
 const EDITED = { shouldDirty: true };
 
-export function HorseFormScreen({ horseId, draft }: { horseId?: string; draft?: Partial<Horse> }) {
+export function HorseFormScreen({ horseId, ...newHorse }: NewHorse & { horseId?: string }) {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const today = useToday();
   const [horse] = useState(useRecord('horses', horseId));
-  const form = useHorseForm(horse, draft);
+  const form = useHorseForm(horse, newHorse);
   const { control, setValue } = form;
   const values = useWatch({ control });
   const { field: birthDate, fieldState } = useController({ control, name: 'birthDate' });
