@@ -46,7 +46,7 @@ test('with no signal, an owner searches the history, adds the board to the costs
   await phone.button(/^Farrier.*€736.00/).click();
   await expect(phone.text('8 records · Farrier · 2026')).toBeVisible();
 
-  await phone.goTo('Measurements', { horseId, kind: 'temperature' });
+  await phone.goTo('Measurements', { horseId, series: 'temperature' });
   await phone.button('Add a temperature').click();
   await phone.field('Temperature').fill('389');
   await phone.button('Save').click();

@@ -282,6 +282,11 @@ describe('layouts', () => {
     });
   });
 
+  test('a second column for the kind gives the title', async () => {
+    const { events } = await plan('Cheval;Date;Type;Soin\nComète;13/01/2026;Vaccination;Rappel GT');
+    expect(events).toMatchObject([{ title: 'Rappel GT', diseases: ['influenza', 'tetanus'] }]);
+  });
+
   test('a cell may hold several dates, and a column of due days is not care', async () => {
     const { care, asked } = await plan(
       'Cheval;Vermifuge;Prochain vermifuge\nComète;13/01/2026, 15/06/2026;15/12/2026',

@@ -44,7 +44,7 @@ test('a spreadsheet is imported from Windows-1252, which Expo’s own decoder la
 
   for (const [name, params, axisLabel] of [
     ['Costs', {}, '100'],
-    ['Measurements', { horseId, kind: 'temperature' }, '38'],
+    ['Measurements', { horseId, series: 'temperature' }, '38'],
   ]) {
     await goTo(name, params);
     const plot = (await screen.findByRole('img', { name: /^Chart/ })).findAll(

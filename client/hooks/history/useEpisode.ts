@@ -48,8 +48,8 @@ export function useEpisode(episode: Episode) {
     addError: addPaper.error,
     async add() {
       const choices = ADDITIONS.map((answer) => ({ answer, label: t(`episodes.additions.${answer}`) }));
-      const answer = await ask({ title: t('episodes.addTitle'), choices });
-      if (answer === 'visit') navigate('CareEventForm', { horseIds: [horseId], ...{ episodeId } });
+      const answer = await ask({ title: t('episodes.addTitle'), icon: 'add', choices });
+      if (answer === 'visit') navigate('CareEventForm', { horseIds: [horseId], episodeId });
       if (answer === 'treatment') navigate('TreatmentForm', { horseId, episodeId });
       if (answer === 'reading') navigate('MeasurementForm', { horseId, episodeId });
       if (answer === 'logged') navigate('EpisodeForm', { horseId, episodeId });

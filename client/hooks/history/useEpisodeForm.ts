@@ -1,7 +1,7 @@
 import { dayUpTo } from '@licol/domain/care/forms';
 import { id, optional } from '@licol/domain/common/fields';
 import { episodeSchema, type Episode } from '@licol/domain/history/episode';
-import { entryDay, episodeIdOf } from '@licol/domain/history/timeline';
+import { entryDay, episodeIdOf, newestFirst } from '@licol/domain/history/timeline';
 import { difference } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -54,18 +54,18 @@ export function useEpisodeForm(horseId: string, saved?: Episode) {
     control: form.control,
     name: ['startedOn', 'endedOn', 'recordIds'],
   });
-  const ofThoseDays = entries
-    .filter((entry) => {
+  const ofThoseDays = newestFirst(
+    entries.filter((entry) => {
       if (episodeIdOf(entry) || entry.month < startedOn.slice(0, 7)) return false;
       const day = entryDay(entry, devices.clock.zone());
       return day >= startedOn && (!endedOn || day <= endedOn);
-    })
-    .slice(-MOST_OFFERED);
+    }),
+  ).slice(-MOST_OFFERED);
   const listedIds = new Set([...firstIds, ...recordIds, ...ofThoseDays.map(({ record }) => record.id)]);
 
   return {
     form,
     /** What the episode holds, and what was logged over its days and is in no other. */
-    offered: entries.filter(({ record }) => listedIds.has(record.id)),
+    offered: newestFirst(entries.filter(({ record }) => listedIds.has(record.id))).reverse(),
   };
 }

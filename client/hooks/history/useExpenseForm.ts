@@ -4,7 +4,6 @@ import { addExpense, changeExpense } from '../../stores/history/expenses';
 import { byName } from '../../utils/byName';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
-import { useFeedback } from '../useFeedback';
 import { useToday } from '../useNow';
 import { useRecords } from '../useRecords';
 import { useStores } from '../useStores';
@@ -15,7 +14,6 @@ export function useExpenseForm(openedHorseId?: string, saved?: Expense) {
   const { t, format } = useWording();
   const navigation = useAppNavigation();
   const { records } = useStores();
-  const { done } = useFeedback();
   const today = useToday();
   const namedIds = saved ? [saved.horseId, ...saved.sharedBy] : [openedHorseId];
   const horses = byName(useRecords('horses').filter((horse) => isKept(horse) || namedIds.includes(horse.id)));
@@ -39,7 +37,6 @@ export function useExpenseForm(openedHorseId?: string, saved?: Expense) {
         saved ? changeExpense(batch, records, saved, values, edited) : addExpense(batch, records, values),
       );
       navigation.goBack();
-      done(t('expenses.saved'));
     },
   });
 

@@ -106,7 +106,6 @@ export const history = {
     priceFrom: 'New amount from',
     priceFromHint: 'Earlier payments keep their amount. Clear the date to correct them all.',
     coming: 'Next payments',
-    saved: 'Expense saved',
     delete: 'Delete the expense',
     deleteTitle: 'Delete all its payments?',
     deleteBody: 'Past ones leave your costs too. To stop it and keep them, give it an end date.',
@@ -220,7 +219,7 @@ export const history = {
     csvDetail: 'Care, expenses, readings and notes, as CSV',
     ics: 'Export a calendar file',
     icsDetail: 'A copy (.ics) that does not follow changes',
-    nothingBooked: 'Nothing is booked or due yet.',
+    nothingBooked: 'Nothing is planned or due yet.',
   },
   import: {
     title: 'Import a spreadsheet',

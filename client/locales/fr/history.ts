@@ -75,7 +75,7 @@ export const history: typeof english = {
       treatment: 'Un traitement',
       reading: 'Une mesure',
       paper: 'Un document',
-      logged: 'Un élément déjà noté',
+      logged: 'Déjà noté',
     },
     earlier: { left: 'Photo précédente à gauche', right: 'Photo précédente à droite' },
     later: { left: 'Photo suivante à gauche', right: 'Photo suivante à droite' },
@@ -115,7 +115,6 @@ export const history: typeof english = {
     priceFrom: 'Nouveau montant à partir du',
     priceFromHint: 'Les paiements antérieurs gardent leur montant. Effacez la date pour tous les corriger.',
     coming: 'Prochains paiements',
-    saved: 'Dépense enregistrée',
     delete: 'Supprimer la dépense',
     deleteTitle: 'Supprimer tous ses paiements ?',
     deleteBody:

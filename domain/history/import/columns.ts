@@ -56,7 +56,7 @@ export const COLUMNS = Object.keys(HEADINGS) as Column[];
 export const NO_CELLS = Object.fromEntries(COLUMNS.map((column) => [column, ''])) as Cells;
 
 export const STATUS_WORDS: Words<CareEvent['status']> = {
-  planned: ['Booked', 'Prévu', 'planned, planifié, à faire, à venir'],
+  planned: ['Planned', 'Prévu', 'booked, planifié, à faire, à venir'],
   done: ['Done', 'Fait', 'completed, effectué, réalisé, terminé, ok, payé, paid'],
   cancelled: ['Cancelled', 'Annulé', 'canceled'],
 };

@@ -37,7 +37,7 @@ const MIDDAY = '12:00';
 /** How people, and accounting formats, show that there is no figure. */
 const NO_FIGURE = /^(?:[\s€$£/?–—-]*|n\/?[ac])$/i;
 const FREE = /^(?:gratuit|offert|inclus|free|included)e?$/i;
-const FIGURE_WITH_UNIT = /^(\d[\d\s]*(?:[.,]\d+)?)\s*([^\d\s.,].{0,19})?$/;
+const FIGURE_WITH_UNIT = /^(\d[\d\s]{0,15}(?:[.,]\d+)?)\s?([^\d\s.,].{0,19})?$/;
 const FIGURES: Record<MeasurementKind, RegExp> = {
   weight: /(?:^|\s)(\d{2,4}(?:[.,]\d)?)\s*(?:kg|$)/i,
   temperature: /\b([34]\d(?:[.,]\d\d?)?)\s*(?:°|$)/,

@@ -8,7 +8,7 @@ import { importedId } from './ids';
 import { LEAVE_OUT, type Ask } from './questions';
 
 const EVERY_HORSE = /^(?:tous|toutes|tous les chevaux|(?:l )?ecurie|troupeau|all|all horses|(?:the )?yard)$/;
-const BETWEEN_NAMES = /\s*[,;+&/\n]\s*|\s(?:et|and)\s/i;
+const BETWEEN_NAMES = /[,;+&/\n]|\s(?:et|and)\s/i;
 
 const NO_SUCH_HORSE = bilingual(
   'None of your horses has this name. Add the horse, or correct the name.',
@@ -38,7 +38,7 @@ export function horseFinder(horses: readonly Horse[], importId: string, ask: Ask
     return exact.length > 0 ? exact : alike;
   });
   const namesIn = memoize((typed: string) =>
-    named(typed).length > 0 || !folded(typed) ? [typed] : typed.split(BETWEEN_NAMES).filter(Boolean),
+    named(typed).length > 0 || !folded(typed) ? [typed] : typed.split(BETWEEN_NAMES).map((name) => name.trim()).filter(Boolean),
   );
 
   function add(name: string, sex: string) {

@@ -15,9 +15,9 @@ const YEAR = /\b(?:19|20)\d\d\b/g;
 const DAY_WITHOUT_YEAR = /^\d{1,2}(?:er)?[-/. ]+(?:\d{1,2}|[^\d\s]+)$/;
 const TICK = /^(?:[x✓✔☑✅]|oui|yes|ok|fait|done|vrai|true)$/i;
 const NOTHING = /^(?:[\s€$£/–—0.,-]*|non|no|n\/?[ac]|faux|false)$/i;
-/** A sheet's name that is no horse's. */
-const PLAIN_NAME =
-  /^(?:(?:feuil\w*|sheet\d*|tab\w*|soins?|care|suivi|sante|health|carnet|chevaux|horses|depenses?|expenses|frais|costs|budget|comptes?|historique|history|log|de|des|\d+) ?)*$/;
+/** A sheet whose name has only such words is no horse's. */
+const PLAIN_WORD =
+  /^(?:feuil\w*|sheet\d*|tab\w*|soins?|care|suivi|sante|health|carnet|chevaux|horses|depenses?|expenses|frais|costs|budget|comptes?|historique|history|log|de|des|\d+)$/;
 
 /** The sum under a table is no care. */
 const isTotal = ({ cells }: Row) => cells.some((cell) => TOTAL.test(cell)) && !cells.some(isDate);
@@ -57,7 +57,7 @@ export function readLayout({ name, rows: allRows }: Sheet, horses: HorseFinder, 
   if (!roles) return null;
 
   const isNamedForKind = !!name && !horses.isHorse(name) && !!meaningOf(name);
-  const mayBeNewHorse = !!name && !isNamedForKind && !roles.includes('horse') && !PLAIN_NAME.test(fold(name));
+  const mayBeNewHorse = !!name && !isNamedForKind && !roles.includes('horse') && !fold(name).split(' ').every((word) => PLAIN_WORD.test(word));
   const sheetKind = isNamedForKind && !roles.includes('type') ? name : '';
   const spreadColumns = roles.flatMap((role, at) => (role === 'ofKind' || role === 'ofHorse' ? [at] : []));
   const hasDateColumn = roles.includes('date');

@@ -99,6 +99,7 @@ export function rolesOf({ headings, rows, namesHorse }: Table, horses: HorseFind
   if (has('ofKind') && !has('date'))
     for (const column of unknown) if (column.heading && holdsDates(column)) roles[column.at] ??= 'ofKind';
   if (!has('ofKind', 'ofHorse')) guess('date', (column) => holdsDates(column) && mostly(column, isDate));
+  guess('title', ({ heading }) => columnHeaded(heading)?.value === 'type');
   guess('practitioner', ({ folded }) => A_PERSON.test(folded));
   if (!has('date', 'ofKind', 'ofHorse')) return null;
 

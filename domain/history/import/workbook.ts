@@ -9,6 +9,8 @@ import { findHeader, HEADER_SEARCH_ROWS, type Row } from './header';
 import { readXlsx } from './xlsx';
 
 const MAX_COLUMNS = 200;
+/** Longer than any field may be, so that a cell cut here is still refused. */
+const LONGEST_CELL = 10_000;
 const HEAD_CHARACTERS = 20_000;
 
 const UNREADABLE = bilingual(
@@ -23,7 +25,7 @@ export interface Sheet {
 }
 
 function rowOf(cells: string[], index: number, fault?: string): Row[] {
-  const trimmed = cells.slice(0, MAX_COLUMNS).map((cell) => cell.trim());
+  const trimmed = cells.slice(0, MAX_COLUMNS).map((cell) => cell.trim().slice(0, LONGEST_CELL));
   return trimmed.some(Boolean) ? [{ line: index + 1, cells: trimmed, fault }] : [];
 }
 

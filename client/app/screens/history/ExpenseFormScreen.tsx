@@ -37,16 +37,6 @@ function ExpenseForm({ horseId, saved }: { horseId?: string; saved?: Expense }) 
         remove && <IconButton icon="trash-outline" label={t('expenses.delete')} onPress={confirmRemoval} />
       }
     >
-      <FormChoice
-        control={control}
-        name="category"
-        label={t('expenses.category')}
-        options={EXPENSE_CATEGORIES.map((value) => ({
-          value,
-          label: category(value),
-          icon: CATEGORY_ICONS[value],
-        }))}
-      />
       <FormText
         control={control}
         name="amount"
@@ -68,6 +58,16 @@ function ExpenseForm({ horseId, saved }: { horseId?: string; saved?: Expense }) 
           clearable
         />
       )}
+      <FormChoice
+        control={control}
+        name="category"
+        label={t('expenses.category')}
+        options={EXPENSE_CATEGORIES.map((value) => ({
+          value,
+          label: category(value),
+          icon: CATEGORY_ICONS[value],
+        }))}
+      />
       {horses.length > 1 && (
         <FormChoice
           multiple
