@@ -8,7 +8,6 @@ export interface CareLog {
   careEvents: readonly CareEvent[];
 }
 
-export type Yard = CareLog;
 export type Names = ReturnType<typeof namesIn>;
 
 export function namesIn({ horses, practitioners }: Omit<CareLog, 'careEvents'>) {

@@ -197,6 +197,9 @@ test('an abscess gathers its photos, visit and reading, and prints for the vet w
   await phone.toggle('Anti-inflammatoire').click();
   await phone.button('Save').click();
 
+  // From My Horses, a photo takes the horse, the camera and Save.
+  await phone.goTo('Home');
+  await phone.button(/^(?:\S+ )?Comète.*Selle Français/).click();
   const buffer = await samplePhoto();
   for (const day of ['2026-10-18', '2026-10-25']) {
     await phone.pickFile(() => phone.button('Photo for the journal').click(), {
@@ -207,6 +210,7 @@ test('an abscess gathers its photos, visit and reading, and prints for the vet w
     await phone.field('Date').fill(day);
     await phone.button('Save').click();
   }
+  await phone.button(/^Abscess, left fore/).click();
   await phone.button('Add').click();
   await phone.button('A reading').click();
   await phone.radio('Other').click();

@@ -38,7 +38,12 @@ export function horseFinder(horses: readonly Horse[], importId: string, ask: Ask
     return exact.length > 0 ? exact : alike;
   });
   const namesIn = memoize((typed: string) =>
-    named(typed).length > 0 || !folded(typed) ? [typed] : typed.split(BETWEEN_NAMES).map((name) => name.trim()).filter(Boolean),
+    named(typed).length > 0 || !folded(typed)
+      ? [typed]
+      : typed
+          .split(BETWEEN_NAMES)
+          .map((name) => name.trim())
+          .filter(Boolean),
   );
 
   function add(name: string, sex: string) {

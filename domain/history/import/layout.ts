@@ -57,7 +57,13 @@ export function readLayout({ name, rows: allRows }: Sheet, horses: HorseFinder, 
   if (!roles) return null;
 
   const isNamedForKind = !!name && !horses.isHorse(name) && !!meaningOf(name);
-  const mayBeNewHorse = !!name && !isNamedForKind && !roles.includes('horse') && !fold(name).split(' ').every((word) => PLAIN_WORD.test(word));
+  const mayBeNewHorse =
+    !!name &&
+    !isNamedForKind &&
+    !roles.includes('horse') &&
+    !fold(name)
+      .split(' ')
+      .every((word) => PLAIN_WORD.test(word));
   const sheetKind = isNamedForKind && !roles.includes('type') ? name : '';
   const spreadColumns = roles.flatMap((role, at) => (role === 'ofKind' || role === 'ofHorse' ? [at] : []));
   const hasDateColumn = roles.includes('date');

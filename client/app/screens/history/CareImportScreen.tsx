@@ -16,6 +16,7 @@ import { ProgressBar } from '../../../components/kit/ProgressBar';
 import { useCareImport } from '../../../hooks/history/useCareImport';
 import { useShownCount } from '../../../hooks/history/useShownCount';
 import { useWording } from '../../../hooks/history/useWording';
+import { dotted } from '../../../utils/dotted';
 
 const LINES_NAMED = 12;
 /** So that an expense to come is shown too. */
@@ -85,7 +86,17 @@ function PreviewCard({ row, newHorses }: { row: Previewed; newHorses: ImportPlan
     { entry: entry!, wording: newName ? { ...wording, horseOrYard: () => newName } : wording },
     'medium',
   );
-  return <RecordCard {...look} warning={row.isDayAssumed ? wording.t('import.dayAssumed') : look.warning} />;
+  // The owner's words are the title, so the caption says what they were taken for.
+  const kind =
+    entry!.kind === 'expense' ? wording.category(entry!.record.category) : wording.kind(entry!.kind);
+  const caption = dotted(kind !== look.title && kind, look.caption);
+  return (
+    <RecordCard
+      {...look}
+      caption={caption}
+      warning={row.isDayAssumed ? wording.t('import.dayAssumed') : look.warning}
+    />
+  );
 }
 
 export function CareImportScreen() {
