@@ -1,4 +1,5 @@
 import { compact, sortBy, uniq, uniqBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
 import { isKept, type Horse } from '../care/horse';
 import { amount, day, id, optional, text } from '../common/fields';
@@ -92,20 +93,27 @@ export function repriced(
 
 const MONTHS_APART = { monthly: 1, quarterly: 3, yearly: 12 };
 
-/** Each is counted from the first, so that the 31st comes back after February. */
+// Adding a month is slow on a phone, so each month is worked out once for all expenses.
+const monthAfter = memoize((month: string) => addToDay(`${month}-01`, { months: 1 }).slice(0, 7));
+const lastDayOf = memoize((month: string) => addToDay(`${monthAfter(month)}-01`, { days: -1 }));
+
+/** On the first payment's date where the month has it, so that the 31st comes back after February. */
+function monthsLater(previous: Day, months: number, first: Day): Day {
+  let month = previous.slice(0, 7);
+  for (let count = 0; count < months; count++) month = monthAfter(month);
+  const sameDate = month + first.slice(7);
+  return sameDate < lastDayOf(month) ? sameDate : lastDayOf(month);
+}
+
 function* paymentDays({ day: first, repeat, lastDay }: Expense): Generator<Day> {
-  yield first;
-  for (let count = 1; repeat; count++) {
-    const next = addToDay(
-      first,
-      repeat === 'weekly' ? { weeks: count } : { months: count * MONTHS_APART[repeat] },
-    );
-    if (lastDay && next > lastDay) return;
-    yield next;
+  for (let on = first; !lastDay || on <= lastDay;) {
+    yield on;
+    if (!repeat) return;
+    on = repeat === 'weekly' ? addToDay(on, { weeks: 1 }) : monthsLater(on, MONTHS_APART[repeat], first);
   }
 }
 
-// A record keeps its identity until it is edited, and years of months are slow to count on a phone.
+// A record keeps its identity until it is edited.
 const counted = new WeakMap<Expense, { today: Day; paid: Day[]; next?: Day }>();
 
 function scheduleOf(expense: Expense, today: Day) {

@@ -1,6 +1,5 @@
 import { journalEntrySchema, type JournalEntry } from '@licol/domain/history/journal';
 import { useTranslation } from 'react-i18next';
-import { fileContent } from '../../stores/history/fileContent';
 import { addJournalPhoto, soleOpenEpisodeId } from '../../stores/history/journal';
 import { useAction } from '../useAction';
 import { useAppForm } from '../useAppForm';
@@ -72,7 +71,7 @@ export function useJournalEntryForm({ horseId, episodeId }: JournalPlace, saved?
       return devices.sharing[action]({
         name,
         mimeType: 'image/jpeg',
-        content: await fileContent(media, mediaId!),
+        content: await media.bytes(mediaId!),
       });
     }
     const picked = await pickPhoto();

@@ -1,7 +1,6 @@
 import { InvalidInput } from '@licol/domain/common/validation';
 import { MAX_PAPER_TITLE, paperSchema, type Paper } from '@licol/domain/history/paper';
 import { useTranslation } from 'react-i18next';
-import { fileContent } from '../../stores/history/fileContent';
 import { useAction } from '../useAction';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
@@ -78,7 +77,7 @@ export function usePaperActions({ id, mediaId, format }: Paper, title: string) {
       return devices.sharing[action]({
         name: `${title}.${extension}`,
         mimeType,
-        content: await fileContent(media, mediaId),
+        content: await media.bytes(mediaId),
       });
     const question = {
       title: t('papers.deleteTitle'),

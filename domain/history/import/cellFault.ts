@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { bilingual, inLanguage, type Language } from '../../common/language';
 import { REQUIRED } from '../../common/validation';
 import { HEADINGS, wordIn, type Column, type Words } from './columns';
@@ -34,4 +35,27 @@ export class CellFault extends Error {
       (language) => `${wordIn(language, subject)} ${inLanguage(typed ? this.message : REQUIRED, language)}`,
     );
   }
+}
+
+const COLUMN_OF: Record<string, Column> = {
+  practitionerName: 'practitioner',
+  scheduledAt: 'date',
+  takenAt: 'date',
+  notedAt: 'date',
+  day: 'date',
+  amount: 'cost',
+  eggsPerGram: 'value',
+  name: 'title',
+};
+
+export function refuse(column: Column, reason: string): never {
+  throw new CellFault(column, reason);
+}
+
+export function parsed<Schema extends z.ZodType>(schema: Schema, input: z.input<Schema>, column?: Column) {
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const { path, message } = error.issues[0]!;
+  const field = String(path[0]);
+  return refuse(column ?? COLUMN_OF[field] ?? (field as Column), message);
 }
