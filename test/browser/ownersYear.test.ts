@@ -104,7 +104,9 @@ test('in a year with three horses, every reminder comes once and on time', async
   const inParis = (moment: number) =>
     DateTime.fromMillis(moment, { zone: 'Europe/Paris' }).toFormat('yyyy-MM-dd HH:mm');
   fired.push(...(await phone.state()).fired);
-  expect(fired.map((notice) => `${inParis(notice.at)} ${notice.title}`).sort()).toEqual(EXPECTED.sort());
+  // The tray's summary of reminders that she let pass makes no sound.
+  const heard = fired.filter(({ quiet }) => !quiet);
+  expect(heard.map((notice) => `${inParis(notice.at)} ${notice.title}`).sort()).toEqual(EXPECTED.sort());
 
   await phone.set({ inFront: true, online: true });
   await expect(phone.checkbox(/Sample tablet/)).toBeChecked();
