@@ -214,6 +214,7 @@ export const health = {
       'Each round’s meals and doses with a box for each day, what to know about each horse, and who to call.',
     days: '{{first}} to {{last}}',
     horses: 'Horses',
+    allHorses: 'All {{count}} horses',
     toGive: 'To give',
     check: 'Water checked, horses seen',
   },

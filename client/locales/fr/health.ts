@@ -228,6 +228,7 @@ export const health: typeof english = {
       'Les repas et les soins de chaque tournée avec une case par jour, ce qu’il faut savoir de chaque cheval, et qui appeler.',
     days: 'Du {{first}} au {{last}}',
     horses: 'Chevaux',
+    allHorses: 'Les {{count}} chevaux',
     toGive: 'À donner',
     check: 'Eau vérifiée, chevaux vus',
   },

@@ -104,9 +104,9 @@ export function yardSheet(files: HorseFile[], sheet: YardSheet, author: CareAuth
     },
     whoToCall(files, sheet.phone, author),
     section(t('health:yardSheet.horses'), horses),
+    section(t('stableSheet.visits'), visits),
     chunk(days, WEEKDAYS.length).map(
       (week) => markup`<div class="week">${weekOfChores(files, week, author)}</div>`,
     ),
-    section(t('stableSheet.visits'), visits),
   );
 }

@@ -4,12 +4,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { HorsesField } from '../../../components/care/HorsesField';
 import { PHONE_INPUT, PrintFormScreen } from '../../../components/health/PrintFormScreen';
-import { FormDate, FormText } from '../../../components/kit';
+import { FormDate, FormText, SwitchRow } from '../../../components/kit';
 import { useHorses } from '../../../hooks/care/useHorses';
 import { useOwnerPhone, usePrintForm } from '../../../hooks/health/usePrintForm';
 import { usePrints } from '../../../hooks/health/usePrints';
 import { useToday } from '../../../hooks/useNow';
 import { useStores } from '../../../hooks/useStores';
+
+const MOST_CHIPS = 6;
 
 export function YardSheetScreen({ horseId }: { horseId?: string }) {
   const { t } = useTranslation(['health', 'history']);
@@ -33,15 +35,26 @@ export function YardSheetScreen({ horseId }: { horseId?: string }) {
   });
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'horseIds' });
+  const isLargeYard = horses.length > MOST_CHIPS;
+  const hasAll = field.value.length === horses.length;
 
   return (
     <PrintFormScreen title={t('yardSheet.title')} intro={t('yardSheet.intro')} form={form}>
-      <HorsesField
-        label={t('yardSheet.horses')}
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
+      {isLargeYard && (
+        <SwitchRow
+          label={t('yardSheet.allHorses', { count: horses.length })}
+          value={hasAll}
+          onChange={(all) => field.onChange(all ? horses.map(({ id }) => id) : [])}
+        />
+      )}
+      {!(isLargeYard && hasAll) && (
+        <HorsesField
+          label={t('yardSheet.horses')}
+          value={field.value}
+          onChange={field.onChange}
+          error={fieldState.error?.message}
+        />
+      )}
       <FormDate control={control} name="firstDay" label={t('treatments.firstDay')} />
       <FormDate control={control} name="lastDay" label={t('treatments.lastDay')} />
       <FormText {...PHONE_INPUT} control={control} name="phone" label={t('history:stableSheet.phone')} />
