@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { HOUR } from '@licol/domain/common/time';
 import { range } from 'es-toolkit';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createPool } from '../../backend/src/config/db';
 import { startMailInbox } from '../../dev/server/mailInbox';
-import { YARD } from '../support/rides';
+import { reportFall } from '../support/reportFall';
 import { addContact, movableClock, openLiveSession } from '../support/safety';
 import { createScratch, httpClient, startTestServer } from '../support/server';
 
@@ -21,15 +20,6 @@ async function mailedCode(rider) {
   expect((await rider.post('/api/me/email/code')).status).toBe(204);
   return /\d{6}/.exec(mailsTo(rider.user.email).at(-1).text)[0];
 }
-
-const reportFall = (rider) =>
-  rider.put(`/api/fall-alerts/${randomUUID()}`, {
-    ...YARD,
-    detectedAt: new Date(clock.now()).toISOString(),
-    state: 'countdown',
-    secondsLeft: 0,
-    zone: 'Europe/Paris',
-  });
 
 /** Returns a client that is signed in with the new password, and the page that the reset ended on. */
 async function resetPassword(email: string) {

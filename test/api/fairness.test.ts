@@ -11,6 +11,7 @@ import { uploadFolder } from '../../backend/src/utils/uploads';
 import { loadSampleMap } from '../../dev/server/sampleMap';
 import { SAMPLE_YARD } from '../../dev/standIns/samplePosition';
 import { longTrack, plainImage, samplePdf, startUnfinishedUpload } from '../support/heavyInputs';
+import { reportFall } from '../support/reportFall';
 import { samplePhoto } from '../support/rides';
 import { riderWithContact } from '../support/safety';
 import { startTestServer } from '../support/server';
@@ -18,15 +19,6 @@ import { startTestServer } from '../support/server';
 const server = await startTestServer({ settings: { TRUST_PROXY: '1' } });
 afterAll(() => server.close());
 const { db, settings } = server.services;
-
-const reportFall = (rider) =>
-  rider.put(`/api/fall-alerts/${randomUUID()}`, {
-    ...SAMPLE_YARD,
-    detectedAt: new Date().toISOString(),
-    state: 'countdown',
-    secondsLeft: 0,
-    zone: 'Europe/Paris',
-  });
 
 async function shareOfMainThread(work: () => Promise<unknown>) {
   const before = performance.eventLoopUtilization();
