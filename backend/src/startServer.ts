@@ -22,7 +22,7 @@ import { createWorkers } from './utils/workerPool';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 const GENERAL_CONNECTIONS = 10;
-const SAFETY_CONNECTIONS = 5;
+const SAFETY_CONNECTIONS = 10;
 const FILE_WORK = { atOnce: 2, atOncePerCaller: 1, maxJobs: 128 };
 
 export interface ServerParts {

@@ -1,7 +1,7 @@
 import { readinessController } from '../controllers/readinessController';
 import type { Services } from '../services';
 import { accountRoutes } from './accountRoutes';
-import { careImportRoutes } from './careImportRoutes';
+import { historyRoutes } from './historyRoutes';
 import { mapRoutes } from './mapRoutes';
 import { mediaRoutes } from './mediaRoutes';
 import { placeRoutes } from './placeRoutes';
@@ -13,7 +13,7 @@ import { safetyRoutes } from './safetyRoutes';
 export const allRoutes = (services: Services): Route[] => [
   route('get', '/healthz', 'open', readinessController(services)),
   ...mapRoutes(services).map((each) => ({ ...each, hasOwnQueue: true })),
-  ...[placeRoutes, recordRoutes, careImportRoutes, accountRoutes, mediaRoutes, rideRoutes].flatMap((routes) =>
+  ...[placeRoutes, recordRoutes, historyRoutes, accountRoutes, mediaRoutes, rideRoutes].flatMap((routes) =>
     routes(services),
   ),
   ...safetyRoutes({ ...services, ...services.safety }).map((each) => ({ ...each, isSafety: true })),

@@ -6,7 +6,7 @@ import { bodyUpload } from '../middleware/uploads';
 import type { Services } from '../services';
 import { route, type Route } from './route';
 
-export function careImportRoutes(services: Services): Route[] {
+export function historyRoutes(services: Services): Route[] {
   const imports = careImportController(services);
   const calendar = calendarController(services);
   return [
