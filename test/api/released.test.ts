@@ -1,46 +1,106 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { collectionNames, collectionPath } from '@licol/domain/records/collections';
-import { expect, onTestFinished, test } from 'vitest';
+import { gunzipSync } from 'node:zlib';
+import { mapValues } from 'es-toolkit';
+import { afterAll, describe, expect, test } from 'vitest';
 import { createPool } from '../../backend/src/config/db';
 import { migrate, VERSIONS } from '../../client/stores/schema';
 import { openSqlite } from '../support/devices';
 import { startHeadlessApp } from '../support/headlessApp';
 import { createScratch, httpClient, startTestServer } from '../support/server';
 
-const releases = readdirSync('test/released')
-  .filter((file) => file.endsWith('.sql'))
-  .map((file) => file.slice(0, -4));
+const releases = readdirSync('test/released').filter((file) => file.endsWith('.json.gz'));
 
-test.each(releases)('what %s stored opens whole, on the server and on the phone', async (release) => {
-  const { answers, phoneStatements } = JSON.parse(readFileSync(`test/released/${release}.json`, 'utf8'));
+describe.each(releases)('what is stored in %s', async (file) => {
+  const captured = JSON.parse(String(gunzipSync(readFileSync(`test/released/${file}`))));
+  const { dump, answers } = captured.server;
+  const { statements, files, state, shown } = captured.phone;
   const scratch = await createScratch();
   const db = createPool(scratch.settings.DATABASE_URL);
-  await db.query(readFileSync(`test/released/${release}.sql`, 'utf8'));
+  await db.query(dump);
   await db.end();
   const server = await startTestServer({ settings: scratch.settings });
-  onTestFinished(() => server.close().then(scratch.remove));
+  afterAll(() => server.close().then(scratch.remove));
 
   const user = answers['/api/me'];
   const token = await server.services.sessions.open(user.id);
   const rider = httpClient(server.url, token);
-  for (const [route, answer] of Object.entries<object>(answers))
-    expect((await rider.get(route)).body, route).toMatchObject(answer);
+  const idsOf = ({ items }) => items.map(({ sourceId }) => sourceId).sort();
+  const pathIds = shown.area.pathIds.toSorted();
 
-  const app = await startHeadlessApp(server, { as: { session: { token, user } }, online: false });
-  app.devices.database = openSqlite();
-  await app.devices.database.write(phoneStatements);
-  await app.reopen();
-  for (const name of collectionNames) {
-    const stored = answers[collectionPath(name)]?.items ?? [];
-    const unsent = name === 'horses' && { notes: 'Unsent sample note' };
-    expect(app.stores.records.list(name), name).toMatchObject(
-      stored.map((record) => ({ ...record, ...unsent })),
-    );
+  async function upgradedPhone() {
+    const app = await startHeadlessApp(server, { as: { session: { token, user } }, online: false, ...state });
+    await app.runtime.stop();
+    app.phone.setState(state);
+    app.devices.database = openSqlite();
+    await app.devices.database.write(statements);
+    for (const [path, bytes] of files) app.devices.files.stored.set(path, Buffer.from(bytes, 'base64'));
+    await app.reopen();
+    return app;
   }
-  expect(app.stores.recorder.state.getState().status).not.toBe('idle');
-  app.setOnline(true);
-  await app.sync();
-  expect((await rider.get('/api/horses')).body.items).toMatchObject([{ notes: 'Unsent sample note' }]);
+  const recordsOn = (app) => mapValues(shown.records, (_, name) => app.stores.records.list(name));
+
+  test('the server answers as it did, and its map needs no new import', async () => {
+    for (const [route, answer] of Object.entries<object>(answers))
+      expect((await rider.get(route)).body, route).toMatchObject(answer);
+
+    const { lat, lng } = shown.area.query;
+    const get = async (route: string) => (await rider.get(route)).body;
+    expect(idsOf(await get(`/api/places?${new URLSearchParams(shown.area.query)}`))).toEqual(pathIds);
+    expect((await get(`/api/places?lat=${lat}&lng=${lng}&category=vet`)).items).not.toEqual([]);
+    expect((await get(`/api/loops?lat=${lat}&lng=${lng}&distance=8000`)).items).toHaveLength(3);
+  });
+
+  test('the kept area still works with no signal', async () => {
+    const { stores, devices } = await upgradedPhone();
+    expect(stores.offlineAreas.state.getState().areas[shown.area.placeId].share).toBe(1);
+    expect(idsOf(await stores.atlas.phone.near(shown.area.query))).toEqual(pathIds);
+    expect([...devices.files.stored.keys()]).toEqual(files.map(([path]) => path));
+  });
+
+  test('reminders go on, and Done works on one that the old release showed', async () => {
+    const app = await upgradedPhone();
+    await app.stores.reminders.replan();
+    const timesOf = ({ scheduled }) =>
+      scheduled
+        .map(({ at }) => at)
+        .sort()
+        .slice(0, 30);
+    expect(timesOf(app.phone.getState())).toEqual(timesOf(state));
+
+    await app.tapNotification(state.fired.find(({ channel }) => channel === 'doses').id, 'done');
+    expect(app.stores.records.where('doses', 'day', '2027-03-01')).toMatchObject([
+      { time: '08:00', state: 'given' },
+    ]);
+  });
+
+  test('the ride being recorded goes on', async () => {
+    const app = await upgradedPhone();
+    const recording = () => app.stores.recorder.state.getState();
+    expect(recording().status).toBe('recording');
+    expect(recording().distanceM / shown.recordedM).toBeCloseTo(1, 1);
+    await app.replay({ route: 300 });
+    expect(recording().distanceM / (shown.recordedM + 300)).toBeCloseTo(1, 1);
+  });
+
+  test('the phone shows every record, and sends what was unsent', async () => {
+    const app = await upgradedPhone();
+    expect(recordsOn(app)).toMatchObject(shown.records);
+
+    app.setOnline(true);
+    await app.sync();
+    const second = await startHeadlessApp(server, { as: { session: { token, user } } });
+    await second.sync();
+    for (const [name, records] of Object.entries<any[]>(shown.records)) {
+      expect(second.stores.records.list(name), name).toHaveLength(records.length);
+      for (const { createdAt: _, ...record } of records)
+        expect(second.stores.records.get(name, record.id)).toMatchObject(record);
+    }
+    for (const { photoUrl } of shown.records.horses.filter(({ name }) => name.startsWith('Unsent')))
+      expect((await rider.get(photoUrl)).status).toBe(200);
+    expect((await rider.get('/api/me')).body.displayName).toBe('Unsent sample name');
+    expect((await rider.get(`/api/rides/${shown.unsentRideId}`)).body.title).toBe('Unsent sample ride');
+    expect(second.stores.reminders.settings.getState().dueTime).toBe('18:30');
+  });
 });
 
 test('a phone migration that fails leaves the last version whole, and a good one runs once', async () => {
