@@ -12,6 +12,9 @@ export const PLACE_CATEGORIES = [
 ] as const;
 export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
 
+/** They come to the horse, and their only address is their home. */
+export const TRAVELLING_TRADES: readonly PlaceCategory[] = ['osteopath', 'farrier', 'dentist'];
+
 export const UNNAMED_PLACES: Record<PlaceCategory, string> = {
   vet: 'Veterinary practice',
   osteopath: 'Equine osteopath',
@@ -37,6 +40,12 @@ export interface Place extends LatLng {
   phone: string | null;
   /** Its name or tags speak of horses. False only means that they do not. */
   equine: boolean;
+  /** Its position is its town's, and it has no address. Left out when false. */
+  townOnly?: boolean;
+  /** How far a travelling professional goes, where that is known. */
+  rangeKm?: number;
+  /** The ids of its other entries, where it has any. */
+  otherIds?: string[];
   /** The credit of the files that it came from. */
   source: string;
   sample: boolean;
@@ -46,3 +55,17 @@ export interface Place extends LatLng {
 export interface NearbyPlace extends Place {
   distanceM: number;
 }
+
+/** What one source says of a place. */
+export type PlaceEntry = Pick<
+  Place,
+  'sourceId' | 'categories' | 'lat' | 'lng' | 'address' | 'town' | 'phone' | 'equine' | 'townOnly' | 'rangeKm'
+> & { name: string | null };
+
+export const idsOf = ({ sourceId, otherIds = [] }: Place) => [sourceId, ...otherIds];
+
+/** A professional is also listed as far out as they travel. */
+export const isWithinReach = (
+  { distanceM, rangeKm = 0 }: { distanceM: number; rangeKm?: number },
+  radiusM: number,
+) => distanceM <= Math.max(radiusM, rangeKm * 1000);

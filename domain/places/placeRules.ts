@@ -13,9 +13,10 @@ const EQUINE_WORDS = new RegExp(
   ].join('|')})\\b`,
 );
 const HORSES = /\b(horses?|equines?|equins?|equides?|equestrian|cheval|chevaux|pferde?|paarden)\b/;
-const FARRIER = /\b(marech(al|ale|aux) ferrant\w*|marechalerie|farriers?|hufschmied\w*|hoefsm[ie]d\w*)\b/;
-const RIDING_SCHOOL = /\b(ecole d equitation|pone?y ?club|centre equestre|riding school|reitschule)\b/;
-const UPHOLSTERER =
+export const FARRIER =
+  /\b(marech(al|ale|aux) ferrant\w*|marechalerie|farriers?|hufschmied\w*|hoefsm[ie]d\w*)\b/;
+export const RIDING_SCHOOL = /\b(ecole d equitation|pone?y ?club|centre equestre|riding school|reitschule)\b/;
+export const UPHOLSTERER =
   /\b(auto\w*|motos?|nauti\w+|marine|bateaux?|garniss\w+|tapiss\w+|baches?|voilerie|cars?)\b/;
 
 const TRADE_KEYS = ['amenity', 'craft', 'shop', 'office', 'healthcare', 'leisure', 'tourism'];

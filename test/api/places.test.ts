@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { OSM_CREDIT } from '@licol/domain/places/dataset';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { creditOf } from '../../backend/src/importer/credits';
 import { importDataFolder, refuseNamesakes } from '../../backend/src/importer/dataFolder';
@@ -221,11 +222,11 @@ describe('places of an extract', () => {
 });
 
 test('OpenStreetMap is credited whatever credits.json says', async () => {
-  expect(await creditOf(path.join(folder, 'a.pbf'), true)).toEqual({
+  expect(await creditOf(path.join(folder, 'a.pbf'), OSM_CREDIT)).toEqual({
     credit: '© OpenStreetMap contributors',
     licence: 'ODbL-1.0',
   });
-  expect(await creditOf(path.join(folder, 'b.pbf'), true)).toMatchObject({
+  expect(await creditOf(path.join(folder, 'b.pbf'), OSM_CREDIT)).toMatchObject({
     credit: '© OpenStreetMap contributors, Sample mirror',
   });
 });

@@ -1,5 +1,6 @@
 import { decimal, id, latitude, longitude, optional, whole } from '@licol/domain/common/fields';
 import { parseInput, REQUIRED } from '@licol/domain/common/validation';
+import { ACTIVITIES } from '@licol/domain/rides/figures';
 import { deletedRidesSchema, FEED_SORTS, MAX_SEGMENTS } from '@licol/domain/rides/ride';
 import { GPX_TYPE } from '@licol/domain/rides/writeGpx';
 import type { Request, Response } from 'express';
@@ -9,7 +10,7 @@ import { uploadOf } from '../middleware/uploads';
 import { writeAsOwner } from '../models/recordChanges';
 import { deleteRidesAgain } from '../models/rideCopies';
 import { deleteRide } from '../models/rides';
-import { listFeed, listOwnRides } from '../models/rideViews';
+import { FEED_START, listFeed, listOwnRides } from '../models/rideViews';
 import { rideJobRunner } from '../rides/runRideJob';
 import type { Services } from '../services';
 import { pageOf } from '../utils/pageOf';
@@ -17,16 +18,25 @@ import { editIdOf, idParam } from '../utils/request';
 
 const FEED_PAGE = 20;
 const UNLIMITED = 1e9;
+/** In a feed with no radius. A horse route across the country must not come before the walk next door. */
+const HORSE_FIRST_WITHIN_M = 100_000;
+
+const feedCursor = z
+  .string()
+  .regex(/^-?\d{1,9}(\.\d+)?(e-\d\d?)?(_1)?$/)
+  .transform((cursor) => ({ rank: parseFloat(cursor), group: Number(cursor.split('_')[1] ?? 0) }));
 
 const feedQuery = z
   .object({
     lat: optional(latitude),
     lng: optional(longitude),
     radius: optional(decimal(1, UNLIMITED)),
-    sort: z.enum(FEED_SORTS).default('nearby'),
+    sort: optional(z.enum(FEED_SORTS)),
+    activity: optional(z.enum(ACTIVITIES)),
+    horseFirst: optional(z.stringbool()),
     minLength: whole(0, UNLIMITED).default(0),
     maxLength: whole(0, UNLIMITED).default(UNLIMITED),
-    cursor: optional(decimal(-UNLIMITED, UNLIMITED)),
+    cursor: optional(feedCursor),
   })
   .refine(({ lat, lng }) => lat !== null || lng === null, { path: ['lat'], error: REQUIRED })
   .refine(({ lat, lng }) => lng !== null || lat === null, { path: ['lng'], error: REQUIRED });
@@ -55,12 +65,14 @@ export function rideController(services: Services) {
 
   return {
     async feed(request: Request, response: Response) {
-      const { lat, lng, radius, sort, cursor, ...lengths } = parseInput(feedQuery, request.query);
+      const { lat, lng, radius, sort, cursor, horseFirst, ...filters } = parseInput(feedQuery, request.query);
       const area =
         lat === null || lng === null
           ? { lat: 0, lng: 0, radius: UNLIMITED, sort: 'popular' as const }
-          : { lat, lng, radius: radius ?? UNLIMITED, sort };
-      const query = { ...area, ...lengths, after: cursor ?? -UNLIMITED };
+          : { lat, lng, radius: radius ?? UNLIMITED, sort: sort ?? 'nearby' };
+      const withinM = lat !== null && radius === null ? HORSE_FIRST_WITHIN_M : area.radius;
+      const horseFirstWithinM = (horseFirst ?? !sort) ? withinM : 0;
+      const query = { ...area, ...filters, horseFirstWithinM, after: cursor ?? FEED_START };
       response.json(await pageOf(FEED_PAGE, (limit) => listFeed(db, viewerId(response), query, limit)));
     },
 

@@ -5,6 +5,7 @@ import { optional, text } from '@licol/domain/common/fields';
 import { OSM_CREDIT } from '@licol/domain/places/dataset';
 import { z } from 'zod';
 import { SetupError } from '../config/settings';
+import type { Format } from './formats';
 
 const creditsSchema = z.record(
   z.string(),
@@ -25,11 +26,11 @@ async function listedCredit(file: string) {
   }
 }
 
-/** From the credits.json beside the file. The ODbL asks that OpenStreetMap be named, whatever that says. */
-export async function creditOf(file: string, isOsm: boolean) {
+/** From the credits.json beside the file, or else its publisher's. The ODbL asks that OpenStreetMap be named, whatever that says. */
+export async function creditOf(file: string, publisher?: Format['credit']) {
   const listed = await listedCredit(file);
-  if (!listed) return isOsm ? OSM_CREDIT : { credit: path.basename(file), licence: null };
-  if (!isOsm) return listed;
+  if (!listed) return publisher ?? { credit: path.basename(file), licence: null };
+  if (publisher !== OSM_CREDIT) return listed;
   return {
     credit: listed.credit.includes('OpenStreetMap')
       ? listed.credit

@@ -2,7 +2,8 @@ import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { SetupError } from '../config/settings';
 import type { CoreServices } from '../coreServices';
-import { importFile, loaderOf } from './importFile';
+import { endingOf } from './formats';
+import { importFile } from './importFile';
 
 export const isFolder = (name: string) => statSync(name, { throwIfNoEntry: false })?.isDirectory() ?? false;
 
@@ -11,7 +12,7 @@ export const dataFilesIn = (folder: string) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter(
       (name) =>
-        loaderOf(name) &&
+        endingOf(name) &&
         !/\.json$/i.test(name) &&
         !name.split(path.sep).some((part) => part.startsWith('.')),
     )

@@ -1,48 +1,14 @@
-import { readFile, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { inLanguage } from '@licol/domain/common/language';
 import { InvalidInput } from '@licol/domain/common/validation';
-import type { Db, Queryable } from '../config/db';
+import type { Db } from '../config/db';
 import { SetupError } from '../config/settings';
-import { replaceCatalogue } from '../models/catalogue';
-import { listDatasets, type Counts, type Dataset } from '../models/datasets';
-import { replacePlaces } from '../models/placeRecords';
-import { fillInTowns } from '../places/nearestTown';
-import { readCatalogueFile } from './catalogue';
+import { listDatasets, type Counts } from '../models/datasets';
 import { creditOf } from './credits';
+import { endingOf, FORMATS } from './formats';
 import { importSource } from './importSource';
-import { loadOsmFile } from './osm/osmFile';
-import { readPlaceList } from './placeList';
 import { refuseShrinkage } from './shrinkage';
-import { TERRAIN_LOADERS } from './terrain';
-
-async function loadPlaceList(transaction: Queryable, dataset: Dataset, file: string): Promise<Counts> {
-  const places = readPlaceList(await readFile(file));
-  fillInTowns(places);
-  await replacePlaces(transaction, dataset.id, places);
-  return { places: new Set(places.map(({ sourceId }) => sourceId)).size };
-}
-
-async function loadRides(transaction: Queryable, dataset: Dataset, file: string): Promise<Counts> {
-  const { routes, skipped } = readCatalogueFile(path.basename(file), await readFile(file));
-  const rides = await replaceCatalogue(transaction, dataset.id, routes);
-  return { rides, [`skipped (${skipped.slice(0, 3).join('; ')})`]: skipped.length };
-}
-
-const LOADERS: Record<string, typeof loadOsmFile> = {
-  '.pbf': loadOsmFile,
-  '.osm': loadOsmFile,
-  '.osm.gz': loadOsmFile,
-  '.osm.bz2': loadOsmFile,
-  '.csv': loadPlaceList,
-  '.gpx': loadRides,
-  '.geojson': loadRides,
-  '.json': loadRides,
-  ...TERRAIN_LOADERS,
-};
-
-export const loaderOf = (file: string) =>
-  Object.entries(LOADERS).find(([ending]) => file.toLowerCase().endsWith(ending))?.[1];
 
 interface ImportOptions {
   skipUnchanged?: boolean;
@@ -56,9 +22,10 @@ export async function importFile(db: Db, file: string, options: ImportOptions = 
   const name = path.basename(file);
   try {
     const { size, mtimeMs } = await stat(file);
-    const load = loaderOf(file);
-    if (!load) throw new SetupError(`its name must end in one of ${Object.keys(LOADERS).join(', ')}.`);
-    const credit = await creditOf(file, load === loadOsmFile);
+    const ending = endingOf(file);
+    if (!ending) throw new SetupError(`its name must end in one of ${Object.keys(FORMATS).join(', ')}.`);
+    const { load, credit: publisher } = await FORMATS[ending]!(file);
+    const credit = await creditOf(file, publisher);
     const fingerprint = JSON.stringify([name, size, mtimeMs, credit]);
     if (options.skipUnchanged && (await listDatasets(db)).some((known) => known.fingerprint === fingerprint))
       return null;

@@ -8,10 +8,16 @@ export interface WorldTown extends LatLng {
   /** ISO 3166-1, two letters. */
   country: string;
   adminCode: string;
+  /** Insee's, for a French town. It starts with the department's number. */
+  communeCode?: string;
   population: number;
 }
 
-type GeoName = Omit<WorldTown, keyof LatLng> & { featureCode: string; loc: { coordinates: Position } };
+type GeoName = Omit<WorldTown, keyof LatLng> & {
+  featureCode: string;
+  muniSub?: string;
+  loc: { coordinates: Position };
+};
 
 /** Districts of a city, and places that are abandoned, destroyed or historical. */
 const NOT_A_TOWN = new Set(['PPLX', 'PPLA5', 'PPLQ', 'PPLW', 'PPLH']);
@@ -26,8 +32,9 @@ function readGeoNames() {
 export const worldTowns = once((): WorldTown[] =>
   readGeoNames()
     .filter((town) => !NOT_A_TOWN.has(town.featureCode))
-    .map(({ cityId, name, country, adminCode, population, loc }) => {
+    .map(({ cityId, name, country, adminCode, population, loc, muniSub }) => {
       const [lng, lat] = loc.coordinates;
-      return { cityId, name, country, adminCode, population, lat, lng };
+      const communeCode = country === 'FR' ? muniSub : undefined;
+      return { cityId, name, country, adminCode, communeCode, population, lat, lng };
     }),
 );

@@ -1,4 +1,5 @@
 import { MAX_TRACK_BYTES } from '@licol/domain/rides/ride';
+import { horseRouteController } from '../controllers/horseRouteController';
 import { rideController } from '../controllers/rideController';
 import { rideSocialController } from '../controllers/rideSocialController';
 import { jsonBody } from '../middleware/bodies';
@@ -13,6 +14,7 @@ export function rideRoutes(services: Services): Route[] {
   const trackBody = bodyUpload(services, MAX_TRACK_BYTES);
   return [
     route('get', '/api/rides', 'guest', rides.feed),
+    route('get', '/api/horse-routes', 'open', horseRouteController(services)),
     route('get', '/api/me/rides', 'member', rides.own),
     route('post', '/api/rides/import', 'member', fileUpload(services, MAX_TRACK_BYTES), rides.importFile),
     route('get', ride, 'guest', rides.read),

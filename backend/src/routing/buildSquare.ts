@@ -18,8 +18,8 @@ export interface SquareContent {
   ways: Way[];
   patches: PlacedPatch[];
   towns: Town[];
-  /** Such a way costs a rider less. It is never opened by this. */
-  isOnHorseRoute: (way: Way) => boolean;
+  /** Such a stretch of a way costs a rider less. It is never opened by this. */
+  isOnHorseRoute: (way: Way, stretch: Int32Array) => boolean;
 }
 
 /**
@@ -28,7 +28,7 @@ export interface SquareContent {
  */
 export function buildSquare(tile: Tile, { ways, patches, towns, isOnHorseRoute }: SquareContent): Uint8Array {
   const { byWay, count, xs, ys, isShared, isOnBusyRoad } = numberVertices(ways);
-  const traits = tabulateTraits(ways, isOnHorseRoute);
+  const traits = tabulateTraits(ways);
   const heightAt = heightsFrom(patches);
   const columns = Object.fromEntries(COLUMN_NAMES.map((name) => [name, [] as number[]])) as Record<
     ColumnName,
@@ -83,7 +83,7 @@ export function buildSquare(tile: Tile, { ways, patches, towns, isOnHorseRoute }
   }
 
   function addWay(way: Way, vertices: Int32Array) {
-    let traitsIndex: number | undefined;
+    const traitsIndexes: number[] = [];
     for (let first = 0, last = 1, run = 0; last < vertices.length; last++) {
       const before = vertices[last - 1]!;
       const here = vertices[last]!;
@@ -95,9 +95,10 @@ export function buildSquare(tile: Tile, { ways, patches, towns, isOnHorseRoute }
       const isOutside = (sidesOf(before) & sidesOf(here)) !== 0;
       if (!isOutside && vertices[first] !== here) {
         const line = way.line.subarray(2 * first, 2 * last + 2);
+        const isFollowed = isOnHorseRoute(way, line);
         addEdge(
           way,
-          (traitsIndex ??= traits.indexOf(way)),
+          (traitsIndexes[Number(isFollowed)] ??= traits.indexOf(way, isFollowed)),
           line,
           nodeOf(vertices[first]!),
           nodeOf(here),

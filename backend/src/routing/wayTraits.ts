@@ -27,12 +27,12 @@ function longRoadTunnels(ways: Way[]): Set<Way> {
 }
 
 /** A table of what routing knows of these ways, and a function that gives a way's place in it. */
-export function tabulateTraits(ways: Way[], isOnHorseRoute: (way: Way) => boolean) {
+export function tabulateTraits(ways: Way[]) {
   const tunnels = longRoadTunnels(ways);
   const table: WayTraits[] = [];
   const indexes = new Map<string, number>();
 
-  function indexOf(way: Way): number {
+  function indexOf(way: Way, isOnHorseRoute: boolean): number {
     const { kind, horseAccess, footAccess, surface, terrain, timetables, structure } = way.facts;
     const traits: WayTraits = {
       kind,
@@ -44,7 +44,7 @@ export function tabulateTraits(ways: Way[], isOnHorseRoute: (way: Way) => boolea
       structure,
       isPath: way.isPath,
       isLongRoadTunnel: tunnels.has(way),
-      isOnHorseRoute: isOnHorseRoute(way),
+      isOnHorseRoute,
     };
     const key = JSON.stringify(traits);
     if (!indexes.has(key)) indexes.set(key, table.push(traits) - 1);

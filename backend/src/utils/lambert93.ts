@@ -8,3 +8,7 @@ const projection = proj4(
 
 export const toLambert93 = (position: Position): [number, number] => projection.forward(position);
 export const fromLambert93 = (metres: [number, number]): Position => projection.inverse(metres);
+
+/** Overseas departments have projections of their own, whose metres fall outside these. */
+export const isLambert93 = ([east, north]: [number, number]) =>
+  east > 0 && east < 1_300_000 && north > 6_000_000 && north < 7_200_000;

@@ -14,6 +14,7 @@ export async function rideCalls({ ids, bodies }, friend) {
   };
   return {
     calls: [
+      ['GET /api/horse-routes', ANYONE, { query: YARD }],
       ['GET /api/rides', ANYONE, { query: { ...YARD, radius: 50_000 } }],
       ['GET /api/me/rides', MEMBERS],
       [

@@ -1,6 +1,7 @@
 import { fold } from '@licol/domain/common/text';
 import type { Activity } from '@licol/domain/rides/figures';
 import { MAX_DESCRIPTION, MAX_TITLE } from '@licol/domain/rides/ride';
+import { upperFirst } from 'es-toolkit/string';
 import { compile } from 'html-to-text';
 
 const ACTIVITY_WORDS: [Activity, RegExp][] = [
@@ -38,6 +39,26 @@ export const titleOf = (...names: unknown[]) =>
     .filter((name) => typeof name === 'string')
     .map((name) => storable(name.trim().replace(/\s+/g, ' '), MAX_TITLE))
     .find((title) => title.length >= 3);
+
+const ACTIVITY_PREFIX = /^(?:[eé]questre|p[eé]destre|[aà] cheval|vtt)\s*(?:[-–:]\s*|(?=\S+-\d+-))/iu;
+const SECTOR_PREFIX = /^(?:[ns][weo]|nord|sud|est|ouest|centre)[\s-]*\d+\s*-\s*/i;
+
+/** "Lannion-StQuayPerros" was written as a file name. */
+const unsqueezed = (name: string) =>
+  name
+    .replaceAll('-', ' - ')
+    .replace(/(?<=\p{L})(?:(de)(la)|du|(?<=d)de)(?=\p{Lu})/gu, (word, de, la) =>
+      de ? ` ${de} ${la}` : ` ${word}`,
+    )
+    .replace(/(?<=\p{Ll})(?=[\p{Lu}\d])/gu, ' ');
+
+/** Drops what a publisher files a route under: "Equestre - Est 2 - La Chèze" is "La Chèze". */
+export function tidyTitle(title: string): string {
+  const filed = title.replace(ACTIVITY_PREFIX, '');
+  const name = filed === title ? title : filed.replace(SECTOR_PREFIX, '');
+  const spaced = name !== filed && !filed.includes(' ') ? unsqueezed(name) : name;
+  return titleOf(upperFirst(spaced.replaceAll(' - ', ' – '))) ?? title;
+}
 
 export function descriptionOf(...parts: unknown[]): string | null {
   const paragraphs = parts.filter((part) => typeof part === 'string').map((part) => fromHtml(part));

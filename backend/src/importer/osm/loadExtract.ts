@@ -75,11 +75,10 @@ export async function loadExtract(
   await tables.attach();
   mergeAreasIntoNodes(places);
   fillInTowns(places, towns);
-  await replacePlaces(transaction, dataset.id, places);
   return {
     ...counts,
     'towns and villages': towns.length,
-    places: places.filter(({ absorbed }) => !absorbed).length,
+    places: await replacePlaces(transaction, dataset.id, [places]),
     rides: await replaceCatalogue(transaction, dataset.id, ridesOf(transaction, routes)),
   };
 }

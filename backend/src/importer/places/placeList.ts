@@ -1,7 +1,6 @@
 import { latitude, longitude, optional, text } from '@licol/domain/common/fields';
 import { haversineM } from '@licol/domain/common/geo';
 import { inLanguage } from '@licol/domain/common/language';
-import { readSpreadsheet } from '@licol/domain/common/spreadsheet';
 import { fold } from '@licol/domain/common/text';
 import { tagTable } from '@licol/domain/paths/tagTable';
 import { townIn } from '@licol/domain/places/address';
@@ -9,13 +8,14 @@ import { PLACE_CATEGORIES, type PlaceCategory } from '@licol/domain/places/place
 import { hasEquineEvidence, isRidingSchool } from '@licol/domain/places/placeRules';
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
-import { SetupError } from '../config/settings';
-import type { PlaceRecord } from '../models/placeRecords';
+import { SetupError } from '../../config/settings';
+import type { PlaceRecord } from '../../models/placeRecords';
+import { readRows } from '../csv/readRows';
 
 const FAULTS_TOLD = 5;
 const SAME_PLACE_WITHIN_M = 500;
 
-const LAYOUT = {
+export const LIST_LAYOUT = {
   headings: {
     source_id: ['source_id', 'id'],
     category: ['category', 'catégorie'],
@@ -80,32 +80,29 @@ function recordOf({
 }
 
 /** Reads a CSV list of places. One bad row refuses the whole file. */
-export function readPlaceList(bytes: Uint8Array): PlaceRecord[] {
-  const { rows, endsMidRow } = readSpreadsheet(bytes, LAYOUT);
+export async function* readPlaceList(file: string) {
   const seen = new Map<string, { line: number; lat: number; lng: number }>();
-  const records = [];
   const faults = [];
-  for (const { line, cells, fault } of rows) {
-    const { data, error } = rowSchema.safeParse(mapValues(cells, plain));
-    const earlier = seen.get(cells.source_id);
-    if (fault) {
-      faults.push(`line ${line}: ${inLanguage(fault, 'en')}`);
-    } else if ([cells.lat, cells.lng, cells.address].every((cell) => /^-?\d+$/.test(cell))) {
-      faults.push(`line ${line}: Between commas, a number with a decimal comma needs quotation marks.`);
-    } else if (error) {
-      const { path, message } = error.issues[0]!;
-      faults.push(`line ${line}, ${String(path[0])}: ${inLanguage(message, 'en')}`);
-    } else if (earlier && haversineM(earlier, data) > SAME_PLACE_WITHIN_M) {
-      faults.push(`line ${line}: Line ${earlier.line} gives this source_id to a place elsewhere.`);
-    } else {
-      seen.set(cells.source_id, { line, lat: data.lat, lng: data.lng });
-      records.push(recordOf(data));
+  for await (const rows of readRows(file, LIST_LAYOUT)) {
+    const records = [];
+    for (const { line, cells } of rows) {
+      const { data, error } = rowSchema.safeParse(mapValues(cells, plain));
+      const earlier = seen.get(cells.source_id);
+      if ([cells.lat, cells.lng, cells.address].every((cell) => /^-?\d+$/.test(cell))) {
+        faults.push(`line ${line}: Between commas, a number with a decimal comma needs quotation marks.`);
+      } else if (error) {
+        const { path, message } = error.issues[0]!;
+        faults.push(`line ${line}, ${String(path[0])}: ${inLanguage(message, 'en')}`);
+      } else if (earlier && haversineM(earlier, data) > SAME_PLACE_WITHIN_M) {
+        faults.push(`line ${line}: Line ${earlier.line} gives this source_id to a place elsewhere.`);
+      } else {
+        seen.set(cells.source_id, { line, lat: data.lat, lng: data.lng });
+        records.push(recordOf(data));
+      }
     }
+    yield records;
   }
-  if (endsMidRow) faults.push(`line ${rows.at(-1)!.line}: The file seems cut in the middle of this row.`);
   if (faults.length > FAULTS_TOLD)
     faults.splice(FAULTS_TOLD, Infinity, `(${faults.length} bad rows in all.)`);
   if (faults.length > 0) throw new SetupError(faults.join(' '));
-  if (records.length === 0) throw new SetupError('it lists no place.');
-  return records;
 }

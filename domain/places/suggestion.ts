@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { practitionerSchema } from '../care/practitioner';
+import { latitude, longitude, optional, text, whole } from '../common/fields';
+import { bilingual } from '../common/language';
+import { REQUIRED, type FieldMessages } from '../common/validation';
+import { defineCollection } from '../records/collection';
+import { PLACE_CATEGORIES, TRAVELLING_TRADES, type PlaceCategory } from './place';
+
+export const SUGGESTION_KINDS = ['new', 'wrong', 'closed'] as const;
+export const MAX_SUGGESTIONS = 200;
+export const MAX_RANGE_KM = 200;
+
+const NO_HOME_ADDRESS = bilingual(
+  'A travelling professional is listed by town, with no address.',
+  'Un professionnel itinérant figure avec sa commune, sans adresse.',
+);
+
+export const suggestionSchema = z.object({
+  kind: z.enum(SUGGESTION_KINDS),
+  /** The `sourceId` of the place that is reported. */
+  placeId: optional(text(1, 200)),
+  category: z.enum(PLACE_CATEGORIES),
+  name: optional(text(1, 300)),
+  phone: practitionerSchema.shape.phone,
+  address: optional(text(1, 500)),
+  town: optional(text(1, 100)),
+  /** Then `lat` and `lng` only tell their town from its namesakes. */
+  travels: z.boolean().default(false),
+  rangeKm: optional(whole(1, MAX_RANGE_KM)),
+  lat: optional(latitude),
+  lng: optional(longitude),
+  /** In a report, an empty field stays as it is listed, unless it is named here. */
+  removes: z
+    .array(z.enum(['phone', 'address']))
+    .max(2)
+    .default([]),
+  /** For the operator alone. */
+  note: optional(text(1, 500)),
+});
+
+export type SuggestionFields = z.output<typeof suggestionSchema>;
+export type SuggestionOutcome = 'approved' | 'dismissed';
+export type Suggestion = SuggestionFields & {
+  id: string;
+  createdAt: string;
+  outcome?: SuggestionOutcome | null;
+};
+
+/** Those who may work with or without premises. */
+export const mayTravel = (category: PlaceCategory) => category === 'vet' || category === 'instructor';
+
+export const isTravelling = ({ category, travels }: { category: PlaceCategory; travels?: boolean }) =>
+  TRAVELLING_TRADES.includes(category) || !!travels;
+
+export function checkSuggestion(suggestion: SuggestionFields): FieldMessages | undefined {
+  const { kind, placeId, name, address, town, rangeKm, lat, lng } = suggestion;
+  const faults: FieldMessages = {};
+  if (kind !== 'new' && !placeId) faults.placeId = REQUIRED;
+  if (kind === 'new' && !name) faults.name = REQUIRED;
+  if (isTravelling(suggestion)) {
+    if (address) faults.address = NO_HOME_ADDRESS;
+    if (kind === 'new' && !town) faults.town = REQUIRED;
+    if (kind === 'new' && !rangeKm) faults.rangeKm = REQUIRED;
+  } else if (kind === 'new' && lat === null) faults.lat = REQUIRED;
+  if ((lat === null) !== (lng === null)) faults[lat === null ? 'lat' : 'lng'] = REQUIRED;
+  return Object.keys(faults).length > 0 ? faults : undefined;
+}
+
+export const placeSuggestions = defineCollection({
+  schema: suggestionSchema,
+  limit: MAX_SUGGESTIONS,
+  together: [Object.keys(suggestionSchema.shape)],
+  check: checkSuggestion,
+});
