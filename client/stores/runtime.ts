@@ -32,7 +32,7 @@ async function openAccount(app: AppBase, session: Session | null, onUnauthorized
     ...rides,
     ...(await createSafetyStores(core, rides)),
     ...(await createHealthStores(core)),
-    ...(await createMapStores(core)),
+    ...(await createMapStores(core, rides)),
   };
   start();
   return { stores, stop };

@@ -25,6 +25,7 @@ const CODE_WORDS: Record<string, string> = {
   repeat: 'history:expenses.repeats',
   visibility: 'rides:visibility',
   'measurements.kind': 'history:measurements.kinds',
+  'pathNotes.kind': 'map:note.kinds',
   'papers.kind': 'history:papers.kinds',
 };
 const UNSHOWN = ['zone', 'fingerprint'];

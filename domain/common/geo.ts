@@ -59,3 +59,13 @@ export function nearestOnLine(from: LatLng, line: readonly Position[]): PointOnL
   const point = { lat: from.lat + best.y, lng: from.lng + best.x / squeeze };
   return { point, distanceM: haversineM(from, point), index: best.index };
 }
+
+/** In radians, clockwise from north. */
+export const bearingOf = (from: LatLng, to: LatLng) =>
+  Math.atan2((to.lng - from.lng) * Math.cos(toRadians(from.lat)), to.lat - from.lat);
+
+const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+export type CompassPoint = (typeof COMPASS)[number];
+
+export const compassPointOf = (from: LatLng, to: LatLng) =>
+  COMPASS[(Math.round((bearingOf(from, to) * 4) / Math.PI) + 8) % 8]!;

@@ -77,3 +77,8 @@ export const wholeZoom = (zoom: number) => Math.floor(zoom + 0.1);
 
 export const overlap = (a: WorldBox, b: WorldBox) =>
   a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
+
+export function isInView({ lat, lng }: LatLng, { box }: Viewport) {
+  const x = worldX(lng);
+  return x >= box.minX && x <= box.maxX && worldY(lat) >= box.minY && worldY(lat) <= box.maxY;
+}

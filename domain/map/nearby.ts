@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit/array';
 import { haversineM, type LatLng } from '../common/geo';
 import { locatePath, type NearbyPath } from '../paths/path';
 import { PLACE_CATEGORIES, type NearbyPlace } from '../places/place';
@@ -20,8 +19,8 @@ export interface NearbyQuery extends LatLng {
   equine?: boolean;
 }
 
-/** What the server would answer if it knew only these features. */
-export function nearestOf(features: Feature[], query: NearbyQuery): Feature[] {
+/** Those of the features that the server would list, each with its distance. */
+export function locatedWithin(features: Feature[], query: NearbyQuery): Feature[] {
   const located = features
     .filter((feature) => !query.equine || (feature.category !== 'paths' && feature.equine))
     .map((feature) =>
@@ -29,8 +28,5 @@ export function nearestOf(features: Feature[], query: NearbyQuery): Feature[] {
         ? locatePath(query, feature)
         : { ...feature, distanceM: Math.round(haversineM(query, feature)) },
     );
-  return sortBy(
-    located.filter(({ distanceM }) => distanceM <= query.radius),
-    ['distanceM'],
-  );
+  return located.filter(({ distanceM }) => distanceM <= query.radius);
 }

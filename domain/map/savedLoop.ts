@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { text } from '../common/fields';
 import { LOOP_LABELS, LOOP_MODES, type Loop } from '../loops/loop';
 import { SURFACES } from '../paths/way';
+import type { RouteToFollow } from '../rides/guidance';
 import { MAX_ROUTE_M, MAX_WAYPOINTS } from '../routing/query';
 import { MARK_KINDS, MAX_PROFILE_POINTS, STRETCH_KINDS } from '../routing/route';
 
@@ -76,3 +77,17 @@ export const savedLoopSchema = z.object({
 });
 
 export type NamedLoop = z.output<typeof savedLoopSchema>;
+
+export function unusedName(name: string, taken: string[]) {
+  let unused = name;
+  for (let count = 2; taken.includes(unused); count++) unused = `${name} (${count})`;
+  return unused;
+}
+
+export const toFollow = ({ name, mode, loop: { geometry, stretches, marks } }: NamedLoop): RouteToFollow => ({
+  title: name,
+  lines: [geometry.coordinates],
+  mode,
+  stretches,
+  marks,
+});

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { compact, maxBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import { latitude, longitude, text } from '../common/fields';
 
@@ -13,9 +13,15 @@ export const savedPlaceSchema = z.object({
 
 export type SavedPlace = z.output<typeof savedPlaceSchema> & { id: string; createdAt: string };
 
-/** Two phones may each have saved a home while offline: the later one counts. */
-export const homeOf = (places: readonly SavedPlace[]) =>
+const latestOfKind = (places: readonly SavedPlace[], wanted: SavedPlace['kind']) =>
   maxBy(
-    places.filter(({ kind }) => kind === 'home'),
+    places.filter(({ kind }) => kind === wanted),
     ({ createdAt }) => Date.parse(createdAt),
   );
+
+/** Two phones may each have saved a home while offline: the later one counts. */
+export const homeOf = (places: readonly SavedPlace[]) => latestOfKind(places, 'home');
+
+/** Where the rider's rides begin: the latest yard, then home. */
+export const startingPlaces = (places: readonly SavedPlace[]) =>
+  compact([latestOfKind(places, 'yard'), homeOf(places)]);

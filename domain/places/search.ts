@@ -25,7 +25,20 @@ const SHORT_FORMS: Record<string, string> = { st: 'saint', ste: 'sainte', mt: 'm
 export const searchKey = (text: string) =>
   fold(text).replace(/\b(st|ste|mt)(?= )/g, (word) => SHORT_FORMS[word]!);
 
-/** Whether each word of the query starts a word of the name. Both are search keys. */
+/** "lannion 22" and "22300 lannion" as "lannion", for a search among names that have no postcode. */
+export const withoutAreaCodes = (queryKey: string) =>
+  queryKey
+    .split(' ')
+    .filter((word) => !/^(\d\d|2a|2b|\d{5})$/.test(word))
+    .join(' ') || queryKey;
+
+/**
+ * Whether each word of the query starts a word of the name. Both are search keys. Apostrophes, hyphens and spaces may be
+ * left out or added: "lisle adam" finds L'Isle-Adam, and "ker brat" finds Kerbrat.
+ */
 export function matchesSearch(nameKey: string, queryKey: string): boolean {
-  return queryKey.split(' ').every((word) => ` ${nameKey}`.includes(` ${word}`));
+  const words = nameKey.split(' ');
+  const fromEachWord = words.map((_, first) => words.slice(first).join(''));
+  const startsWord = (typed: string) => fromEachWord.some((rest) => rest.startsWith(typed));
+  return queryKey.split(' ').every(startsWord) || startsWord(queryKey.replaceAll(' ', ''));
 }

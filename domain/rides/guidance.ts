@@ -1,5 +1,7 @@
 import { clamp } from 'es-toolkit/math';
-import { haversineM, nearestOnLine, toLatLng, type LatLng, type Position } from '../common/geo';
+import { bearingOf, haversineM, nearestOnLine, toLatLng, type LatLng, type Position } from '../common/geo';
+import type { TravelMode } from '../paths/way';
+import type { RouteDetails } from '../routing/route';
 import { HIDDEN_AREA_M } from './hiddenArea';
 
 const OFF_ROUTE_M = 50;
@@ -8,14 +10,29 @@ const BACK_ON_ROUTE_M = 35;
 const SET_OFF_M = 30;
 const TURNED_ROUND_M = 150;
 const LOOP_GAP_M = 100;
+/** Over less, GPS noise would pass for a heading. */
+const HEADING_OVER_M = 15;
+const SIDES = ['ahead', 'right', 'behind', 'left'] as const;
 /** How far from a cut a hidden stretch can lead, through areas that overlap. */
 const HIDDEN_REACH_M = 3 * HIDDEN_AREA_M;
 
-export interface RouteToFollow {
+export interface Homeward {
+  by: 'ways' | 'trail';
+  /** Why it is the trail, when the best way was asked for. */
+  noWay?: 'no_way' | 'no_map';
+  secondsPerM: number;
+  /** What was being followed before. */
+  setAside: RouteToFollow | null;
+}
+
+export interface RouteToFollow extends Partial<Pick<RouteDetails, 'stretches' | 'marks'>> {
   title: string;
   lines: Position[][];
   /** Another rider's ride, whose line stops short of their places. */
   partlyHidden?: boolean;
+  mode?: TravelMode;
+  /** Set on a way home, which always leads to its last point. */
+  homeward?: Homeward;
 }
 
 /** Metres along the route. On a loop they go on counting past its ends. */
@@ -30,6 +47,9 @@ export interface Progress {
 export interface Guidance {
   leftM: number;
   awayM: number;
+  /** The route's nearest point, and where that lies for the rider once they have a heading. */
+  nearest: LatLng;
+  side: (typeof SIDES)[number] | null;
   isOff: boolean;
   /** Away from the line, but where the route may well go on unseen. */
   isInHiddenPart: boolean;
@@ -39,7 +59,7 @@ export interface Guidance {
 
 /** Follows a rider along a route, in either direction. A loop ends where it was joined. */
 export function createGuide(
-  { lines, partlyHidden }: Omit<RouteToFollow, 'title'>,
+  { lines, partlyHidden, homeward }: Omit<RouteToFollow, 'title'>,
   progress: Progress | null = null,
 ) {
   let totalM = 0;
@@ -52,11 +72,12 @@ export function createGuide(
   );
   const cuts = lines.flatMap((line) => [line[0]!, line.at(-1)!]);
   const gapM = haversineM(toLatLng(cuts[0]!), toLatLng(cuts.at(-1)!));
-  const isLoop = gapM < Math.min(totalM / 3, partlyHidden ? 2.2 * HIDDEN_AREA_M : LOOP_GAP_M);
+  const isLoop = !homeward && gapM < Math.min(totalM / 3, partlyHidden ? 2.2 * HIDDEN_AREA_M : LOOP_GAP_M);
   const withinLap = (metres: number) => (isLoop ? metres - totalM * Math.round(metres / totalM) : metres);
   let lastOnRoute: LatLng | undefined;
   let nearest = toLatLng(cuts[0]!);
   let isAway = false;
+  let course: { from: LatLng; heading?: number } | undefined;
 
   /** Where the route passes a spot twice, the passage just ahead is the likelier one. */
   function locate(position: LatLng) {
@@ -100,7 +121,7 @@ export function createGuide(
   function leftM() {
     if (!progress) return totalM;
     const { joinedM, alongM, direction, hasSetOff } = progress;
-    if (!isLoop) return clamp(direction > 0 ? totalM - alongM : alongM, 0, totalM);
+    if (!isLoop) return clamp(direction > 0 || homeward ? totalM - alongM : alongM, 0, totalM);
     const doneM = (alongM - joinedM) * direction;
     const isGoingBack = hasSetOff && doneM < 0;
     return clamp(isGoingBack ? -doneM : totalM - doneM, 0, totalM);
@@ -114,12 +135,21 @@ export function createGuide(
       return leftHere && nearestOnLine(position, [cut, across]).distanceM < HIDDEN_REACH_M;
     });
 
+  function sideFor(position: LatLng) {
+    course ??= { from: position };
+    if (haversineM(course.from, position) >= HEADING_OVER_M)
+      course = { from: position, heading: bearingOf(course.from, position) };
+    if (course.heading === undefined) return null;
+    return SIDES[(Math.round((2 * (bearingOf(position, nearest) - course.heading)) / Math.PI) + 4) % 4]!;
+  }
+
   return (position: LatLng): Guidance => {
     const { awayM, atM } = locate(position);
     if (atM !== undefined) progress = advance(atM);
     isAway = awayM > (isAway ? BACK_ON_ROUTE_M : OFF_ROUTE_M);
     if (!isAway) lastOnRoute = position;
     const isInHiddenPart = isAway && !!partlyHidden && mayBeHidden(position);
-    return { leftM: leftM(), awayM, isOff: isAway && !isInHiddenPart, isInHiddenPart, progress };
+    const isOff = isAway && !isInHiddenPart;
+    return { leftM: leftM(), awayM, nearest, side: sideFor(position), isOff, isInHiddenPart, progress };
   };
 }

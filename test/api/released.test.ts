@@ -53,7 +53,7 @@ describe.each(releases)('what is stored in %s', async (file) => {
   test('the kept area still works with no signal', async () => {
     const { stores, devices } = await upgradedPhone();
     expect(stores.offlineAreas.state.getState().areas[shown.area.placeId].share).toBe(1);
-    expect(idsOf(await stores.atlas.phone.near(shown.area.query))).toEqual(pathIds);
+    expect(idsOf(await stores.mapLookup.phone.near(shown.area.query))).toEqual(pathIds);
     expect([...devices.files.stored.keys()]).toEqual(files.map(([path]) => path));
   });
 

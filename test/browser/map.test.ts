@@ -194,6 +194,7 @@ test('with location denied, a rider sets home by town name and pin, and the map 
     .click({ position: { x: 40, y: 40 } });
   await phone.inspect('place-form');
   await phone.button('Save').click();
+  await phone.button('Not now').click();
 
   await expect.poll(async () => (await rider.get('/api/me')).body.homeLat).not.toBeNull();
   const [home] = (await rider.get('/api/saved-places')).body.items;
@@ -224,7 +225,7 @@ test('a guest finds a loop, signs up to save it, exports it and starts it', asyn
   await phone.tab(/km/).nth(1).click();
   await expect(phone.text('Busy-road crossings')).toBeVisible();
   await phone.inspect('loops');
-  const [length] = (await phone.tab(/km/).nth(1).innerText()).split('\n');
+  const [, length] = (await phone.tab(/km/).nth(1).innerText()).split('\n');
 
   await phone.button('Save this loop').click();
   await signUp(phone);

@@ -19,7 +19,7 @@ const project = (os) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(jest-)?react-native|@react-native|@react-navigation|expo|@expo|@formatjs|@notifee|@shopify|nativewind|standard-navigation|uuid|supercluster|kdbush|react-error-boundary)',
+    '/node_modules/(?!(jest-)?react-native|@react-native|@react-navigation|expo|@expo|@formatjs|@notifee|@shopify|nativewind|standard-navigation|uuid|supercluster|kdbush|flatbush|flatqueue|react-error-boundary)',
   ],
 });
 

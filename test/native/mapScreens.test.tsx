@@ -47,9 +47,9 @@ test('every other map screen renders, and with no map key says why there is no m
     ['MapSearch', undefined, 'Near me'],
     ['SavedPlaces', undefined, 'Keep this area'],
     ['SavedPlaceForm', { placeId }, /no Google Maps key/],
-    ['Loops', { start: SAMPLE_YARD, wish }, 'New loops need a signal'],
+    ['Loops', { start: SAMPLE_YARD, wish }, 'This map is not on the phone'],
     ['SavedLoop', { loopId }, 'Busy-road crossings'],
-    ['SavedLoopForm', { loopId }, 'Delete this loop'],
+    ['SavedLoopForm', { loopId }, 'Delete this route'],
     ['DataCredits', undefined, 'About OpenStreetMap'],
     ['PlaceDetail', { place: SAMPLE_VET }, 'May not treat horses'],
   ] as const) {

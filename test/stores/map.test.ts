@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { boxAround } from '@licol/domain/common/mercator';
+import { boxAround, tilesIn } from '@licol/domain/common/mercator';
 import { AREA_RADIUS_M, areaTiles } from '@licol/domain/map/offlineArea';
+import { squaresForLoops } from '@licol/domain/routing/loops/findLoops';
 import { range } from 'es-toolkit';
 import { afterAll, expect, test, vi } from 'vitest';
 import { createFeatureCache, MOST_BROWSED_FEATURES } from '../../client/stores/map/featureCache';
-import { MOST_BROWSED_TILES } from '../../client/stores/map/tileCache';
+import { MAP_FILE_KINDS } from '../../client/stores/map/mapFiles';
 import { loadSampleMap } from '../../dev/server/sampleMap';
 import { SAMPLE_YARD } from '../../dev/standIns/samplePosition';
 import { startHeadlessApp } from '../support/headlessApp';
@@ -16,6 +17,7 @@ afterAll(() => server.close());
 
 const PATHS = { ...SAMPLE_YARD, category: 'paths', radius: AREA_RADIUS_M };
 const AREA_TILES = areaTiles(SAMPLE_YARD).length;
+const filesOf = (centre) => areaTiles(centre).length + squaresForLoops(centre).length;
 const until = (check) => vi.waitUntil(check, { timeout: 100_000, interval: 20 });
 
 /** Every tile is answered with the server's first, which spares it drawing a thousand. `onTile` may answer instead. */
@@ -97,14 +99,14 @@ test('a download cut by the signal goes on after a restart, and then answers off
   await app.reopen();
   app.setOnline(true);
   await kept(id);
-  expect(files.size).toBe(AREA_TILES);
+  expect(files.size).toBe(filesOf(SAMPLE_YARD));
   expect(tiles.length).toBeLessThan(AREA_TILES + 20);
 
   const elsewhere = { ...PATHS, lat: PATHS.lat + 0.02, radius: 3000 };
-  const expected = await app.stores.atlas.page({ ...elsewhere, limit: 2000 });
+  const expected = await app.stores.mapLookup.page({ ...elsewhere, limit: 2000 });
   app.setOnline(false);
   await app.reopen();
-  const { phone } = app.stores.atlas;
+  const { phone } = app.stores.mapLookup;
   const summary = ({ items }) =>
     items.map((path) => [path.sourceId, path.distanceM, path.direction].join()).sort();
   expect(expected.items.length).toBeGreaterThan(10);
@@ -123,16 +125,16 @@ test('areas share tiles, a refresh follows a moved place, and deleting a place f
   const [first, second] = [await keep(), await keep(beside)];
   await Promise.all([kept(first), kept(second)]);
   await app.stores.offlineAreas.remove(second);
-  expect(files.size).toBe(AREA_TILES);
+  expect(files.size).toBe(filesOf(SAMPLE_YARD));
 
   const farAway = { lat: 10, lng: 10 };
   await app.stores.offlineAreas.keep({ id: first, ...farAway });
   await app.stores.offlineAreas.pause(first);
-  expect((await app.stores.atlas.phone.near(PATHS)).items).not.toEqual([]);
+  expect((await app.stores.mapLookup.phone.near(PATHS)).items).not.toEqual([]);
   await app.stores.offlineAreas.resume(first);
   await kept(first);
-  expect(files.size).toBe(areaTiles(farAway).length);
-  expect((await app.stores.atlas.phone.near(PATHS)).items).toEqual([]);
+  expect(files.size).toBe(filesOf(farAway));
+  expect((await app.stores.mapLookup.phone.near(PATHS)).items).toEqual([]);
 
   await app.stores.savedPlaces.remove(first);
   await until(() => !areaOf(first));
@@ -143,7 +145,7 @@ test('a Wi-Fi portal’s page is never kept as a tile', async () => {
   const { app, files, keep } = await startApp(() => ({ headers: { 'content-type': 'text/html' } }));
   const id = await keep();
   await until(() => app.stores.offlineAreas.faults.getState()[id]);
-  expect(files.size).toBe(0);
+  expect([...files.keys()].filter((file) => !file.includes('/squares/'))).toEqual([]);
 });
 
 test('browsing fills a bounded cache, oldest out first, and never pushes out a kept area', async () => {
@@ -152,11 +154,11 @@ test('browsing fills a bounded cache, oldest out first, and never pushes out a k
   const areaFiles = [...files.keys()];
   for (const lng of range(10, 20)) {
     await app.stores.mapTiles.remember(
-      { box: boxAround({ lat: 45, lng }, 4000), zoom: 15 },
+      tilesIn(boxAround({ lat: 45, lng }, 4000), 15),
       new AbortController().signal,
     );
   }
-  expect(files.size).toBe(AREA_TILES + MOST_BROWSED_TILES);
+  expect(files.size).toBe(filesOf(SAMPLE_YARD) + MAP_FILE_KINDS.tile.mostBrowsed);
   expect(areaFiles.every((file) => files.has(file))).toBe(true);
 
   const cache = createFeatureCache(app.stores);
@@ -179,13 +181,13 @@ test('browsing fills a bounded cache, oldest out first, and never pushes out a k
 
 test('what was browsed is there offline, until the server’s data changes', async () => {
   const { app } = await startApp();
-  const { atlas } = app.stores;
-  const { items } = await atlas.server.near(PATHS);
-  await atlas.server.search('st eloi', SAMPLE_YARD);
-  await until(async () => (await atlas.phone.search('saint-éloi des landes', null)).items.length === 1);
-  expect((await atlas.phone.near(PATHS)).items).toHaveLength(items.length);
+  const { mapLookup } = app.stores;
+  const { items } = await mapLookup.server.near(PATHS);
+  await mapLookup.server.search('st eloi', SAMPLE_YARD);
+  await until(async () => (await mapLookup.phone.search('saint-éloi des landes', null)).items.length === 1);
+  expect((await mapLookup.phone.near(PATHS)).items).toHaveLength(items.length);
 
   await loadSampleMap(server.services);
-  await atlas.mapDataQuery.queryFn();
-  expect((await atlas.phone.near(PATHS)).items).toEqual([]);
+  await mapLookup.mapDataQuery.queryFn();
+  expect((await mapLookup.phone.near(PATHS)).items).toEqual([]);
 });

@@ -3,12 +3,13 @@ import { viewportOf, type Insets, type Viewport } from '@licol/domain/map/camera
 import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsUncharted } from '../../hooks/map/useAtlas';
+import { useIsUncharted } from '../../hooks/map/useMapLookup';
 import { useCamera, type MapFocus } from '../../hooks/map/useCamera';
 import { useSize } from '../../hooks/map/useSize';
 import { useTiles } from '../../hooks/map/useTiles';
 import { useDevices } from '../../hooks/useStores';
 import { Badge, Column, Icon, Text } from '../kit';
+import { BusyBadge } from './BusyBadge';
 
 interface Props {
   /** The map moves when this changes. Null leaves it where it is; nothing is drawn before the first. */
@@ -36,7 +37,7 @@ export function MapCanvas(props: Props) {
     () => (shown && size ? viewportOf(shown, size, { top, bottom }) : null),
     [shown, size, top, bottom],
   );
-  const tiles = useTiles(viewport);
+  const { isLoading, ...tiles } = useTiles(viewport);
   const isUncharted = useIsUncharted(viewport);
 
   const report = useEffectEvent((seen: Viewport) => onViewport?.(seen));
@@ -70,6 +71,7 @@ export function MapCanvas(props: Props) {
       </View>
       <Column pointerEvents="box-none" style={{ top }} className="absolute items-center gap-2 pt-1">
         {overlay}
+        {map && isLoading && <BusyBadge label={t('loadingMap')} />}
         {map && isUncharted && <Badge tone="warning" label={t('uncharted')} />}
       </Column>
     </View>

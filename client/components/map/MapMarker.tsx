@@ -10,18 +10,20 @@ interface Look {
   text?: string;
   color?: Color;
   small?: boolean;
+  tiny?: boolean;
 }
 
 const CONTENT_COLORS: Partial<Record<Color, Color>> = { ink: 'brand', brand: 'ink' };
 
-export function MarkerDisc({ icon, text, color = 'ink', small }: Look) {
+export function MarkerDisc({ icon, text, color = 'ink', small, tiny }: Look) {
+  const size = tiny ? 'h-[22px] w-[22px] border-2' : small ? 'h-7 w-7 border-2' : 'h-10 w-10 border-[3px]';
   const content = CONTENT_COLORS[color] ?? 'white';
   return (
     <View
       style={{ backgroundColor: colors[color] }}
-      className={`items-center justify-center rounded-full border-white ${small ? 'h-7 w-7 border-2' : 'h-10 w-10 border-[3px]'}`}
+      className={`items-center justify-center rounded-full border-white ${size}`}
     >
-      {icon && <Icon name={icon} size={small ? 14 : 18} color={content} />}
+      {icon && <Icon name={icon} size={tiny ? 12 : small ? 14 : 18} color={content} />}
       {!!text && (
         <Text variant="label" color={content} allowFontScaling={false} style={{ letterSpacing: 0 }}>
           {text}

@@ -1,6 +1,6 @@
 import type { Insets } from '@licol/domain/map/camera';
 import { minBy } from 'es-toolkit/array';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,11 +8,9 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { shadows } from '../../constants/tokens';
+import { SHEET_LEVELS, useSheetLevel } from '../../hooks/map/useSheetLevel';
 import { useSize } from '../../hooks/map/useSize';
 import { Column } from '../kit';
-
-const LEVELS = ['low', 'half', 'full'] as const;
-export type SheetLevel = (typeof LEVELS)[number];
 
 const HALF_SHARE = 0.44;
 /** A flick carries the sheet as far as it would go in this many seconds. */
@@ -32,7 +30,9 @@ interface Props {
   /** False when the child scrolls by itself. It then has no gutters. */
   scroll?: boolean;
   /** For a screen that moves the sheet itself. */
-  level?: [SheetLevel, (level: SheetLevel) => void];
+  level?: ReturnType<typeof useSheetLevel>;
+  /** Another page starts at its top. */
+  page?: string;
   /** In a tab, whose bar already clears the home bar. */
   inTab?: boolean;
   children: ReactNode;
@@ -43,7 +43,7 @@ export function MapWithSheet(props: Props) {
   const { map, top, controls, header, footer, scroll = true, inTab, children } = props;
   const { t } = useTranslation('map');
   const safe = useSafeAreaInsets();
-  const ownLevel = useState<SheetLevel>('half');
+  const ownLevel = useSheetLevel();
   const [level, setLevel] = props.level ?? ownLevel;
   const [screen, onScreenLayout] = useSize();
   const [bar, onBarLayout] = useSize();
@@ -61,7 +61,7 @@ export function MapWithSheet(props: Props) {
   const sheetStyle = useAnimatedStyle(() => ({ height: height.get() }));
 
   function settle(near: number) {
-    const next = minBy([...LEVELS], (each) => Math.abs(heights[each] - near))!;
+    const next = minBy([...SHEET_LEVELS], (each) => Math.abs(heights[each] - near))!;
     height.set(withTiming(heights[next]));
     setLevel(next);
   }
@@ -99,7 +99,7 @@ export function MapWithSheet(props: Props) {
           </GestureDetector>
           <View className="flex-1 overflow-hidden">
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled">
+              <ScrollView key={props.page} keyboardShouldPersistTaps="handled">
                 <Column className="gap-4 pb-6">{children}</Column>
               </ScrollView>
             ) : (

@@ -1,10 +1,14 @@
 import { TRADES } from '@licol/domain/care/practitioner';
+import { startingPlaces } from '@licol/domain/map/savedPlace';
 import { useTranslation } from 'react-i18next';
 import type { MapBrowser } from '../../hooks/map/useMapBrowser';
+import { useIsInKeptArea } from '../../hooks/map/useOfflineArea';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useMemberAction } from '../../hooks/useMemberAction';
+import { useRecords } from '../../hooks/useRecords';
 import { LoadingCards } from '../kit';
+import { SAVED_PLACE_ICONS } from './looks';
 import { SheetError, SheetMessage } from './SheetMessage';
 
 /** Says why the list is empty, and what to do about it. */
@@ -14,6 +18,17 @@ export function NearbyEmpty({ browser }: { browser: MapBrowser }) {
   const navigation = useAppNavigation();
   const asMember = useMemberAction();
   const { origin, rider, answer, category, widerRadius } = browser;
+  const isKept = useIsInKeptArea(origin);
+  const places = useRecords('savedPlaces');
+  const usual = startingPlaces(places);
+  const waysBack = (usual.length > 0 ? usual : places.slice(0, 2))
+    .filter(({ id }) => id !== origin?.savedPlace?.id)
+    .map(({ id, name, kind }) => ({
+      label: name,
+      spokenLabel: t('empty.backTo', { name }),
+      icon: SAVED_PLACE_ICONS[kind],
+      onPress: () => browser.choose({ savedPlaceId: id }),
+    }));
 
   if (!origin && !rider.locating) {
     const isDenied = rider.permission === 'denied';
@@ -22,6 +37,7 @@ export function NearbyEmpty({ browser }: { browser: MapBrowser }) {
         title={t('empty.whereTitle')}
         body={t(isDenied ? 'location.denied' : 'location.notFound')}
         actions={[
+          ...waysBack,
           { label: t('search.open'), icon: 'search', onPress: () => navigation.navigate('MapSearch') },
           isDenied && { label: t('common:openSettings'), onPress: rider.openSettings },
         ]}
@@ -34,10 +50,15 @@ export function NearbyEmpty({ browser }: { browser: MapBrowser }) {
     const actions = [{ label: t('empty.clearFilters'), onPress: () => browser.setFilter({}) }];
     return <SheetMessage title={t('empty.filteredTitle')} body={t('empty.filteredBody')} actions={actions} />;
   }
+  if (browser.fromPhone && isKept)
+    return <SheetMessage title={t('empty.keptTitle')} body={t('empty.keptBody')} />;
   if (browser.fromPhone)
-    return <SheetMessage title={t('empty.offlineTitle')} body={t('empty.offlineBody')} />;
+    return <SheetMessage title={t('empty.offlineTitle')} body={t('empty.offlineBody')} actions={waysBack} />;
   if (answer.covered === false) {
-    const actions = [{ label: t('empty.seeRegions'), onPress: () => navigation.navigate('DataCredits') }];
+    const actions = [
+      { label: t('empty.seeRegions'), onPress: () => navigation.navigate('DataCredits') },
+      ...waysBack,
+    ];
     return (
       <SheetMessage title={t('empty.uncoveredTitle')} body={t('empty.uncoveredBody')} actions={actions} />
     );

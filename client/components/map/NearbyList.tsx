@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLabels } from '../../hooks/map/useLabels';
 import type { MapBrowser } from '../../hooks/map/useMapBrowser';
 import { useFormat } from '../../hooks/useFormat';
-import { Button, Chip, ChipRow, IconTile, List, OfflineBanner } from '../kit';
+import { Button, Chip, ChipRow, IconButton, IconTile, List, OfflineBanner } from '../kit';
 import { AccessSwatch } from './Legend';
 import { CATEGORY_ICONS, MODE_ICONS } from './looks';
 import { NearbyEmpty } from './NearbyEmpty';
@@ -46,7 +46,12 @@ function FeatureRow({ feature, onPress }: { feature: Feature; onPress(): void })
   );
 }
 
-function Filters({ browser: { category, filter, setFilter, equine, refine } }: { browser: MapBrowser }) {
+interface Props {
+  browser: MapBrowser;
+  onLegend(): void;
+}
+
+function Filters({ browser: { category, filter, setFilter, equine, refine }, onLegend }: Props) {
   const { t } = useTranslation('map');
   if (category !== 'paths' && category !== 'vet') return null;
   return (
@@ -61,6 +66,7 @@ function Filters({ browser: { category, filter, setFilter, equine, refine } }: {
         />
       ) : (
         <>
+          <IconButton icon="layers-outline" label={t('legend.title')} onPress={onLegend} />
           {TRAVEL_MODES.map((mode) => (
             <Chip
               key={mode}
@@ -83,7 +89,7 @@ function Filters({ browser: { category, filter, setFilter, equine, refine } }: {
   );
 }
 
-export function NearbyList({ browser, onOpen }: { browser: MapBrowser; onOpen(feature: Feature): void }) {
+export function NearbyList({ browser, onLegend, onOpen }: Props & { onOpen(feature: Feature): void }) {
   const { t } = useTranslation('map');
   const format = useFormat();
   const { features, widerRadius } = browser;
@@ -95,7 +101,9 @@ export function NearbyList({ browser, onOpen }: { browser: MapBrowser; onOpen(fe
       header={
         <>
           <OfflineBanner />
-          {browser.origin && browser.answer?.covered !== false && <Filters browser={browser} />}
+          {browser.origin && browser.answer?.covered !== false && (
+            <Filters browser={browser} onLegend={onLegend} />
+          )}
         </>
       }
       empty={<NearbyEmpty browser={browser} />}

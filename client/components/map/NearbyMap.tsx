@@ -1,23 +1,43 @@
 import type { LatLng } from '@licol/domain/common/geo';
 import { wholeZoom, type Insets, type Viewport } from '@licol/domain/map/camera';
-import { lineAt, linePicker, lineScaleAt } from '@licol/domain/map/linesInView';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { lineAt, lineScaleAt } from '@licol/domain/map/linesInView';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MapBrowser } from '../../hooks/map/useMapBrowser';
 import type { MapStage } from '../../hooks/map/useMapStage';
+import { useDownloadShare } from '../../hooks/map/useOfflineArea';
+import { usePathsInView } from '../../hooks/map/usePathsInView';
 import { useLivePosition } from '../../hooks/map/usePosition';
 import { useRecords } from '../../hooks/useRecords';
 import { Badge, Button } from '../kit';
+import { RideTrail } from '../rides/RideTrail';
+import { BusyBadge } from './BusyBadge';
 import { SAVED_PLACE_ICONS } from './looks';
 import { MapCanvas } from './MapCanvas';
 import { MapMarker, RiderMarker } from './MapMarker';
+import { NoteMarkers } from './NoteMarkers';
 import { ChosenPath, PathLines } from './PathLines';
 import { PlaceMarkers } from './PlaceMarkers';
 
 /** Apart, so that each step draws only the dot again. */
-function MovingRider({ isFollowed }: { isFollowed: boolean }) {
+function MovingRider({ isFollowed, see }: { isFollowed: boolean; see: MapStage['see'] }) {
   const at = useLivePosition(isFollowed);
-  return at && <RiderMarker at={at} />;
+  const isInFront = useIsFocused();
+  useEffect(() => see({ rider: at }), [see, at]);
+  return (
+    <>
+      {isInFront && <RideTrail />}
+      {at && <RiderMarker at={at} />}
+    </>
+  );
+}
+
+function DownloadBadge() {
+  const { t } = useTranslation('map');
+  const share = useDownloadShare();
+  if (share === undefined) return null;
+  return <BusyBadge label={t('area.keeping', { share: t('percent', { value: Math.floor(share * 100) }) })} />;
 }
 
 /** The viewport lives here, so that panning draws the map again and not the list. */
@@ -39,15 +59,11 @@ export function NearbyMap({
   const wasMoved = draggedIn === stage.scene;
   const isReading = stage.hasPanel || stage.level[0] === 'full';
 
-  const pathsIn = useMemo(
-    () => linePicker(features.filter((feature) => feature.category === 'paths')),
-    [features],
-  );
-  const paths = useDeferredValue(useMemo(() => (viewport ? pathsIn(viewport) : []), [pathsIn, viewport]));
+  const paths = usePathsInView(features, viewport);
 
   function onPress(at: LatLng) {
     const path = viewport && lineAt(paths, at, viewport.zoom);
-    if (path) stage.open(path);
+    if (path) stage.open(path, at);
     else stage.closePanel();
   }
 
@@ -61,6 +77,7 @@ export function NearbyMap({
           onPress={() => choose({ ...viewport.centre, name: null, zoom: viewport.zoom })}
         />
       )}
+      <DownloadBadge />
       {features.some(({ sample }) => sample) && <Badge tone="warning" label={t('sample')} />}
     </>
   );
@@ -70,13 +87,17 @@ export function NearbyMap({
       focus={stage.focus}
       insets={insets}
       overlay={overlay}
-      onViewport={setViewport}
+      onViewport={(next) => {
+        setViewport(next);
+        stage.see({ viewport: next });
+      }}
       onPress={onPress}
       onDrag={() => setDraggedIn(stage.scene)}
     >
       {viewport && <PathLines paths={paths} scale={lineScaleAt(wholeZoom(viewport.zoom))} />}
       {stage.path && <ChosenPath key={stage.path.sourceId} path={stage.path} />}
-      <MovingRider isFollowed={isOnRider && !wasMoved && !isReading} />
+      <NoteMarkers viewport={browser.category === 'paths' ? viewport : undefined} />
+      <MovingRider see={stage.see} isFollowed={isOnRider && !wasMoved && !isReading} />
       {origin && !isOnRider && !origin.savedPlace && (
         <MapMarker small at={origin} icon="location" label={origin.name ?? t('thisArea')} />
       )}

@@ -1,51 +1,58 @@
-import { LOOP_TOLERANCE, MAX_APPROACH_M, MAX_LOOP_M, MIN_LOOP_M } from '@licol/domain/loops/loop';
-import { clamp } from 'es-toolkit/math';
+import { LOOP_TOLERANCE, MAX_APPROACH_M } from '@licol/domain/loops/loop';
 import { useTranslation } from 'react-i18next';
 import { useLabels } from '../../hooks/map/useLabels';
-import type { useLoops } from '../../hooks/map/useLoops';
+import type { LoopFinder } from '../../hooks/map/useLoopFinder';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
-import { useOnline } from '../../hooks/useStores';
+import { useRecords } from '../../hooks/useRecords';
 import { LoadingCards } from '../kit';
 import { SheetError, SheetMessage } from './SheetMessage';
 
-interface Props {
-  search: ReturnType<typeof useLoops>;
-  distance: number;
-  onDistance(distance: number): void;
-}
-
-export function NoLoop({ search: { data, error, refetch }, distance, onDistance }: Props) {
-  const { t } = useTranslation('map');
+export function NoLoop({ finder: { search, wish, rules, setWish } }: { finder: LoopFinder }) {
+  const { t } = useTranslation(['map', 'common']);
   const labels = useLabels();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const online = useOnline();
+  const isSteered = useRecords('avoidedPaths').length > 0 || !!rules.blocked?.length;
+  const { data, error, refetch } = search;
 
-  if (error && !online) {
-    const actions = [{ label: t('saved.loops'), onPress: () => navigation.navigate('SavedPlaces') }];
-    return <SheetMessage title={t('loop.offlineTitle')} body={t('loop.offlineBody')} actions={actions} />;
-  }
   if (error) return <SheetError error={error} onRetry={refetch} />;
-  if (!data) return <LoadingCards count={2} />;
+  if (!data || search.isPlaceholderData) return <LoadingCards count={2} />;
+  if (data.missing.length > 0) {
+    const actions = [
+      { label: t('saved.loops'), onPress: () => navigation.navigate('SavedLoops') },
+      { label: t('common:retry'), onPress: refetch },
+    ];
+    return <SheetMessage title={t('route.offlineTitle')} body={t('route.offlineBody')} actions={actions} />;
+  }
+
+  const ownNotes = isSteered && {
+    label: t('note.listTitle'),
+    onPress: () => navigation.navigate('OwnNotes'),
+  };
+  if (data.reason === 'via_unreachable')
+    return <SheetMessage title={t('loop.noViaTitle')} body={t('loop.noViaBody')} actions={[ownNotes]} />;
   if (data.reason === 'no_way_nearby')
     return (
       <SheetMessage
         title={t('loop.noWayTitle')}
         body={t('loop.noWayBody', { distance: format.distance(MAX_APPROACH_M) })}
+        actions={[ownNotes]}
       />
     );
 
-  const closest = clamp(data.closestM ?? distance, MIN_LOOP_M, MAX_LOOP_M);
+  const { closestM } = data;
   return (
     <SheetMessage
-      title={t('loop.noneTitle', { length: format.distance(distance) })}
+      title={t('loop.noneTitle', { length: format.distance(wish.distance) })}
       body={t('loop.noneBody', { tolerance: labels.share(LOOP_TOLERANCE) })}
       actions={[
-        closest !== distance && {
-          label: t('loop.try', { length: format.distance(closest) }),
-          onPress: () => onDistance(closest),
-        },
+        !!closestM &&
+          closestM !== wish.distance && {
+            label: t('loop.try', { length: format.distance(closestM) }),
+            onPress: () => setWish({ ...wish, distance: closestM }),
+          },
+        ownNotes,
       ]}
     />
   );

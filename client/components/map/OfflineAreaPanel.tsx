@@ -1,4 +1,4 @@
-import { AREA_RADIUS_M } from '@licol/domain/map/offlineArea';
+import { AREA_RADIUS_M, wholeSince } from '@licol/domain/map/offlineArea';
 import type { SavedPlace } from '@licol/domain/map/savedPlace';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { useOfflineArea } from '../../hooks/map/useOfflineArea';
 import { useAction } from '../../hooks/useAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
+import { dotted } from '../../utils/dotted';
 import { Badge, Button, Notice, Text } from '../kit';
 import { ProgressBar } from '../kit/ProgressBar';
 
@@ -13,7 +14,7 @@ export function OfflineAreaPanel({ place }: { place: SavedPlace }) {
   const { t } = useTranslation('map');
   const format = useFormat();
   const { confirm } = useFeedback();
-  const { area, fault, hasMoved, isOutdated, ...steps } = useOfflineArea(place);
+  const { area, fault, lacksSignal, hasMoved, isOutdated, ...steps } = useOfflineArea(place);
   const action = useAction(async (step: keyof typeof steps) => {
     const question = {
       title: t('area.removeTitle'),
@@ -38,26 +39,40 @@ export function OfflineAreaPanel({ place }: { place: SavedPlace }) {
   }
 
   const size = t('area.size', { megabytes: format.number(area.bytes / 1e6, 1) });
+  const keptAt = wholeSince(area);
   const isKept = area.state === 'kept';
   const isRunning = area.state === 'wanted' && !fault;
+  const isBare = area.ways?.isCovered === false;
+  const progress = t(isRunning ? 'area.running' : lacksSignal ? 'area.waiting' : 'area.paused');
+  const share = area.share > 0 && t('percent', { value: Math.floor(area.share * 100) });
+
+  function warning() {
+    if (fault && !lacksSignal) return fault;
+    if (hasMoved) return t('area.moved');
+    if (isBare) return t('area.bareWhy');
+    if (isKept && !area?.ways) return t('area.noWaysYet');
+    return isKept && isOutdated && t('area.outdated');
+  }
+
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        {isKept ? (
-          <Badge tone="success" icon="checkmark-circle" label={t('area.kept')} />
+        {!keptAt ? (
+          <Badge tone={isRunning ? 'info' : 'warning'} label={progress} />
+        ) : isBare ? (
+          <Badge tone="warning" label={t('area.bare')} />
         ) : (
-          <Badge
-            tone={isRunning ? 'info' : 'warning'}
-            label={t(isRunning ? 'area.running' : 'area.paused')}
-          />
+          <Badge tone="success" icon="checkmark-circle" label={t('area.kept')} />
         )}
-        <Text variant="caption">{`${size} · ${isKept ? format.date(area.stamp) : t('percent', { value: Math.floor(area.share * 100) })}`}</Text>
+        <Text variant="caption">{dotted(size, keptAt ? format.date(keptAt) : share)}</Text>
       </View>
-      {!isKept && <ProgressBar label={t('area.running')} share={area.share} />}
-      <Notice
-        tone="warning"
-        message={fault ?? (hasMoved ? t('area.moved') : isKept && isOutdated && t('area.outdated'))}
-      />
+      {!isKept && (isRunning || area.share > 0) && (
+        <ProgressBar label={t('area.running')} share={area.share} />
+      )}
+      {!isKept && !!keptAt && (
+        <Text variant="caption">{t('area.refreshing', { progress: dotted(progress, share) })}</Text>
+      )}
+      <Notice tone="warning" message={warning()} />
       <Notice message={action.error} />
       <View className="flex-row flex-wrap gap-2">
         {isKept

@@ -1,12 +1,19 @@
 import type { NearbyPath } from '@licol/domain/paths/path';
+import { variesByDay } from '@licol/domain/paths/timetable';
+import type { Obstacle } from '@licol/domain/paths/way';
+import { blocks } from '@licol/domain/routing/wayCost';
 import { groupBy } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLabels } from '../../hooks/map/useLabels';
 import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useNow';
 import { Figure, IconTile, Notice, Text } from '../kit';
 import { ACCESS_ICONS, ACCESS_LINES, MODE_ICONS, obstacleLook } from './looks';
 import { MarkerDisc } from './MapMarker';
 import { Row } from './Row';
+import { RouteNotes } from './RouteNotes';
 import { SurfaceBar } from './SurfaceBar';
 
 function useReason({ accessReason: reason, horseAccess }: NearbyPath) {
@@ -15,16 +22,24 @@ function useReason({ accessReason: reason, horseAccess }: NearbyPath) {
   if (reason.rule === 'default')
     return t(`why.default.${horseAccess === 'restricted' ? 'unstated' : horseAccess}`);
   const meanings: Record<string, string | undefined> = t('why.values', { returnObjects: true });
-  const meaning = reason.key === 'horse:conditional' ? t('why.conditional') : meanings[reason.value];
+  const meaning = reason.key.endsWith(':conditional') ? t('why.conditional') : meanings[reason.value];
   return [meaning, t('why.tag', { tag: `${reason.key}=${reason.value}` })].filter(Boolean).join(' ');
 }
 
-export function PathFacts({ path }: { path: NearbyPath }) {
+/** `children` are what can be done with the path. */
+export function PathFacts({ path, children }: { path: NearbyPath; children: ReactNode }) {
   const { t } = useTranslation('map');
   const format = useFormat();
-  const { horseAccess, terrain, routes, dataDate } = path;
+  const labels = useLabels();
+  const today = useToday();
+  const { horseAccess, terrain, routes, dataDate, slope } = path;
+  function effectOf(obstacle: Obstacle) {
+    const isShut = blocks(obstacle, 'horse', today);
+    if (variesByDay(obstacle.timetables?.horse)) return t(isShut ? 'path.shutToday' : 'path.openToday');
+    return isShut && t('path.stopsHorse');
+  }
   const obstacles = Object.entries(
-    groupBy(path.obstacles, ({ kind, blocksHorse }) => `${kind} ${blocksHorse}`),
+    groupBy(path.obstacles, (obstacle) => `${obstacle.kind} ${effectOf(obstacle)}`),
   );
   return (
     <>
@@ -35,11 +50,22 @@ export function PathFacts({ path }: { path: NearbyPath }) {
       />
       <Notice message={path.noWayThrough && t(terrain === 'dangerous' ? 'path.dangerous' : 'path.blocked')} />
       <Notice tone="warning" message={terrain === 'demanding' && t('path.demanding')} />
+      <RouteNotes line={path.geometry.coordinates} day={today} />
+      {children}
       <View className="flex-row flex-wrap justify-between gap-4">
         <Figure label={t('length')} value={format.distance(path.lengthM)} />
         <Figure label={t('path.distance')} value={format.distance(path.distanceM)} />
         <Figure label={t('modes.foot')} value={t(`footAccess.${path.footAccess}`)} />
       </View>
+      {slope && (
+        <View className="flex-row flex-wrap justify-between gap-4">
+          <Figure label={t('route.climb')} value={labels.climb(slope.ascentM, slope.descentM)} />
+          <Figure
+            label={t('path.steepest')}
+            value={t('percent', { value: Math.round(slope.steepestPercent) })}
+          />
+        </View>
+      )}
       <SurfaceBar surfaces={path.surfaces} />
       <View className="gap-2">
         <Text variant="label">{t('path.obstacles')}</Text>
@@ -49,7 +75,7 @@ export function PathFacts({ path }: { path: NearbyPath }) {
             key={key}
             leading={<MarkerDisc small {...obstacleLook(alike[0]!)} />}
             title={t(`obstacles.${alike[0]!.kind}`)}
-            details={[alike[0]!.blocksHorse && t('path.stopsHorse')]}
+            details={[effectOf(alike[0]!)]}
             trailing={`×\u00a0${alike.length}`}
           />
         ))}

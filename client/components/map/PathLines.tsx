@@ -1,6 +1,9 @@
+import { wholeZoom, type Viewport } from '@licol/domain/map/camera';
+import { lineScaleAt } from '@licol/domain/map/linesInView';
 import type { NearbyPath } from '@licol/domain/paths/path';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePathsAround, usePathsInView } from '../../hooks/map/usePathsInView';
 import { ACCESS_LINES, obstacleLook } from './looks';
 import { MapLine } from './MapLine';
 import { MapMarker } from './MapMarker';
@@ -15,6 +18,17 @@ export const PathLines = memo(function PathLines({ paths, scale }: { paths: Near
     />
   ));
 });
+
+/** Thinner than on the Map tab, so that a route stands out over them. */
+const BACKDROP_SCALE = 0.75;
+
+/** The paths' colours, for a map that has no list of them. */
+export function PathsInView({ viewport }: { viewport?: Viewport }) {
+  const paths = usePathsInView(usePathsAround(viewport), viewport);
+  return (
+    viewport && <PathLines paths={paths} scale={BACKDROP_SCALE * lineScaleAt(wholeZoom(viewport.zoom))} />
+  );
+}
 
 export function ChosenPath({ path }: { path: NearbyPath }) {
   const { t } = useTranslation('map');

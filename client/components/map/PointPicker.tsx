@@ -18,8 +18,22 @@ interface Props {
   error?: string;
 }
 
+export function PinField({ focus, value, onChange, icon, error }: Props & { focus: MapFocus }) {
+  const { t } = useTranslation('map');
+  return (
+    <Field label={t('saved.pin')} hint={t('saved.pinHint')} error={error}>
+      <View className="h-60 overflow-hidden rounded-3xl border border-line">
+        <MapCanvas focus={focus} onPress={onChange}>
+          {value && <MapMarker at={value} color="brand" icon={icon} label={t('saved.pin')} />}
+        </MapCanvas>
+      </View>
+    </Field>
+  );
+}
+
 /** Sets a point by town name, by the rider's position or by a tap on the map. */
-export function PointPicker({ value, onChange, icon, error }: Props) {
+export function PointPicker(props: Props) {
+  const { value, onChange } = props;
   const { t } = useTranslation('map');
   const [focus, setFocus] = useState<MapFocus>(value ? { centre: value, zoom: ZOOM } : FRANCE);
   function goTo({ lat, lng }: LatLng) {
@@ -31,13 +45,7 @@ export function PointPicker({ value, onChange, icon, error }: Props) {
   return (
     <>
       <NameSearch near={value} onChoose={goTo} />
-      <Field label={t('saved.pin')} hint={t('saved.pinHint')} error={error}>
-        <View className="h-60 overflow-hidden rounded-3xl border border-line">
-          <MapCanvas focus={focus} onPress={onChange}>
-            {value && <MapMarker at={value} color="brand" icon={icon} label={t('saved.pin')} />}
-          </MapCanvas>
-        </View>
-      </Field>
+      <PinField {...props} focus={focus} />
       <Button
         small
         variant="quiet"

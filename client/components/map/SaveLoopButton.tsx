@@ -9,16 +9,19 @@ import { useRecords } from '../../hooks/useRecords';
 import { useStores } from '../../hooks/useStores';
 import { IconButton } from '../kit';
 
-export function SaveLoopButton(named: NamedLoop) {
+export function SaveLoopButton({ named }: { named: NamedLoop | null }) {
   const { t } = useTranslation('map');
   const navigation = useAppNavigation();
-  const { records } = useStores();
+  const { savedLoops } = useStores();
   const { done, failed } = useFeedback();
   const asMember = useMemberAction();
   const saved = useRecords('savedLoops').find(
-    ({ mode, loop }) => mode === named.mode && isEqual(loop.geometry, named.loop.geometry),
+    ({ mode, loop }) =>
+      mode === named?.mode &&
+      loop.distanceM === named.loop.distanceM &&
+      isEqual(loop.geometry, named.loop.geometry),
   );
-  const save = useAction(() => records.create('savedLoops', named).then(() => done(t('loop.saved')), failed));
+  const save = useAction(() => savedLoops.create(named!).then(() => done(t('loop.saved')), failed));
 
   return saved ? (
     <IconButton
@@ -28,6 +31,11 @@ export function SaveLoopButton(named: NamedLoop) {
       onPress={() => navigation.navigate('SavedLoop', { loopId: saved.id })}
     />
   ) : (
-    <IconButton icon="bookmark-outline" label={t('loop.save')} onPress={asMember(save.run)} />
+    <IconButton
+      icon="bookmark-outline"
+      label={t('loop.save')}
+      disabled={!named}
+      onPress={asMember(save.run)}
+    />
   );
 }

@@ -27,7 +27,7 @@ export function SheetMessage({ title, body, actions = [] }: Props) {
             {...action}
             small
             variant={index === 0 ? 'main' : 'quiet'}
-            className="mt-2 grow"
+            className="mt-2 max-w-full grow"
           />
         ))}
       </View>

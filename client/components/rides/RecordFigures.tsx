@@ -41,3 +41,27 @@ export function RecordFigures() {
     </>
   );
 }
+
+/** One line, for the folded panel. The way home has figures of its own. */
+export function FoldedFigures() {
+  const { t } = useTranslation('rides');
+  const format = useFormat();
+  const isHomeward = !!useRecording('follow')?.homeward;
+  const { elapsed, distanceM, speedKmh, lacksGps } = useLiveFigures();
+  return (
+    <>
+      {!isHomeward && (
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="title" color="white">
+            {format.distance(distanceM)}
+          </Text>
+          <Text variant="title" color="white">
+            {elapsed}
+          </Text>
+          <Text variant="title" color="brand">{`${format.number(speedKmh, 1)}\u00a0km/h`}</Text>
+        </View>
+      )}
+      <Notice tone="warning" message={lacksGps && t('record.noGps')} />
+    </>
+  );
+}

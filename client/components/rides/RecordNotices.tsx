@@ -5,7 +5,8 @@ import { useOffRouteNotifications } from '../../hooks/rides/useOffRouteNotificat
 import { useRecording } from '../../hooks/rides/useRecording';
 import { Notice } from '../kit';
 
-export function RecordNotices({ route }: { route?: RouteToFollow | null }) {
+/** `isBrief` keeps only what stops the recording. */
+export function RecordNotices({ route, isBrief }: { route?: RouteToFollow | null; isBrief?: boolean }) {
   const { t } = useTranslation(['rides', 'common']);
   const { foreground, background, isOn, ask, openSettings } = useLocationAccess();
   const settings = { label: t('common:openSettings'), onPress: openSettings };
@@ -19,14 +20,14 @@ export function RecordNotices({ route }: { route?: RouteToFollow | null }) {
       <Notice message={isOn === false && t('record.locationOff')} />
       <Notice
         tone="warning"
-        message={foreground === 'granted' && background !== 'granted' && t('record.noBackground')}
+        message={!isBrief && foreground === 'granted' && background !== 'granted' && t('record.noBackground')}
         action={
           background === 'denied' ? settings : { label: t('record.allow'), onPress: () => ask('background') }
         }
       />
       <Notice
         tone="warning"
-        message={!!route && status === 'recording' && areOff && t('follow.cannotNotify')}
+        message={!isBrief && !!route && status === 'recording' && areOff && t('follow.cannotNotify')}
         action={settings}
       />
       <Notice

@@ -9,7 +9,7 @@ export function RouteLines({ lines }: { lines: Position[][] }) {
   return (
     <>
       {lines.map((line, index) => (
-        <MapLine key={index} points={line} casing="white" />
+        <MapLine key={index} points={line} casing="white" layer={2} />
       ))}
       <MapMarker small at={toLatLng(lines.at(-1)!.at(-1)!)} icon="flag-checkered" label={t('detail.end')} />
       <MapMarker small at={toLatLng(lines[0]![0]!)} icon="play" color="success" label={t('detail.start')} />

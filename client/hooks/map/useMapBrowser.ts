@@ -3,7 +3,7 @@ import { matchesPathFilter, type PathFilter } from '@licol/domain/paths/path';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useStores } from '../useStores';
-import { useNearby } from './useAtlas';
+import { useNearby } from './useMapLookup';
 import { useOrigin } from './useOrigin';
 
 export type MapBrowser = ReturnType<typeof useMapBrowser>;

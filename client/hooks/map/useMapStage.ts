@@ -1,13 +1,15 @@
-import { toPosition } from '@licol/domain/common/geo';
+import { nearestOnLine, toPosition, type LatLng } from '@licol/domain/common/geo';
+import { pointsAlong } from '@licol/domain/map/alongRoute';
+import { isInView, type Viewport } from '@licol/domain/map/camera';
 import type { Feature } from '@licol/domain/map/nearby';
 import type { NearbyPath } from '@licol/domain/paths/path';
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
-import type { SheetLevel } from '../../components/map/MapWithSheet';
+import { useCallback, useRef, useState } from 'react';
 import { useAppNavigation } from '../useAppNavigation';
 import { useBackButton } from '../useBackButton';
 import { FRANCE, type MapFocus } from './useCamera';
 import type { MapBrowser } from './useMapBrowser';
+import { useSheetLevel } from './useSheetLevel';
 
 const PATHS_ZOOM = 14;
 const WIDEST_PATHS_ZOOM = 12;
@@ -30,12 +32,24 @@ function focusOn({ origin, category, answer, features, visit, rider }: MapBrowse
   };
 }
 
+function spotOn(path: NearbyPath, tapped?: LatLng): LatLng {
+  const line = path.geometry.coordinates;
+  const { lat, lng } = tapped
+    ? nearestOnLine(tapped, line).point
+    : (pointsAlong(line, [path.lengthM / 2])[0] ?? path);
+  return { lat, lng };
+}
+
 export type MapStage = ReturnType<typeof useMapStage>;
 
 /** Where the Map tab looks and what its sheet shows. A new origin or category starts afresh. */
 export function useMapStage(browser: MapBrowser) {
   const navigation = useAppNavigation();
-  const level = useState<SheetLevel>('half');
+  const level = useSheetLevel();
+  const [tapped, setTapped] = useState<LatLng>();
+  // Not state, so that panning draws the map again and not the list.
+  const seen = useRef<{ viewport?: Viewport; rider?: LatLng | null }>({});
+  const see = useCallback((now: typeof seen.current) => void Object.assign(seen.current, now), []);
   const [panel, setPanel] = useState<NearbyPath | 'legend' | null>(null);
   const [focus, setFocus] = useState<MapFocus | null>(null);
 
@@ -53,10 +67,11 @@ export function useMapStage(browser: MapBrowser) {
 
   const lookAt = (next: MapFocus) => setFocus({ ...next, visit: (focus?.visit ?? browser.visit) + 1 });
 
-  function open(target: Feature | 'legend') {
+  function open(target: Feature | 'legend', at?: LatLng) {
     if (target !== 'legend' && target.category !== 'paths')
       return navigation.navigate('PlaceDetail', { place: target });
     setPanel(target);
+    setTapped(at);
     level[1]('half');
   }
 
@@ -65,6 +80,15 @@ export function useMapStage(browser: MapBrowser) {
     level,
     hasPanel,
     path: panel === 'legend' ? null : panel,
+    /** Where a path was tapped, or else its middle. */
+    spotOn: (path: NearbyPath) => spotOn(path, tapped),
+    see,
+    /** The rider if they are in view, else the middle of the map. */
+    inView(): { centre: LatLng; zoom?: number } | null {
+      const { viewport, rider } = seen.current;
+      if (!viewport) return browser.origin && { centre: browser.origin };
+      return { centre: rider && isInView(rider, viewport) ? rider : viewport.centre, zoom: viewport.zoom };
+    },
     focus: focus ?? focusOn(browser),
     lookAt,
     open,

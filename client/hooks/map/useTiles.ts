@@ -1,23 +1,35 @@
-import { SECOND } from '@licol/domain/common/time';
 import type { Viewport } from '@licol/domain/map/camera';
-import { noop } from 'es-toolkit/function';
-import { useEffect } from 'react';
+import { browsedTiles } from '@licol/domain/map/offlineArea';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { logIfFault } from '../../utils/errors';
 import { useOnline, useStores } from '../useStores';
 
-/** Where the map finds its tiles. A view that the rider rests on is also kept for when there is no signal. */
+/** The map view's own requests go first, and a view that is only passed through is not kept. */
+const AT_REST_MS = 400;
+
+/** Where the map finds its tiles. `isLoading` while part of the view has none yet, not even a coarse one. */
 export function useTiles(viewport: Viewport | null) {
   const { serverUrl, mapTiles } = useStores();
   const online = useOnline();
+  const [loading, setLoading] = useState<string>();
+  const tiles = viewport && online ? browsedTiles(viewport) : [];
+  const key = JSON.stringify(tiles);
 
+  const remember = useEffectEvent((signal: AbortSignal) =>
+    mapTiles
+      .remember(tiles, signal, () => setLoading(key))
+      .catch((error: unknown) => signal.aborted || logIfFault('map.tiles', error))
+      .finally(() => setLoading((last) => (last === key ? undefined : last))),
+  );
   useEffect(() => {
-    if (!viewport || !online) return;
     const leaving = new AbortController();
-    const timer = setTimeout(() => mapTiles.remember(viewport, leaving.signal).catch(noop), SECOND);
+    const timer = setTimeout(() => remember(leaving.signal), AT_REST_MS);
     return () => {
       clearTimeout(timer);
       leaving.abort();
     };
-  }, [mapTiles, viewport, online]);
+  }, [mapTiles, key]);
 
-  return { tileUrl: `${serverUrl}/tiles/{z}/{x}/{y}.png`, tileFolder: mapTiles.folder, online };
+  const tileUrl = `${serverUrl}/tiles/{z}/{x}/{y}.png`;
+  return { tileUrl, tileFolder: mapTiles.folder, online, isLoading: loading === key };
 }

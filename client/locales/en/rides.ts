@@ -58,6 +58,8 @@ export const rides = {
     cannotStart: 'The phone would not start tracking. Check its location settings and try again.',
     interrupted: 'This ride was interrupted. Resume it, or stop to save it.',
     storageFull: 'The phone’s storage is full. Recording goes on, but free some space before closing Licol.',
+    fold: 'Fold the panel away',
+    unfold: 'Show the whole panel',
   },
   follow: {
     toGo: '{{distance}} to go',
@@ -69,6 +71,13 @@ export const rides = {
       'Notifications are off. With the screen locked, you will not be told when you leave the route.',
     waiting: 'This ride is not saved yet. Save or discard it before you start “{{title}}”.',
     join: 'Follow it in this ride',
+    lies: {
+      ahead: 'Ahead, {{direction}}',
+      right: 'On your right, {{direction}}',
+      behind: 'Behind you, {{direction}}',
+      left: 'On your left, {{direction}}',
+      unknown: 'It lies {{direction}}',
+    },
   },
   discard: {
     confirm: 'Discard ride',

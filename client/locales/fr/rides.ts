@@ -57,6 +57,8 @@ export const rides: typeof english = {
     interrupted: 'Cette balade a été interrompue. Reprenez-la, ou arrêtez-la pour l’enregistrer.',
     storageFull:
       'Le stockage du téléphone est plein. Le suivi continue, mais libérez de la place avant de fermer Licol.',
+    fold: 'Replier le panneau',
+    unfold: 'Déplier le panneau',
   },
   follow: {
     toGo: 'Encore {{distance}}',
@@ -70,6 +72,13 @@ export const rides: typeof english = {
     waiting:
       'Cette balade n’est pas enregistrée. Enregistrez-la ou abandonnez-la avant de faire « {{title}} ».',
     join: 'Suivre dans cette balade',
+    lies: {
+      ahead: 'Devant, {{direction}}',
+      right: 'À droite, {{direction}}',
+      behind: 'Derrière, {{direction}}',
+      left: 'À gauche, {{direction}}',
+      unknown: 'Il est {{direction}}',
+    },
   },
   discard: {
     confirm: 'Abandonner la balade',

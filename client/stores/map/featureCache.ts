@@ -1,13 +1,14 @@
 import { toPosition } from '@licol/domain/common/geo';
 import { boxAround } from '@licol/domain/common/mercator';
 import { boxOf } from '@licol/domain/map/camera';
-import { nearestOf, type Feature, type NearbyQuery } from '@licol/domain/map/nearby';
+import { locatedWithin, type Feature, type NearbyQuery } from '@licol/domain/map/nearby';
 import type { Path } from '@licol/domain/paths/path';
 import type { Place } from '@licol/domain/places/place';
-import { searchKey, type SearchResult } from '@licol/domain/places/search';
+import { matchesSearch, searchKey, withoutAreaCodes, type SearchResult } from '@licol/domain/places/search';
+import { pauseNowAndThen } from '@licol/domain/routing/pause';
 import { chunk } from 'es-toolkit/array';
 import type { Core } from '../core';
-import { BROWSED, type Shelf } from './shelf';
+import { BROWSED, type Download } from './download';
 
 export const MOST_BROWSED_FEATURES = 10_000;
 /** Few enough that neither the screen nor a rider's save waits long behind one write. */
@@ -26,8 +27,11 @@ function toRow(item: Cached) {
 export type FeatureCache = ReturnType<typeof createFeatureCache>;
 
 /** The paths, places and towns that this phone holds. */
-export function createFeatureCache({ devices: { database, clock }, ownerKey }: Core) {
-  async function put({ areaId, stamp }: Shelf, items: Cached[]) {
+export function createFeatureCache({
+  devices: { database, clock },
+  ownerKey,
+}: Pick<Core, 'devices' | 'ownerKey'>) {
+  async function put({ areaId, stamp }: Download, items: Cached[]) {
     for (const some of chunk(items, PER_WRITE)) {
       await database.write([
         [
@@ -42,15 +46,13 @@ export function createFeatureCache({ devices: { database, clock }, ownerKey }: C
     }
   }
 
-  /** Where several shelves hold a feature, SQLite gives the row with the `max`. */
-  async function newest<Item>(condition: string, values: (string | number)[]) {
-    const found = await database.read<{ feature: string }>(
-      `SELECT feature, max(stamp) FROM map_features WHERE account_id = ? AND ${condition} GROUP BY id`,
+  /** Where several downloads hold a feature, SQLite gives the row with the `max`. */
+  const newest = (condition: string, values: (string | number)[]) =>
+    database.read<{ feature: string; nameKey: string }>(
+      `SELECT feature, search_key AS nameKey, max(stamp) FROM map_features WHERE account_id = ? AND ${condition} GROUP BY id`,
       ownerKey,
       ...values,
     );
-    return found.map(({ feature }) => JSON.parse(feature) as Item);
-  }
 
   return {
     put,
@@ -69,14 +71,27 @@ export function createFeatureCache({ devices: { database, clock }, ownerKey }: C
     async near(query: NearbyQuery) {
       const { minX, minY, maxX, maxY } = boxAround(query, query.radius);
       const inBox = 'category = ? AND max_x >= ? AND max_y >= ? AND min_x <= ? AND min_y <= ?';
-      return nearestOf(await newest<Feature>(inBox, [query.category, minX, minY, maxX, maxY]), query);
+      const rows = await newest(inBox, [query.category, minX, minY, maxX, maxY]);
+      const pause = pauseNowAndThen();
+      const found: Feature[] = [];
+      for (const some of chunk(rows, PER_WRITE)) {
+        found.push(
+          ...locatedWithin(
+            some.map(({ feature }) => JSON.parse(feature) as Feature),
+            query,
+          ),
+        );
+        await pause();
+      }
+      return found.sort((a, b) => a.distanceM - b.distanceM);
     },
-    named(text: string) {
-      const starts = searchKey(text)
-        .split(' ')
-        .map((word) => ` ${word}`);
-      const condition = ['search_key IS NOT NULL', ...starts.map(() => 'instr(search_key, ?)')].join(' AND ');
-      return newest<Place | SearchResult>(condition, starts);
+    async named(text: string) {
+      const key = withoutAreaCodes(searchKey(text));
+      const words = key.split(' ');
+      const holdsLetters = words.map(() => " AND instr(replace(search_key, ' ', ''), ?)").join('');
+      return (await newest(`search_key IS NOT NULL ${holdsLetters}`, words))
+        .filter(({ nameKey }) => matchesSearch(nameKey.trim(), key))
+        .map(({ feature }) => JSON.parse(feature) as Place | SearchResult);
     },
     async bytesOf(areaId: string) {
       const [sum] = await database.read<{ bytes: number }>(

@@ -1,8 +1,8 @@
 import type { LatLng } from '@licol/domain/common/geo';
 import { radiiOf, type MapCategory } from '@licol/domain/map/nearby';
 import type { PathFilter } from '@licol/domain/paths/path';
-import { noop } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
+import { loggingFailure } from '../../utils/failureLog';
 import type { Core } from '../core';
 
 const KEY = 'map.view';
@@ -22,7 +22,7 @@ interface MapView {
 const searchFor = (category: MapCategory) => ({ category, radius: radiiOf(category)[0], equine: false });
 
 /** The origin and the filter outlast the app, which always opens on the paths. */
-export async function createMapView({ saved }: Core) {
+export async function createMapView({ saved }: Pick<Core, 'saved'>) {
   const last = await saved.read<MapView>(KEY);
   const view = createStore<MapView>(() => ({
     origin: null,
@@ -32,7 +32,7 @@ export async function createMapView({ saved }: Core) {
     search: searchFor('paths'),
   }));
   // The map goes on working on a phone too full to remember it.
-  view.subscribe((state) => void saved.write(KEY, state).catch(noop));
+  view.subscribe((state) => void saved.write(KEY, state).catch(loggingFailure('map.view')));
   return {
     ...view,
     choose: (origin: OriginChoice) => view.setState(({ visit }) => ({ origin, visit: visit + 1 })),

@@ -1,3 +1,5 @@
+import { LANGUAGES } from '@licol/domain/common/language';
+import { fold } from '@licol/domain/common/text';
 import { homeOf } from '@licol/domain/map/savedPlace';
 import type { FieldsOf } from '@licol/domain/records/collections';
 import type { Core } from '../core';
@@ -6,7 +8,7 @@ import type { Batch } from '../sync/records';
 type Fields = FieldsOf<'savedPlaces'>;
 
 /** Keeps to one home, and the account's `homeLat` and `homeLng` on it. */
-export function createSavedPlaces({ records, profile }: Core) {
+export function createSavedPlaces({ records, profile, i18n }: Pick<Core, 'records' | 'profile' | 'i18n'>) {
   const home = () => homeOf(records.list('savedPlaces'));
 
   async function save<Result>(describe: (batch: Batch) => Result) {
@@ -19,8 +21,11 @@ export function createSavedPlaces({ records, profile }: Core) {
   }
 
   function moveHouse(batch: Batch, newHomeId: string) {
-    for (const { id } of records.where('savedPlaces', 'kind', 'home'))
-      if (id !== newHomeId) batch.update('savedPlaces', id, { kind: 'other' });
+    const wordsForHome = LANGUAGES.map((lng) => fold(i18n.t('map:saved.kinds.home', { lng })));
+    for (const { id, name } of records.where('savedPlaces', 'kind', 'home')) {
+      const renamed = wordsForHome.includes(fold(name)) ? i18n.t('map:saved.formerHome') : name;
+      if (id !== newHomeId) batch.update('savedPlaces', id, { kind: 'other', name: renamed });
+    }
   }
 
   return {

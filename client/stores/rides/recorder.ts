@@ -156,7 +156,7 @@ export async function createRecorder(
       await change({ status: 'recording', rideId, resumedAt: clock.now(), interrupted: false, follow });
     },
     pause: () => halt({ status: 'paused' }),
-    follow: (follow: RouteToFollow) => change({ follow }),
+    follow: (follow: RouteToFollow | null) => change({ follow }),
     addPhoto: (photo: RidePhoto) => change({ photos: [...recording.photos, photo] }),
     async removePhoto({ id, mediaId }: RidePhoto) {
       await change({ photos: recording.photos.filter((photo) => photo.id !== id) });

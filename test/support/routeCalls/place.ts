@@ -1,4 +1,5 @@
 import { SAMPLE_YARD } from '../../../dev/standIns/samplePosition';
+import { YARD } from '../rides';
 import { ANYONE } from './answers';
 
 export async function placeCalls() {
@@ -8,6 +9,7 @@ export async function placeCalls() {
       ['GET /api/places', ANYONE, { query: { ...SAMPLE_YARD, category: 'paths', radius: 2000, limit: 5 } }],
       ['GET /api/places/search', ANYONE, { query: { q: 'st malo', ...SAMPLE_YARD } }],
       ['GET /api/map-data', ANYONE],
+      ['GET /api/shared-notes', ANYONE, { query: { ...YARD, radius: 9000 } }],
     ],
     removals: [],
   };

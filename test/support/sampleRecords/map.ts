@@ -1,4 +1,5 @@
 import { YARD } from '../rides';
+import { AT } from './when';
 
 const LOOP = {
   geometry: {
@@ -17,4 +18,8 @@ const LOOP = {
 export async function addMapSamples(add) {
   await add('savedPlaces', { name: 'Sample yard', ...YARD });
   await add('savedLoops', { name: 'Sample loop', loop: LOOP });
+  await add('avoidedPaths', { name: 'Sample lane', wayIds: [1, 2], ...YARD });
+  const day = AT.slice(0, 10);
+  await add('pathNotes', { kind: 'water', text: 'Sample trough', shared: true, seenOn: day, ...YARD });
+  await add('noteVotes', { noteId: crypto.randomUUID(), verdict: 'there', day });
 }

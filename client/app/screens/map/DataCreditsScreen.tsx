@@ -11,7 +11,7 @@ import {
   SettingsRow,
   Text,
 } from '../../../components/kit';
-import { useMapData } from '../../../hooks/map/useAtlas';
+import { useMapData } from '../../../hooks/map/useMapLookup';
 import { useShowOnMap } from '../../../hooks/map/useOrigin';
 import { useFormat } from '../../../hooks/useFormat';
 import { useOpenLink } from '../../../hooks/useOpenLink';

@@ -8,6 +8,7 @@ import { MapControls } from '../../../components/map/MapControls';
 import { NearbyList } from '../../../components/map/NearbyList';
 import { NearbyMap } from '../../../components/map/NearbyMap';
 import { NearbyTitle } from '../../../components/map/NearbyTitle';
+import { PathActions } from '../../../components/map/PathActions';
 import { PathFacts } from '../../../components/map/PathFacts';
 import { SheetTitle } from '../../../components/map/SheetTitle';
 import { useDirections } from '../../../hooks/map/useDirections';
@@ -42,16 +43,29 @@ export function MapScreen() {
       level={stage.level}
       map={(insets) => <NearbyMap browser={browser} stage={stage} insets={insets} />}
       top={<MapBar browser={browser} />}
-      controls={!hasPanel && <MapControls browser={browser} onLegend={() => stage.open('legend')} />}
+      controls={!hasPanel && <MapControls browser={browser} stage={stage} />}
       header={hasPanel ? panelTitle : <NearbyTitle browser={browser} />}
     >
       {/* The list stays mounted under a panel, so that it keeps its place. */}
       <View aria-hidden={hasPanel} className={`-mt-4 flex-1 ${hasPanel ? 'web:invisible' : ''}`}>
-        <NearbyList key={stage.scene} browser={browser} onOpen={stage.openFromList} />
+        <NearbyList
+          key={stage.scene}
+          browser={browser}
+          onOpen={stage.openFromList}
+          onLegend={() => stage.open('legend')}
+        />
       </View>
       {hasPanel && (
         <ScrollView key={path?.sourceId} className="absolute inset-0 bg-white">
-          <Column className="gap-4 pb-6">{path ? <PathFacts path={path} /> : <Legend />}</Column>
+          <Column className="gap-4 pb-6">
+            {path ? (
+              <PathFacts path={path}>
+                <PathActions path={path} at={stage.spotOn(path)} start={browser.origin ?? path} />
+              </PathFacts>
+            ) : (
+              <Legend />
+            )}
+          </Column>
         </ScrollView>
       )}
     </MapWithSheet>

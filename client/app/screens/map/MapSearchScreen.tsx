@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { IconTile, OfflineBanner, Screen } from '../../../components/kit';
-import { SAVED_PLACE_ICONS } from '../../../components/map/looks';
 import { NameSearch } from '../../../components/map/NameSearch';
 import { Row } from '../../../components/map/Row';
 import { useLocate } from '../../../hooks/map/useLocate';
 import { useOrigin, useShowOnMap } from '../../../hooks/map/useOrigin';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useRecords } from '../../../hooks/useRecords';
 
 export function MapSearchScreen() {
   const { t } = useTranslation('map');
@@ -14,7 +12,6 @@ export function MapSearchScreen() {
   const { origin } = useOrigin();
   const show = useShowOnMap();
   const locate = useLocate(() => show('rider'));
-  const savedPlaces = useRecords('savedPlaces');
 
   return (
     <Screen white title={t('search.title')}>
@@ -22,6 +19,7 @@ export function MapSearchScreen() {
       <NameSearch
         autoFocus
         near={origin}
+        onSavedPlace={({ id }) => show({ savedPlaceId: id })}
         onChoose={({ lat, lng, name, place }) =>
           place ? navigation.navigate('PlaceDetail', { place }) : show({ lat, lng, name })
         }
@@ -32,14 +30,6 @@ export function MapSearchScreen() {
           details={[locate.busy && t('location.finding')]}
           onPress={locate.run}
         />
-        {savedPlaces.map(({ id, name, kind }) => (
-          <Row
-            key={id}
-            leading={<IconTile name={SAVED_PLACE_ICONS[kind]} tone="brand" />}
-            title={name}
-            onPress={() => show({ savedPlaceId: id })}
-          />
-        ))}
       </NameSearch>
     </Screen>
   );

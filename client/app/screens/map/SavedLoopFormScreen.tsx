@@ -13,18 +13,18 @@ const schema = savedLoopSchema.pick({ name: true });
 export function SavedLoopFormScreen({ loopId }: { loopId: string }) {
   const { t } = useTranslation('map');
   const navigation = useAppNavigation();
-  const { records } = useStores();
+  const { savedLoops } = useStores();
   const { done } = useFeedback();
   const saved = useRecord('savedLoops', loopId);
   const form = useAppForm({
     schema,
     defaultValues: { name: saved?.name },
     guarded: !!saved,
-    onSubmit: (values) => records.update('savedLoops', loopId, values).then(navigation.goBack),
+    onSubmit: (values) => savedLoops.update(loopId, values).then(navigation.goBack),
   });
 
   const remove = useAction(async () => {
-    done(t('loop.deleted'), await records.saveUndoable((batch) => batch.remove('savedLoops', loopId)));
+    done(t('loop.deleted'), await savedLoops.remove(loopId));
     navigation.pop(2);
   });
 

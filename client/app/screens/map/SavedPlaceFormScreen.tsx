@@ -4,37 +4,45 @@ import { useTranslation } from 'react-i18next';
 import { Button, ChoiceChips, FormScreen, FormText } from '../../../components/kit';
 import { SAVED_PLACE_ICONS } from '../../../components/map/looks';
 import { PointPicker } from '../../../components/map/PointPicker';
+import { useOfferArea } from '../../../hooks/map/useOfflineArea';
 import { useOrigin } from '../../../hooks/map/useOrigin';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useRecord, useRecords } from '../../../hooks/useRecords';
 import { useStores } from '../../../hooks/useStores';
+import type { PlaceDraft } from '../../navigation/mapParams';
 
 const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 
-export function SavedPlaceFormScreen({ placeId }: { placeId?: string }) {
+export function SavedPlaceFormScreen({ placeId, draft }: { placeId?: string; draft?: PlaceDraft }) {
   const { t } = useTranslation(['map', 'common']);
   const navigation = useAppNavigation();
   const { savedPlaces } = useStores();
   const { confirm, failed } = useFeedback();
   const { origin, choose } = useOrigin();
+  const offerArea = useOfferArea();
   const place = useRecord('savedPlaces', placeId);
   const hasHome = !!homeOf(useRecords('savedPlaces'));
 
   const form = useAppForm({
     schema: savedPlaceSchema,
-    defaultValues: place ?? {
-      name: hasHome ? (!origin?.savedPlace && origin?.name) || t('saved.kinds.yard') : t('saved.kinds.home'),
-      kind: hasHome ? 'yard' : 'home',
-      lat: origin?.lat,
-      lng: origin?.lng,
-    },
+    defaultValues: place ??
+      draft ?? {
+        name: hasHome
+          ? (!origin?.savedPlace && origin?.name) || t('saved.kinds.yard')
+          : t('saved.kinds.home'),
+        kind: hasHome ? 'yard' : 'home',
+        lat: origin?.lat,
+        lng: origin?.lng,
+      },
     guarded: !placeId || !!place,
     async onSubmit(values, edited) {
-      if (placeId) await savedPlaces.update(placeId, edited);
-      else choose({ savedPlaceId: await savedPlaces.create(values) });
+      if (placeId) return savedPlaces.update(placeId, edited).then(navigation.goBack);
+      const id = await savedPlaces.create(values);
+      choose({ savedPlaceId: id });
       navigation.goBack();
+      if (values.kind !== 'other') void offerArea({ ...values, id });
     },
   });
   const { control, setValue, formState } = form;

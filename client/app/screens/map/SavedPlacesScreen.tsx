@@ -1,5 +1,5 @@
 import { SAVED_PLACE_KINDS } from '@licol/domain/map/savedPlace';
-import { orderBy, sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -7,17 +7,15 @@ import {
   EmptyState,
   IconButton,
   IconTile,
-  List,
   OfflineBanner,
   Screen,
   Section,
   SettingsRow,
-  Text,
 } from '../../../components/kit';
-import { MODE_ICONS, SAVED_PLACE_ICONS } from '../../../components/map/looks';
+import { SAVED_PLACE_ICONS } from '../../../components/map/looks';
 import { OfflineAreaPanel } from '../../../components/map/OfflineAreaPanel';
 import { Row } from '../../../components/map/Row';
-import { useLabels } from '../../../hooks/map/useLabels';
+import { SavedLoopList } from '../../../components/map/SavedLoopList';
 import { useShowOnMap } from '../../../hooks/map/useOrigin';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useMemberAction } from '../../../hooks/useMemberAction';
@@ -26,13 +24,11 @@ import { useRecords } from '../../../hooks/useRecords';
 export function SavedPlacesScreen() {
   const { t } = useTranslation('map');
   const navigation = useAppNavigation();
-  const labels = useLabels();
   const show = useShowOnMap();
   const places = sortBy(useRecords('savedPlaces'), [
     ({ kind }) => SAVED_PLACE_KINDS.indexOf(kind),
     'createdAt',
   ]);
-  const loops = orderBy(useRecords('savedLoops'), ['createdAt'], ['desc']);
   const add = useMemberAction()(() => navigation.navigate('SavedPlaceForm'));
 
   const header = (
@@ -66,6 +62,11 @@ export function SavedPlacesScreen() {
           <OfflineAreaPanel place={place} />
         </Card>
       ))}
+      <SettingsRow
+        icon="map-marker-alert"
+        label={t('note.listTitle')}
+        onPress={() => navigation.navigate('OwnNotes')}
+      />
       <Section title={t('saved.loops')} />
     </>
   );
@@ -76,20 +77,7 @@ export function SavedPlacesScreen() {
       title={t('saved.title')}
       action={<IconButton variant="dark" icon="add" label={t('saved.add')} onPress={add} />}
     >
-      <List
-        items={loops}
-        keyOf={({ id }) => id}
-        renderItem={(saved) => (
-          <SettingsRow
-            icon={MODE_ICONS[saved.mode]}
-            label={saved.name}
-            detail={labels.loop(saved)}
-            onPress={() => navigation.navigate('SavedLoop', { loopId: saved.id })}
-          />
-        )}
-        header={header}
-        empty={<Text color="subtle">{t('saved.noLoops')}</Text>}
-      />
+      <SavedLoopList header={header} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Button,
   Card,
@@ -13,6 +14,7 @@ import {
 import { FeedFilterBar } from '../../../components/rides/FeedFilterBar';
 import { QueryState } from '../../../components/rides/QueryState';
 import { RideCard } from '../../../components/rides/RideCard';
+import { usePlanRide } from '../../../hooks/map/usePlanRide';
 import { useFeedFilters } from '../../../hooks/rides/useFeedFilters';
 import { useRecording } from '../../../hooks/rides/useRecording';
 import { useFeed } from '../../../hooks/rides/useRides';
@@ -21,7 +23,8 @@ import { useMemberAction } from '../../../hooks/useMemberAction';
 import { useRefresh } from '../../../hooks/useOutbox';
 
 function RidesHero() {
-  const { t } = useTranslation('rides');
+  const { t } = useTranslation(['rides', 'map']);
+  const { findLoop } = usePlanRide();
   const navigation = useAppNavigation();
   const asMember = useMemberAction();
   return (
@@ -32,13 +35,23 @@ function RidesHero() {
           label={t(useRecording('status') === 'idle' ? 'feed.record' : 'feed.backToRide')}
           onPress={asMember(() => navigation.navigate('RecordRide'))}
         />
-        <Button
-          small
-          variant="quiet"
-          icon="albums-outline"
-          label={t('mine.title')}
-          onPress={asMember(() => navigation.navigate('MyRides'))}
-        />
+        <Button small variant="quiet" icon="sync" label={t('map:loop.find')} {...findLoop} />
+        <View className="flex-row gap-2">
+          <Button
+            small
+            variant="quiet"
+            className="flex-1"
+            label={t('map:saved.loops')}
+            onPress={() => navigation.navigate('SavedLoops')}
+          />
+          <Button
+            small
+            variant="quiet"
+            className="flex-1"
+            label={t('mine.title')}
+            onPress={asMember(() => navigation.navigate('MyRides'))}
+          />
+        </View>
       </Card>
     </HeroHeader>
   );

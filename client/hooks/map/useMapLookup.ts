@@ -4,7 +4,7 @@ import { boxOf, overlap, type Viewport } from '@licol/domain/map/camera';
 import type { NearbyQuery } from '@licol/domain/map/nearby';
 import { searchKey } from '@licol/domain/places/search';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type { Atlas } from '../../stores/map/atlas';
+import type { MapLookup } from '../../stores/map/mapLookup';
 import { useSettled } from '../useSettled';
 import { useOnline, useStores } from '../useStores';
 
@@ -13,19 +13,19 @@ const FRESH_FOR = 10 * MINUTE;
 /** Asks the phone and the server at once, so that one bar of signal never hides what the phone holds. */
 function useAnswer<Answer extends { items: unknown[] }>(
   question: unknown,
-  ask: ((source: Atlas['server'], signal: AbortSignal) => Promise<Answer>) | null,
+  ask: ((source: MapLookup['server'], signal: AbortSignal) => Promise<Answer>) | null,
 ) {
-  const { atlas } = useStores();
+  const { mapLookup } = useStores();
   const online = useOnline();
   const server = useQuery({
     queryKey: ['map', 'server', question],
-    queryFn: ask ? ({ signal }) => ask(atlas.server, signal) : skipToken,
+    queryFn: ask ? ({ signal }) => ask(mapLookup.server, signal) : skipToken,
     staleTime: FRESH_FOR,
     gcTime: MINUTE,
   });
   const phone = useQuery({
     queryKey: ['map', 'phone', question],
-    queryFn: ask && !server.data ? ({ signal }) => ask(atlas.phone, signal) : skipToken,
+    queryFn: ask && !server.data ? ({ signal }) => ask(mapLookup.phone, signal) : skipToken,
     gcTime: 0,
   });
   const isOffline = server.isError && !online;
@@ -51,7 +51,7 @@ export function useNameSearch(typed: string, near: LatLng | null) {
   };
 }
 
-export const useMapData = () => useQuery(useStores().atlas.mapDataQuery);
+export const useMapData = () => useQuery(useStores().mapLookup.mapDataQuery);
 
 /** Whether the view lies outside every region that has paths. */
 export function useIsUncharted(viewport: Viewport | null) {

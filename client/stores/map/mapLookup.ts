@@ -1,23 +1,28 @@
 import { haversineM, type LatLng } from '@licol/domain/common/geo';
-import type { Page } from '@licol/domain/common/page';
-import type { Feature, NearbyQuery } from '@licol/domain/map/nearby';
-import type { MapData } from '@licol/domain/places/dataset';
+import type { NearbyQuery } from '@licol/domain/map/nearby';
 import type { Place } from '@licol/domain/places/place';
 import { MAX_PATHS_PER_PAGE, MAX_PLACES_PER_PAGE } from '@licol/domain/places/queries';
-import type { SearchResult } from '@licol/domain/places/search';
+import { LOCALITY_KINDS, type SearchResult } from '@licol/domain/places/search';
 import { sortBy } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
+import { createStore } from 'zustand/vanilla';
+import type { MapApi, NearbyPage } from '../../api/map';
+import { loggingFailure } from '../../utils/failureLog';
 import type { Core } from '../core';
+import { BROWSED } from './download';
 import type { FeatureCache } from './featureCache';
-import { BROWSED } from './shelf';
-import type { TileCache } from './tileCache';
+import type { MapFiles } from './mapFiles';
 
 const MOST_FOUND = 15;
+const LISTED_IN_ORDER = [...LOCALITY_KINDS, 'place'];
 
-export interface NearbyPage extends Page<Feature> {
-  /** False where the server has no path data. */
-  covered?: boolean;
+/** All that the phone holds of the map. */
+export interface MapCaches {
+  features: FeatureCache;
+  tiles: MapFiles;
+  squares: MapFiles;
 }
+
+export const allOf = ({ features, tiles, squares }: MapCaches) => [features, tiles, squares];
 
 function asResult(found: Place | SearchResult): Omit<SearchResult, 'distanceM'> {
   if ('id' in found) return found;
@@ -25,10 +30,17 @@ function asResult(found: Place | SearchResult): Omit<SearchResult, 'distanceM'> 
   return { id, kind: 'place', name, area, country: null, lat, lng, place: found };
 }
 
-export type Atlas = ReturnType<typeof createAtlas>;
+export type MapLookup = Awaited<ReturnType<typeof createMapLookup>>;
 
 /** Paths, places and towns, from the server or from this phone. What the server sends is remembered. */
-export function createAtlas({ api, saved, queries, onStop }: Core, features: FeatureCache, tiles: TileCache) {
+export async function createMapLookup(
+  { saved, queries, onStop }: Pick<Core, 'saved' | 'queries' | 'onStop'>,
+  api: MapApi,
+  caches: MapCaches,
+) {
+  const { features } = caches;
+  const stored = await saved.read<number>('map.revision');
+  const state = createStore(() => ({ revision: stored }));
   let remembering = Promise.resolve();
   onStop(() => remembering);
 
@@ -36,40 +48,37 @@ export function createAtlas({ api, saved, queries, onStop }: Core, features: Fea
     queryKey: ['map', 'data'],
     meta: { saved: true },
     async queryFn() {
-      const { data } = await api.get<MapData>('/api/map-data');
-      const known = await saved.read<number>('map.revision');
+      const data = await api.mapData();
+      const known = state.getState().revision;
       if (known === data.revision) return data;
       // An import may have closed or removed a path, which must not live on here.
-      if (known !== null) await Promise.all([features.drop(BROWSED), tiles.drop(BROWSED)]);
+      if (known !== null) await Promise.all(allOf(caches).map((cache) => cache.drop(BROWSED)));
       await saved.write('map.revision', data.revision);
+      state.setState({ revision: data.revision });
       return data;
     },
   };
 
   function remember(items: Parameters<FeatureCache['remember']>[0]) {
-    // A cache that cannot be written loses nothing of the rider's.
     remembering = Promise.allSettled([remembering, queries.fetchQuery(mapDataQuery)])
       .then(() => features.remember(items))
-      .catch(noop);
-  }
-
-  async function page(query: NearbyQuery & { limit: number; cursor?: string }, signal?: AbortSignal) {
-    return (await api.get<NearbyPage>('/api/places', { params: query, signal })).data;
+      .catch(loggingFailure('map.remember'));
   }
 
   return {
+    /** The latest revision of the server's data that this phone has heard of. */
+    state,
     mapDataQuery,
-    page,
+    page: api.nearby,
     server: {
       async near(query: NearbyQuery, signal?: AbortSignal) {
         const limit = query.category === 'paths' ? MAX_PATHS_PER_PAGE : MAX_PLACES_PER_PAGE;
-        const found = await page({ ...query, limit }, signal);
+        const found = await api.nearby({ ...query, limit }, signal);
         remember(found.items);
         return found;
       },
       async search(q: string, from: LatLng | null, signal?: AbortSignal) {
-        const params = { q, ...from, limit: MOST_FOUND };
-        const { items } = (await api.get<Page<SearchResult>>('/api/places/search', { params, signal })).data;
+        const { items } = await api.search({ q, ...from, limit: MOST_FOUND }, signal);
         remember(items.map((result) => result.place ?? result));
         return { items };
       },
@@ -84,9 +93,13 @@ export function createAtlas({ api, saved, queries, onStop }: Core, features: Fea
           ...asResult(found),
           distanceM: from && haversineM(from, found),
         }));
-        return {
-          items: sortBy(results, [({ kind }) => kind === 'place', 'distanceM', 'name']).slice(0, MOST_FOUND),
-        };
+        const byKind = LISTED_IN_ORDER.flatMap((listed) =>
+          sortBy(
+            results.filter(({ kind }) => kind === listed),
+            ['distanceM', 'name'],
+          ),
+        );
+        return { items: byKind.slice(0, MOST_FOUND) };
       },
     },
   };
