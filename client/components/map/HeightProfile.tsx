@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { colors } from '../../constants/tokens';
-import { useMapData } from '../../hooks/map/useMapLookup';
 import type { ProfileCursor } from '../../hooks/map/useProfileCursor';
 import { useSize } from '../../hooks/map/useSize';
 import { useFormat } from '../../hooks/useFormat';
@@ -34,7 +33,6 @@ interface Props {
 export function HeightProfile({ profile, steepest, cursor: { point, moveTo } }: Props) {
   const { t } = useTranslation('map');
   const format = useFormat();
-  const credits = useMapData().data?.heightCredits ?? [];
   const [size, onLayout] = useSize();
   const width = size?.width ?? 0;
   const heights = profile.map(({ heightM }) => heightM);
@@ -119,9 +117,6 @@ export function HeightProfile({ profile, steepest, cursor: { point, moveTo } }: 
           trailing={t('percent', { value: Math.round(Math.abs(steep.percent)) })}
           onPress={() => moveTo(pointAt((steep.fromM + steep.toM) / 2))}
         />
-      )}
-      {credits.length > 0 && (
-        <Text variant="caption">{t('route.heightCredit', { credits: credits.join(', ') })}</Text>
       )}
     </View>
   );

@@ -296,7 +296,6 @@ export const map: typeof english = {
     steepestUp: 'Plus forte pente, en montée',
     steepestDown: 'Plus forte pente, en descente',
     after: 'Après {{distance}}',
-    heightCredit: 'Altitudes : {{credits}}',
     noHeights: 'Le relief est inconnu ici : la durée ne compte pas le dénivelé.',
     offlineTitle: 'Cette carte n’est pas sur le téléphone',
     offlineBody: 'Sans réseau, Licol ne trouve des boucles que dans vos zones hors ligne.',
