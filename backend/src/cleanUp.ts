@@ -7,6 +7,7 @@ import { foldersToDelete, forgetDeletedFolder, listMedia } from './models/media'
 import { findUser } from './models/users';
 import type { CoreServices } from './coreServices';
 import { republishRides } from './rides/runRideJob';
+import { endExpiredMemberships, forgetOldDeletions } from './sharing/memberships';
 import { mediaFolder, mediaRoot } from './utils/mediaFiles';
 import { unlessMissing } from './utils/storageFaults';
 import { uploadFolder } from './utils/uploads';
@@ -48,6 +49,7 @@ async function deleteLeftovers(services: CoreServices) {
 
 export async function cleanUp(services: CoreServices) {
   await deleteExpiredRows(services.db, services.clock.now());
+  await forgetOldDeletions(services);
   await deleteUnusedMedia(services.db, services.clock.now());
   await deleteStrayFiles(services);
 }
@@ -70,6 +72,7 @@ export function startCleaning(services: CoreServices) {
     // Rides that an upgrade withdrew, or a process that died while a place was being saved.
     repeat(republishRides, 0, 10 * MINUTE),
     repeat(deleteLeftovers, 0, 10 * MINUTE),
+    repeat(endExpiredMemberships, MINUTE, MINUTE),
     repeat(cleanUp, 10 * MINUTE, 6 * HOUR),
   ];
   return () => Promise.all(stops.map((stop) => stop()));

@@ -1,10 +1,10 @@
 import type { Session } from '@licol/domain/account/account';
 import { mediaIdOf } from '@licol/domain/common/media';
 import { MINUTE } from '@licol/domain/common/time';
-import { collectionNames, fileIdsOf } from '@licol/domain/records/collections';
 import type { QueryClient } from '@tanstack/react-query';
 import { accountApi } from '../api/account';
 import { ApiError, createApi, type Lapse } from '../utils/api';
+import { loggingFailure } from '../utils/failureLog';
 import { createListeners } from '../utils/listeners';
 import { folderOf } from './account/phoneCopy';
 import { createSavedValues } from './savedValues';
@@ -16,6 +16,7 @@ import { createProfile, type Profile } from './sync/profile';
 import { createQueries } from './sync/queries';
 import { createRecords, type Records } from './sync/records';
 import { createServerLink } from './sync/serverLink';
+import { dropWithdrawnFiles, filesToSendAgain } from './sync/sharedFiles';
 import type { AppBase, AccountBase } from './accountBase';
 
 const PULL_EVERY = MINUTE;
@@ -70,7 +71,11 @@ export async function createCore(
   const link = await createServerLink(base);
   const lostEntries = await createLostEntries(base.saved);
   const profile = await createProfile(base, link, session?.user ?? null);
-  const records: Records = await createRecords(base, link, async (page) => {
+  function authorNow() {
+    const { user } = profile.state.getState();
+    return user ? { id: user.id, name: user.displayName } : undefined;
+  }
+  const records: Records = await createRecords(base, link, authorNow, async (page) => {
     if (page.profile) await profile.take(page.profile);
     await lostEntries.take(page.lost, records.get);
   });
@@ -94,23 +99,25 @@ export async function createCore(
   };
 
   fetchFilesAhead(core);
+  await dropWithdrawnFiles(core);
+  const dropExpiredHorses = () => void records.dropExpiredHorses().catch(loggingFailure('sync.expire'));
   outbox.beforeUncheckedJob(() => link.push({}));
   // Each goes to the front of the queue, so the last leaves first: a place is hidden before a ride is public again.
   link.onWentBack(async (afresh) => {
     await wentBack.emit();
     const photoUrl = profile.state.getState().user?.photoUrl;
-    await media.sendAgain([
-      ...(photoUrl ? [mediaIdOf(photoUrl)] : []),
-      ...collectionNames.flatMap((name) => records.list(name).flatMap((record) => fileIdsOf(name, record))),
-    ]);
+    await media.sendAgain([...(photoUrl ? [mediaIdOf(photoUrl)] : []), ...filesToSendAgain(core)]);
     await profile.sendAgain();
     await records.sendAgain(afresh);
   });
 
   function start() {
     const pulling = setInterval(() => devices.system.isInFront() && outbox.syncRecords(), PULL_EVERY);
+    const expiring = setInterval(dropExpiredHorses, MINUTE);
+    dropExpiredHorses();
+    waking.add(dropExpiredHorses);
     waking.add(outbox.wake);
-    stopping.add(() => clearInterval(pulling));
+    stopping.add(() => [pulling, expiring].forEach(clearInterval));
     stopping.add(outbox.stop);
     stopping.add(devices.system.onFrontChange((inFront) => inFront && waking.emit()));
     stopping.add(devices.network.onChange((connected) => connected && waking.emit()));

@@ -6,6 +6,7 @@ import type { Lapse } from '../utils/api';
 import { loggingFailure } from '../utils/failureLog';
 import { createI18n } from '../utils/i18n';
 import { oneAtATime } from '../utils/oneAtATime';
+import { createSocket } from '../utils/socket';
 import { erasePhoneCopy } from './account/phoneCopy';
 import type { AppBase } from './accountBase';
 import { createCore } from './core';
@@ -17,6 +18,7 @@ import { createRideStores } from './rides';
 import { createSafetyStores } from './safety';
 import { createSavedValues } from './savedValues';
 import { migrate } from './schema';
+import { createSharing } from './sharing';
 import { createUnsavedForms } from './unsavedForms';
 
 const SESSION_KEY = 'session';
@@ -27,10 +29,12 @@ export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
 async function openAccount(app: AppBase, session: Session | null, onUnauthorized: (lapse: Lapse) => void) {
   const { core, start, stop } = await createCore(app, session, onUnauthorized);
   const rides = await createRideStores(core);
+  const socket = createSocket(core.serverUrl, core.token);
   const stores = {
     ...core,
     ...rides,
-    ...(await createSafetyStores(core, rides)),
+    sharing: createSharing(core, socket),
+    ...(await createSafetyStores(core, rides, socket)),
     ...(await createHealthStores(core)),
     ...(await createMapStores(core, rides)),
   };

@@ -44,6 +44,7 @@ export const careCollections = {
   usualPractitioners: defineCollection({
     schema: usualPractitionerSchema,
     limit: 10_000,
-    references: { ...OF_HORSE, practitionerId },
+    references: { ...OF_HORSE, practitionerId: { ...practitionerId, copies: ['name', 'phone'] } },
+    together: [['practitionerId', 'name', 'phone']],
   }),
 };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { day, optional, text, whole } from '../common/fields';
 import { bilingual } from '../common/language';
 import { photoUrl } from '../common/media';
+import type { MemberRole } from '../sharing/roles';
 
 export const SEXES = ['mare', 'stallion', 'gelding'] as const;
 export const ARCHIVE_REASONS = ['sold', 'dead', 'other'] as const;
@@ -37,7 +38,14 @@ export const horseSchema = z.object({
   archivedOn: optional(day),
 });
 
-export type Horse = z.output<typeof horseSchema> & { id: string; createdAt: string };
+export type Horse = z.output<typeof horseSchema> & {
+  id: string;
+  createdAt: string;
+  /** The reader's role, when the horse is someone else's. */
+  sharedAs?: MemberRole;
+};
+
+export const isOwn = ({ sharedAs }: Pick<Horse, 'id' | 'sharedAs'>) => !sharedAs;
 
 export const isKept = ({ archiveReason }: Pick<Horse, 'archiveReason'>) => !archiveReason;
 

@@ -1,6 +1,7 @@
 import { groupBy, minBy } from 'es-toolkit/array';
 import { derivedId } from '../common/derivedId';
 import { dayOf, MINUTE, momentAt, type Day } from '../common/time';
+import type { Signature } from '../sharing/signature';
 import { clockTimeAfter, clockTimeOn, dayAt, type ClockTime } from './clockTime';
 import { nextScheduledDay, plusDays } from './schedule';
 import { GRACE, stepAt, stepOn, type Step, type Treatment } from './steps';
@@ -15,7 +16,7 @@ export interface DoseSlot extends Pick<Dose, 'day' | 'time' | 'state'> {
   treatment: Treatment;
   step: Step;
   /** Several when several people marked it. */
-  ticks: readonly Dose[];
+  ticks: readonly (Dose & Signature)[];
 }
 
 export type DoseStatus = 'given' | 'skipped' | 'later' | 'due' | 'missed' | 'unrecorded';
@@ -25,10 +26,12 @@ export const earliestFirst = (a: DoseSlot, b: DoseSlot) => (a.time < b.time ? -1
 
 export const doseKey = ({ treatment, day, time }: DoseSlot) => `${treatment.id} ${day} ${time}`;
 
-/** The same on each of a person's phones, so that ticking on two makes one record. */
-export const tickId = (dose: DoseSlot) => derivedId('dose', doseKey(dose));
+/** One for each person, on all of their phones, so that two people who give a dose make two records. The owner has no `memberId`. */
+export const tickId = (dose: DoseSlot, memberId?: string | null) =>
+  derivedId('dose', doseKey(dose), ...(memberId ? [memberId] : []));
 
-export const timesGiven = ({ ticks }: DoseSlot) => ticks.filter(({ state }) => state === 'given').length;
+export const timesGiven = ({ ticks }: Pick<DoseSlot, 'ticks'>) =>
+  ticks.filter(({ state }) => state === 'given').length;
 
 /** A stopped treatment is finished at once, not at midnight. */
 export function phaseOn(

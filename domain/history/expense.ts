@@ -1,7 +1,7 @@
 import { compact, sortBy, uniq, uniqBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
-import { isKept, type Horse } from '../care/horse';
+import { isKept, isOwn, type Horse } from '../care/horse';
 import { amount, day, id, optional, text } from '../common/fields';
 import { partOf, toCents } from '../common/money';
 import { addToDay, type Day } from '../common/time';
@@ -24,7 +24,7 @@ export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 export const expenseSchema = z.object({
   /** Null for an expense of the yard. */
   horseId: optional(id),
-  /** The horses that share an expense of the yard. Empty for all of them. */
+  /** The horses that share an expense of the yard. Empty for all of one's own. */
   sharedBy: z
     .array(id)
     .max(1000)
@@ -129,7 +129,7 @@ function scheduleOf(expense: Expense, today: Day) {
 
 export const nextPaymentDay = (expense: Expense, today: Day) => scheduleOf(expense, today).next;
 
-export type Payer = Pick<Horse, 'id' | 'archiveReason' | 'archivedOn'>;
+export type Payer = Pick<Horse, 'id' | 'archiveReason' | 'archivedOn' | 'sharedAs'>;
 
 /**
  * The payments on the given days. A horse that has left the yard bears no more: its part of a shared expense goes to
@@ -143,7 +143,10 @@ function paymentsOn(
   const lastDays = new Map(
     horses.map((horse) => [horse.id, isKept(horse) ? '9999' : (horse.archivedOn ?? '')]),
   );
-  const everyone = [...lastDays.keys()].sort();
+  const everyone = horses
+    .filter(isOwn)
+    .map(({ id }) => id)
+    .sort();
   const payments: Payment[] = [];
   for (const expense of expenses) {
     const { horseId, sharedBy } = expense;

@@ -5,7 +5,7 @@ export interface Reference {
   collection: string;
   /** What becomes of this record when the one it points to is deleted. */
   onDelete: 'delete' | 'clear';
-  /** Fields that this record always takes from the one it points to. They never change there. */
+  /** Fields that this record takes from the one it points to, and loses with it. */
   copies?: readonly string[];
 }
 

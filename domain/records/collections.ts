@@ -10,9 +10,12 @@ import { healthCollections } from '../health/collections';
 import { historyCollections } from '../history/collections';
 import { mapCollections } from '../map/collections';
 import { safetyCollections } from '../safety/collections';
+import { sharingCollections } from '../sharing/collections';
+import type { Signature } from '../sharing/signature';
 import type { Collection } from './collection';
 
 const declared = {
+  ...sharingCollections,
   ...careCollections,
   ...healthCollections,
   ...historyCollections,
@@ -23,7 +26,8 @@ const declared = {
 export type CollectionName = keyof typeof declared;
 export type InputOf<Name extends CollectionName> = z.input<(typeof declared)[Name]['schema']>;
 export type FieldsOf<Name extends CollectionName> = z.output<(typeof declared)[Name]['schema']>;
-export type RecordOf<Name extends CollectionName> = FieldsOf<Name> & { id: string; createdAt: string };
+export type RecordOf<Name extends CollectionName> = FieldsOf<Name> &
+  Signature & { id: string; createdAt: string };
 
 export type Fields = Record<string, unknown>;
 export type AnyRecord = Fields & { id: string; createdAt: string };
@@ -39,8 +43,15 @@ export const referencesOf = memoize((name: CollectionName) =>
       parent: collection as CollectionName,
       onDelete,
       copies,
+      /** What the record's fields become once the one it points to is gone. */
+      cleared: Object.fromEntries([field, ...copies].map((each) => [each, null])),
     }),
   ),
+);
+
+/** The references to what a record cannot be without. */
+export const anchorsOf = memoize((name: CollectionName) =>
+  referencesOf(name).filter(({ onDelete }) => onDelete === 'delete'),
 );
 
 function depthOf(name: CollectionName, below: CollectionName[] = []): number {

@@ -2,6 +2,7 @@ import { difference, union } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
+import type { Author } from '../sharing/signature';
 import type { Collection } from './collection';
 import { collections, defaultsOf, fieldNamesOf, type CollectionName, type Fields } from './collections';
 import type { Made } from './editTime';
@@ -34,12 +35,29 @@ export type Change =
   /** What a phone holds, sent again to a server that went back to a backup. */
   | { action: 'restore'; fields: Fields; stamps: Stamps };
 
-export type Edit = { collection: CollectionName; id: string } & (
-  | (Change & { createdAt?: string })
-  /** Shows what the server will work out by itself. The fields are never sent. */
-  | { action: 'expect'; fields?: Fields }
-  | { action: 'delete'; seen?: Stamps }
-);
+interface Deletion {
+  action: 'delete';
+  seen?: Stamps;
+  /** How far the phone had pulled. What came later went with the record unseen. */
+  cursor?: string;
+  /** Sent again after a restore. Someone else may have made it. */
+  isRepeat?: boolean;
+}
+
+interface Target {
+  collection: CollectionName;
+  id: string;
+  /** Names the horse when it is someone else's, so that the record never lands in the sender's own account. */
+  sharedHorseId?: string;
+}
+
+export type Edit = Target &
+  (
+    | (Change & { createdAt?: string; /** Shown until the server has signed. Never sent. */ author?: Author })
+    /** Shows what the server will work out by itself. The fields are never sent. */
+    | { action: 'expect'; fields?: Fields }
+    | Deletion
+  );
 
 export interface MergeRules extends Pick<Collection, 'together' | 'resolve'> {
   fields: string[];

@@ -1,6 +1,8 @@
 import { pick } from 'es-toolkit/object';
+import { signatureAfter, signatureBy } from '../sharing/signature';
 import { referencesOf, withDefaults, type AnyRecord, type CollectionName } from './collections';
 import { rulesOf, type Edit } from './edit';
+import { correctedTime } from './editTime';
 import { foresee, type Stamped } from './merge';
 import type { FindRecord } from './names';
 
@@ -9,11 +11,19 @@ export function layEditsOver(confirmed: Stamped<AnyRecord> | undefined, edits: r
   return edits.reduce((known, edit): typeof confirmed => {
     if (edit.action === 'delete' || (edit.action === 'update' && !known)) return undefined;
     if (edit.action === 'expect') return known && { ...known, fields: { ...known.fields, ...edit.fields } };
-    const { collection, id, createdAt = '' } = edit;
+    const { collection, id, createdAt = '', author } = edit;
     const { fields, stamps } = foresee(rulesOf(collection), known, edit);
+    const writer =
+      author && edit.action !== 'restore' && edit.made && signatureBy(author, correctedTime(edit.made));
+    const signature = writer && signatureAfter(collection, known?.fields, fields, writer);
     return {
       stamps,
-      fields: withDefaults(collection, { ...fields, id, createdAt: known?.fields.createdAt ?? createdAt }),
+      fields: withDefaults(collection, {
+        ...fields,
+        ...signature,
+        id,
+        createdAt: known?.fields.createdAt ?? createdAt,
+      }),
     };
   }, confirmed)?.fields;
 }
@@ -25,12 +35,12 @@ export function underParents(
   find: FindRecord,
 ): AnyRecord | undefined {
   let shown = record;
-  for (const { field, parent, onDelete, copies } of referencesOf(name)) {
+  for (const { field, parent, onDelete, copies, cleared } of referencesOf(name)) {
     const parentId = record[field] as string | null;
     if (!parentId) continue;
     const found = find(parent, parentId);
     if (!found && onDelete === 'delete') return undefined;
-    if (!found) shown = { ...shown, [field]: null };
+    if (!found) shown = { ...shown, ...cleared };
     else if (copies.length > 0 && copies.some((copied) => record[copied] !== found[copied]))
       shown = { ...shown, ...pick(found, copies) };
   }

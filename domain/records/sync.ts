@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { profileChangesSchema, type User } from '../account/account';
 import { id, instant } from '../common/fields';
 import { collectionNames, type AnyRecord, type CollectionName, type Fields } from './collections';
+import { cursorText } from './cursor';
 import type { MergeRules, Stamps } from './edit';
 
 export const MOST_EDITS_AT_ONCE = 500;
@@ -33,7 +34,7 @@ const update = z.object({
   seen: stamps.optional(),
 });
 const restore = z.object({ action: z.literal('restore'), fields, stamps });
-const target = { editId: id, collection: z.enum(collectionNames), id };
+const target = { editId: id, collection: z.enum(collectionNames), id, sharedHorseId: id.optional() };
 
 /** The body of `POST /api/sync`. */
 export const pushSchema = z.object({
@@ -48,7 +49,13 @@ export const pushSchema = z.object({
         update.extend(target),
         restore.extend({ ...target, createdAt: instant.optional() }),
         z.object({ action: z.literal('expect'), ...target }),
-        z.object({ action: z.literal('delete'), seen: stamps.optional(), ...target }),
+        z.object({
+          action: z.literal('delete'),
+          seen: stamps.optional(),
+          cursor: cursorText.optional(),
+          isRepeat: z.boolean().optional(),
+          ...target,
+        }),
       ]),
     )
     .max(MOST_EDITS_AT_ONCE)
@@ -63,7 +70,9 @@ export interface RecordChanges {
   records: Partial<Record<CollectionName, AnyRecord[]>>;
   /** In the order of `records`. */
   stamps: Partial<Record<CollectionName, Stamps[]>>;
-  deleted: { collection: CollectionName; id: string }[];
+  deleted: { collection: CollectionName; id: string; sharedHorseId?: string }[];
+  /** No longer shared with this account. Unlike a deleted record, one of these may come back. */
+  withdrawn?: { collection: CollectionName; id: string }[];
 }
 
 export interface StampedProfile {

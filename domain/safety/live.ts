@@ -82,6 +82,7 @@ export interface EventsFromServer {
   'late-alert'(alert: ViewedLateness): void;
   ended(): void;
   'notices-changed'(): void;
+  'records-changed'(): void;
   push(push: Push, answer: (wasShown: boolean) => void): void;
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { collectionNames } from '@licol/domain/records/collections';
+import { can } from '@licol/domain/sharing/can';
 import { kebabCase } from 'es-toolkit';
 import { pathFrom, samplePhoto, segmentAlong, YARD } from './rides';
 import { addCareSamples } from './sampleRecords/care';
@@ -7,6 +8,9 @@ import { addHealthSamples } from './sampleRecords/health';
 import { addHistorySamples } from './sampleRecords/history';
 import { addMapSamples } from './sampleRecords/map';
 import { AT } from './sampleRecords/when';
+
+/** The collections whose records a request can create. */
+export const ENTERED = collectionNames.filter((name) => can('owner', name, 'create'));
 
 /** A sample account with one of everything. `bodies` holds what was sent for each, and `ids` their ids. */
 export async function fullAccount(server) {
@@ -23,7 +27,7 @@ export async function fullAccount(server) {
   for (const addSamples of [addCareSamples, addHealthSamples, addHistorySamples, addMapSamples])
     await addSamples(add, ids);
   await add('emergencyContacts', { name: 'Sample contact', phoneE164: '+33639980002' });
-  const missing = collectionNames.filter((name) => !ids[name]);
+  const missing = ENTERED.filter((name) => !ids[name]);
   if (missing.length > 0) throw new Error(`fullAccount has no sample of ${missing.join()}.`);
 
   await add('rides', {

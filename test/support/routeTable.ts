@@ -6,8 +6,18 @@ import { placeCalls } from './routeCalls/place';
 import { recordCalls } from './routeCalls/record';
 import { rideCalls } from './routeCalls/ride';
 import { safetyCalls } from './routeCalls/safety';
+import { sharingCalls } from './routeCalls/sharing';
 
-const AREAS = [mapCalls, placeCalls, historyCalls, safetyCalls, rideCalls, recordCalls, accountCalls];
+const AREAS = [
+  mapCalls,
+  placeCalls,
+  historyCalls,
+  sharingCalls,
+  safetyCalls,
+  rideCalls,
+  recordCalls,
+  accountCalls,
+];
 
 /** A valid call to every route, aimed at one owner's things, in an order in which the owner can make them all. */
 export async function routeTable(server) {

@@ -1,7 +1,7 @@
 import type { Language } from '@licol/domain/common/language';
 import { careCalendar } from '@licol/domain/history/careCalendar';
 import type { CollectionName } from '@licol/domain/records/collections';
-import { listRecords } from '../models/records';
+import { listVisible, readerFor } from '../models/visibleRecords';
 import { workerDb } from '../utils/workerDb';
 
 interface FeedJob {
@@ -12,7 +12,8 @@ interface FeedJob {
 }
 
 export default async function writeFeed({ userId, ...options }: FeedJob) {
-  const list = <Name extends CollectionName>(name: Name) => listRecords(workerDb, userId, name);
+  const reader = await readerFor(workerDb, userId, options.now);
+  const list = <Name extends CollectionName>(name: Name) => listVisible(workerDb, reader, name);
   const sources = {
     horses: await list('horses'),
     practitioners: await list('practitioners'),

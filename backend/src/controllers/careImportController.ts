@@ -7,6 +7,7 @@ import type { RequestHandler } from 'express';
 import { z } from 'zod';
 import { memberId } from '../middleware/auth';
 import { uploadOf } from '../middleware/uploads';
+import { membersOfYard } from '../models/horseMembers';
 import type { Services } from '../services';
 import { idParam } from '../utils/request';
 import type * as worker from './careImportWorker';
@@ -19,20 +20,29 @@ const importQuery = z.object({
   fileName: importSchema.shape.fileName.default('API'),
 });
 
-export function careImportController({ clock, workers }: Services) {
+export function careImportController({ db, clock, workers, accountEvents }: Services) {
   const importCare = workers.task<typeof worker.default>(WORKER);
   const undoImport = workers.task<typeof worker.undoImport>(WORKER, 'undoImport');
+
+  async function nudgeMembers(ownerId: string) {
+    const userIds = (await membersOfYard(db, ownerId)).map(({ userId }) => userId);
+    await accountEvents.emit('recordsChanged', { userIds });
+  }
+
   return {
     async importFile(request, response) {
       const accountId = memberId(response);
       const { fileName, ...query } = parseInput(importQuery, request.query);
       const options = { ...query, accountId, now: clock.now() };
-      response.json(await importCare(accountId, { upload: uploadOf(response), fileName, options }));
+      const counts = await importCare(accountId, { upload: uploadOf(response), fileName, options });
+      await nudgeMembers(accountId);
+      response.json(counts);
     },
 
     async undo(request, response) {
       const ownerId = memberId(response);
       await undoImport(ownerId, { ownerId, importId: idParam(request) });
+      await nudgeMembers(ownerId);
       response.sendStatus(204);
     },
   } satisfies Record<string, RequestHandler>;

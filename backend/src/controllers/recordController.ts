@@ -6,12 +6,14 @@ import { uniqBy } from 'es-toolkit';
 import type { Request, RequestHandler, Response } from 'express';
 import { z } from 'zod';
 import { memberId } from '../middleware/auth';
-import { deletedAmong, writeAsOwner } from '../models/recordChanges';
-import { applyEdits, type SentEdit } from '../models/recordEdits';
+import type { SentEdit } from '../models/editOrigin';
+import { applyEdits } from '../models/recordEdits';
 import { SERVER_EXTRAS } from '../models/recordExtras';
-import { deleteRecords, findRecords, pageOfIds } from '../models/records';
+import { findRecords } from '../models/records';
+import { findVisible, pageOfIds, readerFor } from '../models/visibleRecords';
 import type { Services } from '../services';
-import { found, notFound } from '../utils/httpError';
+import { sendingEdits } from '../sharing/sharedWrites';
+import { found } from '../utils/httpError';
 import { editIdOf, idParam } from '../utils/request';
 import { pageWriters } from './recordPages';
 
@@ -28,22 +30,27 @@ const putManyBody = z.object({
 export function recordController(services: Services, collection: CollectionName) {
   const { db, clock } = services;
   const { listPage } = pageWriters(services);
-  const findOne = async (request: Request, response: Response, name = collection) =>
-    found((await findRecords(db, memberId(response), name, [idParam(request)]))[0]);
+  const readerOf = (response: Response) => readerFor(db, memberId(response), clock.now());
+
+  async function findOne(request: Request, response: Response, name = collection) {
+    const ids = [idParam(request)];
+    const [own] = await findRecords(db, memberId(response), name, ids);
+    return own ?? found((await findVisible(db, await readerOf(response), name, ids))[0]).fields;
+  }
 
   async function sendPage(request: Request, response: Response, under?: { field: string; id: string }) {
     const from = parseInput(listQuery, request.query).cursor ?? undefined;
-    const ownerId = memberId(response);
-    const listed = await pageOfIds(db, ownerId, collection, { from, limit: LIST_PAGE, under });
-    response.type('json').send(await listPage({ ...listed, ownerId, collection }));
+    const reader = await readerOf(response);
+    const listed = await pageOfIds(db, reader, collection, { from, limit: LIST_PAGE, under });
+    response.type('json').send(await listPage({ ...listed, reader, collection }));
   }
 
+  const apply = (response: Response, edits: SentEdit[]) =>
+    sendingEdits(services, { callerId: memberId(response), edits }, (sender) => applyEdits(sender, edits));
+
   async function save(response: Response, edits: SentEdit[]) {
-    const ownerId = memberId(response);
-    const { records } = await writeAsOwner(db, ownerId, (write) =>
-      applyEdits(write, edits, { now: clock.now() }),
-    );
-    await SERVER_EXTRAS[collection]?.afterSave?.(services, ownerId);
+    const { records } = await apply(response, edits);
+    await SERVER_EXTRAS[collection]?.afterSave?.(services, memberId(response));
     return records[collection] ?? [];
   }
 
@@ -75,12 +82,7 @@ export function recordController(services: Services, collection: CollectionName)
     },
 
     async remove(request: Request, response: Response) {
-      const ids = [idParam(request)];
-      await writeAsOwner(db, memberId(response), async (write) => {
-        const gone =
-          (await deleteRecords(write, collection, ids)) || (await deletedAmong(write, collection, ids)).size;
-        if (!gone) throw notFound();
-      });
+      await apply(response, [{ collection, action: 'delete', id: idParam(request), mustExist: true }]);
       response.sendStatus(204);
     },
   };

@@ -4,6 +4,7 @@ import { deleteAlertsOf } from '../models/alerts';
 import { deleteInvitationsOf, deleteLinksOf } from '../models/contactLinks';
 import { forgetOldAlerts } from '../models/safetyUpkeep';
 import type { CoreServices } from '../coreServices';
+import { startNudges } from '../sharing/nudges';
 import { createAlertSender } from './alertSender';
 import { createLinks, type Links } from './links';
 import { contactTeller, type TellContacts } from './notices';
@@ -40,6 +41,8 @@ export async function startLive(
   const tellContacts = contactTeller(services, choosePushSender(createPushSender(services, sockets)));
   const alerts = createAlertSender(services, relay, links, tellContacts);
   answerSocketEvents(services, sockets.io, relay, links);
+
+  const stopNudges = startNudges(sockets.io, accountEvents);
 
   const endSessionsOf = (userId: string) => deleteAlertsOf(db, userId).then(() => links.end(userId));
 
@@ -81,6 +84,7 @@ export async function startLive(
     },
     async close() {
       clearInterval(looking);
+      stopNudges();
       await Promise.all([alerts.finish(), relay.flush(), tidying]);
       await sockets.close();
     },

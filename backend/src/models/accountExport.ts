@@ -5,9 +5,10 @@ import type { HeavyReads } from '../utils/heavyReads';
 
 /** As stored, which is compressed. */
 const PAGE_BYTES = 128 * 1024;
-const SECRET_COLUMNS = ['password_hash', 'token', 'hiding_secret'];
+const SECRET_COLUMNS = ['password_hash', 'token', 'hiding_secret', 'consent_secret', 'consent', 'token_hash'];
 const DERIVED_COLUMNS = [
   'sync_version',
+  'has_shared',
   'sketch',
   'public_sketch',
   'public_lines',
@@ -32,6 +33,8 @@ const OWN_ROWS: Record<string, string> = {
   live_positions: 'session_id IN (SELECT id FROM live_sessions WHERE user_id = $1)',
   fall_alerts: 'user_id = $1',
   ...Object.fromEntries(collectionNames.map((name) => [snakeCase(name), 'owner_id = $1'])),
+  horse_members: 'owner_id = $1 OR user_id = $1',
+  horse_invitations: 'owner_id = $1',
 };
 
 export const EXPORTED_TABLES = Object.keys(OWN_ROWS);

@@ -6,10 +6,14 @@ import { rows, type Queryable } from '../config/db';
 const EDITS_KEPT = 365 * DAY;
 /** A file travels apart from the record that names it, and may arrive long before. */
 const UNUSED_MEDIA_KEPT = 30 * DAY;
+/** As long as the files that they name. */
+const COPIES_KEPT = UNUSED_MEDIA_KEPT;
 
 export async function deleteExpiredRows(db: Queryable, now: number) {
   await rows(db, 'DELETE FROM sessions WHERE expires_at < $1', [toInstant(now)]);
   await rows(db, 'DELETE FROM tickets WHERE expires_at < $1', [toInstant(now)]);
+  await rows(db, 'DELETE FROM horse_invitations WHERE expires_at < $1', [toInstant(now)]);
+  await rows(db, 'DELETE FROM waiting_copies WHERE created_at < $1', [toInstant(now - COPIES_KEPT)]);
   await rows(db, 'DELETE FROM rate_limits WHERE expire < $1', [now]);
   await rows(db, 'DELETE FROM applied_edits WHERE applied_at < $1', [toInstant(now - EDITS_KEPT)]);
 }

@@ -52,6 +52,7 @@ export async function applyWrites(write: AccountWrite, writes: readonly Write[])
     const storedById = new Map(stored.map((record) => [record.id, record]));
     const isParsed = action === 'create' && IMPORTED.some((name) => name === collection);
     const records = run.map(({ id, fields }) => ({
+      ...storedById.get(id),
       ...(isParsed ? fields : parseRecord(collection, { ...storedById.get(id), ...fields })),
       id,
     }));

@@ -1,4 +1,6 @@
+import { bilingual } from '@licol/domain/common/language';
 import { row, rows, type Queryable } from '../config/db';
+import { HttpError } from '../utils/httpError';
 
 export interface Media {
   id: string;
@@ -24,12 +26,22 @@ export const saveMedia = (db: Queryable, { id, ownerId, contentType, bytes }: Me
     [id, ownerId, contentType, bytes],
   );
 
-export const storedBytes = async (db: Queryable, ownerId: string) =>
-  (await row<{ total: number }>(
+/** An export must fit in a zip file, which holds 4 GB. */
+const ACCOUNT_GIGABYTES = 3;
+const STORAGE_FULL = bilingual(
+  `Your photos and papers have reached the limit of ${ACCOUNT_GIGABYTES} GB.`,
+  `Vos photos et documents ont atteint la limite de ${ACCOUNT_GIGABYTES} Go.`,
+);
+
+export async function requireRoom(db: Queryable, ownerId: string, addedBytes = 0) {
+  const stored = await row<{ total: number }>(
     db,
     'SELECT coalesce(sum(bytes), 0) AS total FROM media WHERE owner_id = $1',
     [ownerId],
-  ))!.total;
+  );
+  if (stored!.total + addedBytes > ACCOUNT_GIGABYTES * 1e9)
+    throw new HttpError(409, 'limit_reached', STORAGE_FULL);
+}
 
 export const foldersToDelete = (db: Queryable) =>
   rows<{ ownerId: string }>(db, 'SELECT owner_id AS "ownerId" FROM media_folders_to_delete');

@@ -1,11 +1,13 @@
 import { bilingual } from '@licol/domain/common/language';
 import type { CollectionName, Fields } from '@licol/domain/records/collections';
+import type { Cursor } from '@licol/domain/records/cursor';
 import { rulesOf } from '@licol/domain/records/edit';
 import { stampDerived, type Stamped } from '@licol/domain/records/merge';
+import type { Right } from '@licol/domain/sharing/roles';
 import { sumBy } from 'es-toolkit';
-import { inTransaction, row, rows, type Db, type Queryable } from '../config/db';
-import { createFairQueue } from '../utils/fairQueue';
-import { found, HttpError, notFound } from '../utils/httpError';
+import { row, rows, type Db, type Queryable } from '../config/db';
+import { HttpError, notFound } from '../utils/httpError';
+import { writeAccounts, type AccountWrite } from './accountWrites';
 
 /** A page ends with the record that passes this size, which keeps it well under 5 MB. */
 export const PAGE_BYTES = 1_500_000;
@@ -14,23 +16,27 @@ export const RECORD_BYTES = 'coalesce(bytes, 1000)';
 export const bytesBefore = (order: string) =>
   `coalesce(sum(${RECORD_BYTES}) OVER (ORDER BY ${order} ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING), 0)`;
 
-/** A transaction that holds one account's lock. Every write to its records goes through one. */
-export interface AccountWrite {
-  db: Queryable;
-  ownerId: string;
-  /** True while copies come back after a restore. What is derived from some must not beat those still to come. */
-  isRestoring?: boolean;
-}
+export type { AccountWrite };
 
 export interface Change {
   collection: CollectionName | 'profile';
   id: string;
   version: number;
   deleted: boolean;
+  /** Null for the account's own record. False when it must drop its copy of someone else's. */
+  isHeld: boolean | null;
+  sharedHorseId: string | null;
 }
 
 /** What is kept about a record beside its fields. A part that is left out stays as it was. */
-export type ChangeNotes = Partial<Pick<Stamped, 'stamps' | 'typists'>> & { bytes?: number };
+export interface ChangeNotes extends Partial<Pick<Stamped, 'stamps' | 'typists'>> {
+  bytes?: number;
+  /** The right that reading it needs. `horseId` is taken only with it. */
+  needs?: Right;
+  horseId?: string;
+  /** Someone typed this change on a phone. */
+  isTyped?: boolean;
+}
 
 const GONE: ChangeNotes = { stamps: {}, typists: {}, bytes: 100 };
 
@@ -39,27 +45,12 @@ const TOO_LARGE_AT_ONCE = bilingual(
   'Ces éléments sont trop volumineux pour une seule requête. Envoyez-en moins.',
 );
 
-const MOST_WAITING = 1000;
-const queues = new WeakMap<Db, ReturnType<typeof createFairQueue>>();
-
-/**
- * The lock makes an account's versions commit in order, so a cursor never skips a slow transaction's row.
- * Writes wait their turn in memory, so an account holds one connection at most, and some are always left for reads.
- */
-export function writeAsOwner<Result>(
+/** For a write that need not reach other open phones at once. `writeShared` also nudges them. */
+export const writeAsOwner = async <Result>(
   db: Db,
   ownerId: string,
   work: (write: AccountWrite) => Promise<Result>,
-) {
-  const atOnce = Math.ceil(db.options.max * 0.7);
-  if (!queues.has(db)) queues.set(db, createFairQueue({ atOnce, atOncePerCaller: 1, maxJobs: MOST_WAITING }));
-  return queues.get(db)!.run(ownerId, () =>
-    inTransaction(db, async (transaction) => {
-      found(await row(transaction, 'SELECT 1 FROM users WHERE id = $1 FOR NO KEY UPDATE', [ownerId]));
-      return work({ db: transaction, ownerId });
-    }),
-  );
-}
+) => (await writeAccounts(db, { callerId: ownerId }, work)).result;
 
 /**
  * Gives each id a new version and returns how many it gave. An id that is deleted, or is another account's, gets none.
@@ -77,12 +68,17 @@ export async function logChanges(
     `WITH account AS (
        UPDATE users SET sync_version = greatest(sync_version, (extract(epoch FROM now()) * 1e6)::bigint) + $5
        WHERE id = $1 RETURNING sync_version - $5 AS version)
-     INSERT INTO record_changes AS known (collection, record_id, owner_id, version, deleted, stamps, typists, bytes)
-     SELECT $2, id, $1, version + position, $4, stamps, typists, bytes
-     FROM account, json_to_recordset($3) AS notes (id uuid, position integer, stamps jsonb, typists jsonb, bytes integer)
+     INSERT INTO record_changes AS known (collection, record_id, owner_id, version, deleted, stamps, typists, bytes,
+       needs, horse_id, typed_version)
+     SELECT $2, id, $1, version + position, $4, stamps, typists, bytes,
+       needs, "horseId", CASE WHEN "isTyped" THEN version + position END
+     FROM account, json_to_recordset($3) AS notes (id uuid, position integer, stamps jsonb, typists jsonb,
+       bytes integer, needs text, "horseId" uuid, "isTyped" boolean)
      ON CONFLICT (record_id, collection) DO UPDATE SET version = excluded.version, deleted = excluded.deleted,
        stamps = coalesce(excluded.stamps, known.stamps), typists = coalesce(excluded.typists, known.typists),
-       bytes = coalesce(excluded.bytes, known.bytes)
+       bytes = coalesce(excluded.bytes, known.bytes), needs = coalesce(excluded.needs, known.needs),
+       horse_id = CASE WHEN excluded.needs IS NULL THEN known.horse_id ELSE excluded.horse_id END,
+       typed_version = coalesce(excluded.typed_version, known.typed_version)
      WHERE known.owner_id = $1 AND NOT known.deleted
      RETURNING 1`,
     [
@@ -121,14 +117,23 @@ export async function logDerived(
   );
 }
 
-/** One page of an account's changes, bounded in number and in bytes. */
-export async function changesSince(db: Queryable, ownerId: string, version: number, limit: number) {
+/** One page of an account's own changes and then of its feed, bounded in number and in bytes. */
+export async function changesSince(db: Queryable, userId: string, since: Cursor, limit: number) {
+  const order = '"isHeld" IS NOT NULL, version';
   const listed = await rows<Change & { bytes: number; fits: boolean }>(
     db,
-    `SELECT collection, record_id AS id, version, deleted, ${RECORD_BYTES} AS bytes,
-       ${bytesBefore('version')} < $4 AS fits
-     FROM record_changes WHERE owner_id = $1 AND version > $2 ORDER BY version LIMIT $3`,
-    [ownerId, version, limit, PAGE_BYTES],
+    `SELECT collection, record_id AS id, version, deleted, "isHeld", "sharedHorseId", ${RECORD_BYTES} AS bytes,
+       ${bytesBefore(order)} < $5 AS fits
+     FROM (
+       (SELECT collection, record_id, version, deleted, bytes, null::boolean AS "isHeld", null::uuid AS "sharedHorseId"
+        FROM record_changes WHERE owner_id = $1 AND version > $2 ORDER BY version LIMIT $4)
+       UNION ALL
+       SELECT collection, record_id, version, deleted, bytes, is_held, horse_id
+       FROM (SELECT * FROM member_changes WHERE user_id = $1 AND version > $3 ORDER BY version LIMIT $4) AS fed
+       LEFT JOIN LATERAL (SELECT deleted, bytes, horse_id FROM record_changes
+         WHERE record_id = fed.record_id AND collection = fed.collection OFFSET 0) AS logged ON true
+     ) AS changes ORDER BY ${order} LIMIT $4`,
+    [userId, since.own, since.shared, limit, PAGE_BYTES],
   );
   const page = listed.filter(({ fits }) => fits);
   return {
@@ -139,13 +144,13 @@ export async function changesSince(db: Queryable, ownerId: string, version: numb
 }
 
 /** A few small edits could otherwise load, and be answered with, hundreds of large records. */
-export async function refuseTooLarge({ db, ownerId }: AccountWrite, ids: string[]) {
+export async function refuseTooLarge(db: Queryable, ownerIds: string[], ids: string[]) {
   if (ids.length < 2) return;
   const total = await row<{ bytes: number | null }>(
     db,
-    `SELECT sum((SELECT sum(bytes) FILTER (WHERE owner_id = $1) FROM record_changes WHERE record_id = id))::bigint AS bytes
+    `SELECT sum((SELECT sum(bytes) FILTER (WHERE owner_id = ANY($1)) FROM record_changes WHERE record_id = id))::bigint AS bytes
      FROM unnest($2::uuid[]) AS id`,
-    [ownerId, ids],
+    [ownerIds, ids],
   );
   if ((total?.bytes ?? 0) > 2 * PAGE_BYTES) throw new HttpError(413, 'too_large', TOO_LARGE_AT_ONCE);
 }
@@ -179,7 +184,11 @@ export const claimEdit = async (write: AccountWrite, editId: string | undefined)
   !editId || (await claimEdits(write, [editId])).size > 0;
 
 /** An id that is unknown passes: its row may be gone, or yet to come. */
-export async function refuseOthers({ db, ownerId }: AccountWrite, table: string, ids: unknown[]) {
+export async function refuseOthers(
+  { db, ownerId }: Pick<AccountWrite, 'db' | 'ownerId'>,
+  table: string,
+  ids: unknown[],
+) {
   const named = ids.filter(Boolean);
   const others = `SELECT 1 FROM ${table} WHERE id = ANY($2) AND owner_id <> $1 LIMIT 1`;
   if (named.length > 0 && (await row(db, others, [ownerId, named]))) throw notFound();

@@ -2,7 +2,9 @@ import type { MemberChange } from '@licol/domain/care/settleVisit';
 import type { AnyRecord, CollectionName } from '@licol/domain/records/collections';
 import { republishRides } from '../rides/runRideJob';
 import type { Services } from '../services';
+import { noteAccessChanges } from './horseMembers';
 import type { AccountWrite } from './recordChanges';
+import { copyToUsualPractitioners, linkToUsualPractitioners } from './usualPractitioners';
 import { settleVisits, settleVisitsOf } from './visits';
 
 interface Extras {
@@ -29,7 +31,14 @@ export const SERVER_EXTRAS: Partial<Record<CollectionName | 'profile', Extras>> 
         changed.flatMap(({ after }) => after?.id ?? []),
       ),
   },
-  careEvents: { afterWrite: (write, changed) => settleVisitsOf(write, changed as MemberChange[]) },
+  careEvents: {
+    async afterWrite(write, changed) {
+      await linkToUsualPractitioners(write, changed);
+      await settleVisitsOf(write, changed as MemberChange[]);
+    },
+  },
+  practitioners: { afterWrite: copyToUsualPractitioners },
+  horseMembers: { afterWrite: noteAccessChanges },
   savedPlaces: { afterSave: republishRides },
   profile: { afterSave: republishRides },
 };

@@ -7,7 +7,7 @@ import { PROFILE_RULES, type ProfileChange, type StampedProfile } from '@licol/d
 import { row, type Queryable } from '../config/db';
 import { found } from '../utils/httpError';
 import { logChanges, refuseOthers, type AccountWrite } from './recordChanges';
-import { originOf, type Arrival } from './recordEdits';
+import { originOf, type Arrival } from './editOrigin';
 import { keepLosses } from './syncPhones';
 import { findUser, updateProfile } from './users';
 

@@ -11,32 +11,26 @@ import {
   type RecordOf,
 } from '@licol/domain/records/collections';
 import type { Stamped } from '@licol/domain/records/merge';
-import { mapKeys, memoize, pick, snakeCase, sumBy, uniq } from 'es-toolkit';
+import { rightToRead } from '@licol/domain/sharing/can';
+import { horseFieldOf, horseIdOf, sharingOf } from '@licol/domain/sharing/declarations';
+import { SIGNATURE_FIELDS } from '@licol/domain/sharing/signature';
+import { mapKeys, memoize, pick, snakeCase, uniq } from 'es-toolkit';
 import { row, rows, type Queryable } from '../config/db';
 import { HttpError, notFound } from '../utils/httpError';
-import {
-  bytesBefore,
-  logChanges,
-  PAGE_BYTES,
-  RECORD_BYTES,
-  refuseOthers,
-  type AccountWrite,
-  type ChangeNotes,
-} from './recordChanges';
+import { logChanges, refuseOthers, type AccountWrite, type ChangeNotes } from './recordChanges';
 import { SERVER_EXTRAS } from './recordExtras';
 
-/** The one rule for who may read or write a record. `$1` is always the caller. */
-const OWNED_BY_CALLER = 'owner_id = $1';
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+/** These calls stay within one account, always `$1`. visibleRecords.ts reads across accounts. */
+const OF_OWNER = 'owner_id = $1';
 
 /** What an answer adds to a record's own fields. */
 const ANSWER_BYTES = 200;
 
 const sqlName = memoize(snakeCase);
-const quoted = (name: string) => `"${sqlName(name)}"`;
+export const quoted = (name: string) => `"${sqlName(name)}"`;
 
-const tableOf = memoize((name: CollectionName) => {
-  const fields = fieldNamesOf(name);
+export const tableOf = memoize((name: CollectionName) => {
+  const fields = [...fieldNamesOf(name), ...(sharingOf(name)?.signed ? SIGNATURE_FIELDS : [])];
   return {
     table: quoted(name),
     columns: fields.map(quoted),
@@ -57,7 +51,7 @@ export function findRecords<Name extends CollectionName>(
   // OFFSET 0 keeps the look-up on the primary key: the owner's index would read the whole account.
   return rows<RecordOf<Name> & AnyRecord>(
     db,
-    `SELECT ${selection} FROM (SELECT * FROM ${table} WHERE id = ANY($2) OFFSET 0) AS wanted WHERE ${OWNED_BY_CALLER}`,
+    `SELECT ${selection} FROM (SELECT * FROM ${table} WHERE id = ANY($2) OFFSET 0) AS wanted WHERE ${OF_OWNER}`,
     [ownerId, ids],
   );
 }
@@ -65,53 +59,37 @@ export function findRecords<Name extends CollectionName>(
 type Notes = Required<Omit<Stamped, 'fields'>>;
 
 /** Records with what a merge needs to know of them. */
-export async function findStamped(db: Queryable, ownerId: string, name: CollectionName, ids: string[]) {
+export async function findStamped(db: Queryable, ownerIds: string[], name: CollectionName, ids: string[]) {
   const { table, selection } = tableOf(name);
   const stored = await rows<AnyRecord & { _notes: Notes | null }>(
     db,
     `SELECT ${selection}, (
        SELECT json_build_object('stamps', coalesce(stamps, '{}'), 'typists', coalesce(typists, '{}'))
        FROM record_changes WHERE record_id = wanted.id AND collection = $3) AS _notes
-     FROM (SELECT * FROM ${table} WHERE id = ANY($2) OFFSET 0) AS wanted WHERE ${OWNED_BY_CALLER}`,
-    [ownerId, ids, name],
+     FROM (SELECT * FROM ${table} WHERE id = ANY($2) OFFSET 0) AS wanted WHERE owner_id = ANY($1)`,
+    [ownerIds, ids, name],
   );
   return stored.map(({ _notes, ...fields }): Stamped<AnyRecord> => ({ stamps: {}, ..._notes, fields }));
 }
 
 export function listRecords<Name extends CollectionName>(db: Queryable, ownerId: string, name: Name) {
   const { table, selection } = tableOf(name);
-  return rows<RecordOf<Name>>(db, `SELECT ${selection} FROM ${table} WHERE ${OWNED_BY_CALLER} ORDER BY id`, [
+  return rows<RecordOf<Name>>(db, `SELECT ${selection} FROM ${table} WHERE ${OF_OWNER} ORDER BY id`, [
     ownerId,
   ]);
 }
 
-interface Listing {
-  from?: string;
-  limit: number;
-  under?: { field: string; id: string };
-}
-
-/** One page in order of id, bounded in number and in bytes. */
-export async function pageOfIds(
-  db: Queryable,
-  ownerId: string,
-  name: CollectionName,
-  { from = FIRST_ID, limit, under }: Listing,
+export function listOfHorse<Name extends CollectionName>(
+  { db, ownerId }: Pick<AccountWrite, 'db' | 'ownerId'>,
+  name: Name,
+  horseId: string,
 ) {
-  const listed = await rows<{ id: string; bytes: number; fits: boolean }>(
+  const { table, selection } = tableOf(name);
+  return rows<RecordOf<Name> & AnyRecord>(
     db,
-    `SELECT id, ${RECORD_BYTES} AS bytes, ${bytesBefore('id')} < ${PAGE_BYTES} AS fits FROM (
-       SELECT id, (SELECT bytes FROM record_changes WHERE record_id = id AND collection = $3)
-       FROM ${tableOf(name).table} WHERE ${OWNED_BY_CALLER} AND id >= $2
-       ${under ? `AND ${quoted(under.field)} = $4` : ''} ORDER BY id LIMIT ${limit + 1}) AS listed ORDER BY id`,
-    [ownerId, from, name, ...(under ? [under.id] : [])],
+    `SELECT ${selection} FROM ${table} WHERE ${OF_OWNER} AND ${quoted(horseFieldOf(name))} = $2`,
+    [ownerId, horseId],
   );
-  const page = listed.filter(({ fits }, index) => fits && index < limit);
-  return {
-    ids: page.map(({ id }) => id),
-    bytes: sumBy(page, ({ bytes }) => bytes),
-    nextCursor: listed[page.length]?.id ?? null,
-  };
 }
 
 async function countRecords({ db, ownerId }: AccountWrite, name: CollectionName, added: number) {
@@ -129,17 +107,21 @@ async function countRecords({ db, ownerId }: AccountWrite, name: CollectionName,
 }
 
 async function requireParents(write: AccountWrite, name: CollectionName, records: Fields[]) {
-  const { db, ownerId } = write;
-  await refuseOthers(
-    write,
-    'media',
-    records.flatMap((record) => fileIdsOf(name, record)),
-  );
-  for (const { field, parent, onDelete, copies } of referencesOf(name)) {
+  const { db, ownerId, onlyHorseId } = write;
+  // After a restore, a member may have sent the file first. Naming it shows nothing until it is the owner's.
+  if (!write.isRestoring)
+    await refuseOthers(
+      write,
+      'media',
+      records.flatMap((record) => fileIdsOf(name, record)),
+    );
+  for (const { field, parent, onDelete, copies, cleared } of referencesOf(name)) {
     const ids = uniq(records.map((record) => record[field] as string)).filter(Boolean);
     if (ids.length === 0) continue;
     const parents = [...(await findRecords(db, ownerId, parent, ids)), ...(parent === name ? records : [])];
-    const known = new Map<unknown, Fields>(parents.map((each) => [each.id, each]));
+    const isInReach = (each: Fields) =>
+      !onlyHorseId || (horseIdOf(parent, each) ?? onlyHorseId) === onlyHorseId;
+    const known = new Map<unknown, Fields>(parents.filter(isInReach).map((each) => [each.id, each]));
     await refuseOthers(
       write,
       tableOf(parent).table,
@@ -150,12 +132,12 @@ async function requireParents(write: AccountWrite, name: CollectionName, records
       if (found) Object.assign(record, pick(found, copies));
       else if (onDelete === 'delete') throw notFound();
       // Another phone deleted it first: the result is the same as if it had done so afterwards.
-      else record[field] = null;
+      else Object.assign(record, cleared);
     }
   }
 }
 
-/** Creates or replaces whole, already parsed records. `notes` are in the same order. */
+/** Creates or replaces whole, already parsed records, with their signatures. It checks no role. `notes` are in the same order. */
 export async function saveRecords(
   write: AccountWrite,
   name: CollectionName,
@@ -168,6 +150,8 @@ export async function saveRecords(
   const texts = records.map((record) => JSON.stringify(mapKeys(record, (_, field) => sqlName(field))));
   const sized = texts.map((text, index) => ({
     ...notes[index],
+    needs: rightToRead(name, records[index]!),
+    horseId: horseIdOf(name, records[index]!),
     bytes: Buffer.byteLength(text) + JSON.stringify(notes[index]?.stamps ?? {}).length + ANSWER_BYTES,
   }));
   if ((await logChanges(write, name, ids, { notes: sized })) < ids.length) throw notFound();
@@ -177,7 +161,7 @@ export async function saveRecords(
     `INSERT INTO ${table} (id, owner_id, created_at, ${columns.join()})
      SELECT id, $1, coalesce(created_at, now()), ${columns.join()} FROM json_populate_recordset(null::${table}, $2)
      ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}
-     WHERE ${table}.${OWNED_BY_CALLER}
+     WHERE ${table}.${OF_OWNER}
      RETURNING ${selection}, xmax = 0 AS "isNew"`,
     [write.ownerId, `[${texts.join()}]`],
   );
@@ -196,14 +180,15 @@ export async function deleteRecords(
     (await rows<{ id: string }>(write.db, statement, [write.ownerId, ids])).map(({ id }) => id);
 
   for (const child of collectionNames) {
-    for (const { field, onDelete } of referencesOf(child).filter(({ parent }) => parent === name)) {
+    for (const { field, onDelete, cleared } of referencesOf(child).filter(({ parent }) => parent === name)) {
       const { table } = tableOf(child);
-      const pointing = `WHERE ${OWNED_BY_CALLER} AND ${quoted(field)} = ANY($2)`;
+      const pointing = `WHERE ${OF_OWNER} AND ${quoted(field)} = ANY($2)`;
       if (onDelete === 'clear') {
+        const nulls = Object.keys(cleared).map((each) => `${quoted(each)} = null`);
         await logChanges(
           write,
           child,
-          await idsFrom(`UPDATE ${table} SET ${quoted(field)} = null ${pointing} RETURNING id`),
+          await idsFrom(`UPDATE ${table} SET ${nulls.join()} ${pointing} RETURNING id`),
         );
       } else {
         const children = await idsFrom(`SELECT id FROM ${table} ${pointing}`);
@@ -214,7 +199,7 @@ export async function deleteRecords(
   const { afterWrite } = SERVER_EXTRAS[name] ?? {};
   const doomed = afterWrite ? await findRecords(write.db, write.ownerId, name, ids) : [];
   const deleted = await idsFrom(
-    `DELETE FROM ${tableOf(name).table} WHERE ${OWNED_BY_CALLER} AND id = ANY($2) RETURNING id`,
+    `DELETE FROM ${tableOf(name).table} WHERE ${OF_OWNER} AND id = ANY($2) RETURNING id`,
   );
   await logChanges(write, name, deleted, { deleted: true });
   await countRecords(write, name, -deleted.length);

@@ -5,6 +5,7 @@ import { MAX_RIDES, type RideDetails } from '@licol/domain/rides/ride';
 import type { Line, RideSource } from '@licol/domain/rides/track';
 import { row, type Queryable } from '../config/db';
 import { found, HttpError, notFound } from '../utils/httpError';
+import { hasHeld } from './memberFeeds';
 import { refuseOthers, type AccountWrite } from './recordChanges';
 import { cutRide, shapeValues } from './rideShapes';
 
@@ -36,12 +37,14 @@ export const findDetails = ({ db, ownerId }: AccountWrite, id: string) =>
     [id, ownerId],
   );
 
-/** A horse that is gone is left out. A route ridden with a horse is a horse route. */
+/** A horse that is gone, or no longer shared, is left out. A route ridden with a horse is a horse route. */
 export async function saveDetails(write: AccountWrite, id: string, details: RideDetails) {
-  await refuseOthers(write, 'horses', [details.horseId]);
+  if (details.horseId && !(await hasHeld(write.db, write.ownerId, details.horseId)))
+    await refuseOthers(write, 'horses', [details.horseId]);
   await row(
     write.db,
-    `WITH horse AS (SELECT id FROM horses WHERE id = $6 AND owner_id = $2)
+    `WITH horse AS (SELECT id FROM horses WHERE id = $6
+       AND (owner_id = $2 OR id IN (SELECT horse_id FROM horse_members WHERE user_id = $2)))
      UPDATE rides SET title = $3, description = $4, visibility = $5, place = CASE WHEN $5 = 'public' THEN place END,
        horse_id = (SELECT id FROM horse), activity = coalesce((SELECT 'horse' FROM horse), activity)
      WHERE id = $1 AND owner_id = $2`,

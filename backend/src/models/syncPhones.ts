@@ -1,4 +1,5 @@
 import { bilingual } from '@licol/domain/common/language';
+import type { Cursor } from '@licol/domain/records/cursor';
 import type { Merged } from '@licol/domain/records/merge';
 import { SERVER_WENT_BACK, type LostEntry } from '@licol/domain/records/sync';
 import { row, rows, type Queryable } from '../config/db';
@@ -44,7 +45,7 @@ export async function takeTurn(db: Queryable, ownerId: string, phone: PhoneState
   return next.turn;
 }
 
-/** Call it after the records are logged: a loss travels with the page that holds their version. */
+/** Call it after the records are logged: a loss travels with the page that holds their version. `feedMembers` gives a member's its own. */
 export async function keepLosses(
   { db, ownerId }: AccountWrite,
   collection: LostEntry['collection'],
@@ -54,22 +55,27 @@ export async function keepLosses(
   if (lost.length === 0) return;
   await rows(
     db,
-    `INSERT INTO lost_entries (owner_id, phone_id, version, collection, record_id, fields)
-     SELECT $1, phone_id, (SELECT sync_version FROM users WHERE id = $1), $2, lost.id, jsonb_object_agg(field, value)
+    `INSERT INTO lost_entries (owner_id, phone_id, version, collection, record_id, fields, is_shared)
+     SELECT owner_id, phone_id, CASE WHEN owner_id = $1 THEN (SELECT sync_version FROM users WHERE id = $1) END,
+       $2, lost.id, jsonb_object_agg(field, value), owner_id <> $1
      FROM jsonb_to_recordset($3) AS lost (id uuid, "phoneId" uuid, field text, value jsonb)
-     JOIN sync_phones ON owner_id = $1 AND phone_id = "phoneId" GROUP BY phone_id, lost.id`,
+     JOIN sync_phones ON phone_id = "phoneId" AND owner_id = ANY($1::uuid || ARRAY(
+       SELECT user_id FROM member_changes WHERE record_id = lost.id AND collection = $2 AND is_held))
+     GROUP BY owner_id, phone_id, lost.id`,
     [ownerId, collection, JSON.stringify(lost)],
   );
 }
 
+const partOf = (cursor: string) => `(${cursor}::bigint[])[1 + is_shared::integer]`;
+
 /** A phone's losses within one page. Those before the page have reached it, and are dropped. */
-export const lossesBetween = (db: Queryable, ownerId: string, phoneId: string, from: number, to: number) =>
+export const lossesBetween = (db: Queryable, ownerId: string, phoneId: string, from: Cursor, to: Cursor) =>
   rows<LostEntry>(
     db,
-    `WITH told AS (DELETE FROM lost_entries WHERE owner_id = $1 AND phone_id = $2 AND version <= $3)
+    `WITH told AS (DELETE FROM lost_entries WHERE owner_id = $1 AND phone_id = $2 AND version <= ${partOf('$3')})
      SELECT id, collection, record_id AS "recordId", fields FROM (
        SELECT *, sum(octet_length(fields::text) + 150) OVER (ORDER BY version DESC, id) AS bytes FROM lost_entries
-       WHERE owner_id = $1 AND phone_id = $2 AND version > $3 AND version <= $4) AS lost
+       WHERE owner_id = $1 AND phone_id = $2 AND version > ${partOf('$3')} AND version <= ${partOf('$4')}) AS lost
      WHERE bytes <= $5 ORDER BY version DESC`,
-    [ownerId, phoneId, from, to, MOST_LOST_BYTES],
+    [ownerId, phoneId, [from.own, from.shared], [to.own, to.shared], MOST_LOST_BYTES],
   );

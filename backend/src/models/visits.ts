@@ -6,6 +6,9 @@ import { logChanges, logDerived, type AccountWrite } from './recordChanges';
 
 const visitIdsOf = ({ before, after }: MemberChange) => uniq(compact([before?.visitId, after?.visitId]));
 
+const changesWhoPays = ({ before, after }: MemberChange) =>
+  before?.status !== after?.status || before?.visitId !== after?.visitId;
+
 async function saveMembers(
   write: AccountWrite,
   changed: { member: VisitMember; changes: Partial<VisitMember> }[],
@@ -74,11 +77,18 @@ export async function settleVisits(write: AccountWrite, ids: string[], written: 
     ({ visitId }) => visitId,
   );
 
-  const settled = visits.map((visit) => ({
-    id: visit.id,
-    isEmptied: !membersOf[visit.id] && !!writtenTo[visit.id],
-    ...settleVisit(visit, membersOf[visit.id] ?? [], writtenTo[visit.id] ?? []),
-  }));
+  const settled = visits.map((visit) => {
+    const changes = writtenTo[visit.id] ?? [];
+    // Someone who sees one horse neither moves the others' shares, nor learns their sum.
+    const keepsShares = !!write.onlyHorseId && !!visit.sharedCost && changes.some(changesWhoPays);
+    const { events, stopsSharing } = settleVisit(
+      keepsShares ? { ...visit, sharedCost: null } : visit,
+      membersOf[visit.id] ?? [],
+      changes,
+    );
+    const isEmptied = !membersOf[visit.id] && changes.length > 0;
+    return { id: visit.id, isEmptied, events, stopsSharing: stopsSharing || keepsShares };
+  });
   await saveMembers(
     write,
     settled.flatMap(({ events }) => events.map(({ id, changes }) => ({ member: byId[id]!, changes }))),

@@ -9,12 +9,19 @@ import { recordRoutes } from './recordRoutes';
 import { rideRoutes } from './rideRoutes';
 import { route, type Route } from './route';
 import { safetyRoutes } from './safetyRoutes';
+import { sharingRoutes } from './sharingRoutes';
 
 export const allRoutes = (services: Services): Route[] => [
   route('get', '/healthz', 'open', readinessController(services)),
   ...mapRoutes(services).map((each) => ({ ...each, hasOwnQueue: true })),
-  ...[placeRoutes, recordRoutes, historyRoutes, accountRoutes, mediaRoutes, rideRoutes].flatMap((routes) =>
-    routes(services),
-  ),
+  ...[
+    placeRoutes,
+    recordRoutes,
+    sharingRoutes,
+    historyRoutes,
+    accountRoutes,
+    mediaRoutes,
+    rideRoutes,
+  ].flatMap((routes) => routes(services)),
   ...safetyRoutes({ ...services, ...services.safety }).map((each) => ({ ...each, isSafety: true })),
 ];

@@ -15,8 +15,6 @@ export function safetyRoutes(services: Services): Route[] {
     route('get', '/api/contact-links', 'member', links.list),
     route('delete', '/api/contact-links/:id', 'member', links.unlink),
     route('post', '/api/emergency-contacts/:id/invitations', 'member', links.invite),
-    route('get', '/api/invitations/:token', 'open', links.readInvitation),
-    route('post', '/api/invitations/:token/accept', 'member', links.accept),
 
     route('put', '/api/live-sessions/:id', 'member', jsonBody(), live.open),
     route('delete', '/api/live-sessions/:id', 'member', live.end),

@@ -1,5 +1,6 @@
 import { bilingual } from '@licol/domain/common/language';
 import type { FieldMessages, InvalidInput } from '@licol/domain/common/validation';
+import { BEYOND_ROLE } from '@licol/domain/sharing/roles';
 
 /** A refusal. Its message and field messages are bilingual. */
 export class HttpError extends Error {
@@ -45,3 +46,5 @@ export const serverBusy = () =>
     ),
     { retryAfterS: 2 },
   );
+
+export const beyondRole = () => new HttpError(403, 'forbidden', BEYOND_ROLE);

@@ -31,3 +31,9 @@ export async function storeMediaFile(storageDir: string, media: Media, content: 
     throw error;
   }
 }
+
+/** A file that is missing stays so, until a phone sends it again. */
+export async function copyMediaFile(storageDir: string, from: Media, to: Media) {
+  if (await isStoredWhole(storageDir, from))
+    await storeMediaFile(storageDir, to, mediaFile(storageDir, from));
+}

@@ -1,5 +1,6 @@
 import { inLanguage } from '@licol/domain/common/language';
 import { collectionNames, defaultsOf, fileIdsOf, type Fields } from '@licol/domain/records/collections';
+import { NO_LONGER_SHARED } from '@licol/domain/sharing/member';
 import { omit, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useReducer } from 'react';
@@ -105,7 +106,8 @@ export function useRefusedChanges(): RefusedChange[] {
         if (refusal || (await confirm({ ...question, icon: 'trash', destructive: true })))
           await outbox.discard([id]).catch(failed);
       },
-      insist: refusal === GONE ? undefined : () => outbox.retry(id).catch(failed),
+      insist:
+        refusal === GONE || refusal === NO_LONGER_SHARED ? undefined : () => outbox.retry(id).catch(failed),
     };
   }
 

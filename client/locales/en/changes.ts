@@ -20,6 +20,8 @@ export const changes = {
   otherSubject: 'Change',
   subjects: {
     horses: 'Horse',
+    horseMembers: 'Access',
+    deletions: 'Deletion by someone else',
     practitioners: 'Practitioner',
     visits: 'Visit',
     careEvents: 'Care',

@@ -22,6 +22,8 @@ export const changes: typeof english = {
   otherSubject: 'Modification',
   subjects: {
     horses: 'Cheval',
+    horseMembers: 'Accès',
+    deletions: 'Suppression par un tiers',
     practitioners: 'Praticien',
     visits: 'Visite',
     careEvents: 'Soin',

@@ -60,6 +60,8 @@ export async function carryPhoneCopy(
       user.id,
       earlierId,
     ]),
+    // Records that named the earlier account as their owner would pass for someone else's.
+    ['UPDATE records SET record = replace(record, ?, ?) WHERE account_id = ?', earlierId, user.id, user.id],
     saved.statement(FOLDER_KEY, await folderOf(database, earlierId)),
     saved.statement(PROFILE_KEY, { ...user, ...chosen }),
     // A turn that the server never gave.

@@ -10,13 +10,17 @@ import { newSharedId, type Sources } from './sources';
 
 export type BookSources = Sources & Pick<Core, 'accountId'>;
 
+/** From the book, or else as the name and number that came with the horse, under an id that the book lacks. */
 export function usualPractitioner(
   records: Records,
   horseId: string,
   type: CareType,
 ): Practitioner | undefined {
   const usual = records.get('usualPractitioners', usualPractitionerId(horseId, TRADE_FOR[type]));
-  return records.get('practitioners', usual?.practitionerId);
+  const known = records.get('practitioners', usual?.practitionerId);
+  if (known || !usual?.name) return known;
+  const { id, createdAt, trade, name, phone } = usual;
+  return { id, createdAt, trade, name, phone, email: null, notes: null, placeId: null };
 }
 
 export function setUsualPractitioner(
@@ -71,7 +75,8 @@ export function choosePractitioner(batch: Batch, sources: BookSources, form: Vis
   const { type } = careOfKind(form.kind);
   const { id = null, name = null, placeId = null } = practitionerOf(batch, sources, form, type) ?? {};
   for (const horseId of form.horseIds) {
-    if (id && !usualPractitioner(sources.records, horseId, type))
+    const mayChoose = batch.accessTo(horseId).can('usualPractitioners', 'create');
+    if (id && mayChoose && !usualPractitioner(sources.records, horseId, type))
       setUsualPractitioner(batch, horseId, TRADE_FOR[type], id, { implied: true });
   }
   return { practitionerId: id, practitionerName: name, placeId };

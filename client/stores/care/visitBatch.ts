@@ -1,5 +1,5 @@
 import { careEventSchema, type CareEvent } from '@licol/domain/care/careEvent';
-import { settleVisit } from '@licol/domain/care/settleVisit';
+import { settleVisit, type Settlement } from '@licol/domain/care/settleVisit';
 import { visitSchema, type VisitRecord } from '@licol/domain/care/visit';
 import type { InputOf } from '@licol/domain/records/collections';
 import { compact, uniq } from 'es-toolkit/array';
@@ -23,6 +23,18 @@ function createVisitBatch(batch: Batch, { records, devices }: Sources) {
     return compact(uniq(ids).map(eventOf)).filter((event) => event.visitId === visitId);
   }
 
+  /** A visit record settles its own account's events alone. With someone else's horse, each event takes its result. */
+  function writeOut(visitId: string, settlement: Settlement) {
+    batch.leaveOut('visits', visitId);
+    if (records.get('visits', visitId)) batch.remove('visits', visitId);
+    for (const { id, changes } of settlement.events)
+      batch.update('careEvents', id, withinRole(eventOf(id)!.horseId, changes));
+  }
+
+  /** One form may cover the rider's own horse and one whose costs are not theirs to give. */
+  const withinRole = <Changes extends { cost?: unknown }>(horseId: string | undefined, changes: Changes) =>
+    changes.cost && !records.accessTo(horseId).has('costs') ? { ...changes, cost: null } : changes;
+
   return {
     records,
     devices,
@@ -30,12 +42,12 @@ function createVisitBatch(batch: Batch, { records, devices }: Sources) {
     visitOf,
     membersOf,
     createEvent(input: EventInput, id?: string, options?: EditOptions<'careEvents'>) {
-      const created = batch.create('careEvents', input, id, options);
+      const created = batch.create('careEvents', withinRole(input.horseId, input), id, options);
       events.set(created, { ...careEventSchema.parse(input), id: created, createdAt: '' });
       return created;
     },
     updateEvent(id: string, changes: EventChanges, options?: EditOptions<'careEvents'>) {
-      batch.update('careEvents', id, changes, options);
+      batch.update('careEvents', id, withinRole(eventOf(id)?.horseId, changes), options);
       events.set(id, { ...eventOf(id)!, ...changes });
     },
     removeEvent(id: string) {
@@ -57,6 +69,10 @@ function createVisitBatch(batch: Batch, { records, devices }: Sources) {
       for (const visit of compact(uniq(compact([...visits.keys(), ...touched])).map(visitOf))) {
         const members = membersOf(visit.id);
         const settlement = settleVisit(visit, members, written);
+        if (members.some(({ horseId }) => records.isOthersHorse(horseId))) {
+          writeOut(visit.id, settlement);
+          continue;
+        }
         if (settlement.stopsSharing) batch.expect('visits', visit.id, { sharedCost: null });
         for (const { id, cost } of members) {
           const { changes } = settlement.events.find((each) => each.id === id) ?? {};

@@ -2,6 +2,7 @@ import { localTime, toInstant, type Day } from '@licol/domain/common/time';
 import { clockTimeOn } from '@licol/domain/health/clockTime';
 import { tickId, type DoseSlot } from '@licol/domain/health/doses';
 import { stepAt, type Treatment } from '@licol/domain/health/steps';
+import type { Signature } from '@licol/domain/sharing/signature';
 import type { Clock } from '../../device/system';
 import type { Batch, Records } from '../sync/records';
 
@@ -12,23 +13,58 @@ export const tickReaders = (records: Records) => ({
   ticksOf: ({ id }: { id: string }) => records.where('doses', 'treatmentId', id),
 });
 
+const IMPLIED = { implied: ['stepId', 'markedAt'] } as const;
+
+function ownTickId({ accessTo }: Pick<Batch, 'accessTo'>, dose: DoseSlot) {
+  const { role, userId } = accessTo(dose.treatment.horseId);
+  const isOwn = ({ addedBy, doneAt }: Signature) => (doneAt ? addedBy === userId : role === 'owner');
+  return dose.ticks.find(isOwn)?.id ?? tickId(dose, role === 'owner' ? null : userId);
+}
+
+/** Other people's marks that this one takes back. Someone who gave a dose too takes back only their own. */
+function ticksOverruled(sources: Pick<Batch, 'accessTo'>, dose: DoseSlot, state: State) {
+  const ownId = ownTickId(sources, dose);
+  const hasGiven = dose.ticks.some((tick) => tick.id === ownId && tick.state === 'given');
+  if (state === 'given') return [];
+  return dose.ticks.filter(
+    (tick) => tick.id !== ownId && tick.state !== state && !(hasGiven && tick.state === 'given'),
+  );
+}
+
+/** Each person marks a tick of their own. */
 export function markDose(batch: Batch, dose: DoseSlot, state: State, now: number) {
   const { treatment, step, day, time, ticks } = dose;
+  if (state === dose.state) return;
+  const id = ownTickId(batch, dose);
   const mark = { state, stepId: step.id, markedAt: state === 'open' ? null : toInstant(now) };
-  const options = { implied: ['stepId' as const, 'markedAt' as const] };
-  for (const { id } of ticks) batch.update('doses', id, mark, options);
-  if (ticks.length === 0)
-    batch.create('doses', { treatmentId: treatment.id, day, time, ...mark }, tickId(dose), options);
+  if (state !== 'open' || ticks.some((tick) => tick.id === id))
+    batch.create('doses', { treatmentId: treatment.id, day, time, ...mark }, id, IMPLIED);
+  for (const tick of ticksOverruled(batch, dose, state))
+    batch.update('doses', tick.id, { state: 'open', markedAt: null }, IMPLIED);
+}
+
+function putBack(batch: Batch, dose: DoseSlot) {
+  const id = ownTickId(batch, dose);
+  const {
+    state = 'open',
+    stepId = dose.step.id,
+    markedAt = null,
+  } = dose.ticks.find((tick) => tick.id === id) ?? {};
+  batch.update('doses', id, { state, stepId, markedAt }, IMPLIED);
 }
 
 export function createDoses(records: Records, clock: Clock) {
-  const save = (doses: readonly DoseSlot[], stateOf: (dose: DoseSlot) => State) =>
-    records.save((batch) => doses.forEach((dose) => markDose(batch, dose, stateOf(dose), clock.now())));
-
-  /** Sent at once, since other carers wait on it. Resolves to the function that puts the marks back. */
+  /**
+   * Resolves to the function that puts the marks back. A mark is sent at once, since other carers wait on it,
+   * unless it takes back someone else's: putting that one back afterwards would sign it with the wrong name.
+   */
   async function mark(doses: readonly DoseSlot[], state: State) {
-    await save(doses, () => state);
-    return () => save(doses, (dose) => dose.state);
+    const changing = doses.filter((dose) => dose.state !== state);
+    const marking = (batch: Batch) => changing.forEach((dose) => markDose(batch, dose, state, clock.now()));
+    if (changing.some((dose) => ticksOverruled(records, dose, state).length > 0))
+      return records.saveUndoable(marking);
+    await records.save(marking);
+    return () => records.save((batch) => changing.forEach((dose) => putBack(batch, dose)));
   }
 
   /** Logs a dose that no schedule asked for. */

@@ -1,4 +1,4 @@
-import { createSocket } from '../../utils/socket';
+import type { AppSocket } from '../../utils/socket';
 import type { Core } from '../core';
 import type { RideStores } from '../rides';
 import { openAlarmTexts } from './alarmTexts';
@@ -14,9 +14,8 @@ import { createLapsedSession } from './lapsedSession';
 import { createLiveShare } from './liveShare';
 import { feedPositions } from './positionFeed';
 
-export async function createSafetyStores(core: Core, { recorder }: RideStores) {
-  const { devices, serverUrl, token, onStop, onWake } = core;
-  const socket = createSocket(serverUrl, token);
+export async function createSafetyStores(core: Core, { recorder }: RideStores, socket: AppSocket) {
+  const { devices, token, onStop, onWake } = core;
   const alarms = await createAlarms(core);
   const liveShare = await createLiveShare(core, recorder, alarms);
   const backBy = createBackBy(core, recorder, alarms, liveShare);

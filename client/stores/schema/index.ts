@@ -17,7 +17,7 @@ const syncTables = [
 const syncChanges = [
   `ALTER TABLE records ADD stamps TEXT NOT NULL DEFAULT '{}'`,
   `CREATE TABLE deleted_records (account_id TEXT NOT NULL, collection TEXT NOT NULL, id TEXT NOT NULL,
-     PRIMARY KEY (account_id, collection, id)) WITHOUT ROWID`,
+     shared_horse_id TEXT, PRIMARY KEY (account_id, collection, id)) WITHOUT ROWID`,
   `UPDATE outbox SET payload = json_object('action', 'update', 'fields', json(payload)) WHERE kind = 'profile'`,
 ];
 

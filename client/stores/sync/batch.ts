@@ -12,8 +12,14 @@ import {
 } from '@licol/domain/records/collections';
 import { rulesOf, updateFor, type Edit } from '@licol/domain/records/edit';
 import type { Made } from '@licol/domain/records/editTime';
-import { pick } from 'es-toolkit/object';
 import { recordNames, type FindRecord, type RecordNames } from '@licol/domain/records/names';
+import { can, canWrite, setsHiddenCost } from '@licol/domain/sharing/can';
+import { sharingOf } from '@licol/domain/sharing/declarations';
+import { BEYOND_ROLE } from '@licol/domain/sharing/roles';
+import type { Author } from '@licol/domain/sharing/signature';
+import { remove } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
+import type { HorseAccess } from './horseAccess';
 
 export type QueuedEdit = Edit & { names?: RecordNames };
 
@@ -45,17 +51,24 @@ export interface Batch {
   /** Shows, until the server has answered, changes that it works out by itself. */
   expect<Name extends CollectionName>(name: Name, id: string, changes: Partial<InputOf<Name>>): void;
   remove(name: CollectionName, id: string): void;
+  /** Leaves out what this save has done to a record so far. */
+  leaveOut(name: CollectionName, id: string): void;
+  accessTo: HorseAccess['accessTo'];
 }
 
 interface Sources {
   shown: FindRecord;
   newId(): string;
   made: Made;
+  access: HorseAccess;
+  author?: Author;
+  cursor?: string;
 }
 
 type Implied = { implied?: boolean | readonly string[] };
 
-export function collectEdits<Result>({ shown, newId, made }: Sources, describe: (batch: Batch) => Result) {
+export function collectEdits<Result>(sources: Sources, describe: (batch: Batch) => Result) {
+  const { shown, newId, made, access, author, cursor } = sources;
   const edits: QueuedEdit[] = [];
   const edited = new Map<string, Fields>();
   const find = (name: CollectionName, id: string) => edited.get(name + id) ?? shown(name, id);
@@ -71,11 +84,27 @@ export function collectEdits<Result>({ shown, newId, made }: Sources, describe: 
     return current;
   }
 
+  /** Refuses at once what the server would refuse. */
+  function add(edit: Edit, before: Fields | undefined, after?: Fields) {
+    const { collection, action } = edit;
+    const sharedHorseId = access.sharedHorseOf(collection, before ?? after);
+    if (sharedHorseId && action !== 'expect') {
+      const { role, userId } = access.accessTo(sharedHorseId);
+      const isAllowed = after
+        ? canWrite(role, collection, before, after, userId) && !setsHiddenCost(role, collection, after)
+        : can(role, collection, 'delete', before, userId);
+      if (!isAllowed) throw new InvalidInput(BEYOND_ROLE);
+    }
+    const isSigned = author && after && sharingOf(collection)?.signed;
+    edits.push({ ...edit, ...(sharedHorseId && { sharedHorseId }), ...(isSigned && { author }) });
+  }
+
   function change(collection: CollectionName, id: string, fields: Fields, options?: Implied) {
     const current = existing(collection, id);
-    edited.set(collection + id, checkRecord(collection, { ...current, ...fields }));
+    const after = checkRecord(collection, { ...current, ...fields });
+    edited.set(collection + id, after);
     const update = updateFor(rulesOf(collection), current, entryOf(fields, options));
-    if (update) edits.push({ ...update, collection, id });
+    if (update) add({ ...update, collection, id }, current, after);
   }
 
   const result = describe({
@@ -83,19 +112,23 @@ export function collectEdits<Result>({ shown, newId, made }: Sources, describe: 
       const fields = parseRecord(collection, input);
       for (const { field, parent, onDelete, copies } of referencesOf(collection)) {
         const parentId = fields[field] as string | null;
-        if (parentId && onDelete === 'delete')
-          Object.assign(fields, pick(existing(parent, parentId), copies));
+        const source = parentId && (onDelete === 'delete' ? existing : find)(parent, parentId);
+        if (source) Object.assign(fields, pick(source, copies));
       }
       if (find(collection, id)) change(collection, id, fields, options);
       else {
-        edited.set(collection + id, fields);
-        edits.push({
-          action: 'create',
-          collection,
-          id,
-          createdAt: toInstant(made.at),
-          ...entryOf(fields, options),
-        });
+        edited.set(collection + id, { ...fields, addedBy: author?.id });
+        add(
+          {
+            action: 'create',
+            collection,
+            id,
+            createdAt: toInstant(made.at),
+            ...entryOf(fields, options),
+          },
+          undefined,
+          fields,
+        );
       }
       return id;
     },
@@ -103,9 +136,12 @@ export function collectEdits<Result>({ shown, newId, made }: Sources, describe: 
       change(collection, id, parseChanges(collection, existing(collection, id), changes), options),
     expect(collection, id, changes) {
       const fields = parseChanges(collection, existing(collection, id), changes);
-      edits.push({ action: 'expect', collection, id, fields });
+      add({ action: 'expect', collection, id, fields }, find(collection, id));
     },
-    remove: (collection, id) => void edits.push({ action: 'delete', collection, id }),
+    remove: (collection, id) => add({ action: 'delete', collection, id, cursor }, find(collection, id)),
+    leaveOut: (collection, id) =>
+      void remove(edits, (edit) => edit.collection === collection && edit.id === id),
+    accessTo: access.accessTo,
   });
   for (const edit of edits) edit.names = recordNames(find, edit.collection, find(edit.collection, edit.id));
   return { edits, result };

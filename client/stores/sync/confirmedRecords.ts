@@ -11,10 +11,15 @@ import type { Database, Statement } from '../../device/storage';
 
 export type ConfirmedRecords = Awaited<ReturnType<typeof loadConfirmedRecords>>;
 
+const KEY = `?, value ->> 'collection', value ->> 'id'`;
+const deletionFrom = (table: string) =>
+  `DELETE FROM ${table} WHERE (account_id, collection, id) IN (SELECT ${KEY} FROM json_each(?))`;
+
 const emptyTable = () => ({
   records: new Map<string, AnyRecord>(),
   stamps: new Map<string, Stamps>(),
-  deleted: new Set<string>(),
+  /** With the horse's id where that is someone else's. */
+  deleted: new Map<string, string | undefined>(),
 });
 
 /** The account's records as the server last told them: in SQLite, and mirrored in memory. */
@@ -24,7 +29,7 @@ export async function loadConfirmedRecords(database: Database, ownerKey: string)
   let touch: (name: CollectionName, id: string) => void = noop;
 
   /** Returns the collections that it touched. */
-  function remember({ records, stamps, deleted }: RecordChanges): CollectionName[] {
+  function remember({ records, stamps, deleted, withdrawn = [] }: RecordChanges): CollectionName[] {
     for (const name of collectionNames) {
       const table = of(name);
       records[name]?.forEach((record, index) => {
@@ -33,13 +38,16 @@ export async function loadConfirmedRecords(database: Database, ownerKey: string)
         touch(name, record.id);
       });
     }
-    for (const { collection, id } of deleted) {
+    const gone = [...deleted, ...withdrawn];
+    for (const { collection, id } of gone) {
       tables.get(collection)?.records.delete(id);
-      tables.get(collection)?.deleted.add(id);
       touch(collection, id);
     }
+    for (const { collection, id, sharedHorseId } of deleted)
+      tables.get(collection)?.deleted.set(id, sharedHorseId);
+    for (const { collection, id } of withdrawn) tables.get(collection)?.deleted.delete(id);
     return collectionNames.filter(
-      (name) => records[name] || deleted.some(({ collection }) => collection === name),
+      (name) => records[name] || gone.some(({ collection }) => collection === name),
     );
   }
 
@@ -53,32 +61,31 @@ export async function loadConfirmedRecords(database: Database, ownerKey: string)
     const listed = (list: string) => ({ [collection]: JSON.parse(`[${list}]`) as unknown });
     remember({ records: listed(records), stamps: listed(stamps), deleted: [] });
   }
-  const tombstones = await database.read<{ collection: CollectionName; ids: string }>(
-    'SELECT collection, group_concat(id) AS ids FROM deleted_records WHERE account_id = ? GROUP BY collection',
+  const tombstones = await database.read<{ collection: CollectionName; horseId: string | null; ids: string }>(
+    `SELECT collection, shared_horse_id AS horseId, group_concat(id) AS ids FROM deleted_records
+     WHERE account_id = ? GROUP BY collection, shared_horse_id`,
     ownerKey,
   );
-  for (const { collection, ids } of tombstones)
-    for (const id of ids.split(',')) tables.get(collection)?.deleted.add(id);
+  for (const { collection, horseId, ids } of tombstones)
+    for (const id of ids.split(',')) tables.get(collection)?.deleted.set(id, horseId ?? undefined);
+
+  const forEach = (listed: object[], sql: string): Statement[] =>
+    listed.length > 0 ? [[sql, ownerKey, JSON.stringify(listed)]] : [];
 
   // Collections that only a newer server knows are stored too, so that they are there after an app update.
-  const statementsFor = ({ records, stamps, deleted }: RecordChanges): Statement[] => [
+  const statementsFor = ({ records, stamps, deleted, withdrawn = [] }: RecordChanges): Statement[] => [
     ...Object.entries(records).map(([collection, list]): Statement => [
       `INSERT OR REPLACE INTO records SELECT ?, ?, value ->> '$[0].id', value -> 0, value -> 1 FROM json_each(?)`,
       ownerKey,
       collection,
       JSON.stringify(list.map((record, index) => [record, stamps[collection as CollectionName]![index]])),
     ]),
-    ...(deleted.length === 0
-      ? []
-      : [
-          'DELETE FROM records WHERE (account_id, collection, id) IN',
-          'INSERT OR IGNORE INTO deleted_records SELECT * FROM',
-        ]
-    ).map((action): Statement => [
-      `${action} (SELECT ?, value ->> 'collection', value ->> 'id' FROM json_each(?))`,
-      ownerKey,
-      JSON.stringify(deleted),
-    ]),
+    ...forEach([...deleted, ...withdrawn], deletionFrom('records')),
+    ...forEach(withdrawn, deletionFrom('deleted_records')),
+    ...forEach(
+      deleted,
+      `INSERT OR IGNORE INTO deleted_records SELECT ${KEY}, value ->> 'sharedHorseId' FROM json_each(?)`,
+    ),
   ];
 
   return {

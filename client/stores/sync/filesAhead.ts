@@ -11,7 +11,7 @@ export function fetchFilesAhead({
   outbox,
   onStop,
 }: Pick<Core, 'records' | 'media' | 'outbox' | 'onStop'>) {
-  const onPhone = new Set<string>();
+  let onPhone = new Set<string>();
   let isStopped = false;
 
   const wanted = () =>
@@ -23,7 +23,10 @@ export function fetchFilesAhead({
     });
 
   const lane = createLane(async () => {
-    for (const mediaId of wanted().filter((each) => !onPhone.has(each))) {
+    const mediaIds = wanted();
+    // The papers of a shared horse leave with it, and it may come back.
+    onPhone = new Set(mediaIds.filter((each) => onPhone.has(each)));
+    for (const mediaId of mediaIds.filter((each) => !onPhone.has(each))) {
       if (isStopped) return;
       try {
         await media.uri(mediaId);

@@ -47,7 +47,10 @@ export function createMedia({
     subject: ({ mediaId }) => mediaId,
     async send({ mediaId, kind, wasSent }) {
       if (!(await files.uri(pathOf(mediaId))) || (wasSent && (await hasFile(mediaId)))) return;
-      await uploadFile(mediaId, kind, await files.uploadPart(pathOf(mediaId)));
+      await uploadFile(mediaId, kind, await files.uploadPart(pathOf(mediaId))).catch((error: unknown) => {
+        // After a restore, the member who added it may have sent it first.
+        if (!wasSent || !hasStatus(error, 404)) throw error;
+      });
     },
   });
 
@@ -84,6 +87,7 @@ export function createMedia({
       return mediaId;
     },
     bytes: (mediaId: string) => uri(mediaId).then(() => files.read(pathOf(mediaId))),
+    unsentIds: () => uploads.all().map(({ payload }) => payload.mediaId),
     /** Frees the phone's copy, and with it an upload that is still waiting. */
     forget: (mediaId: string) => files.remove(pathOf(mediaId)),
     /** Queues those of the files that this phone holds, for a server that may have lost them. */

@@ -1,8 +1,16 @@
 import { bilingual } from '@licol/domain/common/language';
-import { collections, parentsFirst, referencesOf } from '@licol/domain/records/collections';
+import { collections, referencesOf } from '@licol/domain/records/collections';
 import { rulesOf, type Edit } from '@licol/domain/records/edit';
 import { withSeen } from '@licol/domain/records/merge';
+import type { RecordChanges } from '@licol/domain/records/sync';
+import {
+  ACCESS_ENDED,
+  NO_LONGER_SHARED,
+  NOT_THERE_YET,
+  WAITS_FOR_RECORD,
+} from '@licol/domain/sharing/member';
 import { ApiError, isRefusal } from '../../utils/api';
+import { loggingFailure } from '../../utils/failureLog';
 import { GONE, type QueuedEdit } from './batch';
 import type { ConfirmedRecords } from './confirmedRecords';
 import type { Confirmation, Job } from './jobs';
@@ -14,6 +22,11 @@ const RESTS_ON_REFUSED = bilingual(
   'Ceci dépend d’une autre modification refusée. Réessayez d’abord celle-ci.',
 );
 
+const AWAITED: Record<string, string> = {
+  [ACCESS_ENDED]: NO_LONGER_SHARED,
+  [NOT_THERE_YET]: WAITS_FOR_RECORD,
+};
+
 const parentIdsOf = (edit: Edit) =>
   edit.action === 'delete' ? [] : referencesOf(edit.collection).map(({ field }) => edit.fields?.[field]);
 
@@ -23,10 +36,15 @@ export function createRecordQueue(outbox: Outbox, link: ServerLink, confirmed: C
     if (edit.action === 'delete')
       return { ...edit, editId, seen: confirmed.stamped(edit.collection, edit.id)?.stamps };
     if (edit.action === 'expect') return { ...edit, editId, fields: undefined };
-    if (edit.action !== 'update') return { ...edit, editId };
+    if (edit.action !== 'update') return { ...edit, editId, author: undefined };
     const { collection, id } = edit;
     const update = withSeen(rulesOf(collection), confirmed.stamped(collection, id), edit);
-    return { ...update, editId, was: collections[collection].resolve ? edit.was : undefined };
+    return {
+      ...update,
+      editId,
+      author: undefined,
+      was: collections[collection].resolve ? edit.was : undefined,
+    };
   }
 
   function whyNotFound(edit: Edit) {
@@ -39,8 +57,9 @@ export function createRecordQueue(outbox: Outbox, link: ServerLink, confirmed: C
 
   async function sendTogether(jobs: Job<Edit>[]): Promise<Confirmation> {
     const changes = await link.push({ edits: jobs.map(forServer) }).catch((error: unknown) => {
-      const isGone = isRefusal(error) && error.status === 404;
-      throw isGone ? new ApiError(404, { code: 'not_found', message: whyNotFound(jobs[0]!.payload) }) : error;
+      if (!isRefusal(error) || error.status !== 404) throw error;
+      const message = AWAITED[error.code ?? ''] ?? whyNotFound(jobs[0]!.payload);
+      throw new ApiError(404, { code: 'not_found', message });
     });
     return { statements: confirmed.statementsFor(changes), apply: () => confirmed.remember(changes) };
   }
@@ -54,23 +73,19 @@ export function createRecordQueue(outbox: Outbox, link: ServerLink, confirmed: C
     subject: ({ collection, id }) => (confirmed.of(collection).records.has(id) ? collection + id : id),
     needs: parentIdsOf,
   });
-  return queue;
-}
 
-/** All that the phone holds, as edits. */
-export const editsRestoring = (confirmed: ConfirmedRecords): Edit[] =>
-  parentsFirst.flatMap((collection) => {
-    const { records, stamps, deleted } = confirmed.of(collection);
-    const deletions = [...deleted].map((id): Edit => ({ action: 'delete', collection, id }));
-    const copies = [...records.values()].map(({ id, createdAt, ...fields }): Edit => ({
-      action: 'restore',
-      collection,
-      id,
-      createdAt,
-      fields,
-      stamps: stamps.get(id)!,
-    }));
-    // Deleting first could empty a group, such as a visit, that a newer record belongs to.
-    const needsRoom = records.size + deleted.size > collections[collection].limit;
-    return needsRoom ? deletions.concat(copies) : copies.concat(deletions);
-  });
+  /** What was refused for want of a shared horse or of one of its records goes again once that arrives. */
+  function retryAwaiting({ records }: RecordChanges) {
+    const awaiting = queue.all().filter(({ refusal }) => refusal && Object.values(AWAITED).includes(refusal));
+    if (awaiting.length === 0) return;
+    const arrived = new Set<unknown>(Object.values(records).flatMap((list) => list.map(({ id }) => id)));
+    const horseIds = awaiting
+      .map(({ payload }) => payload)
+      .filter((edit) => [edit.id, edit.sharedHorseId, ...parentIdsOf(edit)].some((id) => arrived.has(id)))
+      .map(({ sharedHorseId }) => sharedHorseId);
+    for (const { id, payload } of awaiting)
+      if (horseIds.includes(payload.sharedHorseId)) outbox.retry(id).catch(loggingFailure('sync.retry'));
+  }
+
+  return { ...queue, retryAwaiting };
+}

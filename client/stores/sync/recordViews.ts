@@ -52,6 +52,8 @@ function regroup(index: Index, field: string, changes: [before?: AnyRecord, afte
   }
 }
 
+export type RecordReads = ReturnType<typeof createRecordViews>['reads'];
+
 /** What screens see. Each answer keeps its identity until a record in it changes, so it can be a memo's key. */
 export function createRecordViews(
   confirmedOf: (name: CollectionName) => Confirmed,

@@ -3,14 +3,21 @@ import { bilingual } from '@licol/domain/common/language';
 import { SECOND } from '@licol/domain/common/time';
 import { InvalidInput } from '@licol/domain/common/validation';
 import { collectionNames, type CollectionName, type InputOf } from '@licol/domain/records/collections';
+import { readCursor, writeCursor } from '@licol/domain/records/cursor';
+import { correctedTime } from '@licol/domain/records/editTime';
 import type { SyncPage } from '@licol/domain/records/sync';
+import type { Author } from '@licol/domain/sharing/signature';
 import { difference, uniq } from 'es-toolkit/array';
 import type { Statement } from '../../device/storage';
 import { createListeners } from '../../utils/listeners';
+import { oneAtATime } from '../../utils/oneAtATime';
 import type { AccountBase } from '../accountBase';
 import { collectEdits, type Batch, type EditOptions } from './batch';
 import { loadConfirmedRecords } from './confirmedRecords';
-import { createRecordQueue, editsRestoring } from './recordQueue';
+import { editsRestoring } from './editsRestoring';
+import { expiredHorses } from './expiredHorses';
+import { createHorseAccess } from './horseAccess';
+import { createRecordQueue } from './recordQueue';
 import { createRecordViews } from './recordViews';
 import type { ServerLink } from './serverLink';
 
@@ -32,17 +39,20 @@ export async function createRecords(
     ownerKey,
   }: Pick<AccountBase, 'devices' | 'outbox' | 'saved' | 'accountId' | 'ownerKey'>,
   link: ServerLink,
+  authorNow: () => Author | undefined,
   /** Takes what a page holds besides records. */
   takePage: (page: SyncPage) => Promise<unknown>,
 ) {
   const confirmed = await loadConfirmedRecords(devices.database, ownerKey);
   let cursor = await saved.read<string>(CURSOR_KEY);
   const listeners = createListeners<CollectionName[]>();
+  const upToDate = createListeners<void>();
   const queue = createRecordQueue(outbox, link, confirmed);
 
   let unsent = queue.pending().map(({ payload }) => payload);
   const { reads, touch } = createRecordViews(confirmed.of, () => unsent);
   confirmed.onChange(touch);
+  const access = createHorseAccess(reads, accountId);
   const announce = (names: CollectionName[]) => void listeners.emit(names);
 
   let unsentDeletions: Set<string> | undefined;
@@ -63,7 +73,7 @@ export async function createRecords(
     let nextPage = link.startPull(cursor);
     for (let more = true; more;) {
       const page = await nextPage();
-      if (page.cursor === cursor) return;
+      if (page.cursor === cursor) break;
       // The next page travels while this one is stored.
       if (page.more) nextPage = link.startPull(page.cursor);
       await takePage(page);
@@ -73,12 +83,36 @@ export async function createRecords(
       ]);
       ({ cursor, more } = page);
       announce(confirmed.remember(page));
+      queue.retryAwaiting(page);
     }
+    await upToDate.emit();
   }
-  if (accountId) outbox.afterRecords(pull);
+  const inTurn = oneAtATime();
+  if (accountId) outbox.afterRecords(() => inTurn(pull));
+
+  /** The feed is then read again from its start, in case the owner gave more days or this clock is wrong. */
+  async function dropExpiredHorses() {
+    const changes = expiredHorses(confirmed, accountId, correctedTime(link.madeNow()));
+    if (!changes) return;
+    const rewound = writeCursor({ ...readCursor(cursor), shared: 0 });
+    await devices.database.write([...confirmed.statementsFor(changes), saved.statement(CURSOR_KEY, rewound)]);
+    cursor = rewound;
+    announce(confirmed.remember(changes));
+    await upToDate.emit();
+  }
 
   const collect = <Result>(describe: (batch: Batch) => Result) =>
-    collectEdits({ shown: reads.get, newId: devices.system.newId, made: link.madeNow() }, describe);
+    collectEdits(
+      {
+        shown: reads.get,
+        newId: devices.system.newId,
+        made: link.madeNow(),
+        access,
+        author: authorNow(),
+        cursor: cursor ?? undefined,
+      },
+      describe,
+    );
 
   /** Stores all of the edits or none. */
   async function save<Result>(describe: (batch: Batch) => Result): Promise<Result> {
@@ -89,7 +123,13 @@ export async function createRecords(
 
   return {
     ...reads,
+    ...access,
     subscribe: listeners.add,
+    dropExpiredHorses: () => inTurn(dropExpiredHorses),
+    /** Called when the phone holds all that it should, and no more. */
+    onUpToDate: upToDate.add,
+    /** Waiting or refused. */
+    queuedEdits: () => queue.all().map(({ payload }) => payload),
     /** False until this phone has heard from the server, when "no horses" may only mean "not yet". */
     hasSynced: () => !accountId || cursor !== null,
     /** The id that every phone gives to the record that `parts` name. Once that is deleted, it is the next. */
@@ -125,7 +165,7 @@ export async function createRecords(
     /** Puts all that the phone holds back in the queue, and then pulls from the start. */
     async sendAgain(statement: Statement) {
       const statements = [statement, confirmed.forgetting.statement, saved.statement(CURSOR_KEY, '0')];
-      await queue.add(editsRestoring(confirmed), { first: true, statements });
+      await queue.add(editsRestoring(confirmed, access), { first: true, statements });
       cursor = '0';
       confirmed.forgetting.apply();
       announce(collectionNames);

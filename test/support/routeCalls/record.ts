@@ -1,4 +1,5 @@
-import { collectionNames, collectionPath } from '@licol/domain/records/collections';
+import { collectionPath } from '@licol/domain/records/collections';
+import { ENTERED } from '../fullAccount';
 import { MEMBERS, OWNER } from './answers';
 
 export async function recordCalls({ ids, bodies }) {
@@ -21,7 +22,7 @@ export async function recordCalls({ ids, bodies }) {
         { action: 'restore', stamps: { '*': 1 }, createdAt: '2020-01-01T00:00Z' },
       ].map((change) => ['POST /api/sync', OWNER, { body: pushOf(change) }]),
       ['GET /api/horses/:id/care-events', OWNER, { params: { id: ids.horses } }],
-      ...collectionNames.flatMap((name) => {
+      ...ENTERED.flatMap((name) => {
         const [path, params, body] = [collectionPath(name), { id: ids[name] }, bodies[name]];
         return [
           [`GET ${path}`, MEMBERS],
@@ -37,9 +38,11 @@ export async function recordCalls({ ids, bodies }) {
       }),
     ],
     removals: [
-      ...collectionNames
-        .toReversed()
-        .map((name) => [`DELETE ${collectionPath(name)}/:id`, OWNER, { params: { id: ids[name] } }]),
+      ...ENTERED.toReversed().map((name) => [
+        `DELETE ${collectionPath(name)}/:id`,
+        OWNER,
+        { params: { id: ids[name] } },
+      ]),
     ],
   };
 }

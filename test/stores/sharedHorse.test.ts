@@ -1,0 +1,346 @@
+import { afterAll, expect, test } from 'vitest';
+import { endExpiredMemberships } from '../../backend/src/sharing/memberships';
+import { markVisitDone } from '../../client/stores/care/markDone';
+import { usualPractitioner } from '../../client/stores/care/practitioners';
+import { treatmentsIn } from '../../client/stores/health/treatments';
+import { DAY, toInstant } from '../../domain/common/time';
+import { dosesOn } from '../../domain/health/doses';
+import { paymentsMade } from '../../domain/history/expense';
+import { doubleDosesAmong } from '../../domain/sharing/doubleDose';
+import { NO_LONGER_SHARED } from '../../domain/sharing/member';
+import { backUp } from '../support/backup';
+import { openYard, TODAY } from '../support/openYard';
+import { jobsOf, lossesOf } from '../support/poorSignal';
+import { pathFrom, samplePhoto, segmentAlong, YARD } from '../support/rides';
+import { YARD_NOW } from '../support/sampleYard';
+import { startTestServer } from '../support/server';
+
+let offset = new Date(YARD_NOW).getTime() - Date.now();
+const server = await startTestServer({ clock: { now: () => Date.now() + offset } });
+afterAll(() => server.close());
+
+const PHOTO = { size: 1, bytes: samplePhoto };
+const TABLET = { product: 'Sample tablet', dose: '1', times: ['08:00'], firstDay: TODAY };
+const noteOn = (horseId, notes, more = {}) => ({ horseId, notes, notedAt: toInstant(Date.now()), ...more });
+const hasFile = ({ app }, mediaId) =>
+  [...app.devices.files.stored.keys()].some((path) => path.endsWith(mediaId));
+
+async function sync(...phones) {
+  for (const { app } of phones) {
+    app.setOnline(true);
+    await app.sync();
+  }
+}
+
+async function join(owner, role, { horses = 1, lastDay = undefined, member = undefined }: any = {}) {
+  const horseIds = owner.horseIds.slice(0, horses);
+  const yard = { horses: horseIds.map((id) => ({ id })) };
+  member ??= await openYard(server, { ...(await server.signUp({ displayName: `Sample ${role}` })), yard });
+  const { token } = await owner.app.stores.sharing.invite(horseIds, { role, lastDay });
+  expect((await member.app.stores.sharing.accept(token)).sort()).toEqual(horseIds.toSorted());
+  await sync(owner);
+  return member;
+}
+
+async function sharedYard(role, options?) {
+  const owner = await openYard(server);
+  return { owner, member: await join(owner, role, options), horseId: owner.horseIds[0] };
+}
+
+const doseOn = ({ records }) => dosesOn(treatmentsIn(records)[0], TODAY, records.list('doses'))[0];
+const mark = (phone, state) => phone.app.stores.doses.mark([doseOn(phone)], state);
+
+test('a tick reaches the other open phone unasked, with its name', async () => {
+  const { owner, member, horseId } = await sharedYard('carer');
+  await owner.records.create('treatments', { ...TABLET, horseId });
+  await expect.poll(() => member.records.list('treatments'), { timeout: 20_000 }).toHaveLength(1);
+  await mark(member, 'given');
+  await expect
+    .poll(() => doseOn(owner), { timeout: 20_000 })
+    .toMatchObject({ state: 'given', ticks: [{ doneByName: 'Sample carer' }] });
+
+  const undo = await mark(owner, 'open');
+  expect(doseOn(owner).state).toBe('open');
+  await undo();
+  await sync(owner);
+  expect(doseOn(owner).ticks).toMatchObject([{ state: 'given', doneByName: 'Sample carer' }]);
+});
+
+test('two people apart make a double dose, and one person on two phones does not', async () => {
+  const { owner, member, horseId } = await sharedYard('carer');
+  await owner.records.create('treatments', { ...TABLET, horseId });
+  await mark(owner, 'skipped');
+  await sync(owner, member);
+  const second = await openYard(server, member.rider);
+  for (const phone of [owner, member, second]) phone.app.setOnline(false);
+  for (const phone of [owner, member, second]) await mark(phone, 'given');
+  const doubles = ({ records }) => doubleDosesAmong(records.list('doses'));
+
+  await sync(member, second);
+  expect(doubles(second)).toEqual([]);
+  await sync(owner, member);
+  expect(
+    doubles(owner)[0]
+      .ticks.map((tick) => tick.doneByName)
+      .sort(),
+  ).toEqual(['Sample carer', owner.rider.user.displayName].sort());
+  expect(doubles(member)).toEqual(doubles(owner));
+
+  await mark(member, 'open');
+  await sync(member, owner);
+  expect([doubles(owner), doseOn(owner).state]).toEqual([[], 'given']);
+});
+
+test('offline, a carer books, moves and logs care, and the owner’s costs and other horses stay as they were', async () => {
+  const { owner, member, horseId } = await sharedYard('carer');
+  const joint = await owner.book({ cost: '90', isCostShared: true });
+  await sync(owner, member);
+  expect(member.records.list('horses')).toHaveLength(1);
+  expect([member.records.list('visits'), member.records.list('practitioners')]).toEqual([[], []]);
+  expect(member.planned()).toMatchObject([{ id: joint[0], cost: null }]);
+  const farrier = usualPractitioner(owner.records, horseId, 'farrier');
+
+  member.app.setOnline(false);
+  await member.run(markVisitDone, joint[0]);
+  const [booked] = await member.book({ day: '2027-04-20' });
+  await member.edit({ day: '2027-04-22' });
+  expect(member.events([joint[0]])).toMatchObject([{ doneByName: 'Sample carer' }]);
+  await expect(member.records.update('horses', horseId, { name: 'Mine' })).rejects.toThrow('Your role');
+  await owner.records.update('practitioners', farrier.id, { phone: '02 61 91 00 09' });
+  await sync(owner, member, owner);
+
+  expect([jobsOf(member.app), lossesOf(member.app), lossesOf(owner.app)]).toEqual([[], [], []]);
+  expect(owner.events([...joint, booked])).toMatchObject([
+    { status: 'done', cost: '30.00', doneByName: 'Sample carer' },
+    { status: 'planned', cost: '30.00' },
+    { status: 'planned', cost: '30.00' },
+    { scheduledAt: expect.stringContaining('2027-04-22'), practitionerId: farrier.id },
+  ]);
+  expect(usualPractitioner(member.records, horseId, 'farrier')).toMatchObject({
+    name: farrier.name,
+    phone: '02 61 91 00 09',
+  });
+});
+
+test('a partner shares a visit’s cost between their own horse and a shared one, but not their yard’s expenses', async () => {
+  const { owner, member, horseId } = await sharedYard('partner');
+  const ownId = await member.records.create('horses', { name: 'Nougat', sex: 'gelding' });
+  const ids = await member.book({
+    horseIds: [horseId, ownId],
+    kind: 'dentist',
+    practitionerName: 'Sample dentist',
+    cost: '50',
+    isCostShared: true,
+  });
+  await member.edit({ day: '2027-03-12' });
+  await member.records.create('expenses', { category: 'feed', amount: '10', day: TODAY });
+  await sync(member, owner);
+  const expected = { cost: '25.00', scheduledAt: expect.stringContaining('2027-03-12') };
+  expect([jobsOf(member.app), member.events(ids), owner.events(ids)]).toMatchObject([
+    [],
+    [expected, expected],
+    [expected, undefined],
+  ]);
+  expect(usualPractitioner(owner.records, horseId, 'dentist').name).toBe('Sample dentist');
+  expect(paymentsMade(member.records.list('expenses'), member.records.list('horses'), TODAY)).toMatchObject([
+    { horseIds: [ownId] },
+  ]);
+  const segments = [segmentAlong(pathFrom(YARD, [0, 0], [200, 0]))];
+  expect(await member.rider.create('rides', { title: 'Sample ride', horseId, segments })).toMatchObject({
+    horseId,
+  });
+});
+
+test('a lower role takes invoices off the phone, and removal takes the rest and refuses unsent edits', async () => {
+  const { owner, member, horseId } = await sharedYard('partner');
+  const [invoice, photo] = [
+    await owner.app.stores.media.add(PHOTO),
+    await member.app.stores.media.add(PHOTO),
+  ];
+  await owner.records.create('papers', { horseId, mediaId: invoice, format: 'image', kind: 'invoice' });
+  await member.records.create('journalEntries', noteOn(horseId, 'Sent', { mediaId: photo }));
+  await sync(owner, member);
+  await member.app.stores.media.uri(invoice);
+  const { id } = member.records.membershipOf(horseId);
+
+  await owner.app.stores.sharing.change(id, { role: 'carer' });
+  await sync(member);
+  expect([member.records.list('papers'), hasFile(member, invoice), hasFile(member, photo)]).toEqual([
+    [],
+    false,
+    true,
+  ]);
+  expect(member.records.list('careEvents').filter(({ cost }) => cost)).toEqual([]);
+
+  member.app.setOnline(false);
+  await member.records.create('journalEntries', noteOn(horseId, 'Unsent'));
+  await owner.app.stores.sharing.end(id);
+  await sync(member);
+  expect(jobsOf(member.app)).toMatchObject([
+    { refusal: NO_LONGER_SHARED, payload: { fields: { notes: 'Unsent' } } },
+  ]);
+  expect([await member.app.devices.database.read('SELECT * FROM records'), hasFile(member, photo)]).toEqual([
+    [],
+    false,
+  ]);
+
+  await member.rider.delete('/api/me');
+  await sync(owner);
+  expect(owner.records.list('journalEntries')).toMatchObject([
+    { notes: 'Sent', doneByName: null, addedBy: null },
+  ]);
+  expect((await owner.rider.get(`/api/media/${photo}`)).status).toBe(200);
+});
+
+test('the last day ends access, also on a phone with no signal, and more days bring the horse back', async () => {
+  const { owner, member, horseId } = await sharedYard('viewer', { lastDay: TODAY });
+  const { id } = member.records.membershipOf(horseId);
+  const history = member.records.list('careEvents').length;
+  member.app.setOnline(false);
+  await owner.app.stores.sharing.change(id, { lastDay: '2027-03-11' });
+  member.app.setClock(Date.now() + (offset += DAY));
+  await member.records.dropExpiredHorses();
+  expect(await member.app.devices.database.read('SELECT * FROM records')).toEqual([]);
+  await sync(member);
+  expect(member.records.list('careEvents')).toHaveLength(history);
+
+  offset += DAY;
+  expect((await member.rider.get(`/api/horses/${horseId}`)).status).toBe(404);
+  await endExpiredMemberships(server.services);
+  offset -= 2 * DAY;
+  await sync(member, owner);
+  expect([member.records.list('horses'), owner.records.list('horseMembers')]).toEqual([[], []]);
+});
+
+test('the owner sees a member’s deletions and undoes them, with what hung on them', async () => {
+  const { owner, member, horseId } = await sharedYard('partner');
+  const episodeId = await owner.records.create('episodes', {
+    horseId,
+    title: 'Sample abscess',
+    startedOn: TODAY,
+  });
+  const noteId = await owner.records.create('journalEntries', noteOn(horseId, 'Lame', { episodeId }));
+  const treatmentId = await owner.records.create('treatments', { ...TABLET, horseId });
+  await mark(owner, 'given');
+  const lateId = await owner.records.create('doses', {
+    treatmentId,
+    day: TODAY,
+    time: '20:00',
+    state: 'given',
+  });
+  await sync(owner, member);
+  await member.records.remove('doses', lateId);
+  await member.records.remove('treatments', treatmentId);
+  await member.records.remove('episodes', episodeId);
+  await sync(member, owner);
+
+  const deletionOf = (name) => owner.records.where('deletions', 'collection', name)[0];
+  expect(deletionOf('treatments')).toMatchObject({
+    doneByName: 'Sample partner',
+    attached: 1,
+    fields: TABLET,
+  });
+  const { undoDeletion } = owner.app.stores.sharing;
+  await expect(undoDeletion(deletionOf('doses').id)).rejects.toThrow('Undo that deletion first');
+  for (const name of ['treatments', 'doses', 'episodes']) await undoDeletion(deletionOf(name).id);
+  await sync(member);
+  expect(doseOn(member)).toMatchObject({ state: 'given', ticks: [{ doneBy: owner.rider.user.id }] });
+  expect(member.records.list('doses')).toHaveLength(2);
+  expect(member.records.get('journalEntries', noteId).episodeId).toBe(member.records.list('episodes')[0].id);
+  expect([owner.records.list('deletions'), lossesOf(owner.app)]).toEqual([[], []]);
+});
+
+test('whoever typed something under a horse that was deleted unseen is told', async () => {
+  const { owner, member, horseId } = await sharedYard('carer');
+  const second = await openYard(server, owner.rider);
+  for (const phone of [member, second]) await phone.records.create('journalEntries', noteOn(horseId, 'Seen'));
+  await sync(member, second, owner);
+  owner.app.setOnline(false);
+  await owner.records.remove('horses', horseId);
+  for (const phone of [member, second])
+    await phone.records.create('journalEntries', noteOn(horseId, 'Unseen'));
+  await sync(member, second, owner, member, second);
+  for (const { app } of [member, second])
+    expect(lossesOf(app)).toMatchObject([{ collection: 'journalEntries', fields: { notes: 'Unseen' } }]);
+});
+
+test('after a restore from before it joined, a member’s phone that returns first loses nothing and takes nothing', async () => {
+  const owner = await openYard(server);
+  const [horseId] = owner.horseIds;
+  const member = await openYard(server, {
+    ...(await server.signUp({ displayName: 'Sample carer' })),
+    yard: owner.rider.yard,
+  });
+  const restore = await backUp(server);
+  await owner.records.create('treatments', { ...TABLET, horseId });
+  await join(owner, 'carer', { member });
+  owner.app.setOnline(false);
+  const mediaId = await member.app.stores.media.add(PHOTO);
+  await member.records.create('journalEntries', noteOn(horseId, 'Sent', { mediaId }));
+  await mark(member, 'given');
+  await sync(member);
+  member.app.setOnline(false);
+  await member.records.create('journalEntries', noteOn(horseId, 'Unsent'));
+
+  await restore();
+  await sync(member, member);
+  expect(member.records.list('horses')).toEqual([]);
+  await sync(owner, owner, member, member, owner);
+  expect([jobsOf(member.app), jobsOf(owner.app)]).toEqual([[], []]);
+  for (const phone of [owner, member]) {
+    expect(doseOn(phone).ticks).toMatchObject([{ doneByName: 'Sample carer' }]);
+    expect(
+      phone.records
+        .list('journalEntries')
+        .map(({ notes }) => notes)
+        .sort(),
+    ).toEqual(['Sent', 'Unsent']);
+    expect((await phone.rider.get(`/api/media/${mediaId}`)).status).toBe(200);
+  }
+});
+
+test.for([{}, { notes: true, costs: true, invoices: true }])('a hand-over with %j', async (choices: any) => {
+  const { owner, member: buyer, horseId } = await sharedYard('viewer');
+  const { records } = owner;
+  for (const kind of ['passport', 'invoice'])
+    await records.create('papers', {
+      horseId,
+      kind,
+      format: 'image',
+      mediaId: await owner.app.stores.media.add(PHOTO),
+    });
+  await records.create('journalEntries', noteOn(horseId, 'Private'));
+  await records.create('expenses', {
+    horseId,
+    category: 'board',
+    amount: '321.09',
+    day: '2027-01-01',
+    repeat: 'monthly',
+  });
+  await records.create('treatments', { ...TABLET, horseId });
+  await mark(owner, 'given');
+  await owner.book({ horseIds: [horseId], status: 'done', time: '07:00', cost: '123.45', notes: 'Private' });
+  await owner.book({ day: '2027-05-01' });
+  await sync(owner);
+
+  const { token } = await owner.app.stores.sharing.offerHorse(horseId, choices);
+  const [boughtId] = await buyer.app.stores.sharing.accept(token);
+  await expect(buyer.app.stores.sharing.accept(token)).rejects.toMatchObject({ status: 404 });
+  await sync(owner);
+  expect(records.get('horses', horseId)).toMatchObject({ archiveReason: 'sold', archivedOn: TODAY });
+  const done = records.where('careEvents', 'horseId', horseId).filter(({ status }) => status === 'done');
+  await owner.rider.delete('/api/me');
+  await sync(buyer);
+
+  expect(buyer.records.list('horses')).toMatchObject([
+    { id: boughtId, ownerId: buyer.rider.user.id, archiveReason: null },
+  ]);
+  expect([buyer.records.list('careEvents').length, doseOn(buyer).state]).toEqual([done.length, 'given']);
+  const held = JSON.stringify(await buyer.app.devices.database.read('SELECT record FROM records'));
+  for (const secret of ['Private', '123.45', '321.09', 'invoice'])
+    expect(held.includes(secret), secret).toBe(!!choices.notes);
+  for (const secret of [owner.rider.user.id, ...owner.horseIds]) expect(held).not.toContain(secret);
+  for (const { lastDay } of buyer.records.list('expenses')) expect(lastDay).toBe(TODAY);
+  for (const { mediaId } of buyer.records.list('papers'))
+    expect((await buyer.rider.get(`/api/media/${mediaId}`)).status).toBe(200);
+});
