@@ -1,12 +1,11 @@
-import { readFileSync } from 'node:fs';
 import { HOUR } from '@licol/domain/common/time';
 import { range } from 'es-toolkit';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { createPool } from '../../backend/src/config/db';
 import { startMailInbox } from '../../dev/server/mailInbox';
 import { reportFall } from '../support/reportFall';
 import { addContact, movableClock, openLiveSession } from '../support/safety';
-import { createScratch, httpClient, startTestServer } from '../support/server';
+import { scratchOf } from '../support/releases';
+import { httpClient, startTestServer } from '../support/server';
 
 const inbox = await startMailInbox();
 const clock = movableClock();
@@ -92,17 +91,16 @@ test('one rider cannot use up the alert mails of another’s confirmed contact',
 });
 
 test('a contact who was linked in version 1.0.0 is mailed like a confirmed one', async () => {
-  const scratch = await createScratch();
-  const db = createPool(scratch.settings.DATABASE_URL);
-  await db.query(readFileSync('test/released/sample-1.0.0.sql', 'utf8'));
-  await db.query(`
+  const scratch = await scratchOf(
+    '1.0.0',
+    `
     WITH friend AS (
       INSERT INTO public.users (email, display_name, language) VALUES ('early@sample.example', 'Alex', 'en') RETURNING id
     ), contact AS (
       INSERT INTO public.emergency_contacts (id, owner_id, name, phone_e_164)
       SELECT gen_random_uuid(), id, 'Alex', '+33639980003' FROM public.users LIMIT 1 RETURNING id
-    ) INSERT INTO public.contact_links SELECT contact.id, friend.id FROM contact, friend`);
-  await db.end();
+    ) INSERT INTO public.contact_links SELECT contact.id, friend.id FROM contact, friend`,
+  );
   const upgraded = await startTestServer({ settings: { ...scratch.settings, ...inbox.settings } });
   onTestFinished(() => upgraded.close().then(scratch.remove));
   expect(await alertsTaken(upgraded, 'early@sample.example', 31)).toBe(30);

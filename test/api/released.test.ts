@@ -1,23 +1,16 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
 import { mapValues } from 'es-toolkit';
 import { afterAll, describe, expect, test } from 'vitest';
-import { createPool } from '../../backend/src/config/db';
 import { migrate, VERSIONS } from '../../client/stores/schema';
 import { openSqlite } from '../support/devices';
 import { startHeadlessApp } from '../support/headlessApp';
-import { createScratch, httpClient, startTestServer } from '../support/server';
+import { capturedAt, RELEASES, scratchOf } from '../support/releases';
+import { httpClient, startTestServer } from '../support/server';
 
-const releases = readdirSync('test/released').filter((file) => file.endsWith('.json.gz'));
-
-describe.each(releases)('what is stored in %s', async (file) => {
-  const captured = JSON.parse(String(gunzipSync(readFileSync(`test/released/${file}`))));
-  const { dump, answers } = captured.server;
+describe.each(RELEASES)('what %s stored', async (release) => {
+  const captured = capturedAt(release);
+  const { answers } = captured.server;
   const { statements, files, state, shown } = captured.phone;
-  const scratch = await createScratch();
-  const db = createPool(scratch.settings.DATABASE_URL);
-  await db.query(dump);
-  await db.end();
+  const scratch = await scratchOf(release);
   const server = await startTestServer({ settings: scratch.settings });
   afterAll(() => server.close().then(scratch.remove));
 

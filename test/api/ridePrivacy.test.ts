@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { haversineM, toLatLng } from '@licol/domain/common/geo';
 import { linesOf } from '@licol/domain/rides/shape';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { createPool } from '../../backend/src/config/db';
 import { offset } from '../../dev/standIns/routeReplay';
 import {
   addPhoto,
@@ -18,7 +16,8 @@ import {
   segmentAlong,
   YARD,
 } from '../support/rides';
-import { createScratch, httpClient, startTestServer } from '../support/server';
+import { scratchOf } from '../support/releases';
+import { httpClient, startTestServer } from '../support/server';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -165,16 +164,13 @@ test('neither figures, the length filter nor a photo’s time tell how long the 
 });
 
 test('a ride that 1.0.0 published is hidden anew, and is whole for its owner', async () => {
-  const scratch = await createScratch();
-  const db = createPool(scratch.settings.DATABASE_URL);
-  await db.query(readFileSync('test/released/sample-1.0.0.sql', 'utf8'));
   const line = [0, 1 / 3, 2 / 3].flatMap((turn) => outAndBack(YARD, 1000, turn));
-  const { rows } = await db.query(
+  const { rows, ...scratch } = await scratchOf(
+    '1.0.0',
     `UPDATE public.rides SET visibility = 'public', distance_m = 6000, lines = $1, ends = $2, public_lines = $3,
-       public_sketch = sketch, place = '(0.668, 0.023, 0.743)' RETURNING id, owner_id`,
+       public_sketch = sketch, place = '(0.668, 0.023, 0.743)' WHERE owner_id IS NOT NULL RETURNING id, owner_id`,
     [[line], [YARD, YARD], [pathFrom(YARD, [202, 0], [1000, 0])]].map((value) => JSON.stringify(value)),
   );
-  await db.end();
   const upgraded = await startTestServer({ settings: scratch.settings });
   onTestFinished(() => upgraded.close().then(scratch.remove));
 
