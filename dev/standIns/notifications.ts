@@ -40,8 +40,10 @@ export function notificationsStandIn(phone: Phone, clock: Clock) {
     const shown = { at: clock.now(), ...notice };
     const { fired } = phone.getState();
     const replaced = notice.quiet && fired.find(({ id, dismissed }) => id === notice.id && !dismissed);
-    if (replaced) phone.setState({ fired: fired.map((each) => (each === replaced ? shown : each)) });
-    else fire(shown);
+    if (!replaced) return fire(shown);
+    // New words do not take back the sound that it made.
+    const reworded = { ...shown, quiet: replaced.quiet };
+    phone.setState({ fired: fired.map((each) => (each === replaced ? reworded : each)) });
   }
 
   function onResponse(listener: (response: NoticeResponse) => unknown) {
