@@ -92,6 +92,8 @@ test('the app asks before it touches other care, and says how late each horse is
   await phone.button('Save').click();
   await phone.button('Change the date').click();
   await phone.field('Date').fill('2027-04-20');
+  await phone.field('Cost').fill('100');
+  await phone.radio('To share').click();
   await phone.button('Save').click();
 
   await phone.button(/^Comète/).click();
@@ -105,6 +107,12 @@ test('the app asks before it touches other care, and says how late each horse is
   await expect(phone.button('Vet Today, 17:00')).toBeVisible();
 
   await phone.button(/^Farrier Yann Morvan Tue,? 20 Apr/).click();
+  await phone.button('Mark done').click();
+  await expect(phone.radio('To share')).toBeChecked();
+  await phone.checkbox('Nougat').click();
+  await expect(phone.field('Cost for Comète')).toHaveValue('50.00');
+  await phone.button('Back').click();
+  await phone.button('Discard').click();
   await phone.button('Edit care').click();
   await phone.radio('Vet').click();
   await expect(phone.field('Practitioner')).toHaveValue('Dr Le Gall');

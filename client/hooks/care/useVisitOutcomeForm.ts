@@ -1,5 +1,8 @@
 import { dayOfEvent, type CareEvent } from '@licol/domain/care/careEvent';
 import { visitOutcomeSchema } from '@licol/domain/care/forms';
+import { keepsBooking } from '@licol/domain/care/visit';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { finishVisit } from '../../stores/care/markDone';
 import { useAppForm } from '../useAppForm';
@@ -22,12 +25,14 @@ export function useVisitOutcomeForm(event: CareEvent, events: readonly CareEvent
   const byEvent = (field: 'cost' | 'eggsPerGram') =>
     Object.fromEntries(events.map((each) => [each.id, toEdit(each[field])]));
 
-  return useAppForm({
+  const sharesCost = !!sharedCost && events.length > 1;
+
+  const form = useAppForm({
     schema: visitOutcomeSchema(today),
     defaultValues: {
       day: bookedDay < today ? bookedDay : today,
       seenIds: isOnlySeen ? [event.id] : events.map(({ id }) => id),
-      isCostShared: !!sharedCost && !isOnlySeen && events.length > 1,
+      isCostShared: sharesCost && !isOnlySeen,
       sharedCost: toEdit(sharedCost),
       costs: byEvent('cost'),
       eggs: byEvent('eggsPerGram'),
@@ -47,4 +52,14 @@ export function useVisitOutcomeForm(event: CareEvent, events: readonly CareEvent
       });
     },
   });
+
+  // A lost shoe must not take the whole price of a visit that the other horses are still booked for.
+  const { control, setValue } = form;
+  const [seenIds, day] = useWatch({ control, name: ['seenIds', 'day'] });
+  const othersWait = seenIds.length < events.length && keepsBooking(event, day, zone);
+  useEffect(() => {
+    if (sharesCost) setValue('isCostShared', !othersWait);
+  }, [sharesCost, othersWait, setValue]);
+
+  return form;
 }
