@@ -1,5 +1,4 @@
 import { DAILY, WEEKDAYS } from '@licol/domain/health/schedule';
-import { union } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TreatmentFormState } from '../../hooks/health/useTreatmentForm';
@@ -14,6 +13,7 @@ const STARTING_POINTS = {
   needed: { kind: 'needed' as const },
 };
 type Choice = keyof typeof STARTING_POINTS;
+const CHOICES = Object.keys(STARTING_POINTS) as Choice[];
 
 export function ScheduleField({ form, index }: { form: TreatmentFormState; index: number }) {
   const { t } = useTranslation('health');
@@ -24,8 +24,6 @@ export function ScheduleField({ form, index }: { form: TreatmentFormState; index
     const schedule = form.getValues(name)!;
     return schedule.kind === 'days' && schedule.every === 1 ? 'daily' : schedule.kind;
   });
-  // The saved choice comes first, where the row shows it without scrolling.
-  const [choices] = useState(union([choice], Object.keys(STARTING_POINTS) as Choice[]));
 
   function choose(chosen: Choice) {
     setChoice(chosen);
@@ -37,9 +35,8 @@ export function ScheduleField({ form, index }: { form: TreatmentFormState; index
     <>
       <Field label={t('schedule.label')} hint={choice === 'needed' ? t('schedule.neededHint') : undefined}>
         <ChoiceChips
-          scroll
           label={t('schedule.label')}
-          options={choices.map((value) => ({
+          options={CHOICES.map((value) => ({
             value,
             label: t(`schedule.choices.${value}`),
           }))}

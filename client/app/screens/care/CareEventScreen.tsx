@@ -1,4 +1,5 @@
 import { dayOfEvent, leadsOf } from '@licol/domain/care/careEvent';
+import { bookedCare } from '@licol/domain/care/log';
 import { partition } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,6 +31,7 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
   const { setStatus, remove } = useCareActions();
   const event = useRecord('careEvents', eventId);
   const practitioner = useRecord('practitioners', event?.practitionerId);
+  const horse = useRecord('horses', event?.horseId);
   const isPlanned = event?.status === 'planned';
   // A visit is handled as one until it is done. Then each horse has its own notes, cost and papers.
   const [events, others] = partition(
@@ -45,7 +47,7 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
     event.subtype === 'covering' && event.status === 'done'
       ? navigation.navigate('CoveringForm', { horseId: event.horseId, coveringId: eventId })
       : navigation.navigate('CareEventForm', { eventId });
-  const leads = isPlanned ? leadsOf(event) : [];
+  const leads = horse ? bookedCare([event], [horse]).flatMap(leadsOf) : [];
   function deleteEvents() {
     navigation.goBack();
     return remove(events);
