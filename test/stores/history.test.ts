@@ -38,7 +38,7 @@ async function importFile({ stores }, file: string | Buffer, answers = {}) {
     language: 'fr',
     answers: new Map(Object.entries(answers)),
   });
-  await saveImport(stores.records, plan, 'sample.csv');
+  await saveImport(stores, plan, 'sample.csv');
   return plan;
 }
 
@@ -65,8 +65,8 @@ test('two offline phones that import one file add everything once, and either ca
   await syncAll();
   for (const phone of phones) expect(countsOn(phone, 'imports', ...ADDED_TO)).toEqual([1, 4, 1, 2, 1, 1]);
 
-  const { records } = phones[1].stores;
-  await undoImport(records, records.list('imports')[0].id);
+  const { stores } = phones[1];
+  await undoImport(stores, stores.records.list('imports')[0].id);
   await syncAll();
   expect(countsOn(phones[0], ...ADDED_TO)).toEqual([3, 0, 0, 0, 0]);
   await importFile(phones[0], SHEET, NEW_HORSE);
@@ -92,7 +92,7 @@ test('undoing keeps a new horse that has since been given something else', async
     notedAt: NOW,
     notes: 'Calme',
   });
-  await undoImport(phone.stores.records, id);
+  await undoImport(phone.stores, id);
   expect(countsOn(phone, 'journalEntries', ...ADDED_TO)).toEqual([1, 4, 0, 0, 0, 0]);
 });
 

@@ -88,9 +88,9 @@ export function useCareImport() {
     const plan = isStale.current || planning.current ? await replan(file, answers) : shown;
     const count = plan ? plan.added.length + plan.completed.length : 0;
     if (!plan || count === 0) return;
-    await withProgress('saving', (onProgress) => saveImport(records, plan, file.name, onProgress));
+    await withProgress('saving', (onProgress) => saveImport(stores, plan, file.name, onProgress));
     if (navigation.isFocused()) navigation.replace('History', {});
-    done(t('import.done', { count }), () => undoImport(records, plan.id));
+    done(t('import.done', { count }), () => undoImport(stores, plan.id));
   }
 
   async function undo({ id, fileName }: Import) {
@@ -100,7 +100,7 @@ export function useCareImport() {
       cancelLabel: t('import.keep'),
     };
     if (!(await confirm({ ...question, label: t('import.undoNow'), destructive: true }))) return;
-    await withProgress('undoing', (onProgress) => undoImport(records, id, onProgress));
+    await withProgress('undoing', (onProgress) => undoImport(stores, id, onProgress));
     done(t('import.undone'));
   }
 

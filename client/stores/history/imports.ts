@@ -8,8 +8,10 @@ import { chunk } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 import { delay } from 'es-toolkit/promise';
 import { inSlices } from '../../utils/inSlices';
+import type { Sources } from '../care/sources';
+import { changingVisits, type VisitBatch } from '../care/visitBatch';
 import type { Core } from '../core';
-import type { Records } from '../sync/records';
+import type { Batch } from '../sync/records';
 import { listsOf } from './exports';
 
 const SAVED_AT_ONCE = 100;
@@ -33,32 +35,32 @@ export function previewImport(
   return inSlices(planImport(sheets, logged, options), onProgress, signal);
 }
 
+/** What a file says is `implied`, so it never beats what the owner typed on another phone. */
+function applyWrite(batch: Batch, care: VisitBatch, { action, collection, id, fields }: Write) {
+  const isCare = collection === 'careEvents';
+  if (action === 'create') return batch.create(collection, fields as never, id, { implied: true });
+  if (action === 'delete') return isCare ? care.removeEvent(id) : batch.remove(collection, id);
+  if (isCare) return care.updateEvent(id, fields, { implied: true });
+  return batch.update(collection, id, fields, { implied: collection !== 'imports' });
+}
+
 /** In several saves, so that the screen stays alive. If the app dies between two, the same file or Undo finishes the job. */
-async function saveWrites(records: Pick<Records, 'save'>, writes: Write[], onProgress: OnProgress) {
+async function saveWrites(sources: Sources, writes: Write[], onProgress: OnProgress) {
   for (const [index, run] of chunk(writes, SAVED_AT_ONCE).entries()) {
     onProgress((index * SAVED_AT_ONCE) / writes.length);
     await delay(0);
-    await records.save((batch) => {
-      for (const { action, collection, id, fields } of run) {
-        // What a file says never beats what the owner typed on another phone.
-        if (action === 'create') batch.create(collection, fields as never, id, { implied: true });
-        else if (action === 'update')
-          batch.update(collection, id, fields, { implied: collection !== 'imports' });
-        else batch.remove(collection, id);
-      }
-    });
+    await sources.records.save((batch) =>
+      changingVisits(batch, sources, (care) => run.forEach((write) => applyWrite(batch, care, write))),
+    );
   }
 }
 
 export const saveImport = (
-  records: Pick<Records, 'save'>,
+  sources: Sources,
   plan: ImportPlan,
   fileName: string,
   onProgress: OnProgress = noop,
-) => saveWrites(records, writesOf(plan, fileName), onProgress);
+) => saveWrites(sources, writesOf(plan, fileName), onProgress);
 
-export const undoImport = (
-  records: Pick<Records, 'save' | 'list'>,
-  importId: string,
-  onProgress: OnProgress = noop,
-) => saveWrites(records, undoWrites(importId, records.list), onProgress);
+export const undoImport = (sources: Sources, importId: string, onProgress: OnProgress = noop) =>
+  saveWrites(sources, undoWrites(importId, sources.records.list), onProgress);

@@ -35,7 +35,7 @@ export const HEADINGS = {
   notes: [
     'Notes',
     'Notes',
-    'note, comments, comment, commentaires, commentaire, remarques, remarque, observations, observation, détails, détail',
+    'note, comments, comment, remarks, remark, commentaires, commentaire, remarques, remarque, observations, observation, détails, détail',
   ],
   diseases: ['Diseases', 'Maladies', 'disease, maladie, valences'],
   product: ['Product', 'Produit', 'médicament'],
