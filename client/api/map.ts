@@ -5,6 +5,7 @@ import { SECOND } from '@licol/domain/common/time';
 import type { Feature, NearbyQuery } from '@licol/domain/map/nearby';
 import type { SharedNote } from '@licol/domain/map/pathNote';
 import type { MapData } from '@licol/domain/places/dataset';
+import type { HorseRoute } from '@licol/domain/places/horseRoute';
 import type { SearchQuery } from '@licol/domain/places/queries';
 import type { SearchResult } from '@licol/domain/places/search';
 import { decodeSquare, squareAddress } from '@licol/domain/routing/square';
@@ -40,6 +41,8 @@ export function mapApi(api: AxiosInstance) {
       get<NearbyPage>('/api/places', query, signal),
     search: (query: SearchQuery, signal?: AbortSignal) =>
       get<Page<SearchResult>>('/api/places/search', query, signal),
+    horseRoutes: (around: LatLng, signal?: AbortSignal) =>
+      get<Page<HorseRoute>>('/api/horse-routes', around, signal),
     sharedNotes: (around: LatLng) => get<Page<SharedNote>>('/api/shared-notes', around),
     async tile({ z, x, y }: Tile, signal?: AbortSignal) {
       const { data, headers } = await getFile(`/tiles/${z}/${x}/${y}.png`, TRANSFER_TIMEOUT, signal);

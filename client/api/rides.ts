@@ -17,6 +17,8 @@ import { TRANSFER_TIMEOUT } from '../utils/api';
 
 export interface FeedFilters extends Partial<LatLng> {
   sort: FeedSort;
+  horseFirst?: boolean;
+  activity?: 'horse';
   radius?: number;
   minLength?: number;
   maxLength?: number;

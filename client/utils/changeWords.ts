@@ -26,6 +26,8 @@ const CODE_WORDS: Record<string, string> = {
   visibility: 'rides:visibility',
   'measurements.kind': 'history:measurements.kinds',
   'pathNotes.kind': 'map:note.kinds',
+  'placeSuggestions.kind': 'places:own.kinds',
+  'placeSuggestions.category': 'map:categories',
   'papers.kind': 'history:papers.kinds',
 };
 const UNSHOWN = ['zone', 'fingerprint'];

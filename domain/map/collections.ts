@@ -1,3 +1,4 @@
+import { placeSuggestions } from '../places/suggestion';
 import { defineCollection } from '../records/collection';
 import { checkNote, noteVoteSchema, pathNoteSchema } from './pathNote';
 import { savedLoopSchema } from './savedLoop';
@@ -7,6 +8,7 @@ import { avoidedPathSchema } from './steering';
 export const mapCollections = {
   savedPlaces: defineCollection({ schema: savedPlaceSchema, limit: 100, together: [['lat', 'lng']] }),
   savedLoops: defineCollection({ schema: savedLoopSchema, limit: 200, together: [['mode', 'loop']] }),
+  placeSuggestions,
   avoidedPaths: defineCollection({ schema: avoidedPathSchema, limit: 200 }),
   pathNotes: defineCollection({
     schema: pathNoteSchema,

@@ -1,6 +1,6 @@
 import { haversineM, type LatLng } from '../common/geo';
 import { locatePath, type NearbyPath } from '../paths/path';
-import { PLACE_CATEGORIES, type NearbyPlace } from '../places/place';
+import { isWithinReach, PLACE_CATEGORIES, type NearbyPlace } from '../places/place';
 
 export const MAP_CATEGORIES = ['paths', ...PLACE_CATEGORIES] as const;
 export type MapCategory = (typeof MAP_CATEGORIES)[number];
@@ -28,5 +28,5 @@ export function locatedWithin(features: Feature[], query: NearbyQuery): Feature[
         ? locatePath(query, feature)
         : { ...feature, distanceM: Math.round(haversineM(query, feature)) },
     );
-  return located.filter(({ distanceM }) => distanceM <= query.radius);
+  return located.filter((feature) => isWithinReach(feature, query.radius));
 }

@@ -7,6 +7,7 @@ const PHRASES: Record<Language, string>[] = [
   { en: 'compiled by', fr: 'compilé par' },
   { en: 'Public domain', fr: 'Domaine public' },
   { en: 'French Ministry of Sport', fr: 'Ministère des Sports' },
+  { en: ': French postcodes', fr: '\u00a0: codes postaux' },
   { en: RIDERS_CREDIT, fr: 'Cavaliers Licol' },
 ];
 

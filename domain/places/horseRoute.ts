@@ -1,6 +1,7 @@
+import { sortBy, uniqBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import { decimal, latitude, longitude } from '../common/fields';
-import type { Position } from '../common/geo';
+import { nearestOnLine, type LatLng, type Position } from '../common/geo';
 
 export const HORSE_ROUTES_RADIUS_M = 25_000;
 export const MAX_HORSE_ROUTES = 50;
@@ -19,4 +20,12 @@ export interface HorseRoute {
   distanceM: number;
   /** Its parts that come near the point asked for. */
   lines: Position[][];
+}
+
+export function nearestHorseRoutes(routes: HorseRoute[], from: LatLng, withinM: number) {
+  const located = routes.map((route) => ({
+    ...route,
+    awayM: Math.min(...route.lines.map((line) => nearestOnLine(from, line).distanceM)),
+  }));
+  return uniqBy(sortBy(located, ['awayM']), ({ id }) => id).filter(({ awayM }) => awayM <= withinM);
 }

@@ -15,6 +15,9 @@ export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
 /** They come to the horse, and their only address is their home. */
 export const TRAVELLING_TRADES: readonly PlaceCategory[] = ['osteopath', 'farrier', 'dentist'];
 
+/** Horses are kept there. */
+export const YARDS: readonly PlaceCategory[] = ['stable', 'instructor', 'boarding'];
+
 export const UNNAMED_PLACES: Record<PlaceCategory, string> = {
   vet: 'Veterinary practice',
   osteopath: 'Equine osteopath',
@@ -61,6 +64,9 @@ export type PlaceEntry = Pick<
   Place,
   'sourceId' | 'categories' | 'lat' | 'lng' | 'address' | 'town' | 'phone' | 'equine' | 'townOnly' | 'rangeKm'
 > & { name: string | null };
+
+export const isYard = ({ categories, townOnly }: Place) =>
+  !townOnly && categories.some((each) => YARDS.includes(each));
 
 export const idsOf = ({ sourceId, otherIds = [] }: Place) => [sourceId, ...otherIds];
 

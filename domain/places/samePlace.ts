@@ -2,7 +2,7 @@ import { intersection, isSubset, minBy } from 'es-toolkit/array';
 import Flatbush from 'flatbush';
 import { haversineM } from '../common/geo';
 import { worldSideM, worldX, worldY } from '../common/mercator';
-import type { PlaceCategory, PlaceEntry } from './place';
+import { YARDS, type PlaceEntry } from './place';
 import { searchKey } from './search';
 import { LEGAL_FORMS, SMALL_WORDS } from './tidyName';
 
@@ -12,7 +12,6 @@ const WITHIN_M = { town: 5000, nameOrPhone: 600, partOfName: 300, commonName: 20
 const VAGUE_WITHIN_M = { namedYard: 400, otherYard: 150, practice: 60 };
 const MOST_COMPARED = 30;
 
-const YARDS: readonly PlaceCategory[] = ['stable', 'instructor', 'boarding'];
 const COMMON_WORDS = new Set([
   ...LEGAL_FORMS,
   ...SMALL_WORDS,

@@ -25,12 +25,19 @@ const SHORT_FORMS: Record<string, string> = { st: 'saint', ste: 'sainte', mt: 'm
 export const searchKey = (text: string) =>
   fold(text).replace(/\b(st|ste|mt)(?= )/g, (word) => SHORT_FORMS[word]!);
 
+const isAreaCode = (word: string) => /^(\d\d|2a|2b|\d{5})$/.test(word);
+
+/** The French postcode or department's number in a query, if it has one. */
+export const areaCodeIn = (queryKey: string) => queryKey.split(' ').findLast(isAreaCode)?.toUpperCase();
+
 /** "lannion 22" and "22300 lannion" as "lannion", for a search among names that have no postcode. */
 export const withoutAreaCodes = (queryKey: string) =>
   queryKey
     .split(' ')
-    .filter((word) => !/^(\d\d|2a|2b|\d{5})$/.test(word))
+    .filter((word) => !isAreaCode(word))
     .join(' ') || queryKey;
+
+export const unspaced = (key: string) => key.replaceAll(' ', '');
 
 /**
  * Whether each word of the query starts a word of the name. Both are search keys. Apostrophes, hyphens and spaces may be
@@ -40,5 +47,5 @@ export function matchesSearch(nameKey: string, queryKey: string): boolean {
   const words = nameKey.split(' ');
   const fromEachWord = words.map((_, first) => words.slice(first).join(''));
   const startsWord = (typed: string) => fromEachWord.some((rest) => rest.startsWith(typed));
-  return queryKey.split(' ').every(startsWord) || startsWord(queryKey.replaceAll(' ', ''));
+  return queryKey.split(' ').every(startsWord) || startsWord(unspaced(queryKey));
 }

@@ -1,14 +1,18 @@
+import { round } from 'es-toolkit/math';
 import { z } from 'zod';
 import { practitionerSchema } from '../care/practitioner';
 import { latitude, longitude, optional, text, whole } from '../common/fields';
+import type { LatLng } from '../common/geo';
 import { bilingual } from '../common/language';
 import { REQUIRED, type FieldMessages } from '../common/validation';
 import { defineCollection } from '../records/collection';
-import { PLACE_CATEGORIES, TRAVELLING_TRADES, type PlaceCategory } from './place';
+import { PLACE_CATEGORIES, TRAVELLING_TRADES, type Place, type PlaceCategory } from './place';
 
 export const SUGGESTION_KINDS = ['new', 'wrong', 'closed'] as const;
 export const MAX_SUGGESTIONS = 200;
 export const MAX_RANGE_KM = 200;
+export const USUAL_RANGE_KM = 40;
+const REMOVABLE = ['phone', 'address'] as const;
 
 const NO_HOME_ADDRESS = bilingual(
   'A travelling professional is listed by town, with no address.',
@@ -30,15 +34,13 @@ export const suggestionSchema = z.object({
   lat: optional(latitude),
   lng: optional(longitude),
   /** In a report, an empty field stays as it is listed, unless it is named here. */
-  removes: z
-    .array(z.enum(['phone', 'address']))
-    .max(2)
-    .default([]),
+  removes: z.array(z.enum(REMOVABLE)).max(2).default([]),
   /** For the operator alone. */
   note: optional(text(1, 500)),
 });
 
 export type SuggestionFields = z.output<typeof suggestionSchema>;
+export type SuggestionDraft = Partial<SuggestionFields> & Pick<SuggestionFields, 'kind'>;
 export type SuggestionOutcome = 'approved' | 'dismissed';
 export type Suggestion = SuggestionFields & {
   id: string;
@@ -50,7 +52,7 @@ export type Suggestion = SuggestionFields & {
 export const mayTravel = (category: PlaceCategory) => category === 'vet' || category === 'instructor';
 
 export const isTravelling = ({ category, travels }: { category: PlaceCategory; travels?: boolean }) =>
-  TRAVELLING_TRADES.includes(category) || !!travels;
+  TRAVELLING_TRADES.includes(category) || (!!travels && mayTravel(category));
 
 export function checkSuggestion(suggestion: SuggestionFields): FieldMessages | undefined {
   const { kind, placeId, name, address, town, rangeKm, lat, lng } = suggestion;
@@ -64,6 +66,49 @@ export function checkSuggestion(suggestion: SuggestionFields): FieldMessages | u
   } else if (kind === 'new' && lat === null) faults.lat = REQUIRED;
   if ((lat === null) !== (lng === null)) faults[lat === null ? 'lat' : 'lng'] = REQUIRED;
   return Object.keys(faults).length > 0 ? faults : undefined;
+}
+
+/** A report starts from what is listed. */
+export function reportOn(place: Place): SuggestionDraft {
+  const {
+    sourceId: placeId,
+    category,
+    phone,
+    address,
+    town,
+    lat,
+    lng,
+    townOnly = false,
+    rangeKm = null,
+  } = place;
+  const name = place.unnamed ? null : place.name;
+  return {
+    kind: 'wrong',
+    placeId,
+    category,
+    name,
+    phone,
+    address,
+    town,
+    lat,
+    lng,
+    travels: townOnly,
+    rangeKm,
+  };
+}
+
+/** What a form sends: nothing from its hidden fields, and for a travelling professional only a rough position. */
+export function suggestionFrom(
+  typed: SuggestionFields,
+  draft: SuggestionDraft,
+  lookingAt: LatLng | null,
+): SuggestionFields {
+  const wasListed = (field: (typeof REMOVABLE)[number]) => draft[field] || draft.removes?.includes(field);
+  const removes = REMOVABLE.filter((field) => typed.kind === 'wrong' && !typed[field] && wasListed(field));
+  if (!isTravelling(typed)) return { ...typed, removes, travels: false, town: null, rangeKm: null };
+  const roughly = (degrees?: number) => (degrees === undefined ? null : round(degrees, 1));
+  const near = { lat: roughly(typed.lat ?? lookingAt?.lat), lng: roughly(typed.lng ?? lookingAt?.lng) };
+  return { ...typed, ...near, removes, address: null };
 }
 
 export const placeSuggestions = defineCollection({

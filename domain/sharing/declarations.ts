@@ -78,6 +78,7 @@ export const SHARING = {
   savedPlaces: 'personal',
   savedLoops: 'personal',
   avoidedPaths: 'personal',
+  placeSuggestions: 'personal',
   pathNotes: 'personal',
   noteVotes: 'personal',
   emergencyContacts: 'personal',

@@ -1,13 +1,12 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { toPosition } from '@licol/domain/common/geo';
 import { countBy, range } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 import { importFile } from '../../backend/src/importer/importFile';
 import { removeAnyRide } from '../../backend/src/models/rides';
+import { moderatorOf } from '../support/moderator';
 import { comment, pathFrom, publishRide } from '../support/rides';
 import { PASSWORD, startTestServer } from '../support/server';
 
@@ -17,11 +16,7 @@ const [owner, author, stranger] = await Promise.all(range(3).map(() => server.si
 
 const read = async (url: string, viewer = server.guest) => (await viewer.get(url)).body;
 
-async function moderate(...words: string[]) {
-  const env = { ...process.env, DATABASE_URL: server.services.settings.DATABASE_URL };
-  const command = ['--import', 'tsx', 'backend/src/commands/moderate.ts', ...words];
-  return (await promisify(execFile)(process.execPath, command, { env })).stdout;
-}
+const moderate = moderatorOf(server);
 
 test('counts stay right under concurrent and repeated requests, and when an account goes', async () => {
   const { id } = await publishRide(owner);

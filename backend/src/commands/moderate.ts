@@ -5,17 +5,24 @@ import { dismissReports, listReported } from '../models/moderation';
 import { removeComment } from '../models/rideReactions';
 import { removeAnyRide } from '../models/rides';
 import { dismissNoteReports, listReportedNotes, takeNoteDown } from '../models/sharedNotes';
-import { runCommand } from '../utils/runCommand';
+import {
+  approveSuggestion,
+  dismissSuggestion,
+  listSuggestions,
+  removePlace,
+  undoDecision,
+} from '../places/review';
+import { printable, runCommand } from '../utils/runCommand';
 
-const USAGE = 'Usage: npm run moderate [-- list | remove ID | dismiss ID]';
+const USAGE =
+  'Usage: npm run moderate [-- list | remove ID | dismiss ID | approve ID [TOWN] | unlist PLACE_ID | undo ID]';
 const SHOWN_CHARACTERS = 500;
 
 const entry = (heading: string, each: { author: string; text: string; reports: number; reasons?: string }) =>
   [
     heading,
     `  by ${each.author}; reports: ${each.reports}${each.reasons ? ` (${each.reasons})` : ''}`,
-    // Riders' text must not drive the operator's terminal.
-    `  ${each.text.slice(0, SHOWN_CHARACTERS).replace(/\p{C}+/gu, ' ')}`,
+    `  ${printable(each.text.slice(0, SHOWN_CHARACTERS))}`,
   ].join('\n');
 
 async function list(db: Db) {
@@ -24,14 +31,19 @@ async function list(db: Db) {
       entry(`${each.kind} ${each.id}${each.kind === 'comment' ? ` on ride ${each.rideId}` : ''}`, each),
     ),
     ...(await listReportedNotes(db)).map((each) => entry(`note ${each.id}`, each)),
+    ...(await listSuggestions(db)),
   ];
   return entries.join('\n\n') || 'Nothing is reported.';
 }
 
-async function settle(db: Db, action: string, typedId: string | undefined) {
+async function settle(db: Db, action: string, [typedId, ...town]: string[]) {
+  if (action === 'unlist' && typedId) return removePlace(db, typedId);
   const contentId = id.safeParse(typedId).data;
-  if (!contentId || !['remove', 'dismiss'].includes(action)) throw new SetupError(USAGE);
+  if (!contentId || !['remove', 'dismiss', 'approve', 'undo'].includes(action)) throw new SetupError(USAGE);
+  if (action === 'approve') return approveSuggestion(db, contentId, town.join(' '));
+  if (action === 'undo') return undoDecision(db, contentId);
   if (action === 'dismiss') {
+    if (await dismissSuggestion(db, contentId)) return 'The suggestion is dismissed.';
     if ((await dismissReports(db, contentId)) || (await dismissNoteReports(db, contentId)))
       return 'The reports are dismissed.';
     throw new SetupError(`There is no report on ${contentId}.`);
@@ -43,9 +55,9 @@ async function settle(db: Db, action: string, typedId: string | undefined) {
 }
 
 await runCommand(async () => {
-  const [action = 'list', typedId] = process.argv.slice(2);
+  const [action = 'list', ...words] = process.argv.slice(2);
   const db = createPool(readSettings(process.env).DATABASE_URL);
   await migrate(db);
-  console.log(await (action === 'list' ? list(db) : settle(db, action, typedId)));
+  console.log(await (action === 'list' ? list(db) : settle(db, action, words)));
   await db.end();
 });

@@ -8,6 +8,7 @@ import type { Services } from '../services';
 /** The world's towns and outlines, which come with every server. */
 const BUILT_IN_CREDITS: Credit[] = [
   { credit: 'GeoNames', licence: 'CC-BY-4.0', files: [] },
+  { credit: 'Insee, DGFiP: French postcodes', licence: 'etalab-2.0', files: [] },
   { credit: 'Natural Earth', licence: 'Public domain', files: [] },
 ];
 

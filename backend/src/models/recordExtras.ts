@@ -39,6 +39,7 @@ export const SERVER_EXTRAS: Partial<Record<CollectionName | 'profile', Extras>> 
   },
   practitioners: { afterWrite: copyToUsualPractitioners },
   horseMembers: { afterWrite: noteAccessChanges },
+  placeSuggestions: { readOnly: ['outcome'] },
   savedPlaces: { afterSave: republishRides },
   profile: { afterSave: republishRides },
 };

@@ -12,3 +12,6 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
     process.exit(1);
   }
 }
+
+/** Riders' text must not drive the operator's terminal. */
+export const printable = (text: string) => text.replace(/\p{C}+/gu, ' ');

@@ -6,6 +6,7 @@ import type { NoteFields } from '@licol/domain/map/pathNote';
 import type { SavedPlace } from '@licol/domain/map/savedPlace';
 import type { AvoidedPath } from '@licol/domain/map/steering';
 import type { Place } from '@licol/domain/places/place';
+import type { SuggestionDraft } from '@licol/domain/places/suggestion';
 import type { Waypoint } from '@licol/domain/routing/route';
 
 interface Steering {
@@ -38,6 +39,8 @@ export type PlaceDraft = Pick<SavedPlace, 'name' | 'kind' | 'lat' | 'lng'>;
 export type MapParams = {
   MapSearch: undefined;
   PlaceDetail: { place: Place };
+  SuggestionForm: { draft: SuggestionDraft; suggestionId?: string };
+  Suggestions: undefined;
   Loops: LoopsParams;
   DrawRoute: DrawParams;
   SavedPlaces: undefined;

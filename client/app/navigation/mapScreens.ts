@@ -12,12 +12,16 @@ import { SavedLoopScreen } from '../screens/map/SavedLoopScreen';
 import { SavedLoopsScreen } from '../screens/map/SavedLoopsScreen';
 import { SavedPlaceFormScreen } from '../screens/map/SavedPlaceFormScreen';
 import { SavedPlacesScreen } from '../screens/map/SavedPlacesScreen';
+import { SuggestionFormScreen } from '../screens/places/SuggestionFormScreen';
+import { SuggestionsScreen } from '../screens/places/SuggestionsScreen';
 import type { ScreenTable } from './screenTable';
 import type { MapParams } from './mapParams';
 
 export const mapScreens: ScreenTable<MapParams> = {
   MapSearch: { screen: MapSearchScreen },
   PlaceDetail: { screen: PlaceDetailScreen },
+  SuggestionForm: { screen: SuggestionFormScreen },
+  Suggestions: { screen: SuggestionsScreen },
   Loops: { screen: LoopsScreen },
   DrawRoute: { screen: DrawRouteScreen },
   SavedPlaces: { screen: SavedPlacesScreen },

@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { colors } from '../../constants/tokens';
 import { Text } from '../kit';
 import { TONES } from '../kit/tones';
+import { HorseRouteSwatch } from '../places/HorseRoutes';
 import { ACCESS_LINES } from './looks';
 import { Row } from './Row';
 
@@ -20,7 +21,7 @@ export function AccessSwatch({ access }: { access: Access }) {
 }
 
 export function Legend() {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'places']);
   return (
     <>
       {ACCESS_VALUES.map((access) => (
@@ -31,6 +32,11 @@ export function Legend() {
           details={[t(`legend.${access}`)]}
         />
       ))}
+      <Row
+        leading={<HorseRouteSwatch />}
+        title={t('places:horseRoute.title')}
+        details={[t('places:horseRoute.legend')]}
+      />
       <Text variant="caption">{t('signsPrevail')}</Text>
     </>
   );

@@ -3,6 +3,7 @@ import { startingPlaces } from '@licol/domain/map/savedPlace';
 import { useTranslation } from 'react-i18next';
 import type { MapBrowser } from '../../hooks/map/useMapBrowser';
 import { useIsInKeptArea } from '../../hooks/map/useOfflineArea';
+import { useSuggestPlace } from '../../hooks/places/useSuggestions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useMemberAction } from '../../hooks/useMemberAction';
@@ -13,12 +14,13 @@ import { SheetError, SheetMessage } from './SheetMessage';
 
 /** Says why the list is empty, and what to do about it. */
 export function NearbyEmpty({ browser }: { browser: MapBrowser }) {
-  const { t } = useTranslation(['map', 'common']);
+  const { t } = useTranslation(['map', 'common', 'places']);
   const format = useFormat();
   const navigation = useAppNavigation();
   const asMember = useMemberAction();
   const { origin, rider, answer, category, widerRadius } = browser;
   const isKept = useIsInKeptArea(origin);
+  const suggest = useSuggestPlace(category === 'paths' ? undefined : category);
   const places = useRecords('savedPlaces');
   const usual = startingPlaces(places);
   const waysBack = (usual.length > 0 ? usual : places.slice(0, 2))
@@ -74,6 +76,7 @@ export function NearbyEmpty({ browser }: { browser: MapBrowser }) {
           label: t('widen', { radius: format.distance(widerRadius) }),
           onPress: () => browser.refine({ radius: widerRadius }),
         },
+        category !== 'paths' && { label: t('places:suggest'), onPress: suggest },
         category !== 'paths' && {
           label: t('empty.addOwn'),
           onPress: asMember(() => navigation.navigate('PractitionerForm', { trade })),

@@ -5,13 +5,16 @@ import { useLabels } from '../../hooks/map/useLabels';
 import type { MapBrowser } from '../../hooks/map/useMapBrowser';
 import { useFormat } from '../../hooks/useFormat';
 import { Button, Chip, ChipRow, IconButton, IconTile, List, OfflineBanner } from '../kit';
+import { HorseRouteRows } from '../places/HorseRoutes';
+import { OwnPractitioners } from '../places/OwnPractitioners';
+import { PlaceListFooter } from '../places/PlaceListFooter';
 import { AccessSwatch } from './Legend';
 import { CATEGORY_ICONS, MODE_ICONS } from './looks';
 import { NearbyEmpty } from './NearbyEmpty';
 import { Row } from './Row';
 
 function FeatureRow({ feature, onPress }: { feature: Feature; onPress(): void }) {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'places']);
   const format = useFormat();
   const labels = useLabels();
   const row = { onPress, trailing: t('away', { distance: format.distance(feature.distanceM) }) };
@@ -41,6 +44,7 @@ function FeatureRow({ feature, onPress }: { feature: Feature; onPress(): void })
         isEquineVet && t('place.equine'),
         feature.category === 'instructor' && !feature.unnamed && t('unnamed.instructor'),
         (!feature.unnamed || where !== feature.town) && where,
+        !!feature.rangeKm && t('places:travels', { km: feature.rangeKm }),
       ]}
     />
   );
@@ -92,7 +96,7 @@ function Filters({ browser: { category, filter, setFilter, equine, refine }, onL
 export function NearbyList({ browser, onLegend, onOpen }: Props & { onOpen(feature: Feature): void }) {
   const { t } = useTranslation('map');
   const format = useFormat();
-  const { features, widerRadius } = browser;
+  const { features, widerRadius, category, origin, answer } = browser;
   return (
     <List
       items={features}
@@ -104,19 +108,34 @@ export function NearbyList({ browser, onLegend, onOpen }: Props & { onOpen(featu
           {browser.origin && browser.answer?.covered !== false && (
             <Filters browser={browser} onLegend={onLegend} />
           )}
+          {category === 'paths' && origin && browser.filter.mode !== 'foot' && (
+            <HorseRouteRows lat={origin.lat} lng={origin.lng} radius={browser.radius} />
+          )}
         </>
       }
-      empty={<NearbyEmpty browser={browser} />}
+      empty={
+        <>
+          {answer && <OwnPractitioners category={category} />}
+          <NearbyEmpty browser={browser} />
+        </>
+      }
       footer={
-        features.length > 0 &&
-        !!widerRadius && (
-          <Button
-            variant="quiet"
-            small
-            label={t('widen', { radius: format.distance(widerRadius) })}
-            onPress={() => browser.refine({ radius: widerRadius })}
-          />
-        )
+        <>
+          {features.length > 0 && !!widerRadius && (
+            <Button
+              variant="quiet"
+              small
+              label={t('widen', { radius: format.distance(widerRadius) })}
+              onPress={() => browser.refine({ radius: widerRadius })}
+            />
+          )}
+          {category !== 'paths' && answer && (
+            <PlaceListFooter
+              category={category}
+              isOfferedAbove={features.length === 0 && !browser.fromPhone}
+            />
+          )}
+        </>
       }
     />
   );

@@ -9,8 +9,10 @@ import type { MapStage } from '../../hooks/map/useMapStage';
 import { useDownloadShare } from '../../hooks/map/useOfflineArea';
 import { usePathsInView } from '../../hooks/map/usePathsInView';
 import { useLivePosition } from '../../hooks/map/usePosition';
+import { useHorseRoutes } from '../../hooks/places/useHorseRoutes';
 import { useRecords } from '../../hooks/useRecords';
 import { Badge, Button } from '../kit';
+import { HorseRouteLines } from '../places/HorseRoutes';
 import { RideTrail } from '../rides/RideTrail';
 import { BusyBadge } from './BusyBadge';
 import { SAVED_PLACE_ICONS } from './looks';
@@ -60,6 +62,9 @@ export function NearbyMap({
   const isReading = stage.hasPanel || stage.level[0] === 'full';
 
   const paths = usePathsInView(features, viewport);
+  const showsPaths = browser.category === 'paths';
+  const horseRoutes = useHorseRoutes(showsPaths ? viewport?.centre : null);
+  const scale = viewport ? lineScaleAt(wholeZoom(viewport.zoom)) : 1;
 
   function onPress(at: LatLng) {
     const path = viewport && lineAt(paths, at, viewport.zoom);
@@ -94,9 +99,10 @@ export function NearbyMap({
       onPress={onPress}
       onDrag={() => setDraggedIn(stage.scene)}
     >
-      {viewport && <PathLines paths={paths} scale={lineScaleAt(wholeZoom(viewport.zoom))} />}
+      {showsPaths && <HorseRouteLines routes={horseRoutes} scale={scale} />}
+      <PathLines paths={paths} scale={scale} />
       {stage.path && <ChosenPath key={stage.path.sourceId} path={stage.path} />}
-      <NoteMarkers viewport={browser.category === 'paths' ? viewport : undefined} />
+      <NoteMarkers viewport={showsPaths ? viewport : undefined} />
       <MovingRider see={stage.see} isFollowed={isOnRider && !wasMoved && !isReading} />
       {origin && !isOnRider && !origin.savedPlace && (
         <MapMarker small at={origin} icon="location" label={origin.name ?? t('thisArea')} />

@@ -4,6 +4,8 @@ import type { NearbyPath } from '@licol/domain/paths/path';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePathsAround, usePathsInView } from '../../hooks/map/usePathsInView';
+import { useHorseRoutes } from '../../hooks/places/useHorseRoutes';
+import { HorseRouteLines } from '../places/HorseRoutes';
 import { ACCESS_LINES, obstacleLook } from './looks';
 import { MapLine } from './MapLine';
 import { MapMarker } from './MapMarker';
@@ -25,8 +27,14 @@ const BACKDROP_SCALE = 0.75;
 /** The paths' colours, for a map that has no list of them. */
 export function PathsInView({ viewport }: { viewport?: Viewport }) {
   const paths = usePathsInView(usePathsAround(viewport), viewport);
+  const horseRoutes = useHorseRoutes(viewport?.centre);
+  if (!viewport) return null;
+  const scale = BACKDROP_SCALE * lineScaleAt(wholeZoom(viewport.zoom));
   return (
-    viewport && <PathLines paths={paths} scale={BACKDROP_SCALE * lineScaleAt(wholeZoom(viewport.zoom))} />
+    <>
+      <HorseRouteLines routes={horseRoutes} scale={scale} />
+      <PathLines paths={paths} scale={scale} />
+    </>
   );
 }
 

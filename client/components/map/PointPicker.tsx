@@ -10,6 +10,7 @@ import { MapMarker } from './MapMarker';
 import { NameSearch } from './NameSearch';
 
 const ZOOM = 15;
+const WIDE_ZOOM = 12;
 
 interface Props {
   value: LatLng | null;
@@ -32,10 +33,12 @@ export function PinField({ focus, value, onChange, icon, error }: Props & { focu
 }
 
 /** Sets a point by town name, by the rider's position or by a tap on the map. */
-export function PointPicker(props: Props) {
+export function PointPicker({ around, ...props }: Props & { around?: LatLng | null }) {
   const { value, onChange } = props;
   const { t } = useTranslation('map');
-  const [focus, setFocus] = useState<MapFocus>(value ? { centre: value, zoom: ZOOM } : FRANCE);
+  const [focus, setFocus] = useState<MapFocus>(
+    value ? { centre: value, zoom: ZOOM } : around ? { centre: around, zoom: WIDE_ZOOM } : FRANCE,
+  );
   function goTo({ lat, lng }: LatLng) {
     onChange({ lat, lng });
     setFocus(({ visit = 0 }) => ({ centre: { lat, lng }, zoom: ZOOM, visit: visit + 1 }));

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LENGTHS, RADII_KM, type FeedChoices } from '../../hooks/rides/useFeedFilters';
-import { ChoiceChips, Field, IconButton, Segments, Text } from '../kit';
+import { dotted } from '../../utils/dotted';
+import { ChoiceChips, Field, IconButton, Segments, SwitchRow, Text } from '../kit';
 
 interface Props {
   choices: FeedChoices;
@@ -12,9 +13,9 @@ interface Props {
 }
 
 export function FeedFilterBar({ choices, choose, hasCentre }: Props) {
-  const { t } = useTranslation('rides');
+  const { t } = useTranslation(['rides', 'places']);
   const [open, setOpen] = useState(false);
-  const { sort, radiusKm, length } = choices;
+  const { sort, radiusKm, length, horsesOnly } = choices;
   const lengths = Object.keys(LENGTHS) as FeedChoices['length'][];
   return (
     <>
@@ -39,6 +40,13 @@ export function FeedFilterBar({ choices, choose, hasCentre }: Props) {
           onPress={() => setOpen(!open)}
         />
       </View>
+      {open && (
+        <SwitchRow
+          label={t('places:horsesOnly')}
+          value={horsesOnly}
+          onChange={(value) => choose({ horsesOnly: value })}
+        />
+      )}
       {open && hasCentre && (
         <Field label={t('feed.radius')}>
           <ChoiceChips
@@ -62,7 +70,11 @@ export function FeedFilterBar({ choices, choose, hasCentre }: Props) {
         </Field>
       ) : (
         <Text variant="label" className="px-1">
-          {radiusKm ? t('feed.within', { radiusKm }) : t('feed.anywhere')} · {t(`feed.lengths.${length}`)}
+          {dotted(
+            radiusKm ? t('feed.within', { radiusKm }) : t('feed.anywhere'),
+            t(`feed.lengths.${length}`),
+            horsesOnly && t('places:horsesOnly'),
+          )}
         </Text>
       )}
     </>

@@ -1,9 +1,9 @@
 import { practitionerSchema, TRADES } from '@licol/domain/care/practitioner';
-import type { Place } from '@licol/domain/places/place';
+import { idsOf, type Place } from '@licol/domain/places/place';
 import { addPractitioner } from '../../stores/care/practitioners';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
-import { useRecordsWhere } from '../useRecords';
+import { useRecords } from '../useRecords';
 import { useStores } from '../useStores';
 import { useLabels } from './useLabels';
 
@@ -15,8 +15,9 @@ export function useAddPractitioner(place: Place) {
   const navigation = useAppNavigation();
   const labels = useLabels();
   const trade = TRADES.find((each) => each === place.category) ?? 'other';
-  const known = useRecordsWhere('practitioners', 'placeId', place.sourceId).find(
-    (each) => each.trade === trade,
+  const known = useRecords('practitioners').find(
+    (each) =>
+      each.trade === trade && (each.placeId ? idsOf(place).includes(each.placeId) : each.name === place.name),
   );
 
   const action = useAction(async () => {

@@ -11,7 +11,7 @@ import { useOnline, useStores } from '../useStores';
 const FRESH_FOR = 10 * MINUTE;
 
 /** Asks the phone and the server at once, so that one bar of signal never hides what the phone holds. */
-function useAnswer<Answer extends { items: unknown[] }>(
+export function useAnswer<Answer extends { items: unknown[] }>(
   question: unknown,
   ask: ((source: MapLookup['server'], signal: AbortSignal) => Promise<Answer>) | null,
 ) {

@@ -18,11 +18,17 @@ export interface FeedChoices {
   sort: FeedSort;
   radiusKm: number | null;
   length: keyof typeof LENGTHS;
+  horsesOnly: boolean;
 }
 
 /** The feed is centred on the rider, or else on home. With neither, it shows what is popular anywhere. */
 export function useFeedFilters() {
-  const [chosen, setChosen] = useState<FeedChoices>({ sort: 'nearby', radiusKm: 50, length: 'any' });
+  const [chosen, setChosen] = useState<FeedChoices>({
+    sort: 'nearby',
+    radiusKm: 50,
+    length: 'any',
+    horsesOnly: false,
+  });
   const location = usePosition();
   const user = useUser();
   const lat = location.position?.lat ?? user?.homeLat;
@@ -32,9 +38,10 @@ export function useFeedFilters() {
     typeof lat === 'number' && typeof lng === 'number' ? { lat: round(lat, 2), lng: round(lng, 2) } : null;
 
   const choices: FeedChoices = centre ? chosen : { ...chosen, sort: 'popular', radiusKm: null };
-  const { sort, radiusKm, length } = choices;
+  const { sort, radiusKm, length, horsesOnly } = choices;
   const filters: FeedFilters = {
     sort,
+    ...(horsesOnly ? { activity: 'horse' } : { horseFirst: true }),
     ...centre,
     ...LENGTHS[length],
     radius: radiusKm ? radiusKm * 1000 : undefined,

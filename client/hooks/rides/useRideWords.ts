@@ -1,3 +1,4 @@
+import { creditIn } from '@licol/domain/places/credit';
 import type { RideSummary } from '@licol/domain/rides/ride';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../../utils/dotted';
@@ -18,6 +19,6 @@ export function useRideWords(ride: RideSummary) {
     isPartlyHidden: !!ride.ownerId && !isOwn,
     distance: format.distance(ride.distanceM),
     duration: ride.durationEstimated ? t('figures.about', { duration }) : duration,
-    byline: ride.credit ?? dotted(who, format.date(ride.startedAt)),
+    byline: ride.credit ? creditIn(ride.credit, format.language) : dotted(who, format.date(ride.startedAt)),
   };
 }

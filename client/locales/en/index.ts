@@ -5,5 +5,6 @@ export { emailConfirmation } from './emailConfirmation';
 export { health } from './health';
 export { history } from './history';
 export { map } from './map';
+export { places } from './places';
 export { rides } from './rides';
 export { safety } from './safety';

@@ -1,12 +1,13 @@
-import { toPosition } from '@licol/domain/common/geo';
-import { boxAround } from '@licol/domain/common/mercator';
+import { toPosition, type LatLng } from '@licol/domain/common/geo';
+import { boxAround, type WorldBox } from '@licol/domain/common/mercator';
 import { boxOf } from '@licol/domain/map/camera';
 import { locatedWithin, type Feature, type NearbyQuery } from '@licol/domain/map/nearby';
 import type { Path } from '@licol/domain/paths/path';
+import { HORSE_ROUTES_RADIUS_M, type HorseRoute } from '@licol/domain/places/horseRoute';
 import type { Place } from '@licol/domain/places/place';
 import { matchesSearch, searchKey, withoutAreaCodes, type SearchResult } from '@licol/domain/places/search';
 import { pauseNowAndThen } from '@licol/domain/routing/pause';
-import { chunk } from 'es-toolkit/array';
+import { chunk, difference } from 'es-toolkit/array';
 import type { Core } from '../core';
 import { BROWSED, type Download } from './download';
 
@@ -14,14 +15,25 @@ export const MOST_BROWSED_FEATURES = 10_000;
 /** Few enough that neither the screen nor a rider's save waits long behind one write. */
 const PER_WRITE = 200;
 
-type Cached = Path | Place | SearchResult;
+const HORSE_ROUTE = 'horse_route';
+const IN_BOX = 'category = ? AND max_x >= ? AND max_y >= ? AND min_x <= ? AND min_y <= ?';
+
+type Cached = Path | Place | SearchResult | HorseRoute;
+
+const cornersOf = ({ minX, minY, maxX, maxY }: WorldBox) => [minX, minY, maxX, maxY];
 
 function toRow(item: Cached) {
+  if ('lines' in item) {
+    // A long route comes in parts, which are told apart by where they lie.
+    const corners = cornersOf(boxOf(item.lines.flat()));
+    return [HORSE_ROUTE, `${item.id} ${corners}`, ...corners, null, item];
+  }
   const [category, id] = 'sourceId' in item ? [item.category, item.sourceId] : ['town', item.id];
   const isPath = 'geometry' in item;
-  const { minX, minY, maxX, maxY } = boxOf(isPath ? item.geometry.coordinates : [toPosition(item)]);
+  const reach = 'rangeKm' in item && item.rangeKm && boxAround(item, item.rangeKm * 1000);
+  const box = reach || boxOf(isPath ? item.geometry.coordinates : [toPosition(item)]);
   const key = isPath || ('unnamed' in item && item.unnamed) ? null : ` ${searchKey(item.name)}`;
-  return [category, id, minX, minY, maxX, maxY, key, item];
+  return [category, id, ...cornersOf(box), key, item];
 }
 
 export type FeatureCache = ReturnType<typeof createFeatureCache>;
@@ -54,6 +66,22 @@ export function createFeatureCache({
       ...values,
     );
 
+  async function near(query: NearbyQuery) {
+    const rows = await newest(IN_BOX, [query.category, ...cornersOf(boxAround(query, query.radius))]);
+    const pause = pauseNowAndThen();
+    const found: Feature[] = [];
+    for (const some of chunk(rows, PER_WRITE)) {
+      found.push(
+        ...locatedWithin(
+          some.map(({ feature }) => JSON.parse(feature) as Feature),
+          query,
+        ),
+      );
+      await pause();
+    }
+    return found.sort((a, b) => a.distanceM - b.distanceM);
+  }
+
   return {
     put,
     async remember(items: Cached[]) {
@@ -68,22 +96,26 @@ export function createFeatureCache({
         ],
       ]);
     },
-    async near(query: NearbyQuery) {
-      const { minX, minY, maxX, maxY } = boxAround(query, query.radius);
-      const inBox = 'category = ? AND max_x >= ? AND max_y >= ? AND min_x <= ? AND min_y <= ?';
-      const rows = await newest(inBox, [query.category, minX, minY, maxX, maxY]);
-      const pause = pauseNowAndThen();
-      const found: Feature[] = [];
-      for (const some of chunk(rows, PER_WRITE)) {
-        found.push(
-          ...locatedWithin(
-            some.map(({ feature }) => JSON.parse(feature) as Feature),
-            query,
-          ),
-        );
-        await pause();
-      }
-      return found.sort((a, b) => a.distanceM - b.distanceM);
+    near,
+    /** Given all the places that the server lists for a query, drops those that have since closed or been merged. */
+    async forgetOthers(query: NearbyQuery, listed: Feature[]) {
+      const [held, kept] = [await near(query), listed].map((all) => all.map(({ sourceId }) => sourceId));
+      const gone = difference(held!, kept!);
+      const sql =
+        'DELETE FROM map_features WHERE account_id = ? AND category = ? AND id IN (SELECT value FROM json_each(?))';
+      if (gone.length > 0) await database.write([[sql, ownerKey, query.category, JSON.stringify(gone)]]);
+    },
+    async replaceHorseRoutes(download: Download, routes: HorseRoute[]) {
+      const sql = 'DELETE FROM map_features WHERE account_id = ? AND category = ? AND area_id = ?';
+      await database.write([[sql, ownerKey, HORSE_ROUTE, download.areaId]]);
+      await put(download, routes);
+    },
+    async horseRoutes(around: LatLng) {
+      const rows = await newest(IN_BOX, [
+        HORSE_ROUTE,
+        ...cornersOf(boxAround(around, HORSE_ROUTES_RADIUS_M)),
+      ]);
+      return rows.map(({ feature }) => JSON.parse(feature) as HorseRoute);
     },
     async named(text: string) {
       const key = withoutAreaCodes(searchKey(text));

@@ -59,9 +59,10 @@ export async function createMapLookup(
     },
   };
 
-  function remember(items: Parameters<FeatureCache['remember']>[0]) {
+  function remember(items: Parameters<FeatureCache['remember']>[0], forgetOthers?: () => Promise<void>) {
     remembering = Promise.allSettled([remembering, queries.fetchQuery(mapDataQuery)])
       .then(() => features.remember(items))
+      .then(forgetOthers)
       .catch(loggingFailure('map.remember'));
   }
 
@@ -70,12 +71,19 @@ export async function createMapLookup(
     state,
     mapDataQuery,
     page: api.nearby,
+    horseRoutePage: api.horseRoutes,
     server: {
       async near(query: NearbyQuery, signal?: AbortSignal) {
         const limit = query.category === 'paths' ? MAX_PATHS_PER_PAGE : MAX_PLACES_PER_PAGE;
         const found = await api.nearby({ ...query, limit }, signal);
-        remember(found.items);
+        const isWholeList = query.category !== 'paths' && !found.nextCursor;
+        remember(found.items, isWholeList ? () => features.forgetOthers(query, found.items) : undefined);
         return found;
+      },
+      async horseRoutes(around: LatLng, signal?: AbortSignal) {
+        const { items } = await api.horseRoutes(around, signal);
+        remember(items);
+        return { items };
       },
       async search(q: string, from: LatLng | null, signal?: AbortSignal) {
         const { items } = await api.search({ q, ...from, limit: MOST_FOUND }, signal);
@@ -88,6 +96,7 @@ export async function createMapLookup(
         items: await features.near(query),
         nextCursor: null,
       }),
+      horseRoutes: async (around: LatLng) => ({ items: await features.horseRoutes(around) }),
       async search(q: string, from: LatLng | null): Promise<{ items: SearchResult[] }> {
         const results = (await features.named(q)).map((found) => ({
           ...asResult(found),

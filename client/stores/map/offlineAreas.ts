@@ -54,6 +54,7 @@ export async function createOfflineAreas(
         await features.put({ areaId, stamp }, named);
       }
     }
+    await features.replaceHorseRoutes({ areaId, stamp }, (await lookup.horseRoutePage(centre, signal)).items);
     await change(areaId, { ways: { revision, isCovered }, bytes: await bytesOf(areaId) });
   }
 

@@ -17,6 +17,7 @@ const LOOP = {
 
 export async function addMapSamples(add) {
   await add('savedPlaces', { name: 'Sample yard', ...YARD });
+  await add('placeSuggestions', { kind: 'new', category: 'stable', name: 'Sample stable', ...YARD });
   await add('savedLoops', { name: 'Sample loop', loop: LOOP });
   await add('avoidedPaths', { name: 'Sample lane', wayIds: [1, 2], ...YARD });
   const day = AT.slice(0, 10);

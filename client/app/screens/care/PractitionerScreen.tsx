@@ -4,6 +4,7 @@ import { FactsCard } from '../../../components/care/FactsCard';
 import { CARE_ICONS } from '../../../components/care/icons';
 import { VisitList } from '../../../components/care/VisitList';
 import { Button, Card, GoneScreen, IconButton, IconTile, Screen, Text } from '../../../components/kit';
+import { SuggestPractitionerButton } from '../../../components/places/SuggestionButtons';
 import { useCareWords } from '../../../hooks/care/useCareWords';
 import { useHorses } from '../../../hooks/care/useHorses';
 import { usePhoneLink, useSpacedPhone } from '../../../hooks/care/usePractitioners';
@@ -83,6 +84,7 @@ export function PractitionerScreen({ practitionerId }: { practitionerId: string 
           { label: t('notes'), value: notes, shape: 'prose' },
         ]}
       />
+      <SuggestPractitionerButton practitioner={practitioner} />
     </>
   );
 

@@ -1,3 +1,4 @@
+import { creditIn } from '@licol/domain/places/credit';
 import { startCase } from 'es-toolkit/string';
 import { useTranslation } from 'react-i18next';
 import {
@@ -48,9 +49,13 @@ export function DataCreditsScreen() {
             {data.credits.map(({ credit, licence, files }) => (
               <Card key={`${credit} ${licence}`} className="gap-1">
                 <Text variant="strong" color="ink">
-                  {credit}
+                  {creditIn(credit, format.language)}
                 </Text>
-                <Text>{licence ? t('credits.licence', { licence }) : t('credits.noLicence')}</Text>
+                <Text>
+                  {licence
+                    ? t('credits.licence', { licence: creditIn(licence, format.language) })
+                    : t('credits.noLicence')}
+                </Text>
                 {files.length > 0 && <Text variant="caption">{files.join(', ')}</Text>}
               </Card>
             ))}

@@ -1,4 +1,5 @@
-import type { Place } from '@licol/domain/places/place';
+import { creditIn } from '@licol/domain/places/credit';
+import { isYard, type Place } from '@licol/domain/places/place';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, IconTile, Notice, Text } from '../../../components/kit';
@@ -6,16 +7,20 @@ import { FloatingBack, MapCanvas, MapMarker, MapWithSheet } from '../../../compo
 import { CATEGORY_ICONS } from '../../../components/map/looks';
 import { Row } from '../../../components/map/Row';
 import { SheetTitle } from '../../../components/map/SheetTitle';
+import { ReportPlaceButton } from '../../../components/places/SuggestionButtons';
+import { YardActions } from '../../../components/places/YardActions';
 import { usePhoneLink, useSpacedPhone } from '../../../hooks/care/usePractitioners';
 import { useAddPractitioner } from '../../../hooks/map/useAddPractitioner';
 import { useDirections } from '../../../hooks/map/useDirections';
 import { useLabels } from '../../../hooks/map/useLabels';
+import { useFormat } from '../../../hooks/useFormat';
 import { useLargeText } from '../../../hooks/useLargeText';
 import { useMemberAction } from '../../../hooks/useMemberAction';
 import { dotted } from '../../../utils/dotted';
 
 export function PlaceDetailScreen({ place }: { place: Place }) {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'places']);
+  const { language } = useFormat();
   const name = useLabels().place(place);
   const phoneLink = usePhoneLink();
   const spaced = useSpacedPhone();
@@ -23,7 +28,7 @@ export function PlaceDetailScreen({ place }: { place: Place }) {
   const asMember = useMemberAction();
   const isTight = useLargeText();
   const add = useAddPractitioner(place);
-  const { category, categories, address, town, phone, equine } = place;
+  const { category, categories, address, town, phone, equine, townOnly, rangeKm } = place;
   const kinds = dotted(...categories.map((each) => t(`unnamed.${each}`)));
   const evidence = equine ? 'equine' : 'general';
   const goThere = { icon: 'navigate', label: t('directions'), onPress: () => directions(place) } as const;
@@ -31,7 +36,7 @@ export function PlaceDetailScreen({ place }: { place: Place }) {
   return (
     <MapWithSheet
       map={(insets) => (
-        <MapCanvas focus={{ centre: place, zoom: 14 }} insets={insets}>
+        <MapCanvas focus={{ centre: place, zoom: townOnly ? 10 : 14 }} insets={insets}>
           <MapMarker at={place} icon={CATEGORY_ICONS[category]} label={name} />
         </MapCanvas>
       )}
@@ -41,7 +46,8 @@ export function PlaceDetailScreen({ place }: { place: Place }) {
         <>
           <Notice message={add.error} />
           <View className="flex-row items-center gap-2">
-            {isTight ? <IconButton {...goThere} /> : <Button small variant="quiet" {...goThere} />}
+            {!townOnly &&
+              (isTight ? <IconButton {...goThere} /> : <Button small variant="quiet" {...goThere} />)}
             <Button
               small
               className="flex-1"
@@ -64,7 +70,11 @@ export function PlaceDetailScreen({ place }: { place: Place }) {
       <Row
         leading={<IconTile name="location" />}
         title={address ?? town ?? t('place.noAddress')}
-        details={[!address && town && t('place.noAddress')]}
+        details={[
+          rangeKm
+            ? t('places:travels', { km: rangeKm })
+            : !address && town && t(townOnly ? 'places:townOnly' : 'place.noAddress'),
+        ]}
       />
       {category === 'vet' && (
         <Row
@@ -73,9 +83,11 @@ export function PlaceDetailScreen({ place }: { place: Place }) {
           details={[t(`place.${evidence}Why`)]}
         />
       )}
+      {isYard(place) && <YardActions place={place} />}
       <Text variant="caption">
-        {place.sample ? t('sampleNote') : t('place.source', { source: place.source })}
+        {place.sample ? t('sampleNote') : t('place.source', { source: creditIn(place.source, language) })}
       </Text>
+      <ReportPlaceButton place={place} />
     </MapWithSheet>
   );
 }

@@ -61,8 +61,11 @@ export function RidesScreen() {
   const { t } = useTranslation(['rides', 'common']);
   const { filters, location, ...bar } = useFeedFilters();
   const { rides, query, isLastSeen, loadMore } = useFeed(filters);
-  const isNarrowed = bar.choices.radiusKm !== null || bar.choices.length !== 'any';
-  const widen = { label: t('feed.widen'), onPress: () => bar.choose({ radiusKm: null, length: 'any' }) };
+  const isNarrowed = bar.choices.radiusKm !== null || bar.choices.length !== 'any' || bar.choices.horsesOnly;
+  const widen = {
+    label: t('feed.widen'),
+    onPress: () => bar.choose({ radiusKm: null, length: 'any', horsesOnly: false }),
+  };
   return (
     <HeroScreen>
       <List
