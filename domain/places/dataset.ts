@@ -22,6 +22,4 @@ export interface MapData {
   revision: number;
   regions: Region[];
   credits: Credit[];
-  /** Those of the credits that heights come from. Missing from an answer that an earlier release kept. */
-  heightCredits?: string[];
 }

@@ -1,6 +1,6 @@
 import { fromWorld, type WorldBox } from '@licol/domain/common/mercator';
 import type { Credit, MapData } from '@licol/domain/places/dataset';
-import { groupBy, sumBy, uniq } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 import type { RequestHandler } from 'express';
 import { listDatasets } from '../models/datasets';
 import type { Services } from '../services';
@@ -33,6 +33,5 @@ export const mapDataController =
         bounds ? [{ name, bounds: inDegrees(bounds), dataDate, sample }] : [],
       ),
       credits: [...credits, ...BUILT_IN_CREDITS],
-      heightCredits: uniq(datasets.flatMap(({ hasHeights, credit }) => (hasHeights ? credit : []))),
     } satisfies MapData);
   };

@@ -49,19 +49,11 @@ export const deleteDataset = (db: Queryable, id: number) =>
   rows(db, 'DELETE FROM datasets WHERE id = $1', [id]);
 
 export const listDatasets = (db: Queryable) =>
-  rows<
-    Source & {
-      id: number;
-      revision: number;
-      dataDate: string | null;
-      bounds: WorldBox | null;
-      hasHeights: boolean;
-    }
-  >(
+  rows<Source & { id: number; revision: number; dataDate: string | null; bounds: WorldBox | null }>(
     db,
     `SELECT id, revision, name, fingerprint, credit, licence, sample, data_date AS "dataDate",
        CASE WHEN bounds IS NOT NULL THEN json_build_object(
          'minX', (bounds[1])[0], 'minY', (bounds[1])[1], 'maxX', (bounds[0])[0], 'maxY', (bounds[0])[1]
-       ) END AS bounds, id IN (SELECT dataset_id FROM terrain_sources) AS "hasHeights"
+       ) END AS bounds
      FROM datasets ORDER BY name`,
   );
