@@ -6,7 +6,6 @@ import { text } from 'node:stream/consumers';
 import { haversineM } from '@licol/domain/common/geo';
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
-import Papa from 'papaparse';
 import { afterAll, expect, test } from 'vitest';
 import { importFile } from '../../backend/src/importer/importFile';
 import { worldTowns } from '../../backend/src/places/worldTowns';
@@ -39,15 +38,11 @@ function runImport(...typed: string[]) {
 test('the French vets come in the order of a brute-force search, around 50 towns', async () => {
   const file = outsideData('starter', 'vets-france.csv');
   await importFile(db, file);
-  const vets = Papa.parse<any>(readFileSync(file, 'utf8'), {
-    header: true,
-    dynamicTyping: true,
-    skipEmptyLines: true,
-  }).data;
+  const vets = (await db.query('SELECT listing::json FROM places')).rows.map(({ listing }) => listing);
   const towns = worldTowns().filter(({ country }) => country === 'FR');
   for (const index of fc.sample(fc.noBias(fc.nat(towns.length - 1)), { seed: 7, numRuns: 50 })) {
     const { lat, lng } = towns[index];
-    const distances = new Map(vets.map((vet) => [vet.source_id, haversineM({ lat, lng }, vet)]));
+    const distances = new Map(vets.map((vet) => [vet.sourceId, haversineM({ lat, lng }, vet)]));
     const expected = [...distances.values()].sort((a, b) => a - b).slice(0, 50);
     const found = await nearby({ lat, lng, category: 'vet', radius: 500_000 });
     expect(found.map(({ sourceId }) => distances.get(sourceId))).toEqual(expected);

@@ -25,7 +25,7 @@ async function importAndTell(db: Db, file: string, force: boolean) {
   const ticker = setInterval(() => tell(`${step}…`), PROGRESS_EVERY_MS);
   try {
     const counts = await importFile(db, file, { force, onProgress: (latest) => (step = latest) });
-    const found = Object.entries(counts!).filter(([what, count]) => count > 0 || what === 'places');
+    const found = Object.entries(counts!).filter(([, count], index) => count > 0 || index === 0);
     tell(found.map(([what, count]) => `${what} ${count.toLocaleString('en')}`).join('; '));
   } finally {
     clearInterval(ticker);

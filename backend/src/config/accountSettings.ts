@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
 import { commaList } from './commaList';
 

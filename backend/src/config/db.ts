@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
+import { readdirSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import { memoize } from 'es-toolkit';
-import { runner } from 'node-pg-migrate';
+import { memoize } from 'es-toolkit/function';
 import pg from 'pg';
 import { SetupError } from './settings';
 
@@ -10,6 +10,7 @@ export type Db = pg.Pool;
 /** The pool, or one of its connections inside a transaction. */
 export type Queryable = Pick<pg.PoolClient, 'query'>;
 
+const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url));
 const MIGRATION_LOCK = 51_427;
 
 const { builtins } = pg.types;
@@ -43,14 +44,28 @@ export async function connect(db: Db): Promise<pg.PoolClient> {
   }
 }
 
+/** Loading the migration library takes longer than many a command's own work. */
+async function isUpToDate(connection: Queryable) {
+  const applied = await rows<{ name: string }>(connection, 'SELECT name FROM migrations').catch(() => []);
+  return (
+    readdirSync(MIGRATIONS).sort().join() ===
+    applied
+      .map(({ name }) => `${name}.sql`)
+      .sort()
+      .join()
+  );
+}
+
 export async function migrate(db: Db): Promise<void> {
   const connection = await connect(db);
   try {
+    if (await isUpToDate(connection)) return;
+    const { runner } = await import('node-pg-migrate');
     // The library's own lock refuses a second process. Ours makes it wait.
     await connection.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await runner({
       dbClient: connection,
-      dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
+      dir: MIGRATIONS,
       migrationsTable: 'migrations',
       direction: 'up',
       noLock: true,

@@ -2,9 +2,9 @@ import path from 'node:path';
 import { z } from 'zod';
 import { accountSettings } from './accountSettings';
 import { commaList } from './commaList';
+import { SetupError } from './setupError';
 
-/** A fault that the operator can mend. It is printed as one line, without a stack. */
-export class SetupError extends Error {}
+export { SetupError };
 
 /** npm runs scripts from the project's root; INIT_CWD is where the command was typed. */
 export const fromCommandFolder = (folder: string) => path.resolve(process.env.INIT_CWD ?? '.', folder);

@@ -26,7 +26,11 @@ export interface Dataset {
 /** One import at a time, each in one transaction. */
 export const inImport = <Result>(db: Db, work: (transaction: Queryable) => Promise<Result>) =>
   inTransaction(db, async (transaction) => {
-    await transaction.query(`SELECT pg_advisory_xact_lock(${IMPORT_LOCK}); SET LOCAL work_mem = '64MB'`);
+    // Where PostgreSQL has LZ4, it stores a ride's line several times faster.
+    await transaction.query(
+      `SELECT pg_advisory_xact_lock(${IMPORT_LOCK}); SET LOCAL work_mem = '64MB';
+       SELECT set_config(name, 'lz4', true) FROM pg_settings WHERE name = 'default_toast_compression' AND 'lz4' = ANY(enumvals)`,
+    );
     return work(transaction);
   });
 

@@ -1,6 +1,7 @@
 import type { WorldBox } from '@licol/domain/common/mercator';
 import { searchKey } from '@licol/domain/places/search';
-import { retry } from 'es-toolkit';
+import { zip } from 'es-toolkit/array';
+import { retry } from 'es-toolkit/function';
 import { rows, type Queryable } from '../config/db';
 import { boundsOf, boxText, decodeShapes, encodeShapes, type Shape } from '../utils/shapes';
 import { createCopier } from './copy';
@@ -50,12 +51,17 @@ export async function createExtractTables(
     addLocality: ({ nodeId, kind, name, lat, lng }: Locality) =>
       add(`localities_${revision}`, [revision, nodeId, kind, name, searchKey(name), lat, lng]),
 
+    /** After this, `importedLines` finds them. */
+    async endWays() {
+      await finish();
+      await transaction.query('CREATE UNIQUE INDEX ON unsorted_ways (way_id)');
+    },
+
     /** Neighbouring ways are stored together, so that a search reads few pages. Attaching builds the indexes. */
     async attach() {
       await finish();
       await transaction.query(
-        `INSERT INTO ways_${revision} SELECT * FROM unsorted_ways ORDER BY floor((bounds[0])[1] * 16384), (bounds[0])[0];
-         CREATE UNIQUE INDEX ON unsorted_ways (way_id)`,
+        `INSERT INTO ways_${revision} SELECT * FROM unsorted_ways ORDER BY floor((bounds[0])[1] * 16384), (bounds[0])[0]`,
       );
       for (const table of TABLES) {
         await transaction.query(
@@ -73,15 +79,15 @@ export async function createExtractTables(
   };
 }
 
-/** The lines of those of these ways that the extract being imported holds, in the same order. */
-export async function importedLines(transaction: Queryable, wayIds: number[]): Promise<Shape[]> {
-  const [found] = await rows<{ geometry: Buffer | null }>(
+/** Those of these ways that the extract being imported holds, each with its line. */
+export async function importedLines(transaction: Queryable, wayIds: number[]): Promise<[number, Shape][]> {
+  const [found] = await rows<{ ids: number[]; geometry: Buffer | null }>(
     transaction,
-    `SELECT string_agg((SELECT geometry FROM unsorted_ways WHERE way_id = id), '' ORDER BY position) AS geometry
-     FROM unnest($1::bigint[]) WITH ORDINALITY AS wanted (id, position)`,
+    `SELECT json_agg(id) AS ids, string_agg(geometry, '') AS geometry
+     FROM unnest($1::bigint[]) id, LATERAL (SELECT geometry FROM unsorted_ways WHERE way_id = id LIMIT 1) way`,
     [wayIds],
   );
-  return found?.geometry ? decodeShapes(found.geometry) : [];
+  return found?.geometry ? zip(found.ids, decodeShapes(found.geometry)) : [];
 }
 
 /**

@@ -1,11 +1,11 @@
 import { bilingual } from '@licol/domain/common/language';
 import { toInstant } from '@licol/domain/common/time';
-import type { Activity, Measures } from '@licol/domain/rides/figures';
 import { MAX_RIDES, type RideDetails } from '@licol/domain/rides/ride';
 import type { Line, RideSource } from '@licol/domain/rides/track';
 import { row, type Queryable } from '../config/db';
 import { found, HttpError, notFound } from '../utils/httpError';
 import { hasHeld } from './memberFeeds';
+import { MEASURED_COLUMNS, measuredValues, type MeasuredRide } from './measuredRide';
 import { refuseOthers, type AccountWrite } from './recordChanges';
 import { cutRide, shapeValues } from './rideShapes';
 
@@ -13,19 +13,6 @@ const TOO_MANY_RIDES = bilingual(
   'An account holds at most 10,000 rides. Delete some to add more.',
   'Un compte contient 10\u00a0000 balades au plus. Supprimez-en pour en ajouter.',
 );
-
-/** A ride or a catalogue route, measured and ready to store. */
-export interface MeasuredRide extends Measures, Pick<RideDetails, 'title' | 'description'> {
-  activity: Activity;
-}
-
-export const MEASURED_COLUMNS =
-  'title, description, activity, distance_m, duration_s, duration_estimated, elevation_gain_m';
-
-export const measuredValues = (ride: MeasuredRide) => [
-  ...[ride.title, ride.description, ride.activity],
-  ...[ride.distanceM, ride.durationS, ride.durationEstimated, ride.elevationGainM],
-];
 
 export const findRemoval = (db: Queryable, id: string) =>
   row<{ ownerId: string | null }>(db, 'SELECT owner_id AS "ownerId" FROM removed_rides WHERE id = $1', [id]);

@@ -2,7 +2,7 @@ import { RIDERS_CREDIT } from '@licol/domain/places/credit';
 import { UNNAMED_PLACES, type Place, type PlaceEntry } from '@licol/domain/places/place';
 import { groupSamePlaces } from '@licol/domain/places/samePlace';
 import type { SuggestionFields } from '@licol/domain/places/suggestion';
-import { compact, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit/array';
 
 export interface Decision {
   kind: SuggestionFields['kind'];

@@ -1,6 +1,6 @@
 import { haversineM, type LatLng } from '@licol/domain/common/geo';
 import { worldX, worldY } from '@licol/domain/common/mercator';
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function';
 import Flatbush from 'flatbush';
 import { worldTowns } from './worldTowns';
 

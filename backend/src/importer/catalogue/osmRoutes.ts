@@ -23,21 +23,24 @@ export function isWholeRoute(tags: Tags): boolean {
   );
 }
 
+/** Exact to six decimals. Points that are a multiple of 40 degrees of latitude apart are on no route together. */
+const keyOf = ([lng, lat]: Position) => Math.round(lng * 1e6) * 4e7 + Math.round(lat * 1e6);
+
 /** Joins ways end to end. A relation's members may be in any order and point either way. */
 function chain(ways: Position[][]): Position[][] {
   const unused = new Set(ways.keys());
-  const waysAt = new Map<string, number[]>();
+  const waysAt = new Map<number, number[]>();
   for (const [index, way] of ways.entries()) {
-    for (const end of [String(way[0]), String(way.at(-1))])
+    for (const end of [keyOf(way[0]!), keyOf(way.at(-1)!)])
       waysAt.set(end, [...(waysAt.get(end) ?? []), index]);
   }
 
   function extend(line: Position[]) {
     for (;;) {
-      const end = String(line.at(-1));
+      const end = keyOf(line.at(-1)!);
       const way = ways[waysAt.get(end)!.find((index) => unused.delete(index)) ?? -1];
       if (!way) return line;
-      line.push(...(String(way[0]) === end ? way : way.toReversed()).slice(1));
+      line.push(...(keyOf(way[0]!) === end ? way : way.toReversed()).slice(1));
     }
   }
 

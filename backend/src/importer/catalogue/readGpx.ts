@@ -11,7 +11,7 @@ import {
   type FileTrack,
 } from '@licol/domain/rides/trackFile';
 import { Unzip, UnzipInflate } from 'fflate';
-import type { MeasuredRide } from '../../models/rides';
+import type { MeasuredRide } from '../../models/measuredRide';
 import { activityOf, descriptionOf, storable, titleOf } from './routeWords';
 
 const DECLARED_ENCODING = /^<\?xml[^>]*encoding=["'](?!utf)([\w-]+)/i;

@@ -1,7 +1,28 @@
 import { createDrawer } from './drawer';
-import { parseFeature } from './osmiumOutput';
+import type { Drawn } from './extract';
+import { exportedFeatures, type Export } from './osmiumExport';
 
-const { draw, finish } = createDrawer();
+/** The base map's rows leave this thread so many at a time. */
+const PACKS_AT_ONCE = 1000;
 
-export default (lines: string[] | 'finish') =>
-  lines === 'finish' ? finish() : draw(lines.map(parseFeature));
+async function* drawAreas(job: Export): AsyncGenerator<Drawn[], number> {
+  const { draw, finish } = createDrawer();
+  const features = exportedFeatures(job, 'polygon');
+  const drawn: Drawn[] = [];
+  // The first answer leaves at once, to tell that osmium has opened its files.
+  let packs = PACKS_AT_ONCE;
+  for await (const batch of features) {
+    drawn.push(draw(batch));
+    packs += 1 + drawn.at(-1)!.packs.length;
+    if (packs < PACKS_AT_ONCE) continue;
+    packs = 0;
+    yield drawn.splice(0);
+  }
+  yield [...drawn, finish()];
+  return features.skipped();
+}
+
+let areas: ReturnType<typeof drawAreas> | undefined;
+
+/** Each call gives the next areas of the extract. The last gives how many were skipped. */
+export default (job: Export) => (areas ??= drawAreas(job)).next();

@@ -1,27 +1,19 @@
 import { toLatLng } from '@licol/domain/common/geo';
 import { LOCALITY_KINDS } from '@licol/domain/places/search';
-import { difference, uniq } from 'es-toolkit';
+import { once } from 'es-toolkit/function';
 import type { Queryable } from '../../config/db';
 import { SetupError } from '../../config/settings';
 import { replaceCatalogue } from '../../models/catalogue';
 import type { Counts, Dataset } from '../../models/datasets';
-import { createExtractTables, importedLines } from '../../models/extractTables';
+import { createExtractTables } from '../../models/extractTables';
 import { replacePlaces } from '../../models/placeRecords';
 import { fillInTowns, type NamedPoint } from '../../places/nearestTown';
-import { positionAt, positionsOf } from '../../utils/shapes';
-import { isWholeRoute, routeOfRelation } from '../catalogue/osmRoutes';
+import { positionAt } from '../../utils/shapes';
 import { createDrawer } from './drawer';
-import type { Drawn, Extract, OsmFeature, OsmPlace, RouteRelation } from './extract';
+import type { Drawn, Extract, OsmFeature, OsmPlace } from './extract';
 import { mergeAreasIntoNodes } from './osmPlaces';
+import { relationRides } from './relationRides';
 import { createWayReader } from './wayReader';
-
-async function* ridesOf(transaction: Queryable, routes: RouteRelation[]) {
-  for (const { id, tags, wayIds, sideWayIds = [] } of routes.filter((route) => isWholeRoute(route.tags))) {
-    const lines = await importedLines(transaction, difference(uniq(wayIds), sideWayIds));
-    const ride = routeOfRelation({ id, tags, lines: lines.map(positionsOf) });
-    if (ride) yield ride;
-  }
-}
 
 export async function loadExtract(
   transaction: Queryable,
@@ -58,7 +50,17 @@ export async function loadExtract(
     }
   }
 
+  const addRides = once(async () => {
+    onProgress?.('making rides of its routes');
+    await tables.endWays();
+    return replaceCatalogue(transaction, dataset.id, relationRides(transaction, routes));
+  });
+
   for await (const batch of features) {
+    if (batch === 'end of ways') {
+      await addRides();
+      continue;
+    }
     if (Array.isArray(batch)) batch.forEach(addNodeOrWay);
     addDrawn(Array.isArray(batch) ? drawer.draw(batch) : batch);
     await tables.sendFullBatches();
@@ -71,6 +73,7 @@ export async function loadExtract(
     throw new SetupError('it seems cut, since it no longer holds any path or road.');
   addDrawn(drawer.finish());
 
+  const rides = await addRides();
   onProgress?.('building indexes');
   await tables.attach();
   mergeAreasIntoNodes(places);
@@ -79,6 +82,6 @@ export async function loadExtract(
     ...counts,
     'towns and villages': towns.length,
     places: await replacePlaces(transaction, dataset.id, [places]),
-    rides: await replaceCatalogue(transaction, dataset.id, ridesOf(transaction, routes)),
+    rides,
   };
 }

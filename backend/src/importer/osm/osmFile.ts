@@ -2,18 +2,17 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { ROUTE_KINDS } from '@licol/domain/paths/wayFacts';
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function';
 import type { Queryable } from '../../config/db';
 import type { Counts, Dataset } from '../../models/datasets';
-import { loadExtract } from './loadExtract';
-import { osmium, osmiumLines } from './osmium';
+import { osmium } from './osmium';
 import { parseRelation } from './osmiumOutput';
-import { readFeatures } from './readFeatures';
+import { createFeatureReader } from './readFeatures';
 
 /** Files stripped of their dates carry 1970 instead. */
 const FIRST_YEAR_OF_OSM = '2004';
-/** Beyond this, their positions wait on disk, at 16 bytes each. */
-const MAX_NODES_IN_MEMORY = 8_000_000;
+/** Beyond this, their positions wait on disk, at 16 bytes each for each osmium. */
+const MAX_NODES_IN_MEMORY = 4_000_000;
 
 interface FileInfo {
   header: { option: { osmosis_replication_timestamp?: string } };
@@ -59,38 +58,26 @@ export async function loadOsmFile(
   file: string,
   onProgress?: (step: string) => void,
 ): Promise<Counts> {
-  const { isTidy, nodesOnDisk, dataDate, relationCount, routes } = await survey(file);
   const scratch = await mkdtemp(path.join(tmpdir(), 'licol-import-'));
   const removeScratch = once(() => rm(scratch, { recursive: true }));
-  let skipped = 0;
-
-  async function* exported() {
-    const options = [
-      ...['--output-format', 'pg', '--verbose'],
-      ...['--config', path.join(import.meta.dirname, 'osmiumExport.json')],
-      ...[
-        '--index-type',
-        nodesOnDisk ? `sparse_file_array,${path.join(scratch, 'nodes')}` : 'sparse_mem_array',
-      ],
-    ];
-    const countErrors = (log: string) => (skipped = Number(/Encountered (\d+) errors/.exec(log)?.[1] ?? 0));
-    const input = isTidy ? file : await tidy(file, scratch);
-    for await (const lines of osmiumLines(['export', ...options, input], 'latin1', countErrors)) {
-      // osmium now holds its files open. Without their names, a killed import leaves nothing on the disk.
-      await removeScratch();
-      yield lines;
-    }
-  }
-
+  const reader = createFeatureReader();
   try {
-    const counts = await loadExtract(
-      transaction,
-      dataset,
-      { dataDate, routes, features: readFeatures(exported()) },
-      onProgress,
-    );
-    return { ...counts, relations: relationCount, 'skipped for missing nodes or broken outlines': skipped };
+    // The rest of the importer loads while osmium surveys the file.
+    const [surveyed, { loadExtract }] = await Promise.all([survey(file), import('./loadExtract')]);
+    const { isTidy, nodesOnDisk, dataDate, relationCount, routes } = surveyed;
+    const job = {
+      file: isTidy ? file : await tidy(file, scratch),
+      nodesFolder: nodesOnDisk ? scratch : undefined,
+    };
+    // Once its scratch files have lost their names, a killed import leaves nothing on the disk.
+    const features = reader.read(job, removeScratch);
+    const counts = await loadExtract(transaction, dataset, { dataDate, routes, features }, onProgress);
+    return {
+      ...counts,
+      relations: relationCount,
+      'skipped for missing nodes or broken outlines': reader.skipped(),
+    };
   } finally {
-    await removeScratch();
+    await Promise.all([reader.close(), removeScratch()]);
   }
 }

@@ -2,7 +2,7 @@ import { haversineM } from '@licol/domain/common/geo';
 import { fold } from '@licol/domain/common/text';
 import { contactOf } from '@licol/domain/places/address';
 import { categoriesOf, hasEquineEvidence } from '@licol/domain/places/placeRules';
-import { intersection, partition, union } from 'es-toolkit';
+import { intersection, partition, union } from 'es-toolkit/array';
 import Flatbush from 'flatbush';
 import { boundsOf, centreOf } from '../../utils/shapes';
 import type { OsmFeature, OsmPlace } from './extract';

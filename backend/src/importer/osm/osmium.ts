@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { PassThrough } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { SetupError } from '../../config/settings';
+import { SetupError } from '../../config/setupError';
 
 const READ_AHEAD_BYTES = 4_000_000;
 

@@ -1,6 +1,10 @@
+import * as grid from '@licol/domain/common/grid';
 import type { Tags } from '@licol/domain/paths/way';
-import { gridX, gridY, newShape, type Shape } from '../../utils/shapes';
+import { newShape, type Shape } from '../../utils/shapes';
 import type { OsmFeature, RouteRelation } from './extract';
+
+// In a thread, each use of an import goes through a getter, which counts when it is made for every vertex.
+const { gridX, gridY } = grid;
 
 const WKB_TYPES: Record<number, OsmFeature['type']> = { 1: 'Point', 2: 'LineString', 6: 'MultiPolygon' };
 const HAS_SRID = 0x2000_0000;
@@ -21,12 +25,12 @@ function readShape(wkb: DataView, start: number, vertices: number): Shape {
 const readLine = (wkb: DataView, at: number) => readShape(wkb, at + COUNT_BYTES, wkb.getUint32(at, true));
 
 /** Straight into shapes: GeoJSON, with its array for each vertex, took half of an import's time. */
-function readShapes(wkb: DataView, type: OsmFeature['type']): Shape[] {
+function readShapes(wkb: DataView, end: number, type: OsmFeature['type']): Shape[] {
   const start = afterHeader(wkb, 0);
   if (type !== 'MultiPolygon') return [type === 'Point' ? readShape(wkb, start, 1) : readLine(wkb, start)];
   const shapes = [];
   let at = start + COUNT_BYTES;
-  while (at < wkb.byteLength) {
+  while (at < end) {
     at = afterHeader(wkb, at);
     let rings = wkb.getUint32(at, true);
     for (at += COUNT_BYTES; rings > 0; rings--) {
@@ -38,8 +42,6 @@ function readShapes(wkb: DataView, type: OsmFeature['type']): Shape[] {
   return shapes;
 }
 
-export const isArea = (line: string) => line.startsWith('0106');
-
 const ESCAPED_OR_NOT_ASCII = /[\\\x80-\xff]/;
 
 const parseTags = (bytes: string): Tags =>
@@ -49,15 +51,22 @@ const parseTags = (bytes: string): Tags =>
       : bytes,
   );
 
+function scratchOf(length: number) {
+  const buffer = new ArrayBuffer(length);
+  return { bytes: Buffer.from(buffer), view: new DataView(buffer) };
+}
+let scratch = scratchOf(0);
+
 /**
  * Reads a line of `osmium export -f pg`: geometry in hexadecimal, type, id, and tags with their backslashes doubled.
  * The line comes as Latin-1, a character for each byte, since so little of it needs decoding.
  */
 export function parseFeature(line: string): OsmFeature {
   const [geometry, osmType, id, tags] = line.split('\t') as [string, string, string, string];
-  const wkb = Buffer.from(geometry, 'hex');
-  const type = WKB_TYPES[wkb[1]!]!;
-  const shapes = readShapes(new DataView(wkb.buffer, wkb.byteOffset, wkb.length), type);
+  if (scratch.bytes.length < geometry.length) scratch = scratchOf(geometry.length);
+  const end = scratch.bytes.write(geometry, 'hex');
+  const type = WKB_TYPES[scratch.bytes[1]!]!;
+  const shapes = readShapes(scratch.view, end, type);
   return { osmType, id: Number(id), tags: parseTags(tags), type, shapes };
 }
 

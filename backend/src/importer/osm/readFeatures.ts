@@ -1,33 +1,48 @@
-import { partition } from 'es-toolkit';
+import { Readable } from 'node:stream';
 import { Piscina } from 'piscina';
+import { SetupError } from '../../config/setupError';
 import type { Drawn } from './extract';
-import { isArea, parseFeature } from './osmiumOutput';
+import { exportedFeatures, type Export } from './osmiumExport';
 
-const MAX_BATCHES_AHEAD = 200;
+const MAX_ANSWERS_AHEAD = 50;
 
-/** Reads osmium's lines. Areas are over half of the work and depend on nothing else, so a second thread draws them. */
-export async function* readFeatures(batches: AsyncIterable<string[]>) {
-  const worker = new Piscina<string[] | 'finish', Drawn>({
+/** Areas are over half of the work and depend on nothing else, so a second thread draws them, from its own osmium. */
+export function createFeatureReader() {
+  const worker = new Piscina<Export, IteratorResult<Drawn[], number>>({
     filename: new URL('areaWorker.ts', import.meta.url).href,
     execArgv: ['--import', 'tsx'],
     minThreads: 1,
     maxThreads: 1,
-    concurrentTasksPerWorker: MAX_BATCHES_AHEAD,
+    atomics: 'disabled',
   });
-  const underWay: Promise<Drawn>[] = [];
-  try {
-    for await (const lines of batches) {
-      const [areas, others] = partition(lines, isArea);
-      const drawing = worker.run(areas);
-      // Its failure is thrown when its turn comes.
-      drawing.catch(() => {});
-      underWay.push(drawing);
-      yield others.map(parseFeature);
-      if (underWay.length === MAX_BATCHES_AHEAD) yield underWay.shift()!;
+  let skipped = 0;
+
+  async function* drawnAreas(job: Export) {
+    for (;;) {
+      // An error loses its class between threads.
+      const { done, value } = await worker
+        .run(job)
+        .catch(({ message }: Error) => Promise.reject(new SetupError(message)));
+      if (done) return void (skipped += value);
+      yield value;
     }
-    yield* await Promise.all(underWay);
-    yield worker.run('finish');
-  } finally {
-    await worker.destroy();
   }
+
+  /** `onOpened` is called once each osmium holds its files open. */
+  async function* read(job: Export, onOpened: () => Promise<void>) {
+    const areas = Readable.from(drawnAreas(job), { highWaterMark: MAX_ANSWERS_AHEAD });
+    // Its failure is thrown when its turn comes.
+    areas.on('error', () => {}).read(0);
+    const others = exportedFeatures(job, 'point', 'linestring');
+    for await (const batch of others) {
+      yield batch;
+      const drawn = areas.read() as Drawn[] | null;
+      if (drawn) yield* await onOpened().then(() => drawn);
+    }
+    skipped += others.skipped();
+    yield 'end of ways' as const;
+    for await (const drawn of areas) yield* await onOpened().then(() => drawn as Drawn[]);
+  }
+
+  return { read, skipped: () => skipped, close: () => worker.destroy() };
 }

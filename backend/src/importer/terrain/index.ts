@@ -1,16 +1,15 @@
 import type { Queryable } from '../../config/db';
 import type { Dataset } from '../../models/datasets';
-import { loadRaster } from './loadRaster';
 
 // The readers are loaded when they are needed, since their libraries would slow the start of every import.
 
 async function loadHgt(transaction: Queryable, dataset: Dataset, file: string) {
-  const { readHgt } = await import('./hgt');
+  const [{ readHgt }, { loadRaster }] = await Promise.all([import('./hgt'), import('./loadRaster')]);
   return loadRaster(transaction, dataset, await readHgt(file));
 }
 
 async function loadGeoTiff(transaction: Queryable, dataset: Dataset, file: string) {
-  const { withGeoTiff } = await import('./geoTiff');
+  const [{ withGeoTiff }, { loadRaster }] = await Promise.all([import('./geoTiff'), import('./loadRaster')]);
   return withGeoTiff(file, (raster) => loadRaster(transaction, dataset, raster));
 }
 
