@@ -57,7 +57,7 @@ export const writeAsOwner = async <Result>(
  * Versions keep up with the clock, so they are still ahead of every phone's cursor after a backup is restored.
  */
 export async function logChanges(
-  { db, ownerId }: AccountWrite,
+  { db, ownerId }: Pick<AccountWrite, 'db' | 'ownerId'>,
   collection: Change['collection'],
   ids: string[],
   { deleted = false, notes = [] }: { deleted?: boolean; notes?: ChangeNotes[] } = {},
