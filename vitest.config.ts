@@ -5,6 +5,9 @@ const project = (name: string, include: string[], globalSetup: string[] = []) =>
     name,
     include,
     globalSetup,
+    // Loading the server and the app anew for each file would take a third of the run.
+    isolate: false,
+    unstubGlobals: true,
     setupFiles: ['test/support/seed.ts'],
     testTimeout: 180_000,
     hookTimeout: 180_000,

@@ -1,27 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync, rmSync, truncateSync } from 'node:fs';
+import { promises, readdirSync, rmSync, truncateSync } from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
 import path from 'node:path';
 import { unzipSync } from 'fflate';
-import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, test } from 'vitest';
 import { mediaFolder } from '../../backend/src/utils/mediaFiles';
 import { samplePdf } from '../support/heavyInputs';
 import { publishRide, samplePhoto } from '../support/rides';
 import { startTestServer } from '../support/server';
 
 // A full disk takes a file's first bytes and then fails. A read-only one refuses to remove anything.
-const disk = vi.hoisted(() => ({ fault: '' }));
-vi.mock('node:fs/promises', async (original) => {
-  const real: any = await original();
-  const fail = () => Promise.reject(Object.assign(new Error(disk.fault), { code: disk.fault }));
-  return {
-    ...real,
-    rm: (...given) => (disk.fault === 'EROFS' ? fail() : real.rm(...given)),
-    writeFile: (file, ...rest) =>
-      disk.fault === 'ENOSPC' ? real.writeFile(file, 'start').then(fail) : real.writeFile(file, ...rest),
-    open: async (...given) =>
-      Object.assign(await real.open(...given), disk.fault === 'ENOSPC' && { appendFile: fail }),
-  };
+const disk = { fault: '' };
+const real: any = { ...promises };
+const fail = () => Promise.reject(Object.assign(new Error(disk.fault), { code: disk.fault }));
+function setFileCalls(calls: object) {
+  Object.assign(promises, calls);
+  syncBuiltinESMExports();
+}
+setFileCalls({
+  rm: (...given) => (disk.fault === 'EROFS' ? fail() : real.rm(...given)),
+  writeFile: (file, ...rest) =>
+    disk.fault === 'ENOSPC' ? real.writeFile(file, 'start').then(fail) : real.writeFile(file, ...rest),
+  open: async (...given) =>
+    Object.assign(await real.open(...given), disk.fault === 'ENOSPC' && { appendFile: fail }),
 });
+afterAll(() => setFileCalls({ rm: real.rm, writeFile: real.writeFile, open: real.open }));
 
 const server = await startTestServer({ settings: { LOG_LEVEL: 'silent' } });
 afterEach(() => void (disk.fault = ''));

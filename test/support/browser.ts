@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { expect as playwrightExpect } from '@playwright/test';
 import axe from 'axe-core';
-import { afterAll, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { launchChromium, openPhoneIn } from './chromium';
 
 export const expect = playwrightExpect.configure({ timeout: 20_000 });
@@ -13,8 +13,8 @@ const SCREENSHOT_SIZES = [
   { width: 768, height: 1024 },
 ];
 
+// One for all the files of a worker. Playwright ends it with the process.
 const browser = await launchChromium();
-afterAll(() => browser.close());
 
 async function seriousFaults(page) {
   if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
