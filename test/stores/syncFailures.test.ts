@@ -115,6 +115,13 @@ test('a second phone fetches a passport ahead, and says so truly while its file 
 
   await rider.upload('/api/media', await samplePhoto(), { id: mediaId });
   await expect.poll(() => app.sync().then(() => app.devices.files.stored.size)).toBe(1);
+
+  // One sync is enough, since the next may have no signal.
+  const laterId = crypto.randomUUID();
+  await rider.upload('/api/media', await samplePhoto(), { id: laterId });
+  await rider.create('papers', { horseId, mediaId: laterId, kind: 'prescription', format: 'image' });
+  await app.sync();
+  await expect.poll(() => app.devices.files.stored.size).toBe(2);
   app.setOnline(false);
   expect(Buffer.from(await media.bytes(mediaId))).toEqual((await rider.get(`/api/media/${mediaId}`)).body);
 });

@@ -40,6 +40,10 @@ export function fetchFilesAhead({
   });
 
   outbox.afterRecords(() => void lane.wake());
+  // That pass runs beside the pull, so it misses what the pull brings.
+  onStop(
+    records.subscribe((names) => names.some((name) => collections[name].fetchesFilesAhead) && lane.wake()),
+  );
   onStop(() => {
     isStopped = true;
     lane.stop();
