@@ -1,7 +1,7 @@
 import { IN_EPISODE } from '../history/episode';
 import { defineCollection, OF_HORSE } from '../records/collection';
 import { careEventSchema, WHO } from './careEvent';
-import { doneKeeps } from './conflicts';
+import { doneKeeps, resolveEvent } from './conflicts';
 import { horseSchema } from './horse';
 import { practitionerSchema } from './practitioner';
 import { routineFaults, routineSchema } from './routine';
@@ -32,7 +32,7 @@ export const careCollections = {
     limit: 250_000,
     references: { ...OF_HORSE, ...IN_EPISODE, practitionerId },
     together: [['type', 'subtype'], ['scheduledAt', 'allDay'], [...WHO]],
-    resolve: doneKeeps(({ status }) => status === 'done', ['scheduledAt', 'allDay']),
+    resolve: resolveEvent,
   }),
   routines: defineCollection({
     schema: routineSchema,

@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit/object';
 import type { Conflict } from '../records/collection';
+import type { CareEvent } from './careEvent';
 
 /**
  * When one phone marks care done and another moves it, it stays done when it was, whichever came later:
@@ -11,3 +12,14 @@ export const doneKeeps =
     if (!base || isDone(base) || !isDone(merged) || isDone(stored) === isDone(incoming)) return undefined;
     return pick(isDone(stored) ? stored : incoming, fields) as Partial<Fields>;
   };
+
+type EventFields = Omit<CareEvent, 'id' | 'createdAt'>;
+
+const doneEventKeeps = doneKeeps<EventFields>(({ status }) => status === 'done', ['scheduledAt', 'allDay']);
+
+/** A horse that a second phone adds to a visit keeps the time and cost that it has: that phone's may be out of date. */
+export function resolveEvent(conflict: Conflict<EventFields>) {
+  const { base, stored, incoming } = conflict;
+  const joinsAgain = !base && incoming.visitId && incoming.status === 'planned';
+  return joinsAgain ? pick(stored, ['scheduledAt', 'allDay', 'cost']) : doneEventKeeps(conflict);
+}

@@ -101,9 +101,14 @@ describe.each(['A', 'B'])('with phone %s the first to find a signal', (first) =>
     expect([groupVisits(events).length, totalCost(events), lost]).toEqual([1, '100.00', []]);
   });
 
-  test('a horse added on both is there once', async () => {
-    const act = ({ edit, horseIds }) => edit({ horseIds });
-    expect((await apart(booking(2), act, act)).events).toHaveLength(3);
+  test('a horse added on both is there once, and follows the move that one of them made', async () => {
+    const { events, lost } = await apart(
+      booking(2),
+      ({ edit, horseIds }) => edit({ horseIds, day: '2027-04-02' }),
+      ({ edit, horseIds }) => edit({ horseIds }),
+    );
+    expect(events.map(({ scheduledAt }) => scheduledAt.slice(0, 10))).toEqual(Array(3).fill('2027-04-02'));
+    expect(lost).toEqual([]);
   });
 
   test.each([1, 3])(
