@@ -21,5 +21,5 @@ CREATE TABLE treatment_steps (
 CREATE INDEX ON treatment_steps (owner_id, id);
 CREATE INDEX ON treatment_steps (treatment_id, id);
 
-ALTER TABLE doses ADD horse_id uuid, ADD step_id uuid;
+ALTER TABLE doses ADD horse_id uuid, ADD step_id uuid, ADD step_as_shown jsonb;
 UPDATE doses SET horse_id = treatments.horse_id FROM treatments WHERE treatments.id = doses.treatment_id;

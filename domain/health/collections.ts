@@ -6,7 +6,7 @@ import { checkRation, rationSchema } from './ration';
 import { reminderSettingsSchema } from './reminderSettings';
 import { checkDays, checkRegimen, doseSchema, treatmentSchema, treatmentStepSchema } from './treatment';
 
-const MARK = ['state', 'stepId', 'markedAt'] as const;
+const MARK = ['state', 'stepId', 'stepAsShown', 'markedAt'] as const;
 const OF_TREATMENT = {
   treatmentId: { collection: 'treatments', onDelete: 'delete' as const, copies: ['horseId'] },
 };
@@ -22,7 +22,7 @@ export const healthCollections = {
     limit: 50_000,
     references: { ...OF_HORSE, ...IN_EPISODE },
     together: [
-      ['dose', 'stockPerDose'],
+      ['dose', 'stockPerDose', 'trackedFrom'],
       ['lastDay', 'stoppedAt'],
     ],
     check: (treatment) => checkRegimen(treatment) ?? checkDays(treatment),
@@ -31,7 +31,7 @@ export const healthCollections = {
     schema: treatmentStepSchema,
     limit: 50_000,
     references: OF_TREATMENT,
-    together: [['dose', 'times', 'schedule', 'stockPerDose']],
+    together: [['dose', 'times', 'schedule', 'stockPerDose', 'trackedFrom']],
     check: checkRegimen,
   }),
   doses: defineCollection({

@@ -60,8 +60,13 @@ export function nextDoseDay({ steps }: Pick<Treatment, 'steps'>, from: Day): Day
   return null;
 }
 
-export const stepOfTick = (treatment: Treatment, { stepId, day, time }: Dose) =>
-  treatment.steps.find(({ id }) => id === stepId) ?? stepAt(treatment, clockTimeOn(day, time));
+/** A tick follows a correction of its step. If the step was replaced instead, it keeps the amount that it was shown. */
+export function stepOfTick(treatment: Treatment, { stepId, stepAsShown: shown, day, time }: Dose): Step {
+  const named = treatment.steps.find(({ id }) => id === stepId);
+  const step = named ?? stepAt(treatment, clockTimeOn(day, time));
+  const wasReplaced = shown && shown.dose !== step.dose && shown.trackedFrom !== named?.trackedFrom;
+  return wasReplaced ? { ...step, ...shown } : step;
+}
 
 function tickedSlots(treatment: Treatment, day: Day, ticks: readonly Dose[]): DoseSlot[] {
   const { id, firstDay, lastDay } = treatment;

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact, groupBy, sortBy } from 'es-toolkit/array';
 import { isKept, type Horse } from '../care/horse';
 import { dayOf, MINUTE, type Day } from '../common/time';
 import { clockTimeAfter, clockTimeOn } from './clockTime';
@@ -23,6 +23,18 @@ const daysGiven = (ticks: readonly Dose[]) =>
     .map(({ day }) => day)
     .sort();
 
+/** What was given of amounts that another phone had replaced. */
+function givenOtherwise(treatment: Treatment, ticks: readonly Dose[]): GivenStep[] {
+  const apart = ticks.filter(
+    (tick) => tick.state === 'given' && !treatment.steps.includes(stepOfTick(treatment, tick)),
+  );
+  return Object.values(groupBy(apart, ({ stepAsShown }) => `of ${stepAsShown?.dose}`)).map((alike) => {
+    const days = daysGiven(alike);
+    const step = stepOfTick(treatment, alike[0]!);
+    return { step, firstDay: days[0]!, lastDay: days.at(-1)!, given: days.length, skipped: 0 };
+  });
+}
+
 /**
  * What a record may say was given by now. Many owners never tick, so a dose whose time has gone by counts unless it
  * was skipped. `ticks` are the treatment's own.
@@ -45,7 +57,7 @@ export function givenSteps(
     return false;
   }
 
-  return treatment.steps.flatMap((step, index) => {
+  const ofSteps = treatment.steps.flatMap((step, index) => {
     const own = ticks.filter((tick) => stepOfTick(treatment, tick) === step);
     const given = daysGiven(own);
     if (given.length === 0 && !hasDoseGoneBy(step)) return [];
@@ -66,6 +78,7 @@ export function givenSteps(
       skipped: own.filter(({ state }) => state === 'skipped').length,
     };
   });
+  return sortBy([...givenOtherwise(treatment, ticks), ...ofSteps], ['firstDay']);
 }
 
 /** The last day of the withdrawal period, counted from the last day or from a dose given after it. */

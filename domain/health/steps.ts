@@ -38,10 +38,9 @@ export const regimenOf = ({ dose, times, schedule, stockPerDose }: Regimen): Reg
 });
 
 /** Of two changes made for one day, on two phones, the one made later holds from its own start. */
-const isOverruled = (start: Start, sameDay: Start[]) =>
-  sameDay.some(
-    (other) => other.startsAt <= start.startsAt && (other.trackedFrom ?? '') > (start.trackedFrom ?? ''),
-  );
+const isOverruled = ({ startsAt, trackedFrom }: Start, sameDay: Start[]) =>
+  !!trackedFrom &&
+  sameDay.some((other) => other.startsAt <= startsAt && (other.trackedFrom ?? '') > trackedFrom);
 
 /** The steps that fall within a treatment's days. There is always one. */
 export function stepsOf({ firstDay, lastDay, stoppedAt }: Span, first: Start, later: Start[]): Step[] {
@@ -51,7 +50,7 @@ export function stepsOf({ firstDay, lastDay, stoppedAt }: Span, first: Start, la
   // Stopping also withdraws the doses that were due and not yet missed.
   const dosesEndAt = earliest(afterLastDay, stoppedAt && clockTimeAfter(stoppedAt, MINUTE - GRACE));
 
-  const byDay = groupBy(later, ({ startsAt }) => dayAt(startsAt));
+  const byDay = groupBy([first, ...later], ({ startsAt }) => dayAt(startsAt));
   const standing = later.filter(
     (start) => (!closesAt || start.startsAt < closesAt) && !isOverruled(start, byDay[dayAt(start.startsAt)]!),
   );

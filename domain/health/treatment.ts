@@ -75,6 +75,8 @@ export const doseSchema = z.object({
   horseId: optional(id),
   /** The step that whoever ticked was shown: the treatment's own id for the first. */
   stepId: optional(id),
+  /** What that step then said, since another phone may have replaced it before hearing of the tick. */
+  stepAsShown: optional(treatmentStepSchema.pick({ dose: true, trackedFrom: true })),
   day,
   time: timeOfDay,
   state: z.enum(['given', 'skipped', 'open']),

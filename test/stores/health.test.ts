@@ -219,6 +219,19 @@ describe.each(['first', 'last'])('two phones, with the offline one arriving %s',
     }
   });
 
+  test('A gives a first dose whose amount B then replaces: the log and the register keep what was given', async () => {
+    const { app, other, goTo, meet } = await apart();
+    goTo('01T08:00');
+    await app.stores.doses.mark([app.todays()[0]], 'given');
+    goTo('01T08:30');
+    await other.edit(lastStep({ dose: '½ sachet' }));
+    await meet();
+    for (const phone of [app, other]) {
+      expect(phone.today()).toEqual(['08:00 1 sachet given', '20:00 ½ sachet later']);
+      expect(phone.prints.register('2027').match(/\S+ sachet/g)).toEqual(['1 sachet']);
+    }
+  });
+
   test('of two corrections Wednesday’s wins, and Monday’s rider is told', async () => {
     const { app, other, goTo, meet } = await apart();
     goTo('01T12:00');

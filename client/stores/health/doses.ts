@@ -13,7 +13,7 @@ export const tickReaders = (records: Records) => ({
   ticksOf: ({ id }: { id: string }) => records.where('doses', 'treatmentId', id),
 });
 
-const IMPLIED = { implied: ['stepId', 'markedAt'] } as const;
+const IMPLIED = { implied: ['stepId', 'stepAsShown', 'markedAt'] } as const;
 
 function ownTickId({ accessTo }: Pick<Batch, 'accessTo'>, dose: DoseSlot) {
   const { role, userId } = accessTo(dose.treatment.horseId);
@@ -36,7 +36,8 @@ export function markDose(batch: Batch, dose: DoseSlot, state: State, now: number
   const { treatment, step, day, time, ticks } = dose;
   if (state === dose.state) return;
   const id = ownTickId(batch, dose);
-  const mark = { state, stepId: step.id, markedAt: state === 'open' ? null : toInstant(now) };
+  const stepAsShown = { dose: step.dose, trackedFrom: step.trackedFrom };
+  const mark = { state, stepId: step.id, stepAsShown, markedAt: state === 'open' ? null : toInstant(now) };
   if (state !== 'open' || ticks.some((tick) => tick.id === id))
     batch.create('doses', { treatmentId: treatment.id, day, time, ...mark }, id, IMPLIED);
   for (const tick of ticksOverruled(batch, dose, state))
@@ -48,9 +49,10 @@ function putBack(batch: Batch, dose: DoseSlot) {
   const {
     state = 'open',
     stepId = dose.step.id,
+    stepAsShown = null,
     markedAt = null,
   } = dose.ticks.find((tick) => tick.id === id) ?? {};
-  batch.update('doses', id, { state, stepId, markedAt }, IMPLIED);
+  batch.update('doses', id, { state, stepId, stepAsShown, markedAt }, IMPLIED);
 }
 
 export function createDoses(records: Records, clock: Clock) {

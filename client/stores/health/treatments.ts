@@ -38,8 +38,12 @@ export const treatmentsIn = (records: Records, horseId?: string) =>
     horseId ? records.where('treatments', 'horseId', horseId) : records.list('treatments'),
   );
 
-export function changeStep(batch: Batch, treatment: Treatment, stepId: string, changes: Partial<Regimen>) {
-  batch.update(stepId === treatment.id ? 'treatments' : 'treatmentSteps', stepId, changes);
+type StepChanges = Partial<Regimen & Pick<TreatmentRecord, 'trackedFrom'>>;
+
+export function changeStep(batch: Batch, treatment: Treatment, stepId: string, changes: StepChanges) {
+  batch.update(stepId === treatment.id ? 'treatments' : 'treatmentSteps', stepId, changes, {
+    implied: ['trackedFrom'],
+  });
 }
 
 const changesIn = (draft: Regimen, saved: Regimen) =>
@@ -80,9 +84,12 @@ export function createTreatments(records: Records, clock: Clock) {
       }
       if (draft.startsOn !== draftOf(step).startsOn)
         batch.update('treatmentSteps', step.id, { startsAt: startOf(draft) });
-      if (step === underWay && !correctsPast && hasPast(step, pastEndsAt) && givesOtherwise(draft, step))
-        changeFrom(batch, shown.id, draft, pastEndsAt);
-      else changeStep(batch, shown, step.id, changesIn(draft, step));
+      const changes = changesIn(draft, step);
+      const isNews = givesOtherwise(draft, step);
+      if (isNews && !hasPast(step, pastEndsAt))
+        changeStep(batch, shown, step.id, { ...changes, trackedFrom: toInstant(clock.now()) });
+      else if (isNews && step === underWay && !correctsPast) changeFrom(batch, shown.id, draft, pastEndsAt);
+      else changeStep(batch, shown, step.id, changes);
     }
     for (const { id } of shown.steps) if (!keptIds.has(id)) batch.remove('treatmentSteps', id);
   }

@@ -29,7 +29,7 @@ function treatmentTable(file: HorseFile, author: CareAuthor) {
       .reverse();
   });
   const planned = stepsToGive(file, today)
-    .filter(({ step }) => !given.some((each) => each.step.id === step.id))
+    .filter(({ step }) => !given.some((each) => each.step === step))
     .map((each) => ({ ...each, days: words.days(each.step), detail: t('health:print.notYetGiven') }))
     .reverse();
   return table(
