@@ -32,15 +32,21 @@ export function dueGroupOf(dues: readonly Due[]): DueGroup {
   };
 }
 
+interface Grouping {
+  byDay?: boolean;
+  /** Horses that the reader may only look at, whose care must not be booked with the others'. */
+  watchedIds?: readonly string[];
+}
+
 /**
  * Joins a horse's vaccines, then the horses that want the same care. Only pressing care is joined across days, and an
  * unknown status is a question about one horse.
  */
-function groupDues(dues: readonly Due[], byDay: boolean): DueGroup[] {
+function groupDues(dues: readonly Due[], { byDay, watchedIds }: Grouping): DueGroup[] {
   function when(due: Due) {
     const { state, dueOn, routine } = due;
     const apart = [state === 'unknown' && routine.horseId, (byDay || !isPressing(due)) && dueOn];
-    return [state, ...apart, routine.title].join();
+    return [state, ...apart, routine.title, watchedIds?.includes(routine.horseId)].join();
   }
   const byHorse = groupBy(dues, (due) => {
     const { horseId, kind } = due.routine;
@@ -62,7 +68,7 @@ export function agendaOf(
   events: readonly CareEvent[],
   dues: readonly Due[],
   zone: string,
-  { byDay = false } = {},
+  grouping: Grouping = {},
 ): AgendaItem[] {
   const visits = groupVisits(events).map((visit) => ({
     key: visit.lead.id,
@@ -71,7 +77,7 @@ export function agendaOf(
   }));
   const unbooked = groupDues(
     dues.filter(({ booking, unconfirmed }) => !booking && !unconfirmed),
-    byDay,
+    grouping,
   ).map((due) => ({ key: due.first.routine.id, day: due.first.dueOn, due }));
   return sortBy<AgendaItem>([...visits, ...unbooked], ['day', ({ visit }) => !visit?.lead.allDay]);
 }

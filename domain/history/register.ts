@@ -26,7 +26,10 @@ export function registerOf(sources: RegisterSources, year: string, now: number, 
       .map((each) => ({ ...each, treatment, horseId: horse.id }));
   });
   const visits = doneCare(sources.careEvents).filter(
-    (event) => MEDICAL_CARE.includes(event.type) && dayOfEvent(event, zone).startsWith(year),
+    (event) =>
+      horses.has(event.horseId) &&
+      MEDICAL_CARE.includes(event.type) &&
+      dayOfEvent(event, zone).startsWith(year),
   );
   const cared = new Set([...given, ...visits].map(({ horseId }) => horseId));
   return {

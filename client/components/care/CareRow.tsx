@@ -16,7 +16,7 @@ interface Props {
   /** Shown under the status. */
   note?: ReactNode;
   figure?: string | null;
-  onPress(): unknown;
+  onPress?(): unknown;
   /** Buttons beside the row. */
   children?: ReactNode;
 }
@@ -35,8 +35,9 @@ export function CareRow({
   return (
     <View className="flex-row items-center gap-1.5 px-3">
       <Pressable
-        role="button"
-        onPress={() => onPress()}
+        role={onPress && 'button'}
+        disabled={!onPress}
+        onPress={() => onPress?.()}
         className="min-h-[68px] flex-1 flex-row items-center gap-2.5 py-3 active:opacity-70"
       >
         <View className={children || status ? 'hidden roomy:flex' : 'flex'}>
@@ -63,7 +64,7 @@ export function CareRow({
             {figure}
           </Text>
         ) : (
-          !children && <Icon name="chevron-forward" color="muted" />
+          !children && onPress && <Icon name="chevron-forward" color="muted" />
         )}
       </Pressable>
       {children}

@@ -6,6 +6,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCareActions } from '../../hooks/care/useCareActions';
 import { useCareWords } from '../../hooks/care/useCareWords';
+import { useAccess } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { dotted } from '../../utils/dotted';
 import type { Tone } from '../kit';
@@ -30,6 +31,7 @@ export const DueRow = memo(function DueRow({ group, ofHorse }: { group: DueGroup
   const { first, kinds, care, horseIds } = group;
   const { routine, state, booking, ruleSet } = first;
   const { horseId } = routine;
+  const { has } = useAccess(horseId);
   const title = kinds.length > 1 ? words.diseases(care.diseases) : words.routine(routine);
   const horses = words.horses(horseIds);
   const rhythm = ruleSet ? t('due.rules', { rules: ruleSet.toUpperCase() }) : words.rhythm(routine);
@@ -38,7 +40,7 @@ export const DueRow = memo(function DueRow({ group, ofHorse }: { group: DueGroup
   function open() {
     if (state === 'unknown') navigation.navigate('Vaccinations', { horseId });
     else if (ofHorse) navigation.navigate('RoutineForm', { horseId, routineId: routine.id });
-    else if (horseIds.length > 1) book(group);
+    else if (horseIds.length > 1 && has('log')) book(group);
     else navigation.navigate('HorseDetail', { horseId });
   }
 
@@ -49,25 +51,29 @@ export const DueRow = memo(function DueRow({ group, ofHorse }: { group: DueGroup
       detail={ofHorse ? rhythm : horses}
       status={words.due(first, group.lastDueOn)}
       tone={STATE_TONES[state]}
-      onPress={open}
+      onPress={ofHorse && state !== 'unknown' && !has('manage') ? undefined : open}
     >
-      {booking ? (
-        <RowAction
-          icon="eye-outline"
-          label={t('actions.view')}
-          subject={subject}
-          onPress={() => navigation.navigate('CareEvent', { eventId: booking.id })}
-        />
-      ) : (
-        <RowAction
-          icon="calendar-outline"
-          label={t('actions.book')}
-          subject={subject}
-          main={isPressing(first)}
-          onPress={() => book(group)}
-        />
+      {has('log') && (
+        <>
+          {booking ? (
+            <RowAction
+              icon="eye-outline"
+              label={t('actions.view')}
+              subject={subject}
+              onPress={() => navigation.navigate('CareEvent', { eventId: booking.id })}
+            />
+          ) : (
+            <RowAction
+              icon="calendar-outline"
+              label={t('actions.book')}
+              subject={subject}
+              main={isPressing(first)}
+              onPress={() => book(group)}
+            />
+          )}
+          <DoneAction subject={subject} onPress={() => finishDue(group)} />
+        </>
       )}
-      <DoneAction subject={subject} onPress={() => finishDue(group)} />
     </CareRow>
   );
 }, isEqual);

@@ -4,6 +4,7 @@ import { useHorses } from '../../hooks/care/useHorses';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecord, useRecords, useRecordsWhere } from '../../hooks/useRecords';
+import { Allowed } from '../sharing/Allowed';
 import { NextVisitOffer } from './NextVisitOffer';
 import { OfferCard } from './OfferCard';
 
@@ -30,7 +31,7 @@ export function EventOffers({ event, events }: { event: CareEvent; events: reado
   const navigation = useAppNavigation();
   const { zone } = useFormat();
   const { horseId, subtype, eggsPerGram } = event;
-  const isKept = useHorses().horses.some(({ id }) => id === horseId);
+  const isKept = useHorses('log').horses.some(({ id }) => id === horseId);
   const isWormedSince = useRecordsWhere('careEvents', 'horseId', horseId).some(
     (each) =>
       each.type === 'deworming' &&
@@ -38,7 +39,12 @@ export function EventOffers({ event, events }: { event: CareEvent; events: reado
       dayOfEvent(each, zone) >= dayOfEvent(event, zone),
   );
 
-  if (subtype === 'foaling') return <FoalOffer foaling={event} />;
+  if (subtype === 'foaling')
+    return (
+      <Allowed to="manage" horseId={horseId}>
+        <FoalOffer foaling={event} />
+      </Allowed>
+    );
   if ((eggsPerGram ?? 0) < WORMING_EGGS_PER_GRAM || isWormedSince || !isKept)
     return <NextVisitOffer event={event} events={events} />;
   return (

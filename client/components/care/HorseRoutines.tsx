@@ -1,6 +1,7 @@
 import { dueGroupOf } from '@licol/domain/care/agenda';
 import { useTranslation } from 'react-i18next';
 import { useHorseCare } from '../../hooks/care/useHorseCare';
+import { useAccess } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { IconButton, Section } from '../kit';
 import { Rows } from './CareRow';
@@ -11,12 +12,13 @@ export function HorseRoutines({ horseId }: { horseId: string }) {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const { dues } = useHorseCare(horseId);
+  const mayEdit = useAccess(horseId).has('manage');
   const edit = () => navigation.navigate('Routines', { horseId });
 
   return dues.length > 0 ? (
     <Section
       title={t('routines.title')}
-      action={<IconButton icon="options-outline" label={t('routines.edit')} onPress={edit} />}
+      action={mayEdit && <IconButton icon="options-outline" label={t('routines.edit')} onPress={edit} />}
     >
       <Rows>
         {dues.map((due) => (
@@ -25,11 +27,13 @@ export function HorseRoutines({ horseId }: { horseId: string }) {
       </Rows>
     </Section>
   ) : (
-    <OfferCard
-      icon="repeat"
-      title={t('routines.offerTitle')}
-      body={t('routines.offerBody')}
-      action={{ label: t('routines.setUp'), onPress: edit }}
-    />
+    mayEdit && (
+      <OfferCard
+        icon="repeat"
+        title={t('routines.offerTitle')}
+        body={t('routines.offerBody')}
+        action={{ label: t('routines.setUp'), onPress: edit }}
+      />
+    )
   );
 }

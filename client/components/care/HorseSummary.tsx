@@ -6,8 +6,10 @@ import { View } from 'react-native';
 import { useCareWords } from '../../hooks/care/useCareWords';
 import { useChooseUsual, usePhoneLink, usePractitioners } from '../../hooks/care/usePractitioners';
 import { useArchive } from '../../hooks/care/useRemoval';
+import { useAccess } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useNow';
+import { useRecord } from '../../hooks/useRecords';
 import { dotted } from '../../utils/dotted';
 import { Avatar, Button, Card, Notice, Text } from '../kit';
 
@@ -17,10 +19,14 @@ function CallVetButton({ horseId }: { horseId: string }) {
   const phoneLink = usePhoneLink();
   const chooseUsual = useChooseUsual(horseId);
   const vet = usePractitioners().usualFor([horseId], 'vet');
+  const isInBook = !!useRecord('practitioners', vet?.id);
+  if (!useAccess(horseId).has('manage') && !vet?.phone) return null;
 
   function press() {
     if (vet?.phone) return phoneLink('tel', vet.phone);
-    return vet ? navigation.navigate('PractitionerForm', { practitionerId: vet.id }) : chooseUsual('vet');
+    return vet && isInBook
+      ? navigation.navigate('PractitionerForm', { practitionerId: vet.id })
+      : chooseUsual('vet');
   }
 
   return (
@@ -37,6 +43,7 @@ function CallVetButton({ horseId }: { horseId: string }) {
 export const HorseSummary = memo(function HorseSummary({ horse }: { horse: Horse }) {
   const { t } = useTranslation('care');
   const words = useCareWords();
+  const { has } = useAccess(horse.id);
   const { restore } = useArchive(horse);
   const hasAge = ageOf(horse, useToday()) !== null;
   return (
@@ -62,7 +69,7 @@ export const HorseSummary = memo(function HorseSummary({ horse }: { horse: Horse
           tone="neutral"
           icon="archive"
           message={t('archive.notice')}
-          action={{ label: t('archive.restore'), onPress: restore }}
+          action={has('own') ? { label: t('archive.restore'), onPress: restore } : undefined}
         />
       ) : (
         <CallVetButton horseId={horse.id} />

@@ -1,3 +1,4 @@
+import type { Right } from '@licol/domain/sharing/roles';
 import { useState } from 'react';
 import { xor } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +12,13 @@ interface Props {
   value: string[];
   onChange(horseIds: string[]): void;
   error?: string;
+  /** Only horses for which the rider has it are offered. */
+  right?: Right;
 }
 
-export function HorsesField({ label, value, onChange, error }: Props) {
+export function HorsesField({ label, value, onChange, error, right }: Props) {
   const { t } = useTranslation('care');
-  const { horses, archived } = useHorses();
+  const { horses, archived } = useHorses(right);
   const [chosenAtFirst] = useState(value);
   const [room, setRoom] = useState(SHOWN_AT_FIRST);
   const isPinned = ({ id }: { id: string }) => chosenAtFirst.includes(id) || value.includes(id);

@@ -12,7 +12,7 @@ export function NextVisitOffer({ event, events }: { event: CareEvent; events: re
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
   const format = useFormat();
-  const { horses } = useHorses();
+  const { horses } = useHorses('log');
   const care = useHorseCare(event.horseId);
   const visit = useRecord('visits', event.visitId);
   const next = nextVisit(event, care.events, care.dues, format.zone);

@@ -4,6 +4,7 @@ import { daysBetween } from '@licol/domain/common/time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMarkEmpty, usePregnancy } from '../../hooks/care/usePregnancy';
+import { useAccess } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
@@ -22,6 +23,7 @@ export function PregnancyCard({ horse }: { horse: Horse }) {
   const today = useToday();
   const pregnancy = usePregnancy(horse.id);
   const markEmpty = useMarkEmpty(horse);
+  const mayLog = useAccess(horse.id).has('log');
   if (!pregnancy) return null;
 
   const { covering, coveredOn, termOn, foaling, isConfirmed } = pregnancy;
@@ -43,14 +45,20 @@ export function PregnancyCard({ horse }: { horse: Horse }) {
         title={dotted(t(isConfirmed ? 'mare.inFoal' : 'mare.covered'), t('mare.dayCount', { count }))}
         detail={t('mare.coveredOn', { day: format.day(coveredOn) })}
         status={t('mare.termAbout', { day: format.day(termOn) })}
-        onPress={() => navigation.navigate('CoveringForm', { horseId: horse.id, coveringId: covering.id })}
+        onPress={
+          mayLog
+            ? () => navigation.navigate('CoveringForm', { horseId: horse.id, coveringId: covering.id })
+            : undefined
+        }
       />
-      <View className="flex-row flex-wrap gap-2 p-3">
-        <Button small variant="quiet" label={t('mare.notInFoal')} onPress={markEmpty} className="grow" />
-        {count >= EARLIEST_FOALING && (
-          <Button small label={t('mare.foaled')} onPress={logFoaling} className="grow" />
-        )}
-      </View>
+      {mayLog && (
+        <View className="flex-row flex-wrap gap-2 p-3">
+          <Button small variant="quiet" label={t('mare.notInFoal')} onPress={markEmpty} className="grow" />
+          {count >= EARLIEST_FOALING && (
+            <Button small label={t('mare.foaled')} onPress={logFoaling} className="grow" />
+          )}
+        </View>
+      )}
     </Rows>
   );
 }

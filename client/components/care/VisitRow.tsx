@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { useCareActions } from '../../hooks/care/useCareActions';
 import { useCareWords } from '../../hooks/care/useCareWords';
 import { useEventStanding } from '../../hooks/care/useEventStanding';
+import { useAccess } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { dotted } from '../../utils/dotted';
@@ -25,6 +26,7 @@ export const VisitRow = memo(function VisitRow({
   const words = useCareWords();
   const { markDone } = useCareActions();
   const { standing, tone, label } = useEventStanding(lead);
+  const { has } = useAccess(lead.horseId);
   const title = words.name(lead);
   const horses = words.horses(events.map(({ horseId }) => horseId));
   const isAhead = standing === 'today' || standing === 'planned';
@@ -45,7 +47,7 @@ export const VisitRow = memo(function VisitRow({
       figure={cost && format.money(cost)}
       onPress={() => navigation.navigate('CareEvent', { eventId: lead.id })}
     >
-      {(standing === 'today' || standing === 'unconfirmed') && (
+      {(standing === 'today' || standing === 'unconfirmed') && has('log') && (
         <DoneAction subject={dotted(title, horses)} main={!isAhead} onPress={() => markDone(lead)} />
       )}
     </CareRow>

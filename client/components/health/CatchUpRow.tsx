@@ -1,15 +1,17 @@
 import type { DoseSlot } from '@licol/domain/health/doses';
 import { useTranslation } from 'react-i18next';
 import { useDoseActions } from '../../hooks/health/useDoseActions';
+import { useTickable } from '../../hooks/health/useDoses';
 import { useFormat } from '../../hooks/useFormat';
 import { CareRow, RowAction } from '../care/CareRow';
 import { Card } from '../kit';
 
 /** `missed` is oldest first. */
-export function CatchUpRow({ missed, onChoose }: { missed: DoseSlot[]; onChoose?(): unknown }) {
+export function CatchUpRow({ missed: all, onChoose }: { missed: DoseSlot[]; onChoose?(): unknown }) {
   const { t } = useTranslation('health');
   const { catchUp } = useDoseActions();
   const format = useFormat();
+  const missed = useTickable(all);
   if (!missed[0]) return null;
   const title = t('doses.catchUp.count', { count: missed.length });
   const ask = () => catchUp(missed, onChoose);

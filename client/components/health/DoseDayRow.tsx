@@ -4,6 +4,7 @@ import { weekdayOf } from '@licol/domain/health/schedule';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useTreatmentWords } from '../../hooks/health/useTreatments';
+import { useAccess } from '../../hooks/useAccess';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
 import { useStores } from '../../hooks/useStores';
@@ -21,6 +22,7 @@ export function DoseDayRow({ day, doses, now }: { day: string; doses: DoseSlot[]
   const { ask, failed } = useFeedback();
   const format = useFormat();
   const words = useTreatmentWords();
+  const { has } = useAccess(doses[0]?.treatment.horseId);
   const dayName = format.day(day, 'weekday');
   const today = dayOf(now, format.zone);
   const year = day.slice(0, 4);
@@ -56,6 +58,7 @@ export function DoseDayRow({ day, doses, now }: { day: string; doses: DoseSlot[]
             <Pressable
               key={dose.time}
               role="button"
+              disabled={!has('log')}
               aria-label={`${dayName}, ${dose.time} ${t(`doses.status.${word}`)}`}
               onPress={() => mark(dose).catch(failed)}
               className={`min-h-14 grow basis-[126px] flex-row items-center gap-1.5 rounded-2xl px-2.5 py-1.5 active:opacity-70 ${fill}`}

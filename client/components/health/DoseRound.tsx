@@ -3,6 +3,7 @@ import { mealAt } from '@licol/domain/health/ration';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDoseActions } from '../../hooks/health/useDoseActions';
+import { useTickable } from '../../hooks/health/useDoses';
 import { useSingleTap } from '../../hooks/useSingleTap';
 import { Button, Text } from '../kit';
 import { DoseRow } from './DoseRow';
@@ -36,7 +37,7 @@ interface Props {
 export function DoseRound({ round, rows = round, now, named, isOpen }: Props) {
   const { t } = useTranslation('health');
   const name = t(`ration.parts.${mealAt(round[0]!.time)}`);
-  const toGive = round.filter(({ state }) => state === 'open');
+  const toGive = useTickable(round).filter(({ state }) => state === 'open');
   return (
     <>
       {isOpen && round.length > 1 && (

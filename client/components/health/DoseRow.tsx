@@ -2,6 +2,7 @@ import { dayOf } from '@licol/domain/common/time';
 import { doseStatus, replacedDose, type DoseSlot } from '@licol/domain/health/doses';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useAccess } from '../../hooks/useAccess';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecord } from '../../hooks/useRecords';
 import { useSingleTap } from '../../hooks/useSingleTap';
@@ -28,6 +29,7 @@ export function DoseRow({ dose, now, named, when = dose.time, onMark }: Props) {
   const { failed } = useFeedback();
   const { treatment, step, state, day } = dose;
   const horse = useRecord('horses', treatment.horseId);
+  const { has } = useAccess(treatment.horseId);
   const zone = devices.clock.zone();
   const status = doseStatus(dose, now, zone);
   const { tone, icon, word } = doseLook(dose, status);
@@ -45,7 +47,7 @@ export function DoseRow({ dose, now, named, when = dose.time, onMark }: Props) {
     <Pressable
       role="checkbox"
       aria-checked={state === 'given'}
-      disabled={isAhead}
+      disabled={isAhead || !has('log')}
       onPress={press}
       className="min-h-14 flex-row items-center gap-3 py-1.5 active:opacity-70"
     >

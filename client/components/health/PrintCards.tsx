@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrints } from '../../hooks/health/usePrints';
+import { useAccess } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useNow';
 import { DocumentCard } from '../history/DocumentCard';
@@ -12,6 +13,7 @@ export function PrintCards({ horseId }: { horseId?: string }) {
   const { t } = useTranslation(['history', 'health']);
   const { navigate } = useAppNavigation();
   const { horseDocument, register } = usePrints(horseId);
+  const { has } = useAccess(horseId);
   const [year, setYear] = useState(useToday().slice(0, 4));
   return (
     <>
@@ -23,13 +25,22 @@ export function PrintCards({ horseId }: { horseId?: string }) {
             purpose={t('healthRecord.purpose')}
             onOutput={(output) => horseDocument('healthRecord', output)}
           />
-          <SettingsRow
-            icon="clipboard-outline"
-            tone="brand"
-            label={t('stableSheet.title')}
-            detail={t('stableSheet.purpose')}
-            onPress={() => navigate('StableSheet', { horseId })}
-          />
+          {has('manage') ? (
+            <SettingsRow
+              icon="clipboard-outline"
+              tone="brand"
+              label={t('stableSheet.title')}
+              detail={t('stableSheet.purpose')}
+              onPress={() => navigate('StableSheet', { horseId })}
+            />
+          ) : (
+            <DocumentCard
+              icon="clipboard-outline"
+              title={t('stableSheet.title')}
+              purpose={t('stableSheet.purpose')}
+              onOutput={(output) => horseDocument('stableSheet', output)}
+            />
+          )}
         </>
       ) : null}
       <SettingsRow

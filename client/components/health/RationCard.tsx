@@ -1,6 +1,7 @@
 import { RATION_PARTS, type Ration } from '@licol/domain/health/ration';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAccess } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { Badge, Card, Icon, Text } from '../kit';
@@ -11,8 +12,10 @@ export function RationCard({ ration, phase }: { ration: Ration; phase: 'upcoming
   const { navigate } = useAppNavigation();
   const format = useFormat();
   const { id: rationId, horseId, firstDay } = ration;
+  const { has } = useAccess(horseId);
+  const edit = () => navigate('RationForm', { horseId, rationId });
   return (
-    <Card onPress={() => navigate('RationForm', { horseId, rationId })} className="gap-3">
+    <Card onPress={has('manage') ? edit : undefined} className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="value">{t('treatments.from', { first: format.day(firstDay) })}</Text>
         <Badge label={t(`ration.phases.${phase}`)} tone={phase === 'current' ? 'info' : 'neutral'} />

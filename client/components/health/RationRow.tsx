@@ -1,5 +1,6 @@
 import { rationOn } from '@licol/domain/health/ration';
 import { useTranslation } from 'react-i18next';
+import { useAccess } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
@@ -12,6 +13,7 @@ export function RationRow({ horseId }: { horseId: string }) {
   const format = useFormat();
   const rations = useRecordsWhere('rations', 'horseId', horseId);
   const ration = rationOn(rations, useToday()) ?? rations[0];
+  if (!useAccess(horseId).has('manage') && !ration) return null;
   return (
     <SettingsRow
       icon="barley"

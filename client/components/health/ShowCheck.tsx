@@ -7,6 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecords';
 import { dotted } from '../../utils/dotted';
 import { Card, Notice, SettingsRow } from '../kit';
+import { Allowed } from '../sharing/Allowed';
 import { VerdictRow } from './VerdictRow';
 
 interface VerdictsProps {
@@ -48,11 +49,13 @@ export function ShowCheck({ horseId, day }: { horseId: string; day: string }) {
       <ShowVerdicts courses={courses} day={day} horseName={name} />
     </Card>
   ) : (
-    <SettingsRow
-      icon="ribbon-outline"
-      label={t('vaccines.rules')}
-      detail={t('vaccines.rulesOffer', { name })}
-      onPress={() => navigate('CompetitionForm', { horseId })}
-    />
+    <Allowed to="manage" horseId={horseId}>
+      <SettingsRow
+        icon="ribbon-outline"
+        label={t('vaccines.rules')}
+        detail={t('vaccines.rulesOffer', { name })}
+        onPress={() => navigate('CompetitionForm', { horseId })}
+      />
+    </Allowed>
   );
 }

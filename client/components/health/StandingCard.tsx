@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RuledCourse } from '../../hooks/health/useVaccinations';
+import { useAccess } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
@@ -15,6 +16,7 @@ export function StandingCard({ horseId, course }: { horseId: string; course: Rul
   const navigation = useAppNavigation();
   const format = useFormat();
   const today = useToday();
+  const { has } = useAccess(horseId);
   const { disease, standing, bookedOn, expected } = course;
   const { competes, nextDose } = standing;
   const step = t(`vaccines.steps.${nextDose?.step ?? 'first'}`);
@@ -41,7 +43,7 @@ export function StandingCard({ horseId, course }: { horseId: string; course: Rul
     return (
       <Card className="gap-4">
         {verdict}
-        <BoosterQuestion horseId={horseId} course={course} />
+        {has('manage') && <BoosterQuestion horseId={horseId} course={course} />}
       </Card>
     );
   }
@@ -72,13 +74,15 @@ export function StandingCard({ horseId, course }: { horseId: string; course: Rul
             label={t('vaccines.booked', { day: format.day(bookedOn, 'short') })}
           />
         ) : (
-          <Button
-            small
-            label={t('care:actions.book')}
-            spokenLabel={`${t('care:actions.book')}, ${step}, ${t(`care:diseases.${disease}`)}`}
-            onPress={book}
-            className="min-w-20 grow"
-          />
+          has('log') && (
+            <Button
+              small
+              label={t('care:actions.book')}
+              spokenLabel={`${t('care:actions.book')}, ${step}, ${t(`care:diseases.${disease}`)}`}
+              onPress={book}
+              className="min-w-20 grow"
+            />
+          )
         )}
       </View>
       {!!bookedOn && <DoseWindowWarning horseId={horseId} day={bookedOn} diseases={[disease]} />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDoseActions } from '../../hooks/health/useDoseActions';
 import { useStockLevel, useTreatmentWords } from '../../hooks/health/useTreatments';
+import { useAccess } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSingleTap } from '../../hooks/useSingleTap';
 import { Button, Card, Figure, IconTile, SettingsRow, Text } from '../kit';
@@ -15,12 +16,15 @@ export function StockCard({ treatment }: { treatment: Treatment }) {
   const { navigate } = useAppNavigation();
   const words = useTreatmentWords();
   const { addBox } = useDoseActions();
+  const mayCount = useAccess(treatment.horseId).has('manage');
   const level = useStockLevel(treatment);
   const newBox = useSingleTap(() => addBox(treatment));
   const count = () => navigate('StockForm', { treatmentId: treatment.id });
   if (!level)
     return (
-      <SettingsRow icon="cube-outline" label={t('stock.track')} detail={t('stock.offer')} onPress={count} />
+      mayCount && (
+        <SettingsRow icon="cube-outline" label={t('stock.track')} detail={t('stock.offer')} onPress={count} />
+      )
     );
 
   const tone = STOCK_TONES[level.state];
@@ -38,10 +42,12 @@ export function StockCard({ treatment }: { treatment: Treatment }) {
           )}
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        <Button small variant="quiet" label={t('stock.count')} onPress={count} className="grow" />
-        <Button small icon="add" label={t('stock.newBox')} onPress={newBox} className="grow" />
-      </View>
+      {mayCount && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button small variant="quiet" label={t('stock.count')} onPress={count} className="grow" />
+          <Button small icon="add" label={t('stock.newBox')} onPress={newBox} className="grow" />
+        </View>
+      )}
     </Card>
   );
 }

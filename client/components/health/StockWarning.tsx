@@ -7,6 +7,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useSingleTap } from '../../hooks/useSingleTap';
 import { CareRow, RowAction } from '../care/CareRow';
 import { Card } from '../kit';
+import { Allowed } from '../sharing/Allowed';
 
 /** Nothing while there is enough. */
 export function StockWarning({ treatment, named }: { treatment: Treatment; named: boolean }) {
@@ -28,7 +29,9 @@ export function StockWarning({ treatment, named }: { treatment: Treatment; named
         status={words.stockOutlook(level) ?? undefined}
         onPress={() => navigate('Treatment', { treatmentId: treatment.id })}
       >
-        <RowAction icon="add" label={t('stock.newBox')} subject={treatment.product} onPress={onPress} />
+        <Allowed to="manage" horseId={treatment.horseId}>
+          <RowAction icon="add" label={t('stock.newBox')} subject={treatment.product} onPress={onPress} />
+        </Allowed>
       </CareRow>
     </Card>
   );

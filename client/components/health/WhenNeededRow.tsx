@@ -10,6 +10,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { dotted } from '../../utils/dotted';
 import { CareRow, DoneAction } from '../care/CareRow';
 import { Card } from '../kit';
+import { Allowed } from '../sharing/Allowed';
 
 export function WhenNeededRow({ treatment, named }: { treatment: Treatment; named: boolean }) {
   const { t } = useTranslation('health');
@@ -29,7 +30,9 @@ export function WhenNeededRow({ treatment, named }: { treatment: Treatment; name
         status={last && t('doses.lastGiven', { day: format.day(last.day, 'short'), time: last.time })}
         onPress={() => navigate('Treatment', { treatmentId: treatment.id })}
       >
-        <DoneAction subject={treatment.product} onPress={() => giveNow(treatment)} />
+        <Allowed to="log" horseId={treatment.horseId}>
+          <DoneAction subject={treatment.product} onPress={() => giveNow(treatment)} />
+        </Allowed>
       </CareRow>
     </Card>
   );

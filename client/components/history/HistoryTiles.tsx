@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useHorses } from '../../hooks/care/useHorses';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Tile } from '../kit';
 
@@ -6,6 +7,8 @@ import { Tile } from '../kit';
 export function HistoryTiles({ horseId }: { horseId?: string }) {
   const { t } = useTranslation('history');
   const { navigate } = useAppNavigation();
+  const { horses, archived } = useHorses('costs');
+  const hasCosts = [...horses, ...archived].some(({ id }) => !horseId || id === horseId);
   return (
     <>
       <Tile
@@ -14,12 +17,14 @@ export function HistoryTiles({ horseId }: { horseId?: string }) {
         detail={t('tiles.history')}
         onPress={() => navigate('History', { horseId })}
       />
-      <Tile
-        icon="wallet-outline"
-        label={t('costs.title')}
-        detail={t('tiles.costs')}
-        onPress={() => navigate('Costs', { horseId })}
-      />
+      {hasCosts && (
+        <Tile
+          icon="wallet-outline"
+          label={t('costs.title')}
+          detail={t('tiles.costs')}
+          onPress={() => navigate('Costs', { horseId })}
+        />
+      )}
       <Tile
         icon="print-outline"
         label={t(horseId ? 'export.title' : 'export.yardTitle')}

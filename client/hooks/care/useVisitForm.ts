@@ -40,9 +40,10 @@ function momentFor({ status, day, time = USUAL_TIME, allDay }: VisitDraft, now: 
 }
 
 function useNewVisit(draft: VisitDraft) {
-  const { status = 'planned', horseIds = [] } = draft;
+  const { status = 'planned' } = draft;
   const { records } = useStores();
-  const { horses } = useHorses();
+  const { horses } = useHorses('log');
+  const horseIds = (draft.horseIds ?? []).filter((id) => records.accessTo(id).has('log'));
   return {
     ...momentFor(draft, useNow(), useFormat().zone),
     status,

@@ -1,8 +1,9 @@
 import { dayOf, type Day } from '@licol/domain/common/time';
-import { doseStatus } from '@licol/domain/health/doses';
+import { doseStatus, type DoseSlot } from '@licol/domain/health/doses';
 import { missedDoses, yardDosesOn } from '@licol/domain/health/rounds';
 import { plusDays } from '@licol/domain/health/schedule';
 import { useMemo } from 'react';
+import { useAccessTo } from '../useAccess';
 import { useNow } from '../useNow';
 import { useRecords } from '../useRecords';
 import { useStores } from '../useStores';
@@ -10,6 +11,12 @@ import { useYardTreatments } from './useTreatments';
 
 /** More than this from yesterday are caught up together. */
 const MOST_FROM_YESTERDAY = 2;
+
+/** Those of these doses that the rider may tick. */
+export function useTickable(doses: readonly DoseSlot[]) {
+  const accessTo = useAccessTo();
+  return doses.filter(({ treatment }) => accessTo(treatment.horseId).has('log'));
+}
 
 /** Today's doses and those missed before, for one horse or for all that are not archived. */
 export function useDoses(horseId?: string) {

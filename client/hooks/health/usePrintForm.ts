@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
+import { useAccessTo } from '../useAccess';
 import type { Output } from './usePrints';
 import { useAppForm } from '../useAppForm';
 import { useRecords } from '../useRecords';
@@ -31,8 +32,12 @@ export function usePrintForm<Input extends FieldValues, Values extends FieldValu
   return { ...form, send };
 }
 
-/** The number last given on this horse's sheet, or else on another's. */
+/** The number last given on this horse's sheet, or else on another's of the rider's own. */
 export function useOwnerPhone(horseId?: string) {
-  const sheets = useRecords('stableSheets').filter(({ phone }) => phone);
+  const accessTo = useAccessTo();
+  const isOwn = (id?: string) => accessTo(id).has('own');
+  const sheets = useRecords('stableSheets').filter(
+    (sheet) => sheet.phone && (sheet.horseId === horseId || (isOwn(horseId) && isOwn(sheet.horseId))),
+  );
   return (sheets.find((sheet) => sheet.horseId === horseId) ?? sheets[0])?.phone ?? '';
 }

@@ -5,8 +5,9 @@ import { healthRecord } from '../../utils/print/healthRecord';
 import { registerPages } from '../../utils/print/registerPages';
 import { stableSheet } from '../../utils/print/stableSheet';
 import { yardSheet } from '../../utils/print/yardSheet';
+import { useOwnerName } from '../care/useHorses';
 import { useWording } from '../history/useWording';
-import { useStores, useUser } from '../useStores';
+import { useStores } from '../useStores';
 import { useTreatmentWords } from './useTreatments';
 
 export type Output = 'print' | 'sharePdf';
@@ -14,7 +15,7 @@ export type Output = 'print' | 'sharePdf';
 /** Each is made on the phone, with no signal, from the records as they are at that moment. */
 export function usePrints(horseId?: string) {
   const { records, horseFiles, devices } = useStores();
-  const words = { ...useWording(), treatment: useTreatmentWords(), owner: useUser()?.displayName ?? '' };
+  const words = { ...useWording(), treatment: useTreatmentWords(), owner: useOwnerName(horseId) };
   const { t } = words;
 
   function author() {

@@ -5,10 +5,12 @@ import { episodeIdOf } from '@licol/domain/history/timeline';
 import { useMemo } from 'react';
 import { printedPhotos } from '../../stores/history/printedPhotos';
 import { episodeReport } from '../../utils/history/episodeReport';
+import { useOwnerName } from '../care/useHorses';
+import { useAccess } from '../useAccess';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
 import { useToday } from '../useNow';
-import { useStores, useUser } from '../useStores';
+import { useStores } from '../useStores';
 import { useDeleteAndLeave } from './useDeleteAndLeave';
 import type { Output } from './useExports';
 import { useAddPaper } from './usePapers';
@@ -25,7 +27,8 @@ export function useEpisode(episode: Episode) {
   const { records, media, devices } = useStores();
   const { ask, failed } = useFeedback();
   const today = useToday();
-  const owner = useUser()?.displayName ?? '';
+  const owner = useOwnerName(horseId);
+  const { can } = useAccess(horseId);
   const addPaper = useAddPaper({ horseId, episodeId });
 
   const parts = useEpisodeParts(horseId);
@@ -47,7 +50,14 @@ export function useEpisode(episode: Episode) {
     remove: useDeleteAndLeave('episodes', episodeId, t('episodes.deleted'))!,
     addError: addPaper.error,
     async add() {
-      const choices = ADDITIONS.map((answer) => ({ answer, label: t(`episodes.additions.${answer}`) }));
+      const barred = [
+        !can('treatments', 'create') && 'treatment',
+        !can('episodes', 'update', episode) && 'logged',
+      ];
+      const choices = ADDITIONS.filter((each) => !barred.includes(each)).map((answer) => ({
+        answer,
+        label: t(`episodes.additions.${answer}`),
+      }));
       const answer = await ask({ title: t('episodes.addTitle'), icon: 'add', choices });
       if (answer === 'visit') navigate('CareEventForm', { horseIds: [horseId], episodeId });
       if (answer === 'treatment') navigate('TreatmentForm', { horseId, episodeId });

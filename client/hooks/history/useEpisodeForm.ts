@@ -6,7 +6,8 @@ import { difference } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { setEpisodeOf } from '../../stores/history/journal';
+import { EPISODE_PARTS, setEpisodeOf } from '../../stores/history/journal';
+import { useAccess } from '../useAccess';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useToday } from '../useNow';
@@ -19,7 +20,10 @@ export function useEpisodeForm(horseId: string, saved?: Episode) {
   const navigation = useAppNavigation();
   const { records, devices } = useStores();
   const today = useToday();
-  const entries = useEntries(useEpisodeParts(horseId), { withPlans: true });
+  const { can } = useAccess(horseId);
+  const entries = useEntries(useEpisodeParts(horseId), { withPlans: true }).filter(({ record }) =>
+    EPISODE_PARTS.some((name) => records.get(name, record.id) && can(name, 'update', record)),
+  );
   const [firstIds] = useState(() =>
     entries.filter((entry) => saved && episodeIdOf(entry) === saved.id).map(({ record }) => record.id),
   );

@@ -1,11 +1,10 @@
-import { isKept } from '@licol/domain/care/horse';
 import { expenseFormSchema, latestAmount, nextPaymentDay, type Expense } from '@licol/domain/history/expense';
 import { addExpense, changeExpense } from '../../stores/history/expenses';
 import { byName } from '../../utils/byName';
+import { useHorses } from '../care/useHorses';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useToday } from '../useNow';
-import { useRecords } from '../useRecords';
 import { useStores } from '../useStores';
 import { useDeleteAndLeave } from './useDeleteAndLeave';
 import { useWording } from './useWording';
@@ -16,7 +15,8 @@ export function useExpenseForm(openedHorseId?: string, saved?: Expense) {
   const { records } = useStores();
   const today = useToday();
   const namedIds = saved ? [saved.horseId, ...saved.sharedBy] : [openedHorseId];
-  const horses = byName(useRecords('horses').filter((horse) => isKept(horse) || namedIds.includes(horse.id)));
+  const paidFor = useHorses('costs');
+  const horses = byName([...paidFor.horses, ...paidFor.archived.filter(({ id }) => namedIds.includes(id))]);
   const isOnlyHorse = !saved && horses.length === 1;
 
   const form = useAppForm({

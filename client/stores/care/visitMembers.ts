@@ -8,10 +8,11 @@ import type { EventChanges, VisitBatch } from './visitBatch';
 /** The events that are shown as one visit with this one. An archived horse has left the visits still to come. */
 export function eventsOfVisit(records: Records, event: CareEvent): CareEvent[] {
   if (!event.visitId) return [event];
+  const mayLog = ({ horseId }: CareEvent) => records.accessTo(horseId).has('log');
   const events = shownCare(
     records.where('careEvents', 'visitId', event.visitId),
     records.list('horses'),
-  ).filter((each) => visitKey(each) === visitKey(event));
+  ).filter((each) => visitKey(each) === visitKey(event) && mayLog(each) === mayLog(event));
   return events.some(({ id }) => id === event.id) ? events : [event];
 }
 

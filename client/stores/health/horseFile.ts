@@ -37,6 +37,8 @@ export const createHorseFiles = ({
       treatments: orderBy(treatmentsIn(records, id), ['firstDay'], ['desc']),
       rations: records.where('rations', 'horseId', id),
       measurements: records.where('measurements', 'horseId', id),
+      /** For someone else's horse. */
+      ownerName: records.membershipOf(id)?.ownerName,
       sheet: records.get('stableSheets', stableSheetId(id)),
       vet: usualPractitioner(records, id, 'vet'),
       farrier: usualPractitioner(records, id, 'farrier'),
@@ -45,7 +47,11 @@ export const createHorseFiles = ({
   /** For one horse, or for the yard. */
   registerSources: (horseId?: string) => ({
     ...tickReaders(records),
-    horses: byName(records.list('horses').filter(({ id }) => !horseId || id === horseId)),
+    horses: byName(
+      records
+        .list('horses')
+        .filter(({ id }) => (horseId ? id === horseId : records.accessTo(id).has('manage'))),
+    ),
     careEvents: horseId ? records.where('careEvents', 'horseId', horseId) : records.list('careEvents'),
     treatments: treatmentsIn(records, horseId),
   }),
@@ -60,9 +66,10 @@ export const createHorseFiles = ({
   },
   saveSheet: (sheet: FieldsOf<'stableSheets'>) =>
     records.create('stableSheets', sheet, stableSheetId(sheet.horseId)),
+  /** A horse's sheet holds its owner's number. */
   savePhone: (horseIds: string[], phone: string | null) =>
     records.save((batch) => {
-      for (const horseId of horseIds) {
+      for (const horseId of horseIds.filter((each) => !records.isOthersHorse(each))) {
         const id = stableSheetId(horseId);
         batch.create('stableSheets', { ...records.get('stableSheets', id), horseId, phone }, id);
       }

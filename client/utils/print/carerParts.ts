@@ -36,7 +36,8 @@ export function whoToCall(
       each,
     ]);
   });
-  const contacts = facts([[t('stableSheet.owner'), line(ownerPhone, owner)], ...practitioners]);
+  const owners = uniq(files.map(({ ownerName = owner }) => ownerName)).join(', ');
+  const contacts = facts([[t('stableSheet.owner'), line(ownerPhone, owners)], ...practitioners]);
   return section(t('stableSheet.contacts'), markup`<div class="contacts">${contacts}</div>`);
 }
 

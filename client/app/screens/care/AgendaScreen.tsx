@@ -11,6 +11,7 @@ import { section, SectionedList } from '../../../components/care/SectionedList';
 import { ChoiceChips, EmptyState, IconButton, Notice, Screen, Segments } from '../../../components/kit';
 import { useAgenda, type AgendaFilter } from '../../../hooks/care/useAgenda';
 import { useHorses } from '../../../hooks/care/useHorses';
+import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useNow';
@@ -23,11 +24,13 @@ export function AgendaScreen() {
   const format = useFormat();
   const today = useToday();
   const { horses } = useHorses();
+  const mayAdd = useHorses('log').horses.length > 0;
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const [filter, setFilter] = useState<AgendaFilter>({});
   const { type } = filter;
   // The chosen horse may since have been archived or deleted, and its chip with it.
   const horseId = horses.length > 1 ? horses.find(({ id }) => id === filter.horseId)?.id : undefined;
+  const { has } = useAccess(horseId);
   const [day, setDay] = useState(today);
   const isMonth = view === 'month';
   const items = useAgenda({ horseId, type }, isMonth ? day.slice(0, 7) : undefined);
@@ -56,7 +59,7 @@ export function AgendaScreen() {
       (item) => <AgendaRow item={item} />,
     ),
   );
-  const add = { label: t('actions.addCare'), onPress: addCare };
+  const add = mayAdd && has('log') ? { label: t('actions.addCare'), onPress: addCare } : undefined;
   const header = (
     <>
       <Segments
@@ -106,7 +109,7 @@ export function AgendaScreen() {
     <Screen
       title={t('agenda.title')}
       scroll={false}
-      action={<IconButton variant="dark" icon="add" {...add} />}
+      action={add && <IconButton variant="dark" icon="add" {...add} />}
     >
       <SectionedList header={header} entries={entries} empty={empty} />
     </Screen>

@@ -25,6 +25,7 @@ import {
 } from '../../../components/kit';
 import { useCostFields } from '../../../hooks/care/useCostFields';
 import { useHorseName, useHorses } from '../../../hooks/care/useHorses';
+import { useAccessTo } from '../../../hooks/useAccess';
 import type { VisitDraft } from '../../navigation/careParams';
 import { useVisitForm } from '../../../hooks/care/useVisitForm';
 import { useToday } from '../../../hooks/useNow';
@@ -39,7 +40,8 @@ const BROAD_KINDS: readonly CareKind[] = ['vet', 'show', 'other'];
 function CareEventForm({ eventId, ...draft }: Props) {
   const { t } = useTranslation('care');
   const today = useToday();
-  const { horses } = useHorses();
+  const { horses } = useHorses('log');
+  const accessTo = useAccessTo();
   const [event] = useState(useRecord('careEvents', eventId));
   const form = useVisitForm(event, draft);
   const { control } = form;
@@ -53,6 +55,8 @@ function CareEventForm({ eventId, ...draft }: Props) {
   const onlyHorse = useHorseName(
     !offersHorses && horseIds.value.length === 1 ? horseIds.value[0] : undefined,
   );
+  const candidateIds = horseIds.value.length > 0 ? horseIds.value : horses.map(({ id }) => id);
+  const asksCost = candidateIds.some((id) => accessTo(id).has('costs'));
   const isTitleFirst = BROAD_KINDS.includes(kind) || !!(event ?? draft).title;
 
   return (
@@ -68,6 +72,7 @@ function CareEventForm({ eventId, ...draft }: Props) {
       {isTitleFirst && <TitleField form={form} />}
       {offersHorses && (
         <HorsesField
+          right="log"
           label={t('event.horses')}
           value={horseIds.value}
           onChange={horseIds.onChange}
@@ -108,7 +113,7 @@ function CareEventForm({ eventId, ...draft }: Props) {
       )}
       <EpisodeField control={control} name="episodeId" horseIds={horseIds.value} />
       {status === 'planned' && <LeadTimesField value={leads.value} onChange={leads.onChange} />}
-      <FormText {...cost.input} control={control} name="cost" label={t('event.cost')} />
+      {asksCost && <FormText {...cost.input} control={control} name="cost" label={t('event.cost')} />}
       {(horseIds.value.length > 1 || form.hasOtherHorses) && !!typedCost && (
         <FormChoice {...cost.sharing} hideLabel control={control} name="isCostShared" />
       )}
@@ -121,7 +126,7 @@ function CareEventForm({ eventId, ...draft }: Props) {
 /** The map can lead here before the rider has a horse. */
 export function CareEventFormScreen(props: Props) {
   const { t } = useTranslation('care');
-  const { horses } = useHorses();
+  const { horses } = useHorses('log');
   if (horses.length > 0 || props.eventId || props.horseIds) return <CareEventForm {...props} />;
   return (
     <Screen title={t('actions.addCare')}>

@@ -18,6 +18,7 @@ import { useCareActions } from '../../../hooks/care/useCareActions';
 import { useCareWords } from '../../../hooks/care/useCareWords';
 import { useSharedCost, useVisitEvents } from '../../../hooks/care/useVisitEvents';
 import { useLeadLabel } from '../../../hooks/health/useReminders';
+import { useAccessTo } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecord } from '../../../hooks/useRecords';
@@ -40,6 +41,7 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
   );
   const sharedCost = useSharedCost(events);
   const episode = useRecord('episodes', events.find(({ episodeId }) => episodeId)?.episodeId);
+  const accessTo = useAccessTo();
   if (!event) return <GoneScreen title={t('event.title')} />;
 
   const day = dayOfEvent(event, format.zone);
@@ -48,6 +50,8 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
       ? navigation.navigate('CoveringForm', { horseId: event.horseId, coveringId: eventId })
       : navigation.navigate('CareEventForm', { eventId });
   const leads = horse ? bookedCare([event], [horse]).flatMap(leadsOf) : [];
+  const mayLog = accessTo(event.horseId).has('log');
+  const mayDelete = events.every((each) => accessTo(each.horseId).can('careEvents', 'delete', each));
   function deleteEvents() {
     navigation.goBack();
     return remove(events);
@@ -56,9 +60,10 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
   return (
     <Screen
       title={t('event.title')}
-      action={<IconButton icon="pencil" label={t('event.edit')} onPress={edit} />}
+      action={mayLog && <IconButton icon="pencil" label={t('event.edit')} onPress={edit} />}
       footer={
-        isPlanned && (
+        isPlanned &&
+        mayLog && (
           <Button
             icon="checkmark"
             label={t('event.markDone')}
@@ -117,20 +122,24 @@ export function CareEventScreen({ eventId }: { eventId: string }) {
       )}
       <EventPapers eventId={eventId} horseId={event.horseId} />
       <View className="flex-row flex-wrap gap-3 pt-2">
-        <Button
-          small
-          variant="quiet"
-          label={t(`event.turn.${event.status}`)}
-          onPress={() => setStatus(events, isPlanned ? 'cancelled' : 'planned')}
-          className="grow"
-        />
-        <Button
-          small
-          variant="destructive"
-          label={t('common:delete')}
-          onPress={deleteEvents}
-          className="grow"
-        />
+        {mayLog && (
+          <Button
+            small
+            variant="quiet"
+            label={t(`event.turn.${event.status}`)}
+            onPress={() => setStatus(events, isPlanned ? 'cancelled' : 'planned')}
+            className="grow"
+          />
+        )}
+        {mayDelete && (
+          <Button
+            small
+            variant="destructive"
+            label={t('common:delete')}
+            onPress={deleteEvents}
+            className="grow"
+          />
+        )}
       </View>
     </Screen>
   );

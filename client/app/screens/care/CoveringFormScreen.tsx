@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PregnancyStepFields } from '../../../components/care/PregnancyStepFields';
 import { DateField, FormScreen, FormText, Section, Text } from '../../../components/kit';
+import { Allowed } from '../../../components/sharing/Allowed';
 import { useCostFields } from '../../../hooks/care/useCostFields';
 import { useHorseName } from '../../../hooks/care/useHorses';
 import { useCoveringForm, usePregnancy } from '../../../hooks/care/usePregnancy';
@@ -30,7 +31,9 @@ export function CoveringFormScreen({ horseId, coveringId }: { horseId: string; c
         error={fieldState.error?.message}
       />
       <FormText control={control} name="notes" label={t('notes')} placeholder={t('mare.notesExample')} />
-      <FormText {...cost.input} control={control} name="cost" label={t('event.cost')} />
+      <Allowed to="costs" horseId={horseId}>
+        <FormText {...cost.input} control={control} name="cost" label={t('event.cost')} />
+      </Allowed>
       {!isOver && (
         <Section title={t('mare.steps')}>
           <Text color="subtle">{t('mare.stepsHelp')}</Text>

@@ -24,6 +24,7 @@ import {
   Tiles,
 } from '../../../components/kit';
 import { HorseRides } from '../../../components/rides/HorseRides';
+import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
 
@@ -34,6 +35,7 @@ export function HorseDetailScreen({ horseId }: { horseId: string }) {
   const navigation = useAppNavigation();
   const horse = useRecord('horses', horseId);
   const events = useRecordsWhere('careEvents', 'horseId', horseId);
+  const { has } = useAccess(horseId);
   const [tab, setTab] = useState<(typeof TABS)[number]>('care');
   if (!horse) return <GoneScreen title={t('horse.title')} />;
 
@@ -70,14 +72,17 @@ export function HorseDetailScreen({ horseId }: { horseId: string }) {
       title={horse.name}
       scroll={false}
       action={
-        <IconButton
-          icon="pencil"
-          label={t('horse.edit')}
-          onPress={() => navigation.navigate('HorseForm', { horseId })}
-        />
+        has('manage') && (
+          <IconButton
+            icon="pencil"
+            label={t('horse.edit')}
+            onPress={() => navigation.navigate('HorseForm', { horseId })}
+          />
+        )
       }
       footer={
         tab === 'care' &&
+        has('log') &&
         isKept(horse) && (
           <View className="flex-row items-center gap-2">
             <Button

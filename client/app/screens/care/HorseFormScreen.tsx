@@ -15,6 +15,7 @@ import {
 } from '../../../components/kit';
 import { useHorseForm } from '../../../hooks/care/useHorseForm';
 import { useDelete } from '../../../hooks/care/useRemoval';
+import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
@@ -31,6 +32,7 @@ export function HorseFormScreen({ horseId, ...newHorse }: NewHorse & { horseId?:
   const { control, setValue } = form;
   const values = useWatch({ control });
   const { field: birthDate, fieldState } = useController({ control, name: 'birthDate' });
+  const { can } = useAccess(horseId);
   const deleteHorse = useDelete('horses');
   const [showsAll, setShowsAll] = useState(!!horse);
 
@@ -62,7 +64,10 @@ export function HorseFormScreen({ horseId, ...newHorse }: NewHorse & { horseId?:
       title={t(horse ? 'horse.edit' : 'horse.new')}
       form={form}
       action={
-        horse && <IconButton icon="trash-outline" label={t('horse.delete')} onPress={() => remove(horse)} />
+        horse &&
+        can('horses', 'delete') && (
+          <IconButton icon="trash-outline" label={t('horse.delete')} onPress={() => remove(horse)} />
+        )
       }
     >
       <PhotoField

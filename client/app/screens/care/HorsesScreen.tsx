@@ -42,7 +42,7 @@ export function HorsesScreen() {
   const user = useUser();
   const now = useNow();
   const { horses, archived } = useHorses();
-  const { today, zone, planned, dues } = useYard();
+  const { today, zone, planned, dues, watchedIds } = useYard();
   const doses = useDoses();
   const [search, setSearch] = useState('');
   const [room, setRoom] = useState(HORSES_SHOWN);
@@ -50,8 +50,8 @@ export function HorsesScreen() {
   const matching = horses.filter(({ name }) => fold(name).includes(fold(search)));
   const hasHorses = horses.length > 0;
   const { pressing, ...needs } = useMemo(
-    () => needsOf(agendaOf(planned, dues, zone), today, NEEDS_SHOWN),
-    [planned, dues, zone, today],
+    () => needsOf(agendaOf(planned, dues, zone, { watchedIds }), today, NEEDS_SHOWN),
+    [planned, dues, zone, watchedIds, today],
   );
   const upcoming = sortBy(
     planned.filter((event) => !hasPassed(event, now, zone)),

@@ -18,7 +18,7 @@ export function PractitionerFormScreen({
 }: PractitionerDraft & { practitionerId?: string }) {
   const { t } = useTranslation('care');
   const navigation = useAppNavigation();
-  const { horses } = useHorses();
+  const { horses } = useHorses('manage');
   const [practitioner] = useState(useRecord('practitioners', practitionerId));
   const form = usePractitionerForm(practitioner, draft);
   const { control } = form;
@@ -72,7 +72,12 @@ export function PractitionerFormScreen({
         autoCorrect={false}
       />
       {horses.length > 0 && trade.value !== 'other' && (
-        <HorsesField label={t('book.usualFor')} value={usualFor.value} onChange={usualFor.onChange} />
+        <HorsesField
+          right="manage"
+          label={t('book.usualFor')}
+          value={usualFor.value}
+          onChange={usualFor.onChange}
+        />
       )}
       <FormText multiline control={control} name="notes" label={t('notes')} />
     </FormScreen>

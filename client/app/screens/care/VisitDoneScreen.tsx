@@ -9,6 +9,7 @@ import { useCareWords } from '../../../hooks/care/useCareWords';
 import { useCostFields } from '../../../hooks/care/useCostFields';
 import { useVisitEvents } from '../../../hooks/care/useVisitEvents';
 import { useVisitOutcomeForm } from '../../../hooks/care/useVisitOutcomeForm';
+import { useAccessTo } from '../../../hooks/useAccess';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
@@ -20,11 +21,13 @@ function VisitDoneForm({ event, isOnlySeen }: { event: CareEvent; isOnlySeen?: b
   const { zone } = useFormat();
   const words = useCareWords();
   const cost = useCostFields();
+  const accessTo = useAccessTo();
   const [events] = useState(useVisitEvents(event));
   const form = useVisitOutcomeForm(event, events, isOnlySeen);
   const { control } = form;
   const [seenIds, isCostShared, day] = useWatch({ control, name: ['seenIds', 'isCostShared', 'day'] });
   const seen = events.filter(({ id }) => seenIds.includes(id));
+  const priced = seen.filter(({ horseId }) => accessTo(horseId).has('costs'));
   const hasSeveral = events.length > 1;
 
   return (
@@ -71,7 +74,9 @@ function VisitDoneForm({ event, isOnlySeen }: { event: CareEvent; isOnlySeen?: b
           ]}
         />
       )}
-      {hasSeveral && <FormChoice {...cost.sharing} control={control} name="isCostShared" />}
+      {hasSeveral && priced.length > 0 && (
+        <FormChoice {...cost.sharing} control={control} name="isCostShared" />
+      )}
       {isCostShared ? (
         <FormText
           {...cost.input}
@@ -81,7 +86,7 @@ function VisitDoneForm({ event, isOnlySeen }: { event: CareEvent; isOnlySeen?: b
           hint={t('event.sharedHint')}
         />
       ) : (
-        seen.map(({ id, name }) => (
+        priced.map(({ id, name }) => (
           <FormText
             {...cost.input}
             key={id}

@@ -2,6 +2,7 @@ import { newestFirst, rationOn } from '@licol/domain/health/ration';
 import { useTranslation } from 'react-i18next';
 import { RationCard } from '../../../components/health/RationCard';
 import { Button, EmptyState, GoneScreen, IconButton, List, Screen } from '../../../components/kit';
+import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useNow';
 import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
@@ -12,6 +13,7 @@ export function RationsScreen({ horseId }: { horseId: string }) {
   const today = useToday();
   const horse = useRecord('horses', horseId);
   const rations = useRecordsWhere('rations', 'horseId', horseId);
+  const { has } = useAccess(horseId);
   if (!horse) return <GoneScreen title={t('ration.title')} />;
 
   const current = rationOn(rations, today);
@@ -28,11 +30,13 @@ export function RationsScreen({ horseId }: { horseId: string }) {
         />
       }
       footer={
-        <Button
-          icon="add"
-          label={t(rations.length > 0 ? 'ration.change' : 'ration.add')}
-          onPress={() => navigate('RationForm', { horseId })}
-        />
+        has('manage') && (
+          <Button
+            icon="add"
+            label={t(rations.length > 0 ? 'ration.change' : 'ration.add')}
+            onPress={() => navigate('RationForm', { horseId })}
+          />
+        )
       }
     >
       <List

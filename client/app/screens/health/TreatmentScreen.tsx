@@ -12,6 +12,7 @@ import { TreatmentFacts } from '../../../components/health/TreatmentFacts';
 import { Button, GoneScreen, IconButton, List, Notice, Screen, Section } from '../../../components/kit';
 import { useDoseLog } from '../../../hooks/health/useDoseLog';
 import { useTreatment } from '../../../hooks/health/useTreatments';
+import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useRecord } from '../../../hooks/useRecords';
@@ -25,6 +26,7 @@ function TreatmentPage({ treatment }: { treatment: Treatment }) {
   const { id: treatmentId, horseId } = treatment;
   const horse = useRecord('horses', horseId);
   const { now, today, past, ahead, missed, showMoreAhead, showEarlier } = useDoseLog(treatment);
+  const { has } = useAccess(horseId);
   const phase = phaseOn(treatment, today);
   const isWhenNeeded = isGivenWhenNeeded(treatment, today);
   const stop = () => treatments.stop(treatment).then((undo) => done(t('treatments.stopped'), undo), failed);
@@ -42,7 +44,7 @@ function TreatmentPage({ treatment }: { treatment: Treatment }) {
     <>
       <TreatmentCard treatment={treatment}>
         <TreatmentFacts treatment={treatment} />
-        {phase === 'current' && (
+        {phase === 'current' && has('manage') && (
           <View className="flex-row flex-wrap gap-2">
             <Button
               small
@@ -62,7 +64,7 @@ function TreatmentPage({ treatment }: { treatment: Treatment }) {
             />
           </View>
         )}
-        {phase === 'finished' && horse && isKept(horse) && (
+        {phase === 'finished' && has('manage') && horse && isKept(horse) && (
           <Button
             small
             variant="quiet"
@@ -117,8 +119,8 @@ function TreatmentPage({ treatment }: { treatment: Treatment }) {
       title={t('treatments.one')}
       subtitle={horse?.name}
       scroll={false}
-      action={actions}
-      footer={isWhenNeeded && <Button icon="add" label={t('doses.log')} onPress={logDose} />}
+      action={has('manage') && actions}
+      footer={isWhenNeeded && has('log') && <Button icon="add" label={t('doses.log')} onPress={logDose} />}
     >
       <List
         header={header}

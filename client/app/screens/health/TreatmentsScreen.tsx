@@ -5,6 +5,7 @@ import { RationRow } from '../../../components/health/RationRow';
 import { TreatmentCard } from '../../../components/health/TreatmentCard';
 import { Button, EmptyState, GoneScreen, IconButton, List, Screen } from '../../../components/kit';
 import { useTreatments } from '../../../hooks/health/useTreatments';
+import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
@@ -15,6 +16,7 @@ export function TreatmentsScreen({ horseId }: { horseId: string }) {
   const today = useToday();
   const horse = useRecord('horses', horseId);
   const treatments = useTreatments(horseId);
+  const { has } = useAccess(horseId);
   if (!horse) return <GoneScreen title={t('treatments.title')} />;
 
   const add = () => navigation.navigate('TreatmentForm', { horseId });
@@ -32,7 +34,7 @@ export function TreatmentsScreen({ horseId }: { horseId: string }) {
           />
         )
       }
-      footer={<Button icon="add" label={t('treatments.add')} onPress={add} />}
+      footer={has('manage') && <Button icon="add" label={t('treatments.add')} onPress={add} />}
     >
       <List
         header={<RationRow horseId={horseId} />}

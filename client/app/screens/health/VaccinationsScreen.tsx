@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../../components/kit';
 import { useVaccinations } from '../../../hooks/health/useVaccinations';
+import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecord } from '../../../hooks/useRecords';
@@ -24,6 +25,7 @@ export function VaccinationsScreen({ horseId }: { horseId: string }) {
   const format = useFormat();
   const horse = useRecord('horses', horseId);
   const { profile, given, courses } = useVaccinations(horseId);
+  const { has } = useAccess(horseId);
   if (!horse) return <GoneScreen title={t('vaccines.title')} />;
 
   const { name } = horse;
@@ -40,12 +42,14 @@ export function VaccinationsScreen({ horseId }: { horseId: string }) {
   // The rules come first, since the toast after a save would hide a verdict in their place.
   const header = (
     <>
-      <SettingsRow
-        icon="ribbon-outline"
-        label={t('vaccines.rules')}
-        detail={rules}
-        onPress={() => navigation.navigate('CompetitionForm', { horseId })}
-      />
+      {has('manage') && (
+        <SettingsRow
+          icon="ribbon-outline"
+          label={t('vaccines.rules')}
+          detail={rules}
+          onPress={() => navigation.navigate('CompetitionForm', { horseId })}
+        />
+      )}
       {courses.map((course) => (
         <StandingCard key={course.disease} horseId={horseId} course={course} />
       ))}
@@ -66,7 +70,7 @@ export function VaccinationsScreen({ horseId }: { horseId: string }) {
       title={t('vaccines.title')}
       subtitle={name}
       scroll={false}
-      footer={<Button icon="add" label={t('vaccines.add')} onPress={log} />}
+      footer={has('log') && <Button icon="add" label={t('vaccines.add')} onPress={log} />}
     >
       <List
         header={header}

@@ -7,6 +7,7 @@ import { RunningExpenses } from '../../../components/history/RunningExpenses';
 import { YearStepper } from '../../../components/history/YearStepper';
 import { Button, Card, EmptyState, Figure, GoneScreen, Screen, Text } from '../../../components/kit';
 import { useWording } from '../../../hooks/history/useWording';
+import { useAccessTo } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useNow';
 import { useRecords } from '../../../hooks/useRecords';
@@ -18,10 +19,12 @@ export function CostsScreen({ horseId, year: openedYear }: { horseId?: string; y
   const horses = useRecords('horses');
   const careEvents = useRecords('careEvents');
   const expenses = useRecords('expenses');
-  const years = useMemo(
-    () => costsByYear({ horses, careEvents, expenses }, today, format.zone, horseId),
-    [horses, careEvents, expenses, today, format.zone, horseId],
-  );
+  const accessTo = useAccessTo();
+  const years = useMemo(() => {
+    // A hidden cost is not a missing one.
+    const priced = careEvents.filter((event) => accessTo(event.horseId).has('costs'));
+    return costsByYear({ horses, careEvents: priced, expenses }, today, format.zone, horseId);
+  }, [horses, accessTo, careEvents, expenses, today, format.zone, horseId]);
   const byYear = [...years]
     .map(([each, { total }]): [string, number] => [each, total])
     .filter(([, total]) => total > 0)

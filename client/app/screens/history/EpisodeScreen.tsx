@@ -17,6 +17,7 @@ import {
 } from '../../../components/kit';
 import { useEpisode } from '../../../hooks/history/useEpisode';
 import { useWording } from '../../../hooks/history/useWording';
+import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
@@ -27,6 +28,8 @@ function EpisodePage({ episode }: { episode: Episode }) {
   const today = useToday();
   const { id: episodeId, horseId, endedOn } = episode;
   const { entries, photos, cost, add, addError, setEnded, report, remove } = useEpisode(episode);
+  const { has, can } = useAccess(horseId);
+  const mayChange = can('episodes', 'update', episode);
   const days = episodeDayOf(episode, endedOn ?? today);
 
   const header = (
@@ -46,12 +49,14 @@ function EpisodePage({ episode }: { episode: Episode }) {
             <Figure onDark label={t('episodes.length')} value={t('episodes.days', { count: days })} />
           )}
           {cost > 0 && <Figure onDark label={t('episodes.cost')} value={cents(cost)} />}
-          <Button
-            small
-            variant="quietOnDark"
-            label={t(endedOn ? 'episodes.reopen' : 'episodes.end')}
-            onPress={() => setEnded(!endedOn)}
-          />
+          {mayChange && (
+            <Button
+              small
+              variant="quietOnDark"
+              label={t(endedOn ? 'episodes.reopen' : 'episodes.end')}
+              onPress={() => setEnded(!endedOn)}
+            />
+          )}
         </View>
       </View>
       <EpisodePhotos episode={episode} photos={photos} />
@@ -79,13 +84,15 @@ function EpisodePage({ episode }: { episode: Episode }) {
       title={t('episodes.title')}
       subtitle={horse(episode)}
       scroll={false}
-      footer={footer}
+      footer={has('log') && footer}
       action={
-        <IconButton
-          icon="pencil"
-          label={t('common:edit')}
-          onPress={() => navigate('EpisodeForm', { horseId, episodeId })}
-        />
+        mayChange && (
+          <IconButton
+            icon="pencil"
+            label={t('common:edit')}
+            onPress={() => navigate('EpisodeForm', { horseId, episodeId })}
+          />
+        )
       }
     >
       <EntryList
@@ -99,7 +106,11 @@ function EpisodePage({ episode }: { episode: Episode }) {
             body={t('episodes.emptyBody')}
           />
         }
-        footer={<Button small variant="destructive" label={t('episodes.delete')} onPress={remove} />}
+        footer={
+          can('episodes', 'delete', episode) && (
+            <Button small variant="destructive" label={t('episodes.delete')} onPress={remove} />
+          )
+        }
       />
     </Screen>
   );

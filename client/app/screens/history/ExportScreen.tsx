@@ -1,6 +1,7 @@
 import { PrintCards } from '../../../components/health/PrintCards';
 import { CalendarLinkRow } from '../../../components/history/CalendarLinkRow';
 import { GoneScreen, Screen, Section, SettingsRow } from '../../../components/kit';
+import { Allowed } from '../../../components/sharing/Allowed';
 import { useExports } from '../../../hooks/history/useExports';
 import { useWording } from '../../../hooks/history/useWording';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -26,12 +27,14 @@ export function ExportScreen({ horseId }: { horseId?: string }) {
           onPress={spreadsheet}
         />
         <CalendarLinkRow horseId={horseId} />
-        <SettingsRow
-          icon="download-outline"
-          label={t('import.title')}
-          detail={t('import.detail')}
-          onPress={() => navigate('CareImport')}
-        />
+        <Allowed to="own" horseId={horseId}>
+          <SettingsRow
+            icon="download-outline"
+            label={t('import.title')}
+            detail={t('import.detail')}
+            onPress={() => navigate('CareImport')}
+          />
+        </Allowed>
       </Section>
     </Screen>
   );

@@ -2,11 +2,13 @@ import type { JournalEntry } from '@licol/domain/history/journal';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { EpisodeField } from '../../../components/history/EpisodeField';
+import { JournalEntryView } from '../../../components/history/JournalEntryView';
 import { MomentFields } from '../../../components/history/MomentFields';
 import { PhotoFrame } from '../../../components/history/PhotoFrame';
 import { Button, FormScreen, FormText, GoneScreen, IconButton, Notice } from '../../../components/kit';
 import { useJournalEntryForm, type JournalPlace } from '../../../hooks/history/useJournal';
 import { useWording } from '../../../hooks/history/useWording';
+import { useAccess } from '../../../hooks/useAccess';
 import { useRecord } from '../../../hooks/useRecords';
 
 const PHOTO_BUTTONS = [
@@ -70,6 +72,8 @@ function JournalEntryForm({ place, saved }: { place: JournalPlace; saved?: Journ
 export function JournalEntryScreen({ entryId, ...place }: JournalPlace & { entryId?: string }) {
   const { t } = useWording();
   const saved = useRecord('journalEntries', entryId);
+  const { can } = useAccess(place.horseId);
   if (entryId && !saved) return <GoneScreen title={t('journal.title')} />;
+  if (saved && !can('journalEntries', 'update', saved)) return <JournalEntryView entry={saved} />;
   return <JournalEntryForm place={place} saved={saved} />;
 }

@@ -7,6 +7,7 @@ import { Button, EmptyState, GoneScreen, IconButton, Screen, SettingsRow } from 
 import { useJournalActions } from '../../../hooks/history/useJournal';
 import { useEntries } from '../../../hooks/history/useTimeline';
 import { useWording } from '../../../hooks/history/useWording';
+import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
 
@@ -17,6 +18,7 @@ export function JournalScreen({ horseId }: { horseId: string }) {
   const episodes = useRecordsWhere('episodes', 'horseId', horseId);
   const entries = useEntries({ journalEntries: useRecordsWhere('journalEntries', 'horseId', horseId) });
   const { writeNote, takePhoto } = useJournalActions({ horseId });
+  const { has } = useAccess(horseId);
   if (!horse) return <GoneScreen title={t('journal.title')} />;
 
   const header = (
@@ -24,13 +26,15 @@ export function JournalScreen({ horseId }: { horseId: string }) {
       {sortEpisodes(episodes).map((episode) => (
         <EpisodeRow key={episode.id} episode={episode} />
       ))}
-      <SettingsRow
-        icon="add"
-        tone="brand"
-        label={t('episodes.start')}
-        detail={episodes.length === 0 ? t('episodes.purpose') : undefined}
-        onPress={() => navigate('EpisodeForm', { horseId })}
-      />
+      {has('log') && (
+        <SettingsRow
+          icon="add"
+          tone="brand"
+          label={t('episodes.start')}
+          detail={episodes.length === 0 ? t('episodes.purpose') : undefined}
+          onPress={() => navigate('EpisodeForm', { horseId })}
+        />
+      )}
     </>
   );
   const footer = (
@@ -40,7 +44,7 @@ export function JournalScreen({ horseId }: { horseId: string }) {
     </View>
   );
   return (
-    <Screen title={t('journal.title')} subtitle={horse.name} scroll={false} footer={footer}>
+    <Screen title={t('journal.title')} subtitle={horse.name} scroll={false} footer={has('log') && footer}>
       <EntryList
         entries={entries}
         horseId={horseId}

@@ -13,6 +13,7 @@ import { TrendCard } from '../../../components/history/TrendCard';
 import { Button, Chip, ChipRow, EmptyState, GoneScreen, List, Screen } from '../../../components/kit';
 import { useReadings } from '../../../hooks/history/useReadings';
 import { useWording } from '../../../hooks/history/useWording';
+import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRecord } from '../../../hooks/useRecords';
 import { dotted } from '../../../utils/dotted';
@@ -35,6 +36,7 @@ export function MeasurementsScreen({
   const { t, format, reading } = useWording();
   const { navigate } = useAppNavigation();
   const horse = useRecord('horses', horseId);
+  const { has, can } = useAccess(horseId);
   const measurements = useReadings(horseId);
   const everySeries = useMemo(() => allSeriesOf(measurements), [measurements]);
   const measures: Measure[] = [
@@ -51,6 +53,8 @@ export function MeasurementsScreen({
   function renderReading(measurement: Measurement) {
     const { id, takenAt, careEventId } = measurement;
     const outside = outsideUsual(measurement);
+    const open = () => (careEventId ? navigate('CareEvent', { eventId: careEventId }) : openForm(id));
+    const opens = !!careEventId || can('measurements', 'update', measurement);
     return (
       <RecordCard
         icon={MEASUREMENT_ICONS[kind]}
@@ -58,7 +62,8 @@ export function MeasurementsScreen({
         caption={dotted(format.date(takenAt), !careEventId && format.time(takenAt))}
         notes={measurement.notes}
         warning={outside && t(`measurements.${outside}`)}
-        onPress={() => (careEventId ? navigate('CareEvent', { eventId: careEventId }) : openForm(id))}
+        noteLines={opens ? undefined : 0}
+        onPress={opens ? open : undefined}
       />
     );
   }
@@ -76,11 +81,13 @@ export function MeasurementsScreen({
             onPress={() => setKey(seriesKey(each))}
           />
         ))}
-        <Chip
-          icon="add"
-          label={t('measurements.kinds.other')}
-          onPress={() => navigate('MeasurementForm', { horseId, kind: 'other' })}
-        />
+        {has('log') && (
+          <Chip
+            icon="add"
+            label={t('measurements.kinds.other')}
+            onPress={() => navigate('MeasurementForm', { horseId, kind: 'other' })}
+          />
+        )}
       </ChipRow>
       {series.length > 0 && <TrendCard key={key} series={series} />}
     </>
@@ -90,7 +97,7 @@ export function MeasurementsScreen({
       title={t('measurements.title')}
       subtitle={horse.name}
       scroll={false}
-      footer={<Button icon="add" label={t(`measurements.add.${kind}`)} onPress={openForm} />}
+      footer={has('log') && <Button icon="add" label={t(`measurements.add.${kind}`)} onPress={openForm} />}
     >
       <List
         items={series}

@@ -4,6 +4,7 @@ import { PaperThumbnail } from '../../../components/history/PaperCard';
 import { FormChoice, FormScreen, FormText, GoneScreen, Text } from '../../../components/kit';
 import { usePaperForm } from '../../../hooks/history/usePapers';
 import { useWording } from '../../../hooks/history/useWording';
+import { useAccess } from '../../../hooks/useAccess';
 import { useRecord } from '../../../hooks/useRecords';
 
 export function PaperFormScreen({ paperId }: { paperId: string }) {
@@ -11,6 +12,7 @@ export function PaperFormScreen({ paperId }: { paperId: string }) {
   const paper = useRecord('papers', paperId);
   const form = usePaperForm(paperId, paper);
 
+  const { can } = useAccess(paper?.horseId);
   if (!paper) return <GoneScreen title={t('papers.title')} />;
   return (
     <FormScreen title={t('papers.describe')} form={form}>
@@ -24,7 +26,10 @@ export function PaperFormScreen({ paperId }: { paperId: string }) {
         control={form.control}
         name="kind"
         label={t('papers.kind')}
-        options={PAPER_KINDS.map((value) => ({ value, label: labelOf(value) }))}
+        options={PAPER_KINDS.filter((kind) => can('papers', 'create', { kind })).map((value) => ({
+          value,
+          label: labelOf(value),
+        }))}
       />
       <FormText
         control={form.control}

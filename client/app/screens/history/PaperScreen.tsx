@@ -11,6 +11,7 @@ import {
 } from '../../../components/kit';
 import { usePaperActions } from '../../../hooks/history/usePapers';
 import { useWording } from '../../../hooks/history/useWording';
+import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useMediaUri } from '../../../hooks/useMediaUri';
 import { useRecord } from '../../../hooks/useRecords';
@@ -22,6 +23,7 @@ function PaperView({ paper }: { paper: Paper }) {
   const { navigate } = useAppNavigation();
   const title = wording.paperTitle(paper);
   const { run, busy, error } = usePaperActions(paper, title);
+  const { can } = useAccess(paper.horseId);
   const isOnPhone = !!useMediaUri(paper.mediaId);
   const showsImage = isOnPhone && paper.format === 'image';
   const awaited = useOnline() ? 'fetching' : 'needsSignal';
@@ -30,7 +32,9 @@ function PaperView({ paper }: { paper: Paper }) {
     <>
       <Notice message={error} />
       <View className="flex-row items-center gap-2">
-        <IconButton icon="trash-outline" label={t('common:delete')} onPress={() => run('delete')} />
+        {can('papers', 'delete', paper) && (
+          <IconButton icon="trash-outline" label={t('common:delete')} onPress={() => run('delete')} />
+        )}
         <IconButton icon="share-outline" label={t('papers.share')} onPress={() => run('shareFile')} />
         <Button
           icon="open-outline"
@@ -48,11 +52,13 @@ function PaperView({ paper }: { paper: Paper }) {
       scroll={!showsImage}
       footer={footer}
       action={
-        <IconButton
-          icon="pencil"
-          label={t('common:edit')}
-          onPress={() => navigate('PaperForm', { paperId: paper.id })}
-        />
+        can('papers', 'update', paper) && (
+          <IconButton
+            icon="pencil"
+            label={t('common:edit')}
+            onPress={() => navigate('PaperForm', { paperId: paper.id })}
+          />
+        )
       }
     >
       {showsImage ? (

@@ -6,12 +6,14 @@ import { PaperCard } from '../../../components/history/PaperCard';
 import { Button, ChoiceChips, EmptyState, GoneScreen, List, Notice, Screen } from '../../../components/kit';
 import { useAddPaper } from '../../../hooks/history/usePapers';
 import { useWording } from '../../../hooks/history/useWording';
+import { useAccess } from '../../../hooks/useAccess';
 import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
 
 export function PapersScreen({ horseId }: { horseId: string }) {
   const { t, paper: labelOf } = useWording();
   const horse = useRecord('horses', horseId);
   const papers = useRecordsWhere('papers', 'horseId', horseId);
+  const { has } = useAccess(horseId);
   const add = useAddPaper({ horseId });
   const [chosen, setChosen] = useState<Paper['kind']>();
   const kinds = PAPER_KINDS.filter((each) => papers.some((paper) => paper.kind === each));
@@ -25,10 +27,12 @@ export function PapersScreen({ horseId }: { horseId: string }) {
       subtitle={horse.name}
       scroll={false}
       footer={
-        <>
-          <Notice message={add.error} />
-          <Button icon="attach" label={t('papers.add')} onPress={add.run} />
-        </>
+        has('log') && (
+          <>
+            <Notice message={add.error} />
+            <Button icon="attach" label={t('papers.add')} onPress={add.run} />
+          </>
+        )
       }
     >
       <List
