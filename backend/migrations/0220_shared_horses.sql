@@ -82,6 +82,7 @@ CREATE TABLE waiting_copies (
   position bigint GENERATED ALWAYS AS IDENTITY,
   horse_id uuid NOT NULL,
   awaited_id uuid NOT NULL,
+  awaited_role text,
   edit json NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (user_id, position)

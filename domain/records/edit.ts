@@ -2,6 +2,7 @@ import { difference, union } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
+import type { MemberRole } from '../sharing/roles';
 import type { Author } from '../sharing/signature';
 import type { Collection } from './collection';
 import { collections, defaultsOf, fieldNamesOf, type CollectionName, type Fields } from './collections';
@@ -49,6 +50,8 @@ interface Target {
   id: string;
   /** Names the horse when it is someone else's, so that the record never lands in the sender's own account. */
   sharedHorseId?: string;
+  /** The role in which it was held, when it is sent again. The backup may have a lower one. */
+  heldAs?: MemberRole;
 }
 
 export type Edit = Target &

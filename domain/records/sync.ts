@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { profileChangesSchema, type User } from '../account/account';
 import { id, instant } from '../common/fields';
+import { MEMBER_ROLES } from '../sharing/roles';
 import { collectionNames, type AnyRecord, type CollectionName, type Fields } from './collections';
 import { cursorText } from './cursor';
 import type { MergeRules, Stamps } from './edit';
@@ -34,7 +35,13 @@ const update = z.object({
   seen: stamps.optional(),
 });
 const restore = z.object({ action: z.literal('restore'), fields, stamps });
-const target = { editId: id, collection: z.enum(collectionNames), id, sharedHorseId: id.optional() };
+const target = {
+  editId: id,
+  collection: z.enum(collectionNames),
+  id,
+  sharedHorseId: id.optional(),
+  heldAs: z.enum(MEMBER_ROLES).optional(),
+};
 
 /** The body of `POST /api/sync`. */
 export const pushSchema = z.object({

@@ -3,7 +3,7 @@ import { defaultsOf, anchorsOf, type CollectionName, type Fields } from '../reco
 import { groupOf, isSame, rulesOf } from '../records/edit';
 import type { Stamped } from '../records/merge';
 import { sharingOf } from './declarations';
-import { hasRight, type Right, type Role } from './roles';
+import { hasRight, MEMBER_ROLES, type Right, type Role } from './roles';
 
 export type Action = 'read' | 'create' | 'update' | 'delete';
 
@@ -52,6 +52,12 @@ export const hiddenFields = (role: Role, name: CollectionName) =>
   Object.entries(sharingOf(name)?.hidden ?? {}).flatMap(([field, right]) =>
     hasRight(role, right) ? [] : field,
   );
+
+/** Nothing for a field that is never hidden. */
+export function membersWhoSee(name: CollectionName, field: string) {
+  const right = sharingOf(name)?.hidden?.[field];
+  return right && MEMBER_ROLES.filter((role) => hasRight(role, right));
+}
 
 /** Whether the fields give a cost that the role may not see. */
 export const setsHiddenCost = (role: Role, name: CollectionName, fields: Fields) =>

@@ -20,6 +20,8 @@ export const RIGHTS: Record<Role, readonly Right[]> = {
 
 export const hasRight = (role: Role, right: Right) => RIGHTS[role].includes(right);
 
+export const outranks = (role: Role, other: Role) => RIGHTS[role].some((right) => !hasRight(other, right));
+
 export const BEYOND_ROLE = bilingual(
   'Your role for this horse does not allow this change.',
   'Votre rôle auprès de ce cheval ne permet pas cette modification.',

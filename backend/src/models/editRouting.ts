@@ -7,7 +7,7 @@ import {
   NOT_THERE_YET,
   WAITS_FOR_RECORD,
 } from '@licol/domain/sharing/member';
-import { hasRight, type Right } from '@licol/domain/sharing/roles';
+import { hasRight, outranks, type Right } from '@licol/domain/sharing/roles';
 import { compact, uniq } from 'es-toolkit';
 import { rows } from '../config/db';
 import { beyondRole, HttpError, notFound } from '../utils/httpError';
@@ -46,15 +46,24 @@ function awaitedBy(edit: SentEdit, userId: string) {
 }
 
 /** Who applies an edit. Otherwise it waits, is passed over, or is refused. */
-function destinationOf({ own, byHorse }: Sender, edit: SentEdit, stored?: Place, parent?: Place) {
-  const { sharedHorseId } = edit;
+function destinationOf(
+  { own, byHorse }: Sender,
+  edit: SentEdit,
+  stored?: Place,
+  parent?: Place,
+): { writer?: Writer; waiting?: WaitingCopy } {
+  const { sharedHorseId, heldAs } = edit;
   const place = stored ?? parent;
   const writer = byHorse.get(place?.horseId ?? '');
   if (!writer && (!sharedHorseId || place?.ownerId === own.author.id)) return { writer: own };
 
   const awaitedId = stored ? edit.id : awaitedBy(edit, own.author.id);
   const isReadable = writer && hasRight(writer.role, place!.needs!);
-  if (isReadable && (stored || awaitedId !== edit.id)) return { writer };
+  const applying = isReadable && (stored || awaitedId !== edit.id) ? writer : undefined;
+  // What the present role allows is done now, and the rest once the owner's phone has put the higher one back.
+  if (writer && heldAs && isSentAgain(edit) && outranks(heldAs, writer.role))
+    return { writer: applying, waiting: { edit, horseId: place!.horseId!, awaitedId, awaitedRole: heldAs } };
+  if (applying) return { writer };
   if (edit.wasApplied || edit.hasWaited || edit.action === 'expect') return {};
 
   const horseId = place ? place.horseId : sharedHorseId;

@@ -60,6 +60,9 @@ export async function ownerOfUpload(db: Queryable, userId: string, mediaId: stri
   return userId;
 }
 
+export const filesAdded = (name: CollectionName, before: Fields | undefined, after: Fields) =>
+  difference(fileIdsOf(name, after), before ? fileIdsOf(name, before) : []);
+
 /** Naming a file in a record shows it to the horse's people, so a member names only one that they already see. */
 export async function mayAttachFiles(
   { write: { db }, author, now }: Writer,
@@ -67,7 +70,7 @@ export async function mayAttachFiles(
   before: Fields | undefined,
   after: Fields,
 ) {
-  for (const mediaId of difference(fileIdsOf(name, after), before ? fileIdsOf(name, before) : [])) {
+  for (const mediaId of filesAdded(name, before, after)) {
     const media = await findMedia(db, mediaId);
     if (!media || media.ownerId === author.id) continue;
     if (!(await isSharedWith(db, await readerFor(db, author.id, now), media))) return false;

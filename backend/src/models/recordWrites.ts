@@ -15,8 +15,8 @@ import { signatureAfter, signatureBy, signatureRestored } from '@licol/domain/sh
 import { mapValues, omit, uniq } from 'es-toolkit';
 import { beyondRole, found, notFound } from '../utils/httpError';
 import { originOf, type SentEdit, type Writer } from './editOrigin';
-import { adoptFiles, mayAttachFiles } from './horseFiles';
-import { deletedAmong, type AccountWrite } from './recordChanges';
+import { adoptFiles, filesAdded, mayAttachFiles } from './horseFiles';
+import { deletedAmong, refuseOthers, type AccountWrite } from './recordChanges';
 import { deleteForGood } from './recordDeletions';
 import { SERVER_EXTRAS } from './recordExtras';
 import { findStamped, saveRecords } from './records';
@@ -40,7 +40,12 @@ function withinSight({ role, now }: Writer, edit: Write, stored: Fields | undefi
   if (edit.action === 'create') return { ...edit, fields };
   const hidden = hiddenFields(role, edit.collection);
   if (edit.action === 'restore') return { ...edit, fields, stamps: bounded(omit(edit.stamps, hidden)) };
-  return { ...edit, fields, was: edit.was && omit(edit.was, hidden), seen: edit.seen && bounded(edit.seen) };
+  return {
+    ...edit,
+    fields,
+    was: edit.was && omit(edit.was, hidden),
+    seen: edit.seen && bounded(omit(edit.seen, hidden)),
+  };
 }
 
 function mergeSigned(writer: Writer, sent: Write, before: Stamped | undefined) {
@@ -64,6 +69,9 @@ function mergeSigned(writer: Writer, sent: Write, before: Stamped | undefined) {
       ? signatureRestored(name, before?.fields, after.fields, sent.fields, memberId)
       : signatureAfter(name, before?.fields, after.fields, signatureBy(author, origin.at));
   Object.assign(after.fields, signature, { id: sent.id });
+  // A hidden field is always unseen. It has lost only if one that it goes with has too.
+  if (memberId && after.losses.every(({ field }) => hiddenFields(role, name).includes(field)))
+    after.losses = [];
   return after;
 }
 
@@ -129,6 +137,13 @@ export async function applyWrites(writer: Writer, edits: SentEdit[]) {
   const results = [...merged.values()];
   const records = results.map(({ id, fields }) => ({ ...fields, id }));
   if (writer.role !== 'owner') await adoptFiles(writer, name, records);
+  // After a restore, a member may have sent the file first. Naming it shows nothing until it is the owner's.
+  else if (!isRestoring)
+    await refuseOthers(
+      write,
+      'media',
+      records.flatMap((after) => filesAdded(name, living.get(after.id)?.fields, after)),
+    );
   const isTyped = !isRestoring && !!writer.phoneId;
   const saved = await saveRecords(
     write,

@@ -3,7 +3,6 @@ import {
   collectionNames,
   collections,
   fieldNamesOf,
-  fileIdsOf,
   referencesOf,
   type AnyRecord,
   type CollectionName,
@@ -108,13 +107,6 @@ async function countRecords({ db, ownerId }: AccountWrite, name: CollectionName,
 
 async function requireParents(write: AccountWrite, name: CollectionName, records: Fields[]) {
   const { db, ownerId, onlyHorseId } = write;
-  // After a restore, a member may have sent the file first. Naming it shows nothing until it is the owner's.
-  if (!write.isRestoring)
-    await refuseOthers(
-      write,
-      'media',
-      records.flatMap((record) => fileIdsOf(name, record)),
-    );
   for (const { field, parent, onDelete, copies, cleared } of referencesOf(name)) {
     const ids = uniq(records.map((record) => record[field] as string)).filter(Boolean);
     if (ids.length === 0) continue;

@@ -2,6 +2,7 @@ import { bilingual } from '@licol/domain/common/language';
 import type { Cursor } from '@licol/domain/records/cursor';
 import type { Merged } from '@licol/domain/records/merge';
 import { SERVER_WENT_BACK, type LostEntry } from '@licol/domain/records/sync';
+import { membersWhoSee } from '@licol/domain/sharing/can';
 import { row, rows, type Queryable } from '../config/db';
 import { HttpError } from '../utils/httpError';
 import type { AccountWrite } from './recordChanges';
@@ -51,16 +52,23 @@ export async function keepLosses(
   collection: LostEntry['collection'],
   results: (Pick<Merged, 'losses'> & { id: string })[],
 ) {
-  const lost = results.flatMap(({ id, losses }) => losses.map((loss) => ({ id, ...loss })));
+  // Whoever added a record passes for the typist of what an import filled in since, which may be hidden from them.
+  const seenBy = (field: string) => (collection === 'profile' ? undefined : membersWhoSee(collection, field));
+  const lost = results.flatMap(({ id, losses }) =>
+    losses.map((loss) => ({ id, ...loss, seenBy: seenBy(loss.field) })),
+  );
   if (lost.length === 0) return;
   await rows(
     db,
     `INSERT INTO lost_entries (owner_id, phone_id, version, collection, record_id, fields, is_shared)
      SELECT owner_id, phone_id, CASE WHEN owner_id = $1 THEN (SELECT sync_version FROM users WHERE id = $1) END,
        $2, lost.id, jsonb_object_agg(field, value), owner_id <> $1
-     FROM jsonb_to_recordset($3) AS lost (id uuid, "phoneId" uuid, field text, value jsonb)
+     FROM jsonb_to_recordset($3) AS lost (id uuid, "phoneId" uuid, field text, value jsonb, "seenBy" text[])
      JOIN sync_phones ON phone_id = "phoneId" AND owner_id = ANY($1::uuid || ARRAY(
        SELECT user_id FROM member_changes WHERE record_id = lost.id AND collection = $2 AND is_held))
+     WHERE owner_id = $1 OR "seenBy" IS NULL OR EXISTS (
+       SELECT FROM record_changes JOIN horse_members USING (horse_id)
+       WHERE record_id = lost.id AND collection = $2 AND user_id = sync_phones.owner_id AND role = ANY("seenBy"))
      GROUP BY owner_id, phone_id, lost.id`,
     [ownerId, collection, JSON.stringify(lost)],
   );

@@ -52,8 +52,7 @@ const asSender =
 async function applyWaitingCopies(services: CoreServices, callerId: string) {
   const { db, clock, log } = services;
   for (let limit = COPIES_AT_ONCE; ;) {
-    const horseIds = (await membershipsOf(db, callerId, clock.now())).map(({ horseId }) => horseId);
-    const copies = await readyCopies(db, callerId, horseIds, limit);
+    const copies = await readyCopies(db, callerId, clock.now(), limit);
     const [edits, positions] = [
       copies.map(({ edit }) => ({ ...edit, hasWaited: true })),
       copies.map(({ position }) => position),

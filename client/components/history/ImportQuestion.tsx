@@ -1,3 +1,4 @@
+import { isOwn } from '@licol/domain/care/horse';
 import { inLanguage } from '@licol/domain/common/language';
 import type { Question } from '@licol/domain/history/import/questions';
 import { useState } from 'react';
@@ -48,7 +49,7 @@ function CellAnswer({
 export function ImportQuestion({ question, answer, onAnswer }: Props) {
   const wording = useWording();
   const { t } = wording;
-  const { title, detail, options } = questionWords(question, useRecords('horses'), wording);
+  const { title, detail, options } = questionWords(question, useRecords('horses').filter(isOwn), wording);
   const [isUnfolded, setUnfolded] = useState(false);
   const chosen = options.find(({ value }) => value === answer);
 

@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { pick } from 'es-toolkit/object';
 import { dayOfEvent, type CareEvent } from '../../care/careEvent';
+import { isOwn } from '../../care/horse';
 import { careName } from '../../care/names';
 import { TRADE_FOR, type Trade } from '../../care/practitioner';
 import { asPart, type Steps } from '../../common/steps';
@@ -135,9 +136,11 @@ export function* planRows(
 
 export function* planImport(
   sheets: readonly Sheet[],
-  logged: Logged,
+  onPhone: Logged,
   options: ImportOptions,
 ): Steps<ImportPlan> {
+  // An import and its undoing stay within one account.
+  const logged = { ...onPhone, horses: onPhone.horses.filter(isOwn) };
   const read = yield* asPart(readRows(sheets, logged, options), 0, 0.85);
   return yield* asPart(planRows(read, logged, options), 0.85, 1);
 }
