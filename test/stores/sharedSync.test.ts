@@ -158,7 +158,7 @@ async function expectConverged(people) {
       const record = JSON.parse(stored.record);
       const mayHold =
         record.cost || record.amount ? ['owner', 'partner'] : ['owner', 'partner', 'carer', 'viewer'];
-      expect(mayHold).toContain(roles[record.horseId ?? record.id]);
+      expect(mayHold, stored.record).toContain(roles[record.horseId ?? record.id]);
     }
   }
 }

@@ -1,8 +1,10 @@
+import type { AnyRecord, CollectionName } from '@licol/domain/records/collections';
+import type { Stamped } from '@licol/domain/records/merge';
 import type { RecordChanges } from '@licol/domain/records/sync';
 import { seenAs } from '@licol/domain/sharing/can';
 import { uniq } from 'es-toolkit';
 import { notFound } from '../utils/httpError';
-import type { SentEdit } from './editOrigin';
+import type { SentEdit, Writer } from './editOrigin';
 import { routeEdits, type Sender } from './editRouting';
 import { claimEdits, refuseTooLarge } from './recordChanges';
 import { applyDeletions } from './recordDeletions';
@@ -22,6 +24,30 @@ function runsOf(edits: SentEdit[]): SentEdit[][] {
   return runs;
 }
 
+interface Outcome {
+  writer: Writer;
+  collection: CollectionName;
+  living: Stamped<AnyRecord>[];
+  gone: string[];
+}
+
+/** A member can change their own access only by ending it. */
+const hasLeft = ({ write, author }: Writer) =>
+  write.accessChanges.some(({ horseId, userId }) => horseId === write.onlyHorseId && userId === author.id);
+
+function answerFor(outcomes: Outcome[]) {
+  const changes: RecordChanges = { records: {}, stamps: {}, deleted: [] };
+  for (const { writer, collection, living, gone } of outcomes) {
+    const seen = hasLeft(writer) ? [] : living.flatMap((each) => seenAs(writer.role, collection, each) ?? []);
+    for (const { fields, stamps } of seen) {
+      (changes.records[collection] ??= []).push(fields);
+      (changes.stamps[collection] ??= []).push(stamps);
+    }
+    changes.deleted.push(...gone.map((id) => ({ collection, id, sharedHorseId: writer.write.onlyHorseId })));
+  }
+  return changes;
+}
+
 /** Applies edits in order, by the rules of `merge` and `can`, and tells what became of each record. */
 export async function applyEdits(sender: Sender, sent: SentEdit[]) {
   const { write, author } = sender.own;
@@ -37,7 +63,7 @@ export async function applyEdits(sender: Sender, sent: SentEdit[]) {
     edit.editId && !fresh.has(edit.editId) ? { ...edit, wasApplied: true } : edit,
   );
 
-  const changes: RecordChanges = { records: {}, stamps: {}, deleted: [] };
+  const outcomes: Outcome[] = [];
   for (const run of runsOf(edits)) {
     const { collection, action } = run[0]!;
     const { groups, waiting } = await routeEdits(sender, run);
@@ -45,17 +71,10 @@ export async function applyEdits(sender: Sender, sent: SentEdit[]) {
     if (author.id !== write.ownerId && (groups.has(sender.own) || waiting.length > 0)) throw notFound();
     await keepWaiting(write, waiting);
     for (const [writer, group] of groups) {
-      const { living, gone } = await (action === 'delete' ? applyDeletions : applyWrites)(writer, group);
-      for (const { fields, stamps } of living.flatMap(
-        (each) => seenAs(writer.role, collection, each) ?? [],
-      )) {
-        (changes.records[collection] ??= []).push(fields);
-        (changes.stamps[collection] ??= []).push(stamps);
-      }
-      changes.deleted.push(
-        ...gone.map((id) => ({ collection, id, sharedHorseId: writer.write.onlyHorseId })),
-      );
+      const applied = await (action === 'delete' ? applyDeletions : applyWrites)(writer, group);
+      outcomes.push({ ...applied, writer, collection });
+      if (hasLeft(writer)) sender.byHorse.delete(writer.write.onlyHorseId!);
     }
   }
-  return changes;
+  return answerFor(outcomes);
 }
