@@ -37,7 +37,8 @@ export function createSharing(
     invite: (ids: readonly string[], terms: ChosenTerms) =>
       synced(() => api.invite(ids, { ...terms, ...here() })),
     offerHorse: (horseId: string, choices: Partial<HandOverChoices> = {}) =>
-      synced(() => api.offerHorse(horseId, { ...choices, ...here() })),
+      // A paper that is still on its way up would be missing from the buyer's copy.
+      synced(() => outbox.wakeLane('media').then(() => api.offerHorse(horseId, { ...choices, ...here() }))),
     /** Resolves to the ids of the horses that arrived. */
     async accept(token: string) {
       await outbox.syncRecords();

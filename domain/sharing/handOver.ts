@@ -5,6 +5,7 @@ import { mediaUrl } from '../common/media';
 import {
   fileIdsOf,
   parentsFirst,
+  referencesOf,
   type AnyRecord,
   type CollectionName,
   type RecordOf,
@@ -33,10 +34,16 @@ function goesToBuyer(name: CollectionName, record: AnyRecord, choices: HandOverC
 const leftOut = (name: CollectionName, record: AnyRecord, { notes, costs }: HandOverChoices) => ({
   ...(sharingOf(name)!.signed && UNSIGNED),
   ...(!notes && name !== 'rations' && 'notes' in record && { notes: null }),
-  ...(name === 'careEvents' && { practitionerId: null, visitId: null, ...(!costs && { cost: null }) }),
+  ...(name === 'careEvents' && { visitId: null, ...(!costs && { cost: null }) }),
   ...(name === 'expenses' && { sharedBy: [] }),
   ...(name === 'horses' && { archiveReason: null, archivedOn: null }),
 });
+
+const withoutLinksBehind = (name: CollectionName, record: AnyRecord, going: ReadonlyMap<unknown, string>) =>
+  referencesOf(name).reduce(
+    (kept, { field, cleared }) => (going.has(kept[field]) ? kept : { ...kept, ...cleared }),
+    record,
+  );
 
 /** The buyer's copy of a horse, and each file's new id. Ids that phones derive are derived again. */
 export function copyForBuyer(
@@ -72,7 +79,7 @@ export function copyForBuyer(
   const copies = going.map(({ name, records }) => ({
     name,
     records: records.map((record) => ({
-      ...withNewIds(record, newIds),
+      ...withNewIds(withoutLinksBehind(name, record, newIds), newIds),
       ...leftOut(name, record, choices),
       ...(name === 'expenses' && ended(record as RecordOf<'expenses'>)),
     })),

@@ -353,3 +353,25 @@ test('an invitation works once, and people who share horses both ways can all wr
     members.filter(({ displayName, ownerName }) => [displayName, ownerName].includes('Renamed')),
   ).toHaveLength(4);
 });
+
+test('nothing is written or answered after a member leaves, even within one request', async () => {
+  const { owner, client, ids, bodies, member } = await yardFor('carer');
+  const fields = { ...bodies.measurements, addedBy: client.user.id };
+  const copy = () => ({
+    collection: 'measurements',
+    action: 'restore',
+    id: randomUUID(),
+    fields,
+    stamps: {},
+  });
+  const edits = [copy(), { collection: 'horseMembers', action: 'delete', id: member.id }, copy()].map(
+    (edit) => ({ ...edit, editId: randomUUID(), sharedHorseId: ids.horses }),
+  );
+  const { body } = await client.post('/api/sync', {
+    phoneId: randomUUID(),
+    turn: 0,
+    sentAt: Date.now(),
+    edits,
+  });
+  expect([body.records, (await owner.get('/api/measurements')).body.items.length]).toEqual([{}, 2]);
+});

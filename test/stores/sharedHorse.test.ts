@@ -3,9 +3,12 @@ import { endExpiredMemberships } from '../../backend/src/sharing/memberships';
 import { markVisitDone } from '../../client/stores/care/markDone';
 import { usualPractitioner } from '../../client/stores/care/practitioners';
 import { treatmentsIn } from '../../client/stores/health/treatments';
+import { spreadsheetFile } from '../../client/stores/history/exports';
+import { previewImport } from '../../client/stores/history/imports';
 import { DAY, toInstant } from '../../domain/common/time';
 import { dosesOn } from '../../domain/health/doses';
 import { paymentsMade } from '../../domain/history/expense';
+import { readWorkbook } from '../../domain/history/import/workbook';
 import { doubleDosesAmong } from '../../domain/sharing/doubleDose';
 import { NO_LONGER_SHARED } from '../../domain/sharing/member';
 import { backUp } from '../support/backup';
@@ -149,6 +152,35 @@ test('a partner shares a visit’s cost between their own horse and a shared one
   expect(await member.rider.create('rides', { title: 'Sample ride', horseId, segments })).toMatchObject({
     horseId,
   });
+});
+
+test('a carer logs a foaling, and their phone neither imports into the horse nor exports its costs', async () => {
+  const { owner, member, horseId } = await sharedYard('carer');
+  const care = { horseId, type: 'other', cost: '654.32' };
+  const coveringId = await owner.records.create('careEvents', {
+    ...care,
+    subtype: 'covering',
+    status: 'done',
+    scheduledAt: '2026-04-20T10:00:00Z',
+  });
+  const term = await owner.records.create('careEvents', {
+    ...care,
+    coveringId,
+    subtype: 'foaling',
+    scheduledAt: '2027-03-26T10:00:00Z',
+  });
+  await sync(owner, member);
+  await member.book({ kind: 'foaling', status: 'done', time: '05:00' });
+  await sync(member, owner);
+  expect(owner.events([term])).toMatchObject([{ status: 'cancelled' }]);
+
+  const sheets = await readWorkbook(Buffer.from('horse,type,date\nComète,vet,2026-05-04\n'));
+  const scope: any = { language: 'en', zone: 'Europe/Paris', now: Date.parse(YARD_NOW) };
+  for (const phone of [owner, member]) {
+    const plan = await previewImport(phone.app.stores, sheets, { language: 'en' });
+    expect(plan.added).toHaveLength(Number(phone === owner));
+    expect(JSON.stringify(spreadsheetFile(phone.records, scope)).includes('654.32')).toBe(phone === owner);
+  }
 });
 
 test('a lower role takes invoices off the phone, and removal takes the rest and refuses unsent edits', async () => {
@@ -302,10 +334,12 @@ test('after a restore from before it joined, a member’s phone that returns fir
 test.for([{}, { notes: true, costs: true, invoices: true }])('a hand-over with %j', async (choices: any) => {
   const { owner, member: buyer, horseId } = await sharedYard('viewer');
   const { records } = owner;
+  const [careEventId] = await owner.book({ day: '2027-05-01' });
   for (const kind of ['passport', 'invoice'])
     await records.create('papers', {
       horseId,
       kind,
+      careEventId,
       format: 'image',
       mediaId: await owner.app.stores.media.add(PHOTO),
     });
@@ -320,7 +354,6 @@ test.for([{}, { notes: true, costs: true, invoices: true }])('a hand-over with %
   await records.create('treatments', { ...TABLET, horseId });
   await mark(owner, 'given');
   await owner.book({ horseIds: [horseId], status: 'done', time: '07:00', cost: '123.45', notes: 'Private' });
-  await owner.book({ day: '2027-05-01' });
   await sync(owner);
 
   const { token } = await owner.app.stores.sharing.offerHorse(horseId, choices);

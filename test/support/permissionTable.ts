@@ -35,6 +35,7 @@ const TABLE = `
   avoidedPaths        rcud   ----     ----   ----    ----     ----
   pathNotes           rcud   ----     ----   ----    ----     ----
   noteVotes           rcud   ----     ----   ----    ----     ----
+  placeSuggestions    rcud   ----     ----   ----    ----     ----
   emergencyContacts   rcud   ----     ----   ----    ----     ----
 `;
 

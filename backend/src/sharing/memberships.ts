@@ -61,12 +61,15 @@ export async function joinHorses(
 
 async function forEachOwner(
   services: CoreServices,
-  records: { id: string; ownerId: string }[],
+  records: { id?: string; ownerId: string }[],
   work: (write: AccountWrite, ids: string[]) => Promise<unknown>,
 ) {
   for (const [callerId, owned] of Object.entries(groupBy(records, ({ ownerId }) => ownerId))) {
-    const ids = owned.map(({ id }) => id);
-    await writeShared(services, { callerId }, (write) => work(write, ids));
+    const ids = owned.flatMap(({ id }) => id ?? []);
+    await writeShared(services, { callerId }, (write) => work(write, ids)).catch((error: unknown) => {
+      // The owner has just deleted their account.
+      if (!(error instanceof HttpError && error.status === 404)) throw error;
+    });
   }
 }
 
@@ -106,6 +109,7 @@ export async function endAllSharing(services: CoreServices, accountId: string) {
 /** Before an account is deleted, since a cascade would tell no phone. */
 export async function leaveEveryHorse(services: CoreServices, accountId: string) {
   await endAllSharing(services, accountId);
-  for (const { ownerId } of await ownersSignedFor(services.db, accountId))
-    await writeShared(services, { callerId: ownerId }, (write) => eraseSignatures(write, accountId));
+  await forEachOwner(services, await ownersSignedFor(services.db, accountId), (write) =>
+    eraseSignatures(write, accountId),
+  );
 }

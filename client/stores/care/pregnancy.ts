@@ -27,8 +27,11 @@ export function withdrawSteps(care: VisitBatch, mareId: string, day: Day) {
   const events = care.records.where('careEvents', 'horseId', mareId);
   const pregnancy = pregnancyOf(events, zone);
   if (!pregnancy || pregnancy.coveredOn > day) return undefined;
-  for (const { id } of withdrawnAfter(day, pregnancy.covering.id, events, zone))
-    if (care.eventOf(id)?.status === 'planned') care.removeEvent(id);
+  for (const step of withdrawnAfter(day, pregnancy.covering.id, events, zone)) {
+    if (care.eventOf(step.id)?.status !== 'planned') continue;
+    if (care.records.accessTo(mareId).can('careEvents', 'delete', step)) care.removeEvent(step.id);
+    else care.updateEvent(step.id, { status: 'cancelled' });
+  }
   return pregnancy.covering.id;
 }
 

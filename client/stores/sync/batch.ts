@@ -87,7 +87,7 @@ export function collectEdits<Result>(sources: Sources, describe: (batch: Batch) 
   /** Refuses at once what the server would refuse. */
   function add(edit: Edit, before: Fields | undefined, after?: Fields) {
     const { collection, action } = edit;
-    const sharedHorseId = access.sharedHorseOf(collection, before ?? after);
+    const sharedHorseId = access.sharedHorseOf(collection, before) ?? access.sharedHorseOf(collection, after);
     if (sharedHorseId && action !== 'expect') {
       const { role, userId } = access.accessTo(sharedHorseId);
       const isAllowed = after

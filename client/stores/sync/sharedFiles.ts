@@ -1,3 +1,4 @@
+import { isOwn } from '@licol/domain/care/horse';
 import {
   collectionNames,
   collections,
@@ -38,6 +39,7 @@ export async function dropWithdrawnFiles({
   ];
 
   records.onUpToDate(async () => {
+    if (known.length === 0 && records.list('horses').every(isOwn)) return;
     const shared = filesOf(records, records.sharedHorseOf);
     const left = difference(known, shared);
     const dropped = left.length > 0 ? difference(left, stillNeeded()) : [];
