@@ -57,10 +57,10 @@ export function measureTrack(segments: Line[], activity: Activity = 'horse'): Me
     filter.pause();
   }
   const { distanceM, seconds, untimedM, startedAt, climbM } = filter.totals;
-  const fixes = segments.flat();
+  const filled = segments.filter(({ length }) => length > 0);
   return {
     lines: filter.lines(),
-    ends: [fixes[0]!, fixes.at(-1)!],
+    ends: [filled[0]?.[0], filled.at(-1)?.at(-1)] as Line,
     startedAt,
     distanceM: Math.round(distanceM),
     durationS: Math.round(seconds + (untimedM * 3.6) / PACES_KMH[activity]),

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import simplify from 'simplify-js';
 import { haversineM, toPosition, type Position } from '../common/geo';
 import type { Line } from './track';
@@ -43,7 +44,7 @@ export function outlineOf(lines: Line[]): Position[][] {
       const thinned = line.filter((_, index) => index % step === 0 || index === line.length - 1);
       return thinned.map(({ lat, lng }) => ({ x: lng, y: lat }));
     });
-  for (let tolerance = 5e-5; outline.flat().length > OUTLINE_POINTS; tolerance *= 1.6) {
+  for (let tolerance = 5e-5; sumBy(outline, ({ length }) => length) > OUTLINE_POINTS; tolerance *= 1.6) {
     outline = outline.map((line) => simplify(line, tolerance, true));
   }
   return outline.map((line) => line.map(({ x, y }) => rounded([x, y])));

@@ -3,7 +3,8 @@ import { rows, type Queryable } from '../config/db';
 import { MEASURED_COLUMNS, measuredValues, type MeasuredRide } from './measuredRide';
 import { publicValues } from './rideShapes';
 
-const RIDES_AT_ONCE = 50;
+/** One statement stores so many rides, or fewer with so many points. */
+const AT_ONCE = { rides: 2000, points: 1_000_000 };
 
 export interface CatalogueRoute extends MeasuredRide {
   /** The same from one import to the next, so that a route keeps its likes and comments. */
@@ -32,8 +33,7 @@ function insertRides(db: Queryable, datasetId: number, rides: unknown[][]) {
     const [id, lines, sketch, lat, lng, ...measured] = values.map(() => `$${++parameter}`);
     return `(${id}, 'public', $1, ${lines}, ${sketch}, unit_vector(${lat}, ${lng}), ${measured})`;
   });
-  return rows(
-    db,
+  return db.query(
     `INSERT INTO rides AS known (id, ${COLUMNS}) VALUES ${tuples}
      ON CONFLICT (id) DO UPDATE SET (${COLUMNS}) = (${COLUMNS.replace(/\w+/g, 'excluded.$&')}) WHERE known.owner_id IS NULL`,
     [datasetId, ...rides.flat()],
@@ -48,29 +48,26 @@ export async function replaceCatalogue(
 ): Promise<number> {
   const ids = new Set<string>();
   const batch = new Map<string, unknown[]>();
-  let underWay: Promise<unknown> = Promise.resolve();
+  let points = 0;
 
-  /** PostgreSQL stores one batch while the next is measured. */
   async function send() {
-    await underWay;
     const removed = await rows<{ id: string }>(db, 'SELECT id FROM removed_rides WHERE id = ANY($1)', [
       [...batch.keys()],
     ]);
     for (const { id } of removed) batch.delete(id);
     for (const id of batch.keys()) ids.add(id);
-    if (batch.size > 0) underWay = insertRides(db, datasetId, [...batch.values()]);
-    // Its failure is thrown by the next call.
-    underWay.catch(() => {});
+    if (batch.size > 0) await insertRides(db, datasetId, [...batch.values()]);
     batch.clear();
+    points = 0;
   }
 
   for await (const route of routes) {
     const id = derivedId('catalogue', route.key);
     batch.set(id, [id, ...publicValues({ ...route, start: route.lines[0]![0]! }), ...measuredValues(route)]);
-    if (batch.size === RIDES_AT_ONCE) await send();
+    for (const line of route.lines) points += line.length;
+    if (batch.size === AT_ONCE.rides || points > AT_ONCE.points) await send();
   }
   await send();
-  await underWay;
   await withdrawOthers(db, datasetId, [...ids]);
   return ids.size;
 }

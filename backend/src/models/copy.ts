@@ -4,7 +4,8 @@ import type { Queryable } from '../config/db';
 
 type Cell = string | number | boolean | Uint8Array | null;
 
-const BATCH_CHARACTERS = 1_000_000;
+const BATCH_BYTES = 1_000_000;
+const MOST_BYTES_IN_A_CHARACTER = 3;
 
 const ESCAPES: Record<string, string> = { '\\': '\\\\', '\n': '\\n', '\r': '\\r', '\t': '\\t' };
 
@@ -16,15 +17,28 @@ function cellText(cell: Cell): string {
 
 /** Gathers rows for several tables, and copies them in batches while the caller makes the next ones. */
 export function createCopier(transaction: Queryable) {
-  const batches = new Map<string, string>();
+  // As bytes, since the garbage collector would copy text again and again while it waits.
+  const filling = new Map<string, { bytes: Buffer; length: number }>();
+  const full: [table: string, bytes: Buffer][] = [];
   let underWay: Promise<unknown> = Promise.resolve();
 
-  async function send(leastCharacters: number) {
-    for (const [table, text] of batches) {
-      if (text.length < leastCharacters) continue;
-      batches.delete(table);
+  function close(table: string) {
+    const batch = filling.get(table);
+    if (batch) full.push([table, batch.bytes.subarray(0, batch.length)]);
+    filling.delete(table);
+  }
+
+  function batchWithRoom(table: string, room: number) {
+    const batch = filling.get(table);
+    if (batch && batch.length + room <= batch.bytes.length) return batch;
+    close(table);
+    return filling.set(table, { bytes: Buffer.allocUnsafe(BATCH_BYTES + room), length: 0 }).get(table)!;
+  }
+
+  async function sendFullBatches() {
+    for (const [table, bytes] of full.splice(0)) {
       await underWay;
-      underWay = finished(transaction.query(copyFrom(`COPY ${table} FROM STDIN`)).end(text));
+      underWay = finished(transaction.query(copyFrom(`COPY ${table} FROM STDIN`)).end(bytes));
       // Its failure is thrown by the next call.
       underWay.catch(() => {});
     }
@@ -32,11 +46,15 @@ export function createCopier(transaction: Queryable) {
 
   return {
     /** The cells are in the order of the table's columns. */
-    add: (table: string, cells: Cell[]) =>
-      void batches.set(table, `${batches.get(table) ?? ''}${cells.map(cellText).join('\t')}\n`),
-    sendFullBatches: () => send(BATCH_CHARACTERS),
+    add(table: string, cells: Cell[]) {
+      const text = `${cells.map(cellText).join('\t')}\n`;
+      const batch = batchWithRoom(table, text.length * MOST_BYTES_IN_A_CHARACTER);
+      batch.length += batch.bytes.write(text, batch.length);
+    },
+    sendFullBatches,
     async finish() {
-      await send(0);
+      [...filling.keys()].forEach(close);
+      await sendFullBatches();
       await underWay;
     },
   };

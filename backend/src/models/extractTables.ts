@@ -34,6 +34,7 @@ export async function createExtractTables(
     );
   }
   await transaction.query('CREATE TEMP TABLE unsorted_ways (LIKE ways INCLUDING STORAGE) ON COMMIT DROP');
+  await rows(transaction, 'UPDATE datasets SET data_date = $2 WHERE id = $1', [id, dataDate]);
   const { add, sendFullBatches, finish } = createCopier(transaction);
 
   return {
@@ -51,31 +52,22 @@ export async function createExtractTables(
     addLocality: ({ nodeId, kind, name, lat, lng }: Locality) =>
       add(`localities_${revision}`, [revision, nodeId, kind, name, searchKey(name), lat, lng]),
 
-    /** After this, `importedLines` finds them. */
-    async endWays() {
+    /** After this, `importedLines` finds the ways. */
+    async finish() {
       await finish();
       await transaction.query('CREATE UNIQUE INDEX ON unsorted_ways (way_id)');
     },
 
     /** Neighbouring ways are stored together, so that a search reads few pages. Attaching builds the indexes. */
-    async attach() {
-      await finish();
-      await transaction.query(
-        `INSERT INTO ways_${revision} SELECT * FROM unsorted_ways ORDER BY floor((bounds[0])[1] * 16384), (bounds[0])[0]`,
-      );
-      for (const table of TABLES) {
-        await transaction.query(
-          `ALTER TABLE ${table} ATTACH PARTITION ${table}_${revision} FOR VALUES IN (${revision})`,
-        );
-      }
-      await transaction.query(
-        `UPDATE datasets SET data_date = $2, bounds = (
+    attach: () =>
+      transaction.query(
+        `INSERT INTO ways_${revision} SELECT * FROM unsorted_ways ORDER BY floor((bounds[0])[1] * 16384), (bounds[0])[0];
+         ${TABLES.map((table) => `ALTER TABLE ${table} ATTACH PARTITION ${table}_${revision} FOR VALUES IN (${revision});`).join('')}
+         UPDATE datasets SET bounds = (
            SELECT box(point(min((bounds[1])[0]), min((bounds[1])[1])), point(max((bounds[0])[0]), max((bounds[0])[1])))
            FROM ways_${revision}
-         ) WHERE id = $1`,
-        [id, dataDate],
-      );
-    },
+         ) WHERE id = ${id}`,
+      ),
   };
 }
 

@@ -34,6 +34,6 @@ export interface Drawn {
 export interface Extract {
   dataDate: string | null;
   routes: RouteRelation[];
-  /** In batches, with every point before the first line. Areas may come already drawn, even after the ways' end. */
-  features: AsyncIterable<OsmFeature[] | Drawn | 'end of ways'> | Iterable<OsmFeature[]>;
+  /** In batches, with every point before the first line. Areas may come already drawn. */
+  features: AsyncIterable<OsmFeature[] | Drawn> | Iterable<OsmFeature[]>;
 }

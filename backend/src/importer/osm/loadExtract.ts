@@ -1,6 +1,5 @@
 import { toLatLng } from '@licol/domain/common/geo';
 import { LOCALITY_KINDS } from '@licol/domain/places/search';
-import { once } from 'es-toolkit/function';
 import type { Queryable } from '../../config/db';
 import { SetupError } from '../../config/settings';
 import { replaceCatalogue } from '../../models/catalogue';
@@ -50,17 +49,7 @@ export async function loadExtract(
     }
   }
 
-  const addRides = once(async () => {
-    onProgress?.('making rides of its routes');
-    await tables.endWays();
-    return replaceCatalogue(transaction, dataset.id, relationRides(transaction, routes));
-  });
-
   for await (const batch of features) {
-    if (batch === 'end of ways') {
-      await addRides();
-      continue;
-    }
     if (Array.isArray(batch)) batch.forEach(addNodeOrWay);
     addDrawn(Array.isArray(batch) ? drawer.draw(batch) : batch);
     await tables.sendFullBatches();
@@ -73,9 +62,13 @@ export async function loadExtract(
     throw new SetupError('it seems cut, since it no longer holds any path or road.');
   addDrawn(drawer.finish());
 
-  const rides = await addRides();
-  onProgress?.('building indexes');
-  await tables.attach();
+  onProgress?.('building indexes and rides');
+  await tables.finish();
+  const found = await relationRides(transaction, routes);
+  // PostgreSQL builds the indexes while the first rides are measured.
+  const attached = tables.attach();
+  attached.catch(() => {});
+  const rides = await replaceCatalogue(transaction, dataset.id, found).finally(() => attached);
   mergeAreasIntoNodes(places);
   fillInTowns(places, towns);
   return {

@@ -44,12 +44,26 @@ function readShapes(wkb: DataView, end: number, type: OsmFeature['type']): Shape
 
 const ESCAPED_OR_NOT_ASCII = /[\\\x80-\xff]/;
 
-const parseTags = (bytes: string): Tags =>
+const decodeTags = (bytes: string): Tags =>
   JSON.parse(
     ESCAPED_OR_NOT_ASCII.test(bytes)
       ? Buffer.from(bytes, 'latin1').toString().replaceAll('\\\\', '\\')
       : bytes,
   );
+
+/** Most features say only what thousands of others do, such as `building=yes`, and share one object. */
+const COMMON_TAGS = { characters: 64, kept: 300 };
+const commonTags = new Map<string, Tags>();
+
+function parseTags(bytes: string): Tags {
+  if (bytes.length > COMMON_TAGS.characters || bytes.includes('"name"')) return decodeTags(bytes);
+  let tags = commonTags.get(bytes);
+  if (!tags) {
+    if (commonTags.size === COMMON_TAGS.kept) commonTags.clear();
+    commonTags.set(bytes, (tags = decodeTags(bytes)));
+  }
+  return tags;
+}
 
 function scratchOf(length: number) {
   const buffer = new ArrayBuffer(length);

@@ -40,7 +40,6 @@ export function createFeatureReader() {
       if (drawn) yield* await onOpened().then(() => drawn);
     }
     skipped += others.skipped();
-    yield 'end of ways' as const;
     for await (const drawn of areas) yield* await onOpened().then(() => drawn as Drawn[]);
   }
 
