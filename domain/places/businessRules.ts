@@ -5,8 +5,7 @@ import { FARRIER, RIDING_SCHOOL, UPHOLSTERER } from './placeRules';
 // French activity codes (NAF), less the letter that tells the list of 2008 from that of 2025.
 const VET_CODES = ['7500'];
 const TEACHING_CODES = ['8551'];
-const LEISURE_CODES = [...TEACHING_CODES, '9329'];
-const YARD_CODES = [...LEISURE_CODES, '9311', '9312', '9319', '0143', '0162'];
+const YARD_CODES = [...TEACHING_CODES, '9329', '9311', '9312', '9319', '0143', '0162'];
 const CARE_CODES = [...VET_CODES, '0162', '8690', '8696', '8699', '9609', '9699'];
 const STORE_CODES = ['4764', '4763', '4776', '4621', '1512'];
 const USEFUL_CODES = new Set([...YARD_CODES, ...CARE_CODES, ...STORE_CODES]);
@@ -54,10 +53,10 @@ const RULES: Record<PlaceCategory, [codes: string[], isProvedBy: (name: string, 
   dentist: [CARE_CODES, (name) => DENTIST.test(name) && HORSES.test(name)],
   farrier: [['0162'], (name) => FARRIER.test(name)],
   boarding: [YARD_CODES, isBoardingYard],
-  // Most "écuries" own, breed or train racehorses. One that teaches or entertains is open to riders.
+  // Most "écuries" own, breed or train racehorses. One that teaches is open to riders.
   stable: [
     YARD_CODES,
-    (name, code) => isRidingCentre(name) || (LEISURE_CODES.includes(code) && STABLES.test(name)),
+    (name, code) => isRidingCentre(name) || (TEACHING_CODES.includes(code) && STABLES.test(name)),
   ],
   instructor: [
     YARD_CODES,

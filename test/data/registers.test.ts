@@ -112,6 +112,6 @@ test('in racing country, no breeder or trainer is taken for a yard', () => {
     }))
     .filter(({ categories }) => categories.length > 0);
   const count = (category: string) => kept.filter(({ categories }) => categories.includes(category)).length;
-  expect(['vet', 'farrier', 'stable', 'boarding', 'store'].map(count)).toEqual([5, 3, 8, 0, 0]);
+  expect(['vet', 'farrier', 'stable', 'boarding', 'store'].map(count)).toEqual([5, 3, 7, 0, 0]);
   expect(kept.filter(({ naf, nom }) => naf === '01.43Z' || /RACING|ENTRAINEMENT/.test(nom))).toEqual([]);
 });
