@@ -1,6 +1,6 @@
 @import 'leaflet/dist/leaflet.css';
 
-/* The app's own colours: see LOOK.md. */
+/* The app's own colours: see docs/look.md. */
 :root {
   --brand: #ffd700;
   --ink: #0f172a;

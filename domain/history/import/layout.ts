@@ -96,7 +96,7 @@ export function readLayout({ name, rows: allRows }: Sheet, horses: HorseFinder, 
 
   return {
     rows,
-    faultOf: ({ cells, fault }: Row) =>
+    whyUnreadable: ({ cells, fault }: Row) =>
       fault ??
       (cells.length > headings.length && cells.slice(headings.length).some(Boolean)
         ? TOO_MANY_CELLS

@@ -73,7 +73,7 @@ export function* readRows(
     if (!layout) unreadSheets.push(each.name ?? '');
     for (const row of layout?.rows ?? []) {
       const { line } = row;
-      const message = layout!.faultOf(row);
+      const message = layout!.whyUnreadable(row);
       if (message) faults.push({ sheet, line, message, isAsked: false });
       for (const cells of message ? [] : layout!.cellsOf(row)) {
         // Read here, between two steps, and remembered.
