@@ -99,12 +99,12 @@ export function whileKept(
 ): TreatmentRecord {
   if (!horse || isKept(horse)) return record;
   const { firstDay, lastDay } = record;
-  const leftOn = horse.archivedOn ?? lastDay ?? daysGiven(ticksOf(record)).at(-1) ?? firstDay;
-  if (record.stoppedAt || (lastDay && lastDay <= leftOn)) return record;
+  const hadEnded = lastDay && (!horse.archivedOn || lastDay < horse.archivedOn);
+  if (record.stoppedAt || hadEnded) return record;
+  const leftOn = horse.archivedOn ?? daysGiven(ticksOf(record)).at(-1) ?? firstDay;
   return {
     ...record,
     lastDay: leftOn < firstDay ? firstDay : leftOn,
-
     // This withdraws the unticked doses of that day, and of no other.
     stoppedAt: clockTimeAfter(clockTimeOn(leftOn), GRACE - MINUTE),
   };

@@ -4,6 +4,7 @@ import { missedDoses, yardDosesOn } from '@licol/domain/health/rounds';
 import { stockLevel } from '@licol/domain/health/stock';
 import { draftOf, treatmentFormSchema } from '@licol/domain/health/treatmentForm';
 import { afterAll, describe, expect, test } from 'vitest';
+import { archiveHorse, bringHorseBack } from '../../client/stores/care/horses';
 import { tickReaders } from '../../client/stores/health/doses';
 import { treatmentsIn } from '../../client/stores/health/treatments';
 import { startHeadlessApp } from '../support/headlessApp';
@@ -100,6 +101,45 @@ describe('stopping', () => {
     expect(app.prints.register('2027')).toContain('1 sachet');
     expect(app.log('02')).toEqual(['08:00 1 sachet missed', '20:00 1 sachet missed']);
   });
+
+  test('a horse that leaves on a treatment’s last day is given nothing more that day', async () => {
+    const { app, horseId, goTo } = await openYard();
+    await app.prescribe([{}], { lastDay: '2027-03-01' });
+    await app.stores.records.save((batch) => archiveHorse(batch, app.stores, horseId, 'sold'));
+    goTo('02T08:00');
+    expect(app.prints.register('2027')).not.toContain('sachet');
+  });
+
+  test.each([
+    { wasAway: true, doses: 0, boardEnds: '2027-03-03' },
+    { wasAway: false, doses: 2, boardEnds: null },
+  ])(
+    'a horse brought back after two weeks, having been away: $wasAway',
+    async ({ wasAway, doses, boardEnds }) => {
+      const { app, horseId, goTo } = await openYard();
+      const { records } = app.stores;
+      await app.prescribe();
+      await records.create('expenses', {
+        horseId,
+        category: 'board',
+        amount: 80,
+        day: '2027-03-01',
+        repeat: 'weekly',
+      });
+      goTo('03T12:00');
+      await records.save((batch) => archiveHorse(batch, app.stores, horseId, 'other'));
+      goTo('17T07:00');
+      await records.save((batch) =>
+        bringHorseBack(batch, app.stores, records.get('horses', horseId), { wasAway }),
+      );
+      expect([app.log('02'), app.log('10'), app.today()].map(({ length }) => length)).toEqual([
+        2,
+        doses,
+        doses,
+      ]);
+      expect(records.list('expenses')).toMatchObject([{ lastDay: boardEnds }]);
+    },
+  );
 
   test('it silences a snoozed dose, and Undo brings the dose back', async () => {
     const { app, goTo } = await openYard();

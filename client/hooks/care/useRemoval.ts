@@ -1,6 +1,6 @@
 import { ARCHIVE_REASONS, type Horse } from '@licol/domain/care/horse';
 import { useTranslation } from 'react-i18next';
-import { archiveHorse, bringHorseBack } from '../../stores/care/horses';
+import { archiveHorse, bringHorseBack, endedByArchiving } from '../../stores/care/horses';
 import { useFeedback } from '../useFeedback';
 import { useStores } from '../useStores';
 
@@ -21,12 +21,27 @@ export function useDelete(collection: 'horses' | 'practitioners') {
   };
 }
 
-export function useArchive({ id, name }: Horse) {
+export function useArchive(horse: Horse) {
+  const { id, name } = horse;
   const { t } = useTranslation('care');
   const stores = useStores();
   const { ask, failed } = useFeedback();
   return {
-    restore: () => stores.records.save((batch) => bringHorseBack(batch, id)).catch(failed),
+    async restore() {
+      const question = {
+        title: t('archive.back.question', { name }),
+        body: t('archive.back.body'),
+        choices: (['away', 'mistake'] as const).map((answer) => ({
+          answer,
+          label: t(`archive.back.${answer}`),
+        })),
+      };
+      const hasEndedAny = endedByArchiving(stores, horse).length > 0;
+      const answer = hasEndedAny ? await ask({ ...question, icon: 'archive' }) : 'mistake';
+      const wasAway = answer === 'away';
+      if (answer)
+        await stores.records.save((batch) => bringHorseBack(batch, stores, horse, { wasAway })).catch(failed);
+    },
     async archive() {
       const choices = ARCHIVE_REASONS.map((answer) => ({ answer, label: t(`archive.reasons.${answer}`) }));
       const reason = await ask({

@@ -129,6 +129,12 @@ export const care = {
     reasons: { sold: 'Sold', dead: 'Passed away', other: 'Another reason' },
     notice: 'Archived. Reminders are off.',
     restore: 'Bring back',
+    back: {
+      question: 'Bring {{name}} back?',
+      body: 'Its treatments and repeating expenses ended when it was archived.',
+      away: 'Leave them ended',
+      mistake: 'It never left: resume them',
+    },
     emptyTitle: 'No archived horse',
     emptyBody: 'When a horse leaves you, archive it from its Identity tab to keep its history here.',
   },

@@ -141,6 +141,12 @@ export const care: typeof english = {
     reasons: { sold: 'Vente', dead: 'Décès', other: 'Autre raison' },
     notice: 'Cheval archivé, sans rappels.',
     restore: 'Réactiver',
+    back: {
+      question: 'Réactiver {{name}} ?',
+      body: 'Ses traitements et ses dépenses régulières ont pris fin à l’archivage.',
+      away: 'Les laisser arrêtés',
+      mistake: 'C’était une erreur : tout reprendre',
+    },
     emptyTitle: 'Aucun cheval archivé',
     emptyBody:
       'Quand un cheval vous quitte, archivez-le depuis l’onglet Identité pour garder son historique ici.',

@@ -1,5 +1,8 @@
 import type { Horse } from '@licol/domain/care/horse';
 import { dayOf } from '@licol/domain/common/time';
+import { whileKept } from '@licol/domain/health/given';
+import { pick } from 'es-toolkit/object';
+import { tickReaders } from '../health/doses';
 import type { Batch } from '../sync/records';
 import type { Sources } from './sources';
 import { changingVisits } from './visitBatch';
@@ -23,5 +26,26 @@ export function archiveHorse(
   });
 }
 
-export const bringHorseBack = (batch: Batch, horseId: string) =>
-  batch.update('horses', horseId, { archiveReason: null, archivedOn: null });
+/** The treatments and repeating expenses that ended with a horse's leaving, on an earlier day. */
+export function endedByArchiving({ records, devices: { clock } }: Sources, horse: Horse) {
+  const { id, archivedOn } = horse;
+  if (archivedOn === dayOf(clock.now(), clock.zone())) return [];
+  const treatments = records.where('treatments', 'horseId', id).flatMap((record) => {
+    const ended = whileKept(record, horse, tickReaders(records).ticksOf);
+    const end = pick(ended, ['lastDay', 'stoppedAt']);
+    return ended === record ? [] : { collection: 'treatments' as const, id: record.id, end };
+  });
+  const expenses = records.where('expenses', 'horseId', id).flatMap((expense) => {
+    const lastDay = archivedOn && archivedOn > expense.day ? archivedOn : expense.day;
+    const goesOn = expense.repeat && (!expense.lastDay || expense.lastDay > lastDay);
+    return goesOn ? { collection: 'expenses' as const, id: expense.id, end: { lastDay } } : [];
+  });
+  return [...treatments, ...expenses];
+}
+
+/** When it `wasAway`, what ended stays ended, so that no record counts doses or payments for its absence. */
+export function bringHorseBack(batch: Batch, sources: Sources, horse: Horse, { wasAway = false } = {}) {
+  batch.update('horses', horse.id, { archiveReason: null, archivedOn: null });
+  if (wasAway)
+    for (const { collection, id, end } of endedByArchiving(sources, horse)) batch.update(collection, id, end);
+}
