@@ -20,7 +20,7 @@ export async function openYard(server, account?, state = {}) {
   const { clock } = app.devices;
   const horseIds = rider.yard.horses.map(({ id }) => id);
   const today = () => dayOf(clock.now(), clock.zone());
-  const run = (change, ...args) => records.save((batch) => change(batch, app.stores, ...args));
+  const run = (change, ...args) => app.stores.records.save((batch) => change(batch, app.stores, ...args));
   const form = (fields = {}) =>
     visitFormSchema(today()).parse({
       horseIds,
@@ -50,9 +50,9 @@ export async function openYard(server, account?, state = {}) {
 
   /** Opens an event's form, changes these fields and saves. */
   function edit(changes, event = planned()[0]) {
-    const visit = eventsOfVisit(records, event);
+    const visit = eventsOfVisit(app.stores.records, event);
     const events = event.status === 'done' ? [event] : visit;
-    const sharedCost = sharedCostOf(records, visit);
+    const sharedCost = sharedCostOf(app.stores.records, visit);
     const values = form({
       ...event,
       kind: kindOf(event),

@@ -15,8 +15,22 @@ const textOf = (html: string) =>
     .replace(/<[^>]+>/g, ' ')
     .replace(/\s+/g, ' ');
 
-/** The words on each of a headless app's prints. */
-export function printsOf(app) {
+/** Each heading's rows. A cell is its text, then its detail. */
+export function tablesOf(html: string) {
+  const inside = (tag: string, text: string) =>
+    [...text.matchAll(new RegExp(`<${tag}\\b[^>]*>(.*?)</${tag}>`, 'gs'))].map(([, content]) => content);
+  const cellOf = (cell: string) => cell.split('<small>').map((part) => part.replace(/<[^>]+>/g, ''));
+  const sections = html.split('<h2>').slice(1);
+  return Object.fromEntries(
+    sections.map((section) => [
+      section.split('</h2>')[0],
+      inside('tr', inside('tbody', section).join('')).map((row) => inside('td', row).map(cellOf)),
+    ]),
+  );
+}
+
+/** The words on each of a headless app's prints, or what `read` makes of their HTML. */
+export function printsOf(app, read: (html: string) => any = textOf) {
   function author() {
     const { records, i18n } = app.stores;
     const format = createFormat(i18n.language, app.devices.clock.zone());
@@ -32,10 +46,9 @@ export function printsOf(app) {
   const fileOf = (horseId: string) =>
     app.stores.horseFiles.of(app.stores.records.get('horses', horseId), author().today);
   return {
-    healthRecord: (horseId: string) => textOf(healthRecord(fileOf(horseId), author())),
-    stableSheet: (horseId: string) => textOf(stableSheet(fileOf(horseId), author())),
-    yardSheet: (sheet) => textOf(yardSheet(sheet.horseIds.map(fileOf), sheet, author())),
-    register: (year: string) =>
-      textOf(registerPages(app.stores.horseFiles.registerSources(), year, author())),
+    healthRecord: (horseId: string) => read(healthRecord(fileOf(horseId), author())),
+    stableSheet: (horseId: string) => read(stableSheet(fileOf(horseId), author())),
+    yardSheet: (sheet) => read(yardSheet(sheet.horseIds.map(fileOf), sheet, author())),
+    register: (year: string) => read(registerPages(app.stores.horseFiles.registerSources(), year, author())),
   };
 }
