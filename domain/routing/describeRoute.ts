@@ -45,7 +45,10 @@ function townTowards({ line, positions }: Trace, squares: Square[]): string | nu
     squares.flatMap(({ towns }) => towns),
     distanceTo,
   );
-  return town && distanceTo(town) <= TOWN_WITHIN_M ? town.name : null;
+  if (!town) return null;
+  // The village that a ride starts from does not say where it goes.
+  const fromStartM = haversineM(town, toLatLng(positions[0]!));
+  return distanceTo(town) <= Math.min(TOWN_WITHIN_M, fromStartM) ? town.name : null;
 }
 
 function kindOf({ way }: Run): Stretch['kind'] {

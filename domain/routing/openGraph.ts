@@ -27,7 +27,7 @@ export type OpenGraph = ReturnType<typeof createOpenGraph>;
 export function createOpenGraph(
   { squareAt, pause }: Ground,
   { mode, day, avoid, blocked = [] }: RideRules,
-  trafficWeight = 1,
+  weights = { traffic: 1, steepness: 1 },
 ) {
   const graph = new Graph();
   const avoided = new Set(avoid);
@@ -60,9 +60,9 @@ export function createOpenGraph(
 
   async function addEdges(square: Square, nodes: Int32Array) {
     const { from, to, lengthM, steepCost, wayId, traitsIndex, isOnBusyRoad, mayHaveTwin } = square;
-    const costs = square.traits.map((traits) => wayCost(traits, mode, day, trafficWeight) ?? 0);
+    const costs = square.traits.map((traits) => wayCost(traits, mode, day, weights.traffic) ?? 0);
     const crossingCosts = square.traits.map(({ kind }) =>
-      kind === 'busy_road' ? 0 : (trafficWeight * CROSSING_COST) / 2,
+      kind === 'busy_road' ? 0 : (weights.traffic * CROSSING_COST) / 2,
     );
     // Each edge that meets an obstacle gets an end of its own there, which leads nowhere.
     const deadEnd = (node: number) => graph.addNode({ x: square.nodeX[node]!, y: square.nodeY[node]! });
@@ -86,7 +86,7 @@ export function createOpenGraph(
           firstEdge + edge,
           start,
           finish,
-          lengthM[edge]! * costs[traits]! + steepCost[edge]! + crossing,
+          lengthM[edge]! * costs[traits]! + weights.steepness * steepCost[edge]! + crossing,
         );
       }
     });

@@ -23,7 +23,7 @@ const COST_PER_METRE: Record<WayKind, number> = {
   steps: 2,
   service: 2.7,
   quiet_road: 2.75,
-  busy_road: 16,
+  busy_road: 18,
 };
 const PAVEMENT_COST = 2.6;
 const PAVED_PATH_EXTRA = 0.3;
@@ -33,11 +33,13 @@ const HORSE_ROUTE_FACTOR = 0.8;
 export const CROSSING_COST = 150;
 export const LEAST_COST_PER_METRE = HORSE_ROUTE_FACTOR;
 
-/** A loop has its length to spend anyway, so going round costs it nothing, and traffic weighs this much more. */
-export const TRAFFIC_WEIGHT_IN_LOOPS = 7;
+/**
+ * A loop has its length to spend anyway, so going round costs it nothing, and these weigh so much more. At a grade of
+ * 30%, it would rather take a quiet road.
+ */
+export const WEIGHTS_IN_LOOPS = { traffic: 12, steepness: 3 };
 
 const EASY_GRADE = 0.15;
-/** At a grade of 40%, a loop would rather take a quiet road. */
 const COST_PER_GRADE = 50;
 
 export const accessFor = (way: WayTraits, mode: TravelMode) =>

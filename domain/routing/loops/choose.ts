@@ -9,7 +9,7 @@ const MAX_LOOPS = 3;
 /** A variant works out those before it, so as to differ from them. After this many it forgets all but the first. */
 const VARIANTS_REMEMBERED = 4;
 /** Added to the cost of a metre that an earlier variant has offered. */
-const OFFERED_COST = 6;
+const OFFERED_COST = 10;
 /** The length that a rider is told is measured again from rounded positions. */
 const ROUNDING = 0.001;
 

@@ -11,7 +11,7 @@ import { MAX_APPROACH_M, SNAP_M, type RideRules } from '../query';
 import { squaresAround } from '../square';
 import { strideOf } from '../stride';
 import { traceStrides } from '../trace';
-import { TRAFFIC_WEIGHT_IN_LOOPS } from '../wayCost';
+import { WEIGHTS_IN_LOOPS } from '../wayCost';
 import { chooseCircuits } from './choose';
 import { labelLoops } from './labels';
 import { buildNetwork, partAround } from './network';
@@ -37,7 +37,7 @@ export async function findLoops(ground: Ground, query: LoopQuery & RideRules): P
   const viaM = query.via ? haversineM(query, query.via) : 0;
   if (viaM > MAX_LOOP_M / 2) return noLoop('via_unreachable');
   const centre = { ...toGrid(query), radiusM: Math.max(reachOf(query.distance), viaM + reachOf(0)) };
-  const open = createOpenGraph(ground, query, TRAFFIC_WEIGHT_IN_LOOPS);
+  const open = createOpenGraph(ground, query, WEIGHTS_IN_LOOPS);
   const { graph } = open;
   await open.include(squaresAround(query, centre.radiusM));
   const via = query.via && (await snap(open, query.via, SNAP_M));

@@ -5,7 +5,7 @@ import { CURL_COST, type Circuit } from './circuit';
 import type { Network } from './network';
 
 /** Added to the cost of a metre that the loop has already covered. */
-const REUSE_COST = 5;
+const REUSE_COST = 9;
 
 /** The cheapest route from one junction to every other (Dijkstra). Each array is by junction. */
 export class RouteTree {
