@@ -31,6 +31,8 @@ export interface MapPinProps {
   at: LatLng;
   label: string;
   onPress?(): void;
+  /** From 0 up. A higher one is drawn over a lower. */
+  layer: number;
   /** Centred on `at`. Android takes a picture of it, so a new look needs a new key. */
   children: ReactNode;
 }

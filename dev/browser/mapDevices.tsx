@@ -15,6 +15,8 @@ import type {
 import { StoredTiles } from './storedTiles';
 
 const OVERLAY_Z_INDEX = 400;
+/** Leaflet adds a pin's distance from the top of the map, in pixels. */
+const PIN_LAYER_STEP = 1000;
 const TILES = { maxNativeZoom: MAX_TILE_ZOOM, maxZoom: MAX_ZOOM };
 const MapContext = createContext<Leaflet.Map | null>(null);
 
@@ -107,18 +109,22 @@ function Stroke({ points, color, width, dash, layer }: MapStrokeProps) {
   return null;
 }
 
-function Pin({ at: { lat, lng }, label, onPress, children }: MapPinProps) {
+function Pin({ at: { lat, lng }, label, onPress, layer, children }: MapPinProps) {
   const [element] = useState(() => document.createElement('div'));
   const create = useCallback(() => {
     const icon = Leaflet.divIcon({ html: element, className: '', iconSize: [0, 0] });
-    return Leaflet.marker({ lat, lng }, { icon, keyboard: false }).on('click', () => {});
-  }, [element, lat, lng]);
+    return Leaflet.marker({ lat, lng }, { icon, keyboard: false, zIndexOffset: layer * PIN_LAYER_STEP });
+  }, [element, lat, lng, layer]);
   useLayer(use(MapContext), create);
   return createPortal(
     <div
       role={onPress ? 'button' : 'img'}
       aria-label={label}
-      onClick={onPress}
+      onClick={(event) => {
+        // As on a phone, a tap on a pin is none on the map.
+        event.stopPropagation();
+        onPress?.();
+      }}
       style={{ position: 'absolute', display: 'flex', transform: 'translate(-50%, -50%)' }}
     >
       {children}

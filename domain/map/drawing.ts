@@ -1,11 +1,5 @@
-import { toLatLng, type LatLng } from '../common/geo';
-import type { Loop } from '../loops/loop';
-import type { RouteCheck } from '../routing/checkRoute';
+import type { LatLng } from '../common/geo';
 import type { Waypoint } from '../routing/route';
-import { pointsAlong } from './alongRoute';
-
-const EDITED_EVERY_M = 600;
-const MOST_EDITED_LEGS = 30;
 
 export function isClosed(points: readonly Waypoint[]) {
   const last = points.at(-1)!;
@@ -41,15 +35,3 @@ export const withStraightLegs = (points: Waypoint[], indexes: number[], straight
 /** `straight` belongs to the leg that reaches a point, so it moves to the leg's other end. */
 export const reversed = (points: Waypoint[]): Waypoint[] =>
   points.map(({ lat, lng }, at) => ({ lat, lng, straight: !!points[at + 1]?.straight })).reverse();
-
-/** The points by which a route can be edited. A loop that was not drawn gets some along its line, outside closed parts. */
-export function waypointsOf(route: Loop, closedParts: RouteCheck['closed'] = []): Waypoint[] {
-  if (route.waypoints) return route.waypoints.map(({ lat, lng, straight }) => ({ lat, lng, straight }));
-  const line = route.geometry.coordinates;
-  const legs = Math.min(MOST_EDITED_LEGS, Math.ceil(route.distanceM / EDITED_EVERY_M));
-  const between = pointsAlong(
-    line,
-    Array.from({ length: legs - 1 }, (_, leg) => ((leg + 1) * route.distanceM) / legs),
-  ).filter(({ index }) => !closedParts.some(({ from, to }) => from <= index && index < to));
-  return [toLatLng(line[0]!), ...between.map(({ lat, lng }) => ({ lat, lng })), toLatLng(line.at(-1)!)];
-}

@@ -75,14 +75,17 @@ export async function checkRoute(
 ): Promise<RouteCheck> {
   const line = coordinates.flatMap(([lng, lat]) => [gridX(lng), gridY(lat)]);
   const open = createOpenGraph(ground, { ...rules, avoid: [] });
-  await open.include(squaresAlong(line));
+  const wanted = squaresAlong(line);
+  await open.include(wanted);
+  const isMapWhole = (await Promise.all(wanted.map(ground.squareAt))).every(Boolean);
   const squares = open.graph.squares.map(({ square }) => square);
   const states = await statesAlong(ground, line, squares, rules);
   for (const { kind, from, to } of stretches) if (kind === 'straight') states.fill('open', from, to);
 
   const closed: RouteCheck['closed'] = [];
   states.forEach((why, from) => {
-    if (why === 'open') return;
+    // A way that seems gone may only lie in a square that is not to be had.
+    if (why === 'open' || (why === 'gone' && !isMapWhole)) return;
     if (states[from - 1] === why) closed.at(-1)!.to++;
     else closed.push({ from, to: from + 1, why });
   });

@@ -134,13 +134,16 @@ test('a horse route is preferred, but opens nothing', async () => {
   expect((await route(ends, '&mode=foot')).wayIds).toEqual([direct.id]);
 });
 
-test('the way home from a fallen tree does not begin on its far side', async () => {
+test('the way home from a fallen tree does not begin on its far side, nor go round the yard’s own gate', async () => {
   const { way, position, load } = emptySite(server);
   await load(way(TRACK, ...square(1000)));
   const at = (east: number, north: number) => toLatLng(position([east, north]));
   const trail = [at(0, 400), at(0, 340), at(0, 310), at(0, 295)];
   const query = wayHomeQuery(trail, at(0, -600), { ...RULES, blocked: [at(0, 300)] });
   expect((await phoneRouter(server).route(query)).route.distanceM).toBe(3660);
+
+  const gateAtHome = wayHomeQuery(trail, at(0, 200), { ...RULES, blocked: [at(0, 210)] });
+  expect((await phoneRouter(server).route(gateAtHome)).route.distanceM).toBe(95);
 });
 
 test('a saved loop is checked against a new import', async () => {

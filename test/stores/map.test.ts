@@ -3,12 +3,13 @@ import { boxAround, tilesIn } from '@licol/domain/common/mercator';
 import { AREA_RADIUS_M, areaTiles } from '@licol/domain/map/offlineArea';
 import { squaresForLoops } from '@licol/domain/routing/loops/findLoops';
 import { range } from 'es-toolkit';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { createFeatureCache, MOST_BROWSED_FEATURES } from '../../client/stores/map/featureCache';
 import { MAP_FILE_KINDS } from '../../client/stores/map/mapFiles';
 import { loadSampleMap } from '../../dev/server/sampleMap';
 import { SAMPLE_YARD } from '../../dev/standIns/samplePosition';
 import { startHeadlessApp } from '../support/headlessApp';
+import { startKeepingApp, until } from '../support/keepingApp';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -18,30 +19,7 @@ afterAll(() => server.close());
 const PATHS = { ...SAMPLE_YARD, category: 'paths', radius: AREA_RADIUS_M };
 const AREA_TILES = areaTiles(SAMPLE_YARD).length;
 const filesOf = (centre) => areaTiles(centre).length + squaresForLoops(centre).length;
-const until = (check) => vi.waitUntil(check, { timeout: 100_000, interval: 20 });
-
-/** Every tile is answered with the server's first, which spares it drawing a thousand. `onTile` may answer instead. */
-async function startApp(onTile: (count: number) => any = () => {}) {
-  const rider = await server.signUp();
-  const app = await startHeadlessApp(server, {});
-  const { http } = app.devices.network;
-  const tiles: string[] = [];
-  let picture;
-  app.devices.network.http = async (request) => {
-    if (!request.url.startsWith('/tiles') || !app.phone.getState().online) return http(request);
-    const answer = await (picture ??= http({ ...request, url: '/tiles/0/0/0.png', signal: undefined }));
-    return { ...answer, ...onTile(tiles.push(request.url)) };
-  };
-  await app.runtime.setSession(rider.session);
-  const areaOf = (id) => app.stores.offlineAreas.state.getState().areas[id];
-  async function keep(at = SAMPLE_YARD) {
-    const id = await app.stores.savedPlaces.create({ name: 'Yard', kind: 'yard', ...at });
-    await app.stores.offlineAreas.keep({ id, ...at });
-    return id;
-  }
-  const kept = (id) => until(() => areaOf(id).state === 'kept');
-  return { app, rider, tiles, files: app.devices.files.stored, areaOf, keep, kept };
-}
+const startApp = (onTile?) => startKeepingApp(server, { onTile });
 
 test('the account’s home follows the saved home as it is set, moved, replaced and deleted', async () => {
   const { app, rider } = await startApp();
@@ -58,7 +36,7 @@ test('the account’s home follows the saved home as it is set, moved, replaced 
   expect(await accountHome()).toEqual([47.5, 1]);
   const second = await savedPlaces.create({ name: 'New home', kind: 'home', lat: 48, lng: 2 });
   expect(await accountHome()).toEqual([48, 2]);
-  expect(records.get('savedPlaces', first).kind).toBe('other');
+  expect(records.get('savedPlaces', first)).toMatchObject({ kind: 'other', name: 'Former home' });
   await savedPlaces.remove(second);
   expect(await accountHome()).toEqual([null, null]);
 });
@@ -67,7 +45,9 @@ test('a loop saved with no signal reaches a second phone whole, and a broken one
   const { app, rider } = await startApp();
   const [loop] = (await rider.get(`/api/loops?lat=${PATHS.lat}&lng=${PATHS.lng}&distance=30000`)).body.items;
   app.setOnline(false);
-  const id = await app.stores.records.create('savedLoops', { name: 'Long one', loop });
+  const save = () => app.stores.savedLoops.create({ name: 'Long one', mode: 'horse', loop });
+  const [id, twin] = [await save(), await save()];
+  expect(app.stores.records.get('savedLoops', twin).name).toBe('Long one (2)');
   app.setOnline(true);
   await app.sync();
   const other = await startHeadlessApp(server, { as: rider });

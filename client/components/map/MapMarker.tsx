@@ -13,6 +13,8 @@ interface Look {
   tiny?: boolean;
 }
 
+/** A route's arrows and gates never hide the rider, and nothing hides what can be tapped. */
+const LAYERS = { plain: 0, rider: 1, pressable: 2 };
 const CONTENT_COLORS: Partial<Record<Color, Color>> = { ink: 'brand', brand: 'ink' };
 
 export function MarkerDisc({ icon, text, color = 'ink', small, tiny }: Look) {
@@ -41,7 +43,13 @@ export function MapMarker({
 }: Look & { at: LatLng; label: string; onPress?(): void }) {
   const { Pin } = useDevices().map!;
   return (
-    <Pin key={JSON.stringify(look)} at={at} label={label} onPress={onPress}>
+    <Pin
+      key={JSON.stringify(look)}
+      at={at}
+      label={label}
+      onPress={onPress}
+      layer={onPress ? LAYERS.pressable : LAYERS.plain}
+    >
       <View collapsable={false} className={`items-center justify-center ${onPress ? 'h-12 w-12' : ''}`}>
         <MarkerDisc {...look} />
       </View>
@@ -53,7 +61,7 @@ export function RiderMarker({ at }: { at: LatLng }) {
   const { t } = useTranslation('map');
   const { Pin } = useDevices().map!;
   return (
-    <Pin at={at} label={t('you')}>
+    <Pin at={at} label={t('you')} layer={LAYERS.rider}>
       <View className="h-9 w-9 items-center justify-center rounded-full bg-info/20">
         <View className="h-5 w-5 rounded-full border-[3px] border-white bg-info" />
       </View>

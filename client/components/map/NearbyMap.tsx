@@ -10,17 +10,16 @@ import { useDownloadShare } from '../../hooks/map/useOfflineArea';
 import { usePathsInView } from '../../hooks/map/usePathsInView';
 import { useLivePosition } from '../../hooks/map/usePosition';
 import { useHorseRoutes } from '../../hooks/places/useHorseRoutes';
-import { useRecords } from '../../hooks/useRecords';
 import { Badge, Button } from '../kit';
 import { HorseRouteLines } from '../places/HorseRoutes';
 import { RideTrail } from '../rides/RideTrail';
 import { BusyBadge } from './BusyBadge';
-import { SAVED_PLACE_ICONS } from './looks';
 import { MapCanvas } from './MapCanvas';
 import { MapMarker, RiderMarker } from './MapMarker';
 import { NoteMarkers } from './NoteMarkers';
 import { ChosenPath, PathLines } from './PathLines';
 import { PlaceMarkers } from './PlaceMarkers';
+import { SavedPlaceMarkers } from './SavedPlaceMarkers';
 
 /** Apart, so that each step draws only the dot again. */
 function MovingRider({ isFollowed, see }: { isFollowed: boolean; see: MapStage['see'] }) {
@@ -54,7 +53,6 @@ export function NearbyMap({
 }) {
   const { t } = useTranslation('map');
   const { features, origin, isOnRider, choose } = browser;
-  const savedPlaces = useRecords('savedPlaces');
   const [viewport, setViewport] = useState<Viewport>();
   const [draggedIn, setDraggedIn] = useState<string>();
 
@@ -107,16 +105,7 @@ export function NearbyMap({
       {origin && !isOnRider && !origin.savedPlace && (
         <MapMarker small at={origin} icon="location" label={origin.name ?? t('thisArea')} />
       )}
-      {savedPlaces.map((place) => (
-        <MapMarker
-          key={place.id}
-          at={place}
-          color="brand"
-          icon={SAVED_PLACE_ICONS[place.kind]}
-          label={place.name}
-          onPress={() => choose({ savedPlaceId: place.id })}
-        />
-      ))}
+      <SavedPlaceMarkers onPress={({ id }) => choose({ savedPlaceId: id })} />
       {viewport && (
         <PlaceMarkers features={features} viewport={viewport} onPlace={stage.open} onCluster={stage.lookAt} />
       )}

@@ -16,6 +16,7 @@ import { Row } from './Row';
 import { SurfaceBar } from './SurfaceBar';
 
 const WORTH_SAYING_M = 100;
+const VERY_STEEP_PERCENT = 25;
 const ON_THE_WAY = [
   ['gates', 'gate'],
   ['fords', 'ford'],
@@ -54,6 +55,7 @@ export function RouteFacts({ route, cursor }: { route: Loop; cursor: ProfileCurs
   const format = useFormat();
   const { share, climb } = useLabels();
   const { ascentM, descentM, profile, stretches, approachM } = route;
+  const steepness = Math.round(Math.abs(route.steepest?.percent ?? 0));
   const warning = (key: 'busyRoadM' | 'difficultM' | 'straightM') =>
     !!route[key] && t(`loop.${key}`, { distance: format.distance(route[key]) });
   return (
@@ -66,6 +68,13 @@ export function RouteFacts({ route, cursor }: { route: Loop; cursor: ProfileCurs
         <Figure label={t('loop.onRoads')} value={share(route.roadShare)} />
       </View>
       <Notice tone="warning" message={warning('straightM')} />
+      <Notice
+        tone="warning"
+        message={
+          steepness >= VERY_STEEP_PERCENT &&
+          t('route.verySteep', { slope: t('percent', { value: steepness }) })
+        }
+      />
       {!!profile?.length && <HeightProfile profile={profile} steepest={route.steepest} cursor={cursor} />}
       <Notice tone="warning" message={warning('busyRoadM')} />
       <Notice tone="warning" message={warning('difficultM')} />

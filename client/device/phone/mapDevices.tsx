@@ -102,7 +102,7 @@ function Stroke({ points, color, width, dash, layer }: MapStrokeProps) {
   );
 }
 
-function Pin({ at, label, onPress, children }: MapPinProps) {
+function Pin({ at, label, onPress, layer, children }: MapPinProps) {
   // While a marker is tracked, Android takes its picture again and again.
   const [tracked, setTracked] = useState(true);
   useEffect(() => {
@@ -115,6 +115,7 @@ function Pin({ at, label, onPress, children }: MapPinProps) {
       anchor={{ x: 0.5, y: 0.5 }}
       accessibilityLabel={label}
       tracksViewChanges={tracked}
+      zIndex={layer}
       onPress={onPress}
     >
       {children}

@@ -1,10 +1,8 @@
-import { lineLengthM } from '@licol/domain/common/geo';
 import { MINUTE } from '@licol/domain/common/time';
 import type { Loop, LoopQuery } from '@licol/domain/loops/loop';
 import type { RideRules, RouteQuery } from '@licol/domain/routing/query';
 import type { Router } from '@licol/domain/routing/router';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { sumBy } from 'es-toolkit/math';
 import { delay } from 'es-toolkit/promise';
 import { useStore } from 'zustand';
 import { useStores } from '../useStores';
@@ -58,13 +56,7 @@ export function useRouteCheck(id: string, loop: Loop, rules: RideRules) {
   const question = ['check', id, loop.distanceM, loop.wayIds, loop.waypoints, rules];
   const search = useRouterAnswer(question, (router, signal) => router.check(loop, rules, signal));
   const check = search.isPlaceholderData ? undefined : search.data;
-  const isWhole = check?.missing.length === 0;
-  // A way that seems gone may only lie in a missing square.
-  const closed = check?.closed.filter(({ why }) => isWhole || why === 'closed') ?? [];
-  return {
-    state: isWhole ? 'checked' : check || search.isError ? 'unchecked' : 'checking',
-    closed,
-    closedM: sumBy(closed, ({ from, to }) => lineLengthM(loop.geometry.coordinates.slice(from, to + 1))),
-    blockedAt: check?.blockedAt ?? [],
-  } as const;
+  const { closed = [], closedM = 0, blockedAt = [] } = check ?? {};
+  const state = check?.missing.length === 0 ? 'checked' : check || search.isError ? 'unchecked' : 'checking';
+  return { state, closed, closedM, blockedAt } as const;
 }

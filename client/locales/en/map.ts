@@ -277,6 +277,7 @@ export const map = {
     steepestUp: 'Steepest part, uphill',
     steepestDown: 'Steepest part, downhill',
     after: 'After {{distance}}',
+    verySteep: 'Very steep in places: about {{slope}}.',
     noHeights: 'Heights are not known here, so the time leaves out the climb.',
     offlineTitle: 'This map is not on the phone',
     offlineBody: 'With no signal, loops can be found only in an area that you have kept.',

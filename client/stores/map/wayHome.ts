@@ -7,7 +7,7 @@ import type { Homeward } from '@licol/domain/rides/guidance';
 import type { RideRules } from '@licol/domain/routing/query';
 import type { Router } from '@licol/domain/routing/router';
 import { wayHomeQuery } from '@licol/domain/routing/wayHome';
-import { delay } from 'es-toolkit/promise';
+import { withTimeout } from 'es-toolkit/promise';
 import { logIfFault } from '../../utils/errors';
 import type { Core } from '../core';
 import { isAccurate, type Recorder } from '../rides/recorder';
@@ -31,11 +31,10 @@ export function createWayHome(
   }
 
   async function byWays(trail: LatLng[], rules: RideRules) {
-    const search = router.route(wayHomeQuery(trail, trail[0]!, rules));
-    const answer = await Promise.race([
-      search.catch((error: unknown) => logIfFault('wayHome.search', error)),
-      delay(LONGEST_WAIT),
-    ]);
+    const search = () => router.route(wayHomeQuery(trail, trail[0]!, rules));
+    const answer = await withTimeout(search, LONGEST_WAIT).catch((error: unknown) =>
+      logIfFault('wayHome.search', error),
+    );
     return answer?.route ?? (answer?.missing.length === 0 ? 'no_way' : 'no_map');
   }
 

@@ -50,7 +50,8 @@ export async function createGuideStore(
     const guidance = guide.locate((guide.fix = lastFix));
     if (guidance.isOff && !state.getState().guidance?.isOff) warn(guide.route);
     state.setState({ guidance });
-    const { progress } = guidance;
+    // A way home needs none, and must leave that of the route which it set aside.
+    const progress = !guide.route.homeward && guidance.progress;
     if (!progress || (before && Math.abs(progress.alongM - before.alongM) < SAVED_EVERY_M)) return;
     saved.write(PROGRESS_KEY, (kept = { outing, progress })).catch(loggingFailure('guide.save'));
   });

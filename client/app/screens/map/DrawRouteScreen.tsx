@@ -17,6 +17,7 @@ import { PathsInView } from '../../../components/map/PathLines';
 import { RouteFacts } from '../../../components/map/RouteFacts';
 import { RouteLine } from '../../../components/map/RouteLine';
 import { RouteNotes } from '../../../components/map/RouteNotes';
+import { SavedPlaceMarkers } from '../../../components/map/SavedPlaceMarkers';
 import { SheetTitle } from '../../../components/map/SheetTitle';
 import type { MapFocus } from '../../../hooks/map/useCamera';
 import { useDrawing } from '../../../hooks/map/useDrawing';
@@ -94,6 +95,7 @@ export function DrawRouteScreen(params: DrawParams) {
             />
           )}
           <NoteMarkers isBackdrop viewport={viewport} />
+          {points.length === 0 && <SavedPlaceMarkers onPress={({ lat, lng }) => drawing.tap({ lat, lng })} />}
           {handles.map((at, index) => (
             <MapMarker
               key={index}

@@ -1,7 +1,6 @@
 import { nearestOnLine, toLatLng, type LatLng } from '@licol/domain/common/geo';
 import { partsByWay, pointsAlong, type RoutePart } from '@licol/domain/map/alongRoute';
 import type { Viewport } from '@licol/domain/map/camera';
-import { waypointsOf } from '@licol/domain/map/drawing';
 import { lineAt } from '@licol/domain/map/linesInView';
 import { useIsFocused } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
@@ -27,8 +26,8 @@ import { SheetTitle } from '../../../components/map/SheetTitle';
 import { useLabels } from '../../../hooks/map/useLabels';
 import { useLoopFinder } from '../../../hooks/map/useLoopFinder';
 import { useProfileCursor } from '../../../hooks/map/useProfileCursor';
+import { useRedraw } from '../../../hooks/map/useRedraw';
 import { useSheetLevel } from '../../../hooks/map/useSheetLevel';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useFormat } from '../../../hooks/useFormat';
 import { dotted } from '../../../utils/dotted';
@@ -38,11 +37,11 @@ export function LoopsScreen(params: LoopsParams) {
   const { t } = useTranslation(['map', 'common']);
   const format = useFormat();
   const labels = useLabels();
-  const navigation = useAppNavigation();
   const finder = useLoopFinder(params);
   const { start, via, day, avoid, search, loops, loop, rules } = finder;
   const { mode } = rules;
   const cursor = useProfileCursor(loop);
+  const redraw = useRedraw({ mode, day, avoid });
   const level = useSheetLevel();
   const [viewport, setViewport] = useState<Viewport>();
   const [opened, setOpened] = useState<(Spot & { on: typeof loop }) | 'settings' | null>(null);
@@ -169,7 +168,8 @@ export function LoopsScreen(params: LoopsParams) {
             variant="quiet"
             icon="vector-polyline-edit"
             label={t('draw.change')}
-            onPress={() => navigation.navigate('DrawRoute', { points: waypointsOf(loop), mode, day, avoid })}
+            busy={redraw.busy}
+            onPress={() => redraw.run(loop)}
           />
           <RouteSteps stretches={loop.stretches} onChoose={openPart} />
           <Text variant="caption">{`${t(`loop.note.${mode}`)} ${t('signsPrevail')}`}</Text>

@@ -1,6 +1,5 @@
 import { toLatLng } from '@licol/domain/common/geo';
 import type { Viewport } from '@licol/domain/map/camera';
-import { waypointsOf } from '@licol/domain/map/drawing';
 import type { RecordOf } from '@licol/domain/records/collections';
 import { compact } from 'es-toolkit/array';
 import { Fragment, useState } from 'react';
@@ -16,6 +15,7 @@ import { RouteNotes } from '../../../components/map/RouteNotes';
 import { SheetTitle } from '../../../components/map/SheetTitle';
 import { useLabels } from '../../../hooks/map/useLabels';
 import { useProfileCursor } from '../../../hooks/map/useProfileCursor';
+import { useRedraw } from '../../../hooks/map/useRedraw';
 import { useRideRules } from '../../../hooks/map/useRideRules';
 import { useRouteCheck } from '../../../hooks/map/useRouter';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -33,7 +33,8 @@ function SavedLoop({ saved }: { saved: RecordOf<'savedLoops'> }) {
   const cursor = useProfileCursor(loop);
   const [viewport, setViewport] = useState<Viewport>();
   const { state, closed, closedM, blockedAt } = useRouteCheck(loopId, loop, rules);
-  const redraw = () => navigation.navigate('DrawRoute', { loopId, mode, points: waypointsOf(loop, closed) });
+  const { run, busy } = useRedraw({ loopId, mode });
+  const redraw = () => run(loop);
   const faults = compact([
     closedM > 0 && t('check.closed', { distance: format.distance(closedM) }),
     blockedAt.length > 0 && t('check.blocked', { count: blockedAt.length }),
@@ -74,7 +75,14 @@ function SavedLoop({ saved }: { saved: RecordOf<'savedLoops'> }) {
       <Notice tone="warning" message={state === 'unchecked' && t('check.unchecked')} />
       <RouteNotes line={line} day={rules.day} />
       <RouteFacts route={loop} cursor={cursor} />
-      <Button small variant="quiet" icon="vector-polyline-edit" label={t('draw.change')} onPress={redraw} />
+      <Button
+        small
+        variant="quiet"
+        icon="vector-polyline-edit"
+        label={t('draw.change')}
+        busy={busy}
+        onPress={redraw}
+      />
       <OfflineBanner />
       <Text variant="caption">
         {state === 'checked' && !faults && `${t(`check.open.${mode}`)} `}
