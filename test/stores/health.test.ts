@@ -183,6 +183,17 @@ describe('changing', () => {
     );
   });
 
+  test('a time added the morning after a change of dose adds nothing to the day before', async () => {
+    const { app, goTo } = await openYard();
+    await app.prescribe([{ times: ['08:00'] }]);
+    goTo('02T12:00');
+    await app.edit(lastStep({ dose: '2 sachets' }));
+    goTo('03T07:00');
+    await app.edit(lastStep({ times: ['08:00', '20:00'] }));
+    expect(app.log('02')).toEqual(['08:00 1 sachet missed']);
+    expect(app.today()).toEqual(['08:00 2 sachets later', '20:00 2 sachets later']);
+  });
+
   test('a planned step can be moved, removed and planned again for the same day', async () => {
     const { app, meet } = await openYard();
     const half = { dose: 'half', times: ['08:00'], startsOn: '2027-03-04' };

@@ -86,7 +86,9 @@ export function createTreatments(records: Records, clock: Clock) {
         batch.update('treatmentSteps', step.id, { startsAt: startOf(draft) });
       const changes = changesIn(draft, step);
       const isNews = givesOtherwise(draft, step);
-      if (isNews && !hasPast(step, pastEndsAt))
+      // A step that began after yesterday's last dose has no past, but a later time of day would give it one.
+      const altersPast = hasPast(step, pastEndsAt) || ('times' in changes && step.startsAt < pastEndsAt);
+      if (isNews && !altersPast)
         changeStep(batch, shown, step.id, { ...changes, trackedFrom: toInstant(clock.now()) });
       else if (isNews && step === underWay && !correctsPast) changeFrom(batch, shown.id, draft, pastEndsAt);
       else changeStep(batch, shown, step.id, changes);
