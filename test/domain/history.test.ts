@@ -40,8 +40,10 @@ const reading = (kind: string, value: unknown) =>
 
 const expense = (fields) =>
   sample('expenses', { category: 'board', amount: 320, day: '2026-01-01', ...fields });
-const costsOf = (spending, horseId?: string) =>
-  costsByYear({ horses, careEvents: [], expenses: [], ...spending }, '2026-12-31', PARIS, horseId);
+function costsOf({ careEvents = [], ...spending }: any, horseId?: string) {
+  const careOf = (id: string) => careEvents.filter((each) => each.horseId === id);
+  return costsByYear({ horses, careOf, expenses: [], ...spending }, '2026-12-31', PARIS, horseId);
+}
 
 afterEach(() => vi.unstubAllGlobals());
 

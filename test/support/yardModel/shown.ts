@@ -69,7 +69,8 @@ function onScreens({ app, today, horseId, horseName, treatments, dosesOn, missed
       amount: dose.step.dose,
       status: doseStatus(dose, app.now(), ZONE),
     });
-  const spending = listsOf(records, ['horses', 'careEvents', 'expenses']);
+  const careOf = (id: string) => records.where('careEvents', 'horseId', id);
+  const spending = { ...listsOf(records, ['horses', 'expenses']), careOf };
 
   return {
     'home: needs': needsOf(agenda, today(), Infinity).shown.flatMap(rowLines),

@@ -1,5 +1,5 @@
 import { costsByYear, emptyYear } from '@licol/domain/history/costs';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { CostBreakdown } from '../../../components/history/CostBreakdown';
 import { MonthBars } from '../../../components/history/MonthBars';
@@ -11,20 +11,21 @@ import { useAccessTo } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useNow';
 import { useRecords } from '../../../hooks/useRecords';
+import { useStores } from '../../../hooks/useStores';
 
 export function CostsScreen({ horseId, year: openedYear }: { horseId?: string; year?: string }) {
   const { t, format, cents, horse } = useWording();
   const { navigate } = useAppNavigation();
   const today = useToday();
   const horses = useRecords('horses');
-  const careEvents = useRecords('careEvents');
+  useRecords('careEvents');
   const expenses = useRecords('expenses');
   const accessTo = useAccessTo();
-  const years = useMemo(() => {
-    // A hidden cost is not a missing one.
-    const priced = careEvents.filter((event) => accessTo(event.horseId).has('costs'));
-    return costsByYear({ horses, careEvents: priced, expenses }, today, format.zone, horseId);
-  }, [horses, accessTo, careEvents, expenses, today, format.zone, horseId]);
+  const { records } = useStores();
+  // A hidden cost is not a missing one.
+  const careOf = (id: string) =>
+    accessTo(id).has('costs') ? records.where('careEvents', 'horseId', id) : [];
+  const years = costsByYear({ horses, careOf, expenses }, today, format.zone, horseId);
   const byYear = [...years]
     .map(([each, { total }]): [string, number] => [each, total])
     .filter(([, total]) => total > 0)
