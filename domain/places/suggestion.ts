@@ -97,7 +97,13 @@ export function reportOn(place: Place): SuggestionDraft {
   };
 }
 
-/** What a form sends: nothing from its hidden fields, and for a travelling professional only a rough position. */
+/** What the form has hidden is not sent, and cannot hold it back. */
+export const suggestionFormSchema = z.preprocess((typed: z.input<typeof suggestionSchema>) => {
+  if (typed.kind === 'closed') return { ...typed, phone: null, address: null, town: null, rangeKm: null };
+  return isTravelling(typed) ? typed : { ...typed, travels: false, town: null, rangeKm: null };
+}, suggestionSchema);
+
+/** What a form sends: which listed details were emptied, and for a travelling professional only a rough position. */
 export function suggestionFrom(
   typed: SuggestionFields,
   draft: SuggestionDraft,
@@ -105,7 +111,7 @@ export function suggestionFrom(
 ): SuggestionFields {
   const wasListed = (field: (typeof REMOVABLE)[number]) => draft[field] || draft.removes?.includes(field);
   const removes = REMOVABLE.filter((field) => typed.kind === 'wrong' && !typed[field] && wasListed(field));
-  if (!isTravelling(typed)) return { ...typed, removes, travels: false, town: null, rangeKm: null };
+  if (!isTravelling(typed)) return { ...typed, removes };
   const roughly = (degrees?: number) => (degrees === undefined ? null : round(degrees, 1));
   const near = { lat: roughly(typed.lat ?? lookingAt?.lat), lng: roughly(typed.lng ?? lookingAt?.lng) };
   return { ...typed, ...near, removes, address: null };

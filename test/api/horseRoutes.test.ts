@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
 import Papa from 'papaparse';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { tidyTitle } from '../../backend/src/importer/catalogue/routeWords';
 import { importFile } from '../../backend/src/importer/importFile';
 import { removeSource } from '../../backend/src/importer/importSource';
 import { toLambert93 } from '../../backend/src/utils/lambert93';
+import { startHeadlessApp } from '../support/headlessApp';
 import { emptySite, phoneRouter } from '../support/routingSite';
 import { scratchFiles } from '../support/scratchFiles';
 import { startTestServer } from '../support/server';
@@ -124,4 +125,17 @@ test('routes prefer the stretch that a horse route follows, on the phone too, bu
     day: '2026-06-01',
   } as any);
   expect(onPhone.route.wayIds).toEqual([followed.id]);
+});
+
+test('a kept area holds the horse routes around it', async () => {
+  const origin = { lat: 49, lng: 3 };
+  const app = await startHeadlessApp(server, { as: await server.signUp() });
+  const { savedPlaces, offlineAreas, mapLookup } = app.stores;
+  const id = await savedPlaces.create({ name: 'Yard', kind: 'yard', ...origin });
+  await offlineAreas.keep({ id, ...origin });
+  await vi.waitUntil(() => offlineAreas.state.getState().areas[id].ways, 60_000);
+  await offlineAreas.pause(id);
+  app.setOnline(false);
+  const { items } = await mapLookup.phone.horseRoutes(origin);
+  expect(items.map(({ title }) => title).sort()).toEqual(['North', 'Straight']);
 });

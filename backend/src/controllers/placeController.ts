@@ -15,7 +15,7 @@ import type { Services } from '../services';
 export function placeController({ db, placeWorkers }: Services) {
   async function placePageJson(query: PlacesQuery): Promise<string> {
     const { json, hasMore } = await nearestPlaces(db, query);
-    return `{"items":${json},"nextCursor":${JSON.stringify(cursorAfter(query.cursor + query.limit, hasMore))}}`;
+    return `{"items":[${json}],"nextCursor":${JSON.stringify(cursorAfter(query.cursor + query.limit, hasMore))}}`;
   }
 
   return {

@@ -5,7 +5,8 @@ import { row, type Queryable } from '../config/db';
 const METRES = `${2 * EARTH_RADIUS_M}::float8 * asin(least(1, chord / 2))`;
 
 /**
- * A page of NearbyPlace as JSON text, and whether there is more. The category and a rounded-up limit are written out,
+ * A page of NearbyPlace as JSON text without its brackets,
+ * and whether there is more. The category and a rounded-up limit are written out,
  * so that one plan on that category's index serves every call. The radius is applied after the limit, or a search
  * with few matches would read that whole index. After the radius come the professionals who travel in from beyond it.
  */
@@ -17,20 +18,19 @@ export async function nearestPlaces(
     WHERE category = '${category}' ${equine ? 'AND equine' : ''}`;
   const page = await row<{ json: string; hasMore: boolean }>(
     db,
-    `SELECT count(*) > $5::integer AS "hasMore",
-       concat('[', string_agg(concat('{"distanceM":', round(metres), ',', substr(listing, 2)), ',' ORDER BY rank)
-         FILTER (WHERE rank > $4::integer AND rank <= $5), ']') AS json
-     FROM (
-       SELECT listing, row_number() OVER () AS rank, ${METRES} AS metres FROM (
-         SELECT * FROM (${ofCategory} ORDER BY chord LIMIT ${2 ** Math.ceil(Math.log2(cursor + limit + 1))}) nearest
+    `SELECT cardinality(found) > $5::integer AS "hasMore", array_to_string(found[:$5], ',') AS json
+     FROM (SELECT ARRAY(
+       SELECT '{"distanceM":' || metres::integer::text || ',' || right(listing, -1) FROM (
+         SELECT listing, ${METRES} AS metres
+         FROM (${ofCategory} ORDER BY chord LIMIT ${2 ** Math.ceil(Math.log2(cursor + limit + 1))}) nearest
          WHERE ${METRES} <= $3
          UNION ALL (
-           SELECT * FROM (${ofCategory} AND range_m IS NOT NULL OFFSET 0) travelling
-           WHERE ${METRES} > $3 AND ${METRES} <= range_m ORDER BY chord
+           SELECT listing, ${METRES} AS metres FROM (${ofCategory} AND range_m IS NOT NULL OFFSET 0) travelling
+           WHERE ${METRES} > $3 AND ${METRES} <= range_m ORDER BY metres
          )
-       ) reached LIMIT $5 + 1
-     ) ranked`,
-    [lat, lng, radius, cursor, cursor + limit],
+       ) reached OFFSET $4 LIMIT $5 + 1
+     ) AS found OFFSET 0) page`,
+    [lat, lng, radius, cursor, limit],
   );
   return page!;
 }

@@ -1,7 +1,7 @@
 import { InvalidInput } from '@licol/domain/common/validation';
 import {
   suggestionFrom,
-  suggestionSchema,
+  suggestionFormSchema,
   USUAL_RANGE_KM,
   type SuggestionDraft,
 } from '@licol/domain/places/suggestion';
@@ -24,7 +24,7 @@ export function useSuggestionForm(draft: SuggestionDraft, suggestionId?: string)
   const saved = useRecord('placeSuggestions', suggestionId);
 
   const form = useAppForm({
-    schema: suggestionSchema,
+    schema: suggestionFormSchema,
     defaultValues: { ...EMPTY, rangeKm: draft.kind === 'new' ? USUAL_RANGE_KM : null, ...draft },
     guarded: !suggestionId || !!saved,
     async onSubmit(typed, edited) {

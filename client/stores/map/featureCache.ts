@@ -99,7 +99,9 @@ export function createFeatureCache({
     near,
     /** Given all the places that the server lists for a query, drops those that have since closed or been merged. */
     async forgetOthers(query: NearbyQuery, listed: Feature[]) {
-      const [held, kept] = [await near(query), listed].map((all) => all.map(({ sourceId }) => sourceId));
+      // A metre short, since the phone rounds its distances.
+      const inside = await near({ ...query, radius: query.radius - 1 });
+      const [held, kept] = [inside, listed].map((all) => all.map(({ sourceId }) => sourceId));
       const gone = difference(held!, kept!);
       const sql =
         'DELETE FROM map_features WHERE account_id = ? AND category = ? AND id IN (SELECT value FROM json_each(?))';

@@ -8,7 +8,7 @@ import Papa from 'papaparse';
 import { SetupError } from '../../config/settings';
 import { requireHeader, type Layout } from './header';
 
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 /** A route of 3,000 km as text. Without a limit, an open quotation mark would take in the rest of the file. */
 const MAX_ROW_CHARACTERS = 10_000_000;
 
@@ -52,6 +52,10 @@ export async function headOf(file: string): Promise<string> {
 /** Streams a CSV file as a spreadsheet saves it, in batches. A row that cannot be trusted refuses the file. */
 export async function* readRows<Column extends string>(file: string, layout: Layout<Column>) {
   const header = requireHeader(await headOf(file), layout);
+  const emptyCells = Object.fromEntries(header.columns.map(({ name }) => [name, ''])) as Record<
+    Column,
+    string
+  >;
   const parsed: Papa.ParseStepResult<string[]>[] = [];
   const input = new PassThrough({ objectMode: true });
   Papa.parse<string[]>(input, {
@@ -69,8 +73,8 @@ export async function* readRows<Column extends string>(file: string, layout: Lay
       if (header.found.every(({ at }) => data[at] === header.cells[at])) continue;
       if (errors.length > 0) throw faultAt(read.line, BAD_QUOTES);
       if (data.slice(header.cells.length).some(isFilled)) throw faultAt(read.line, TOO_MANY_CELLS);
-      const cells = {} as Record<Column, string>;
-      for (const { name, at } of header.columns) cells[name] = at < 0 ? '' : (data[at]?.trim() ?? '');
+      const cells = { ...emptyCells };
+      for (const { name, at } of header.found) if (data[at]) cells[name] = data[at].trim();
       rows.push({ line: read.line, cells });
     }
     read.rows += rows.length;
