@@ -68,7 +68,7 @@ describe('trail files', () => {
         duree: '1,5',
         presentation: '<p>Gu&eacute;</p><script>x()</script>',
       }),
-      trail({ pratique: 'pédestre', duree: 48, denivele_positif: 159 }),
+      trail({ pratique: 'pédestre', duree: 48, denivele_positif: '1,159' }),
       trail({ pratique: 'VTT' }),
       trail({}, [
         [652_000, 2_862_000],
@@ -79,7 +79,7 @@ describe('trail files', () => {
     const { routes, skipped } = readCatalogueFile('sample.geojson', file);
     expect(routes).toMatchObject([
       { activity: 'horse', durationS: 5400, durationEstimated: true, description: 'Gué' },
-      { activity: 'walking', durationS: 3600, elevationGainM: 159 },
+      { activity: 'walking', durationS: 3600, elevationGainM: 1159 },
       { activity: 'cycling', elevationGainM: null },
     ]);
     expect(new Set(routes.map(({ key }) => key)).size).toBe(3);

@@ -82,6 +82,11 @@ describe('the business register', () => {
     const before = await listed('vet', LANNION);
     const saved = ROWS.map((row) => ({
       ...row,
+      codePostalEtablissement: '22 300',
+      coordonneeLambertOrdonneeEtablissement: row.coordonneeLambertOrdonneeEtablissement.toLocaleString(
+        'de',
+        { minimumFractionDigits: 4 },
+      ),
       coordonneeLambertAbscisseEtablissement: String(row.coordonneeLambertAbscisseEtablissement).replace(
         '.',
         ',',

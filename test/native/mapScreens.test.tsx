@@ -60,6 +60,8 @@ test('every other map screen renders, and with no map key says why there is no m
     ['SavedLoops', undefined, 'Draw a route'],
     ['OwnNotes', undefined, 'Avoided paths'],
     ['NoteForm', { draft: { ...SAMPLE_YARD, kind: 'hunting', shared: false } }, 'Hunting days'],
+    ['SuggestionForm', { draft: { kind: 'new', category: 'farrier' } }, 'Travels up to (km)'],
+    ['Suggestions', undefined, 'No suggestion'],
     ['DataCredits', undefined, 'About OpenStreetMap'],
     ['PlaceDetail', { place: SAMPLE_VET }, 'May not treat horses'],
   ] as const) {

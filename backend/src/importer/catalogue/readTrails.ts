@@ -16,6 +16,9 @@ import { activityOf, descriptionOf, tidyTitle, titleOf } from './routeWords';
 /** Past this, the schema's `duree` counts the nights too. */
 const LONGEST_DAY_H = 12;
 
+/** A climb of "1,200" is not given to the millimetre. */
+const THOUSANDS_MARK = /(?<=^[1-9])[.,](?=\d{3}$)/;
+
 const PROPERTIES = [
   ...['uuid', 'id_local', 'eid', 'producteur', 'proprietaire', 'pratique', 'duree', 'denivele_positif'],
   ...['presentation', 'presentation_courte', 'instructions', 'recommandations'],
@@ -77,7 +80,9 @@ function routeOf(
   const activity = activityOf(trail.pratique);
   const measured = measureRide(segmentsOf(geometry), activity);
   const hours = decimal(0.1, LONGEST_DAY_H).safeParse(trail.duree).data;
-  const climbM = decimal(0, 100_000).safeParse(trail.denivele_positif).data;
+  const climbM = decimal(0, 100_000).safeParse(
+    String(trail.denivele_positif).replace(THOUSANDS_MARK, ''),
+  ).data;
   // Where the trail says who numbered it, a copy of the file under another name gives no double.
   const producer = trail.producteur || trail.proprietaire || fileName;
   return {

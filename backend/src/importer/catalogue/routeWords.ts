@@ -41,7 +41,7 @@ export const titleOf = (...names: unknown[]) =>
     .find((title) => title.length >= 3);
 
 const ACTIVITY_PREFIX = /^(?:[eé]questre|p[eé]destre|[aà] cheval|vtt)\s*(?:[-–:]\s*|(?=\S+-\d+-))/iu;
-const SECTOR_PREFIX = /^(?:[ns][weo]|nord|sud|est|ouest|centre)[\s-]*\d+\s*-\s*/i;
+const SECTOR_PREFIX = /^(?:[ns][weo]|nord|sud|est|ouest|centre)[\s-]*\d+\s*[-–]\s*/i;
 
 /** "Lannion-StQuayPerros" was written as a file name. */
 const unsqueezed = (name: string) =>

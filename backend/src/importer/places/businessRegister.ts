@@ -44,6 +44,7 @@ export const REGISTER_LAYOUT = {
 } as const;
 
 const SOLE_TRADER = '1000';
+const THOUSANDS_MARKS = /[.,](?=\d{3}[.,])/g;
 const metres = decimal(0, 1e7);
 
 /** The place, or why it is left out. */
@@ -62,7 +63,9 @@ function placeOf({ line, cells }: Row<keyof typeof REGISTER_LAYOUT.headings>): P
   const categories = categoriesOfBusiness(cells.code, names);
   if (categories.length === 0) return 'as other trades';
 
-  const point = [cells.east, cells.north].map((cell) => metres.safeParse(cell).data ?? 0) as [number, number];
+  const point = [cells.east, cells.north].map(
+    (cell) => metres.safeParse(cell.replace(THOUSANDS_MARKS, '')).data ?? 0,
+  ) as [number, number];
   if (!isLambert93(point)) return 'with no position on the mainland';
   const siret = cells.siret.replace(/\s/g, '');
   if (!/^\d{9,14}$/.test(siret))

@@ -9,8 +9,8 @@ export const registerText = (...parts: string[]) =>
     parts.join(' ').replaceAll('[ND]', '').slice(0, MOST_CHARACTERS).replace(/\p{C}/gu, ' ').normalize(),
   ) || null;
 
-/** A spreadsheet drops the zero that starts a code. */
-export const fiveDigits = (code: string) => (/^\d{4}$/.test(code) ? `0${code}` : code);
+/** A spreadsheet takes a code for a number: it drops the first zero, and may group the digits. */
+export const fiveDigits = (code: string) => code.replace(/[.,]0$|[\s.,]/g, '').replace(/^\d{4}$/, '0$&');
 
 export const addressOf = (street: string | null, postcode: string, town: string | null) =>
   compact([street, compact([registerText(fiveDigits(postcode)), town]).join(' ')]).join(', ') || null;

@@ -54,7 +54,6 @@ export function SuggestionFormScreen({ draft, suggestionId }: MapParams['Suggest
     >
       {isNew ? (
         <FormChoice
-          scroll
           control={control}
           name="category"
           label={t('form.category')}
