@@ -1,10 +1,12 @@
 import { mapValues } from 'es-toolkit';
 import { afterAll, describe, expect, test } from 'vitest';
 import { migrate, VERSIONS } from '../../client/stores/schema';
+import { can } from '../../domain/sharing/can';
 import { openSqlite } from '../support/devices';
 import { startHeadlessApp } from '../support/headlessApp';
 import { capturedAt, RELEASES, scratchOf } from '../support/releases';
 import { httpClient, startTestServer } from '../support/server';
+import { share } from '../support/sharedHorse';
 
 describe.each(RELEASES)('what %s stored', async (release) => {
   const captured = capturedAt(release);
@@ -41,6 +43,23 @@ describe.each(RELEASES)('what %s stored', async (release) => {
     expect(idsOf(await get(`/api/places?${new URLSearchParams(shown.area.query)}`))).toEqual(pathIds);
     expect((await get(`/api/places?lat=${lat}&lng=${lng}&category=vet`)).items).not.toEqual([]);
     expect((await get(`/api/loops?lat=${lat}&lng=${lng}&distance=8000`)).items).toHaveLength(3);
+  });
+
+  test('its horses can be shared, whole and without their costs', async () => {
+    const carer = await server.signUp();
+    const own = (await rider.get('/api/sync')).body.records;
+    const members = [];
+    for (const { id } of own.horses) members.push(await share(rider, carer, id, 'carer'));
+    const { records } = (await carer.get('/api/sync')).body;
+    for (const { id } of members) await rider.delete(`/api/horse-members/${id}`);
+    for (const [name, list] of Object.entries<any>(own) as any)
+      expect(records[name] ?? [], name).toHaveLength(
+        list.filter((each) => can('carer', name, 'read', each)).length,
+      );
+    expect([own, records].map(({ careEvents }) => careEvents.some(({ cost }) => cost))).toEqual([
+      true,
+      false,
+    ]);
   });
 
   test('the kept area still works with no signal', async () => {

@@ -24,7 +24,7 @@ const WEIGHTS = {
   remove: 1,
   join: 4,
   end: 1,
-  sync: 7,
+  sync: 3,
   loseAnswers: 1,
   repeat: 1,
   restart: 1,
@@ -72,9 +72,9 @@ async function play(
     records.list(collection).filter((each) => records.accessTo(each.horseId).can(collection, act, each));
 
   if (action === 'add') {
-    const horseId = oneOf(
-      records.list('horses').filter(({ id }) => records.accessTo(id).can(name, 'create')),
-    )?.id;
+    const horses = records.list('horses').filter(({ id }) => records.accessTo(id).can(name, 'create'));
+    const horseId = ((who !== whose && oneOf(horses.filter(({ sharedAs }) => sharedAs))) || oneOf(horses))
+      ?.id;
     const treatmentId =
       name === 'doses' ? records.where('treatments', 'horseId', horseId).at(-1)?.id : undefined;
     if (!horseId || (name === 'doses' && !treatmentId)) return;
@@ -108,7 +108,7 @@ async function play(
       ),
     );
   if (member) expect((await rider.delete(`/api/horse-members/${member.id}`)).status).toBe(204);
-  if (action === 'sync' || action === 'join') await app.connect();
+  if (action === 'sync' || action === 'join' || (action === 'add' && pick % 2)) await app.connect();
   if (action === 'loseAnswers') await app.connect(losingAnswers);
   if (action === 'repeat') await app.connect(sendingTwice);
   if (action === 'restart') await app.reopen();
