@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@licol/domain/common/language';
+import { compact } from 'es-toolkit/array';
 import { TEXTS } from './texts';
 
 export const language =
@@ -12,7 +13,20 @@ addEventListener('hashchange', () => location.reload());
 
 export const element = (id: string) => document.getElementById(id)!;
 
-/** The one way text gets onto the page, so a rider's name is never read as HTML. With none, the element is hidden. */
+export type Child = Node | string | false | null | undefined;
+
+/** Text gets onto a page through this or `show` alone, so that what a rider typed is never read as HTML. */
+export function tag<Name extends keyof HTMLElementTagNameMap>(
+  name: Name,
+  className: string,
+  ...children: Child[]
+) {
+  const made = Object.assign(document.createElement(name), { className });
+  made.append(...compact(children));
+  return made;
+}
+
+/** With no text, the element is hidden. */
 export function show(id: string, text: string | null | undefined, href?: string) {
   const target = element(id);
   target.hidden = !text;

@@ -1,6 +1,11 @@
 import type { Language } from '@licol/domain/common/language';
 import { EMERGENCY_NUMBER } from '@licol/domain/safety/rescue';
 
+const NEEDS_APP = {
+  en: 'To accept, open this link on a phone that has the Licol app. If yours does not, install it and come back here.',
+  fr: 'Pour accepter, ouvrez ce lien sur un téléphone équipé de l’appli Licol. Sinon, installez-la puis revenez ici.',
+};
+
 const en = {
   connecting: { title: 'Connecting…' },
   closed: {
@@ -42,6 +47,16 @@ const en = {
     title: `${rider} asks you to be their emergency contact`,
     body: 'If they fall while riding, or are late back, you get an alert with their position.',
     hint: 'To accept, open this link on a phone that has the Licol app. Without it, they can still reach you by SMS.',
+  }),
+  horseInvitation: (owner: string, horses: string) => ({
+    title: `${owner} shares ${horses} with you`,
+    body: 'You will see the care to come, what was done, and by whom.',
+    hint: NEEDS_APP.en,
+  }),
+  handOver: (owner: string, horse: string) => ({
+    title: `${owner} hands ${horse} over to you`,
+    body: 'The horse’s identity, health history and papers become yours.',
+    hint: NEEDS_APP.en,
   }),
   openApp: 'Open in Licol',
   invitationGone: {
@@ -92,6 +107,16 @@ const fr: typeof en = {
     title: `${rider} vous demande d’être son contact d’urgence`,
     body: 'En cas de chute à cheval ou de retard, vous recevez une alerte avec sa position.',
     hint: 'Pour accepter, ouvrez ce lien sur un téléphone équipé de l’appli Licol. Sans elle, vous restez joignable par SMS.',
+  }),
+  horseInvitation: (owner, horses) => ({
+    title: `${owner} partage ${horses} avec vous`,
+    body: 'Vous verrez les soins à venir, ce qui a été fait, et par qui.',
+    hint: NEEDS_APP.fr,
+  }),
+  handOver: (owner, horse) => ({
+    title: `${owner} vous transmet ${horse}`,
+    body: 'L’identité du cheval, son suivi de santé et ses papiers deviennent les vôtres.',
+    hint: NEEDS_APP.fr,
   }),
   openApp: 'Ouvrir dans Licol',
   invitationGone: {

@@ -1,5 +1,5 @@
 import type { Currency } from '@licol/domain/account/account';
-import { LOCALES, type Language } from '@licol/domain/common/language';
+import { LOCALES, withFirstOfMonth, type Language } from '@licol/domain/common/language';
 import { dayOf, type Day } from '@licol/domain/common/time';
 import { memoize } from 'es-toolkit/function';
 
@@ -34,7 +34,7 @@ export function createFormat(language: Language, zone: string, currency: Currenc
 
   function day(value: Day, style: DayStyle = 'medium') {
     const words = dates([locale, { ...DAY_STYLES[style], timeZone: 'UTC' }]).format(Date.parse(value));
-    return language === 'fr' ? words.replace(/\b1\b/, '1er') : words;
+    return withFirstOfMonth(words, language);
   }
 
   return {

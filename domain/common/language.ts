@@ -13,3 +13,7 @@ export function bilingual(en: string, fr: string): string {
 export function inLanguage(message: string, language: Language): string {
   return message.split(SEPARATOR)[LANGUAGES.indexOf(language)] ?? message;
 }
+
+/** French says "1er mars", which Intl does not. */
+export const withFirstOfMonth = (date: string, language: Language) =>
+  language === 'fr' ? date.replace(/\b1\b/, '1er') : date;

@@ -17,18 +17,22 @@ const TOO_LONG = bilingual(
 );
 const NO_HORSE = bilingual('Choose at least one horse.', 'Choisissez au moins un cheval.');
 
+export const someHorses = z.array(id).min(1, NO_HORSE);
+
+export const daysAtMost =
+  (most: number, tooLong: string) => (days: { firstDay: Day; lastDay: Day }, context: z.RefinementCtx) => {
+    const message = daysBetween(days.firstDay, days.lastDay) >= most ? tooLong : checkDays(days)?.lastDay;
+    if (message) context.addIssue({ code: 'custom', path: ['lastDay'], message });
+  };
+
 export const yardSheetSchema = z
   .object({
-    horseIds: z.array(id).min(1, NO_HORSE),
+    horseIds: someHorses,
     firstDay: day,
     lastDay: day,
     phone: optional(text(1, 40)),
   })
-  .superRefine((sheet, context) => {
-    const isTooLong = daysBetween(sheet.firstDay, sheet.lastDay) >= MOST_DAYS;
-    const message = isTooLong ? TOO_LONG : checkDays(sheet)?.lastDay;
-    if (message) context.addIssue({ code: 'custom', path: ['lastDay'], message });
-  });
+  .superRefine(daysAtMost(MOST_DAYS, TOO_LONG));
 
 export type YardSheet = z.output<typeof yardSheetSchema>;
 

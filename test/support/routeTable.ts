@@ -1,5 +1,6 @@
 import { fullAccount } from './fullAccount';
 import { accountCalls } from './routeCalls/account';
+import { careLinkCalls } from './routeCalls/careLinks';
 import { historyCalls } from './routeCalls/history';
 import { mapCalls } from './routeCalls/map';
 import { placeCalls } from './routeCalls/place';
@@ -13,6 +14,7 @@ const AREAS = [
   placeCalls,
   historyCalls,
   sharingCalls,
+  careLinkCalls,
   safetyCalls,
   rideCalls,
   recordCalls,

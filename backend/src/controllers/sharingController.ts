@@ -1,6 +1,6 @@
 import { bilingual } from '@licol/domain/common/language';
 import { DAY, toInstant } from '@licol/domain/common/time';
-import { invalidFields, parseInput } from '@licol/domain/common/validation';
+import { parseInput } from '@licol/domain/common/validation';
 import { INVITATION_DAYS, invitationUrl } from '@licol/domain/safety/contact';
 import {
   handOverSchema,
@@ -24,12 +24,12 @@ import {
   type HorseInvitation,
 } from '../models/horseInvitations';
 import { writeAsOwner } from '../models/recordChanges';
-import { findVisible, readerFor } from '../models/visibleRecords';
 import type { Services } from '../services';
 import { handOver } from '../sharing/handOver';
 import { endAllSharing, joinHorses } from '../sharing/memberships';
+import { checkOffer } from '../sharing/offers';
 import { writeShared } from '../sharing/sharedWrites';
-import { beyondRole, found, HttpError, notFound } from '../utils/httpError';
+import { found, HttpError } from '../utils/httpError';
 import { idParam } from '../utils/request';
 import { hashToken, randomToken } from '../utils/tokens';
 import { contactLinkController } from './contactLinkController';
@@ -39,7 +39,6 @@ const TOO_MANY_OPEN = bilingual(
   `${MOST_OPEN} invitations are waiting for an answer. Withdraw some first.`,
   `${MOST_OPEN} invitations attendent une réponse. Retirez-en d’abord quelques-unes.`,
 );
-const DAY_PASSED = bilingual('This day has passed.', 'Ce jour est déjà passé.');
 const OWN_INVITATION = bilingual(
   'This is your own invitation. Send it to the person it is for.',
   'C’est votre propre invitation. Envoyez-la à la personne concernée.',
@@ -58,10 +57,7 @@ export function sharingController(services: Services) {
 
   async function issue(response: Response, terms: Omit<HorseInvitation, 'id' | 'ownerId' | 'expiresAt'>) {
     const [ownerId, now, token] = [memberId(response), clock.now(), randomToken()];
-    const horses = await findVisible(db, await readerFor(db, ownerId, now), 'horses', terms.horseIds);
-    if (horses.length < terms.horseIds.length) throw notFound();
-    if (horses.some(({ fields }) => fields.ownerId !== ownerId)) throw beyondRole();
-    if (accessEndsAt(terms) <= now) throw invalidFields({ lastDay: DAY_PASSED });
+    await checkOffer(services, ownerId, terms);
     const expiresAt = toInstant(Math.min(now + INVITATION_DAYS * DAY, accessEndsAt(terms)));
     const { id } = await writeAsOwner(db, ownerId, async (write) => {
       // A horse has one buyer.

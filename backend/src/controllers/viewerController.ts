@@ -11,7 +11,7 @@ async function bundle() {
   const { build } = await import('esbuild');
   const { outputFiles } = await build({
     absWorkingDir: FOLDER,
-    entryPoints: ['live.ts', 'invite.ts', 'style.css'],
+    entryPoints: ['live.ts', 'invite.ts', 'care.ts', 'style.css', 'care.css'],
     outdir: 'bundled',
     write: false,
     bundle: true,

@@ -13,6 +13,7 @@ export async function deleteExpiredRows(db: Queryable, now: number) {
   await rows(db, 'DELETE FROM sessions WHERE expires_at < $1', [toInstant(now)]);
   await rows(db, 'DELETE FROM tickets WHERE expires_at < $1', [toInstant(now)]);
   await rows(db, 'DELETE FROM horse_invitations WHERE expires_at < $1', [toInstant(now)]);
+  await rows(db, 'DELETE FROM care_links WHERE expires_at < $1', [toInstant(now)]);
   await rows(db, 'DELETE FROM waiting_copies WHERE created_at < $1', [toInstant(now - COPIES_KEPT)]);
   await rows(db, 'DELETE FROM rate_limits WHERE expire < $1', [now]);
   await rows(db, 'DELETE FROM applied_edits WHERE applied_at < $1', [toInstant(now - EDITS_KEPT)]);

@@ -1,6 +1,7 @@
 import { readinessController } from '../controllers/readinessController';
 import type { Services } from '../services';
 import { accountRoutes } from './accountRoutes';
+import { careLinkRoutes } from './careLinkRoutes';
 import { historyRoutes } from './historyRoutes';
 import { mapRoutes } from './mapRoutes';
 import { mediaRoutes } from './mediaRoutes';
@@ -18,6 +19,7 @@ export const allRoutes = (services: Services): Route[] => [
     placeRoutes,
     recordRoutes,
     sharingRoutes,
+    careLinkRoutes,
     historyRoutes,
     accountRoutes,
     mediaRoutes,

@@ -4,6 +4,7 @@ import { copyForBuyer, HANDED_OVER, type HorseRecords } from '@licol/domain/shar
 import { chunk } from 'es-toolkit';
 import type { CoreServices } from '../coreServices';
 import type { AccountWrite } from '../models/accountWrites';
+import { takeOutOfCareLinks } from '../models/careLinks';
 import { takeOutOfInvitations, type HorseInvitation } from '../models/horseInvitations';
 import { findMedia, requireRoom, saveMedia } from '../models/media';
 import { applyWrites } from '../models/recordWrites';
@@ -60,4 +61,5 @@ export async function handOver(
     members.map((member) => member.id),
   );
   await takeOutOfInvitations(seller.db, seller.ownerId, id);
+  await takeOutOfCareLinks(seller.db, seller.ownerId, id);
 }

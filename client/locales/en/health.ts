@@ -1,3 +1,5 @@
+import { ROUTE_NAMES } from '@licol/domain/health/names';
+
 export const health = {
   channels: { care: 'Appointments and routines', doses: 'Treatment doses', safety: 'Ride safety' },
   lead: {
@@ -57,15 +59,7 @@ export const health = {
     next: 'Next reminders',
     none: 'None yet. Plan some care, or give a horse its routines.',
   },
-  routes: {
-    oral: 'By mouth',
-    intramuscular: 'Intramuscular',
-    intravenous: 'Intravenous',
-    skin: 'On the skin',
-    eye: 'In the eye',
-    inhaled: 'Inhaled',
-    other: 'Other route',
-  },
+  routes: ROUTE_NAMES.en,
   doses: {
     title: 'Today’s doses',
     byDay: 'Doses day by day',

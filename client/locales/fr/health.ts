@@ -1,3 +1,4 @@
+import { ROUTE_NAMES } from '@licol/domain/health/names';
 import type { health as english } from '../en/health';
 
 export const health: typeof english = {
@@ -65,15 +66,7 @@ export const health: typeof english = {
     next: 'Prochains rappels',
     none: 'Aucun pour l’instant. Notez un rendez-vous ou ajoutez des soins réguliers à un cheval.',
   },
-  routes: {
-    oral: 'Voie orale',
-    intramuscular: 'Intramusculaire',
-    intravenous: 'Intraveineuse',
-    skin: 'Voie cutanée',
-    eye: 'Voie oculaire',
-    inhaled: 'Inhalation',
-    other: 'Autre voie',
-  },
+  routes: ROUTE_NAMES.fr,
   doses: {
     title: 'Soins du jour',
     byDay: 'Soins jour par jour',
