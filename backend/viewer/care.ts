@@ -8,14 +8,11 @@ import { dayWords, momentWords, words } from './careTexts';
 import { element, show, showMessage, tag, texts } from './page';
 
 const REFRESH_EVERY = 10 * SECOND;
-/** A glove taps twice, and the second tap would take the tick back. */
-const DOUBLE_TAP = 600;
 
 const attempts = new Map<string, Attempt>();
 const cards = new Map<string, { card: HTMLElement; parts: HTMLElement; drawn?: string }>();
 let page: CarePage | undefined;
 let [lastAsked, lastTaken] = [0, 0];
-let lastTap = { id: '', at: 0 };
 
 function drawHorse(horse: PageHorse, shown: CarePage) {
   if (!cards.has(horse.id)) {
@@ -78,8 +75,7 @@ async function exchange(path?: string, body?: object) {
 
 async function tick(attempt: Attempt) {
   const id = doseId(attempt.dose);
-  if (id === lastTap.id && Date.now() - lastTap.at < DOUBLE_TAP) return;
-  lastTap = { id, at: Date.now() };
+
   attempts.set(id, attempt);
   draw();
   const { treatmentId, day, time } = attempt.dose;

@@ -65,9 +65,11 @@ function doseRow(dose: PageDose, horseId: string, { today, zone }: CarePage, { a
   row.disabled = isSettledByOthers && !attempt;
   row.setAttribute('role', 'checkbox');
   row.setAttribute('aria-checked', String(dose.status === 'given'));
+  // The second of two quick taps would take the tick back.
   row.addEventListener(
     'click',
-    () => status !== 'saving' && onTick({ dose, horseId, isGiven: !isTickedHere(dose) }),
+    ({ detail: taps }) =>
+      taps < 2 && status !== 'saving' && onTick({ dose, horseId, isGiven: !isTickedHere(dose) }),
   );
   return [
     row,

@@ -1,12 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { anchorsOf, collectionNames, collectionPath, parentsFirst } from '@licol/domain/records/collections';
+import { addToDay } from '@licol/domain/common/time';
+import {
+  anchorsOf,
+  collectionNames,
+  collectionPath,
+  fieldNamesOf,
+  parentsFirst,
+} from '@licol/domain/records/collections';
 import { sortBy, uniq } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 import { applyGuestEdits } from '../../backend/src/sharing/sharedWrites';
 import { fullAccount } from '../support/fullAccount';
 import { PEOPLE, PERMISSIONS } from '../support/permissionTable';
 import { samplePhoto } from '../support/rides';
-import { startTestServer } from '../support/server';
+import { httpClient, startTestServer } from '../support/server';
 import { share } from '../support/sharedHorse';
 
 const server = await startTestServer();
@@ -183,6 +190,13 @@ test.for(PEOPLE)(
       const { status } = await client.post(`/api/horses/${ids.horses}/${call}`, { role: 'viewer' });
       expect(status).toBe(person === 'owner' ? 201 : may('horses') ? 403 : 404);
     }
+    const link = {
+      name: 'Sample guest',
+      horseIds: [ids.horses],
+      firstDay: '2099-01-01',
+      lastDay: '2099-01-02',
+    };
+    expect((await client.post('/api/care-links', link)).status === 201).toBe(person === 'owner');
 
     const calendar = await download(client.post('/api/me/calendar-link'));
     const exported = await download(client.post('/api/me/export'));
@@ -283,6 +297,72 @@ test('nobody raises their own role, makes up a member, signs for another, or mov
   expect((await client.get('/api/sync')).body.withdrawn).toEqual([
     { collection: 'careEvents', id: ids.careEvents },
   ]);
+});
+
+test('a care link can do what the table says, and is no session', async () => {
+  const { owner, ids, bodies } = await yardFor('owner');
+  const [horseId, now] = [ids.horses, new Date().toISOString()];
+  const today = now.slice(0, 10);
+  const terms = {
+    name: 'Sample guest',
+    horseIds: [horseId],
+    firstDay: today,
+    lastDay: addToDay(today, { days: 1 }),
+    zone: 'UTC',
+  };
+  const token = (await owner.post('/api/care-links', terms)).body.url.split('#')[1];
+  const page = `/api/care-pages/${token}`;
+  const change = (row, fields) => owner.patch(`${collectionPath(row.split('/')[0])}/${ids[row]}`, fields);
+  await change('treatments', { lastDay: null });
+  await change('treatmentSteps', { schedule: { kind: 'weekdays', weekdays: [1, 2, 3, 4, 5, 6, 7] } });
+  await owner.create('doses', { ...bodies.doses, day: today, time: '23:58' });
+  for (const row of ['careEvents', 'careEvents/other'])
+    await change(row, { status: 'planned', scheduledAt: now, visitId: null });
+
+  // The page names few ids, so each record that holds text says its row.
+  const marks = { doses: '23:58', usualPractitioners: 'Sample vet', practitioners: 'vet@sample.example' };
+  for (const { row, collection } of PERMISSIONS.filter((each) => !marks[each.row])) {
+    const field = ['name', 'title', 'product', 'dose', 'morning', 'instructions', 'notes'].find((each) =>
+      fieldNamesOf(collection).includes(each),
+    );
+    marks[row] = field ? `[${row}]` : ids[row];
+    if (field) expect((await change(row, { [field]: marks[row] })).status, row).toBe(200);
+  }
+  const shown = JSON.stringify((await server.guest.get(page)).body);
+
+  const { cursor } = (await owner.get('/api/sync')).body;
+  const asSession = httpClient(server.url, token);
+  await server.guest.put(`${page}/doses`, {
+    treatmentId: ids.treatments,
+    day: today,
+    time: '23:58',
+    isGiven: true,
+  });
+  for (const { row, collection } of PERMISSIONS) {
+    await server.guest.put(`${page}/notes/${ids[row]}`, {
+      ...bodies[row],
+      collection,
+      horseId,
+      notes: 'Note',
+    });
+    expect((await asSession.delete(`${collectionPath(collection)}/${ids[row]}`)).status).toBe(401);
+  }
+  for (const path of ['sync', `media/${ids.media}`, 'me/calendar-link'])
+    expect((await asSession.get(`/api/${path}`)).status).toBe(401);
+  const { records, deleted } = (await owner.get(`/api/sync?cursor=${cursor}`)).body;
+  for (const { row, collection, rights } of PERMISSIONS) {
+    const isRow = ({ id }) => id === ids[row];
+    const written = records[collection] ?? [];
+    const done = [
+      shown.includes(marks[row]),
+      !written.every(isRow),
+      written.some(isRow),
+      deleted.some(isRow),
+    ];
+    expect
+      .soft([...'rcud'].map((letter, index) => (done[index] ? letter : '-')).join(''), row)
+      .toBe(rights.link);
+  }
 });
 
 test('a guest writes under their own name, to their horses alone', async () => {
