@@ -219,4 +219,5 @@ export async function addSampleHorses({ create }: ApiCaller) {
     repeat: 'monthly',
   });
   await addAbscess(create, competitor);
+  return { veteran };
 }

@@ -4,6 +4,7 @@ import { findCredentials } from '../../backend/src/models/users';
 import { apiCaller } from './apiCaller';
 import { addSampleHorses } from './sampleHorses';
 import { addSampleRides } from './sampleRides';
+import { shareSampleHorse } from './sampleSharing';
 
 const PASSWORD = 'sample-password';
 const RIDER = { email: 'rider@sample.example', displayName: 'Sample rider' };
@@ -22,11 +23,14 @@ export async function createTestLogins(serverUrl: string, db: Db): Promise<strin
 
   const rider = await signUpIfMissing(RIDER);
   const friend = await signUpIfMissing(FRIEND);
-  if (rider) await addSampleHorses(rider);
-  if (rider && friend) await addSampleRides(rider, friend);
+  const horses = rider && (await addSampleHorses(rider));
+  if (horses && friend) {
+    await addSampleRides(rider, friend);
+    await shareSampleHorse(rider, friend, horses.veteran);
+  }
   return [
     `  Test logins, with the password ${PASSWORD}`,
-    `  ${RIDER.email}   three sample horses`,
-    `  ${FRIEND.email}  no horses`,
+    `  ${RIDER.email}   four sample horses`,
+    `  ${FRIEND.email}  looks after one of them`,
   ];
 }
