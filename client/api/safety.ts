@@ -3,6 +3,7 @@ import type { AlertAnswer, AlertKind, FallReport, LateReport } from '@licol/doma
 import type { ContactLinks } from '@licol/domain/safety/contact';
 import type { LivePosition, LiveSession } from '@licol/domain/safety/live';
 import type { ContactDelivery, SafetyNotice } from '@licol/domain/safety/notice';
+import type { InvitationPreview } from '@licol/domain/sharing/invitation';
 import type { AxiosInstance } from 'axios';
 
 const alertRoute = (kind: AlertKind, id: string) => `/api/${kind}-alerts/${id}`;
@@ -14,7 +15,7 @@ export const safetyApi = (http: AxiosInstance) => ({
   unlink: (contactId: string) => http.delete(`/api/contact-links/${contactId}`),
   invite: async (contactId: string) =>
     (await http.post<{ url: string }>(`/api/emergency-contacts/${contactId}/invitations`)).data,
-  invitation: async (token: string) => (await http.get<{ riderName: string }>(invitationRoute(token))).data,
+  invitation: async (token: string) => (await http.get<InvitationPreview>(invitationRoute(token))).data,
   acceptInvitation: (token: string) => http.post(`${invitationRoute(token)}/accept`),
 
   openSession: async (id: string, session: Pick<LiveSession, 'token' | 'rideId'>) =>

@@ -66,4 +66,6 @@ export interface Notifications {
   onDelivered(listener: (notice: Notice) => unknown): Unsubscribe;
   /** Called about hourly with the app closed, on Android alone, and only while it has a network. */
   onUpkeep(listener: () => unknown): Unsubscribe;
+  /** Asks Android for one more upkeep, in place of the last one asked for. `title` shows in silence while it runs. */
+  scheduleUpkeep(upkeep: { at: number; title: string } | null): Promise<void>;
 }

@@ -13,7 +13,7 @@ const catchUpSoon = debounce(() => {
 }, COVERED_DELAY);
 
 /** A covered screen follows a change a moment later, so that the screen in front shows it first. */
-function useRead<Value>(read: (records: Records) => Value): Value {
+export function useRead<Value>(read: (records: Records) => Value): Value {
   const { records } = useStores();
   const screen = use(NavigationContext);
   const subscribe = useCallback(

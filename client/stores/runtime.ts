@@ -9,6 +9,7 @@ import { oneAtATime } from '../utils/oneAtATime';
 import { createSocket } from '../utils/socket';
 import { erasePhoneCopy } from './account/phoneCopy';
 import type { AppBase } from './accountBase';
+import { createActivity } from './care/activity';
 import { createCore } from './core';
 import { createFeedback } from './feedback';
 import { createHealthStores } from './health';
@@ -34,6 +35,7 @@ async function openAccount(app: AppBase, session: Session | null, onUnauthorized
     ...core,
     ...rides,
     sharing: createSharing(core, socket),
+    activity: await createActivity(core),
     ...(await createSafetyStores(core, rides, socket)),
     ...(await createHealthStores(core)),
     ...(await createMapStores(core, rides)),

@@ -16,6 +16,7 @@ export function notificationsStandIn(phone: Phone, clock: Clock) {
   // Nobody listens once the app has been swiped away.
   const listening = new Set<unknown>();
   let launchedBy: NoticeResponse | undefined;
+  let upkeepAt = Infinity;
   const isAndroid = () => phone.getState().os === 'android';
   const pendingLimit = () => (isAndroid() ? 50 : 64);
 
@@ -57,6 +58,10 @@ export function notificationsStandIn(phone: Phone, clock: Clock) {
   }
 
   function fireDue() {
+    if (upkeepAt <= clock.now()) {
+      upkeepAt = Infinity;
+      void runUpkeep();
+    }
     const [due, scheduled] = partition(phone.getState().scheduled, ({ at }) => at <= clock.now());
     if (due.length === 0) return;
     phone.setState({ scheduled });
@@ -88,6 +93,7 @@ export function notificationsStandIn(phone: Phone, clock: Clock) {
     onResponse,
     onDelivered: deliveries.add,
     onUpkeep: upkeeps.add,
+    scheduleUpkeep: async (upkeep) => void (upkeepAt = upkeep?.at ?? Infinity),
   };
 
   async function tapNotification(id: string, actionId: string | null = null) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { day, id, optional, text } from '../common/fields';
 import { bilingual } from '../common/language';
-import { addToDay, momentAt } from '../common/time';
+import { addToDay, momentAt, type Day } from '../common/time';
 import { DEFAULT_ZONE, zoneName } from '../history/periods';
 import { MEMBER_ROLES } from './roles';
 
@@ -27,6 +27,14 @@ export const termsSchema = z.object({
   lastDay: optional(day),
   zone: zoneName.default(DEFAULT_ZONE),
 });
+
+export const DAY_PASSED = bilingual('This day has passed.', 'Ce jour est déjà passé.');
+
+export const termsFormSchema = (today: Day) =>
+  z.object({
+    role: termsSchema.shape.role,
+    lastDay: optional(day.refine((last) => last >= today, DAY_PASSED)),
+  });
 
 export const horseMemberSchema = z.object({
   horseId: id,

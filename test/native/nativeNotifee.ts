@@ -16,6 +16,7 @@ export const native = {
   createTriggerNotification: answering(),
   displayNotification: answering(),
   cancelAllNotifications: answering(),
+  cancelAllNotificationsWithIds: answering(),
   getTriggerNotifications: answering([]),
   getDisplayedNotifications: answering([]),
   getInitialNotification: answering(null),

@@ -154,3 +154,19 @@ test('Android’s background turn starts the stores, and lasts until they have r
   await task();
   expect(steps).toEqual(['started', 'replanned']);
 });
+
+test('an upkeep at a set time is a silent notification on Android, whose delivery runs it', async () => {
+  native.createTriggerNotification.mockClear();
+  await notifications.scheduleUpkeep({ at: notice.at, title: 'Checking' });
+  if (!isAndroid) return expect(native.createTriggerNotification).not.toHaveBeenCalled();
+  const [notification, { timestamp }] = native.createTriggerNotification.mock.lastCall;
+  expect(timestamp).toBe(notice.at);
+  expect(native.createChannels.mock.lastCall[0]).toMatchObject([
+    { id: notification.android.channelId, importance: 1 },
+  ]);
+  const upkeep = jest.fn();
+  handleNotificationEvents(async () => {});
+  notifications.onUpkeep(upkeep);
+  await inBackground({ type: EventType.DELIVERED, detail: { notification } });
+  expect(upkeep).toHaveBeenCalledTimes(1);
+});

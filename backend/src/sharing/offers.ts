@@ -1,11 +1,8 @@
-import { bilingual } from '@licol/domain/common/language';
 import { invalidFields } from '@licol/domain/common/validation';
-import { accessEndsAt, type Terms } from '@licol/domain/sharing/member';
+import { accessEndsAt, DAY_PASSED, type Terms } from '@licol/domain/sharing/member';
 import type { CoreServices } from '../coreServices';
 import { findVisible, readerFor } from '../models/visibleRecords';
 import { beyondRole, notFound } from '../utils/httpError';
-
-const DAY_PASSED = bilingual('This day has passed.', 'Ce jour est déjà passé.');
 
 /** Only an owner offers access to a horse, and only for days still to come. */
 export async function checkOffer(

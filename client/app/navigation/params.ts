@@ -6,6 +6,7 @@ import type { HistoryParams } from './historyParams';
 import type { MapParams } from './mapParams';
 import type { RideParams } from './rideParams';
 import type { SafetyParams } from './safetyParams';
+import type { SharingParams } from './sharingParams';
 
 export type TabParams = { Horses: undefined; Rides: undefined; Map: undefined; Profile: undefined };
 
@@ -15,4 +16,5 @@ export type RootParams = { Home: NavigatorScreenParams<TabParams> | undefined } 
   HistoryParams &
   MapParams &
   RideParams &
-  SafetyParams;
+  SafetyParams &
+  SharingParams;

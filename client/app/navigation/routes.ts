@@ -5,6 +5,7 @@ import { historyScreens } from './historyScreens';
 import { mapScreens } from './mapScreens';
 import { rideScreens } from './rideScreens';
 import { safetyScreens } from './safetyScreens';
+import { sharingScreens } from './sharingScreens';
 
 export const screens = {
   ...accountScreens,
@@ -14,4 +15,5 @@ export const screens = {
   ...mapScreens,
   ...rideScreens,
   ...safetyScreens,
+  ...sharingScreens,
 };

@@ -8,6 +8,7 @@ import type { VisitEvent } from '../../hooks/care/useVisitEvents';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { Avatar, Badge, Figure, Icon, IconTile, Text } from '../kit';
+import { SignedBy } from '../sharing/SignedBy';
 import { Rows } from './CareRow';
 import { CARE_ICONS } from './icons';
 
@@ -68,6 +69,7 @@ export function EventHeadline({ event, events }: { event: CareEvent; events: Vis
           )}
         </View>
         {!!eggs && <Figure label={t('eggs.label')} value={eggs} />}
+        <SignedBy records={[event]} day={dayOfEvent(event, format.zone)} />
       </View>
       {events.map((each) => (
         <EventHorseRow

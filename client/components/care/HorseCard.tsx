@@ -1,10 +1,11 @@
 import { kindOf, type CareEvent } from '@licol/domain/care/careEvent';
-import { isKept, type Horse } from '@licol/domain/care/horse';
+import { isKept, isOwn, type Horse } from '@licol/domain/care/horse';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Color } from '../../constants/tokens';
 import { useCareWords } from '../../hooks/care/useCareWords';
+import { useOwnerName } from '../../hooks/care/useHorses';
 import { usePregnancy } from '../../hooks/care/usePregnancy';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -31,10 +32,11 @@ interface Props {
 }
 
 export const HorseCard = memo(function HorseCard({ horse, next, overdue }: Props) {
-  const { t } = useTranslation('care');
+  const { t } = useTranslation(['care', 'sharing']);
   const navigation = useAppNavigation();
   const words = useCareWords();
   const pregnancy = usePregnancy(horse.id);
+  const owner = useOwnerName(horse.id);
   const isStacked = useLargeText();
   const age = isKept(horse) && (
     <Figure label={t('horse.age')} value={words.age(horse)} className={isStacked ? 'pt-1' : 'items-end'} />
@@ -50,6 +52,11 @@ export const HorseCard = memo(function HorseCard({ horse, next, overdue }: Props
           <Text variant="caption" numberOfLines={2}>
             {horse.breed ?? t(`sexes.${horse.sex}`)}
           </Text>
+          {!isOwn(horse) && (
+            <Text variant="caption" color="info" numberOfLines={2}>
+              {t('sharing:ownedBy', { name: owner })}
+            </Text>
+          )}
           {isStacked && age}
           {horse.archiveReason && <Badge label={t(`archive.reasons.${horse.archiveReason}`)} />}
         </View>

@@ -12,6 +12,7 @@ import { useToday } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecords';
 import { dotted } from '../../utils/dotted';
 import { Avatar, Button, Card, Notice, Text } from '../kit';
+import { SharedWith } from '../sharing/SharedWith';
 
 function CallVetButton({ horseId }: { horseId: string }) {
   const { t } = useTranslation('care');
@@ -60,6 +61,7 @@ export const HorseSummary = memo(function HorseSummary({ horse }: { horse: Horse
           {!!horse.breed && <Text variant="caption">{horse.breed}</Text>}
         </View>
       </View>
+      <SharedWith horseId={horse.id} />
       <Notice
         tone="warning"
         message={horse.allergies && t('horse.healthNotice', { allergies: horse.allergies })}

@@ -1,4 +1,4 @@
-import { kindOf } from '@licol/domain/care/careEvent';
+import { dayOfEvent, kindOf } from '@licol/domain/care/careEvent';
 import { totalCost, type Visit } from '@licol/domain/care/visit';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo } from 'react';
@@ -9,6 +9,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { dotted } from '../../utils/dotted';
+import { SignedBy } from '../sharing/SignedBy';
 import { CareRow, DoneAction } from './CareRow';
 import { CARE_ICONS } from './icons';
 import { ShowWarnings } from './ShowWarnings';
@@ -43,7 +44,13 @@ export const VisitRow = memo(function VisitRow({
       }
       status={isAhead ? words.moment(lead) : dotted(words.day(lead), standing !== 'done' && label)}
       tone={standing === 'done' ? 'neutral' : tone}
-      note={isAhead && lead.subtype === 'show' && <ShowWarnings events={events} />}
+      note={
+        standing === 'done' ? (
+          <SignedBy records={[lead]} day={dayOfEvent(lead, format.zone)} />
+        ) : (
+          isAhead && lead.subtype === 'show' && <ShowWarnings events={events} />
+        )
+      }
       figure={cost && format.money(cost)}
       onPress={() => navigation.navigate('CareEvent', { eventId: lead.id })}
     >

@@ -4,6 +4,7 @@ import { weekdayOf } from '@licol/domain/health/schedule';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useTreatmentWords } from '../../hooks/health/useTreatments';
+import { useSignature } from '../../hooks/sharing/useSignature';
 import { useAccess } from '../../hooks/useAccess';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
@@ -11,6 +12,7 @@ import { useStores } from '../../hooks/useStores';
 import { dotted } from '../../utils/dotted';
 import { Icon, Text } from '../kit';
 import { TONES } from '../kit/tones';
+import { SignedBy } from '../sharing/SignedBy';
 import { doseLook } from './looks';
 
 const STATES = ['given', 'skipped', 'open'] as const;
@@ -23,6 +25,7 @@ export function DoseDayRow({ day, doses, now }: { day: string; doses: DoseSlot[]
   const format = useFormat();
   const words = useTreatmentWords();
   const { has } = useAccess(doses[0]?.treatment.horseId);
+  const signed = useSignature();
   const dayName = format.day(day, 'weekday');
   const today = dayOf(now, format.zone);
   const year = day.slice(0, 4);
@@ -59,7 +62,10 @@ export function DoseDayRow({ day, doses, now }: { day: string; doses: DoseSlot[]
               key={dose.time}
               role="button"
               disabled={!has('log')}
-              aria-label={`${dayName}, ${dose.time} ${t(`doses.status.${word}`)}`}
+              aria-label={dotted(
+                `${dayName}, ${dose.time} ${t(`doses.status.${word}`)}`,
+                ...dose.ticks.map((tick) => signed(tick, day)),
+              )}
               onPress={() => mark(dose).catch(failed)}
               className={`min-h-14 grow basis-[126px] flex-row items-center gap-1.5 rounded-2xl px-2.5 py-1.5 active:opacity-70 ${fill}`}
             >
@@ -76,6 +82,7 @@ export function DoseDayRow({ day, doses, now }: { day: string; doses: DoseSlot[]
                     {dose.step.dose}
                   </Text>
                 )}
+                <SignedBy records={dose.ticks} day={day} />
               </View>
             </Pressable>
           );

@@ -10,6 +10,7 @@ import { useStores } from '../../hooks/useStores';
 import { dotted } from '../../utils/dotted';
 import { Icon, Text } from '../kit';
 import { TONES } from '../kit/tones';
+import { SignedBy } from '../sharing/SignedBy';
 import { doseLook } from './looks';
 
 interface Props {
@@ -66,6 +67,7 @@ export function DoseRow({ dose, now, named, when = dose.time, onMark }: Props) {
           {treatment.product}
         </Text>
         {(named || !!step.dose) && <Text variant="caption">{dotted(named && horse?.name, step.dose)}</Text>}
+        <SignedBy records={dose.ticks} day={day} />
         {!!replaced && (
           <Text variant="caption" color="info">
             {t('doses.replaces', { dose: replaced })}

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useDoses } from '../../hooks/health/useDoses';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button, Card, Text } from '../kit';
+import { DoubleDoseWarnings } from '../sharing/DoubleDoseWarnings';
 import { CatchUpRow } from './CatchUpRow';
 import { DoseRound } from './DoseRound';
 import { DoseRow } from './DoseRow';
@@ -42,6 +43,7 @@ export function DosesToday({ horseId }: { horseId?: string }) {
 
   return (
     <>
+      <DoubleDoseWarnings horseId={horseId} />
       {todays.length + yesterdays.length > 0 && (
         <Card className="gap-1">
           <View className="flex-row justify-between gap-3">

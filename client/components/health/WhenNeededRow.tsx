@@ -11,6 +11,7 @@ import { dotted } from '../../utils/dotted';
 import { CareRow, DoneAction } from '../care/CareRow';
 import { Card } from '../kit';
 import { Allowed } from '../sharing/Allowed';
+import { SignedBy } from '../sharing/SignedBy';
 
 export function WhenNeededRow({ treatment, named }: { treatment: Treatment; named: boolean }) {
   const { t } = useTranslation('health');
@@ -28,6 +29,7 @@ export function WhenNeededRow({ treatment, named }: { treatment: Treatment; name
         title={treatment.product}
         detail={dotted(named && horse?.name, regimen)}
         status={last && t('doses.lastGiven', { day: format.day(last.day, 'short'), time: last.time })}
+        note={last && <SignedBy records={[last]} day={last.day} />}
         onPress={() => navigate('Treatment', { treatmentId: treatment.id })}
       >
         <Allowed to="log" horseId={treatment.horseId}>

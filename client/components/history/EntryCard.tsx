@@ -1,10 +1,10 @@
-import { seriesKey } from '@licol/domain/history/measurement';
-import type { Entry } from '@licol/domain/history/timeline';
+import { entryDay, type Entry } from '@licol/domain/history/timeline';
 import { memo } from 'react';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOpenEntry } from '../../hooks/history/useOpenEntry';
 import { dotted } from '../../utils/dotted';
 import { entryWords } from '../../utils/history/entryWords';
 import type { Wording } from '../../utils/history/wording';
+import { SignedBy } from '../sharing/SignedBy';
 import { CATEGORY_ICONS, KIND_ICONS, MEASUREMENT_ICONS } from './icons';
 import { RecordCard, type RecordLook } from './RecordCard';
 
@@ -38,25 +38,11 @@ export function entryLook({ entry, wording, horseId }: Props, dayStyle: 'short' 
 }
 
 export const EntryCard = memo(function EntryCard(props: Props) {
-  const { navigate } = useAppNavigation();
-  function open() {
-    const { kind, record } = props.entry;
-    switch (kind) {
-      case 'treatment':
-        return navigate('Treatment', { treatmentId: record.id });
-      case 'episode':
-        return navigate('Episode', { episodeId: record.id });
-      case 'journal':
-        return navigate('JournalEntry', { horseId: record.horseId, entryId: record.id });
-      case 'measurement':
-        return navigate('Measurements', { horseId: record.horseId, series: seriesKey(record) });
-      case 'expense':
-        return navigate('ExpenseForm', { expenseId: record.id });
-      case 'paper':
-        return navigate('Paper', { paperId: record.id });
-      default:
-        return navigate('CareEvent', { eventId: record.id });
-    }
-  }
-  return <RecordCard {...entryLook(props, 'short')} onPress={open} />;
+  const openEntry = useOpenEntry();
+  const { entry, wording } = props;
+  return (
+    <RecordCard {...entryLook(props, 'short')} onPress={() => openEntry(entry)}>
+      <SignedBy records={[entry.record]} day={entryDay(entry, wording.format.zone)} />
+    </RecordCard>
+  );
 });

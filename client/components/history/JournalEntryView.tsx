@@ -1,8 +1,10 @@
+import { dayOf } from '@licol/domain/common/time';
 import type { JournalEntry } from '@licol/domain/history/journal';
 import { useWording } from '../../hooks/history/useWording';
 import { useRecord } from '../../hooks/useRecords';
 import { dotted } from '../../utils/dotted';
 import { Card, Screen, Text } from '../kit';
+import { SignedBy } from '../sharing/SignedBy';
 import { EpisodeRow } from './EpisodeRow';
 import { PhotoFrame } from './PhotoFrame';
 
@@ -19,6 +21,7 @@ export function JournalEntryView({ entry }: { entry: JournalEntry }) {
       <Card className="gap-2">
         <Text variant="label">{dotted(format.date(notedAt, 'full'), format.time(notedAt))}</Text>
         {!!notes && <Text selectable>{notes}</Text>}
+        <SignedBy records={[entry]} day={dayOf(notedAt, format.zone)} />
       </Card>
       {episode && <EpisodeRow episode={episode} />}
     </Screen>

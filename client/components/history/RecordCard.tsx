@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, Card, IconTile, Text, type IconName } from '../kit';
 import { PhotoFrame } from './PhotoFrame';
@@ -25,7 +26,8 @@ export function RecordCard({
   noteLines = 2,
   warning,
   onPress,
-}: RecordLook & { onPress?(): void }) {
+  children,
+}: RecordLook & { onPress?(): void; children?: ReactNode }) {
   return (
     <Card onPress={onPress} className="flex-row gap-3">
       {mediaId ? <PhotoFrame mediaId={mediaId} className="h-20 w-20" /> : <IconTile name={icon} />}
@@ -42,6 +44,7 @@ export function RecordCard({
         </View>
         <Text variant="caption">{caption}</Text>
         {!!notes && <Text numberOfLines={noteLines}>{notes}</Text>}
+        {children}
         {!!warning && <Badge label={warning} tone="warning" />}
       </View>
     </Card>

@@ -1,3 +1,4 @@
+import { MINUTE } from '@licol/domain/common/time';
 import {
   AndroidCategory,
   AndroidImportance,
@@ -61,6 +62,28 @@ export function androidNotification(notice: Notice): Notification {
     },
   };
 }
+
+export const UPKEEP_ID = 'upkeep';
+
+export const upkeepChannel = (name: string): AndroidChannel => ({
+  id: UPKEEP_ID,
+  name,
+  importance: AndroidImportance.MIN,
+  vibration: false,
+  badge: false,
+});
+
+/** Notifee runs no JavaScript before it shows a notification. This one, with no sound or icon, starts it earlier. */
+export const upkeepNotification = (title: string): Notification => ({
+  id: UPKEEP_ID,
+  title,
+  android: {
+    channelId: UPKEEP_ID,
+    importance: AndroidImportance.MIN,
+    smallIcon: 'notification_icon',
+    timeoutAfter: MINUTE,
+  },
+});
 
 /** On iOS, buttons belong to a category that is declared beforehand. */
 export const iosCategory = ({ channel, actions = [] }: Notice): IOSNotificationCategory => ({

@@ -7,6 +7,7 @@ import notifee, {
   TriggerType,
   type Event,
   type EventDetail,
+  type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
@@ -19,6 +20,9 @@ import {
   iosCategory,
   iosNotification,
   noticesIn,
+  UPKEEP_ID,
+  upkeepChannel,
+  upkeepNotification,
 } from './notificationContent';
 import { runInBackground } from './notificationUpkeep';
 
@@ -57,7 +61,9 @@ export function handleNotificationEvents(storesReady: () => Promise<unknown>) {
 
   async function handle({ type, detail }: Event) {
     if (type === EventType.PRESS || type === EventType.ACTION_PRESS) return respond(detail);
-    const [notice] = type === EventType.DELIVERED ? noticesIn(detail) : [];
+    if (type !== EventType.DELIVERED) return;
+    if (detail.notification?.id === UPKEEP_ID) await storesReady().then(() => upkeeps.emit());
+    const [notice] = noticesIn(detail);
     if (notice) await storesReady().then(() => deliveries.emit(notice));
   }
 
@@ -77,8 +83,21 @@ function toPermission({ authorizationStatus }: NotificationSettings) {
 const isInexact = async () =>
   !isIos && (await notifee.getNotificationSettings()).android.alarm === AndroidNotificationSetting.DISABLED;
 
+async function showAt(timestamp: number, notification: Notification) {
+  // Without its permission, an exact alarm is dropped in silence.
+  const type = (await isInexact())
+    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  await notifee.createTriggerNotification(notification, {
+    type: TriggerType.TIMESTAMP,
+    timestamp,
+    alarmManager: { type },
+  });
+}
+
 export const notifications: Notifications = {
-  pendingLimit: () => (isIos ? 64 : 50),
+  // Android keeps 50, of which one is the upkeep's.
+  pendingLimit: () => (isIos ? 64 : 49),
   permission: async () => toPermission(await notifee.getNotificationSettings()),
   requestPermission: async () => toPermission(await notifee.requestPermission()),
   async restrictions() {
@@ -89,16 +108,13 @@ export const notifications: Notifications = {
   nameChannels: (nameOf) => notifee.createChannels(CHANNELS.map((id) => androidChannel(id, nameOf(id)))),
   scheduled: async () => (await notifee.getTriggerNotifications()).flatMap(noticesIn),
   shown: async () => (await notifee.getDisplayedNotifications()).flatMap(noticesIn),
-  async schedule(notice) {
-    // Without its permission, an exact alarm is dropped in silence.
-    const type = (await isInexact())
-      ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-      : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
-    await notifee.createTriggerNotification(await prepare(notice), {
-      type: TriggerType.TIMESTAMP,
-      timestamp: notice.at,
-      alarmManager: { type },
-    });
+  schedule: async (notice) => showAt(notice.at, await prepare(notice)),
+  async scheduleUpkeep(upkeep) {
+    if (isIos) return;
+    await notifee.cancelNotification(UPKEEP_ID);
+    if (!upkeep) return;
+    await notifee.createChannels([upkeepChannel(upkeep.title)]);
+    await showAt(upkeep.at, upkeepNotification(upkeep.title));
   },
   show: async (notice) => void (await notifee.displayNotification(await prepare(notice))),
   cancel: (id) => notifee.cancelNotification(id),

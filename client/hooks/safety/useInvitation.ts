@@ -9,7 +9,7 @@ export function useInvitation(token: string, onAccepted: () => void) {
   const { contactLinks } = useStores();
   const { data, error, refetch } = useQuery(contactLinks.invitationQuery(token));
   return {
-    riderName: data?.riderName,
+    preview: data,
     isGone: isRefusal(error),
     error,
     retry: refetch,

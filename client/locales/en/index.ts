@@ -8,3 +8,4 @@ export { map } from './map';
 export { places } from './places';
 export { rides } from './rides';
 export { safety } from './safety';
+export { sharing } from './sharing';

@@ -2,6 +2,7 @@ import { loggingFailure } from '../../utils/failureLog';
 import type { Core } from '../core';
 import { createCompetition } from './competition';
 import { createDoses } from './doses';
+import { createDoubleDoses } from './doubleDoses';
 import { createHorseFiles } from './horseFile';
 import { createRations } from './rations';
 import { isReminder } from './reminderNotice';
@@ -44,6 +45,7 @@ export async function createHealthStores(core: Core) {
     reminders: await createReminders(core),
     treatments: createTreatments(records, clock),
     doses: createDoses(records, clock),
+    doubleDoses: await createDoubleDoses(core),
     stock: createStock(records, clock),
     rations: createRations(records),
     competition: createCompetition(records, clock),

@@ -1,4 +1,8 @@
-import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '@licol/domain/health/reminderSettings';
+import {
+  DEFAULT_REMINDER_SETTINGS,
+  type HorseReminders,
+  type ReminderSettings,
+} from '@licol/domain/health/reminderSettings';
 import { loggingFailure } from '../../utils/failureLog';
 import type { Core } from '../core';
 
@@ -12,7 +16,8 @@ export async function createReminderSettings({
 }: Pick<Core, 'records' | 'saved' | 'ownerKey'>) {
   const onPhone = await saved.read<ReminderSettings>(PHONE_KEY);
   const ofAccount = () => records.list('reminderSettings')[0];
-  const getState = (): ReminderSettings => ofAccount() ?? onPhone ?? DEFAULT_REMINDER_SETTINGS;
+  const untilSaved = { ...DEFAULT_REMINDER_SETTINGS, ...onPhone };
+  const getState = (): ReminderSettings => ofAccount() ?? untilSaved;
   const id = () => ofAccount()?.id ?? records.derivedId('reminderSettings', ownerKey);
 
   if (onPhone && !ofAccount()) {
@@ -21,10 +26,18 @@ export async function createReminderSettings({
       .catch(loggingFailure('reminders.moveSettings'));
   }
 
+  const save = (changes: Partial<ReminderSettings>) =>
+    records.create('reminderSettings', { ...getState(), ...changes }, id());
+
   return {
     getState,
     subscribe: records.subscribe,
-    save: (changes: Partial<ReminderSettings>) =>
-      records.create('reminderSettings', { ...getState(), ...changes }, id()),
+    save,
+    saveForHorse(chosen: HorseReminders) {
+      const others = getState().byHorse.filter(
+        ({ horseId }) => horseId !== chosen.horseId && records.get('horses', horseId),
+      );
+      return save({ byHorse: [...others, chosen] });
+    },
   };
 }

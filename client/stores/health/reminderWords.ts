@@ -4,7 +4,7 @@ import { careName, routineName } from '@licol/domain/care/names';
 import type { Visit } from '@licol/domain/care/visit';
 import { dayOf, daysBetween, HOUR, type Day } from '@licol/domain/common/time';
 import type { DoseSlot } from '@licol/domain/health/doses';
-import type { Shortage, Task } from '@licol/domain/health/reminders/tasks';
+import { horseIdsOf, type Shortage, type Task } from '@licol/domain/health/reminders/tasks';
 import { groupBy, uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import type { Notice } from '../../device/notifications';
@@ -155,5 +155,12 @@ export function reminderWords({ i18n, records }: Pick<Core, 'i18n' | 'records'>,
     return { title: t('notice.summary'), body: lines.join('\n'), link: since ? 'doses' : 'agenda' };
   }
 
-  return { reminder, summary };
+  /** Someone who may only look at a horse gets no Done. */
+  function withinRole(tasks: Task[], at: number): Wording {
+    const wording = reminder(tasks, at);
+    const mayLog = tasks.flatMap(horseIdsOf).every((id) => records.accessTo(id).has('log'));
+    return mayLog ? wording : { ...wording, actions: [snooze] };
+  }
+
+  return { reminder: withinRole, summary };
 }

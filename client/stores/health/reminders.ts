@@ -1,26 +1,28 @@
-import { SECOND } from '@licol/domain/common/time';
+import { MINUTE, SECOND } from '@licol/domain/common/time';
 import { doseStatus } from '@licol/domain/health/doses';
-import { planReminders, snoozedUntil, type Snooze } from '@licol/domain/health/reminders/plan';
+import { planReminders, snoozedUntil, type Reminder, type Snooze } from '@licol/domain/health/reminders/plan';
 import { keyOf, type OpenTasks } from '@licol/domain/health/reminders/tasks';
 import { uniqBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
-import type { NoticeResponse, Restrictions, ScheduledNotice } from '../../device/notifications';
+import type { Notice, NoticeResponse, Restrictions, ScheduledNotice } from '../../device/notifications';
 import type { Permission } from '../../device/permission';
-import { logFailure } from '../../utils/failureLog';
+import { logFailure, loggingFailure } from '../../utils/failureLog';
 import type { Core } from '../core';
 import { createLane } from '../sync/lane';
 import { createScheduleMatcher } from './phoneSchedule';
 import { isReminder, keysIn, noticeOf, SUMMARY_ID } from './reminderNotice';
 import { createReminderSettings } from './reminderSettings';
 import { reminderWords } from './reminderWords';
-import { markTasksDone, tasksAt } from './tasks';
+import { isSharedDose, markTasksDone, tasksAt } from './tasks';
 
 /** Lets the screen show a save first, and makes one plan of a burst of changes. */
 const REPLAN_DELAY = 150;
 /** Three for a ride's safety notices, and one for the test reminder or one that the phone is about to show. */
 const SPARE_SLOTS = 4;
 const TEST_DELAY = 5 * SECOND;
+/** A dozing Android lets an app ring once in nine minutes, so a later check would hold the reminder back. */
+const CHECK_AHEAD = 10 * MINUTE;
 
 interface ReminderState extends Restrictions {
   permission: Permission;
@@ -93,6 +95,7 @@ export async function createReminders(core: Core) {
       // An alarm's kind follows the permissions, and iOS ties it to the time zone.
       conditions: [access, open.zone],
     });
+    await checkAheadOf(plan);
     // A phone may refuse to schedule for as long as notifications are off.
     const isAllowed = access.permission === 'granted';
     if (refusal && isAllowed) throw refusal;
@@ -101,6 +104,28 @@ export async function createReminders(core: Core) {
     state.setState({ upcoming, failed: false, asksForExactAlarms });
     if (!isAllowed && plan.length > 0 && !memory.getState().asked && system.isInFront())
       await askPermission();
+  }
+
+  /** Has the phone ask the server shortly before the next dose that someone else may have given. */
+  async function checkAheadOf(plan: Reminder[]) {
+    const next = plan.find(
+      ({ at, tasks }) =>
+        at - CHECK_AHEAD > clock.now() &&
+        tasks.some((task) => task.kind === 'dose' && isSharedDose(records, task.dose)),
+    );
+    await notifications
+      .scheduleUpkeep(
+        next ? { at: next.at - CHECK_AHEAD, title: i18n.t('sharing:reminders.checking') } : null,
+      )
+      .catch(loggingFailure('reminders.checkAhead'));
+  }
+
+  const replanFromServer = () => replan().then(core.outbox.syncRecords).then(replan);
+
+  function followDelivery(notice: Notice) {
+    if (!isReminder(notice)) return;
+    // Someone may have given the dose since this phone last heard.
+    return !notice.quiet && notice.channel === 'doses' ? replanFromServer() : replan();
   }
 
   async function askPermission() {
@@ -160,8 +185,8 @@ export async function createReminders(core: Core) {
   core.onStop(() => i18n.off('languageChanged', replanSoon));
   core.onStop(records.subscribe(replanSoon));
   core.onStop(system.onFrontChange(replanSoon));
-  core.onStop(notifications.onDelivered((notice) => isReminder(notice) && replan()));
-  core.onStop(notifications.onUpkeep(() => replan().then(core.outbox.syncRecords).then(replan)));
+  core.onStop(notifications.onDelivered(followDelivery));
+  core.onStop(notifications.onUpkeep(replanFromServer));
   core.onStop(notifications.onResponse(respond));
   // The schedule stays, since this is also how the app closes. A pass under way ends before the next account's first.
   core.onStop(() => {

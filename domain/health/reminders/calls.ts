@@ -8,6 +8,8 @@ import { STOCK_WARNING_DAYS } from '../stock';
 import type { OpenTasks, Task } from './tasks';
 
 const WEEK = 7;
+/** A treatment for life may never fall on the weekdays that someone chose. */
+const MOST_DAYS_PASSED_OVER = 100;
 
 /** A moment at which one task wants the rider's attention. */
 export interface Call {
@@ -88,8 +90,10 @@ export function doseCalls({ treatments, doses, today, now, zone }: OpenTasks, en
   const calls: Call[] = [];
   const moments = new Set<number>();
   let day = firstDayFrom(today);
-  while (day && moments.size < enough) {
+  let passedOver = 0;
+  while (day && moments.size < enough && passedOver < MOST_DAYS_PASSED_OVER) {
     const open = doses(day);
+    passedOver = open.length > 0 ? 0 : passedOver + 1;
     for (const time of uniq(open.map((dose) => dose.time))) {
       const at = momentAt(day, time, zone);
       if (at > now) moments.add(at);

@@ -1,11 +1,12 @@
 import { memoize } from 'es-toolkit/function';
-import type { CareEvent } from '../../care/careEvent';
+import { dayOfEvent, type CareEvent } from '../../care/careEvent';
 import type { Due, Yard } from '../../care/due';
 import { keptIds } from '../../care/horse';
 import { bookedCare } from '../../care/log';
 import { groupVisits, visitKey, type Visit } from '../../care/visit';
 import { dayOf, type Day } from '../../common/time';
 import type { DoseSlot } from '../doses';
+import type { ReminderKind } from '../reminderSettings';
 import { yardDosesOn, type TicksOn } from '../rounds';
 import type { Treatment } from '../steps';
 import { stockLevel, type StockLevel } from '../stock';
@@ -46,6 +47,12 @@ export function keyOf(task: Task): TaskKey {
   }
 }
 
+export function horseIdsOf(task: Task) {
+  if (task.kind === 'visit') return task.visit.events.map(({ horseId }) => horseId);
+  if (task.kind === 'due') return [task.due.routine.horseId];
+  return [(task.kind === 'dose' ? task.dose : task.shortage).treatment.horseId];
+}
+
 interface CareRecords {
   horses: Yard['horses'];
   events: readonly CareEvent[];
@@ -53,24 +60,33 @@ interface CareRecords {
   treatments: readonly Treatment[];
   ticksOn: TicksOn;
   ticksOf(treatment: Treatment): readonly Dose[];
+  /** Leaves out what this person has not asked to be reminded of. */
+  isWanted?(kind: ReminderKind, horseId: string, day?: Day): boolean;
 }
 
 export type OpenTasks = ReturnType<typeof openTasks>;
 
 /** All that is still to be done for the horses that are not archived. */
 export function openTasks(records: CareRecords, now: number, zone: string) {
-  const { dues } = records;
+  const { isWanted = () => true } = records;
+  const dues = records.dues.filter(({ routine }) => isWanted('due', routine.horseId));
   const kept = keptIds(records.horses);
-  const visits = groupVisits(bookedCare(records.events, records.horses));
+  const visits = groupVisits(
+    bookedCare(records.events, records.horses).filter((event) =>
+      isWanted('visit', event.horseId, dayOfEvent(event, zone)),
+    ),
+  );
   const running = records.treatments.filter(({ horseId, stoppedAt }) => kept.has(horseId) && !stoppedAt);
-  const treatments = running.filter(({ reminds }) => reminds);
+  const treatments = running.filter(({ reminds, horseId }) => reminds && isWanted('dose', horseId));
   const shortages = running.flatMap((treatment) => {
     const level = treatment.stock && stockLevel(treatment, records.ticksOf(treatment), now, zone);
-    return level?.shortOn ? { treatment, level } : [];
+    return level?.shortOn && isWanted('stock', treatment.horseId) ? { treatment, level } : [];
   });
 
   const doses = memoize((day: Day) =>
-    yardDosesOn(treatments, day, records.ticksOn(day)).filter(({ state }) => state === 'open'),
+    yardDosesOn(treatments, day, records.ticksOn(day)).filter(
+      ({ state, treatment }) => state === 'open' && isWanted('dose', treatment.horseId, day),
+    ),
   );
 
   /** The task that a key names, if it is still open. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ExportCard } from '../../../components/account/ExportCard';
 import { Button, Card, IconTile, Notice, Screen, Text } from '../../../components/kit';
+import { HandOverOffer } from '../../../components/sharing/HandOverOffer';
 import { useAccount } from '../../../hooks/account/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { useFeedback } from '../../../hooks/useFeedback';
@@ -39,6 +40,7 @@ export function DeleteAccountScreen() {
         </Text>
         <Text color="subtle">{t('deletion.body')}</Text>
       </Card>
+      <HandOverOffer />
       <ExportCard />
     </Screen>
   );

@@ -24,6 +24,7 @@ import {
   Tiles,
 } from '../../../components/kit';
 import { HorseRides } from '../../../components/rides/HorseRides';
+import { PeopleTile } from '../../../components/sharing/PeopleTile';
 import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRecord, useRecordsWhere } from '../../../hooks/useRecords';
@@ -46,6 +47,7 @@ export function HorseDetailScreen({ horseId }: { horseId: string }) {
         <HealthTiles horseId={horseId} />
         <HorseFileTiles horseId={horseId} />
         <HistoryTiles horseId={horseId} />
+        <PeopleTile horseId={horseId} />
         <HorseRides horseId={horseId} />
       </Tiles>
     ),

@@ -22,6 +22,7 @@ import {
   Section,
   TextField,
 } from '../../../components/kit';
+import { SinceLastVisit } from '../../../components/sharing/SinceLastVisit';
 import { useHorses } from '../../../hooks/care/useHorses';
 import { useYard } from '../../../hooks/care/useYard';
 import { useDoses } from '../../../hooks/health/useDoses';
@@ -91,6 +92,7 @@ export function HorsesScreen() {
     <>
       <OfflineBanner />
       {hasDoses ? needsCard : <DosesToday />}
+      <SinceLastVisit />
       {hasHorses && (
         <Section
           title={t('home.horses')}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { LeadTimesField } from '../../../components/health/LeadTimesField';
 import { NotificationsOffNotice } from '../../../components/health/NotificationsOffNotice';
 import { Button, Card, DateField, IconTile, Notice, Screen, Section, Text } from '../../../components/kit';
+import { SharedHorseReminders } from '../../../components/sharing/HorseRemindersRow';
 import { useReminderSettings, useReminderState } from '../../../hooks/health/useReminders';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFormat } from '../../../hooks/useFormat';
@@ -61,6 +62,7 @@ export function NotificationSettingsScreen() {
           />
         </Card>
       </Section>
+      <SharedHorseReminders />
       <Text variant="caption" className="px-1">
         {t('settings.followAccount')}
       </Text>

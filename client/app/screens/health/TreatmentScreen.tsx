@@ -10,6 +10,7 @@ import { StockCard } from '../../../components/health/StockCard';
 import { TreatmentCard } from '../../../components/health/TreatmentCard';
 import { TreatmentFacts } from '../../../components/health/TreatmentFacts';
 import { Button, GoneScreen, IconButton, List, Notice, Screen, Section } from '../../../components/kit';
+import { DoubleDoseWarnings } from '../../../components/sharing/DoubleDoseWarnings';
 import { useDoseLog } from '../../../hooks/health/useDoseLog';
 import { useTreatment } from '../../../hooks/health/useTreatments';
 import { useAccess } from '../../../hooks/useAccess';
@@ -42,6 +43,7 @@ function TreatmentPage({ treatment }: { treatment: Treatment }) {
 
   const header = (
     <>
+      <DoubleDoseWarnings horseId={horseId} />
       <TreatmentCard treatment={treatment}>
         <TreatmentFacts treatment={treatment} />
         {phase === 'current' && has('manage') && (

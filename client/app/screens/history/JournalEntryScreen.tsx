@@ -6,6 +6,7 @@ import { JournalEntryView } from '../../../components/history/JournalEntryView';
 import { MomentFields } from '../../../components/history/MomentFields';
 import { PhotoFrame } from '../../../components/history/PhotoFrame';
 import { Button, FormScreen, FormText, GoneScreen, IconButton, Notice } from '../../../components/kit';
+import { SignedBy } from '../../../components/sharing/SignedBy';
 import { useJournalEntryForm, type JournalPlace } from '../../../hooks/history/useJournal';
 import { useWording } from '../../../hooks/history/useWording';
 import { useAccess } from '../../../hooks/useAccess';
@@ -29,6 +30,7 @@ function JournalEntryForm({ place, saved }: { place: JournalPlace; saved?: Journ
       form={form}
       action={remove && <IconButton icon="trash-outline" label={t('common:delete')} onPress={remove} />}
     >
+      {saved && <SignedBy records={[saved]} />}
       {!!mediaId && (
         <View>
           <PhotoFrame mediaId={mediaId} label={t('journal.photo')} fit="contain" className="aspect-[4/3]" />

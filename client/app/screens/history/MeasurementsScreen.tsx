@@ -1,3 +1,4 @@
+import { dayOf } from '@licol/domain/common/time';
 import {
   allSeriesOf,
   MEASUREMENT_KINDS,
@@ -11,6 +12,7 @@ import { MEASUREMENT_ICONS } from '../../../components/history/icons';
 import { RecordCard } from '../../../components/history/RecordCard';
 import { TrendCard } from '../../../components/history/TrendCard';
 import { Button, Chip, ChipRow, EmptyState, GoneScreen, List, Screen } from '../../../components/kit';
+import { SignedBy } from '../../../components/sharing/SignedBy';
 import { useReadings } from '../../../hooks/history/useReadings';
 import { useWording } from '../../../hooks/history/useWording';
 import { useAccess } from '../../../hooks/useAccess';
@@ -64,7 +66,9 @@ export function MeasurementsScreen({
         warning={outside && t(`measurements.${outside}`)}
         noteLines={opens ? undefined : 0}
         onPress={opens ? open : undefined}
-      />
+      >
+        <SignedBy records={[measurement]} day={dayOf(takenAt, format.zone)} />
+      </RecordCard>
     );
   }
 

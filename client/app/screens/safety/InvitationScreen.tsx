@@ -12,6 +12,7 @@ import {
   Screen,
   Text,
 } from '../../../components/kit';
+import { HorseInvitation } from '../../../components/sharing/HorseInvitation';
 import { useInvitation } from '../../../hooks/safety/useInvitation';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFeedback } from '../../../hooks/useFeedback';
@@ -28,11 +29,13 @@ export function InvitationScreen({ token }: { token: string }) {
   const navigation = useAppNavigation();
   const asMember = useMemberAction();
   const { done } = useFeedback();
-  const { riderName, isGone, error, retry, accept } = useInvitation(token, () => {
+  const { preview, isGone, error, retry, accept } = useInvitation(token, () => {
     navigation.replace('EmergencyContacts');
     done(t('invitation.accepted'));
   });
 
+  if (preview?.horseNames) return <HorseInvitation token={token} preview={preview} />;
+  const riderName = preview?.riderName;
   if (!riderName) {
     return (
       <Screen title={t('invitation.title')}>

@@ -1,0 +1,1 @@
+ALTER TABLE reminder_settings ADD by_horse jsonb NOT NULL DEFAULT '[]';

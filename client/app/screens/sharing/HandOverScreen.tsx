@@ -1,0 +1,55 @@
+import type { HandOverChoices } from '@licol/domain/sharing/invitation';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Field, FormScreen, GoneScreen, Notice, Screen, SwitchRow, Text } from '../../../components/kit';
+import { LinkToSend } from '../../../components/sharing/LinkToSend';
+import { useHorseName } from '../../../hooks/care/useHorses';
+import { useIssuedLink } from '../../../hooks/sharing/useInvitations';
+import { useAction } from '../../../hooks/useAction';
+import { useFormat } from '../../../hooks/useFormat';
+import { useStores } from '../../../hooks/useStores';
+
+const CHOICES = ['notes', 'costs', 'invoices'] as const;
+
+export function HandOverScreen({ horseId }: { horseId: string }) {
+  const { t } = useTranslation('sharing');
+  const { sharing } = useStores();
+  const format = useFormat();
+  const horse = useHorseName(horseId);
+  const [choices, setChoices] = useState<Partial<HandOverChoices>>({});
+  const [link, showLink] = useIssuedLink();
+  const { run: submit, ...offer } = useAction(() => sharing.offerHorse(horseId, choices).then(showLink));
+  if (!horse) return <GoneScreen title={t('handOver.title')} />;
+
+  return link ? (
+    <Screen title={t('handOver.title')} subtitle={horse}>
+      <LinkToSend
+        url={link.url}
+        title={t('handOver.forBuyer')}
+        message={t('handOver.message', { horse })}
+        terms={t('send.once', { day: format.date(link.expiresAt) })}
+      />
+      <Notice tone="info" message={t('handOver.effect', { horse })} />
+    </Screen>
+  ) : (
+    <FormScreen
+      title={t('handOver.title')}
+      subtitle={horse}
+      form={{ ...offer, submit }}
+      submitLabel={t('link.create')}
+    >
+      <Text color="subtle">{t('handOver.intro', { horse })}</Text>
+      <Field label={t('handOver.also')}>
+        {CHOICES.map((choice) => (
+          <SwitchRow
+            key={choice}
+            label={t(`handOver.choices.${choice}`)}
+            value={!!choices[choice]}
+            onChange={(goes) => setChoices({ ...choices, [choice]: goes })}
+          />
+        ))}
+      </Field>
+      <Notice tone="info" message={t('handOver.effect', { horse })} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { someHorses } from '@licol/domain/health/yardSheet';
+import { termsFormSchema } from '@licol/domain/sharing/member';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen, Screen } from '../../../components/kit';
+import { LinkToSend } from '../../../components/sharing/LinkToSend';
+import { OwnHorsesField } from '../../../components/sharing/OwnHorsesField';
+import { TermsFields } from '../../../components/sharing/TermsFields';
+import { useCareWords } from '../../../hooks/care/useCareWords';
+import { useIssuedLink } from '../../../hooks/sharing/useInvitations';
+import { useTermsWords } from '../../../hooks/sharing/useMembers';
+import { useAppForm } from '../../../hooks/useAppForm';
+import { useFormat } from '../../../hooks/useFormat';
+import { useToday } from '../../../hooks/useNow';
+import { useStores } from '../../../hooks/useStores';
+
+export function InviteScreen({ horseId }: { horseId: string }) {
+  const { t } = useTranslation('sharing');
+  const { sharing } = useStores();
+  const format = useFormat();
+  const words = useCareWords();
+  const termsWords = useTermsWords();
+  const [link, showLink] = useIssuedLink();
+  const form = useAppForm({
+    schema: termsFormSchema(useToday()).extend({ horseIds: someHorses }),
+    defaultValues: { horseIds: [horseId], role: 'carer', lastDay: '' },
+    guarded: false,
+    onSubmit: ({ horseIds, ...terms }) => sharing.invite(horseIds, terms).then(showLink),
+  });
+  const { control } = form;
+  const [horseIds, role, lastDay] = useWatch({ control, name: ['horseIds', 'role', 'lastDay'] });
+  const horses = words.horses(horseIds);
+
+  return link ? (
+    <Screen title={t('invite.title')} subtitle={horses}>
+      <LinkToSend
+        url={link.url}
+        title={termsWords({ role, lastDay })}
+        message={t('invite.message', { horses })}
+        terms={t('send.once', { day: format.date(link.expiresAt) })}
+      />
+    </Screen>
+  ) : (
+    <FormScreen title={t('invite.title')} subtitle={horses} form={form} submitLabel={t('invite.create')}>
+      <OwnHorsesField control={control} />
+      <TermsFields control={control} />
+    </FormScreen>
+  );
+}
