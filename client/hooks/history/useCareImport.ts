@@ -80,7 +80,11 @@ export function useCareImport() {
     setAnswers(NO_ANSWERS);
     if (picked.size > MAX_IMPORT_BYTES)
       throw new InvalidInput(t('import.tooLarge', { megabytes: MAX_IMPORT_BYTES / 1024 / 1024 }));
-    await replan({ name: picked.name, sheets: await readWorkbook(await picked.bytes()) }, NO_ANSWERS);
+    const sheets = await withProgress('reading', async (onProgress) => {
+      onProgress(0);
+      return readWorkbook(await picked.bytes());
+    });
+    await replan({ name: picked.name, sheets }, NO_ANSWERS);
   }
 
   async function save() {

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { bilingual } from '../../common/language';
@@ -22,7 +23,7 @@ const FAR_RIGHT = filledCellAt('(?:[E-Z][A-Z]|[A-Z]{3,})\\d+');
 const isSprawling = (xml: string) => FAR_DOWN.test(xml) || (FAR_RIGHT.test(xml) && DOWN.test(xml));
 
 /** The same workbook, not compressed. The reader would inflate a large one in a Worker, which a phone lacks. */
-function inflated(bytes: Uint8Array) {
+async function inflated(bytes: Uint8Array) {
   let unpacked = 0;
   const parts = unzipSync(bytes, {
     filter({ name, size, originalSize }) {
@@ -32,6 +33,7 @@ function inflated(bytes: Uint8Array) {
       return true;
     },
   });
+  await delay(0);
   if (Object.values(parts).some((part) => isSprawling(strFromU8(part, true))))
     throw new InvalidInput(TOO_LARGE);
   return zipSync(parts, { level: 0 });
@@ -50,7 +52,10 @@ function textOf(cell: unknown): string {
   return time === '00:00' ? day : `${day} ${time}`;
 }
 
+/** The screen gets a turn between the stages, none of which its library can pause. */
 export async function readXlsx(bytes: Uint8Array) {
-  const sheets = await readXlsxFile(inflated(bytes).buffer as ArrayBuffer);
+  const { buffer } = await inflated(bytes);
+  await delay(0);
+  const sheets = await readXlsxFile(buffer as ArrayBuffer);
   return sheets.map(({ sheet, data }) => ({ name: sheet, grid: data.map((row) => row.map(textOf)) }));
 }
