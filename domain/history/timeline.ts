@@ -55,6 +55,17 @@ export function entriesOf(sources: Sources, today: Day, zone: string, withPlans 
   return entries;
 }
 
+// A save changes one horse's care or a few, so the others' entries still hold.
+const lastEntries = new WeakMap<readonly CareEvent[], { zone: string; entries: Entry[] }>();
+
+/** The same for a yard's care, given horse by horse. */
+export function careEntriesOf(logs: readonly (readonly CareEvent[])[], today: Day, zone: string) {
+  for (const careEvents of logs)
+    if (lastEntries.get(careEvents)?.zone !== zone)
+      lastEntries.set(careEvents, { zone, entries: entriesOf({ careEvents }, today, zone) });
+  return ([] as Entry[]).concat(...logs.map((log) => lastEntries.get(log)!.entries));
+}
+
 /** Sorts only the months that the first `most` entries need. */
 export function newestFirst(entries: readonly Entry[], most = Infinity): Entry[] {
   const byMonth = groupBy(entries, ({ month }) => month);

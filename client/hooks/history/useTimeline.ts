@@ -1,11 +1,11 @@
 import { shownCare } from '@licol/domain/care/log';
-import { entriesOf, type Sources } from '@licol/domain/history/timeline';
+import { careEntriesOf, entriesOf, type Sources } from '@licol/domain/history/timeline';
 import { searchTimeline, type TimelineFilter } from '@licol/domain/history/timelineSearch';
 import { useDeferredValue, useMemo } from 'react';
 import { useTreatments } from '../health/useTreatments';
 import { useToday } from '../useNow';
 import { useRecords, useRecordsWhere } from '../useRecords';
-import { useDevices } from '../useStores';
+import { useDevices, useStores } from '../useStores';
 import { useWording } from './useWording';
 
 /** In no order. */
@@ -14,23 +14,9 @@ export function useEntries(sources: Sources, { withPlans = false } = {}) {
     sources;
   const zone = useDevices().clock.zone();
   const today = useToday();
-  // Care is by far the most, and stays as it is when anything else is saved.
-  const care = useMemo(
-    () => entriesOf({ careEvents }, today, zone, withPlans),
-    [careEvents, today, zone, withPlans],
-  );
-  return useMemo(
-    () =>
-      care.concat(
-        entriesOf(
-          { treatments, episodes, journalEntries, measurements, papers, expenses, horses },
-          today,
-          zone,
-          withPlans,
-        ),
-      ),
-    [
-      care,
+  return useMemo(() => {
+    const lists = {
+      careEvents,
       treatments,
       episodes,
       journalEntries,
@@ -38,11 +24,33 @@ export function useEntries(sources: Sources, { withPlans = false } = {}) {
       papers,
       expenses,
       horses,
-      today,
-      zone,
-      withPlans,
-    ],
-  );
+    };
+    return entriesOf(lists, today, zone, withPlans);
+  }, [
+    careEvents,
+    treatments,
+    episodes,
+    journalEntries,
+    measurements,
+    papers,
+    expenses,
+    horses,
+    today,
+    zone,
+    withPlans,
+  ]);
+}
+
+function useYardCareEntries() {
+  const { records, devices } = useStores();
+  const zone = devices.clock.zone();
+  const today = useToday();
+  const horses = useRecords('horses');
+  const events = useRecords('careEvents');
+  return useMemo(() => {
+    const logs = events.length > 0 ? horses.map(({ id }) => records.where('careEvents', 'horseId', id)) : [];
+    return careEntriesOf(logs, today, zone);
+  }, [records, horses, events, today, zone]);
 }
 
 /** A horse's records of every kind that an episode can gather. */
@@ -61,8 +69,8 @@ export function useEpisodeParts(horseId: string) {
 export function useTimeline(filter: TimelineFilter, typed: string) {
   const wording = useWording();
   const query = useDeferredValue(typed);
-  const all = useEntries({
-    careEvents: useRecords('careEvents'),
+  const care = useYardCareEntries();
+  const others = useEntries({
     treatments: useTreatments(),
     episodes: useRecords('episodes'),
     journalEntries: useRecords('journalEntries'),
@@ -71,6 +79,7 @@ export function useTimeline(filter: TimelineFilter, typed: string) {
     expenses: useRecords('expenses'),
     horses: useRecords('horses'),
   });
+  const all = useMemo(() => care.concat(others), [care, others]);
   return {
     all,
     found: useMemo(() => searchTimeline(all, filter, query, wording), [all, filter, query, wording]),
