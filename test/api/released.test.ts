@@ -113,6 +113,19 @@ describe.each(RELEASES)('what %s stored', async (release) => {
     expect((await rider.get(`/api/rides/${shown.unsentRideId}`)).body.title).toBe('Unsent sample ride');
     expect(second.stores.reminders.settings.getState().dueTime).toBe('18:30');
   });
+
+  test('the kept area gains its ways at the first signal, and then finds loops with none', async () => {
+    const app = await upgradedPhone();
+    app.setOnline(true);
+    await expect.poll(() => app.stores.offlineAreas.hasLatestWays(shown.area.placeId)).toBe(true);
+    app.setOnline(false);
+    await app.reopen();
+    const { lat, lng } = shown.area.query;
+    const found = await app.stores.router.loops({ lat, lng, distance: 8000, mode: 'horse', day: '2027-06-01' });
+    expect([found.items.length, found.missing]).toEqual([3, []]);
+    expect(idsOf(await app.stores.mapLookup.phone.near(shown.area.query))).toEqual(pathIds);
+    expect(files.every(([path]) => app.devices.files.stored.has(path))).toBe(true);
+  });
 });
 
 test('a phone migration that fails leaves the last version whole, and a good one runs once', async () => {

@@ -295,6 +295,7 @@ export const map = {
     startHere: 'Start here',
     asked: 'Asked for this ride. Tap to take back.',
     hint: 'Tap the loop to avoid a path, or the map to ride through a point or start there.',
+    startHint: 'Tap the map to start elsewhere.',
     day: 'Day of the ride',
     dayHint: 'For seasonal closures and hunting days.',
     pace: 'Pace on the level',

@@ -314,6 +314,7 @@ export const map: typeof english = {
     startHere: 'Partir d’ici',
     asked: 'Demandé pour cette balade. Touchez pour retirer.',
     hint: 'Touchez la boucle pour éviter un chemin, ou la carte pour passer par un point ou en partir.',
+    startHint: 'Touchez la carte pour partir d’ailleurs.',
     day: 'Jour de la balade',
     dayHint: 'Pour les fermetures saisonnières et la chasse.',
     pace: 'Allure sur le plat',

@@ -175,7 +175,7 @@ export function LoopsScreen(params: LoopsParams) {
           <Text variant="caption">{`${t(`loop.note.${mode}`)} ${t('signsPrevail')}`}</Text>
         </>
       )}
-      {!hasPanel && search.data && <Text variant="caption">{t('steer.hint')}</Text>}
+      {!hasPanel && search.data && <Text variant="caption">{t(loop ? 'steer.hint' : 'steer.startHint')}</Text>}
     </MapWithSheet>
   );
 }
