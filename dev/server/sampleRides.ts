@@ -29,6 +29,13 @@ export async function addSampleRides(rider: ApiCaller, friend: ApiCaller) {
     await friend.create(`rides/${rideId}/comments`, { body: 'A sample comment.' });
     const { lat, lng } = points[40]!;
     const seenOn = dayOf(Date.now(), 'UTC');
-    await friend.create('path-notes', { lat, lng, seenOn, kind: noted, text: 'A sample note.', shared: true });
+    await friend.create('path-notes', {
+      lat,
+      lng,
+      seenOn,
+      kind: noted,
+      text: 'A sample note.',
+      shared: true,
+    });
   }
 }

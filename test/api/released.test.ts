@@ -121,7 +121,13 @@ describe.each(RELEASES)('what %s stored', async (release) => {
     app.setOnline(false);
     await app.reopen();
     const { lat, lng } = shown.area.query;
-    const found = await app.stores.router.loops({ lat, lng, distance: 8000, mode: 'horse', day: '2027-06-01' });
+    const found = await app.stores.router.loops({
+      lat,
+      lng,
+      distance: 8000,
+      mode: 'horse',
+      day: '2027-06-01',
+    });
     expect([found.items.length, found.missing]).toEqual([3, []]);
     expect(idsOf(await app.stores.mapLookup.phone.near(shown.area.query))).toEqual(pathIds);
     expect(files.every(([path]) => app.devices.files.stored.has(path))).toBe(true);

@@ -175,7 +175,9 @@ export function LoopsScreen(params: LoopsParams) {
           <Text variant="caption">{`${t(`loop.note.${mode}`)} ${t('signsPrevail')}`}</Text>
         </>
       )}
-      {!hasPanel && search.data && <Text variant="caption">{t(loop ? 'steer.hint' : 'steer.startHint')}</Text>}
+      {!hasPanel && search.data && (
+        <Text variant="caption">{t(loop ? 'steer.hint' : 'steer.startHint')}</Text>
+      )}
     </MapWithSheet>
   );
 }
