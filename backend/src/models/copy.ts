@@ -1,10 +1,12 @@
 import { finished } from 'node:stream/promises';
+import { remove } from 'es-toolkit/array';
 import { from as copyFrom } from 'pg-copy-streams';
 import type { Queryable } from '../config/db';
 
 type Cell = string | number | boolean | Uint8Array | null;
 
 const BATCH_BYTES = 1_000_000;
+const MOST_BATCHES_WAITING = 32;
 const MOST_BYTES_IN_A_CHARACTER = 3;
 
 const ESCAPES: Record<string, string> = { '\\': '\\\\', '\n': '\\n', '\r': '\\r', '\t': '\\t' };
@@ -21,6 +23,7 @@ export function createCopier(transaction: Queryable) {
   const filling = new Map<string, { bytes: Buffer; length: number }>();
   const full: [table: string, bytes: Buffer][] = [];
   let underWay: Promise<unknown> = Promise.resolve();
+  let isCopying = false;
 
   function close(table: string) {
     const batch = filling.get(table);
@@ -35,10 +38,15 @@ export function createCopier(transaction: Queryable) {
     return filling.set(table, { bytes: Buffer.allocUnsafe(BATCH_BYTES + room), length: 0 }).get(table)!;
   }
 
-  async function sendFullBatches() {
-    for (const [table, bytes] of full.splice(0)) {
+  /** It waits for PostgreSQL only when more than `mostWaiting` batches are ready. */
+  async function send(mostWaiting: number) {
+    while (full.length > (isCopying ? mostWaiting : 0)) {
       await underWay;
-      underWay = finished(transaction.query(copyFrom(`COPY ${table} FROM STDIN`)).end(bytes));
+      const [table] = full[0]!;
+      const copy = transaction.query(copyFrom(`COPY ${table} FROM STDIN`));
+      for (const [, bytes] of remove(full, ([name]) => name === table)) copy.write(bytes);
+      isCopying = true;
+      underWay = finished(copy.end()).finally(() => (isCopying = false));
       // Its failure is thrown by the next call.
       underWay.catch(() => {});
     }
@@ -51,10 +59,10 @@ export function createCopier(transaction: Queryable) {
       const batch = batchWithRoom(table, text.length * MOST_BYTES_IN_A_CHARACTER);
       batch.length += batch.bytes.write(text, batch.length);
     },
-    sendFullBatches,
+    sendFullBatches: () => send(MOST_BATCHES_WAITING),
     async finish() {
       [...filling.keys()].forEach(close);
-      await sendFullBatches();
+      await send(0);
       await underWay;
     },
   };
