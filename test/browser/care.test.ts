@@ -216,7 +216,16 @@ test('routines are set up in one step, and a vaccination logged as done moves it
 });
 
 test('the agenda lists and draws what is due and done, by horse and kind, in French', async () => {
-  const { phone } = await openYard(sampleYard(), { language: 'fr' });
+  const yard: any = sampleYard();
+  const [horseId, practitionerId] = [yard.horses[1].id, yard.practitioners[0].id];
+  yard.careEvents.push({
+    horseId,
+    practitionerId,
+    type: 'vet',
+    title: 'Radios',
+    scheduledAt: '2027-04-15T10:00Z',
+  });
+  const { phone } = await openYard(yard, { language: 'fr' });
   await phone.button('Agenda').click();
   await expect(phone.button('Maréchal Comète, Nougat, Ulysse 3 jours de retard')).toBeVisible();
   await phone.inspect('agenda-list');
@@ -233,6 +242,18 @@ test('the agenda lists and draws what is due and done, by horse and kind, in Fre
   await phone.radio('dimanche 24 janvier 2027, 1 soin').click();
   await expect(phone.button(/^Maréchal Nougat dim. 24 janv./)).toBeVisible();
   await phone.inspect('agenda-month');
+
+  await phone.goTo('Practitioner', { practitionerId });
+  await expect(phone.text('Radios')).toBeVisible();
+  await phone.goTo('HorseDetail', { horseId });
+  await phone.tab('Identité').click();
+  await phone.button('Archiver ce cheval').click();
+  await phone.button('Vente').click();
+  await phone.button('Retour').click();
+  await expect(phone.text('Dr Le Gall')).toBeVisible();
+  await expect(phone.text('Radios')).toBeHidden();
+  await phone.goTo('Agenda');
+  await expect(phone.radio('Tous les chevaux')).toBeChecked();
 });
 
 test('in a large yard a horse is found by name, and its long log keeps its place under another screen', async () => {

@@ -26,6 +26,8 @@ test('with no signal, an owner searches the history, adds the board to the costs
   await phone.field('Search').fill('OEDEME abces');
   await expect(phone.text(/^1 record$/)).toBeVisible();
   await expect(phone.text('€264.90')).toBeVisible();
+  await phone.field('Search').fill('sachet');
+  await expect(phone.button(/^Anti-inflammatoire/)).toBeVisible();
 
   await phone.goTo('Costs', {});
   await expect(phone.text('€2,297.80')).toBeVisible();
