@@ -70,7 +70,7 @@ async function ponyStartsHisTablets({ phone, open, horse, tap, fill, save, see }
   await save({ Matin: 'Une poignée de CMV', Fourrage: '3 kg de foin trempé' });
   await tap('Retour', /^Pergolide/, /^Suivre le stock/);
   await save({ 'Ce qu’il reste': '60', 'Compté en': 'comprimés', 'Une boîte neuve contient': '60' });
-  await see('Dernière prise le 7 mai 2027');
+  await see('De quoi tenir jusqu’au 7 mai 2027');
 
   await open(horse('Nougat'), 'Indiquer les dates', 'Ajouter un autre soin régulier');
   await tap(phone.radio('Vétérinaire'), phone.radio('À date fixe'));
@@ -100,7 +100,7 @@ async function ownerIsAwayForAWeek({ open, tap, see, turnTo, print }) {
   await see('10 prises cochées', 'Rien en retard.');
 
   await turnTo('2027-04-24');
-  await see('Dernière prise le 7 mai 2027');
+  await see('De quoi tenir jusqu’au 7 mai 2027');
   await tap(/^Nouvelle boîte/);
   await see('Boîte ajoutée au stock');
 }

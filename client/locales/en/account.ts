@@ -102,19 +102,19 @@ export const account = {
     },
     horses: {
       title: 'Your horses',
-      body: 'Their identity, care, treatments, measurements, costs and papers, and your practitioners. No other rider can see them.',
+      body: 'Their identity, care, treatments, measurements, costs and papers, and your practitioners. Only those with whom you share a horse can see it.',
     },
     position: {
       title: 'Where you ride',
-      body: 'Your saved places, loops and recorded rides. The position from which you search the map is used to answer, and is not kept.',
+      body: 'Your saved places, routes, path notes and recorded rides. The position from which you search the map is used to answer, and is not kept.',
     },
     safety: {
       title: 'Safety',
-      body: 'Your emergency contacts and fall alerts. Anyone who has a live link sees your position until sharing ends.',
+      body: 'Your emergency contacts and alerts, and your position while you share a ride or have set a Back by time. Anyone who has a live link sees your position until sharing ends.',
     },
     shared: {
       title: 'What others see',
-      body: 'Your name, your comments and the rides you make public, with their photos. A public ride hides everything within 200 m of its ends and of your saved places.',
+      body: 'Your name, your comments and the rides you make public, with their photos. A public ride hides everything within 200 m of its ends and of your saved places. Shared path notes and suggested places never show your name.',
     },
     phone: {
       title: 'On this phone',

@@ -106,19 +106,19 @@ export const account: typeof english = {
     },
     horses: {
       title: 'Vos chevaux',
-      body: 'Leurs identité, soins, traitements, mesures, dépenses et documents, ainsi que vos praticiens. Aucun autre cavalier ne les voit.',
+      body: 'Leurs identité, soins, traitements, mesures, dépenses et documents, ainsi que vos praticiens. Seules les personnes avec qui vous partagez un cheval le voient.',
     },
     position: {
       title: 'Là où vous montez',
-      body: 'Vos lieux, boucles et balades enregistrés. La position depuis laquelle vous consultez la carte sert à vous répondre et n’est pas conservée.',
+      body: 'Vos lieux, parcours, notes de chemin et balades. La position depuis laquelle vous consultez la carte sert à vous répondre et n’est pas conservée.',
     },
     safety: {
       title: 'Sécurité',
-      body: 'Vos contacts d’urgence et vos alertes de chute. Toute personne ayant un lien de suivi voit votre position jusqu’à la fin du partage.',
+      body: 'Vos contacts d’urgence, vos alertes, et votre position pendant un partage ou avec une heure de retour. Toute personne ayant un lien de suivi voit votre position jusqu’à la fin du partage.',
     },
     shared: {
       title: 'Ce que voient les autres',
-      body: 'Votre nom, vos commentaires et les balades que vous rendez publiques, avec leurs photos. Une balade publique masque tout ce qui est à moins de 200 m de ses extrémités et de vos lieux enregistrés.',
+      body: 'Votre nom, vos commentaires et les balades que vous rendez publiques, avec leurs photos. Une balade publique masque tout ce qui est à moins de 200 m de ses extrémités et de vos lieux enregistrés. Les notes partagées et les lieux proposés ne portent jamais votre nom.',
     },
     phone: {
       title: 'Sur ce téléphone',

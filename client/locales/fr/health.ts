@@ -177,7 +177,7 @@ export const health: typeof english = {
     perDose: 'Une prise utilise',
     boxSize: 'Une boîte neuve contient',
     boxHint: 'Ainsi, « Nouvelle boîte » complète le stock d’un geste.',
-    lastDose: 'Dernière prise le {{day}}',
+    lastDose: 'De quoi tenir jusqu’au {{day}}',
     empty: 'Plus assez pour la prochaine prise',
     count: 'Recompter',
     newBox: 'Nouvelle boîte',
