@@ -78,9 +78,9 @@ async function tick(attempt: Attempt) {
 
   attempts.set(id, attempt);
   draw();
-  const { treatmentId, day, time } = attempt.dose;
+  const { treatmentId, day, time, dose } = attempt.dose;
   try {
-    await exchange('/doses', { treatmentId, day, time, isGiven: attempt.isGiven } satisfies LinkTick);
+    await exchange('/doses', { treatmentId, day, time, dose, isGiven: attempt.isGiven } satisfies LinkTick);
     attempts.delete(id);
   } catch (error) {
     attempts.set(id, { ...attempt, fault: faultWords(error, words.tickNotSaved) });

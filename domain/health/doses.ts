@@ -1,6 +1,6 @@
 import { groupBy, minBy } from 'es-toolkit/array';
 import { derivedId } from '../common/derivedId';
-import { dayOf, MINUTE, momentAt, type Day } from '../common/time';
+import { dayOf, MINUTE, momentAt, toInstant, type Day } from '../common/time';
 import type { Signature } from '../sharing/signature';
 import { clockTimeAfter, clockTimeOn, dayAt, type ClockTime } from './clockTime';
 import { nextScheduledDay, plusDays } from './schedule';
@@ -29,6 +29,14 @@ export const doseKey = ({ treatment, day, time }: DoseSlot) => `${treatment.id} 
 /** One for each person, on all of their phones, so that two people who give a dose make two records. The owner has no `memberId`. */
 export const tickId = (dose: DoseSlot, memberId?: string | null) =>
   derivedId('dose', doseKey(dose), ...(memberId ? [memberId] : []));
+
+/** What a tick says of a dose. */
+export const markOf = ({ step }: DoseSlot, state: DoseSlot['state'], now: number) => ({
+  state,
+  stepId: step.id,
+  stepAsShown: { dose: step.dose, trackedFrom: step.trackedFrom },
+  markedAt: state === 'open' ? null : toInstant(now),
+});
 
 export const timesGiven = ({ ticks }: Pick<DoseSlot, 'ticks'>) =>
   ticks.filter(({ state }) => state === 'given').length;

@@ -29,7 +29,14 @@ export type CareLink = CareLinkTerms & { id: string; url: string };
 
 export const careLinkUrl = (serverUrl: string, token: string) => `${serverUrl}/care#${token}`;
 
-export const linkTickSchema = z.object({ treatmentId: id, day, time: timeOfDay, isGiven: z.boolean() });
+export const linkTickSchema = z.object({
+  treatmentId: id,
+  day,
+  time: timeOfDay,
+  /** The amount that the page showed. */
+  dose: z.string().nullish(),
+  isGiven: z.boolean(),
+});
 export const linkNoteSchema = z.object({ horseId: id, notes: text(1, 2000) });
 
 export type LinkTick = z.output<typeof linkTickSchema>;

@@ -130,7 +130,13 @@ test('only a dose that the page asks for can be ticked', async () => {
   const { owner, treatmentId, read, tick, owned } = await linkedYard();
   const other = await owner.create('horses', { name: 'Ulysse', sex: 'gelding' });
   const { id } = await owner.create('treatments', { ...TABLET, horseId: other.id });
-  for (const wrong of [{ treatmentId: id }, { time: '09:00' }, { day: '2027-04-11' }, { day: '2027-04-13' }])
+  for (const wrong of [
+    { treatmentId: id },
+    { time: '09:00' },
+    { dose: '2' },
+    { day: '2027-04-11' },
+    { day: '2027-04-13' },
+  ])
     expect((await tick(wrong)).body.error.code).toBe('not_asked_for');
   expect(await owned('doses')).toEqual([]);
 

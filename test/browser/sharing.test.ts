@@ -110,6 +110,8 @@ test('an owner, a half-boarder and a neighbour look after one horse for a week',
   await expect.poll(tray(owner)).toEqual([]);
   await carer.inspect('shared-horse');
   await owner.goTo('Home');
+  await dose(owner, 'Sample Léa, 08:0').click();
+  await owner.button('Leave it').click();
   await expect(dose(owner, 'Sample Léa, 08:0')).toBeChecked();
   await carer.button(/Sample Anne’s horse/).click();
   await carer.button(/My reminders/).click();

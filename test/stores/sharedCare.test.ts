@@ -120,6 +120,16 @@ test('both are told of a double dose once, also after a restart, until one takes
   expect([trayOf(app), app.stores.doubleDoses.recent()]).toEqual([[], []]);
 });
 
+test('a dose that someone else ticked can be said to have been given again', async () => {
+  const { owner, member, tick } = await sharedHorse();
+  await member.create('doses', tick);
+  const { records, doses, doubleDoses } = (await phoneOf(owner)).stores;
+  const dose = () => dosesOn(treatmentsIn(records)[0], MONDAY, records.list('doses'))[0];
+  expect(doses.givenByOthers(dose())).toMatchObject([{ doneByName: 'Léa' }]);
+  await doses.giveToo(dose());
+  expect([doubleDoses.recent().length, doses.givenByOthers(dose())]).toEqual([1, []]);
+});
+
 test('what others did is news until it has been shown, even when it arrives after a later visit', async () => {
   const { owner, member, horseId } = await sharedHorse();
   const [app, away] = [await phoneOf(owner), await phoneOf(member)];

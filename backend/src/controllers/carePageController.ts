@@ -2,7 +2,7 @@ import { derivedId } from '@licol/domain/common/derivedId';
 import { bilingual } from '@licol/domain/common/language';
 import { toInstant } from '@licol/domain/common/time';
 import { parseInput } from '@licol/domain/common/validation';
-import { tickId } from '@licol/domain/health/doses';
+import { markOf, tickId } from '@licol/domain/health/doses';
 import type { Fields } from '@licol/domain/records/collections';
 import { linkNoteSchema, linkTickSchema } from '@licol/domain/sharing/careLink';
 import { carePageOf, dosesToTick, horsesOfLink } from '@licol/domain/sharing/carePage';
@@ -18,8 +18,8 @@ import { idParam } from '../utils/request';
 const CALLS_PER_MINUTE = 120;
 const NOTES_PER_DAY = 100;
 const NOT_ASKED_FOR = bilingual(
-  'This is no longer on the list. If you gave it, tell the owner.',
-  'Ce soin n’est plus sur la liste. Si vous l’avez donné, prévenez le propriétaire.',
+  'This has changed, or is no longer on the list. If you gave it, tell the owner.',
+  'Ce soin a changé ou n’est plus sur la liste. Si vous l’avez donné, prévenez le propriétaire.',
 );
 
 /** What the holder of a care link calls. Each call answers the page as it then is. */
@@ -53,17 +53,16 @@ export function carePageController(services: Services) {
     read: throughLink(),
 
     tick: throughLink(async (link, request) => {
-      const { treatmentId, day, time, isGiven } = parseInput(linkTickSchema, request.body);
+      const { treatmentId, day, time, isGiven, dose: shown } = parseInput(linkTickSchema, request.body);
       const dose = dosesToTick(await recordsOf(link), link, clock.now()).find(
         (each) => each.treatment.id === treatmentId && each.day === day && each.time === time,
       );
-      if (!dose) throw new HttpError(409, 'not_asked_for', NOT_ASKED_FOR);
+      if (!dose || (shown !== undefined && shown !== dose.step.dose))
+        throw new HttpError(409, 'not_asked_for', NOT_ASKED_FOR);
       const id = tickId(dose, link.id);
       if (isGiven === dose.ticks.some((tick) => tick.id === id && tick.state === 'given')) return;
-      const mark = isGiven
-        ? { state: 'given', markedAt: toInstant(clock.now()) }
-        : { state: 'open', markedAt: null };
-      await write(link, 'doses', id, { treatmentId, day, time, stepId: dose.step.id, ...mark });
+      const mark = markOf(dose, isGiven ? 'given' : 'open', clock.now());
+      await write(link, 'doses', id, { treatmentId, day, time, ...mark });
     }),
 
     note: throughLink(async (link, request) => {

@@ -7,14 +7,14 @@ import { CareRow, RowAction } from '../care/CareRow';
 import { Card } from '../kit';
 
 /** `missed` is oldest first. */
-export function CatchUpRow({ missed: all, onChoose }: { missed: DoseSlot[]; onChoose?(): unknown }) {
+export function CatchUpRow({ missed, onChoose }: { missed: DoseSlot[]; onChoose?(): unknown }) {
   const { t } = useTranslation('health');
   const { catchUp } = useDoseActions();
   const format = useFormat();
-  const missed = useTickable(all);
+  const tickable = useTickable(missed);
   if (!missed[0]) return null;
   const title = t('doses.catchUp.count', { count: missed.length });
-  const ask = () => catchUp(missed, onChoose);
+  const ask = tickable.length > 0 ? () => catchUp(tickable, onChoose) : undefined;
   return (
     <Card flush>
       <CareRow
@@ -24,7 +24,9 @@ export function CatchUpRow({ missed: all, onChoose }: { missed: DoseSlot[]; onCh
         status={t('treatments.since', { first: format.day(missed[0].day, 'weekday') })}
         onPress={onChoose ?? ask}
       >
-        <RowAction icon="checkmark-done" label={t('doses.catchUp.action')} subject={title} onPress={ask} />
+        {ask && (
+          <RowAction icon="checkmark-done" label={t('doses.catchUp.action')} subject={title} onPress={ask} />
+        )}
       </CareRow>
     </Card>
   );

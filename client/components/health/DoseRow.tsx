@@ -2,11 +2,12 @@ import { dayOf } from '@licol/domain/common/time';
 import { doseStatus, replacedDose, type DoseSlot } from '@licol/domain/health/doses';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useDoseActions } from '../../hooks/health/useDoseActions';
 import { useAccess } from '../../hooks/useAccess';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRecord } from '../../hooks/useRecords';
 import { useSingleTap } from '../../hooks/useSingleTap';
-import { useStores } from '../../hooks/useStores';
+import { useDevices } from '../../hooks/useStores';
 import { dotted } from '../../utils/dotted';
 import { Icon, Text } from '../kit';
 import { TONES } from '../kit/tones';
@@ -26,7 +27,8 @@ interface Props {
 /** The whole row ticks and unticks the dose, once its day has come. */
 export function DoseRow({ dose, now, named, when = dose.time, onMark }: Props) {
   const { t } = useTranslation('health');
-  const { doses, devices } = useStores();
+  const devices = useDevices();
+  const actions = useDoseActions();
   const { failed } = useFeedback();
   const { treatment, step, state, day } = dose;
   const horse = useRecord('horses', treatment.horseId);
@@ -39,8 +41,7 @@ export function DoseRow({ dose, now, named, when = dose.time, onMark }: Props) {
 
   async function toggle() {
     onMark?.();
-    await doses.mark([dose], state === 'given' ? 'open' : 'given');
-    devices.haptics.signal('success');
+    if (await actions.toggle(dose)) devices.haptics.signal('success');
   }
   const press = useSingleTap(() => toggle().catch(failed));
 

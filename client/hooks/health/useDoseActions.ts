@@ -1,8 +1,9 @@
 import type { DoseSlot } from '@licol/domain/health/doses';
 import type { Treatment } from '@licol/domain/health/steps';
-import { uniq } from 'es-toolkit/array';
+import { compact, uniq } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../../utils/dotted';
+import { useSignature } from '../sharing/useSignature';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
 import { useFormat } from '../useFormat';
@@ -12,11 +13,12 @@ const TREATMENTS_NAMED = 6;
 
 /** Each says what it did in a toast that can undo it, or why it failed. */
 export function useDoseActions() {
-  const { t } = useTranslation('health');
+  const { t } = useTranslation(['health', 'sharing']);
   const { navigate } = useAppNavigation();
   const { doses: store, stock, records } = useStores();
   const { ask, done, failed } = useFeedback();
   const format = useFormat();
+  const signed = useSignature();
 
   const markAll = (doses: readonly DoseSlot[], state: 'given' | 'skipped') =>
     store
@@ -47,8 +49,26 @@ export function useDoseActions() {
     else if (answer) await markAll(doses, answer);
   }
 
+  /** Another's tick may arrive just as the rider taps, so taking it back asks first. */
+  async function toggle(dose: DoseSlot) {
+    const others = store.givenByOthers(dose);
+    if (others.length === 0) return store.mark([dose], dose.state === 'given' ? 'open' : 'given');
+    const answer = await ask({
+      icon: 'people',
+      title: t('sharing:ticked.title'),
+      body: compact([dose.treatment.product, ...others.map((tick) => signed(tick, dose.day))]).join('\n'),
+      choices: [
+        { answer: 'too', label: t('sharing:ticked.too') },
+        { answer: 'untick', label: t('sharing:ticked.untick'), destructive: true },
+      ],
+      cancelLabel: t('sharing:ticked.leave'),
+    });
+    return answer && (answer === 'too' ? store.giveToo(dose) : store.mark([dose], 'open'));
+  }
+
   return {
     markAll,
+    toggle,
     catchUp,
     giveNow: (treatment: Treatment) =>
       store.give(treatment).then((undo) => done(t('doses.marked.given', { count: 1 }), undo), failed),

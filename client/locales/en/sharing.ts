@@ -140,9 +140,10 @@ export const sharing = {
     confirm: 'Delete for good',
     restored: 'Restored',
   },
+  ticked: { title: 'Already given', too: 'I gave it too', untick: 'It was not given', leave: 'Leave it' },
   doubleDose: {
     title: 'Double dose',
-    body: '{{product}}, due {{day}} at {{time}}, was given more than once: {{people}}. Ask the vet before the next dose.',
+    body: '{{product}}, due {{day}} at {{time}}, was given more than once. Ask the vet before the next dose.\n{{people}}',
     callVet: 'Call the vet',
     read: 'I have read this',
   },

@@ -141,9 +141,15 @@ export const sharing = {
     confirm: 'Supprimer pour de bon',
     restored: 'Rétabli',
   },
+  ticked: {
+    title: 'Déjà donné',
+    too: 'Je l’ai donné aussi',
+    untick: 'Cela n’a pas été donné',
+    leave: 'Ne rien changer',
+  },
   doubleDose: {
     title: 'Double dose',
-    body: '{{product}}\u00a0: la dose du {{day}} à {{time}} a été donnée plusieurs fois ({{people}}). Demandez l’avis du vétérinaire avant la suivante.',
+    body: '{{product}}\u00a0: la dose du {{day}} à {{time}} a été donnée plusieurs fois. Demandez l’avis du vétérinaire avant la suivante.\n{{people}}',
     callVet: 'Appeler le vétérinaire',
     read: 'J’ai lu',
   },

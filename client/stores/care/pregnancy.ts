@@ -21,6 +21,12 @@ const stepId = (records: Records, coveringId: string, key: string) =>
 export const stepEventsOf = (records: Records, coveringId: string) =>
   PREGNANCY_STEPS.map(({ key }) => records.get('careEvents', stepId(records, coveringId, key)));
 
+/** Someone who may not delete it cancels it. */
+const dropStep = (care: VisitBatch, step: CareEvent) =>
+  care.records.accessTo(step.horseId).can('careEvents', 'delete', step)
+    ? care.removeEvent(step.id)
+    : care.updateEvent(step.id, { status: 'cancelled' });
+
 /** Ends the pregnancy that was under way on `day`, if any, and returns its covering's id. */
 export function withdrawSteps(care: VisitBatch, mareId: string, day: Day) {
   const zone = care.devices.clock.zone();
@@ -28,9 +34,7 @@ export function withdrawSteps(care: VisitBatch, mareId: string, day: Day) {
   const pregnancy = pregnancyOf(events, zone);
   if (!pregnancy || pregnancy.coveredOn > day) return undefined;
   for (const step of withdrawnAfter(day, pregnancy.covering.id, events, zone)) {
-    if (care.eventOf(step.id)?.status !== 'planned') continue;
-    if (care.records.accessTo(mareId).can('careEvents', 'delete', step)) care.removeEvent(step.id);
-    else care.updateEvent(step.id, { status: 'cancelled' });
+    if (care.eventOf(step.id)?.status === 'planned') dropStep(care, step);
   }
   return pregnancy.covering.id;
 }
@@ -92,7 +96,7 @@ export function saveCovering(
       const id = stepId(records, coveringId, key);
       const event = records.get('careEvents', id);
       if (event?.status === 'done') return;
-      if (!step.isWanted) return event?.status === 'planned' && care.removeEvent(id);
+      if (!step.isWanted) return event?.status === 'planned' && dropStep(care, event);
       if (event) {
         care.updateEvent(id, { status: 'planned' });
         return moveStep(care, event, step.day!);

@@ -1,6 +1,6 @@
-import { localTime, toInstant, type Day } from '@licol/domain/common/time';
+import { localTime, type Day } from '@licol/domain/common/time';
 import { clockTimeOn } from '@licol/domain/health/clockTime';
-import { tickId, type DoseSlot } from '@licol/domain/health/doses';
+import { markOf, tickId, type DoseSlot } from '@licol/domain/health/doses';
 import { stepAt, type Treatment } from '@licol/domain/health/steps';
 import type { Signature } from '@licol/domain/sharing/signature';
 import type { Clock } from '../../device/system';
@@ -33,11 +33,10 @@ function ticksOverruled(sources: Pick<Batch, 'accessTo'>, dose: DoseSlot, state:
 
 /** Each person marks a tick of their own. */
 export function markDose(batch: Batch, dose: DoseSlot, state: State, now: number) {
-  const { treatment, step, day, time, ticks } = dose;
+  const { treatment, day, time, ticks } = dose;
   if (state === dose.state) return;
   const id = ownTickId(batch, dose);
-  const stepAsShown = { dose: step.dose, trackedFrom: step.trackedFrom };
-  const mark = { state, stepId: step.id, stepAsShown, markedAt: state === 'open' ? null : toInstant(now) };
+  const mark = markOf(dose, state, now);
   if (state !== 'open' || ticks.some((tick) => tick.id === id))
     batch.create('doses', { treatmentId: treatment.id, day, time, ...mark }, id, IMPLIED);
   for (const tick of ticksOverruled(batch, dose, state))
@@ -75,5 +74,12 @@ export function createDoses(records: Records, clock: Clock) {
     return mark([{ treatment, step, day, time, state: 'open', ticks: [] }], 'given');
   }
 
-  return { mark, give };
+  return {
+    mark,
+    give,
+    /** Other people's ticks that unticking this dose would take back. */
+    givenByOthers: (dose: DoseSlot) =>
+      ticksOverruled(records, dose, 'open').filter(({ state }) => state === 'given'),
+    giveToo: (dose: DoseSlot) => mark([{ ...dose, state: 'open' }], 'given'),
+  };
 }

@@ -58,7 +58,7 @@ export async function createDoubleDoses({
           product: treatment.product,
           day: format.day(day, 'weekday'),
           time,
-          people: double.ticks.map((tick) => signed(tick, day)).join(' + '),
+          people: double.ticks.map((tick) => signed(tick, day)).join('\n'),
         }),
       };
     });

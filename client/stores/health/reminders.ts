@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@licol/domain/common/time';
+import { dayOf, MINUTE, SECOND } from '@licol/domain/common/time';
 import { doseStatus } from '@licol/domain/health/doses';
 import { planReminders, snoozedUntil, type Reminder, type Snooze } from '@licol/domain/health/reminders/plan';
 import { keyOf, type OpenTasks } from '@licol/domain/health/reminders/tasks';
@@ -14,7 +14,7 @@ import { createScheduleMatcher } from './phoneSchedule';
 import { isReminder, keysIn, noticeOf, SUMMARY_ID } from './reminderNotice';
 import { createReminderSettings } from './reminderSettings';
 import { reminderWords } from './reminderWords';
-import { isSharedDose, markTasksDone, tasksAt } from './tasks';
+import { horsesWithOtherCarers, markTasksDone, tasksAt } from './tasks';
 
 /** Lets the screen show a save first, and makes one plan of a burst of changes. */
 const REPLAN_DELAY = 150;
@@ -108,10 +108,11 @@ export async function createReminders(core: Core) {
 
   /** Has the phone ask the server shortly before the next dose that someone else may have given. */
   async function checkAheadOf(plan: Reminder[]) {
+    const sharedIds = horsesWithOtherCarers(records, dayOf(clock.now(), clock.zone()));
     const next = plan.find(
       ({ at, tasks }) =>
         at - CHECK_AHEAD > clock.now() &&
-        tasks.some((task) => task.kind === 'dose' && isSharedDose(records, task.dose)),
+        tasks.some((task) => task.kind === 'dose' && sharedIds.has(task.dose.treatment.horseId)),
     );
     await notifications
       .scheduleUpkeep(

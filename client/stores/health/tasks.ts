@@ -1,6 +1,5 @@
 import { duesOf } from '@licol/domain/care/due';
-import { addToDay, dayOf } from '@licol/domain/common/time';
-import type { DoseSlot } from '@licol/domain/health/doses';
+import { addToDay, dayOf, type Day } from '@licol/domain/common/time';
 import { openTasks, type Task } from '@licol/domain/health/reminders/tasks';
 import { DEFAULT_REMINDER_SETTINGS, isReminded, remindersFor } from '@licol/domain/health/reminderSettings';
 import { memoize } from 'es-toolkit/function';
@@ -35,14 +34,13 @@ export function tasksAt(records: Records, now: number, zone: string) {
   );
 }
 
-/** Whether someone else may give this dose: a member, or whoever gave some the day before through a link. */
-export const isSharedDose = (records: Records, { treatment: { horseId }, day }: DoseSlot) =>
-  records.where('horseMembers', 'horseId', horseId).length > 0 ||
-  [addToDay(day, { days: -1 }), day]
-    .flatMap((each) => records.where('doses', 'day', each))
-    .some(
-      (tick) => tick.horseId === horseId && tick.doneBy && tick.doneBy !== records.accessTo(horseId).userId,
-    );
+/** The horses whose doses someone else may give: those with members, or ticked through a link since yesterday. */
+export function horsesWithOtherCarers(records: Records, today: Day) {
+  const { userId } = records.accessTo();
+  const ticks = [addToDay(today, { days: -1 }), today].flatMap((day) => records.where('doses', 'day', day));
+  const byOthers = ticks.filter(({ doneBy }) => doneBy && doneBy !== userId);
+  return new Set([...records.list('horseMembers'), ...byOthers].map(({ horseId }) => horseId));
+}
 
 export const markTasksDone = (core: Core, tasks: Task[]) =>
   core.records.save((batch) => {

@@ -6,7 +6,7 @@ import { spacedPhone } from '@licol/domain/common/phone';
 import type { Day } from '@licol/domain/common/time';
 import { phaseOn } from '@licol/domain/health/doses';
 import { stepsFrom } from '@licol/domain/health/steps';
-import { compact, uniq } from 'es-toolkit/array';
+import { compact, uniq, uniqBy } from 'es-toolkit/array';
 import type { HorseFile } from '../../stores/health/horseFile';
 import { dotted } from '../dotted';
 import type { CareAuthor } from './horsePage';
@@ -36,8 +36,13 @@ export function whoToCall(
       each,
     ]);
   });
-  const owners = uniq(files.map(({ ownerName = owner }) => ownerName)).join(', ');
-  const contacts = facts([[t('stableSheet.owner'), line(ownerPhone, owners)], ...practitioners]);
+  const owners = uniqBy(files, ({ ownerName }) => ownerName).map(
+    ({ ownerName, sheet }): [string, Content] => [
+      t('stableSheet.owner'),
+      ownerName ? line(sheet?.phone, ownerName) : line(ownerPhone, owner),
+    ],
+  );
+  const contacts = facts([...owners, ...practitioners]);
   return section(t('stableSheet.contacts'), markup`<div class="contacts">${contacts}</div>`);
 }
 

@@ -8,6 +8,7 @@ import { FormDate, FormText, SwitchRow } from '../../../components/kit';
 import { useHorses } from '../../../hooks/care/useHorses';
 import { useOwnerPhone, usePrintForm } from '../../../hooks/health/usePrintForm';
 import { usePrints } from '../../../hooks/health/usePrints';
+import { useAccessTo } from '../../../hooks/useAccess';
 import { useToday } from '../../../hooks/useNow';
 import { useStores } from '../../../hooks/useStores';
 
@@ -20,13 +21,15 @@ export function YardSheetScreen({ horseId }: { horseId?: string }) {
   const { horses } = useHorses();
   const today = useToday();
 
+  const accessTo = useAccessTo();
+  const isOwn = (id?: string) => accessTo(id).has('own');
   const form = usePrintForm({
     schema: yardSheetSchema,
     defaultValues: {
       horseIds: horses.map(({ id }) => id).filter((id) => !horseId || id === horseId),
       firstDay: today,
       lastDay: plusDays(today, 6),
-      phone: useOwnerPhone(horseId),
+      phone: useOwnerPhone(isOwn(horseId) ? horseId : undefined),
     },
     async onOutput(sheet, output) {
       if (sheet.phone) await horseFiles.savePhone(sheet.horseIds, sheet.phone);
@@ -57,7 +60,9 @@ export function YardSheetScreen({ horseId }: { horseId?: string }) {
       )}
       <FormDate control={control} name="firstDay" label={t('treatments.firstDay')} />
       <FormDate control={control} name="lastDay" label={t('treatments.lastDay')} />
-      <FormText {...PHONE_INPUT} control={control} name="phone" label={t('history:stableSheet.phone')} />
+      {field.value.some(isOwn) && (
+        <FormText {...PHONE_INPUT} control={control} name="phone" label={t('history:stableSheet.phone')} />
+      )}
     </PrintFormScreen>
   );
 }
