@@ -69,7 +69,7 @@ const fr: typeof en = {
   fresh: (time) => `À jour à ${time}`,
   offline: 'Pas à jour',
   stale: (moment) =>
-    `Pas de connexion. Cette liste date du ${moment}\u00a0: quelqu’un a pu donner une dose depuis.`,
+    `Pas de connexion. Cette liste date du ${moment}\u00a0: quelqu’un a pu faire un soin depuis.`,
   warning: (text) => `Santé\u00a0: ${text}`,
   doses: 'Soins du jour',
   noDoses: 'Aucun traitement aujourd’hui.',

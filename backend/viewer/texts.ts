@@ -115,7 +115,7 @@ const fr: typeof en = {
   }),
   handOver: (owner, horse) => ({
     title: `${owner} vous transmet ${horse}`,
-    body: 'L’identité du cheval, son suivi de santé et ses papiers deviennent les vôtres.',
+    body: 'L’identité du cheval, son suivi de santé et ses documents deviennent les vôtres.',
     hint: NEEDS_APP.fr,
   }),
   openApp: 'Ouvrir dans Licol',

@@ -1,3 +1,5 @@
+import { routineName } from '@licol/domain/care/names';
+import type { Routine } from '@licol/domain/care/routine';
 import { entriesOf } from '@licol/domain/history/timeline';
 import type { CollectionName, Fields } from '@licol/domain/records/collections';
 import type { Deed } from '@licol/domain/sharing/activity';
@@ -55,7 +57,9 @@ export function useRecordLook(collection: CollectionName, record: Fields & { hor
     icon: PLAN_ICONS[collection] ?? 'document-text-outline',
     title: dotted(
       isTick ? t(`activity.${state}`) : changeWords(i18n, format, records.get).subjectOf(collection),
-      product ?? treatment?.product,
+      collection === 'routines'
+        ? routineName(record as Routine, format.language)
+        : (product ?? treatment?.product),
     ),
     detail: dotted(day && format.day(day, 'short'), time, dose),
     open: () =>

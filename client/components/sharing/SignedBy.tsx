@@ -19,7 +19,7 @@ export function SignedBy({ records, day }: Props) {
       !!words && (
         <View key={record.id} className="flex-row items-center gap-1">
           <Icon name="person" size={12} color="subtle" />
-          <Text variant="caption" color="body" className="shrink">
+          <Text variant="caption" color="body" className="flex-1">
             {words}
           </Text>
         </View>

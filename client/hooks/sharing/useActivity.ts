@@ -1,5 +1,5 @@
 import { HOUR } from '@licol/domain/common/time';
-import { unseenDeeds } from '@licol/domain/sharing/activity';
+import { unseenDeeds, type Deed } from '@licol/domain/sharing/activity';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -15,12 +15,16 @@ export function useDeeds() {
 
 /** What is new since the last visit. It stays until the rider clears it, or leaves the app having had it on screen. */
 export function useUnseenDeeds() {
-  const { activity } = useStores();
+  const { activity, records } = useStores();
   const deeds = useDeeds();
   const lastVisit = useStore(activity.lastVisit);
   const now = useNow(HOUR);
   const isFocused = useIsFocused();
-  const unseen = useMemo(() => unseenDeeds(deeds, lastVisit, now), [deeds, lastVisit, now]);
+  const unseen = useMemo(() => {
+    const isSinceJoining = ({ record }: Deed) =>
+      record.doneAt >= (records.membershipOf(record.horseId)?.createdAt ?? '');
+    return unseenDeeds(deeds, lastVisit, now).filter(isSinceJoining);
+  }, [records, deeds, lastVisit, now]);
   useEffect(() => {
     if (isFocused && unseen.length > 0) activity.noteShown();
   }, [activity, isFocused, unseen]);

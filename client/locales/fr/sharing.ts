@@ -19,11 +19,11 @@ export const sharing = {
     role: 'Rôle',
     roles: {
       partner:
-        'Conjoint ou copropriétaire. Modifie tout et voit les frais, sans pouvoir inviter ni supprimer le cheval.',
+        'Conjoint ou copropriétaire. Modifie tout et voit les coûts, sans pouvoir inviter ni supprimer le cheval.',
       carer:
-        'Demi-pension ou palefrenier. Coche les doses, note les soins et tient le journal. Ne voit ni frais ni factures.',
+        'Demi-pension ou palefrenier. Coche les prises, note les soins et tient le journal. Ne voit ni coûts ni factures.',
       viewer:
-        'Vétérinaire ou acheteur. Consulte les soins, le journal et les papiers, sans rien modifier. Ne voit ni frais ni factures.',
+        'Vétérinaire ou acheteur. Consulte les soins, le journal et les documents, sans rien modifier. Ne voit ni coûts ni factures.',
     },
     lastDay: 'Dernier jour',
     lastDayHint: 'Sans date, l’accès dure jusqu’à ce que vous y mettiez fin.',
@@ -48,10 +48,10 @@ export const sharing = {
     share: '{{name}} partage {{horses}} avec vous',
     handOver: '{{name}} vous transmet {{horses}}',
     roles: {
-      owner: 'L’identité du cheval, son suivi de santé et ses papiers deviennent les vôtres.',
-      partner: 'Vous voyez et modifiez tout, frais compris.',
-      carer: 'Vous cochez les doses, notez les soins et tenez le journal, même sans réseau.',
-      viewer: 'Vous consultez les soins, le journal et les papiers.',
+      owner: 'L’identité du cheval, son suivi de santé et ses documents deviennent les vôtres.',
+      partner: 'Vous voyez et modifiez tout, coûts compris.',
+      carer: 'Vous cochez les prises, notez les soins et tenez le journal, même sans réseau.',
+      viewer: 'Vous consultez les soins, le journal et les documents.',
     },
     privacyTitle: 'Le reste est à vous',
     privacy:
@@ -97,7 +97,7 @@ export const sharing = {
     sold: 'Cheval vendu\u00a0?',
     action: 'Transmettre {{horse}}',
     purpose: 'L’acheteur reçoit son suivi de santé',
-    intro: 'L’acheteur reçoit l’identité {{horse, de}}, son suivi de santé et ses papiers.',
+    intro: 'L’acheteur reçoit l’identité {{horse, de}}, son suivi de santé et ses documents.',
     also: 'Transmettre aussi',
     choices: { notes: 'Notes et journal', costs: 'Coûts et dépenses', invoices: 'Factures' },
     effect:
@@ -113,12 +113,12 @@ export const sharing = {
     title: 'Mes rappels',
     byHorse: 'Par cheval',
     intro: 'Ces choix ne valent que pour vous. Chacun règle les siens.',
-    kinds: { dose: 'Doses', visit: 'Rendez-vous', due: 'Soins à prévoir', stock: 'Stock bas' },
+    kinds: { dose: 'Prises', visit: 'Rendez-vous', due: 'Soins à prévoir', stock: 'Stock bas' },
     days: 'Mes jours',
-    daysHint: 'Licol vous rappelle les doses et les rendez-vous qui tombent ces jours-là.',
+    daysHint: 'Licol vous rappelle les prises et les rendez-vous qui tombent ces jours-là.',
     everyDay: 'Tous les jours',
     none: 'Aucun',
-    checking: 'Vérification des doses déjà données',
+    checking: 'Vérification des prises déjà données',
   },
   activity: {
     title: 'Ce qu’ont fait les autres',
@@ -127,9 +127,9 @@ export const sharing = {
     more: 'En voir {{more}} de plus',
     lately: 'Ces derniers jours',
     given: 'Fait',
-    skipped: 'Dose sautée',
+    skipped: 'Prise sautée',
     emptyTitle: 'Rien de récent',
-    emptyBody: 'Les doses, les soins et les notes des autres s’affichent ici.',
+    emptyBody: 'Les prises, les soins et les notes des autres s’affichent ici.',
   },
   deletion: {
     section: 'Supprimé par d’autres',
@@ -149,7 +149,7 @@ export const sharing = {
   },
   doubleDose: {
     title: 'Double dose',
-    body: '{{product}}\u00a0: la dose du {{day}} à {{time}} a été donnée plusieurs fois. Demandez l’avis du vétérinaire avant la suivante.\n{{people}}',
+    body: '{{product}}\u00a0: la prise du {{day}} à {{time}} a été donnée plusieurs fois. Demandez l’avis du vétérinaire avant la suivante.\n{{people}}',
     callVet: 'Appeler le vétérinaire',
     read: 'J’ai lu',
   },
