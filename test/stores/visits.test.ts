@@ -60,6 +60,20 @@ test('an archived horse’s event is deleted alone, and the others then share th
   expect(costsOf(planned())).toEqual(['50.00', '50.00', null, null]);
 });
 
+test('a horse keeps the cost that it was marked done with, when the other was archived on another phone', async () => {
+  const { app, records, horseIds, book, events, run } = await openYard(server);
+  const [id] = await book({ horseIds: horseIds.slice(0, 2), cost: 120, isCostShared: true });
+  await records.update('horses', horseIds[1], { archiveReason: 'sold' });
+  await run(finishVisit, events([id]), {
+    day: TODAY,
+    seenIds: [id],
+    sharedCost: null,
+    costs: { [id]: '60.00' },
+  });
+  await app.sync();
+  expect(events([id])).toMatchObject([{ status: 'done', cost: '60.00' }]);
+});
+
 test('100.00 to share stays 100.00 as horses join, leave and are seen, with no signal and over the API', async () => {
   const { app, rider, horseIds, run, book, edit, planned, events } = await openYard(server);
   app.setOnline(false);

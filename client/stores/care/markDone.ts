@@ -53,7 +53,9 @@ export function finishEvents(
 ) {
   const [seen, missed] = partition(shown, ({ id }) => seenIds.includes(id));
   const isSplit = missed.length > 0 && (othersWait || keepsBooking(seen[0]!, day, care.devices.clock.zone()));
-  const visitId = isSplit ? splitOffSeen(care, seen, missed, sharedCost) : openVisit(care, seen[0]!);
+  const visitId = isSplit
+    ? splitOffSeen(care, seen, missed, sharedCost)
+    : openVisit(care, seen[0]!, { endsSharing: sharedCost === null });
   care.updateVisit(visitId, { isDone: true, ...(sharedCost !== undefined && { sharedCost }) });
 
   const schedule = doneAt(care, seen[0]!, day);

@@ -53,7 +53,7 @@ export function startVisitFor(care: VisitBatch, events: readonly CareEvent[]) {
  * The id of a visit record that stands for the events shown with this one and for no other, so that changing it changes
  * only them. One horse's event, or events that only share a `visitId`, get their record here, at their first change.
  */
-export function openVisit(care: VisitBatch, event: CareEvent) {
+export function openVisit(care: VisitBatch, event: CareEvent, { endsSharing = false } = {}) {
   const { records } = care;
   const current = records.get('careEvents', event.id) ?? event;
   const shown = eventsOfVisit(records, current);
@@ -62,6 +62,8 @@ export function openVisit(care: VisitBatch, event: CareEvent) {
     ? care.membersOf(visit.id).filter(({ id }) => !shown.some((each) => each.id === id))
     : [];
   if (!visit || shownCare(others, records.list('horses')).length > 0) return startVisitFor(care, shown);
+  // The server settles after each edit, and would hand a leaving horse's share to those that stay.
+  if (endsSharing) care.updateVisit(visit.id, { sharedCost: null });
   for (const archived of others) leaveVisit(care, archived.id);
   return visit.id;
 }

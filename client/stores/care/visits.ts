@@ -81,7 +81,9 @@ export function editVisit(
   return changingVisits(batch, sources, (care) => {
     const wasShared = care.visitOf(first.visitId)?.sharedCost;
     const needsVisit = changes.horseIds || (isMoved && !isDone) || (isRepriced && (sharedCost || wasShared));
-    const visitId = needsVisit ? openVisit(care, first) : undefined;
+    const visitId = needsVisit
+      ? openVisit(care, first, { endsSharing: isRepriced && !sharedCost })
+      : undefined;
     if (visitId && isMoved && !isDone) moveVisit(care, visitId, form, changes);
     if (visitId && isRepriced) care.updateVisit(visitId, { sharedCost });
     if (visitId && isRepriced && wasShared && form.isCostShared && !sharedCost)

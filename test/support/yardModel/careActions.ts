@@ -76,6 +76,7 @@ function markDone(known, events, seen, name: string, { othersWait = false, share
   const { visit, isolate } = isolating(known, events, name);
   const isSplit = missed.length > 0 && (othersWait || day < booked.day);
   return (yard) => {
+    if (!isSplit && shared === null && visit !== name) yard.visits[visit].shared = null;
     if (isSplit) moveApart(yard, seen, name);
     else isolate(yard);
     if (isSplit && shared) assign(yard, missed, { cost: null });
