@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useSingleTap } from '../../hooks/useSingleTap';
 import { Card, Icon, IconTile, Text, type IconName, type Tone } from '../kit';
 import { TONES } from '../kit/tones';
@@ -32,6 +33,8 @@ export function CareRow({
   onPress,
   children,
 }: Props) {
+  const isLargeText = useLargeText();
+  const iconIfRoom = isLargeText ? 'hidden' : 'hidden roomy:flex';
   return (
     <View className="flex-row items-center gap-1.5 px-3">
       <Pressable
@@ -40,7 +43,7 @@ export function CareRow({
         onPress={() => onPress?.()}
         className="min-h-[68px] flex-1 flex-row items-center gap-2.5 py-3 active:opacity-70"
       >
-        <View className={children || status ? 'hidden roomy:flex' : 'flex'}>
+        <View className={children || status ? iconIfRoom : 'flex'}>
           <IconTile name={icon} tone={tone} />
         </View>
         <View className="flex-1 pl-0.5">
@@ -88,10 +91,15 @@ export function RowAction({ icon, label, subject, main, onPress }: ActionProps) 
       role="button"
       aria-label={`${label}: ${subject}`}
       onPress={() => onPress()}
-      className={`min-h-[52px] min-w-[50px] items-center justify-center rounded-2xl px-1 active:opacity-70 ${main ? 'bg-ink' : 'bg-hairline'}`}
+      className={`min-h-[52px] min-w-[50px] max-w-[80px] items-center justify-center rounded-2xl px-1 active:opacity-70 ${main ? 'bg-ink' : 'bg-hairline'}`}
     >
       <Icon name={icon} size={18} color={color} />
-      <Text variant="strong" color={color} maxFontSizeMultiplier={1.3} style={{ fontSize: 11 }}>
+      <Text
+        variant="strong"
+        color={color}
+        maxFontSizeMultiplier={1.3}
+        style={{ fontSize: 11, textAlign: 'center' }}
+      >
         {label}
       </Text>
     </Pressable>

@@ -22,12 +22,13 @@ export function PregnancyCard({ horse }: { horse: Horse }) {
   const format = useFormat();
   const today = useToday();
   const pregnancy = usePregnancy(horse.id);
-  const markEmpty = useMarkEmpty(horse);
+  const markEmpty = useMarkEmpty(horse.id);
   const mayLog = useAccess(horse.id).has('log');
   if (!pregnancy) return null;
 
   const { covering, coveredOn, termOn, foaling, isConfirmed } = pregnancy;
   const count = daysBetween(coveredOn, today);
+  const mayFoal = count >= EARLIEST_FOALING;
   const logFoaling = () =>
     foaling
       ? navigation.navigate('VisitDone', { eventId: foaling.id })
@@ -51,12 +52,12 @@ export function PregnancyCard({ horse }: { horse: Horse }) {
             : undefined
         }
       />
-      {mayLog && (
+      {mayLog && (!isConfirmed || mayFoal) && (
         <View className="flex-row flex-wrap gap-2 p-3">
-          <Button small variant="quiet" label={t('mare.notInFoal')} onPress={markEmpty} className="grow" />
-          {count >= EARLIEST_FOALING && (
-            <Button small label={t('mare.foaled')} onPress={logFoaling} className="grow" />
+          {!isConfirmed && (
+            <Button small variant="quiet" label={t('mare.notInFoal')} onPress={markEmpty} className="grow" />
           )}
+          {mayFoal && <Button small label={t('mare.foaled')} onPress={logFoaling} className="grow" />}
         </View>
       )}
     </Rows>

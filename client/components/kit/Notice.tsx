@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -21,11 +22,14 @@ interface Props {
 }
 
 export function Notice({ message, tone = 'danger', icon = ICONS[tone], action }: Props) {
+  const isLargeText = useLargeText();
   if (!message) return null;
   const { fill, text } = TONES[tone];
   return (
     <View className={`flex-row flex-wrap items-center justify-end rounded-2xl pl-4 ${fill}`}>
-      <View className="shrink grow basis-44 flex-row items-center gap-3 py-3 pr-3">
+      <View
+        className={`shrink grow flex-row items-center gap-3 py-3 pr-3 ${isLargeText ? 'basis-full' : 'basis-44'}`}
+      >
         <Icon name={icon} color={text} />
         <Text
           variant="caption"

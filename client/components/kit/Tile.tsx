@@ -22,7 +22,7 @@ export function Tile({ icon, label, detail, tone = 'neutral', onPress }: Props) 
   return (
     <Card onPress={onPress} className={shape}>
       <IconTile name={icon} tone={tone} />
-      <View className="shrink">
+      <View className="-mr-3 shrink roomy:mr-0">
         <Text variant="strong" color="ink">
           {label}
         </Text>

@@ -1,6 +1,5 @@
 import { dayOfEvent, type CareEvent } from '@licol/domain/care/careEvent';
 import { coveringFormSchema } from '@licol/domain/care/forms';
-import type { Horse } from '@licol/domain/care/horse';
 import { pregnancyOf, PREGNANCY_STEPS } from '@licol/domain/care/pregnancy';
 import { addToDay, type Day } from '@licol/domain/common/time';
 import { useMemo, useRef, useState } from 'react';
@@ -14,6 +13,7 @@ import { useToday } from '../useNow';
 import { useRecordsWhere } from '../useRecords';
 import { useStores } from '../useStores';
 import { useSaveWithUndo } from './useCareActions';
+import { useHorseName } from './useHorses';
 
 export function usePregnancy(horseId: string) {
   const events = useRecordsWhere('careEvents', 'horseId', horseId);
@@ -21,7 +21,9 @@ export function usePregnancy(horseId: string) {
   return useMemo(() => pregnancyOf(events, zone), [events, zone]);
 }
 
-export function useMarkEmpty({ id, name }: Horse) {
+/** Resolves to whether the owner went through with it. */
+export function useMarkEmpty(horseId: string) {
+  const name = useHorseName(horseId);
   const { t } = useTranslation('care');
   const stores = useStores();
   const today = useToday();
@@ -29,10 +31,14 @@ export function useMarkEmpty({ id, name }: Horse) {
   const withUndo = useSaveWithUndo();
   return async () => {
     const question = { title: t('mare.emptyQuestion', { name }), body: t('mare.emptyEffect') };
-    if (
-      await confirm({ ...question, label: t('mare.emptyConfirm'), icon: 'remove-circle', destructive: true })
-    )
-      await withUndo(t('mare.withdrawn'), (batch) => markEmpty(batch, stores, id, today));
+    const isSure = await confirm({
+      ...question,
+      label: t('mare.emptyConfirm'),
+      icon: 'remove-circle',
+      destructive: true,
+    });
+    if (isSure) await withUndo(t('mare.withdrawn'), (batch) => markEmpty(batch, stores, horseId, today));
+    return isSure;
   };
 }
 
@@ -79,7 +85,14 @@ export function useCoveringForm(horseId: string, covering: CareEvent | undefined
     });
   }
 
-  return { ...form, chooseDay, stepEvents };
+  const askIfEmpty = useMarkEmpty(horseId);
+  async function endAsEmpty() {
+    if (!(await askIfEmpty())) return;
+    form.reset();
+    navigation.goBack();
+  }
+
+  return { ...form, chooseDay, stepEvents, endAsEmpty };
 }
 
 export type CoveringFormState = ReturnType<typeof useCoveringForm>;

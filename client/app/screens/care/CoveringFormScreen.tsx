@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PregnancyStepFields } from '../../../components/care/PregnancyStepFields';
-import { DateField, FormScreen, FormText, Section, Text } from '../../../components/kit';
+import { Button, DateField, FormScreen, FormText, Section, Text } from '../../../components/kit';
 import { Allowed } from '../../../components/sharing/Allowed';
 import { useCostFields } from '../../../hooks/care/useCostFields';
 import { useHorseName } from '../../../hooks/care/useHorses';
@@ -40,6 +40,7 @@ export function CoveringFormScreen({ horseId, coveringId }: { horseId: string; c
           {PREGNANCY_STEPS.map(({ key }, index) => (
             <PregnancyStepFields key={key} form={form} index={index} />
           ))}
+          {covering && <Button variant="destructive" label={t('mare.notInFoal')} onPress={form.endAsEmpty} />}
         </Section>
       )}
     </FormScreen>
