@@ -54,8 +54,8 @@ export const expenseFormSchema = expenseSchema
   .omit({ horseId: true, sharedBy: true, priceChanges: true })
   .extend({
     horseIds: z.array(id),
-    /** When a changed amount takes effect. Null corrects every payment. */
-    priceFrom: optional(day),
+    /** When a change of amount or of horses takes effect. Null corrects every payment. */
+    changeFrom: optional(day),
   });
 
 export type ExpenseForm = z.output<typeof expenseFormSchema>;
@@ -111,6 +111,16 @@ function* paymentDays({ day: first, repeat, lastDay }: Expense): Generator<Day> 
     if (!repeat) return;
     on = repeat === 'weekly' ? addToDay(on, { weeks: 1 }) : monthsLater(on, MONTHS_APART[repeat], first);
   }
+}
+
+/** The fields of an expense that holds only the payments from a day on, if there are any. */
+export function paymentsFrom(expense: Expense, from: Day): Prices | undefined {
+  for (const on of paymentDays(expense)) {
+    if (on < from) continue;
+    const priceChanges = expense.priceChanges.filter((change) => change.from > on);
+    return { day: on, amount: amountOn(expense, on), priceChanges };
+  }
+  return undefined;
 }
 
 // A record keeps its identity until it is edited.

@@ -107,7 +107,7 @@ test('the board counts once when two phones are offline over the first of the mo
   });
   await phones[0].stores.records.save((batch) => addExpense(batch, phones[0].stores.records, form));
   await syncAll();
-  const raise = { amount: '340.00', priceFrom: '2027-02-01' };
+  const raise = { amount: '340.00', changeFrom: '2027-02-01' };
   for (const { records } of phones.map(({ stores }) => stores))
     await records.save((batch) =>
       changeExpense(batch, records, records.list('expenses')[0], { ...form, ...raise }, raise),
@@ -117,6 +117,47 @@ test('the board counts once when two phones are offline over the first of the mo
     const spending = { ...listsOf(stores.records, ['horses', 'expenses']), careOf: () => [] };
     expect(costsByYear(spending, '2027-02-02', 'Europe/Paris').get('2027').total).toBe(66_000);
   }
+});
+
+test.for([
+  ['from a day, earlier payments keep their horse and price', '2027-02-10', [26_000, 6000]],
+  ['as a correction, every payment follows', null, [18_000, 18_000]],
+] as const)('when two phones add a horse to the hay %s', async ([, changeFrom, cents]) => {
+  const { phones, syncAll } = await phonesOfOneOwner(2);
+  const horseIds = phones[0].stores.records
+    .list('horses')
+    .slice(0, 2)
+    .map(({ id }) => id);
+  const hay = {
+    horseIds: [horseIds[0]],
+    category: 'feed',
+    amount: 100,
+    day: '2027-01-01',
+    repeat: 'monthly',
+  };
+  const form = expenseFormSchema.parse(hay);
+  await phones[0].stores.records.save((batch) => addExpense(batch, phones[0].stores.records, form));
+  await syncAll();
+  const edited = { horseIds, amount: '120.00', changeFrom };
+  for (const { records } of phones.map(({ stores }) => stores))
+    await records.save((batch) =>
+      changeExpense(batch, records, records.list('expenses')[0], { ...form, ...edited }, edited),
+    );
+  await syncAll();
+  for (const { stores } of phones) {
+    const spending = { ...listsOf(stores.records, ['horses', 'expenses']), careOf: () => [] };
+    const { byHorse } = costsByYear(spending, '2027-03-02', 'Europe/Paris').get('2027');
+    expect(horseIds.map((id) => byHorse.get(id))).toEqual(cents);
+  }
+});
+
+test('undoing an import keeps a horse that has come to share an expense', async () => {
+  const { phones, horseId } = await phonesOfOneOwner(1);
+  const { id, newHorses } = await importFile(phones[0], SHEET, NEW_HORSE);
+  const hay = { sharedBy: [horseId, newHorses[0].id], category: 'feed', amount: '90', day: '2027-01-01' };
+  await phones[0].stores.records.create('expenses', hay as any);
+  await undoImport(phones[0].stores, id);
+  expect(countsOn(phones[0], ...ADDED_TO)).toEqual([4, 0, 0, 1, 0]);
 });
 
 test('a photo joins the one open episode, and deleting the episode keeps what it gathered', async () => {

@@ -30,7 +30,7 @@ export function useExpenseForm(openedHorseId?: string, saved?: Expense) {
       lastDay: saved?.lastDay ?? '',
       notes: saved?.notes ?? '',
       horseIds: horses.map(({ id }) => id).filter((id) => isOnlyHorse || namedIds.includes(id)),
-      priceFrom: (saved?.repeat && nextPaymentDay(saved, today)) ?? '',
+      changeFrom: (saved?.repeat && nextPaymentDay(saved, today)) ?? '',
     },
     async onSubmit(values, edited) {
       await records.save((batch) =>

@@ -105,6 +105,8 @@ export const history = {
     price: '{{amount}} from {{day}}',
     priceFrom: 'New amount from',
     priceFromHint: 'Earlier payments keep their amount. Clear the date to correct them all.',
+    horsesFrom: 'Change from',
+    horsesFromHint: 'Earlier payments stay as they were. Clear the date to correct them all.',
     coming: 'Next payments',
     delete: 'Delete the expense',
     deleteTitle: 'Delete all its payments?',

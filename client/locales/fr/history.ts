@@ -114,6 +114,8 @@ export const history: typeof english = {
     price: '{{amount}} à partir du {{day}}',
     priceFrom: 'Nouveau montant à partir du',
     priceFromHint: 'Les paiements antérieurs gardent leur montant. Effacez la date pour tous les corriger.',
+    horsesFrom: 'Changement à partir du',
+    horsesFromHint: 'Les paiements antérieurs ne changent pas. Effacez la date pour tous les corriger.',
     coming: 'Prochains paiements',
     delete: 'Supprimer la dépense',
     deleteTitle: 'Supprimer tous ses paiements ?',

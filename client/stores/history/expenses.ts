@@ -1,7 +1,8 @@
 import { isOwn, keptIds } from '@licol/domain/care/horse';
 import { bilingual } from '@licol/domain/common/language';
+import { addToDay } from '@licol/domain/common/time';
 import { invalidFields } from '@licol/domain/common/validation';
-import { repriced, type Expense, type ExpenseForm } from '@licol/domain/history/expense';
+import { paymentsFrom, repriced, type Expense, type ExpenseForm } from '@licol/domain/history/expense';
 import type { Batch, Records } from '../sync/records';
 
 const SHARED_ALONE = bilingual(
@@ -28,21 +29,34 @@ export const addExpense = (batch: Batch, records: Pick<Records, 'list'>, form: E
 
 export function changeExpense(
   batch: Batch,
-  records: Pick<Records, 'list'>,
+  records: Pick<Records, 'list' | 'derivedId'>,
   saved: Expense,
   form: ExpenseForm,
   edited: Partial<ExpenseForm>,
 ) {
-  const from = (form.repeat && form.priceFrom) ?? form.day;
+  const from = (form.repeat && form.changeFrom) ?? form.day;
   const changes: Partial<Expense> = {
     ...edited,
-    ...(edited.horseIds && bearerFields(records, form.horseIds)),
     ...(edited.amount && repriced({ ...saved, day: form.day }, from, form.amount)),
     ...(!form.repeat && { lastDay: null, amount: form.amount, priceChanges: [] }),
   };
-  // A record never changes horse.
-  if (changes.horseId === undefined || changes.horseId === saved.horseId)
-    return batch.update('expenses', saved.id, changes);
-  batch.remove('expenses', saved.id);
-  batch.create('expenses', { ...saved, ...changes });
+  const later = edited.horseIds && paymentsFrom({ ...saved, ...changes }, from);
+  if (!later) return batch.update('expenses', saved.id, changes);
+
+  const bearers = bearerFields(records, form.horseIds);
+  const hasEarlierPayments = later.day > form.day;
+  if (!hasEarlierPayments && bearers.horseId === saved.horseId)
+    return batch.update('expenses', saved.id, { ...changes, ...bearers });
+  // A record never changes horse, and earlier payments keep theirs, so another expense takes over.
+  if (hasEarlierPayments) {
+    const priceChanges = saved.priceChanges.filter((change) => change.from < from);
+    batch.update('expenses', saved.id, {
+      ...changes,
+      amount: saved.amount,
+      priceChanges,
+      lastDay: addToDay(later.day, { days: -1 }),
+    });
+  } else batch.remove('expenses', saved.id);
+  const id = records.derivedId('expenses', 'takes over', saved.id, later.day);
+  batch.create('expenses', { ...saved, ...changes, ...bearers, ...later }, id);
 }

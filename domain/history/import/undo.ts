@@ -41,6 +41,9 @@ export function undoWrites(importId: string, list: (name: CollectionName) => rea
       if (!isAdded(record)) for (const { field } of references) stillNamed.add(record[field]);
   }
 
+  for (const expense of list('expenses'))
+    if (!isAdded(expense)) for (const horseId of expense.sharedBy as string[]) stillNamed.add(horseId);
+
   const changes = list('importChanges').filter(isAdded) as unknown as ImportChange[];
   const events = new Map(changes.length > 0 ? list('careEvents').map((event) => [event.id, event]) : []);
   const update = (collection: CollectionName, id: string, fields: Fields): Write => ({

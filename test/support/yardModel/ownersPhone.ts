@@ -133,7 +133,7 @@ export async function openOwnersPhone(server, rider, state) {
       const saved = records()
         .list('expenses')
         .find((each) => each.title === title);
-      const form = expenseFormSchema.parse({ ...saved, amount, priceFrom: from, horseIds: [] });
+      const form = expenseFormSchema.parse({ ...saved, amount, changeFrom: from, horseIds: [] });
       return records().save((batch) => changeExpense(batch, records(), saved, form, { amount: form.amount }));
     },
     writeNote: ({ horse, text }) =>

@@ -14,10 +14,20 @@ function ExpenseForm({ horseId, saved }: { horseId?: string; saved?: Expense }) 
   const { form, horses, remove } = useExpenseForm(horseId, saved);
   const { control } = form;
   const [repeat, horseIds] = useWatch({ control, name: ['repeat', 'horseIds'] });
-  const isRepriced = !!saved?.repeat && !!repeat && !!form.formState.dirtyFields.amount;
+  const changed = saved?.repeat && repeat ? form.formState.dirtyFields : {};
   const prices = saved?.priceChanges.length
     ? [{ from: saved.day, amount: saved.amount }, ...saved.priceChanges]
     : [];
+
+  const changeFrom = (words: 'priceFrom' | 'horsesFrom') => (
+    <FormDate
+      control={control}
+      name="changeFrom"
+      label={t(`expenses.${words}`)}
+      hint={t(`expenses.${words}Hint`)}
+      clearable
+    />
+  );
 
   async function confirmRemoval() {
     const question = {
@@ -49,15 +59,7 @@ function ExpenseForm({ horseId, saved }: { horseId?: string; saved?: Expense }) 
           )
           .join('\n')}
       />
-      {isRepriced && (
-        <FormDate
-          control={control}
-          name="priceFrom"
-          label={t('expenses.priceFrom')}
-          hint={t('expenses.priceFromHint')}
-          clearable
-        />
-      )}
+      {!!changed.amount && !changed.horseIds && changeFrom('priceFrom')}
       <FormChoice
         control={control}
         name="category"
@@ -82,6 +84,7 @@ function ExpenseForm({ horseId, saved }: { horseId?: string; saved?: Expense }) 
           options={horses.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
+      {!!changed.horseIds && changeFrom('horsesFrom')}
       <FormChoice
         control={control}
         name="repeat"
