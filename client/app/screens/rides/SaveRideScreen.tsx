@@ -1,4 +1,4 @@
-import { isKept } from '@licol/domain/care/horse';
+import { isKept, isOwn } from '@licol/domain/care/horse';
 import { measureTrack, type Measures } from '@licol/domain/rides/figures';
 import { rideDetailsSchema } from '@licol/domain/rides/ride';
 import { outlineOf } from '@licol/domain/rides/shape';
@@ -46,7 +46,10 @@ export function SaveRideScreen({ thenGoBack }: { thenGoBack?: boolean }) {
   const { zone } = useFormat();
   const horses = useRecords('horses').filter(isKept);
   const { hour } = DateTime.fromMillis(measures.startedAt ?? 0, { zone });
-  const followed = useRecording('follow');
+  const ownHorses = horses.filter(isOwn);
+  const likelyHorses = ownHorses.length > 0 ? ownHorses : horses;
+  const route = useRecording('follow');
+  const followed = route?.homeward ? route.homeward.setAside : route;
   const isOver = useRecording('status') === 'idle';
   const discard = useAction(useDiscardRecording());
 
@@ -57,7 +60,7 @@ export function SaveRideScreen({ thenGoBack }: { thenGoBack?: boolean }) {
       title: followed?.title ?? t(hour < 12 ? 'form.morning' : hour < 18 ? 'form.afternoon' : 'form.evening'),
       description: '',
       visibility: 'private',
-      horseId: horses.length === 1 ? horses[0]!.id : null,
+      horseId: likelyHorses.length === 1 ? likelyHorses[0]!.id : null,
     },
     async onSubmit(details) {
       const rideId = await rides.saveRecording(details);
