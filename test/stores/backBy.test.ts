@@ -1,7 +1,9 @@
 import { HOUR, MINUTE, SECOND } from '@licol/domain/common/time';
 import { GRACE } from '@licol/domain/safety/backBy';
 import { afterAll, expect, test } from 'vitest';
+import { addContact } from '../../client/stores/safety/contacts';
 import { createFakePushSender } from '../../dev/server/fakePushSender';
+import { startHeadlessApp } from '../support/headlessApp';
 import { startProtectedRide } from '../support/protectedRider';
 import { movableClock } from '../support/safety';
 import { startTestServer } from '../support/server';
@@ -152,4 +154,16 @@ test('ending the ride does not call a rider OK while their fall stands', async (
   await app.stores.recorder.stop();
   await app.sync();
   expect(titles()).not.toContain(IS_OK);
+});
+
+test('two phones that add one number while apart make one contact', async () => {
+  const rider = await server.signUp();
+  const phones = await Promise.all([1, 2].map(() => startHeadlessApp(server, { as: rider, online: false })));
+  for (const { stores } of phones) await addContact(stores, { name: 'Alex', phoneE164: '+33612345678' });
+  for (const phone of phones) {
+    phone.setOnline(true);
+    await phone.sync();
+    expect(phone.stores.outbox.state.getState().jobs).toEqual([]);
+  }
+  expect((await rider.get('/api/emergency-contacts')).body.items).toHaveLength(1);
 });

@@ -4,6 +4,7 @@ import { invalidFields } from '@licol/domain/common/validation';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { addContact } from '../../stores/safety/contacts';
 import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
@@ -11,7 +12,8 @@ import { useStores } from '../useStores';
 
 export function useContactForm(contact?: EmergencyContact) {
   const { t } = useTranslation(['safety', 'common']);
-  const { records, devices, contactLinks } = useStores();
+  const stores = useStores();
+  const { records, devices, contactLinks } = stores;
   const navigation = useAppNavigation();
   const { confirm, failed } = useFeedback();
   const schema = useMemo(() => contactSchema(devices.sms.region()), [devices]);
@@ -26,7 +28,7 @@ export function useContactForm(contact?: EmergencyContact) {
         records.list('emergencyContacts').find(({ phoneE164 }) => phoneE164 === values.phoneE164);
       if (holder) throw invalidFields({ phoneE164: t('form.numberTaken', { name: holder.name }) });
       if (contact) await records.update('emergencyContacts', contact.id, edited);
-      else await records.create('emergencyContacts', values);
+      else await addContact(stores, values);
       if (contact && isNewNumber) contactLinks.forgetLink(contact.id);
       navigation.goBack();
     },
