@@ -22,8 +22,9 @@ export const HANDED_OVER = parentsFirst.filter(
 
 export type HorseRecords = Partial<Record<CollectionName, AnyRecord[]>>;
 
-/** The seller's bookings stay behind, except the steps of a pregnancy. */
-function goesToBuyer(name: CollectionName, record: AnyRecord, choices: HandOverChoices) {
+/** The seller's bookings and payments to come stay behind, except the steps of a pregnancy. */
+function goesToBuyer(name: CollectionName, record: AnyRecord, choices: HandOverChoices, soldOn: string) {
+  if (name === 'expenses' && (record.day as string) > soldOn) return false;
   if (name === 'careEvents') return record.status === 'done' || !!record.coveringId;
   if (name === 'papers') return record.kind !== 'invoice' || choices.invoices;
   const { handOver } = sharingOf(name)!;
@@ -54,7 +55,7 @@ export function copyForBuyer(
 ) {
   const going = HANDED_OVER.map((name) => ({
     name,
-    records: (sold[name] ?? []).filter((record) => goesToBuyer(name, record, choices)),
+    records: (sold[name] ?? []).filter((record) => goesToBuyer(name, record, choices, soldOn)),
   }));
   const fileIds = new Map(
     going

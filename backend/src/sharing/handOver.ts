@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { dayOf } from '@licol/domain/common/time';
+import type { RecordOf } from '@licol/domain/records/collections';
 import { copyForBuyer, HANDED_OVER, type HorseRecords } from '@licol/domain/sharing/handOver';
 import { chunk } from 'es-toolkit';
 import type { CoreServices } from '../coreServices';
 import type { AccountWrite } from '../models/accountWrites';
 import { takeOutOfCareLinks } from '../models/careLinks';
+import type { Writer } from '../models/editOrigin';
 import { takeOutOfInvitations, type HorseInvitation } from '../models/horseInvitations';
 import { findMedia, requireRoom, saveMedia } from '../models/media';
 import { applyWrites } from '../models/recordWrites';
-import { deleteRecords, listOfHorse, saveRecords } from '../models/records';
+import { deleteRecords, findRecords, listOfHorse, saveRecords } from '../models/records';
 import { found } from '../utils/httpError';
 import { copyMediaFile } from '../utils/mediaFiles';
 import { ownWriter } from './sharedWrites';
@@ -31,6 +33,25 @@ async function copyFiles(
   }
 }
 
+/** As when a phone archives a horse, its share of the visits to come goes to the other horses. */
+async function leaveSharedVisits(writer: Writer, events: RecordOf<'careEvents'>[]) {
+  const { db, ownerId } = writer.write;
+  const booked = events.filter(({ status, visitId }) => status === 'planned' && visitId);
+  const visits = await findRecords(
+    db,
+    ownerId,
+    'visits',
+    booked.map(({ visitId }) => visitId!),
+  );
+  const sharing = booked.filter(({ visitId, cost }) =>
+    visits.some(({ id, sharedCost }) => id === visitId && sharedCost && sharedCost !== cost),
+  );
+  for (const { id } of sharing)
+    await applyWrites(writer, [
+      { collection: 'careEvents', action: 'update', id, fields: { visitId: null, cost: null } },
+    ]);
+}
+
 /** The buyer gets a copy under new ids. The seller's horse is archived, and shared with nobody any more. */
 export async function handOver(
   services: CoreServices,
@@ -43,8 +64,7 @@ export async function handOver(
   const sold: HorseRecords = {};
   for (const name of HANDED_OVER) sold[name] = await listOfHorse(seller, name, id);
   const horse = found(sold.horses![0]);
-  const archivedOn =
-    (horse.archiveReason === 'sold' && (horse.archivedOn as string)) || dayOf(writer.now, zone);
+  const archivedOn = (!!horse.archiveReason && (horse.archivedOn as string)) || dayOf(writer.now, zone);
 
   const { copies, fileIds } = copyForBuyer(sold, choices!, archivedOn, randomUUID);
   await copyFiles(writer.storageDir, seller, buyer, fileIds);
@@ -54,6 +74,7 @@ export async function handOver(
   await applyWrites(writer, [
     { collection: 'horses', action: 'update', id, fields: { archiveReason: 'sold', archivedOn } },
   ]);
+  await leaveSharedVisits(writer, sold.careEvents as RecordOf<'careEvents'>[]);
   const members = await listOfHorse(seller, 'horseMembers', id);
   await deleteRecords(
     seller,
