@@ -9,6 +9,8 @@ import type { MergeRules, Stamps } from './edit';
 export const MOST_EDITS_AT_ONCE = 500;
 /** The code of the 409 that tells a phone that the server has gone back to a backup. */
 export const SERVER_WENT_BACK = 'server_went_back';
+/** The code of the 404 that tells a phone to give its new record another id. */
+export const ID_TAKEN = 'id_taken';
 
 export const PROFILE_RULES: MergeRules = {
   fields: Object.keys(profileChangesSchema.shape),

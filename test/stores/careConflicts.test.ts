@@ -133,7 +133,7 @@ describe.each(['A', 'B'])('with phone %s the first to find a signal', (first) =>
       ({ records, horseIds }) =>
         records.save((batch) => {
           const id = batch.create('practitioners', { name: 'Élise Roux', trade: 'dentist' });
-          setUsualPractitioner(batch, horseIds[0], 'dentist', id);
+          setUsualPractitioner(batch, records, horseIds[0], 'dentist', id);
         }),
       booking(1, { kind: 'dentist', practitionerName: 'A stand-in' }),
     );

@@ -1,12 +1,14 @@
 import { afterAll, expect, test } from 'vitest';
 import { endExpiredMemberships } from '../../backend/src/sharing/memberships';
-import { markVisitDone } from '../../client/stores/care/markDone';
-import { usualPractitioner } from '../../client/stores/care/practitioners';
+import { finishVisit, markVisitDone } from '../../client/stores/care/markDone';
+import { setUsualPractitioner, usualPractitioner, vetsToCall } from '../../client/stores/care/practitioners';
+import { sharedCostOf } from '../../client/stores/care/visitMembers';
 import { treatmentsIn } from '../../client/stores/health/treatments';
 import { spreadsheetFile } from '../../client/stores/history/exports';
 import { previewImport } from '../../client/stores/history/imports';
+import { usualPractitionerId } from '../../domain/care/usualPractitioner';
 import { DAY, toInstant } from '../../domain/common/time';
-import { dosesOn } from '../../domain/health/doses';
+import { dosesOn, tickId } from '../../domain/health/doses';
 import { paymentsMade } from '../../domain/history/expense';
 import { readWorkbook } from '../../domain/history/import/workbook';
 import { doubleDosesAmong } from '../../domain/sharing/doubleDose';
@@ -152,6 +154,94 @@ test('a partner shares a visit’s cost between their own horse and a shared one
   expect(await member.rider.create('rides', { title: 'Sample ride', horseId, segments })).toMatchObject({
     horseId,
   });
+});
+
+const costsOn = (phone, ids) => phone.events(ids).map(({ cost }) => Number(cost));
+
+test('a shared cost is paid once when a carer marks her horse done and the owner the others', async () => {
+  const { owner, member } = await sharedYard('carer');
+  const [hers, ...others] = await owner.book({ cost: '90', isCostShared: true });
+  await sync(owner, member);
+  await member.run(markVisitDone, hers);
+  await sync(member, owner);
+  const sharedCost = sharedCostOf(owner.records, owner.events(others));
+  await owner.run(finishVisit, owner.events(others), { day: TODAY, seenIds: others, sharedCost });
+  await sync(owner);
+  expect(costsOn(owner, [hers, ...others])).toEqual([30, 30, 30]);
+});
+
+test('a hand-over leaves a shared cost to the others, keeps an earlier leaving day and passes on no future payment', async () => {
+  const [owner, buyer] = [await openYard(server), await server.signUp()];
+  const [soldId, , retiredId] = owner.horseIds;
+  const [, staying] = await owner.book({
+    horseIds: owner.horseIds.slice(0, 2),
+    cost: '90',
+    isCostShared: true,
+  });
+  await owner.records.update('horses', retiredId, { archiveReason: 'other', archivedOn: '2027-01-05' });
+  for (const day of [TODAY, '2027-04-01'])
+    await owner.records.create('expenses', { horseId: soldId, category: 'shows', amount: '40', day });
+  await sync(owner);
+  for (const id of [soldId, retiredId]) {
+    const { token } = (await owner.rider.post(`/api/horses/${id}/hand-overs`, { costs: true })).body;
+    await buyer.post(`/api/invitations/${token}/accept`);
+  }
+  await sync(owner);
+  expect(costsOn(owner, [staying])).toEqual([90]);
+  expect(owner.records.get('horses', retiredId)).toMatchObject({
+    archiveReason: 'sold',
+    archivedOn: '2027-01-05',
+  });
+  expect((await buyer.get('/api/expenses')).body.items).toMatchObject([{ day: TODAY }]);
+});
+
+test('an id that another account took first stops nobody’s tick or choice of vet', async () => {
+  const { owner, member, horseId } = await sharedYard('carer');
+  await owner.records.create('treatments', { horseId, ...TABLET });
+  await sync(owner, member);
+  const former = await server.signUp();
+  const horse = await former.create('horses', { name: 'Nougat', sex: 'gelding' });
+  const { id: treatmentId } = await former.create('treatments', { horseId: horse.id, ...TABLET });
+  const tick = { treatmentId, day: TODAY, time: '08:00', state: 'skipped' };
+  for (const [path, fields] of [
+    [`doses/${tickId(doseOn(owner))}`, tick],
+    [`doses/${tickId(doseOn(owner), member.rider.user.id)}`, tick],
+    [
+      `usual-practitioners/${usualPractitionerId(horseId, 'dentist')}`,
+      { horseId: horse.id, trade: 'dentist' },
+    ],
+  ])
+    expect((await former.put(`/api/${path}`, fields)).status).toBeLessThan(300);
+
+  owner.app.setOnline(false);
+  for (const state of ['skipped', 'given']) await mark(owner, state);
+  await mark(member, 'given');
+  for (const name of ['Sample A', 'Sample B']) {
+    const id = await owner.records.create('practitioners', { name, trade: 'dentist' });
+    await owner.records.save((batch) => setUsualPractitioner(batch, owner.records, horseId, 'dentist', id));
+    await sync(member, owner, member);
+  }
+  for (const phone of [owner, member]) {
+    expect(jobsOf(phone.app)).toEqual([]);
+    expect(doseOn(phone).ticks).toMatchObject([{ state: 'given' }, { state: 'given' }]);
+    expect(usualPractitioner(phone.records, horseId, 'dentist').name).toBe('Sample B');
+  }
+});
+
+test('Call for help gives the vets of the rider’s horses, shared ones too, and the book’s while one has none', async () => {
+  const { owner, member, horseId } = await sharedYard('carer');
+  const addVet = ({ records }, name, phone) => records.create('practitioners', { name, trade: 'vet', phone });
+  const choose = ({ records }, forId, vetId) =>
+    records.save((batch) => setUsualPractitioner(batch, records, forId, 'vet', vetId));
+  const listed = () => vetsToCall(member.app.stores).map(({ name, horseNames }) => [name, ...horseNames]);
+  await choose(owner, horseId, await addVet(owner, 'Sample clinic', '02 61 91 00 01'));
+  await sync(owner, member);
+  await addVet(member, 'Sample former vet', '02 61 91 00 02');
+  expect(listed()).toEqual([['Sample clinic', 'Comète']]);
+  const ownId = await member.records.create('horses', { name: 'Nougat', sex: 'gelding' });
+  expect(listed()).toEqual([['Sample clinic', 'Comète'], ['Sample former vet']]);
+  await choose(member, ownId, await addVet(member, 'The clinic', '0261910001'));
+  expect(listed()).toEqual([['Sample clinic', 'Comète', 'Nougat']]);
 });
 
 test('a carer logs a foaling, and their phone neither imports into the horse nor exports its costs', async () => {

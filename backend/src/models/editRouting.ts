@@ -10,7 +10,7 @@ import {
 import { hasRight, outranks, type Right } from '@licol/domain/sharing/roles';
 import { compact, uniq } from 'es-toolkit';
 import { rows } from '../config/db';
-import { beyondRole, HttpError, notFound } from '../utils/httpError';
+import { beyondRole, HttpError, idTaken, notFound } from '../utils/httpError';
 import { isSentAgain, type SentEdit, type Writer } from './editOrigin';
 import type { WaitingCopy } from './waitingCopies';
 
@@ -53,6 +53,8 @@ function destinationOf(
   parent?: Place,
 ): { writer?: Writer; waiting?: WaitingCopy } {
   const { sharedHorseId, heldAs } = edit;
+  if (edit.action === 'create' && own.phoneId && stored && parent && stored.ownerId !== parent.ownerId)
+    throw idTaken();
   const place = stored ?? parent;
   const writer = byHorse.get(place?.horseId ?? '');
   if (!writer && (!sharedHorseId || place?.ownerId === own.author.id)) return { writer: own };

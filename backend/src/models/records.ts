@@ -15,8 +15,8 @@ import { horseFieldOf, horseIdOf, sharingOf } from '@licol/domain/sharing/declar
 import { SIGNATURE_FIELDS } from '@licol/domain/sharing/signature';
 import { mapKeys, memoize, pick, snakeCase, uniq } from 'es-toolkit';
 import { row, rows, type Queryable } from '../config/db';
-import { HttpError, notFound } from '../utils/httpError';
-import { logChanges, refuseOthers, type AccountWrite, type ChangeNotes } from './recordChanges';
+import { HttpError, idTaken, notFound } from '../utils/httpError';
+import { deletedAmong, logChanges, refuseOthers, type AccountWrite, type ChangeNotes } from './recordChanges';
 import { SERVER_EXTRAS } from './recordExtras';
 
 /** These calls stay within one account, always `$1`. visibleRecords.ts reads across accounts. */
@@ -146,7 +146,10 @@ export async function saveRecords(
     horseId: horseIdOf(name, records[index]!),
     bytes: Buffer.byteLength(text) + JSON.stringify(notes[index]?.stamps ?? {}).length + ANSWER_BYTES,
   }));
-  if ((await logChanges(write, name, ids, { notes: sized })) < ids.length) throw notFound();
+  if ((await logChanges(write, name, ids, { notes: sized })) < ids.length) {
+    const canTakeAnotherId = notes[0]?.isTyped && (await deletedAmong(write, name, ids)).size === 0;
+    throw canTakeAnotherId ? idTaken() : notFound();
+  }
   const { table, columns, selection } = tableOf(name);
   const saved = await rows<AnyRecord & { isNew: boolean }>(
     write.db,

@@ -1,5 +1,6 @@
 import { bilingual } from '@licol/domain/common/language';
 import type { FieldMessages, InvalidInput } from '@licol/domain/common/validation';
+import { ID_TAKEN } from '@licol/domain/records/sync';
 import { BEYOND_ROLE } from '@licol/domain/sharing/roles';
 
 /** A refusal. Its message and field messages are bilingual. */
@@ -15,6 +16,8 @@ export class HttpError extends Error {
 }
 
 export const notFound = () => new HttpError(404, 'not_found', bilingual('Not found.', 'Introuvable.'));
+
+export const idTaken = () => new HttpError(404, ID_TAKEN, notFound().message);
 
 export function found<Value>(value: Value | null | undefined): Value {
   if (value === null || value === undefined) throw notFound();

@@ -55,7 +55,7 @@ export function useChooseUsual(horseId: string) {
     if (answer === 'new') navigation.navigate('PractitionerForm', { trade, horseId });
     else if (answer !== null)
       await records
-        .save((batch) => setUsualPractitioner(batch, horseId, trade, answer || null))
+        .save((batch) => setUsualPractitioner(batch, records, horseId, trade, answer || null))
         .catch(failed);
   };
 }

@@ -1,20 +1,14 @@
-import { groupBy } from 'es-toolkit/array';
 import { useStore } from 'zustand';
-import { useHorses } from '../care/useHorses';
-import { usePractitioners } from '../care/usePractitioners';
+import { vetsToCall } from '../../stores/care/practitioners';
 import { useLivePosition } from '../map/usePosition';
+import { useRecords } from '../useRecords';
 import { useStores } from '../useStores';
 
-/** The vets who can be called, each with the horses whose usual vet they are. Those who have one come first. */
 export function useVetsToCall() {
-  const { book, usualFor } = usePractitioners();
-  const { horses } = useHorses();
-  const horsesOf = groupBy(horses, ({ id }) => usualFor([id], 'vet')?.id ?? '');
-  return book
-    .flatMap(({ id, name, trade, phone }) =>
-      phone && (trade === 'vet' || horsesOf[id]) ? [{ id, name, phone, horses: horsesOf[id] ?? [] }] : [],
-    )
-    .sort((a, b) => b.horses.length - a.horses.length);
+  useRecords('horses');
+  useRecords('practitioners');
+  useRecords('usualPractitioners');
+  return vetsToCall(useStores());
 }
 
 /** During a ride, the recorder's last fix, which says how old and how good it is. */

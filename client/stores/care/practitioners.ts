@@ -1,14 +1,21 @@
 import { careOfKind, type CareType } from '@licol/domain/care/careEvent';
 import type { PractitionerForm, VisitForm } from '@licol/domain/care/forms';
+import { isKept } from '@licol/domain/care/horse';
 import { TRADE_FOR, type Practitioner, type Trade } from '@licol/domain/care/practitioner';
 import { usualPractitionerId } from '@licol/domain/care/usualPractitioner';
+import { numberToDial } from '@licol/domain/common/phone';
 import { fold } from '@licol/domain/common/text';
 import type { InputOf } from '@licol/domain/records/collections';
+import { groupBy } from 'es-toolkit/array';
+import { byName } from '../../utils/byName';
 import type { Core } from '../core';
 import type { Batch, Records } from '../sync/records';
 import { newSharedId, type Sources } from './sources';
 
 export type BookSources = Sources & Pick<Core, 'accountId'>;
+
+const usualRecord = (records: Records, horseId: string, trade: Trade) =>
+  records.where('usualPractitioners', 'horseId', horseId).find((usual) => usual.trade === trade);
 
 /** From the book, or else as the name and number that came with the horse, under an id that the book lacks. */
 export function usualPractitioner(
@@ -16,7 +23,7 @@ export function usualPractitioner(
   horseId: string,
   type: CareType,
 ): Practitioner | undefined {
-  const usual = records.get('usualPractitioners', usualPractitionerId(horseId, TRADE_FOR[type]));
+  const usual = usualRecord(records, horseId, TRADE_FOR[type]);
   const known = records.get('practitioners', usual?.practitionerId);
   if (known || !usual?.name) return known;
   const { id, createdAt, trade, name, phone } = usual;
@@ -25,6 +32,7 @@ export function usualPractitioner(
 
 export function setUsualPractitioner(
   batch: Batch,
+  records: Records,
   horseId: string,
   trade: Trade,
   practitionerId: string | null,
@@ -34,7 +42,7 @@ export function setUsualPractitioner(
   batch.create(
     'usualPractitioners',
     { horseId, trade, practitionerId },
-    usualPractitionerId(horseId, trade),
+    usualRecord(records, horseId, trade)?.id ?? usualPractitionerId(horseId, trade),
     options,
   );
 }
@@ -42,6 +50,31 @@ export function setUsualPractitioner(
 /** The usual practitioner of the first of these horses to have one. */
 export const usualForHorses = (records: Records, horseIds: readonly string[], type: CareType) =>
   horseIds.map((horseId) => usualPractitioner(records, horseId, type)).find(Boolean);
+
+/** The usual vets of the horses that the rider looks after. Those of the book stand in while one of them has none. */
+export function vetsToCall({ records, devices }: Sources) {
+  const horses = byName(records.list('horses')).filter(
+    (horse) => isKept(horse) && records.accessTo(horse.id).has('log'),
+  );
+  const usual = horses.flatMap((horse) => {
+    const vet = usualPractitioner(records, horse.id, 'vet');
+    return vet?.phone ? { vet, horseNames: [horse.name] } : [];
+  });
+  const standIns =
+    usual.length > 0 && usual.length === horses.length
+      ? []
+      : byName(records.list('practitioners'))
+          .filter(({ trade, phone }) => trade === 'vet' && phone)
+          .map((vet) => ({ vet, horseNames: [] }));
+  const byNumber = groupBy(
+    [...usual, ...standIns],
+    ({ vet }) => `tel:${numberToDial(vet.phone!, devices.sms.region())}`,
+  );
+  return Object.values(byNumber).map((entries) => {
+    const { id, name, phone } = entries[0]!.vet;
+    return { id, name, phone: phone!, horseNames: entries.flatMap(({ horseNames }) => horseNames) };
+  });
+}
 
 /** Two phones that add the same name make one practitioner. */
 export function addPractitioner(
@@ -77,7 +110,7 @@ export function choosePractitioner(batch: Batch, sources: BookSources, form: Vis
   for (const horseId of form.horseIds) {
     const mayChoose = batch.accessTo(horseId).can('usualPractitioners', 'create');
     if (id && mayChoose && !usualPractitioner(sources.records, horseId, type))
-      setUsualPractitioner(batch, horseId, TRADE_FOR[type], id, { implied: true });
+      setUsualPractitioner(batch, sources.records, horseId, TRADE_FOR[type], id, { implied: true });
   }
   return { practitionerId: id, practitionerName: name, placeId };
 }
@@ -105,7 +138,7 @@ export function savePractitioner(
   for (const { horseId, trade } of records.where('usualPractitioners', 'practitionerId', id)) {
     const isStillUsual = trade === form.trade && form.usualFor.includes(horseId);
     if (trade === edit?.practitioner.trade && !isStillUsual)
-      setUsualPractitioner(batch, horseId, trade, null);
+      setUsualPractitioner(batch, records, horseId, trade, null);
   }
-  for (const horseId of form.usualFor) setUsualPractitioner(batch, horseId, form.trade, id);
+  for (const horseId of form.usualFor) setUsualPractitioner(batch, records, horseId, form.trade, id);
 }

@@ -18,6 +18,9 @@ const PHOTO_WAIT = 3 * SECOND;
 
 export type HorseFile = ReturnType<ReturnType<typeof createHorseFiles>['of']> & { photo?: string | null };
 
+const sheetOf = (records: Core['records'], horseId: string) =>
+  records.where('stableSheets', 'horseId', horseId)[0];
+
 export const createHorseFiles = ({
   records,
   media,
@@ -39,7 +42,7 @@ export const createHorseFiles = ({
       measurements: records.where('measurements', 'horseId', id),
       /** For someone else's horse. */
       ownerName: records.membershipOf(id)?.ownerName,
-      sheet: records.get('stableSheets', stableSheetId(id)),
+      sheet: sheetOf(records, id),
       vet: usualPractitioner(records, id, 'vet'),
       farrier: usualPractitioner(records, id, 'farrier'),
     };
@@ -65,13 +68,17 @@ export const createHorseFiles = ({
     return bytes ? `data:image/jpeg;base64,${fromByteArray(bytes)}` : null;
   },
   saveSheet: (sheet: FieldsOf<'stableSheets'>) =>
-    records.create('stableSheets', sheet, stableSheetId(sheet.horseId)),
+    records.create(
+      'stableSheets',
+      sheet,
+      sheetOf(records, sheet.horseId)?.id ?? stableSheetId(sheet.horseId),
+    ),
   /** A horse's sheet holds its owner's number. */
   savePhone: (horseIds: string[], phone: string | null) =>
     records.save((batch) => {
       for (const horseId of horseIds.filter((each) => !records.isOthersHorse(each))) {
-        const id = stableSheetId(horseId);
-        batch.create('stableSheets', { ...records.get('stableSheets', id), horseId, phone }, id);
+        const sheet = sheetOf(records, horseId);
+        batch.create('stableSheets', { ...sheet, horseId, phone }, sheet?.id ?? stableSheetId(horseId));
       }
     }),
 });

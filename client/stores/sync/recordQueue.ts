@@ -1,8 +1,9 @@
+import { derivedId } from '@licol/domain/common/derivedId';
 import { bilingual } from '@licol/domain/common/language';
 import { collections, referencesOf } from '@licol/domain/records/collections';
 import { rulesOf, type Edit } from '@licol/domain/records/edit';
 import { withSeen } from '@licol/domain/records/merge';
-import type { RecordChanges } from '@licol/domain/records/sync';
+import { ID_TAKEN, type RecordChanges } from '@licol/domain/records/sync';
 import {
   ACCESS_ENDED,
   NO_LONGER_SHARED,
@@ -57,18 +58,35 @@ export function createRecordQueue(outbox: Outbox, link: ServerLink, confirmed: C
 
   async function sendTogether(jobs: Job<Edit>[]): Promise<Confirmation> {
     const changes = await link.push({ edits: jobs.map(forServer) }).catch((error: unknown) => {
-      if (!isRefusal(error) || error.status !== 404) throw error;
+      if (!isRefusal(error) || error.status !== 404 || error.code === ID_TAKEN) throw error;
       const message = AWAITED[error.code ?? ''] ?? whyNotFound(jobs[0]!.payload);
       throw new ApiError(404, { code: 'not_found', message });
     });
     return { statements: confirmed.statementsFor(changes), apply: () => confirmed.remember(changes) };
   }
 
+  /** Whoever has seen a horse can work out its derived ids and take one first. Nobody else knows a job's id. */
+  async function queueUnderAnotherId(creation: QueuedEdit, jobId: string) {
+    const id = derivedId('in place of', jobId);
+    const renamed = (edit: QueuedEdit): QueuedEdit =>
+      JSON.parse(JSON.stringify(edit).replaceAll(creation.id, id));
+    await queue.add([renamed(creation)], { first: true });
+    for (const job of queue.pending())
+      if (job.id !== jobId && JSON.stringify(job.payload).includes(creation.id))
+        await queue.replace(job.id, renamed(job.payload));
+  }
+
+  const sendAlone = (payload: QueuedEdit, id: string): Promise<Confirmation | void> =>
+    sendTogether([{ id, payload, kind: 'record', refusal: null }]).catch((error: unknown) => {
+      if (!isRefusal(error) || error.code !== ID_TAKEN || payload.action !== 'create') throw error;
+      return queueUnderAnotherId(payload, id);
+    });
+
   const queue = outbox.channel<QueuedEdit>('record', {
     lane: 'records',
     checksServer: true,
     sendTogether,
-    send: (payload, id) => sendTogether([{ id, payload, kind: 'record', refusal: null }]),
+    send: sendAlone,
     // A failing change to a record that the server has holds up nothing that points to it.
     subject: ({ collection, id }) => (confirmed.of(collection).records.has(id) ? collection + id : id),
     needs: parentIdsOf,

@@ -1,4 +1,4 @@
-import { stableSheetId, stableSheetSchema } from '@licol/domain/history/stableSheet';
+import { stableSheetSchema } from '@licol/domain/history/stableSheet';
 import { useTranslation } from 'react-i18next';
 import { PHONE_INPUT, PrintFormScreen } from '../../../components/health/PrintFormScreen';
 import { RationRow } from '../../../components/health/RationRow';
@@ -6,14 +6,14 @@ import { FormText } from '../../../components/kit';
 import { useHorseName } from '../../../hooks/care/useHorses';
 import { useOwnerPhone, usePrintForm } from '../../../hooks/health/usePrintForm';
 import { usePrints } from '../../../hooks/health/usePrints';
-import { useRecord } from '../../../hooks/useRecords';
+import { useRecordsWhere } from '../../../hooks/useRecords';
 import { useStores } from '../../../hooks/useStores';
 
 export function StableSheetScreen({ horseId }: { horseId: string }) {
   const { t } = useTranslation(['history', 'health']);
   const { horseFiles } = useStores();
   const { horseDocument } = usePrints(horseId);
-  const saved = useRecord('stableSheets', stableSheetId(horseId));
+  const [saved] = useRecordsWhere('stableSheets', 'horseId', horseId);
 
   const form = usePrintForm({
     schema: stableSheetSchema,

@@ -40,8 +40,8 @@ export function CallForHelpScreen() {
         )}
       </Section>
       <Section title={t('help.vets')}>
-        {vets.map(({ id, name, phone, horses }) =>
-          callRow(id, name, phone, horses.map((horse) => horse.name).join(', ') || phone),
+        {vets.map(({ id, name, phone, horseNames }) =>
+          callRow(id, name, phone, horseNames.join(', ') || phone),
         )}
         {vets.length === 0 && (
           <SettingsRow
