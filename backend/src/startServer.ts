@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import { createApp } from './app';
 import { createPool, migrate } from './config/db';
 import { SetupError, type Settings } from './config/settings';
+import { repeatAccountDeletions } from './deleteAccount';
 import { importDataFolder } from './importer/dataFolder';
 import { startLive } from './live/live';
 import type { PushSender } from './live/pushSender';
@@ -82,6 +83,7 @@ export async function startServer(settings: Settings, parts: ServerParts = {}): 
     placeWorkers: createPlaceWorkers(settings.DATABASE_URL),
     live: await startLive(safety, parts.choosePushSender),
   };
+  await repeatAccountDeletions(services);
   server.removeAllListeners('request').on('request', createApp(services));
   services.live.attach(server);
   const stopCleaning = startCleaning(core);

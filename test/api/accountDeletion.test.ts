@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { unzipSync } from 'fflate';
 import { afterAll, expect, test } from 'vitest';
+import { backUp } from '../support/backup';
 import { fullAccount, linkAndTell } from '../support/fullAccount';
 import { comment, publishRide } from '../support/rides';
 import { watchLive } from '../support/safety';
@@ -98,4 +99,19 @@ test('two riders who know each other can leave at the same moment, with writes u
   expect((await Promise.all(leaving)).map(({ status }) => status)).toEqual([204, 204]);
   for (const { status } of await Promise.all(writes)) expect(status).toBeLessThan(500);
   expect((await server.guest.get(`/api/rides/${id}`)).body.commentCount).toBe(0);
+});
+
+test('a restored backup does not bring a deleted account or its public ride back', async () => {
+  const [rider, other] = [await server.signUp(), await server.signUp()];
+  const { id } = await publishRide(rider);
+  const restore = await backUp(server);
+  await rider.delete('/api/me');
+  await restore({ withFiles: false });
+  await server.restart();
+  const answers = await Promise.all([
+    rider.get('/api/me'),
+    other.get(`/api/rides/${id}`),
+    other.get('/api/me'),
+  ]);
+  expect(answers.map(({ status }) => status)).toEqual([401, 404, 200]);
 });

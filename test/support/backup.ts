@@ -16,7 +16,7 @@ export async function backUp(server) {
   await run('pg_dump', ['--format=custom', '--file', dump, DATABASE_URL]);
   await cp(STORAGE_DIR, files, { recursive: true });
 
-  return async function restore() {
+  return async function restore({ withFiles = true } = {}) {
     await run('pg_restore', [
       '--clean',
       '--no-owner',
@@ -25,6 +25,7 @@ export async function backUp(server) {
       DATABASE_URL,
       dump,
     ]);
+    if (!withFiles) return;
     await rm(STORAGE_DIR, { recursive: true });
     await cp(files, STORAGE_DIR, { recursive: true });
   };

@@ -1,18 +1,18 @@
 import { profileChangesSchema } from '@licol/domain/account/account';
 import { parseInput } from '@licol/domain/common/validation';
 import type { Request, Response } from 'express';
-import { deleteFilesOfDeletedAccounts } from '../cleanUp';
+import { deleteAccount } from '../deleteAccount';
 import { memberId } from '../middleware/auth';
 import { writeAsOwner } from '../models/recordChanges';
 import { changeProfile } from '../models/recordProfile';
-import { deleteUser, findUser } from '../models/users';
+import { findUser } from '../models/users';
 import { republishRides } from '../rides/runRideJob';
 import type { Services } from '../services';
-import { leaveEveryHorse, renameMemberships } from '../sharing/memberships';
+import { renameMemberships } from '../sharing/memberships';
 import { found } from '../utils/httpError';
 
 export function profileController(services: Services) {
-  const { db, clock, live, accountEvents } = services;
+  const { db, clock } = services;
   return {
     async read(_request: Request, response: Response) {
       response.json(found(await findUser(db, memberId(response))));
@@ -28,11 +28,7 @@ export function profileController(services: Services) {
     },
 
     async remove(_request: Request, response: Response) {
-      const userId = memberId(response);
-      await live.endSessionsOf(userId);
-      await leaveEveryHorse(services, userId);
-      await accountEvents.emit('sessionsEnded', { userId, tokenHashes: await deleteUser(db, userId) });
-      await deleteFilesOfDeletedAccounts(services);
+      await deleteAccount(services, memberId(response));
       response.sendStatus(204);
     },
   };

@@ -72,3 +72,8 @@ export const deleteUser = (db: Db, id: string) =>
     await row(transaction, 'DELETE FROM users WHERE id = $1', [id]);
     return sessions.map(({ tokenHash }) => tokenHash);
   });
+
+export const usersWithIdHash = (db: Queryable, hashes: string[]) =>
+  rows<{ id: string }>(db, `SELECT id FROM users WHERE encode(sha256(id::text::bytea), 'hex') = ANY($1)`, [
+    hashes,
+  ]);
