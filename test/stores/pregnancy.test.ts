@@ -3,7 +3,7 @@ import { pregnancyOf, PREGNANCY_STEPS } from '@licol/domain/care/pregnancy';
 import { addToDay } from '@licol/domain/common/time';
 import { afterAll, expect, test } from 'vitest';
 import { finishVisit, markVisitDone } from '../../client/stores/care/markDone';
-import { saveCovering } from '../../client/stores/care/pregnancy';
+import { saveCovering, stepEventsOf } from '../../client/stores/care/pregnancy';
 import { removeEvents } from '../../client/stores/care/visits';
 import { openYard } from '../support/openYard';
 import { startTestServer } from '../support/server';
@@ -114,4 +114,21 @@ test('the same covering noted on two phones is one', async () => {
     await app.sync();
   }
   expect(second.planned()).toHaveLength(PREGNANCY_STEPS.length);
+});
+
+test('her buyer finds every step, even one that was turned off and on again', async () => {
+  const { rider, app, run, mareId, pregnancy } = await coverMare();
+  const { covering } = pregnancy();
+  const [all, fewer] = [proposed('2027-04-20'), proposed('2027-04-20')];
+  fewer.steps[1].isWanted = fewer.steps[6].isWanted = false;
+  await run(saveCovering, mareId, fewer, { covering, shown: all, changes: {} });
+  await run(saveCovering, mareId, all, { covering, shown: fewer, changes: {} });
+  app.setOnline(true);
+  await app.sync();
+  const buyer = await server.signUp();
+  const { token } = (await rider.post(`/api/horses/${mareId}/hand-overs`, {})).body;
+  await buyer.post(`/api/invitations/${token}/accept`);
+  const { records } = await openYard(server, { ...buyer, yard: { horses: [] } });
+  const steps = stepEventsOf(records, pregnancyOf(records.list('careEvents'), 'Europe/Paris').covering.id);
+  expect(steps.map((step) => step?.scheduledAt.slice(0, 10))).toEqual(all.steps.map(({ day }) => day));
 });

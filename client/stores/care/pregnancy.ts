@@ -1,8 +1,10 @@
-import { allDayAt, careOfKind, dayOfEvent, type CareEvent } from '@licol/domain/care/careEvent';
+import { allDayAt, careOfKind, dayOfEvent, kindOf, type CareEvent } from '@licol/domain/care/careEvent';
 import type { CoveringForm } from '@licol/domain/care/forms';
 import { pregnancyOf, PREGNANCY_STEPS, stepIdParts, withdrawnAfter } from '@licol/domain/care/pregnancy';
 import { DAY, MINUTE, type Day } from '@licol/domain/common/time';
+import { sortBy } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import type { Batch, Records } from '../sync/records';
 import { usualPractitioner } from './practitioners';
 import { newSharedId, type Sources } from './sources';
@@ -17,9 +19,23 @@ const onDay = (day: Day) => ({ allDay: true, scheduledAt: allDayAt(day) });
 const stepId = (records: Records, coveringId: string, key: string) =>
   records.derivedId('careEvents', ...stepIdParts(coveringId, key));
 
-/** The event of each of `PREGNANCY_STEPS`, where it has one. */
-export const stepEventsOf = (records: Records, coveringId: string) =>
-  PREGNANCY_STEPS.map(({ key }) => records.get('careEvents', stepId(records, coveringId, key)));
+/** The event of each of `PREGNANCY_STEPS`, where it has one. A copy under another id, as after a sale, is known by its care. */
+export function stepEventsOf(records: Records, coveringId: string) {
+  const byId = PREGNANCY_STEPS.map(({ key }) => records.get('careEvents', stepId(records, coveringId, key)));
+  const copies = new Set(
+    sortBy(
+      records.where('careEvents', 'coveringId', coveringId).filter((event) => !byId.includes(event)),
+      ['scheduledAt'],
+    ),
+  );
+  return PREGNANCY_STEPS.map(({ care }, index) => {
+    const event =
+      byId[index] ??
+      [...copies].find((copy) => kindOf(copy) === kindOf(care) && isEqual(copy.diseases, care.diseases));
+    if (event) copies.delete(event);
+    return event;
+  });
+}
 
 /** Someone who may not delete it cancels it. */
 const dropStep = (care: VisitBatch, step: CareEvent) =>
@@ -90,22 +106,22 @@ export function saveCovering(
       );
     }
 
+    const stepEvents = stepEventsOf(records, coveringId);
     PREGNANCY_STEPS.forEach(({ key, care: planned }, index) => {
       const [step, shown] = [steps[index]!, edit?.shown.steps[index]];
       if (step.isWanted === shown?.isWanted && step.day === shown.day) return;
-      const id = stepId(records, coveringId, key);
-      const event = records.get('careEvents', id);
+      const event = stepEvents[index];
       if (event?.status === 'done') return;
       if (!step.isWanted) return event?.status === 'planned' && dropStep(care, event);
       if (event) {
-        care.updateEvent(id, { status: 'planned' });
+        care.updateEvent(event.id, { status: 'planned' });
         return moveStep(care, event, step.day!);
       }
       const vet = usualPractitioner(records, horseId, planned.type);
       const by = { practitionerId: vet?.id, practitionerName: vet?.name };
       care.createEvent(
         { ...planned, ...onDay(step.day!), ...STEP_REMINDERS, ...by, horseId, coveringId },
-        id,
+        stepId(records, coveringId, key),
       );
     });
   });
