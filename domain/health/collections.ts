@@ -49,6 +49,8 @@ export const healthCollections = {
     schema: rationSchema,
     limit: 20_000,
     references: OF_HORSE,
+    // Half of one person's ration and half of another's is one that nobody chose.
+    together: [['morning', 'midday', 'evening', 'forage']],
     check: checkRation,
   }),
   reminderSettings: defineCollection({ schema: reminderSettingsSchema, limit: 10 }),

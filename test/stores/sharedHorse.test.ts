@@ -7,7 +7,7 @@ import { treatmentsIn } from '../../client/stores/health/treatments';
 import { spreadsheetFile } from '../../client/stores/history/exports';
 import { previewImport } from '../../client/stores/history/imports';
 import { usualPractitionerId } from '../../domain/care/usualPractitioner';
-import { DAY, toInstant } from '../../domain/common/time';
+import { DAY, MINUTE, toInstant } from '../../domain/common/time';
 import { dosesOn, tickId } from '../../domain/health/doses';
 import { paymentsMade } from '../../domain/history/expense';
 import { readWorkbook } from '../../domain/history/import/workbook';
@@ -193,6 +193,23 @@ test('a hand-over leaves a shared cost to the others, keeps an earlier leaving d
     archivedOn: '2027-01-05',
   });
   expect((await buyer.get('/api/expenses')).body.items).toMatchObject([{ day: TODAY }]);
+});
+
+test('of two rations that an owner and a partner set for one day, the later holds whole and the other is told', async () => {
+  const { owner, member, horseId } = await sharedYard('partner');
+  for (const [phone, meals] of [
+    [owner, { morning: '1 L', forage: 'Hay' }],
+    [member, { evening: '2 L' }],
+  ]) {
+    phone.app.setOnline(false);
+    offset += MINUTE;
+    for (const { app } of [owner, member]) app.advanceClock(MINUTE);
+    await phone.app.stores.rations.add({ horseId, firstDay: TODAY, ...meals });
+  }
+  await sync(member, owner, member);
+  for (const { records } of [owner, member])
+    expect(records.list('rations')).toMatchObject([{ morning: null, evening: '2 L', forage: null }]);
+  expect(lossesOf(owner.app)).toHaveLength(1);
 });
 
 test('an id that another account took first stops nobody’s tick or choice of vet', async () => {

@@ -47,7 +47,7 @@ export async function createHealthStores(core: Core) {
     doses: createDoses(records, clock),
     doubleDoses: await createDoubleDoses(core),
     stock: createStock(records, clock),
-    rations: createRations(records),
+    rations: createRations(core),
     competition: createCompetition(records, clock),
     horseFiles: createHorseFiles(core),
   };
