@@ -26,7 +26,7 @@ export function RationsScreen({ horseId }: { horseId: string }) {
         <IconButton
           icon="print-outline"
           label={t('ration.print')}
-          onPress={() => navigate('StableSheet', { horseId })}
+          onPress={() => navigate(has('manage') ? 'StableSheet' : 'Export', { horseId })}
         />
       }
       footer={
