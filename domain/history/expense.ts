@@ -123,6 +123,13 @@ export function paymentsFrom(expense: Expense, from: Day): Prices | undefined {
   return undefined;
 }
 
+/** The fields that leave an expense only its payments before a day. */
+export const endingBefore = ({ amount: first, priceChanges }: Prices, end: Day) => ({
+  amount: first,
+  priceChanges: priceChanges.filter((change) => change.from < end),
+  lastDay: addToDay(end, { days: -1 }),
+});
+
 // A record keeps its identity until it is edited.
 const counted = new WeakMap<Expense, { today: Day; paid: Day[]; next?: Day }>();
 

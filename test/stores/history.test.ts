@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { bringHorseBack } from '../../client/stores/care/horses';
 import { addExpense, changeExpense } from '../../client/stores/history/expenses';
 import { listsOf } from '../../client/stores/history/exports';
 import { previewImport, saveImport, undoImport } from '../../client/stores/history/imports';
@@ -149,6 +150,38 @@ test.for([
     const { byHorse } = costsByYear(spending, '2027-03-02', 'Europe/Paris').get('2027');
     expect(horseIds.map((id) => byHorse.get(id))).toEqual(cents);
   }
+});
+
+test('a horse that two phones bring back bears none of the hay of its months away', async () => {
+  const { phones, syncAll } = await phonesOfOneOwner(2);
+  const { records } = phones[0].stores;
+  const sharedBy = records
+    .list('horses')
+    .slice(0, 2)
+    .map(({ id }) => id);
+  await records.create('expenses', {
+    sharedBy,
+    category: 'feed',
+    amount: '100',
+    day: '2026-09-01',
+    repeat: 'monthly',
+  });
+  await records.update('horses', sharedBy[0], { archiveReason: 'other', archivedOn: '2026-10-15' });
+  await syncAll();
+  for (const { stores } of phones)
+    await stores.records.save((batch) =>
+      bringHorseBack(batch, stores, stores.records.get('horses', sharedBy[0]), { wasAway: true }),
+    );
+  await syncAll();
+  const years = costsByYear(
+    { ...listsOf(records, ['horses', 'expenses']), careOf: () => [] },
+    '2027-02-02',
+    'Europe/Paris',
+  );
+  expect(['2026', '2027'].map((year) => sharedBy.map((id) => years.get(year).byHorse.get(id)))).toEqual([
+    [10_000, 30_000],
+    [5000, 15_000],
+  ]);
 });
 
 test('undoing an import keeps a horse that has come to share an expense', async () => {

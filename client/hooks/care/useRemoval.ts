@@ -1,6 +1,6 @@
 import { ARCHIVE_REASONS, type Horse } from '@licol/domain/care/horse';
 import { useTranslation } from 'react-i18next';
-import { archiveHorse, bringHorseBack, endedByArchiving } from '../../stores/care/horses';
+import { archiveHorse, bringHorseBack, endedByArchiving, sharedWithoutIt } from '../../stores/care/horses';
 import { useFeedback } from '../useFeedback';
 import { useStores } from '../useStores';
 
@@ -36,7 +36,7 @@ export function useArchive(horse: Horse) {
           label: t(`archive.back.${answer}`),
         })),
       };
-      const hasEndedAny = endedByArchiving(stores, horse).length > 0;
+      const hasEndedAny = [...endedByArchiving(stores, horse), ...sharedWithoutIt(stores, horse)].length > 0;
       const answer = hasEndedAny ? await ask({ ...question, icon: 'archive' }) : 'mistake';
       const wasAway = answer === 'away';
       if (answer)

@@ -131,8 +131,8 @@ export const care = {
     restore: 'Bring back',
     back: {
       question: 'Bring {{name}} back?',
-      body: 'Its treatments and repeating expenses ended when it was archived.',
-      away: 'Leave them ended',
+      body: 'Its treatments and repeating expenses ended when it was archived. If it was away, they stay ended, and it shares no expense for that time.',
+      away: 'It was away',
       mistake: 'It never left: resume them',
     },
     emptyTitle: 'No archived horse',

@@ -143,8 +143,8 @@ export const care: typeof english = {
     restore: 'Réactiver',
     back: {
       question: 'Réactiver {{name}} ?',
-      body: 'Ses traitements et ses dépenses régulières ont pris fin à l’archivage.',
-      away: 'Les laisser arrêtés',
+      body: 'Ses traitements et ses dépenses régulières ont pris fin à l’archivage. Après une absence, ils restent arrêtés, et les frais communs de cette période ne lui sont pas comptés.',
+      away: 'C’était une absence',
       mistake: 'C’était une erreur : tout reprendre',
     },
     emptyTitle: 'Aucun cheval archivé',

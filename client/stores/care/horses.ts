@@ -1,8 +1,11 @@
-import type { Horse } from '@licol/domain/care/horse';
-import { dayOf } from '@licol/domain/common/time';
+import { isOwn, type Horse } from '@licol/domain/care/horse';
+import { addToDay, dayOf } from '@licol/domain/common/time';
 import { whileKept } from '@licol/domain/health/given';
+import { endingBefore, paymentsFrom } from '@licol/domain/history/expense';
+import { without } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { tickReaders } from '../health/doses';
+import { continueExpense } from '../history/expenses';
 import type { Batch } from '../sync/records';
 import type { Sources } from './sources';
 import { changingVisits } from './visitBatch';
@@ -43,9 +46,33 @@ export function endedByArchiving({ records, devices: { clock } }: Sources, horse
   return [...treatments, ...expenses];
 }
 
+/** The yard's expenses that the other horses have borne since it left, with their payments from then on. */
+export function sharedWithoutIt({ records, devices: { clock } }: Sources, { id, archivedOn }: Horse) {
+  const today = dayOf(clock.now(), clock.zone());
+  const everyone = records
+    .list('horses')
+    .filter(isOwn)
+    .map((horse) => horse.id);
+  return records.list('expenses').flatMap((expense) => {
+    const named = expense.sharedBy.length > 0 ? expense.sharedBy : everyone;
+    if (expense.horseId || !archivedOn || !named.includes(id) || named.length === 1) return [];
+    const away = paymentsFrom(expense, addToDay(archivedOn, { days: 1 }));
+    return away && away.day < today
+      ? { expense, away: { ...away, sharedBy: without(named, id) }, back: paymentsFrom(expense, today) }
+      : [];
+  });
+}
+
 /** When it `wasAway`, what ended stays ended, so that no record counts doses or payments for its absence. */
 export function bringHorseBack(batch: Batch, sources: Sources, horse: Horse, { wasAway = false } = {}) {
   batch.update('horses', horse.id, { archiveReason: null, archivedOn: null });
-  if (wasAway)
-    for (const { collection, id, end } of endedByArchiving(sources, horse)) batch.update(collection, id, end);
+  if (!wasAway) return;
+  for (const { collection, id, end } of endedByArchiving(sources, horse)) batch.update(collection, id, end);
+  for (const { expense, away, back } of sharedWithoutIt(sources, horse)) {
+    const whileAway = { ...away, ...(back && endingBefore({ ...expense, ...away }, back.day)) };
+    const hadBegun = away.day > expense.day;
+    batch.update('expenses', expense.id, hadBegun ? endingBefore(expense, away.day) : whileAway);
+    if (hadBegun) continueExpense(batch, sources.records, { ...expense, ...whileAway });
+    if (back) continueExpense(batch, sources.records, { ...expense, ...back });
+  }
 }

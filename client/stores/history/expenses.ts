@@ -1,8 +1,13 @@
 import { isOwn, keptIds } from '@licol/domain/care/horse';
 import { bilingual } from '@licol/domain/common/language';
-import { addToDay } from '@licol/domain/common/time';
 import { invalidFields } from '@licol/domain/common/validation';
-import { paymentsFrom, repriced, type Expense, type ExpenseForm } from '@licol/domain/history/expense';
+import {
+  endingBefore,
+  paymentsFrom,
+  repriced,
+  type Expense,
+  type ExpenseForm,
+} from '@licol/domain/history/expense';
 import type { Batch, Records } from '../sync/records';
 
 const SHARED_ALONE = bilingual(
@@ -27,6 +32,10 @@ export const addExpense = (batch: Batch, records: Pick<Records, 'list'>, form: E
     lastDay: form.repeat && form.lastDay,
   });
 
+/** Adds the record that takes over from an expense. Two phones that do so from the same payment make one. */
+export const continueExpense = (batch: Batch, records: Pick<Records, 'derivedId'>, later: Expense) =>
+  batch.create('expenses', later, records.derivedId('expenses', 'takes over', later.id, later.day));
+
 export function changeExpense(
   batch: Batch,
   records: Pick<Records, 'list' | 'derivedId'>,
@@ -48,15 +57,8 @@ export function changeExpense(
   if (!hasEarlierPayments && bearers.horseId === saved.horseId)
     return batch.update('expenses', saved.id, { ...changes, ...bearers });
   // A record never changes horse, and earlier payments keep theirs, so another expense takes over.
-  if (hasEarlierPayments) {
-    const priceChanges = saved.priceChanges.filter((change) => change.from < from);
-    batch.update('expenses', saved.id, {
-      ...changes,
-      amount: saved.amount,
-      priceChanges,
-      lastDay: addToDay(later.day, { days: -1 }),
-    });
-  } else batch.remove('expenses', saved.id);
-  const id = records.derivedId('expenses', 'takes over', saved.id, later.day);
-  batch.create('expenses', { ...saved, ...changes, ...bearers, ...later }, id);
+  if (hasEarlierPayments)
+    batch.update('expenses', saved.id, { ...changes, ...endingBefore(saved, later.day) });
+  else batch.remove('expenses', saved.id);
+  continueExpense(batch, records, { ...saved, ...changes, ...bearers, ...later });
 }
