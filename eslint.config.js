@@ -15,6 +15,8 @@ const NATIVE = refuse(
 const ADAPTERS = refuse('device/phone', 'Only an entry file imports the adapters.');
 const SCREENS = refuse('^react(-native)?$|/(app|components|hooks)/', 'Stores run without screens.', true);
 const STORES = refuse('/stores/|^axios$', 'Screens and components reach stores through hooks.', true);
+const UPWARDS = refuse('/(app|components)/', 'Hooks import only types from screens and components.', true);
+const ABOVE_UTILS = refuse('/(app|components|hooks|stores|device|print)/', 'utils/ is the lowest layer.');
 const PLATFORM = refuse('^(node:|react|expo|express|pg$)', 'domain/ is pure: it runs on phone and server.');
 const MODELS = refuse('/models/', 'Routes call controllers.', true);
 const SQL = { ...refuse('config/db$', 'All SQL is in models/.'), importNames: ['row', 'rows'] };
@@ -62,6 +64,8 @@ export default defineConfig(
   imports(['client/**/*.{ts,tsx}'], NATIVE, ADAPTERS),
   imports(['client/{app,components}/**/*.{ts,tsx}'], NATIVE, ADAPTERS, STORES),
   imports(['client/stores/**/*.ts'], NATIVE, ADAPTERS, SCREENS),
+  imports(['client/hooks/**/*.ts'], NATIVE, ADAPTERS, UPWARDS),
+  imports(['client/utils/**/*.ts'], NATIVE, ABOVE_UTILS),
   imports(['client/index.tsx'], NATIVE),
   imports(['client/device/phone/**/*.{ts,tsx}']),
 );

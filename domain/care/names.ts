@@ -81,8 +81,6 @@ export const ROUTINE_NAMES: Record<Language, Record<RoutineKind, string>> = {
 
 export const kindName = (kind: CareKind, language: Language) => KIND_NAMES[language][kind];
 
-export const diseaseName = (disease: Disease, language: Language) => DISEASE_NAMES[language][disease];
-
 export const careName = (event: Pick<CareEvent, 'type' | 'subtype' | 'title'>, language: Language) =>
   event.title ?? kindName(kindOf(event), language);
 

@@ -3,10 +3,10 @@ import { namesIn } from '@licol/domain/history/yard';
 import { createFormat } from '../../client/utils/format';
 import { treatmentWords } from '../../client/utils/health/treatmentWords';
 import { createWording } from '../../client/utils/history/wording';
-import { healthRecord } from '../../client/utils/print/healthRecord';
-import { registerPages } from '../../client/utils/print/registerPages';
-import { stableSheet } from '../../client/utils/print/stableSheet';
-import { yardSheet } from '../../client/utils/print/yardSheet';
+import { healthRecord } from '../../client/print/healthRecord';
+import { registerPages } from '../../client/print/registerPages';
+import { stableSheet } from '../../client/print/stableSheet';
+import { yardSheet } from '../../client/print/yardSheet';
 
 const textOf = (html: string) =>
   html

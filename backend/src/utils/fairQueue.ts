@@ -15,8 +15,6 @@ interface Line {
   waiting: { start(): void; refuse(error: Error): void }[];
 }
 
-export type FairQueue = ReturnType<typeof createFairQueue>;
-
 /** Callers take turns, and each one's jobs start in order. When it is full, the longest line loses its last job to a 503. */
 export function createFairQueue({ atOnce, atOncePerCaller = atOnce, maxJobs }: QueueLimits) {
   /** In the order of their turns. */

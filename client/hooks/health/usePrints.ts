@@ -1,10 +1,10 @@
 import { dayOf } from '@licol/domain/common/time';
 import type { YardSheet } from '@licol/domain/health/yardSheet';
 import { byName } from '../../utils/byName';
-import { healthRecord } from '../../utils/print/healthRecord';
-import { registerPages } from '../../utils/print/registerPages';
-import { stableSheet } from '../../utils/print/stableSheet';
-import { yardSheet } from '../../utils/print/yardSheet';
+import { healthRecord } from '../../print/healthRecord';
+import { registerPages } from '../../print/registerPages';
+import { stableSheet } from '../../print/stableSheet';
+import { yardSheet } from '../../print/yardSheet';
 import { useOwnerName } from '../care/useHorses';
 import { useWording } from '../history/useWording';
 import { useStores } from '../useStores';

@@ -4,7 +4,7 @@ import { photosAmong } from '@licol/domain/history/journal';
 import { episodeIdOf } from '@licol/domain/history/timeline';
 import { useMemo } from 'react';
 import { printedPhotos } from '../../stores/history/printedPhotos';
-import { episodeReport } from '../../utils/history/episodeReport';
+import { episodeReport } from '../../print/episodeReport';
 import { useOwnerName } from '../care/useHorses';
 import { useAccess } from '../useAccess';
 import { useAppNavigation } from '../useAppNavigation';

@@ -1,8 +1,8 @@
 import type { Day } from '@licol/domain/common/time';
-import type { history } from '../../locales/en/history';
+import type { history } from '../locales/en/history';
 import { markup, type Content } from './html';
 import { printStyle } from './printStyle';
-import type { Wording } from '../history/wording';
+import type { Wording } from '../utils/history/wording';
 
 export interface Author extends Wording {
   owner: string;

@@ -1,6 +1,6 @@
 import { RATION_PARTS, rationsFrom } from '@licol/domain/health/ration';
-import type { HorseFile } from '../../stores/health/horseFile';
-import { dotted } from '../dotted';
+import type { HorseFile } from '../stores/health/horseFile';
+import { dotted } from '../utils/dotted';
 import { eventWords, LINE_TO_FILL, stepsToGive, visitsFrom, whoToCall } from './carerParts';
 import { horsePage, type CareAuthor } from './horsePage';
 import { markup } from './html';

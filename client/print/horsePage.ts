@@ -3,9 +3,9 @@ import { isKept } from '@licol/domain/care/horse';
 import { pregnancyOf } from '@licol/domain/care/pregnancy';
 import { seriesOf } from '@licol/domain/history/measurement';
 import { compact } from 'es-toolkit/array';
-import type { HorseFile } from '../../stores/health/horseFile';
-import { dotted } from '../dotted';
-import type { TreatmentWords } from '../health/treatmentWords';
+import type { HorseFile } from '../stores/health/horseFile';
+import { dotted } from '../utils/dotted';
+import type { TreatmentWords } from '../utils/health/treatmentWords';
 import { markup, type Content } from './html';
 import { facts, page, paragraph, withDetail, type Author } from './page';
 

@@ -1,5 +1,5 @@
-import { colors } from '../../constants/tokens';
-import { PAGE } from '../../device/sharing';
+import { colors } from '../constants/tokens';
+import { PAGE } from '../device/sharing';
 
 const cssText = (text: string) =>
   `"${[...text].map((each) => `\\${each.codePointAt(0)!.toString(16)}`).join('')}"`;

@@ -3,7 +3,7 @@ import { kindName } from '@licol/domain/care/names';
 import { withdrawalEnd } from '@licol/domain/health/given';
 import type { Treatment } from '@licol/domain/health/steps';
 import { registerOf, type RegisterSources } from '@licol/domain/history/register';
-import { dotted } from '../dotted';
+import { dotted } from '../utils/dotted';
 import { eventWords } from './carerParts';
 import type { CareAuthor } from './horsePage';
 import { page, paragraph, section, table, withDetail } from './page';

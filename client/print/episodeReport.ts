@@ -3,10 +3,10 @@ import type { Horse } from '@licol/domain/care/horse';
 import { dayOf } from '@licol/domain/common/time';
 import type { Episode } from '@licol/domain/history/episode';
 import { newestFirst, type Entry } from '@licol/domain/history/timeline';
-import { dotted } from '../dotted';
-import { markup } from '../print/html';
-import { facts, page, paragraph, section, table, withDetail, type Author } from '../print/page';
-import { entryWords } from './entryWords';
+import { dotted } from '../utils/dotted';
+import { markup } from './html';
+import { facts, page, paragraph, section, table, withDetail, type Author } from './page';
+import { entryWords } from '../utils/history/entryWords';
 
 interface EpisodeFile {
   horse: Horse;
