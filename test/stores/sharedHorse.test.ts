@@ -212,6 +212,16 @@ test('of two rations that an owner and a partner set for one day, the later hold
   expect(lossesOf(owner.app)).toHaveLength(1);
 });
 
+test('a form left open says whether its horse was withdrawn or deleted', async () => {
+  const { owner, member, horseId } = await sharedYard('carer');
+  const save = ({ records }) => records.create('journalEntries', noteOn(horseId, 'Calm'));
+  await owner.records.remove('horseMembers', member.records.membershipOf(horseId).id);
+  await sync(owner, member);
+  await expect(save(member)).rejects.toThrow(NO_LONGER_SHARED);
+  await owner.records.remove('horses', horseId);
+  await expect(save(owner)).rejects.toThrow('deleted');
+});
+
 test('an id that another account took first stops nobody’s tick or choice of vet', async () => {
   const { owner, member, horseId } = await sharedYard('carer');
   await owner.records.create('treatments', { horseId, ...TABLET });

@@ -15,6 +15,7 @@ import type { Made } from '@licol/domain/records/editTime';
 import { recordNames, type FindRecord, type RecordNames } from '@licol/domain/records/names';
 import { can, canWrite, setsHiddenCost } from '@licol/domain/sharing/can';
 import { sharingOf } from '@licol/domain/sharing/declarations';
+import { NO_LONGER_SHARED } from '@licol/domain/sharing/member';
 import { BEYOND_ROLE } from '@licol/domain/sharing/roles';
 import type { Author } from '@licol/domain/sharing/signature';
 import { remove } from 'es-toolkit/array';
@@ -58,6 +59,7 @@ export interface Batch {
 
 interface Sources {
   shown: FindRecord;
+  isDeleted(name: CollectionName, id: string): boolean;
   newId(): string;
   made: Made;
   access: HorseAccess;
@@ -68,7 +70,7 @@ interface Sources {
 type Implied = { implied?: boolean | readonly string[] };
 
 export function collectEdits<Result>(sources: Sources, describe: (batch: Batch) => Result) {
-  const { shown, newId, made, access, author, cursor } = sources;
+  const { shown, isDeleted, newId, made, access, author, cursor } = sources;
   const edits: QueuedEdit[] = [];
   const edited = new Map<string, Fields>();
   const find = (name: CollectionName, id: string) => edited.get(name + id) ?? shown(name, id);
@@ -80,7 +82,7 @@ export function collectEdits<Result>(sources: Sources, describe: (batch: Batch) 
 
   function existing(name: CollectionName, id: string) {
     const current = find(name, id);
-    if (!current) throw new InvalidInput(GONE);
+    if (!current) throw new InvalidInput(name === 'horses' && !isDeleted(name, id) ? NO_LONGER_SHARED : GONE);
     return current;
   }
 

@@ -105,6 +105,7 @@ export async function createRecords(
     collectEdits(
       {
         shown: reads.get,
+        isDeleted,
         newId: devices.system.newId,
         made: link.madeNow(),
         access,
