@@ -29,7 +29,7 @@ function scratchFile(name: string, content: string | Buffer) {
 }
 
 function runImport(...typed: string[]) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'backend/src/commands/import.ts', ...typed], {
+  const child = spawn(process.execPath, ['--import', 'tsx/esm', 'backend/src/commands/import.ts', ...typed], {
     env: { ...process.env, DATABASE_URL: settings.DATABASE_URL, INIT_CWD: outsideData() },
   });
   return { child, ended: Promise.all([text(child.stdout), text(child.stderr), once(child, 'exit')]) };

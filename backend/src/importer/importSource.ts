@@ -1,5 +1,4 @@
 import type { Db, Queryable } from '../config/db';
-import { replaceCatalogue } from '../models/catalogue';
 import {
   deleteDataset,
   inImport,
@@ -10,8 +9,7 @@ import {
   type Dataset,
   type Source,
 } from '../models/datasets';
-import { dropReplacedTables } from '../models/extractTables';
-import { replacePlaces } from '../models/placeRecords';
+import { dropReplacedTables } from '../models/replacedTables';
 
 /** Replaces all that came from the source of this name. Until it has succeeded, the server shows the old data. */
 export const importSource = (
@@ -32,6 +30,9 @@ export const removeSource = (db: Db, name: string) =>
   inImport(db, async (transaction) => {
     const dataset = (await listDatasets(transaction)).find((known) => known.name === name);
     if (!dataset) return false;
+    // Loaded late, so that an import can start osmium before their libraries.
+    const { replacePlaces } = await import('../models/placeRecords');
+    const { replaceCatalogue } = await import('../models/catalogue');
     await replacePlaces(transaction, dataset.id, []);
     await replaceCatalogue(transaction, dataset.id, []);
     await deleteDataset(transaction, dataset.id);

@@ -1,10 +1,13 @@
 import { derivedId } from '@licol/domain/common/derivedId';
+import { chunk } from 'es-toolkit/array';
 import { rows, type Queryable } from '../config/db';
 import { MEASURED_COLUMNS, measuredValues, type MeasuredRide } from './measuredRide';
 import { publicValues } from './rideShapes';
 
-/** One statement stores so many rides, or fewer with so many points. */
+/** So many rides wait to be stored, or fewer with so many points. */
 const AT_ONCE = { rides: 2000, points: 1_000_000 };
+/** pg copies a statement's values each time that they outgrow its buffer. */
+const RIDES_IN_A_STATEMENT = 50;
 
 export interface CatalogueRoute extends MeasuredRide {
   /** The same from one import to the next, so that a route keeps its likes and comments. */
@@ -56,7 +59,8 @@ export async function replaceCatalogue(
     ]);
     for (const { id } of removed) batch.delete(id);
     for (const id of batch.keys()) ids.add(id);
-    if (batch.size > 0) await insertRides(db, datasetId, [...batch.values()]);
+    for (const some of chunk([...batch.values()], RIDES_IN_A_STATEMENT))
+      await insertRides(db, datasetId, some);
     batch.clear();
     points = 0;
   }

@@ -1,25 +1,26 @@
 import { finished } from 'node:stream/promises';
 import { remove } from 'es-toolkit/array';
 import { from as copyFrom } from 'pg-copy-streams';
-import type { Queryable } from '../config/db';
-
-type Cell = string | number | boolean | Uint8Array | null;
+import { rows, type Queryable } from '../config/db';
+import { COPY_HEADER, COPY_TRAILER, roomForRow, rowWriter, type Cell, type ColumnType } from './binaryRows';
 
 const BATCH_BYTES = 1_000_000;
 const MOST_BATCHES_WAITING = 32;
-const MOST_BYTES_IN_A_CHARACTER = 3;
 
-const ESCAPES: Record<string, string> = { '\\': '\\\\', '\n': '\\n', '\r': '\\r', '\t': '\\t' };
-
-function cellText(cell: Cell): string {
-  if (typeof cell === 'string') return cell.replace(/[\\\n\r\t]/g, (special) => ESCAPES[special]!);
-  if (!(cell instanceof Uint8Array)) return String(cell ?? '\\N');
-  return `\\\\x${Buffer.from(cell.buffer, cell.byteOffset, cell.length).toString('hex')}`;
+async function columnTypes(db: Queryable, table: string) {
+  const columns = await rows<{ type: ColumnType }>(
+    db,
+    `SELECT typname AS type FROM pg_attribute JOIN pg_type ON pg_type.oid = atttypid
+     WHERE attrelid = $1::regclass AND attnum > 0 ORDER BY attnum`,
+    [table],
+  );
+  return columns.map(({ type }) => type);
 }
 
-/** Gathers rows for several tables, and copies them in batches while the caller makes the next ones. */
-export function createCopier(transaction: Queryable) {
-  // As bytes, since the garbage collector would copy text again and again while it waits.
+/** Gathers rows for these tables, and copies them in batches while the caller makes the next ones. */
+export async function createCopier(transaction: Queryable, ...tables: string[]) {
+  const writers = new Map<string, ReturnType<typeof rowWriter>>();
+  for (const table of tables) writers.set(table, rowWriter(await columnTypes(transaction, table)));
   const filling = new Map<string, { bytes: Buffer; length: number }>();
   const full: [table: string, bytes: Buffer][] = [];
   let underWay: Promise<unknown> = Promise.resolve();
@@ -43,10 +44,11 @@ export function createCopier(transaction: Queryable) {
     while (full.length > (isCopying ? mostWaiting : 0)) {
       await underWay;
       const [table] = full[0]!;
-      const copy = transaction.query(copyFrom(`COPY ${table} FROM STDIN`));
+      const copy = transaction.query(copyFrom(`COPY ${table} FROM STDIN (FORMAT binary)`));
+      copy.write(COPY_HEADER);
       for (const [, bytes] of remove(full, ([name]) => name === table)) copy.write(bytes);
       isCopying = true;
-      underWay = finished(copy.end()).finally(() => (isCopying = false));
+      underWay = finished(copy.end(COPY_TRAILER)).finally(() => (isCopying = false));
       // Its failure is thrown by the next call.
       underWay.catch(() => {});
     }
@@ -55,9 +57,8 @@ export function createCopier(transaction: Queryable) {
   return {
     /** The cells are in the order of the table's columns. */
     add(table: string, cells: Cell[]) {
-      const text = `${cells.map(cellText).join('\t')}\n`;
-      const batch = batchWithRoom(table, text.length * MOST_BYTES_IN_A_CHARACTER);
-      batch.length += batch.bytes.write(text, batch.length);
+      const batch = batchWithRoom(table, roomForRow(cells));
+      batch.length = writers.get(table)!(batch.bytes, batch.length, cells);
     },
     sendFullBatches: () => send(MOST_BATCHES_WAITING),
     async finish() {

@@ -19,7 +19,7 @@ export async function replacePlaces(
   await transaction.query(
     `CREATE TEMP TABLE earlier_places ON COMMIT DROP AS ${touched}; DELETE ${ofDataset}`,
   );
-  const copier = createCopier(transaction);
+  const copier = await createCopier(transaction, 'place_records');
   for await (const records of batches) {
     for (const {
       sourceId,

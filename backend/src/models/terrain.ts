@@ -17,7 +17,7 @@ export async function replaceTerrain(
     cellM,
     boxText(bounds),
   ]);
-  const copier = createCopier(transaction);
+  const copier = await createCopier(transaction, 'terrain_patches');
   let count = 0;
   try {
     for await (const { x, y, heights } of patches) {

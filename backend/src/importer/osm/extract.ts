@@ -36,4 +36,6 @@ export interface Extract {
   routes: RouteRelation[];
   /** In batches, with every point before the first line. Areas may come already drawn. */
   features: AsyncIterable<OsmFeature[] | Drawn> | Iterable<OsmFeature[]>;
+  /** Those that were still being drawn after the last line. */
+  lastAreas?: AsyncIterable<Drawn>;
 }

@@ -17,7 +17,7 @@ import { createWayReader } from './wayReader';
 export async function loadExtract(
   transaction: Queryable,
   dataset: Dataset,
-  { dataDate, routes, features }: Extract,
+  { dataDate, routes, features, lastAreas }: Extract,
   onProgress?: (step: string) => void,
 ): Promise<Counts> {
   const tables = await createExtractTables(transaction, dataset, dataDate);
@@ -55,20 +55,26 @@ export async function loadExtract(
     await tables.sendFullBatches();
     onProgress?.(`${counts['map features']} features read`);
   }
+
+  onProgress?.('building indexes and rides');
+  await tables.finishWays();
+  const found = await relationRides(transaction, routes);
+  // PostgreSQL sorts and indexes the ways while the first rides are measured and the last areas drawn.
+  const attached = tables.attachWays();
+  attached.catch(() => {});
+  addDrawn(drawer.finish());
+  const rides = await replaceCatalogue(transaction, dataset.id, found).finally(() => attached);
+  for await (const drawn of lastAreas ?? []) {
+    addDrawn(drawn);
+    await tables.sendFullBatches();
+  }
   if (counts['map features'] + places.length === 0)
     throw new SetupError('it holds nothing to show on a map.');
   // A PBF file that is cut between two blocks reads without an error.
   if (dataset.hadWays && counts['pieces of path'] + counts['pieces of road'] === 0)
     throw new SetupError('it seems cut, since it no longer holds any path or road.');
-  addDrawn(drawer.finish());
 
-  onProgress?.('building indexes and rides');
-  await tables.finish();
-  const found = await relationRides(transaction, routes);
-  // PostgreSQL builds the indexes while the first rides are measured.
-  const attached = tables.attach();
-  attached.catch(() => {});
-  const rides = await replaceCatalogue(transaction, dataset.id, found).finally(() => attached);
+  await tables.attachMap();
   mergeAreasIntoNodes(places);
   fillInTowns(places, towns);
   return {

@@ -18,7 +18,8 @@ function packKey({ level, minZoom, kind, name, bounds: { minX, minY, maxX, maxY 
     LEVELS[level]!.minZoom + (name ? -2 : 1),
     Math.floor(-Math.log2(Math.max(maxX - minX, maxY - minY))),
   );
-  const cell = Math.floor((1 + minX) * 2 ** zoom) * 2 ** zoom + Math.floor(minY * 2 ** zoom);
+  const cellsAcross = 1 << zoom;
+  const cell = Math.floor((1 + minX) * cellsAcross) * cellsAcross + Math.floor(minY * cellsAcross);
   return `${cell} ${minZoom} ${kind} ${name}`;
 }
 

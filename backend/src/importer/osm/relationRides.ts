@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { chunk, compact, difference, uniq } from 'es-toolkit/array';
 import type { Queryable } from '../../config/db';
 import { importedLines } from '../../models/extractTables';
@@ -16,11 +17,13 @@ export async function relationRides(transaction: Queryable, routes: RouteRelatio
   const readShapes = async (some: RouteRelation[]) =>
     new Map(await importedLines(transaction, uniq(some.flatMap(({ wayIds }) => wayIds))));
 
-  function* ridesOf(some: RouteRelation[], shapes: Map<number, Shape>) {
+  async function* ridesOf(some: RouteRelation[], shapes: Map<number, Shape>) {
     for (const { id, tags, wayIds, sideWayIds = [] } of some) {
       const held = compact(difference(uniq(wayIds), sideWayIds).map((wayId) => shapes.get(wayId)));
       const ride = routeOfRelation({ id, tags, lines: held.map(positionsOf) });
       if (ride) yield ride;
+      // Lets the thread that draws areas be asked for more.
+      await setImmediate();
     }
   }
 
