@@ -1,6 +1,6 @@
 import compression from 'compression';
 import cors from 'cors';
-import express, { type Express } from 'express';
+import type { Express } from 'express';
 import helmet from 'helmet';
 import { identify } from './middleware/auth';
 import { answerErrors } from './middleware/errors';
@@ -11,9 +11,8 @@ import { allRoutes } from './routes';
 import type { Services } from './services';
 import { notFound } from './utils/httpError';
 
-export function createApp(services: Services): Express {
+export function setUpApp(app: Express, services: Services): Express {
   const { settings, log } = services;
-  const app = express();
   app.set('trust proxy', settings.TRUST_PROXY);
   app.set('etag', false);
   app.disable('x-powered-by');

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
-import { createApp } from './app';
+import { setUpApp } from './app';
 import { createPool, migrate } from './config/db';
 import { SetupError, type Settings } from './config/settings';
 import { repeatAccountDeletions } from './deleteAccount';
@@ -16,6 +16,7 @@ import type { Services } from './services';
 import { startMapWorkers } from './mapWorkers';
 import { startCleaning } from './cleanUp';
 import { createAccountEvents } from './utils/accountEvents';
+import { createExpressServer } from './utils/expressServer';
 import { createHeavyReads } from './utils/heavyReads';
 import { createLogger } from './utils/logger';
 import { createMailer } from './utils/mailer';
@@ -60,7 +61,8 @@ export async function startServer(settings: Settings, parts: ServerParts = {}): 
   await migrate(general.db);
 
   // The port is taken before the import, so that a busy one is told at once. Callers get a 503 until all is ready.
-  const server = createServer((_request, response) => response.writeHead(503, { 'Retry-After': 5 }).end());
+  const { app, server } = createExpressServer();
+  server.on('request', (_request, response) => response.writeHead(503, { 'Retry-After': 5 }).end());
   const port = await listen(server, settings.PORT, settings.HOST);
   const publicUrl = settings.PUBLIC_URL ?? `http://localhost:${port}`;
   const core: CoreServices = {
@@ -84,7 +86,7 @@ export async function startServer(settings: Settings, parts: ServerParts = {}): 
     live: await startLive(safety, parts.choosePushSender),
   };
   await repeatAccountDeletions(services);
-  server.removeAllListeners('request').on('request', createApp(services));
+  server.removeAllListeners('request').on('request', setUpApp(app, services));
   services.live.attach(server);
   const stopCleaning = startCleaning(core);
 
