@@ -7,7 +7,7 @@ import { parseRecord } from '@licol/domain/records/collections';
 import { chunk, groupBy, snakeCase } from 'es-toolkit';
 import { rows } from '../config/db';
 import type { AccountWrite } from './recordChanges';
-import { deleteRecords, findRecords, saveRecords } from './records';
+import { deleteRecords, findRecords, storeRecords } from './records';
 
 const MOST_WRITTEN_AT_ONCE = 5000;
 const DATED_BY = { careEvents: 'scheduled_at', measurements: 'taken_at', journalEntries: 'noted_at' };
@@ -51,11 +51,11 @@ export async function applyWrites(write: AccountWrite, writes: readonly Write[])
     const stored = action === 'update' ? await findRecords(write.db, write.ownerId, collection, ids) : [];
     const storedById = new Map(stored.map((record) => [record.id, record]));
     const isParsed = action === 'create' && IMPORTED.some((name) => name === collection);
-    const records = run.map(({ id, fields }) => ({
-      ...storedById.get(id),
-      ...(isParsed ? fields : parseRecord(collection, { ...storedById.get(id), ...fields })),
-      id,
-    }));
-    await saveRecords(write, collection, records);
+    const records = run.map(({ id, fields }) => {
+      if (isParsed) return Object.assign({ id }, fields);
+      const before = storedById.get(id);
+      return { ...before, ...parseRecord(collection, { ...before, ...fields }), id };
+    });
+    await storeRecords(write, collection, records);
   }
 }

@@ -13,7 +13,7 @@ import type { Stamped } from '@licol/domain/records/merge';
 import { rightToRead } from '@licol/domain/sharing/can';
 import { horseFieldOf, horseIdOf, sharingOf } from '@licol/domain/sharing/declarations';
 import { SIGNATURE_FIELDS } from '@licol/domain/sharing/signature';
-import { mapKeys, memoize, pick, snakeCase, uniq } from 'es-toolkit';
+import { memoize, pick, snakeCase, uniq } from 'es-toolkit';
 import { row, rows, type Queryable } from '../config/db';
 import { HttpError, idTaken, notFound } from '../utils/httpError';
 import { deletedAmong, logChanges, refuseOthers, type AccountWrite, type ChangeNotes } from './recordChanges';
@@ -129,17 +129,23 @@ async function requireParents(write: AccountWrite, name: CollectionName, records
   }
 }
 
-/** Creates or replaces whole, already parsed records, with their signatures. It checks no role. `notes` are in the same order. */
-export async function saveRecords(
+type Unsaved = Fields & { id: string };
+
+// An object that is given so many keys one by one, as by `mapKeys`, becomes a slow dictionary.
+const sqlJson = (record: Fields) =>
+  JSON.stringify(Object.fromEntries(Object.keys(record).map((field) => [sqlName(field), record[field]])));
+
+async function upsertRecords(
   write: AccountWrite,
   name: CollectionName,
-  records: (Fields & { id: string })[],
-  notes: ChangeNotes[] = [],
-): Promise<AnyRecord[]> {
+  records: Unsaved[],
+  notes: ChangeNotes[],
+  selection: string,
+) {
   if (records.length === 0) return [];
   const ids = records.map(({ id }) => id);
   await requireParents(write, name, records);
-  const texts = records.map((record) => JSON.stringify(mapKeys(record, (_, field) => sqlName(field))));
+  const texts = records.map(sqlJson);
   const sized = texts.map((text, index) => ({
     ...notes[index],
     needs: rightToRead(name, records[index]!),
@@ -150,7 +156,7 @@ export async function saveRecords(
     const canTakeAnotherId = notes[0]?.isTyped && (await deletedAmong(write, name, ids)).size === 0;
     throw canTakeAnotherId ? idTaken() : notFound();
   }
-  const { table, columns, selection } = tableOf(name);
+  const { table, columns } = tableOf(name);
   const saved = await rows<AnyRecord & { isNew: boolean }>(
     write.db,
     `INSERT INTO ${table} (id, owner_id, created_at, ${columns.join()})
@@ -162,7 +168,23 @@ export async function saveRecords(
   );
   const added = saved.filter(({ isNew }) => isNew).length;
   if (added > 0) await countRecords(write, name, added);
+  return saved;
+}
+
+/** Creates or replaces whole, already parsed records, with their signatures. It checks no role. `notes` are in the same order. */
+export async function saveRecords(
+  write: AccountWrite,
+  name: CollectionName,
+  records: Unsaved[],
+  notes: ChangeNotes[] = [],
+): Promise<AnyRecord[]> {
+  const saved = await upsertRecords(write, name, records, notes, tableOf(name).selection);
   return saved.map(({ isNew: _, ...record }) => record as AnyRecord);
+}
+
+/** The same, without reading them back. */
+export async function storeRecords(write: AccountWrite, name: CollectionName, records: Unsaved[]) {
+  await upsertRecords(write, name, records, [], 'id');
 }
 
 /** Deletes records and what hangs on them, logging each so that other phones follow. Returns how many there were. */

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import type { z } from 'zod';
 import { bilingual, inLanguage, type Language } from '../../common/language';
 import { REQUIRED } from '../../common/validation';
@@ -48,6 +49,8 @@ const COLUMN_OF: Record<string, Column> = {
   name: 'title',
 };
 
+const columnOf = (field: string) => COLUMN_OF[field] ?? (field as Column);
+
 export function refuse(column: Column, reason: string): never {
   throw new CellFault(column, reason);
 }
@@ -56,6 +59,19 @@ export function parsed<Schema extends z.ZodType>(schema: Schema, input: z.input<
   const { data, error } = schema.safeParse(input);
   if (!error) return data;
   const { path, message } = error.issues[0]!;
-  const field = String(path[0]);
-  return refuse(column ?? COLUMN_OF[field] ?? (field as Column), message);
+  return refuse(column ?? columnOf(String(path[0])), message);
+}
+
+/** Like `parsed`, for a schema with no rule across fields. Rows repeat most of their values, so each is checked once. */
+export function fieldByField<Schema extends z.ZodObject>(schema: Schema) {
+  const fields = Object.entries(schema.shape).map(([field, rule]) => ({
+    field,
+    parse: memoize((value: unknown) => parsed(rule as z.ZodType, value, columnOf(field))),
+  }));
+  const blank: Record<string, unknown> = Object.fromEntries(fields.map(({ field }) => [field, null]));
+  return (input: z.input<Schema>) => {
+    const output = { ...blank };
+    for (const { field, parse } of fields) output[field] = parse(input[field]);
+    return output as z.output<Schema>;
+  };
 }

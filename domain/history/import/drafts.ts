@@ -8,7 +8,7 @@ import type { Day } from '../../common/time';
 import type { FieldsOf } from '../../records/collections';
 import { expenseSchema } from '../expense';
 import { journalEntrySchema } from '../journal';
-import { oneOf, parsed, refuse } from './cellFault';
+import { fieldByField, oneOf, parsed, refuse } from './cellFault';
 import { meaningsOf, STATUS_WORDS, type Cells } from './columns';
 import type { HorseFinder } from './horses';
 import type { Ask } from './questions';
@@ -36,6 +36,7 @@ const FREE = /^(?:gratuit|offert|inclus|free|included)e?$/i;
 export function draftReader(context: DateContext & { horses: HorseFinder; ask: Ask }) {
   const { today, horses, ask } = context;
   const subjectsOf = subjectReader(ask);
+  const parsedCare = fieldByField(careEventSchema);
   const diseasesOf = memoize(diseasesIn);
   const statusOf = memoize((typed: string) => STATUSES.get(fold(typed))?.value);
   const amountOf = memoize((typed: string) =>
@@ -127,7 +128,7 @@ export function draftReader(context: DateContext & { horses: HorseFinder; ask: A
           add(
             'careEvents',
             words,
-            parsed(careEventSchema, { ...care, title: ownTitle, horseId, cost: costs[index] }),
+            parsedCare(Object.assign(care, { title: ownTitle, horseId, cost: costs[index] })),
           );
         } else if (isNote) {
           const text = [category ? (title ?? words) : title, notes].filter(Boolean).join('\n') || words;

@@ -131,6 +131,7 @@ export function* matchRows(
   const expenses = logged.expenses.filter(({ id }) => !taken.has(id));
   for (const { expense, day, amount } of paymentsMade(expenses, logged.horses, addToDay(today, { years: 1 })))
     offer({ collection: 'expenses', fields: { ...expense, amount } }, expense.id, day);
+  if (candidates.size === 0) return matches;
 
   const compareCare = careComparer();
   function likeness(draft: IdentifiedDraft, candidate: Candidate) {
