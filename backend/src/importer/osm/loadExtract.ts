@@ -49,6 +49,21 @@ export async function loadExtract(
     }
   }
 
+  async function finishMap() {
+    addDrawn(drawer.finish());
+    await tables.attachWays();
+    for await (const drawn of lastAreas ?? []) {
+      addDrawn(drawn);
+      await tables.sendFullBatches();
+    }
+    if (counts['map features'] + places.length === 0)
+      throw new SetupError('it holds nothing to show on a map.');
+    // A PBF file that is cut between two blocks reads without an error.
+    if (dataset.hadWays && counts['pieces of path'] + counts['pieces of road'] === 0)
+      throw new SetupError('it seems cut, since it no longer holds any path or road.');
+    await tables.attachMap();
+  }
+
   for await (const batch of features) {
     if (Array.isArray(batch)) batch.forEach(addNodeOrWay);
     addDrawn(Array.isArray(batch) ? drawer.draw(batch) : batch);
@@ -59,22 +74,9 @@ export async function loadExtract(
   onProgress?.('building indexes and rides');
   await tables.finishWays();
   const found = await relationRides(transaction, routes);
-  // PostgreSQL sorts and indexes the ways while the first rides are measured and the last areas drawn.
-  const attached = tables.attachWays();
-  attached.catch(() => {});
-  addDrawn(drawer.finish());
-  const rides = await replaceCatalogue(transaction, dataset.id, found).finally(() => attached);
-  for await (const drawn of lastAreas ?? []) {
-    addDrawn(drawn);
-    await tables.sendFullBatches();
-  }
-  if (counts['map features'] + places.length === 0)
-    throw new SetupError('it holds nothing to show on a map.');
-  // A PBF file that is cut between two blocks reads without an error.
-  if (dataset.hadWays && counts['pieces of path'] + counts['pieces of road'] === 0)
-    throw new SetupError('it seems cut, since it no longer holds any path or road.');
-
-  await tables.attachMap();
+  // This thread measures the rides, while the other draws the last areas and PostgreSQL builds the indexes.
+  const underWay = [finishMap(), replaceCatalogue(transaction, dataset.id, found)] as const;
+  const [, rides] = await Promise.all(underWay).finally(() => Promise.allSettled(underWay));
   mergeAreasIntoNodes(places);
   fillInTowns(places, towns);
   return {

@@ -22,7 +22,7 @@ export async function relationRides(transaction: Queryable, routes: RouteRelatio
       const held = compact(difference(uniq(wayIds), sideWayIds).map((wayId) => shapes.get(wayId)));
       const ride = routeOfRelation({ id, tags, lines: held.map(positionsOf) });
       if (ride) yield ride;
-      // Lets the thread that draws areas be asked for more.
+      // Lets the rest of the import go on.
       await setImmediate();
     }
   }
