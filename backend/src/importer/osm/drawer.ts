@@ -9,15 +9,15 @@ export function createDrawer() {
   const packs: Pack[] = [];
   const packer = createPacker((pack) => packs.push(pack));
   return {
-    draw(features: OsmFeature[]): Drawn {
+    draw(features: OsmFeature[]): Drawn[] {
       const drawings = features.map(drawingsOf).filter(({ length }) => length > 0);
       for (const levels of drawings) levels.forEach(packer.add);
       const places = features.map(placeOf).filter((place) => place !== null);
-      return { count: drawings.length, packs: packs.splice(0), places };
+      return [{ count: drawings.length, packs: packs.splice(0), places }];
     },
-    finish(): Drawn {
+    finish(): Drawn[] {
       packer.finish();
-      return { count: 0, packs, places: [] };
+      return [{ count: 0, packs, places: [] }];
     },
   };
 }

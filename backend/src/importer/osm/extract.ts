@@ -31,11 +31,17 @@ export interface Drawn {
   places: OsmPlace[];
 }
 
+export interface Drawer {
+  /** Is shown each batch of features, and gives what it has drawn since the last one. */
+  draw(features: OsmFeature[]): Drawn[] | Promise<Drawn[]>;
+  finish(): Iterable<Drawn> | AsyncIterable<Drawn>;
+}
+
 export interface Extract {
   dataDate: string | null;
   routes: RouteRelation[];
-  /** In batches, with every point before the first line. Areas may come already drawn. */
-  features: AsyncIterable<OsmFeature[] | Drawn> | Iterable<OsmFeature[]>;
-  /** Those that were still being drawn after the last line. */
-  lastAreas?: AsyncIterable<Drawn>;
+  /** In batches, with every point before the first line. */
+  features: AsyncIterable<OsmFeature[]> | Iterable<OsmFeature[]>;
+  /** One that reads the extract for itself. `features` then need not hold the areas. */
+  drawer?: Drawer;
 }

@@ -17,12 +17,11 @@ import { createWayReader } from './wayReader';
 export async function loadExtract(
   transaction: Queryable,
   dataset: Dataset,
-  { dataDate, routes, features, lastAreas }: Extract,
+  { dataDate, routes, features, drawer = createDrawer() }: Extract,
   onProgress?: (step: string) => void,
 ): Promise<Counts> {
   const tables = await createExtractTables(transaction, dataset, dataDate);
   const wayReader = createWayReader(routes);
-  const drawer = createDrawer();
   const places: OsmPlace[] = [];
   const towns: NamedPoint[] = [];
   const counts = { 'map features': 0, 'pieces of path': 0, 'pieces of road': 0 };
@@ -50,9 +49,8 @@ export async function loadExtract(
   }
 
   async function finishMap() {
-    addDrawn(drawer.finish());
     await tables.attachWays();
-    for await (const drawn of lastAreas ?? []) {
+    for await (const drawn of drawer.finish()) {
       addDrawn(drawn);
       await tables.sendFullBatches();
     }
@@ -65,8 +63,8 @@ export async function loadExtract(
   }
 
   for await (const batch of features) {
-    if (Array.isArray(batch)) batch.forEach(addNodeOrWay);
-    addDrawn(Array.isArray(batch) ? drawer.draw(batch) : batch);
+    batch.forEach(addNodeOrWay);
+    (await drawer.draw(batch)).forEach(addDrawn);
     await tables.sendFullBatches();
     onProgress?.(`${counts['map features']} features read`);
   }
@@ -74,7 +72,7 @@ export async function loadExtract(
   onProgress?.('building indexes and rides');
   await tables.finishWays();
   const found = await relationRides(transaction, routes);
-  // This thread measures the rides, while the other draws the last areas and PostgreSQL builds the indexes.
+  // This thread measures the rides, while the other draws on and PostgreSQL builds the indexes.
   const underWay = [finishMap(), replaceCatalogue(transaction, dataset.id, found)] as const;
   const [, rides] = await Promise.all(underWay).finally(() => Promise.allSettled(underWay));
   mergeAreasIntoNodes(places);

@@ -17,7 +17,7 @@ export function exportedFeatures({ file, nodesFolder }: Export, ...types: string
     ...['--config', fileURLToPath(new URL('osmiumExport.json', import.meta.url))],
     ...[
       '--index-type',
-      nodesFolder ? `sparse_file_array,${path.join(nodesFolder, types[0]!)}` : 'sparse_mem_array',
+      nodesFolder ? `sparse_file_array,${path.join(nodesFolder, types.join('-'))}` : 'sparse_mem_array',
     ],
   ];
   let skipped = 0;

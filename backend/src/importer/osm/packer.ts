@@ -2,7 +2,7 @@ import type { Pack } from '../../models/extractTables';
 import { boundsOf, encodeShapes, type Shape } from '../../utils/shapes';
 import { LEVELS } from './featureKinds';
 
-const MAX_WAITING_BYTES = 32_000_000;
+const MAX_WAITING_BYTES = 64_000_000;
 const SHAPE_OVERHEAD_BYTES = 250;
 
 export interface Drawing extends Omit<Pack, 'geometry'> {

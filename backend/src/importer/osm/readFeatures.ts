@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { Piscina } from 'piscina';
 import { SetupError } from '../../config/setupError';
-import type { Drawn, OsmFeature } from './extract';
+import type { Drawer, Drawn, OsmFeature } from './extract';
 import { exportedFeatures, type Export } from './osmiumExport';
 
 const MAX_ANSWERS_AHEAD = 50;
@@ -14,50 +14,48 @@ function readAhead(source: AsyncIterable<unknown>, highWaterMark: number) {
 }
 
 /**
- * Starts at once. Areas are half of the work and depend on nothing else, so a second thread draws them, from its own
+ * Starts at once. Drawing is half of the work and depends on nothing else, so a second thread does it, from its own
  * osmium. `onOpened` is called once each osmium holds its files open.
  */
 export function readFeatures(job: Export, onOpened: () => Promise<void>) {
   const worker = new Piscina<Export, IteratorResult<Drawn[], number>>({
-    filename: new URL('areaWorker.ts', import.meta.url).href,
+    filename: new URL('drawWorker.ts', import.meta.url).href,
     // Piscina requires the file, and hooks for `import` would start yet another thread.
     execArgv: ['--require', 'tsx/cjs'],
     minThreads: 1,
     maxThreads: 1,
     atomics: 'disabled',
   });
-  let skippedAreas = 0;
+  let skipped = 0;
 
-  async function* drawnAreas() {
+  async function* askWorker() {
     for (;;) {
       // An error loses its class between threads.
       const { done, value } = await worker
         .run(job)
         .catch(({ message }: Error) => Promise.reject(new SetupError(message)));
-      if (done) return void (skippedAreas = value);
+      if (done) return void (skipped = value);
       yield value;
     }
   }
 
-  const others = exportedFeatures(job, 'point', 'linestring');
-  const [areas, batches] = [readAhead(drawnAreas(), MAX_ANSWERS_AHEAD), readAhead(others, 1)];
+  const answers = readAhead(askWorker(), MAX_ANSWERS_AHEAD);
+  const batches = readAhead(exportedFeatures(job, 'point', 'linestring'), 1);
 
-  async function* inTurns() {
-    for await (const batch of batches) {
-      yield batch as OsmFeature[];
-      const drawn = areas.read() as Drawn[] | null;
-      if (drawn) yield* await onOpened().then(() => drawn);
-    }
-  }
-
-  async function* lastAreas() {
-    for await (const drawn of areas) yield* await onOpened().then(() => drawn as Drawn[]);
-  }
+  const drawer: Drawer = {
+    draw() {
+      const drawn = answers.read() as Drawn[] | null;
+      return drawn ? onOpened().then(() => drawn) : [];
+    },
+    async *finish() {
+      for await (const drawn of answers) yield* await onOpened().then(() => drawn as Drawn[]);
+    },
+  };
 
   return {
-    features: inTurns(),
-    lastAreas: lastAreas(),
-    skipped: () => skippedAreas + others.skipped(),
+    features: batches as AsyncIterable<OsmFeature[]>,
+    drawer,
+    skipped: () => skipped,
     close() {
       batches.destroy();
       return worker.destroy();
