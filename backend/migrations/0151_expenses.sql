@@ -10,6 +10,7 @@ CREATE TABLE expenses (
   day date NOT NULL,
   repeat text,
   last_day date,
+  day_of_month integer,
   price_changes jsonb NOT NULL,
   notes text
 );

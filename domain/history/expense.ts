@@ -36,6 +36,8 @@ export const expenseSchema = z.object({
   /** When it repeats, the day of the first payment. */
   day,
   repeat: optional(z.enum(EXPENSE_REPEATS)),
+  /** The date of later payments, when the first one's month was too short for it. */
+  dayOfMonth: optional(z.int().min(29).max(31)),
   lastDay: optional(day),
   priceChanges: z
     .array(z.object({ from: day, amount }))
@@ -51,7 +53,7 @@ export const expenseSchema = z.object({
 });
 
 export const expenseFormSchema = expenseSchema
-  .omit({ horseId: true, sharedBy: true, priceChanges: true })
+  .omit({ horseId: true, sharedBy: true, dayOfMonth: true, priceChanges: true })
   .extend({
     horseIds: z.array(id),
     /** When a change of amount or of horses takes effect. Null corrects every payment. */
@@ -97,28 +99,35 @@ const MONTHS_APART = { monthly: 1, quarterly: 3, yearly: 12 };
 const monthAfter = memoize((month: string) => addToDay(`${month}-01`, { months: 1 }).slice(0, 7));
 const lastDayOf = memoize((month: string) => addToDay(`${monthAfter(month)}-01`, { days: -1 }));
 
-/** On the first payment's date where the month has it, so that the 31st comes back after February. */
-function monthsLater(previous: Day, months: number, first: Day): Day {
+const usualDate = ({ day: first, dayOfMonth }: Expense) =>
+  Math.max(Number(first.slice(8)), dayOfMonth && first === lastDayOf(first.slice(0, 7)) ? dayOfMonth : 0);
+
+/** On the usual date where the month has it, so that the 31st comes back after February. */
+function monthsLater(previous: Day, months: number, date: number): Day {
   let month = previous.slice(0, 7);
   for (let count = 0; count < months; count++) month = monthAfter(month);
-  const sameDate = month + first.slice(7);
+  const sameDate = `${month}-${String(date).padStart(2, '0')}`;
   return sameDate < lastDayOf(month) ? sameDate : lastDayOf(month);
 }
 
-function* paymentDays({ day: first, repeat, lastDay }: Expense): Generator<Day> {
+function* paymentDays(expense: Expense): Generator<Day> {
+  const { day: first, repeat, lastDay } = expense;
+  const date = usualDate(expense);
   for (let on = first; !lastDay || on <= lastDay;) {
     yield on;
     if (!repeat) return;
-    on = repeat === 'weekly' ? addToDay(on, { weeks: 1 }) : monthsLater(on, MONTHS_APART[repeat], first);
+    on = repeat === 'weekly' ? addToDay(on, { weeks: 1 }) : monthsLater(on, MONTHS_APART[repeat], date);
   }
 }
 
 /** The fields of an expense that holds only the payments from a day on, if there are any. */
-export function paymentsFrom(expense: Expense, from: Day): Prices | undefined {
+export function paymentsFrom(expense: Expense, from: Day) {
+  const date = usualDate(expense);
   for (const on of paymentDays(expense)) {
     if (on < from) continue;
     const priceChanges = expense.priceChanges.filter((change) => change.from > on);
-    return { day: on, amount: amountOn(expense, on), priceChanges };
+    const isCutShort = expense.repeat !== 'weekly' && date > Number(on.slice(8));
+    return { day: on, dayOfMonth: isCutShort ? date : null, amount: amountOn(expense, on), priceChanges };
   }
   return undefined;
 }

@@ -121,6 +121,7 @@ export const changes = {
     schedule: 'How often',
     repeat: 'How often',
     priceChanges: 'Amount',
+    dayOfMonth: 'Day of the month',
     leadMinutes: 'Reminder (minutes before)',
     route: 'Given',
     stock: 'Stock',

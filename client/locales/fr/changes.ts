@@ -123,6 +123,7 @@ export const changes: typeof english = {
     schedule: 'Rythme',
     repeat: 'Fréquence',
     priceChanges: 'Montant',
+    dayOfMonth: 'Jour du mois',
     leadMinutes: 'Rappel (minutes avant)',
     route: 'Voie',
     stock: 'Stock',
