@@ -21,6 +21,15 @@ export interface Ground {
   pause: Pause;
 }
 
+/** An edge that leaves a square is held by it to its end, so a spot in the next square can lie on it. */
+function mayReachOut({ nodeX, nodeY, borderNodes }: Square, spot: GridPoint) {
+  const reach = BLOCKS_WITHIN_M / metresPerUnitAt(spot.y);
+  const spans = (column: Int32Array, at: number) =>
+    borderNodes.some((node) => column[node]! <= at + reach) &&
+    borderNodes.some((node) => column[node]! >= at - reach);
+  return spans(nodeX, spot.x) && spans(nodeY, spot.y);
+}
+
 export type OpenGraph = ReturnType<typeof createOpenGraph>;
 
 /** A graph of the ways that are open under the rules, which grows square by square. No other edge is ever linked. */
@@ -103,7 +112,8 @@ export function createOpenGraph(
 
   async function cutAtBlockedSpots(square: Square, firstEdge: number) {
     for (const spot of spots) {
-      if (!spot.tiles.some(({ x, y }) => x === square.x && y === square.y)) continue;
+      const isOnSquare = spot.tiles.some(({ x, y }) => x === square.x && y === square.y);
+      if (!isOnSquare && !mayReachOut(square, spot)) continue;
       const near = await footholdsWithin(graph, spot, BLOCKS_WITHIN_M, pause, firstEdge);
       for (const foothold of near) {
         if ((foothold.units - near[0]!.units) * metresPerUnitAt(spot.y) > AS_NEAR_M) break;

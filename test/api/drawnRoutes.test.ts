@@ -207,3 +207,18 @@ test.each([
     body: { error: { fields: { points } } },
   });
 });
+
+test('a blocked spot closes a way that crosses from one square into the next, on either side', async () => {
+  // Squares meet on this meridian.
+  const { way, load, route, position } = emptySite(server, { lat: 46, lng: -45 });
+  const [west, east] = [
+    [-300, 0],
+    [300, 0],
+  ];
+  await load(way({ highway: 'track' }, west, east), way({ highway: 'track' }, west, [0, 400], east));
+  for (const spot of [
+    [-150, 0],
+    [150, 0],
+  ])
+    expect((await route([west, east], `&blocked=${position(spot)}`)).distanceM).toBeCloseTo(1000, -1);
+});

@@ -5,10 +5,11 @@ import { mapValues, range } from 'es-toolkit';
 import { buildSquare } from '../../backend/src/routing/buildSquare';
 import { importSketch, sketchAround } from './sketchedMap';
 
-let sites = 0;
+const sitesOn = new WeakMap<object, number>();
+const nextSite = (server: object) => sitesOn.set(server, (sitesOn.get(server) ?? -1) + 1).get(server);
 
 /** Empty country, far from that of the other tests. Spots are metres east and north. */
-export function emptySite(server: any, origin = { lat: 46, lng: sites++ }) {
+export function emptySite(server: any, origin = { lat: 46, lng: nextSite(server) }) {
   const sketch = sketchAround(origin);
   return {
     ...sketch,
