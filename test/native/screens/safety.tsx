@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { renderApp } from './renderApp';
+import { renderApp } from '../renderApp';
 
 async function press(name: string) {
   const control = await screen.findByRole('button', { name });

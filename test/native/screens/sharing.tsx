@@ -1,7 +1,7 @@
 import { parseRecord } from '@licol/domain/records/collections';
 import { act, screen } from '@testing-library/react-native';
-import { renderApp } from './renderApp';
-import { SAMPLE_USER } from './sampleUser';
+import { renderApp } from '../renderApp';
+import { SAMPLE_USER } from '../sampleUser';
 
 const NOW = '2027-04-12T10:00:00.000Z';
 const day = '2027-04-12';

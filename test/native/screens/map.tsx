@@ -2,15 +2,15 @@ import { toPosition } from '@licol/domain/common/geo';
 import { MAX_DRAWN_PATHS } from '@licol/domain/map/linesInView';
 import { squaresForLoops } from '@licol/domain/routing/loops/findLoops';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createWayReader } from '../../backend/src/importer/osm/wayReader';
-import { buildSquare } from '../../backend/src/routing/buildSquare';
-import { toShape } from '../../backend/src/utils/shapes';
-import { createFeatureCache } from '../../client/stores/map/featureCache';
-import { createMapFiles } from '../../client/stores/map/mapFiles';
-import { offset } from '../../dev/standIns/routeReplay';
-import { SAMPLE_YARD } from '../../dev/standIns/samplePosition';
-import { SAMPLE_LOOP, SAMPLE_VET, samplePaths } from '../support/sampleFeatures';
-import { renderApp } from './renderApp';
+import { createWayReader } from '../../../backend/src/importer/osm/wayReader';
+import { buildSquare } from '../../../backend/src/routing/buildSquare';
+import { toShape } from '../../../backend/src/utils/shapes';
+import { createFeatureCache } from '../../../client/stores/map/featureCache';
+import { createMapFiles } from '../../../client/stores/map/mapFiles';
+import { offset } from '../../../dev/standIns/routeReplay';
+import { SAMPLE_YARD } from '../../../dev/standIns/samplePosition';
+import { SAMPLE_LOOP, SAMPLE_VET, samplePaths } from '../../support/sampleFeatures';
+import { renderApp } from '../renderApp';
 
 /** Nothing is laid out here, and the map waits for its size and the sheet's. */
 async function layOut() {

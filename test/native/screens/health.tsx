@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from './renderApp';
+import { renderApp } from '../renderApp';
 
 test('the treatment, vaccination and notification screens render', async () => {
   const app = await renderApp({ now: '2027-04-12T12:00:00Z', permissions: { notifications: 'granted' } });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from './renderApp';
+import { renderApp } from '../renderApp';
 
 async function press(name: string) {
   const button = await screen.findByRole('button', { name });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from './renderApp';
+import { renderApp } from '../renderApp';
 
 test('the care screens render, and a visit is marked done', async () => {
   const app = await renderApp({ now: '2027-03-10T08:00:00Z' });

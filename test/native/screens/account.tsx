@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from './renderApp';
+import { renderApp } from '../renderApp';
 
 test('the tabs and the account screens render', async () => {
   const app = await renderApp();

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from './renderApp';
+import { renderApp } from '../renderApp';
 
 test('a spreadsheet is imported from Windows-1252, which Expo’s own decoder lacks, and every history screen renders', async () => {
   const { stores, goTo } = await renderApp({ now: '2026-11-20T09:00:00Z' });
