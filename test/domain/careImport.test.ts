@@ -372,6 +372,40 @@ Coco;bemer;hier;env. 30;non`;
   expect(mended.asked).toContainEqual(['word bemer', 2, 'osteopath']);
 });
 
+describe('a formula that failed', () => {
+  test('is asked about in each row of a workbook, and passed over below the last', async () => {
+    const file = sampleWorkbook({
+      Soins: [
+        ['Cheval', 'Soin', 'Date', 'Prix', 'Praticien'],
+        ['Comète', 'parage', '13/01/2026', Error('#REF!')],
+        ['Comète', 'dentiste', '14/01/2026', Error('#REF!')],
+        ['Comète', 'véto', '15/01/2026', 60, Error('#N/A')],
+        ['', '', '', Error('#DIV/0!')],
+      ],
+    });
+    expect(reasonsOf(await plan(file))).toEqual([
+      expect.stringMatching(/^2 Cost “#REF!”: The spreadsheet’s formula failed/),
+      expect.stringMatching(/^3 Cost “#REF!”/),
+      expect.stringMatching(/^4 Practitioner “#N\/A”/),
+    ]);
+    const answers = { 'cell cost null 2': '45', 'cell cost null 3': '70', 'cell practitioner null 4': '' };
+    expect(await plan(file, {}, { answers })).toMatchObject({
+      care: [
+        '2026-01-13 Comète farrier 45.00',
+        '2026-01-14 Comète dentist 70.00',
+        '2026-01-15 Comète vet 60.00',
+      ],
+      newPractitioners: [],
+    });
+  });
+
+  test('is a lost amount in a column for one kind', async () => {
+    expect(reasonsOf(await plan('Cheval;Date;Maréchal;Dentiste\nComète;13/01/2026;45;#VALEUR!'))).toEqual([
+      expect.stringMatching(/^2 Cost “#VALEUR!”/),
+    ]);
+  });
+});
+
 describe('a row beside care that was logged in the app', () => {
   const logged = { horseId: comete, type: 'vet', status: 'done', scheduledAt: '2026-01-13T09:00Z' };
   const beside = (fields, row: string, answers = {}) =>

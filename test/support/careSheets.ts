@@ -87,12 +87,14 @@ export const SHEET_CASES: [files: string[], care: string[]][] = [
   ],
 ];
 
-/** The least that makes an .xlsx file. Each sheet is a list of rows of texts and numbers, or else its rows' XML. */
+/** The least that makes an .xlsx file. Each sheet is a list of rows of texts, numbers and errors, or else its rows' XML. */
 export function sampleWorkbook(sheets: Record<string, unknown[][] | string>) {
-  const cell = (value, address) =>
-    typeof value === 'number'
+  function cell(value, address) {
+    if (value instanceof Error) return `<c r="${address}" t="e"><f>Z1/Z2</f><v>${value.message}</v></c>`;
+    return typeof value === 'number'
       ? `<c r="${address}"><v>${value}</v></c>`
       : `<c r="${address}" t="inlineStr"><is><t>${escape(value ?? '')}</t></is></c>`;
+  }
   const row = (cells, index) =>
     `<row r="${index + 1}">${cells.map((value, at) => cell(value, String.fromCharCode(65 + at) + (index + 1))).join('')}</row>`;
   const each = (write) => Object.keys(sheets).map(write).join('');

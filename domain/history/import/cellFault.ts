@@ -2,9 +2,19 @@ import { memoize } from 'es-toolkit/function';
 import type { z } from 'zod';
 import { bilingual, inLanguage, type Language } from '../../common/language';
 import { REQUIRED } from '../../common/validation';
-import { HEADINGS, wordIn, type Column, type Words } from './columns';
+import { HEADINGS, wordIn, type Cells, type Column, type Words } from './columns';
 
 const LONGEST_QUOTE = 40;
+
+/** As English and French spreadsheets show a formula that failed. */
+const FORMULA_ERROR =
+  /^(?:#(?:REF|DIV\/0|VALUE|VALEUR|NUM|NOMBRE|NULL?|SPILL|PROPAGATION|CALC|ERROR)!|#(?:NAME|NOM) ?\?|#N\/A|Err ?:\d{3})$/;
+const FORMULA_FAILED = bilingual(
+  'The spreadsheet’s formula failed here. Write the value that it should give.',
+  'La formule du tableur est en erreur ici. Écrivez la valeur attendue.',
+);
+
+export const isFormulaError = (cell: string) => cell !== '' && FORMULA_ERROR.test(cell);
 
 const inBoth = (say: (language: Language) => string) => bilingual(say('en'), say('fr'));
 
@@ -53,6 +63,13 @@ const columnOf = (field: string) => COLUMN_OF[field] ?? (field as Column);
 
 export function refuse(column: Column, reason: string): never {
   throw new CellFault(column, reason);
+}
+
+/** A horse that cannot be read has a question of its own. */
+export function refuseFormulaErrors(cells: Cells) {
+  for (const column in cells)
+    if (column !== 'horse' && isFormulaError(cells[column as Column]))
+      refuse(column as Column, FORMULA_FAILED);
 }
 
 export function parsed<Schema extends z.ZodType>(schema: Schema, input: z.input<Schema>, column?: Column) {

@@ -1,6 +1,7 @@
 import { parseAmount } from '../../common/money';
 import { TOO_MANY_CELLS } from '../../common/spreadsheet';
 import { fold } from '../../common/text';
+import { isFormulaError } from './cellFault';
 import { NO_CELLS, withoutFormulaGuard, type Cells } from './columns';
 import { columnHeaded, findHeader, type Row } from './header';
 import type { HorseFinder } from './horses';
@@ -22,6 +23,9 @@ const PLAIN_WORD =
 /** The sum under a table is no care. */
 const isTotal = ({ cells }: Row) => cells.some((cell) => TOTAL.test(cell)) && !cells.some(isDate);
 
+/** A formula was copied down past the last row. */
+const isOnlyErrors = ({ cells }: Row) => cells.every((cell) => !cell || isFormulaError(cell));
+
 function onlyYearIn(text: string) {
   const years = text.match(YEAR) ?? [];
   return new Set(years).size === 1 ? years[0] : undefined;
@@ -32,7 +36,7 @@ function spread(base: Cells, cell: string, hasDateColumn: boolean): Cells[] {
   if (NOTHING.test(cell)) return [];
   const withWords = (cells: Cells, words: string): Cells => {
     if (!words || TICK.test(words)) return cells;
-    if (parseAmount(words)) return { ...cells, cost: words };
+    if (parseAmount(words) || isFormulaError(words)) return { ...cells, cost: words };
     return cells.type ? { ...cells, notes: `${words}\n${cells.notes}`.trim() } : { ...cells, type: words };
   };
   if (hasDateColumn && !isDate(cell)) return [withWords(base, cell)];
@@ -103,7 +107,7 @@ export function readLayout({ name, rows: allRows }: Sheet, horses: HorseFinder, 
         : undefined),
     cellsOf(row: Row): Cells[] {
       const isHeaderAgain = headings.every((heading, at) => heading === (row.cells[at] ?? ''));
-      if (isHeaderAgain || isTotal(row)) return [];
+      if (isHeaderAgain || isTotal(row) || isOnlyErrors(row)) return [];
       if (!spreadColumns.some((at) => row.cells[at]) && isDivider(row.cells.filter(Boolean))) return [];
       const plain = plainCells(row);
       if (spreadColumns.length === 0) return [plain];

@@ -8,7 +8,7 @@ import { fold } from '../../common/text';
 import { dayOf } from '../../common/time';
 import { InvalidInput } from '../../common/validation';
 import type { Import } from '../importRecord';
-import { CellFault, quote } from './cellFault';
+import { CellFault, isFormulaError, quote, refuseFormulaErrors } from './cellFault';
 import { MAX_IMPORT_ROWS, type Cells, type Column } from './columns';
 import { dateOrderOf } from './dateOrder';
 import { draftReader, type Draft } from './drafts';
@@ -108,6 +108,7 @@ export function* readRows(
     mended: Partial<Record<Column, Question>> = {},
   ): Draft[] {
     try {
+      refuseFormulaErrors(cells);
       return draftsOf(cells);
     } catch (fault) {
       if (!(fault instanceof CellFault)) throw fault;
@@ -119,9 +120,10 @@ export function* readRows(
           .filter(Boolean)
           .map(quote)
           .join(' · ');
+        const isOfThisRow = !typed || isFormulaError(typed);
         question = ask(
           { about: 'cell', column, reason, row },
-          `${column} ${typed || `${sheet} ${line}`}`,
+          `${column} ${isOfThisRow ? `${sheet} ${line}` : typed}`,
           typed,
         );
         if (question.answer !== undefined)

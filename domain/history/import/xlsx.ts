@@ -1,5 +1,5 @@
 import { delay } from 'es-toolkit/promise';
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { bilingual } from '../../common/language';
 import { MINUTE, toInstant } from '../../common/time';
@@ -22,6 +22,9 @@ const FAR_RIGHT = filledCellAt('(?:[E-Z][A-Z]|[A-Z]{3,})\\d+');
 /** The reader fills in every cell up to the farthest one. */
 const isSprawling = (xml: string) => FAR_DOWN.test(xml) || (FAR_RIGHT.test(xml) && DOWN.test(xml));
 
+/** The reader would make a blank of a cell such as #REF!. As text, it can be named to the owner. */
+const ERROR_TYPE = /(<(?:\w+:)?c\s[^<>]*?\bt\s*=\s*["'])e(?=["'])/g;
+
 /** The same workbook, not compressed. The reader would inflate a large one in a Worker, which a phone lacks. */
 async function inflated(bytes: Uint8Array) {
   let unpacked = 0;
@@ -34,8 +37,11 @@ async function inflated(bytes: Uint8Array) {
     },
   });
   await delay(0);
-  if (Object.values(parts).some((part) => isSprawling(strFromU8(part, true))))
-    throw new InvalidInput(TOO_LARGE);
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = strFromU8(part, true);
+    if (isSprawling(xml)) throw new InvalidInput(TOO_LARGE);
+    if (xml.includes('>#')) parts[name] = strToU8(xml.replace(ERROR_TYPE, '$1str'), true);
+  }
   return zipSync(parts, { level: 0 });
 }
 
