@@ -1,8 +1,9 @@
 import type { WorldBox } from '@licol/domain/common/mercator';
+import { DAY } from '@licol/domain/common/time';
 
 export type Cell = string | number | boolean | Uint8Array | WorldBox | null;
 
-/** Around the rows of a COPY in PostgreSQL's binary format, where nothing is spelled out or escaped. */
+/** Around the rows of a binary COPY. With CSV, a map import takes a sixth more processor time. */
 export const COPY_HEADER = Buffer.from(`PGCOPY\n\xff\r\n${'\0'.repeat(9)}`, 'latin1');
 export const COPY_TRAILER = Buffer.of(0xff, 0xff);
 
@@ -10,7 +11,6 @@ const LENGTH_BYTES = 4;
 const BOX_BYTES = 32;
 const MOST_BYTES_IN_A_CHARACTER = 3;
 const DAY_ZERO = Date.parse('2000-01-01');
-const DAY_MS = 86_400_000;
 
 const writeText = (to: Buffer, at: number, text: string) => at + to.write(text, at);
 const writeFloat = (to: Buffer, at: number, value: number) => to.writeDoubleBE(value, at);
@@ -24,7 +24,7 @@ const WRITERS = {
   int2: (to: Buffer, at: number, value: number) => to.writeInt16BE(value, at),
   int4: (to: Buffer, at: number, value: number) => to.writeInt32BE(value, at),
   int8: (to: Buffer, at: number, value: number) => to.writeBigInt64BE(BigInt(value), at),
-  date: (to: Buffer, at: number, day: string) => to.writeInt32BE((Date.parse(day) - DAY_ZERO) / DAY_MS, at),
+  date: (to: Buffer, at: number, day: string) => to.writeInt32BE((Date.parse(day) - DAY_ZERO) / DAY, at),
   box: (to: Buffer, at: number, { minX, minY, maxX, maxY }: WorldBox) =>
     [maxX, maxY, minX, minY].reduce((end, edge) => writeFloat(to, end, edge), at),
   bytea(to: Buffer, at: number, bytes: Uint8Array) {
