@@ -8,6 +8,7 @@ import { REQUESTS_AT_WORK } from '../../backend/src/middleware/turns';
 import { callerAt, callerBehind } from '../../backend/src/utils/callers';
 import { createFairQueue } from '../../backend/src/utils/fairQueue';
 import { uploadFolder } from '../../backend/src/utils/uploads';
+import { createWorkers } from '../../backend/src/utils/workerPool';
 import { loadSampleMap } from '../../dev/server/sampleMap';
 import { SAMPLE_YARD } from '../../dev/standIns/samplePosition';
 import { longTrack, plainImage, samplePdf, startUnfinishedUpload } from '../support/heavyInputs';
@@ -188,4 +189,13 @@ test('a job that outgrows its thread’s heap is refused, and the next one runs'
   );
   await expect(hoard('caller', 1000)).rejects.toMatchObject({ status: 413 });
   expect(await hoard('caller', 10)).toBe(10);
+});
+
+test('a job that a shutdown cancels is refused as busy, and is no fault', async () => {
+  const workers = createWorkers(server.services.settings.DATABASE_URL, { atOnce: 1, maxJobs: 2 });
+  const hoard = workers.task(new URL('../support/hoardingWorker.ts', import.meta.url));
+  const jobs = Promise.allSettled([hoard('caller', 1), hoard('caller', 1)]);
+  await new Promise(setImmediate);
+  await workers.close();
+  expect((await jobs).at(-1)).toMatchObject({ reason: { status: 503, code: 'busy' } });
 });

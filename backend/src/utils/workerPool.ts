@@ -4,7 +4,7 @@ import { bilingual } from '@licol/domain/common/language';
 import { clamp } from 'es-toolkit';
 import { Piscina } from 'piscina';
 import { createFairQueue, type QueueLimits } from './fairQueue';
-import { HttpError } from './httpError';
+import { HttpError, serverBusy } from './httpError';
 import type { WorkerCall, WorkerOutcome } from './workerEntry';
 
 const MAX_THREADS = 4;
@@ -25,6 +25,7 @@ export type Workers = ReturnType<typeof createWorkers>;
 export function createWorkers(databaseUrl: string, limits: QueueLimits) {
   const queue = createFairQueue(limits);
   let pool: Piscina<WorkerCall, WorkerOutcome> | undefined;
+  let isClosed = false;
 
   const startPool = () =>
     new Piscina<WorkerCall, WorkerOutcome>({
@@ -45,6 +46,8 @@ export function createWorkers(databaseUrl: string, limits: QueueLimits) {
 
   async function runInThread(call: WorkerCall) {
     const outcome = await (pool ??= startPool()).run(call).catch((error: NodeJS.ErrnoException) => {
+      // At shutdown a job is cancelled, which is no fault.
+      if (isClosed) throw serverBusy();
       throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new HttpError(413, 'too_large', TOO_HEAVY) : error;
     });
     if ('refusal' in outcome) throw new HttpError(...outcome.refusal);
@@ -59,6 +62,9 @@ export function createWorkers(databaseUrl: string, limits: QueueLimits) {
           Awaited<ReturnType<Task>>
         >;
     },
-    close: async () => pool?.close({ force: true }),
+    async close() {
+      isClosed = true;
+      await pool?.close({ force: true });
+    },
   };
 }
