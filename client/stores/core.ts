@@ -30,7 +30,10 @@ export interface Core extends AccountBase {
   queries: QueryClient;
   /** Called when the server has gone back to a backup, before any waiting job is sent. It must only queue jobs. */
   onServerWentBack(listener: () => unknown): void;
-  /** Syncs, and is false if the server turned out to have gone back. Not for use inside a job. */
+  /**
+   * Syncs, and rejects with no answer. False if the server had gone back, and so was sent the records again.
+   * Not for use inside a job.
+   */
   checkServer(): Promise<boolean>;
 }
 
@@ -92,9 +95,8 @@ export async function createCore(
       if (!accountId) return true;
       const before = link.counts();
       await outbox.syncRecords();
-      if (link.counts().restores > before.restores) return false;
       if (link.counts().answers === before.answers) throw new ApiError(null);
-      return true;
+      return link.counts().restores === before.restores;
     },
   };
 

@@ -22,7 +22,7 @@ export function createSharing(
 
   /** The server must first have the horse, which may be new or lost to a restore. */
   async function synced<Result>(call: () => Promise<Result>) {
-    if (!(await checkServer())) await checkServer();
+    await checkServer();
     const result = await call();
     await outbox.syncRecords();
     return result;

@@ -1,6 +1,5 @@
 import { inLanguage } from '@licol/domain/common/language';
 import { collectionNames, defaultsOf, fileIdsOf, type Fields } from '@licol/domain/records/collections';
-import { NO_LONGER_SHARED } from '@licol/domain/sharing/member';
 import { omit, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useReducer } from 'react';
@@ -9,6 +8,7 @@ import { useStore } from 'zustand';
 import { GONE, type QueuedEdit } from '../../stores/sync/batch';
 import type { NamedLoss } from '../../stores/sync/lostEntries';
 import type { Job } from '../../stores/sync/outbox';
+import { isWorthRetrying } from '../../stores/sync/recordQueue';
 import { recordNames, type RecordNames } from '@licol/domain/records/names';
 import { changeWords } from '../../utils/changeWords';
 import { useFeedback } from '../useFeedback';
@@ -106,8 +106,7 @@ export function useRefusedChanges(): RefusedChange[] {
         if (refusal || (await confirm({ ...question, icon: 'trash', destructive: true })))
           await outbox.discard([id]).catch(failed);
       },
-      insist:
-        refusal === GONE || refusal === NO_LONGER_SHARED ? undefined : () => outbox.retry(id).catch(failed),
+      insist: isWorthRetrying(job) ? () => outbox.retry(id).catch(failed) : undefined,
     };
   }
 

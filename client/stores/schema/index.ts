@@ -25,6 +25,7 @@ const syncChanges = [
 export const VERSIONS: string[][] = [
   [...syncTables, ...mapTables, ...rideTables, ...safetyTables],
   [...syncChanges, ...safetyChanges, ...rideChanges],
+  ['ALTER TABLE outbox ADD refusal_code TEXT'],
 ];
 
 export async function migrate(database: Database, versions = VERSIONS) {

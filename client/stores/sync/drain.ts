@@ -20,7 +20,7 @@ export interface LaneQueue {
   handlerOf(job: Job): Handler<unknown>;
   send(run: Job[]): Promise<Confirmation | void>;
   confirm(run: Job[], confirmation: Confirmation): Promise<void>;
-  refuse(job: Job, reason: string): Promise<void>;
+  refuse(job: Job, reason: string, code?: string): Promise<void>;
   /** How often a job has failed while the server answered other requests. */
   faultsOf(job: Job): number;
   noteFailure(job: Job, isOwnFault: boolean): void;
@@ -95,7 +95,8 @@ export async function drain(lane: LaneQueue): Promise<unknown> {
       continue;
     }
     logFailure(`send.${job.kind}`, error);
-    if (isRefusal(error)) await lane.refuse(job, Object.values(fieldMessagesOf(error))[0] ?? error.message);
+    if (isRefusal(error))
+      await lane.refuse(job, Object.values(fieldMessagesOf(error))[0] ?? error.message, error.code);
     else {
       lane.noteFailure(job, true);
       // The signal may have come back just before the probe.

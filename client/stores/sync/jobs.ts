@@ -11,6 +11,7 @@ export interface Job<Payload = unknown> {
   payload: Payload;
   /** Why the server refused it. A refused job is kept, but no longer sent. */
   refusal: string | null;
+  refusalCode?: string | null;
 }
 
 export interface Confirmation {

@@ -39,7 +39,7 @@ export async function createOutbox(
   probeServer: () => Promise<unknown>,
 ) {
   const stored = await database.read<Job<string>>(
-    'SELECT id, kind, payload, refusal FROM outbox WHERE account_id = ? ORDER BY position',
+    'SELECT id, kind, payload, refusal, refusal_code AS refusalCode FROM outbox WHERE account_id = ? ORDER BY position',
     ownerKey,
   );
   const state = createStore<OutboxState>(() => ({
@@ -83,7 +83,7 @@ export async function createOutbox(
           run.map(({ id }) => id),
           confirmation,
         ),
-      refuse: ({ id }, reason) => setRefusal(id, reason),
+      refuse: ({ id }, reason, code) => setRefusal(id, reason, code),
       noteFailure: (job, isOwnFault) =>
         state.setState(({ faults }) => ({
           faults: { ...faults, [job.id]: faultsOf(job) + Number(isOwnFault) },
@@ -123,9 +123,11 @@ export async function createOutbox(
       jobs: jobs.map((job) => (job.id === id ? { ...job, ...changes } : job)),
     }));
 
-  async function setRefusal(id: string, refusal: string | null) {
-    await database.write([['UPDATE outbox SET refusal = ? WHERE id = ?', refusal, id]]);
-    alter(id, { refusal });
+  async function setRefusal(id: string, refusal: string | null, refusalCode: string | null = null) {
+    await database.write([
+      ['UPDATE outbox SET refusal = ?, refusal_code = ? WHERE id = ?', refusal, refusalCode, id],
+    ]);
+    alter(id, { refusal, refusalCode });
   }
 
   function hold(ids: string[], holdMs: number) {
@@ -190,13 +192,13 @@ export async function createOutbox(
           await database.write([
             ...statements,
             [
-              'UPDATE outbox SET id = ?, payload = ?, refusal = NULL WHERE id = ?',
+              'UPDATE outbox SET id = ?, payload = ?, refusal = NULL, refusal_code = NULL WHERE id = ?',
               id,
               JSON.stringify(payload),
               jobId,
             ],
           ]);
-          alter(jobId, { id, payload, refusal: null });
+          alter(jobId, { id, payload, refusal: null, refusalCode: null });
         } finally {
           held.delete(jobId);
           void lanes[handler.lane].wake();

@@ -18,15 +18,24 @@ import type { Confirmation, Job } from './jobs';
 import type { Outbox } from './outbox';
 import type { ServerLink } from './serverLink';
 
-const RESTS_ON_REFUSED = bilingual(
-  'This rests on another change that was refused. Try that one first.',
-  'Ceci dépend d’une autre modification refusée. Réessayez d’abord celle-ci.',
-);
-
-const AWAITED: Record<string, string> = {
-  [ACCESS_ENDED]: NO_LONGER_SHARED,
-  [NOT_THERE_YET]: WAITS_FOR_RECORD,
+const DELETED = { code: 'deleted', message: GONE };
+const RESTS_ON_REFUSED = {
+  code: 'rests_on_refused',
+  message: bilingual(
+    'This rests on another change that was refused. Try that one first.',
+    'Ceci dépend d’une autre modification refusée. Réessayez d’abord celle-ci.',
+  ),
 };
+const AWAITING = [
+  { code: ACCESS_ENDED, message: NO_LONGER_SHARED },
+  { code: NOT_THERE_YET, message: WAITS_FOR_RECORD },
+];
+
+const awaitingWith = (code?: string | null) => AWAITING.find((each) => each.code === code);
+
+/** False for an edit whose record was deleted, or whose horse is no longer shared. */
+export const isWorthRetrying = ({ refusalCode }: Job) =>
+  refusalCode !== DELETED.code && refusalCode !== ACCESS_ENDED;
 
 const parentIdsOf = (edit: Edit) =>
   edit.action === 'delete' ? [] : referencesOf(edit.collection).map(({ field }) => edit.fields?.[field]);
@@ -52,15 +61,17 @@ export function createRecordQueue(outbox: Outbox, link: ServerLink, confirmed: C
     const needed = [edit.id, ...parentIdsOf(edit)];
     const refused = queue
       .all()
-      .filter(({ refusal, payload }) => refusal && refusal !== GONE && payload.action !== 'update');
-    return refused.some(({ payload }) => needed.includes(payload.id)) ? RESTS_ON_REFUSED : GONE;
+      .filter(
+        ({ refusal, refusalCode, payload }) =>
+          refusal && refusalCode !== DELETED.code && payload.action !== 'update',
+      );
+    return refused.some(({ payload }) => needed.includes(payload.id)) ? RESTS_ON_REFUSED : DELETED;
   }
 
   async function sendTogether(jobs: Job<Edit>[]): Promise<Confirmation> {
     const changes = await link.push({ edits: jobs.map(forServer) }).catch((error: unknown) => {
       if (!isRefusal(error) || error.status !== 404 || error.code === ID_TAKEN) throw error;
-      const message = AWAITED[error.code ?? ''] ?? whyNotFound(jobs[0]!.payload);
-      throw new ApiError(404, { code: 'not_found', message });
+      throw new ApiError(404, awaitingWith(error.code) ?? whyNotFound(jobs[0]!.payload));
     });
     return { statements: confirmed.statementsFor(changes), apply: () => confirmed.remember(changes) };
   }
@@ -94,7 +105,7 @@ export function createRecordQueue(outbox: Outbox, link: ServerLink, confirmed: C
 
   /** What was refused for want of a shared horse or of one of its records goes again once that arrives. */
   function retryAwaiting({ records }: RecordChanges) {
-    const awaiting = queue.all().filter(({ refusal }) => refusal && Object.values(AWAITED).includes(refusal));
+    const awaiting = queue.all().filter(({ refusalCode }) => awaitingWith(refusalCode));
     if (awaiting.length === 0) return;
     const arrived = new Set<unknown>(Object.values(records).flatMap((list) => list.map(({ id }) => id)));
     const horseIds = awaiting
