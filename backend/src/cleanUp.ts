@@ -9,6 +9,7 @@ import type { CoreServices } from './coreServices';
 import { republishRides } from './rides/runRideJob';
 import { endExpiredMemberships, forgetOldDeletions } from './sharing/memberships';
 import { mediaFolder, mediaRoot } from './utils/mediaFiles';
+import { repeat } from './utils/repeat';
 import { unlessMissing } from './utils/storageFaults';
 import { uploadFolder } from './utils/uploads';
 
@@ -56,24 +57,14 @@ export async function cleanUp(services: CoreServices) {
 
 /** Returns the function that stops it. */
 export function startCleaning(services: CoreServices) {
-  function repeat(job: typeof cleanUp, firstAfter: number, every: number) {
-    let running = Promise.resolve();
-    let timer = setTimeout(run, firstAfter);
-    function run() {
-      running = job(services).catch((err: unknown) => services.log.error({ err }, 'clean-up failed'));
-      timer = setTimeout(run, every);
-    }
-    return () => {
-      clearTimeout(timer);
-      return running;
-    };
-  }
+  const start = (job: typeof cleanUp, firstAfter: number, every: number) =>
+    repeat(services.log, () => job(services), firstAfter, every);
   const stops = [
     // Rides that an upgrade withdrew, or a process that died while a place was being saved.
-    repeat(republishRides, 0, 10 * MINUTE),
-    repeat(deleteLeftovers, 0, 10 * MINUTE),
-    repeat(endExpiredMemberships, MINUTE, MINUTE),
-    repeat(cleanUp, 10 * MINUTE, 6 * HOUR),
+    start(republishRides, 0, 10 * MINUTE),
+    start(deleteLeftovers, 0, 10 * MINUTE),
+    start(endExpiredMemberships, MINUTE, MINUTE),
+    start(cleanUp, 10 * MINUTE, 6 * HOUR),
   ];
   return () => Promise.all(stops.map((stop) => stop()));
 }

@@ -5,7 +5,6 @@ import type { Logger } from 'pino';
 import { setUpApp } from './app';
 import { createPool, migrate } from './config/db';
 import { SetupError, type Settings } from './config/settings';
-import { repeatAccountDeletions } from './deleteAccount';
 import { importDataFolder } from './importer/dataFolder';
 import { startLive } from './live/live';
 import type { PushSender } from './live/pushSender';
@@ -21,6 +20,7 @@ import { createHeavyReads } from './utils/heavyReads';
 import { createLogger } from './utils/logger';
 import { createMailer } from './utils/mailer';
 import { createWorkers } from './utils/workerPool';
+import { startWithdrawals } from './withdrawals/startWithdrawals';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 const GENERAL_CONNECTIONS = 10;
@@ -85,7 +85,7 @@ export async function startServer(settings: Settings, parts: ServerParts = {}): 
     placeWorkers: createPlaceWorkers(settings.DATABASE_URL),
     live: await startLive(safety, parts.choosePushSender),
   };
-  await repeatAccountDeletions(services);
+  const stopWithdrawals = await startWithdrawals(services);
   server.removeAllListeners('request').on('request', setUpApp(app, services));
   services.live.attach(server);
   const stopCleaning = startCleaning(core);
@@ -97,6 +97,7 @@ export async function startServer(settings: Settings, parts: ServerParts = {}): 
     await Promise.all([services.live.close(), stopCleaning(), drained]);
     clearInterval(closeIdle);
     clearTimeout(giveUp);
+    await stopWithdrawals();
     await Promise.all([services.mapWorkers.close(), services.placeWorkers.close(), core.workers.close()]);
     await Promise.all([core.db.end(), safety.db.end(), core.heavyReads.close()]);
   }

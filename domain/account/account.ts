@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { latitude, longitude, text } from '../common/fields';
+import { id, latitude, longitude, text } from '../common/fields';
 import { bilingual, LANGUAGES, type Language } from '../common/language';
 import { photoUrl } from '../common/media';
 
@@ -45,6 +45,7 @@ export const profileChangesSchema = z
     homeLng: longitude.nullable(),
     language: z.enum(LANGUAGES),
     currency: z.enum(CURRENCIES),
+    hidingSecret: id,
   })
   .partial()
   .refine(({ homeLat, homeLng }) => typeof homeLat === typeof homeLng, {
@@ -72,6 +73,8 @@ export interface User {
   homeLng: number | null;
   language: Language;
   currency: Currency;
+  /** Places the hidden circles on public rides. It follows the rides into a new account: two circles would give a home away. */
+  hidingSecret: string;
   hasPassword: boolean;
   createdAt: string;
 }

@@ -106,12 +106,13 @@ test('a contact who was linked in version 1.0.0 is mailed like a confirmed one',
   expect(await alertsTaken(upgraded, 'early@sample.example', 31)).toBe(30);
 });
 
-test('after the address’s owner resets the password, a squatter’s contact and live link get no position', async () => {
+test('after the address’s owner resets the password, a squatter’s contact and links get nothing', async () => {
   const [squatter, accomplice] = await Promise.all([server.signUp(), server.signUp()]);
   await addContact(squatter, 'Accomplice', accomplice);
   const spare = await addContact(squatter, 'Spare', undefined, '+33639980004');
   const invitation = (await squatter.post(`/api/emergency-contacts/${spare.id}/invitations`)).body;
   const live = await openLiveSession(squatter);
+  const calendar = new URL((await squatter.post('/api/me/calendar-link', {})).body.url).pathname;
 
   const owner = await resetPassword(squatter.user.email);
   expect(owner.page).toContain('invite yours again');
@@ -122,6 +123,7 @@ test('after the address’s owner resets the password, a squatter’s contact an
   expect((await accomplice.get('/api/safety-notices')).body.items).toEqual([]);
   expect(mailsTo(accomplice.user.email)).toEqual([]);
   expect(JSON.stringify((await server.guest.get(`/api/live/${live.token}`)).body)).not.toContain('"lat"');
+  expect((await server.guest.get(calendar)).status).toBe(404);
 });
 
 test('a rider with a confirmed address keeps their linked contacts through a reset', async () => {

@@ -105,13 +105,15 @@ test('a phone that is behind cannot publish a ride that the restored server has 
   expect(await ridesOf(rider)).toMatchObject([{ visibility: 'private', title: 'Renamed' }]);
 });
 
-test('the rides of an account that is newer than the backup go into a new one', async () => {
+test('the rides of an account that is newer than the backup go into a new one, behind the same hidden circle', async () => {
   const restore = await backUp(server);
   const lost = await server.signUp();
   const app = await phoneOf(lost);
   await recordRide(app);
   await settle(app);
   const [{ id, points, distanceM, coverMediaId }] = await ridesOf(lost);
+  const publicTrack = async () => (await server.guest.get(`/api/rides/${id}`)).body.track;
+  const shown = await publicTrack();
   await app.runtime.setSession(null);
   await restore();
 
@@ -121,5 +123,6 @@ test('the rides of an account that is newer than the backup go into a new one', 
   await settle(app);
   expect(await ridesOf(rider)).toMatchObject([{ id, points, distanceM, coverMediaId, visibility: 'public' }]);
   expect((await rider.get(`/api/media/${coverMediaId}`)).status).toBe(200);
+  expect([shown.type, await publicTrack()]).toEqual(['LineString', shown]);
   expect(app.stores.rideSync.state.getState().confirmed).toMatchObject([{ ownerId: rider.user.id }]);
 });

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { onTestFinished } from 'vitest';
+import { writeWithdrawals } from '../../backend/src/withdrawals/journal';
 
 const run = promisify(execFile);
 
@@ -13,6 +14,8 @@ export async function backUp(server) {
   const folder = await mkdtemp(path.join(tmpdir(), 'licol-backup-'));
   onTestFinished(() => rm(folder, { recursive: true }));
   const [dump, files] = [path.join(folder, 'licol.dump'), path.join(folder, 'storage')];
+  // Or the restored database would write them while the files are being put back.
+  await writeWithdrawals(server.services);
   await run('pg_dump', ['--format=custom', '--file', dump, DATABASE_URL]);
   await cp(STORAGE_DIR, files, { recursive: true });
 

@@ -16,9 +16,11 @@ import type calendarWorker from './calendarWorker';
 
 const linkBody = z.object({ zone: optional(zoneName) });
 
-export function calendarController({ db, clock, publicUrl, workers }: Services) {
+export function calendarController({ db, clock, publicUrl, workers, accountEvents }: Services) {
   const writeFeed = workers.task<typeof calendarWorker>(new URL('./calendarWorker.ts', import.meta.url));
   const urlOf = (token: string) => `${publicUrl}/api/calendars/${token}/licol.ics`;
+
+  accountEvents.on('passwordReset', ({ userId }) => deleteCalendarLink(db, userId));
 
   return {
     async readLink(_request, response) {

@@ -20,7 +20,7 @@ import { deletedAmong, refuseOthers, type AccountWrite } from './recordChanges';
 import { deleteForGood } from './recordDeletions';
 import { SERVER_EXTRAS } from './recordExtras';
 import { findStamped, saveRecords } from './records';
-import { admitRestoredMember } from './restoredMembers';
+import { admitRestoredMember, applyWaitingTerms } from './restoredMembers';
 import { keepLosses } from './syncPhones';
 
 type Write = Exclude<SentEdit, { action: 'delete' | 'expect' }>;
@@ -152,6 +152,7 @@ export async function applyWrites(writer: Writer, edits: SentEdit[]) {
     results.map(({ stamps, typists }) => ({ stamps, typists, isTyped })),
   );
   await keepLosses(write, name, results);
+  if (isRestoring && name === 'horses') await applyWaitingTerms(write);
   const { afterWrite } = SERVER_EXTRAS[name] ?? {};
   if (afterWrite) {
     // A copy that comes back is nobody's action on the stored record, so it is passed on as new.

@@ -5,7 +5,7 @@ const DELETION_LOCK = 51_410;
 
 const USER = `id, email, display_name AS "displayName", photo_url AS "photoUrl", home_lat AS "homeLat",
   home_lng AS "homeLng", language, currency, password_hash IS NOT NULL AS "hasPassword", created_at AS "createdAt",
-  email_verified AS "emailConfirmed",
+  email_verified AS "emailConfirmed", hiding_secret AS "hidingSecret",
   coalesce((SELECT min(auth_subject) FROM identities WHERE user_id = id), id::text) AS "authSubject"`;
 
 /** Gives nothing when the email is taken. */
@@ -36,7 +36,8 @@ export const isTrustedAddress = async (db: Queryable, email: string) =>
 export const updateProfile = (db: Queryable, id: string, profile: Required<ProfileChanges>) =>
   row<User>(
     db,
-    `UPDATE users SET display_name = $2, photo_url = $3, home_lat = $4, home_lng = $5, language = $6, currency = $7
+    `UPDATE users SET display_name = $2, photo_url = $3, home_lat = $4, home_lng = $5, language = $6, currency = $7,
+       hiding_secret = $8
      WHERE id = $1 RETURNING ${USER}`,
     [
       id,
@@ -46,6 +47,7 @@ export const updateProfile = (db: Queryable, id: string, profile: Required<Profi
       profile.homeLng,
       profile.language,
       profile.currency,
+      profile.hidingSecret,
     ],
   );
 
@@ -65,15 +67,10 @@ export const deleteUser = (db: Db, id: string) =>
     const sessions = await rows<{ tokenHash: string }>(
       transaction,
       `INSERT INTO deleted_account_sessions SELECT token_hash FROM sessions WHERE user_id = $1
-       RETURNING token_hash AS "tokenHash"`,
+       ON CONFLICT DO NOTHING RETURNING token_hash AS "tokenHash"`,
       [id],
     );
     await row(transaction, 'INSERT INTO media_folders_to_delete VALUES ($1) ON CONFLICT DO NOTHING', [id]);
     await row(transaction, 'DELETE FROM users WHERE id = $1', [id]);
     return sessions.map(({ tokenHash }) => tokenHash);
   });
-
-export const usersWithIdHash = (db: Queryable, hashes: string[]) =>
-  rows<{ id: string }>(db, `SELECT id FROM users WHERE encode(sha256(id::text::bytea), 'hex') = ANY($1)`, [
-    hashes,
-  ]);

@@ -59,17 +59,24 @@ export async function joinHorses(
   }
 }
 
+/** Does nothing if the owner's account is gone. */
+export const writeUnlessDeleted = (
+  services: CoreServices,
+  ownerId: string,
+  work: (write: AccountWrite) => Promise<unknown>,
+) =>
+  writeShared(services, { callerId: ownerId }, work).catch((error: unknown) => {
+    if (!(error instanceof HttpError && error.status === 404)) throw error;
+  });
+
 async function forEachOwner(
   services: CoreServices,
   records: { id?: string; ownerId: string }[],
   work: (write: AccountWrite, ids: string[]) => Promise<unknown>,
 ) {
-  for (const [callerId, owned] of Object.entries(groupBy(records, ({ ownerId }) => ownerId))) {
+  for (const [ownerId, owned] of Object.entries(groupBy(records, ({ ownerId }) => ownerId))) {
     const ids = owned.flatMap(({ id }) => id ?? []);
-    await writeShared(services, { callerId }, (write) => work(write, ids)).catch((error: unknown) => {
-      // The owner has just deleted their account.
-      if (!(error instanceof HttpError && error.status === 404)) throw error;
-    });
+    await writeUnlessDeleted(services, ownerId, (write) => work(write, ids));
   }
 }
 

@@ -3,7 +3,10 @@ import { escape } from 'es-toolkit';
 
 const WORDS = {
   en: {
-    form: ['Choose a new password', 'Your phones will be signed out, and any live sharing will end.'],
+    form: [
+      'Choose a new password',
+      'Your phones will be signed out, and your links (live share, neighbour, calendar) will stop working.',
+    ],
     done: ['Password changed', 'Open Licol and sign in with your new password.'],
     reclaimed: [
       'Password changed',
@@ -16,7 +19,7 @@ const WORDS = {
   fr: {
     form: [
       'Choisissez un nouveau mot de passe',
-      'Vos téléphones seront déconnectés, et tout partage en direct prendra fin.',
+      'Vos téléphones seront déconnectés, et vos liens (partage en direct, voisin, agenda) ne fonctionneront plus.',
     ],
     done: ['Mot de passe modifié', 'Ouvrez Licol et connectez-vous avec votre nouveau mot de passe.'],
     reclaimed: [
