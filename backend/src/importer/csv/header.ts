@@ -3,7 +3,7 @@ import { maxBy, uniq } from 'es-toolkit';
 import Papa from 'papaparse';
 import { SetupError } from '../../config/settings';
 
-const SEARCHED = { rows: 50, characters: 50_000 };
+const SEARCHED_ROWS = 50;
 
 export interface Layout<Column extends string = string> {
   /** The headings that each column goes by, best first. Case, accents and punctuation do not count. */
@@ -18,9 +18,9 @@ export function findHeader<Column extends string>(head: string, { headings, requ
     name,
     keys: headings[name].map(headingKey),
   }));
-  const text = `${head.slice(0, SEARCHED.characters)}\n`;
+  const text = `${head}\n`;
   const candidates = SEPARATORS.flatMap((delimiter) =>
-    Papa.parse<string[]>(text, { delimiter, preview: SEARCHED.rows }).data.map((cells, row) => {
+    Papa.parse<string[]>(text, { delimiter, preview: SEARCHED_ROWS }).data.map((cells, row) => {
       const shown = cells.map(headingKey);
       const columns = known.map(({ name, keys }) => ({
         name,

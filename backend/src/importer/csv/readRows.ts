@@ -8,7 +8,8 @@ import Papa from 'papaparse';
 import { SetupError } from '../../config/settings';
 import { requireHeader, type Layout } from './header';
 
-const CHUNK_BYTES = 64 * 1024;
+/** With more rows in a batch, V8 takes them for long-lived, and collecting them is a quarter of the time. */
+const CHUNK_BYTES = 16 * 1024;
 /** A route of 3,000 km as text. Without a limit, an open quotation mark would take in the rest of the file. */
 const MAX_ROW_CHARACTERS = 10_000_000;
 
@@ -72,7 +73,8 @@ export async function* readRows<Column extends string>(file: string, layout: Lay
       if (read.line++ <= header.row || !data.some(isFilled)) continue;
       if (header.found.every(({ at }) => data[at] === header.cells[at])) continue;
       if (errors.length > 0) throw faultAt(read.line, BAD_QUOTES);
-      if (data.slice(header.cells.length).some(isFilled)) throw faultAt(read.line, TOO_MANY_CELLS);
+      if (data.length > header.cells.length && data.slice(header.cells.length).some(isFilled))
+        throw faultAt(read.line, TOO_MANY_CELLS);
       const cells = { ...emptyCells };
       for (const { name, at } of header.found) if (data[at]) cells[name] = data[at].trim();
       rows.push({ line: read.line, cells });
