@@ -56,7 +56,7 @@ function sumUp(strides: Stride[]) {
   return { seconds, reportedM, meanSquares };
 }
 
-const isUnderWay = ({ chordsM }: Stride) => Math.max(...chordsM) >= UNDER_WAY_M;
+const isUnderWay = ({ chordsM }: Stride) => chordsM.some((metres) => metres >= UNDER_WAY_M);
 
 /** Tells small circles from a halt, which no single fix can: both stay within the error of GPS. */
 export function watchMovement(first: TrackPoint) {
@@ -84,9 +84,10 @@ export function watchMovement(first: TrackPoint) {
 
     isHalted = riddenM < (isHalted ? SLOWEST_WALK_MPS : STANDING_MPS) * seconds;
     if (isHalted) return { kind: 'halt' };
+    const isWinding = haversineM(fixes[0]!, fix) <= WINDING_SHARE * riddenM;
+    if (!isWinding || riddenM < SLOWEST_WALK_MPS * seconds) return { kind: 'trail' };
     const edges = [...strides.slice(2, 4), ...strides.slice(-2)];
-    const isMoving = riddenM >= SLOWEST_WALK_MPS * seconds && edges.every(isUnderWay);
-    if (!isMoving || haversineM(fixes[0]!, fix) > WINDING_SHARE * riddenM) return { kind: 'trail' };
+    if (!edges.every(isUnderWay)) return { kind: 'trail' };
     return {
       kind: 'arena',
       strides,

@@ -24,7 +24,7 @@ interface Step {
 
 function averagedWith(fix: TrackPoint, recent: Line): TrackPoint {
   const near = recent.filter(
-    (each) => haversineM(fix, each) <= NEIGHBOUR_M && Math.abs(fix.lng - each.lng) < 180,
+    (each) => each === fix || (haversineM(fix, each) <= NEIGHBOUR_M && Math.abs(fix.lng - each.lng) < 180),
   );
   return { ...fix, lat: meanBy(near, ({ lat }) => lat), lng: meanBy(near, ({ lng }) => lng) };
 }
