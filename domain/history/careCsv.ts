@@ -39,8 +39,10 @@ type Line = Partial<Record<Column, string | null>> & { at: string; allDay?: bool
 export function careCsv(yard: Exported, { language, zone, now, horseId }: ExportScope): string {
   const { delimiter, decimal } = MARKS[language];
   const names = namesIn(yard);
-  const figure = (value: string | number | null) =>
-    value === null ? null : String(value).replace('.', decimal);
+  const figure = memoize((value: string | number | null) =>
+    value === null ? null : String(value).replace('.', decimal),
+  );
+  const diseaseName = (disease: keyof typeof DISEASE_WORDS) => wordIn(language, DISEASE_WORDS[disease]);
   const wanted = <Item extends { horseId: string }>(items: readonly Item[]) =>
     horseId ? items.filter((item) => item.horseId === horseId) : items;
 
@@ -56,7 +58,7 @@ export function careCsv(yard: Exported, { language, zone, now, horseId }: Export
       practitioner: names.practitioner(event),
       cost: figure(event.cost),
       notes: event.notes,
-      diseases: event.diseases.map((disease) => wordIn(language, DISEASE_WORDS[disease])).join(' + '),
+      diseases: event.diseases.length > 0 ? event.diseases.map(diseaseName).join(' + ') : null,
       product: event.product,
       batch: event.batch,
       value: figure(event.eggsPerGram),
@@ -98,17 +100,19 @@ export function careCsv(yard: Exported, { language, zone, now, horseId }: Export
   ];
 
   const offsetName = memoize((minutes: number) => FixedOffsetZone.instance(minutes).name);
+  // The horses of one visit share its time.
+  const clockAt = memoize((at: string) => {
+    const moment = Date.parse(at);
+    const { day, time } = localTime(moment, zone);
+    return { day, time, offset: offsetName(offsetsOf(zone)(moment)) };
+  });
   const typeName = memoize((meaning: Meaning) => meaningName(meaning, language));
   const rows = lines
     .sort((a, b) => (a.at < b.at ? -1 : 1))
     .map((line) => {
       line.type = typeName(line.meaning);
-      line.date = line.at.slice(0, 10);
-      if (!line.allDay) {
-        const moment = Date.parse(line.at);
-        ({ day: line.date, time: line.time } = localTime(moment, zone));
-        line.zone = offsetName(offsetsOf(zone)(moment));
-      }
+      if (line.allDay) line.date = line.at.slice(0, 10);
+      else ({ day: line.date, time: line.time, offset: line.zone } = clockAt(line.at));
       return WRITTEN.map((column) => line[column]);
     });
   const headings = WRITTEN.map((column) => wordIn(language, HEADINGS[column]));

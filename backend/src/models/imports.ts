@@ -41,6 +41,8 @@ export async function recordsLike<Name extends keyof typeof DATED_BY>(
 
 export async function applyWrites(write: AccountWrite, writes: readonly Write[]) {
   const runs = Object.values(groupBy(writes, ({ action, collection }) => `${action} ${collection}`));
+  // In order of id, each index is filled page after page.
+  for (const run of runs) run.sort((a, b) => (a.id < b.id ? -1 : 1));
   for (const run of runs.flatMap((each) => chunk(each, MOST_WRITTEN_AT_ONCE))) {
     const [{ action, collection }] = run as [Write];
     const ids = run.map(({ id }) => id);
@@ -52,7 +54,7 @@ export async function applyWrites(write: AccountWrite, writes: readonly Write[])
     const storedById = new Map(stored.map((record) => [record.id, record]));
     const isParsed = action === 'create' && IMPORTED.some((name) => name === collection);
     const records = run.map(({ id, fields }) => {
-      if (isParsed) return Object.assign({ id }, fields);
+      if (isParsed) return { id, ...fields };
       const before = storedById.get(id);
       return { ...before, ...parseRecord(collection, { ...before, ...fields }), id };
     });

@@ -85,10 +85,16 @@ export function fieldByField<Schema extends z.ZodObject>(schema: Schema) {
     field,
     parse: memoize((value: unknown) => parsed(rule as z.ZodType, value, columnOf(field))),
   }));
-  const blank: Record<string, unknown> = Object.fromEntries(fields.map(({ field }) => [field, null]));
+  const defaults: Record<string, unknown> = Object.fromEntries(
+    Object.entries(schema.shape).map(([field, rule]) => [
+      field,
+      (rule as z.ZodType).safeParse(undefined).data,
+    ]),
+  );
   return (input: z.input<Schema>) => {
-    const output = { ...blank };
-    for (const { field, parse } of fields) output[field] = parse(input[field]);
+    const output = { ...defaults };
+    for (const { field, parse } of fields)
+      if (input[field] !== undefined || output[field] === undefined) output[field] = parse(input[field]);
     return output as z.output<Schema>;
   };
 }

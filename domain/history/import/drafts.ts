@@ -32,6 +32,12 @@ const STATUSES = meaningsOf(STATUS_WORDS);
 /** How people, and accounting formats, show that there is no figure. */
 const NO_FIGURE = /^(?:[\s€$£/?–—-]*|n\/?[ac])$/i;
 const FREE = /^(?:gratuit|offert|inclus|free|included)e?$/i;
+
+const adderTo =
+  (drafts: Draft[], { day, isDayAssumed }: When) =>
+  <Name extends Imported>(collection: Name, words: string, fields: FieldsOf<Name>) =>
+    drafts.push({ collection, fields, words, day, isDayAssumed } as Draft);
+
 /** Makes the function that turns a row's cells into records, or throws a CellFault. */
 export function draftReader(context: DateContext & { horses: HorseFinder; ask: Ask }) {
   const { today, horses, ask } = context;
@@ -87,8 +93,7 @@ export function draftReader(context: DateContext & { horses: HorseFinder; ask: A
 
     const when = whenOf(cells, context);
     const drafts: Draft[] = [];
-    const add = <Name extends Imported>(collection: Name, words: string, fields: FieldsOf<Name>) =>
-      drafts.push({ collection, fields, words, day: when.day, isDayAssumed: when.isDayAssumed } as Draft);
+    const add = adderTo(drafts, when);
 
     for (const subject of subjects) {
       const { meaning, words, title, notes } = subject;
