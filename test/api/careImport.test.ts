@@ -92,6 +92,13 @@ test('an unknown word is other care under its title, and a row finds its event h
   expect(await rider.events()).toMatchObject([edits]);
 });
 
+test('the answer tells of a column and a cost that were not taken', async () => {
+  const rider = await owner({ language: 'fr' });
+  await rider.send('Cheval;Soin;Date;Prix\nComète;parage;15/04/2026;45');
+  const { body } = await rider.send('Cheval;Soin;Date;Prix;Facture\nComète;parage;15/04/2026;50;F-12');
+  expect(body).toEqual({ imported: 0, skipped: 1, otherCosts: 1, unreadColumns: ['Facture'] });
+});
+
 test('an import is undone whole, and can then be made again', async () => {
   const rider = await owner({ language: 'fr' });
   await rider.create('care-events', {

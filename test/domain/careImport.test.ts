@@ -165,6 +165,14 @@ test('each bad row gets its reason', async () => {
   );
 });
 
+test('a cell beyond the columns that are read is never dropped in silence', async () => {
+  const gap = ';'.repeat(200);
+  const text = `Cheval;Soin;Date${gap}Prix\nComète;parage;13/01/2026${gap}45\nComète;véto;14/01/2026${gap}`;
+  const planned = await plan(text);
+  expect(reasonsOf(planned)).toEqual([expect.stringMatching(/^2 .*beyond column 200/)]);
+  expect(planned.care).toEqual(['2026-01-14 Comète vet']);
+});
+
 test('a name that two horses share is never guessed', async () => {
   const twins = [...horses, sample('horses', { name: 'Comète', sex: 'mare' })];
   expect(reasonsOf(await plan(withDates('2026-01-01'), { horses: twins }))).toEqual([

@@ -2,6 +2,7 @@ import { bilingual } from '@licol/domain/common/language';
 import { runToEnd } from '@licol/domain/common/steps';
 import { InvalidInput } from '@licol/domain/common/validation';
 import { planRows, writesOf } from '@licol/domain/history/import/plan';
+import { LEAVE_OUT } from '@licol/domain/history/import/questions';
 import { readRows, type Fault, type ImportOptions } from '@licol/domain/history/import/readRows';
 import { READ_BY_UNDO, undoWrites } from '@licol/domain/history/import/undo';
 import { readWorkbook } from '@licol/domain/history/import/workbook';
@@ -55,9 +56,14 @@ export default async function importCare({ upload, fileName, options: given }: C
     };
     const plan = runToEnd(planRows(read, logged, options));
     await applyWrites(write, writesOf(plan, fileName));
+    const unreadColumns = plan.questions
+      .filter(({ about, answer }) => about === 'heading' && answer === LEAVE_OUT)
+      .map(({ typed }) => typed);
     const remarks = {
       completed: plan.completed.length,
       daysAssumed: plan.added.filter(({ isDayAssumed }) => isDayAssumed).length,
+      otherCosts: plan.questions.filter(({ about }) => about === 'likeness').length,
+      unreadColumns: unreadColumns.length > 0 && unreadColumns,
       unreadSheets: plan.unreadSheets.length > 0 && plan.unreadSheets,
     };
     return { imported: plan.added.length, skipped: plan.known, ...pickBy(remarks, Boolean) };

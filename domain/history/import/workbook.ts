@@ -18,6 +18,11 @@ const UNREADABLE = bilingual(
   'Ce fichier n’est ni un classeur Excel (.xlsx) ni du CSV. Dans votre tableur, choisissez Enregistrer sous, puis l’un de ces formats.',
 );
 
+const TOO_WIDE = bilingual(
+  `This row has a cell beyond column ${MAX_COLUMNS}. Delete that column, or split the sheet.`,
+  `Cette ligne a une cellule au-delà de la colonne ${MAX_COLUMNS}. Supprimez cette colonne, ou scindez la feuille.`,
+);
+
 export interface Sheet {
   /** Null for a CSV file. */
   name: string | null;
@@ -26,7 +31,9 @@ export interface Sheet {
 
 function rowOf(cells: string[], index: number, fault?: string): Row[] {
   const trimmed = cells.slice(0, MAX_COLUMNS).map((cell) => cell.trim().slice(0, LONGEST_CELL));
-  return trimmed.some(Boolean) ? [{ line: index + 1, cells: trimmed, fault }] : [];
+  if (!trimmed.some(Boolean)) return [];
+  const isTooWide = cells.slice(MAX_COLUMNS).some((cell) => cell.trim());
+  return [{ line: index + 1, cells: trimmed, fault: isTooWide ? TOO_WIDE : fault }];
 }
 
 const rowsOf = (grid: string[][]) => grid.flatMap((cells, index) => rowOf(cells, index));
