@@ -43,6 +43,8 @@ export const careEventSchema = z.object({
   notes: optional(text(1, 5000)),
   /** This horse's own cost, or its share of the visit's. */
   cost: optional(amount),
+  /** Events that have the same one share the sum of their costs. */
+  costGroupId: optional(id),
   reminderMinutes: optional(leadMinutes),
   extraReminderMinutes: z.array(leadMinutes).max(5).default([]),
   visitId: optional(id),

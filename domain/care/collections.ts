@@ -31,7 +31,7 @@ export const careCollections = {
     schema: careEventSchema,
     limit: 250_000,
     references: { ...OF_HORSE, ...IN_EPISODE, practitionerId },
-    together: [['type', 'subtype'], ['scheduledAt', 'allDay'], [...WHO]],
+    together: [['type', 'subtype'], ['scheduledAt', 'allDay'], ['cost', 'costGroupId'], [...WHO]],
     resolve: resolveEvent,
   }),
   routines: defineCollection({

@@ -64,5 +64,5 @@ export function shareCost(total: string, horses: number): string[] {
 }
 
 /** Null when no cost was given. */
-export const totalCost = (events: readonly CareEvent[]) =>
+export const totalCost = (events: readonly Pick<CareEvent, 'cost'>[]) =>
   events.some(({ cost }) => cost) ? fromCents(sumBy(events, ({ cost }) => toCents(cost ?? '0'))) : null;

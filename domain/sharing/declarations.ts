@@ -51,7 +51,7 @@ export const SHARING = {
   careEvents: {
     write: 'log',
     isCommon: true,
-    hidden: { cost: 'costs', practitionerId: 'own' },
+    hidden: { cost: 'costs', costGroupId: 'costs', practitionerId: 'own' },
     signed: { field: 'status', oneOf: ['done'] },
   },
   doses: { write: 'log', isCommon: true, signed: { field: 'state', oneOf: ['given', 'skipped'] } },

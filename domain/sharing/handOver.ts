@@ -35,7 +35,7 @@ function goesToBuyer(name: CollectionName, record: AnyRecord, choices: HandOverC
 const leftOut = (name: CollectionName, record: AnyRecord, { notes, costs }: HandOverChoices) => ({
   ...(sharingOf(name)!.signed && UNSIGNED),
   ...(!notes && name !== 'rations' && 'notes' in record && { notes: null }),
-  ...(name === 'careEvents' && { visitId: null, ...(!costs && { cost: null }) }),
+  ...(name === 'careEvents' && { visitId: null, costGroupId: null, ...(!costs && { cost: null }) }),
   ...(name === 'expenses' && { sharedBy: [] }),
   ...(name === 'horses' && { archiveReason: null, archivedOn: null }),
 });

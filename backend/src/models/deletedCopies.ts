@@ -17,6 +17,7 @@ import { rows, type Queryable } from '../config/db';
 import { found, HttpError } from '../utils/httpError';
 import type { AccountWrite } from './accountWrites';
 import type { Dependent } from './dependents';
+import { SERVER_EXTRAS } from './recordExtras';
 import { deleteRecords, findRecords, listOfHorse, saveRecords } from './records';
 
 interface Copy {
@@ -111,7 +112,8 @@ export async function undoDeletion(write: AccountWrite, deletionId: string) {
     const records = (byCollection[name] ?? []).map(({ record }) =>
       withNewIds(withDefaults(name, record), newIds),
     );
-    await saveRecords(write, name, records);
+    const saved = await saveRecords(write, name, records);
+    if (saved.length > 0) await SERVER_EXTRAS[name]?.afterWrite?.(write, saved.map((after) => ({ after })));
   }
   await relink(write, links, newIds);
   await deleteRecords(write, 'deletions', [deletionId]);

@@ -1,4 +1,4 @@
-import type { MemberChange } from '@licol/domain/care/settleVisit';
+import type { MemberChange } from '@licol/domain/care/costGroups';
 import type { AnyRecord, CollectionName } from '@licol/domain/records/collections';
 import { republishRides } from '../rides/runRideJob';
 import type { Services } from '../services';

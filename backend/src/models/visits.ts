@@ -1,13 +1,9 @@
-import { settleVisit, type MemberChange, type VisitMember } from '@licol/domain/care/settleVisit';
+import { gaveUpShare, type MemberChange, type VisitMember } from '@licol/domain/care/costGroups';
+import { settleCare, visitIdsOf } from '@licol/domain/care/settleVisit';
 import type { VisitRecord } from '@licol/domain/care/visit';
-import { compact, groupBy, keyBy, pick, uniq } from 'es-toolkit';
+import { compact, keyBy, pick, uniq } from 'es-toolkit';
 import { rows } from '../config/db';
 import { logChanges, logDerived, type AccountWrite } from './recordChanges';
-
-const visitIdsOf = ({ before, after }: MemberChange) => uniq(compact([before?.visitId, after?.visitId]));
-
-const changesWhoPays = ({ before, after }: MemberChange) =>
-  before?.status !== after?.status || before?.visitId !== after?.visitId;
 
 async function saveMembers(
   write: AccountWrite,
@@ -16,8 +12,10 @@ async function saveMembers(
   if (changed.length === 0) return;
   const members = changed.map(({ member, changes }) => ({ ...member, ...changes }));
   await write.db.query(
-    `UPDATE care_events SET visit_id = "visitId", scheduled_at = "scheduledAt", all_day = "allDay", cost = settled.cost
-     FROM json_to_recordset($1) AS settled (id uuid, "visitId" uuid, "scheduledAt" timestamptz, "allDay" boolean, cost numeric)
+    `UPDATE care_events SET visit_id = "visitId", scheduled_at = "scheduledAt", all_day = "allDay", cost = settled.cost,
+       cost_group_id = "costGroupId"
+     FROM json_to_recordset($1) AS settled (id uuid, "visitId" uuid, "scheduledAt" timestamptz, "allDay" boolean,
+       cost numeric, "costGroupId" uuid)
      WHERE care_events.id = settled.id`,
     [JSON.stringify(members)],
   );
@@ -52,54 +50,57 @@ async function deleteVisits(write: AccountWrite, ids: string[]) {
   await logChanges(write, 'visits', ids, { deleted: true });
 }
 
-/** Brings the events of these visits into line with them. A visit goes when its last event does. */
-export async function settleVisits(write: AccountWrite, ids: string[], written: MemberChange[] = []) {
-  if (ids.length === 0) return;
-  const { db, ownerId } = write;
-  // OFFSET 0 keeps the look-ups off the owner's index, which would read the whole account.
-  const visits = await rows<VisitRecord>(
+/** A share that went to the other horses must not be counted again when a member's deletion is undone. */
+async function forgetSharesOfDeleted(write: AccountWrite, written: MemberChange[], members: VisitMember[]) {
+  const ids = written
+    .filter((change) => !change.after && gaveUpShare(change))
+    .filter(({ before }) => members.some(({ costGroupId }) => costGroupId === before!.costGroupId))
+    .map(({ before }) => before!.id);
+  if (!write.onlyHorseId || ids.length === 0) return;
+  await write.db.query(
+    `UPDATE deleted_copies SET record = record - 'cost'
+     WHERE deletion_id IN (SELECT id FROM deletions WHERE horse_id = $1) AND record ->> 'id' = ANY($2)`,
+    [write.onlyHorseId, ids],
+  );
+}
+
+// OFFSET 0 keeps these look-ups off the owner's index, which would read the whole account.
+export const eventsOfVisits = ({ db, ownerId }: AccountWrite, visitIds: string[], groupIds: string[] = []) =>
+  rows<VisitMember & { horseId: string }>(
+    db,
+    `SELECT id, horse_id AS "horseId", visit_id AS "visitId", status, scheduled_at AS "scheduledAt", all_day AS "allDay",
+       cost, cost_group_id AS "costGroupId"
+     FROM (SELECT * FROM care_events WHERE visit_id = ANY($2) OR cost_group_id = ANY($3) OFFSET 0) AS wanted
+     WHERE owner_id = $1`,
+    [ownerId, visitIds, groupIds],
+  );
+
+const findVisits = ({ db, ownerId }: AccountWrite, ids: string[]) =>
+  rows<VisitRecord>(
     db,
     `SELECT id, day, time, zone, shared_cost AS "sharedCost", is_done AS "isDone"
      FROM (SELECT * FROM visits WHERE id = ANY($2) OFFSET 0) AS wanted WHERE owner_id = $1`,
     [ownerId, ids],
   );
-  if (visits.length === 0) return;
-  const members = await rows<VisitMember>(
-    db,
-    `SELECT id, visit_id AS "visitId", status, scheduled_at AS "scheduledAt", all_day AS "allDay", cost
-     FROM (SELECT * FROM care_events WHERE visit_id = ANY($2) OFFSET 0) AS wanted WHERE owner_id = $1`,
-    [ownerId, visits.map(({ id }) => id)],
-  );
-  const byId = keyBy(members, ({ id }) => id);
-  const membersOf = groupBy(members, ({ visitId }) => visitId!);
-  const writtenTo = groupBy(
-    written.flatMap((change) => visitIdsOf(change).map((visitId) => ({ ...change, visitId }))),
-    ({ visitId }) => visitId,
-  );
 
-  const settled = visits.map((visit) => {
-    const changes = writtenTo[visit.id] ?? [];
-    // Someone who sees one horse neither moves the others' shares, nor learns their sum.
-    const keepsShares = !!write.onlyHorseId && !!visit.sharedCost && changes.some(changesWhoPays);
-    const { events, stopsSharing } = settleVisit(
-      keepsShares ? { ...visit, sharedCost: null } : visit,
-      membersOf[visit.id] ?? [],
-      changes,
-    );
-    const isEmptied = !membersOf[visit.id] && changes.length > 0;
-    return { id: visit.id, isEmptied, events, stopsSharing: stopsSharing || keepsShares };
-  });
+/** Brings the events of these visits into line with them. A visit goes when its last event does. */
+export async function settleVisits(write: AccountWrite, ids: string[], written: MemberChange[] = []) {
+  const groupIds = uniq(compact(written.flatMap(({ before, after }) => [before?.costGroupId, after?.costGroupId])));
+  if (ids.length + groupIds.length === 0) return;
+  const visits = await findVisits(write, ids);
+  const members = await eventsOfVisits(write, ids, groupIds);
+  const { events, stopped } = settleCare(visits, members, written, write);
+  const byId = keyBy(members, ({ id }) => id);
   await saveMembers(
     write,
-    settled.flatMap(({ events }) => events.map(({ id, changes }) => ({ member: byId[id]!, changes }))),
+    events.map(({ id, changes }) => ({ member: byId[id]!, changes })),
   );
-  await stopSharing(
-    write,
-    visits.filter((_, index) => settled[index]!.stopsSharing),
-  );
+  await stopSharing(write, stopped);
+  await forgetSharesOfDeleted(write, written, members);
+  const attended = new Set(members.map(({ visitId }) => visitId));
   await deleteVisits(
     write,
-    settled.flatMap(({ id, isEmptied }) => (isEmptied ? id : [])),
+    visits.flatMap(({ id }) => (written.length > 0 && !attended.has(id) ? id : [])),
   );
 }
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { leavingSharedVisits } from '@licol/domain/care/costGroups';
 import { dayOf } from '@licol/domain/common/time';
 import type { RecordOf } from '@licol/domain/records/collections';
 import { copyForBuyer, HANDED_OVER, type HorseRecords } from '@licol/domain/sharing/handOver';
-import { chunk } from 'es-toolkit';
+import { chunk, compact, groupBy } from 'es-toolkit';
 import type { CoreServices } from '../coreServices';
 import type { AccountWrite } from '../models/accountWrites';
 import { takeOutOfCareLinks } from '../models/careLinks';
@@ -10,7 +11,8 @@ import type { Writer } from '../models/editOrigin';
 import { takeOutOfInvitations, type HorseInvitation } from '../models/horseInvitations';
 import { findMedia, requireRoom, saveMedia } from '../models/media';
 import { applyWrites } from '../models/recordWrites';
-import { deleteRecords, findRecords, listOfHorse, saveRecords } from '../models/records';
+import { deleteRecords, listOfHorse, saveRecords } from '../models/records';
+import { eventsOfVisits } from '../models/visits';
 import { found } from '../utils/httpError';
 import { copyMediaFile } from '../utils/mediaFiles';
 import { ownWriter } from './sharedWrites';
@@ -33,23 +35,11 @@ async function copyFiles(
   }
 }
 
-/** As when a phone archives a horse, its share of the visits to come goes to the other horses. */
 async function leaveSharedVisits(writer: Writer, events: RecordOf<'careEvents'>[]) {
-  const { db, ownerId } = writer.write;
-  const booked = events.filter(({ status, visitId }) => status === 'planned' && visitId);
-  const visits = await findRecords(
-    db,
-    ownerId,
-    'visits',
-    booked.map(({ visitId }) => visitId!),
-  );
-  const sharing = booked.filter(({ visitId, cost }) =>
-    visits.some(({ id, sharedCost }) => id === visitId && sharedCost && sharedCost !== cost),
-  );
-  for (const { id } of sharing)
-    await applyWrites(writer, [
-      { collection: 'careEvents', action: 'update', id, fields: { visitId: null, cost: null } },
-    ]);
+  const members = await eventsOfVisits(writer.write, compact(events.map(({ visitId }) => visitId)));
+  const byVisit = groupBy(members, ({ visitId }) => visitId!);
+  for (const { id, changes } of leavingSharedVisits(events, (visitId) => byVisit[visitId]!))
+    await applyWrites(writer, [{ collection: 'careEvents', action: 'update', id, fields: changes }]);
 }
 
 /** The buyer gets a copy under new ids. The seller's horse is archived, and shared with nobody any more. */

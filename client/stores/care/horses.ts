@@ -1,3 +1,4 @@
+import { leavingSharedVisits } from '@licol/domain/care/costGroups';
 import { isOwn, type Horse } from '@licol/domain/care/horse';
 import { addToDay, dayOf } from '@licol/domain/common/time';
 import { whileKept } from '@licol/domain/health/given';
@@ -9,7 +10,6 @@ import { continueExpense } from '../history/expenses';
 import type { Batch } from '../sync/records';
 import type { Sources } from './sources';
 import { changingVisits } from './visitBatch';
-import { eventsOfVisit, leaveVisit, sharedCostOf } from './visitMembers';
 
 /** Its share of the visits to come goes to the other horses. */
 export function archiveHorse(
@@ -22,10 +22,8 @@ export function archiveHorse(
   const archivedOn = dayOf(devices.clock.now(), devices.clock.zone());
   batch.update('horses', horseId, { archiveReason, archivedOn });
   changingVisits(batch, sources, (care) => {
-    for (const event of records.where('careEvents', 'horseId', horseId)) {
-      const visit = event.status === 'planned' ? eventsOfVisit(records, event) : [];
-      if (visit.length > 1 && sharedCostOf(records, visit)) leaveVisit(care, event.id);
-    }
+    const events = records.where('careEvents', 'horseId', horseId);
+    for (const { id, changes } of leavingSharedVisits(events, care.membersOf)) care.updateEvent(id, changes);
   });
 }
 

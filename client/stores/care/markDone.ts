@@ -18,7 +18,7 @@ import { usualPractitioner } from './practitioners';
 import { logFoundEmpty, withdrawSteps } from './pregnancy';
 import { newSharedId, type Sources } from './sources';
 import { changingVisits, type EventChanges, type VisitBatch } from './visitBatch';
-import { eventsOfVisit, leaveVisit, openVisit, sharedCostOf, startVisitFor } from './visitMembers';
+import { eventsOfVisit, leaveCostGroup, leaveVisit, openVisit, sharedCostOf, startVisitFor } from './visitMembers';
 
 /** With no word on the cost or the details, they stay as they were booked. */
 export type Outcome = Pick<VisitOutcome, 'day' | 'seenIds'> & Partial<VisitOutcome>;
@@ -36,11 +36,12 @@ function doneAt({ devices: { clock } }: Sources, booked: Schedule, day: Day): Sc
 
 /** The seen horses go their own way. A shared cost goes with them only when they are said to have paid all of it. */
 function splitOffSeen(care: VisitBatch, seen: CareEvent[], waiting: CareEvent[], paid?: string | null) {
-  const { visitId } = seen[0]!;
+  const visit = care.visitOf(seen[0]!.visitId);
   if (paid && paid === sharedCostOf(care.records, seen)) {
-    care.updateVisit(visitId!, { sharedCost: null });
-    for (const { id } of waiting) care.updateEvent(id, { cost: null });
+    if (visit) care.updateVisit(visit.id, { sharedCost: null });
+    for (const { id } of waiting) care.updateEvent(id, { cost: null, costGroupId: null });
   }
+  if (paid === null) leaveCostGroup(care, seen);
   return startVisitFor(care, seen);
 }
 
@@ -52,11 +53,19 @@ export function finishEvents(
   { othersWait = false, detailsOf = (_: CareEvent): EventChanges => ({}) } = {},
 ) {
   const [seen, missed] = partition(shown, ({ id }) => seenIds.includes(id));
-  const isSplit = missed.length > 0 && (othersWait || keepsBooking(seen[0]!, day, care.devices.clock.zone()));
+  const isEarly = keepsBooking(seen[0]!, day, care.devices.clock.zone());
+  const isSplit = missed.length > 0 && (othersWait || isEarly);
+  // The form of one horse does not ask whether its cost is shared.
+  const mayShareUnseen = shown.length === 1 && care.records.isOthersHorse(seen[0]!.horseId);
   const visitId = isSplit
     ? splitOffSeen(care, seen, missed, sharedCost)
-    : openVisit(care, seen[0]!, { endsSharing: sharedCost === null });
-  care.updateVisit(visitId, { isDone: true, ...(sharedCost !== undefined && { sharedCost }) });
+    : openVisit(care, seen[0]!, {
+        isMove: isEarly,
+        endsSharing: sharedCost === null && !mayShareUnseen,
+        leavingIds: missed.map(({ id }) => id),
+      });
+  const isRepriced = sharedCost !== undefined && (isSplit || sharedCost !== sharedCostOf(care.records, seen));
+  care.updateVisit(visitId, { isDone: true, ...(isRepriced && { sharedCost }) });
 
   const schedule = doneAt(care, seen[0]!, day);
   for (const event of seen) {

@@ -1,4 +1,5 @@
 import { dayOfEvent, scheduleAt, timeOfEvent, WHO, type CareEvent } from '@licol/domain/care/careEvent';
+import { idAfterLeaving } from '@licol/domain/care/costGroups';
 import type { VisitForm } from '@licol/domain/care/forms';
 import { plannedFor } from '@licol/domain/care/pregnancy';
 import { pick } from 'es-toolkit/object';
@@ -7,7 +8,7 @@ import { choosePractitioner, type BookSources } from './practitioners';
 import { newSharedId, type Sources } from './sources';
 import { changingVisits, type EventChanges, type VisitBatch } from './visitBatch';
 import { detailsChangedBy, detailsFor } from './visitFields';
-import { idAfterLeaving, leaveVisit, openVisit } from './visitMembers';
+import { leaveVisit, openVisit } from './visitMembers';
 
 interface VisitEdit {
   /** Those that the form showed. */
@@ -45,7 +46,7 @@ function addHorse(
     );
   const { day, time, zone, sharedCost } = care.visitOf(visitId)!;
   if (former) {
-    const kept = { notes: former.notes ?? fields.notes, cost: sharedCost ? former.cost : fields.cost };
+    const kept = { notes: former.notes ?? fields.notes, cost: sharedCost || former.costGroupId ? former.cost : fields.cost };
     care.updateEvent(former.id, { ...fields, ...kept, visitId });
     return former.id;
   }
@@ -79,10 +80,11 @@ export function editVisit(
   };
 
   return changingVisits(batch, sources, (care) => {
-    const wasShared = care.visitOf(first.visitId)?.sharedCost;
+    const wasShared = care.visitOf(first.visitId)?.sharedCost ?? first.costGroupId;
+    const leavingIds = events.filter(({ horseId }) => !form.horseIds.includes(horseId)).map(({ id }) => id);
     const needsVisit = changes.horseIds || (isMoved && !isDone) || (isRepriced && (sharedCost || wasShared));
     const visitId = needsVisit
-      ? openVisit(care, first, { endsSharing: isRepriced && !sharedCost })
+      ? openVisit(care, first, { isMove: isMoved && !isDone, endsSharing: isRepriced && !sharedCost, leavingIds })
       : undefined;
     if (visitId && isMoved && !isDone) moveVisit(care, visitId, form, changes);
     if (visitId && isRepriced) care.updateVisit(visitId, { sharedCost });
@@ -96,7 +98,7 @@ export function editVisit(
       care.updateEvent(event.id, { ...pick(details, detailsChangedBy(changes)), ...own });
       return event.id;
     });
-    for (const { id } of events) if (!eventIds.includes(id)) leaveVisit(care, id, { status: 'cancelled' });
+    for (const id of leavingIds) leaveVisit(care, id, { status: 'cancelled' });
     return eventIds;
   });
 }
@@ -112,7 +114,7 @@ export function setStatus(
     for (const { id } of events) care.updateEvent(id, { status });
     const visit = care.visitOf(events[0]!.visitId);
     if (visit) {
-      const isDone = care.membersOf(visit.id).some((event) => event.status === 'done');
+      const isDone = visit.isDone && care.membersOf(visit.id).some((event) => event.status === 'done');
       care.updateVisit(visit.id, { isDone }, { implied: true });
     }
   });
