@@ -2,43 +2,19 @@ import { shownCare } from '@licol/domain/care/log';
 import { careEntriesOf, entriesOf, type Sources } from '@licol/domain/history/timeline';
 import { searchTimeline, type TimelineFilter } from '@licol/domain/history/timelineSearch';
 import { useDeferredValue, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useTreatments } from '../health/useTreatments';
 import { useToday } from '../useNow';
 import { useRecords, useRecordsWhere } from '../useRecords';
 import { useDevices, useStores } from '../useStores';
 import { useWording } from './useWording';
 
-/** In no order. */
+/** In no order. The same array until one of the lists changes. */
 export function useEntries(sources: Sources, { withPlans = false } = {}) {
-  const { careEvents, treatments, episodes, journalEntries, measurements, papers, expenses, horses } =
-    sources;
+  const lists = useShallow((latest: Sources) => latest)(sources);
   const zone = useDevices().clock.zone();
   const today = useToday();
-  return useMemo(() => {
-    const lists = {
-      careEvents,
-      treatments,
-      episodes,
-      journalEntries,
-      measurements,
-      papers,
-      expenses,
-      horses,
-    };
-    return entriesOf(lists, today, zone, withPlans);
-  }, [
-    careEvents,
-    treatments,
-    episodes,
-    journalEntries,
-    measurements,
-    papers,
-    expenses,
-    horses,
-    today,
-    zone,
-    withPlans,
-  ]);
+  return useMemo(() => entriesOf(lists, today, zone, withPlans), [lists, today, zone, withPlans]);
 }
 
 function useYardCareEntries() {
