@@ -72,6 +72,7 @@ export function careCsv(yard: Exported, { language, zone, now, horseId }: Export
         meaning: `expense:${payment.expense.category}`,
         horse: (horseId ? [horseId] : payment.horseIds)
           .map((id) => names.horse({ horseId: id }))
+          .filter(Boolean)
           .sort()
           .join(' + '),
         title: payment.expense.title,

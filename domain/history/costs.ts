@@ -18,7 +18,7 @@ export type YearCosts = ReturnType<typeof emptyYear>;
 export const emptyYear = (year: string) => ({
   total: 0,
   byMonth: new Map(range(1, 13).map((month) => [`${year}-${String(month).padStart(2, '0')}`, 0])),
-  /** Each horse's own costs, with its share of the yard's. Null holds what no horse bears. */
+  /** Each horse's own costs, with its share of the yard's. Null holds what no horse bears, or one that was deleted. */
   byHorse: new Map<string | null, number>(),
   byKind: new Map<CareKind, number>(),
   byCategory: new Map<ExpenseCategory, number>(),
@@ -78,12 +78,14 @@ export function costsByYear(
       for (const [kind, cents] of care.byKind) add(costs.byKind, kind, cents);
     }
   }
+  const known = new Set(horses.map(({ id }) => id));
   for (const payment of paymentsMade(expenses, horses, today)) {
     const bearers = horseId ? [horseId] : payment.horseIds;
     const cents = horseId ? shareOf(payment, horseId) : toCents(payment.amount);
     const costs = spend(years, payment.day.slice(0, 7), cents);
     add(costs.byCategory, payment.expense.category, cents);
-    for (const bearer of bearers) add(costs.byHorse, bearer, shareOf(payment, bearer));
+    for (const bearer of bearers)
+      add(costs.byHorse, known.has(bearer) ? bearer : null, shareOf(payment, bearer));
     if (bearers.length === 0) add(costs.byHorse, null, cents);
   }
   return years;

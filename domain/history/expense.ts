@@ -30,6 +30,11 @@ export const expenseSchema = z.object({
     .max(1000)
     .transform((ids) => uniq(ids).sort())
     .default([]),
+  /** Those of `sharedBy` that were deleted, with the last day on which each bore its part. */
+  deletedBearers: z
+    .array(z.object({ horseId: id, lastDay: day }))
+    .max(1000)
+    .default([]),
   category: z.enum(EXPENSE_CATEGORIES),
   title: optional(text(1, 120)),
   amount,
@@ -53,7 +58,7 @@ export const expenseSchema = z.object({
 });
 
 export const expenseFormSchema = expenseSchema
-  .omit({ horseId: true, sharedBy: true, dayOfMonth: true, priceChanges: true })
+  .omit({ horseId: true, sharedBy: true, deletedBearers: true, dayOfMonth: true, priceChanges: true })
   .extend({
     horseIds: z.array(id),
     /** When a change of amount or of horses takes effect. Null corrects every payment. */
@@ -69,7 +74,7 @@ export interface Payment {
   expense: Expense;
   day: Day;
   amount: string;
-  /** The horses that bear it, in equal parts. */
+  /** The horses that bear it, in equal parts. Some may have been deleted since. */
   horseIds: string[];
 }
 
@@ -157,6 +162,29 @@ export const nextPaymentDay = (expense: Expense, today: Day) => scheduleOf(expen
 
 export type Payer = Pick<Horse, 'id' | 'archiveReason' | 'archivedOn' | 'sharedAs'>;
 
+/** The horses that share an expense of the yard. */
+export const namedBy = ({ sharedBy }: Pick<Expense, 'sharedBy'>, everyone: string[]) =>
+  sharedBy.length > 0 ? sharedBy : everyone;
+
+/** What the yard's expenses must remember of horses that are deleted, so that the others' past parts do not change. */
+export function keepingPartsOf<Shared extends Pick<Expense, 'horseId' | 'sharedBy' | 'deletedBearers'>>(
+  deleted: readonly Payer[],
+  otherIds: readonly string[],
+  expenses: readonly Shared[],
+  today: Day,
+) {
+  const everyone = uniq([...deleted.map((horse) => horse.id), ...otherIds]).sort();
+  return expenses.flatMap((expense) => {
+    const sharedBy = namedBy(expense, everyone);
+    const leaving = deleted
+      .filter((horse) => !expense.horseId && sharedBy.includes(horse.id))
+      .map((horse) => ({ horseId: horse.id, lastDay: isKept(horse) ? today : horse.archivedOn }))
+      .flatMap(({ horseId, lastDay }) => (lastDay ? { horseId, lastDay } : []));
+    const deletedBearers = uniqBy([...expense.deletedBearers, ...leaving], ({ horseId }) => horseId);
+    return leaving.length > 0 ? { expense, changes: { sharedBy, deletedBearers } } : [];
+  });
+}
+
 /**
  * The payments on the given days. A horse that has left the yard bears no more: its part of a shared expense goes to
  * the others, and its own repeating expense stops.
@@ -175,11 +203,13 @@ function paymentsOn(
     .sort();
   const payments: Payment[] = [];
   for (const expense of expenses) {
-    const { horseId, sharedBy } = expense;
-    const named = horseId ? [horseId] : sharedBy.length > 0 ? sharedBy : everyone;
+    const { horseId, deletedBearers } = expense;
+    const named = horseId ? [horseId] : namedBy(expense, everyone);
+    const lastDayFor = (each: string) =>
+      lastDays.get(each) ?? deletedBearers.find((bearer) => bearer.horseId === each)?.lastDay ?? '';
     for (const on of daysOf(expense)) {
       const isOwnFirst = horseId && on === expense.day;
-      const horseIds = isOwnFirst ? named : named.filter((each) => on <= (lastDays.get(each) ?? ''));
+      const horseIds = isOwnFirst ? named : named.filter((each) => on <= lastDayFor(each));
       if (!horseId || horseIds.length > 0)
         payments.push({ expense, day: on, amount: amountOn(expense, on), horseIds });
     }

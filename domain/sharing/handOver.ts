@@ -36,7 +36,7 @@ const leftOut = (name: CollectionName, record: AnyRecord, { notes, costs }: Hand
   ...(sharingOf(name)!.signed && UNSIGNED),
   ...(!notes && name !== 'rations' && 'notes' in record && { notes: null }),
   ...(name === 'careEvents' && { visitId: null, costGroupId: null, ...(!costs && { cost: null }) }),
-  ...(name === 'expenses' && { sharedBy: [] }),
+  ...(name === 'expenses' && { sharedBy: [], deletedBearers: [] }),
   ...(name === 'horses' && { archiveReason: null, archivedOn: null }),
 });
 

@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { bringHorseBack } from '../../client/stores/care/horses';
+import { bringHorseBack, deleteHorse } from '../../client/stores/care/horses';
 import { addExpense, changeExpense } from '../../client/stores/history/expenses';
 import { listsOf } from '../../client/stores/history/exports';
 import { previewImport, saveImport, undoImport } from '../../client/stores/history/imports';
@@ -30,7 +30,12 @@ async function phonesOfOneOwner(count: number) {
     for (const phone of phones) phone.setOnline(false);
   }
   await syncAll();
-  return { phones, syncAll, horseId: phones[0].stores.records.where('horses', 'name', 'Comète')[0].id };
+  return {
+    rider,
+    phones,
+    syncAll,
+    horseId: phones[0].stores.records.where('horses', 'name', 'Comète')[0].id,
+  };
 }
 
 async function importFile({ stores }, file: string | Buffer, answers = {}) {
@@ -183,6 +188,40 @@ test('a horse that two phones bring back bears none of the hay of its months awa
     [5000, 15_000],
   ]);
 });
+
+test.each(['on a phone with no signal', 'over the API'])(
+  'a horse that is deleted %s leaves the others’ past costs as they were',
+  async (how) => {
+    const { rider, phones, syncAll } = await phonesOfOneOwner(2);
+    const { records } = phones[0].stores;
+    const sharedBy = records
+      .list('horses')
+      .map(({ id }) => id)
+      .sort();
+    const hay = { category: 'feed', amount: '100', day: '2020-11-01', repeat: 'monthly' } as const;
+    await records.create('expenses', { ...hay, sharedBy });
+    await records.create('expenses', { ...hay, amount: '30', repeat: null });
+    await syncAll();
+    const costs = ({ stores }, year: string) => {
+      const spending = { ...listsOf(stores.records, ['horses', 'expenses']), careOf: () => [] };
+      const { byHorse } = costsByYear(spending, '2099-12-31', 'Europe/Paris').get(year);
+      return [null, ...sharedBy.slice(1)].map((id) => byHorse.get(id));
+    };
+    expect(costs(phones[0], '2020')).toEqual([undefined, 7666, 7666]);
+
+    if (how === 'over the API') await rider.delete(`/api/horses/${sharedBy[0]}`);
+    else {
+      await records.save((batch) => deleteHorse(batch, phones[0].stores, sharedBy[0]));
+      expect(costs(phones[0], '2020')).toEqual([7668, 7666, 7666]);
+    }
+    await syncAll();
+    for (const phone of phones)
+      expect([costs(phone, '2020'), costs(phone, '2099')]).toEqual([
+        [7668, 7666, 7666],
+        [undefined, 60_000, 60_000],
+      ]);
+  },
+);
 
 test('undoing an import keeps a horse that has come to share an expense', async () => {
   const { phones, horseId } = await phonesOfOneOwner(1);

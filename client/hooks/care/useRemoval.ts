@@ -1,13 +1,19 @@
 import { ARCHIVE_REASONS, type Horse } from '@licol/domain/care/horse';
 import { useTranslation } from 'react-i18next';
-import { archiveHorse, bringHorseBack, endedByArchiving, sharedWithoutIt } from '../../stores/care/horses';
+import {
+  archiveHorse,
+  bringHorseBack,
+  deleteHorse,
+  endedByArchiving,
+  sharedWithoutIt,
+} from '../../stores/care/horses';
 import { useFeedback } from '../useFeedback';
 import { useStores } from '../useStores';
 
 /** Asks first, and resolves to whether the record was deleted. `dropEdits` spares its form a second question. */
 export function useDelete(collection: 'horses' | 'practitioners') {
   const { t } = useTranslation(['care', 'common']);
-  const { records } = useStores();
+  const stores = useStores();
   const { confirm, failed } = useFeedback();
   return async ({ id, name }: { id: string; name: string }, dropEdits: () => void) => {
     const question = {
@@ -17,7 +23,11 @@ export function useDelete(collection: 'horses' | 'practitioners') {
     };
     if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return false;
     dropEdits();
-    return records.remove(collection, id).then(() => true, failed);
+    return stores.records
+      .save((batch) =>
+        collection === 'horses' ? deleteHorse(batch, stores, id) : batch.remove(collection, id),
+      )
+      .then(() => true, failed);
   };
 }
 
