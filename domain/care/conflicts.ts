@@ -21,5 +21,7 @@ const doneEventKeeps = doneKeeps<EventFields>(({ status }) => status === 'done',
 export function resolveEvent(conflict: Conflict<EventFields>) {
   const { base, stored, incoming } = conflict;
   const joinsAgain = !base && incoming.visitId && incoming.status === 'planned';
-  return joinsAgain ? pick(stored, ['scheduledAt', 'allDay', 'cost', 'costGroupId']) : doneEventKeeps(conflict);
+  return joinsAgain
+    ? pick(stored, ['scheduledAt', 'allDay', 'cost', 'costGroupId'])
+    : doneEventKeeps(conflict);
 }

@@ -30,7 +30,8 @@ export function leavingSharedVisits(
 ) {
   const isShared = ({ horseId, visitId, costGroupId }: CareEvent) =>
     eventsAt(visitId!).some(
-      (other) => other.horseId !== horseId && other.costGroupId === costGroupId && other.status !== 'cancelled',
+      (other) =>
+        other.horseId !== horseId && other.costGroupId === costGroupId && other.status !== 'cancelled',
     );
   return ofHorse
     .filter((event) => event.status === 'planned' && event.visitId && event.costGroupId && isShared(event))
@@ -56,7 +57,11 @@ const hasOwnCost = ({ before, after }: MemberChange) =>
   !!before && before.costGroupId === after?.costGroupId && before.cost !== after.cost;
 
 /** The group of a horse that is added to a visit with no cost of its own. */
-function groupJoined({ before, after }: MemberChange, members: VisitMember[], written: readonly MemberChange[]) {
+function groupJoined(
+  { before, after }: MemberChange,
+  members: VisitMember[],
+  written: readonly MemberChange[],
+) {
   const { id, visitId, cost, costGroupId } = after!;
   if (!visitId || cost || costGroupId) return null;
   if (before && before.visitId !== idAfterLeaving(visitId, id)) return null;
@@ -91,7 +96,8 @@ export function settleCostGroups(events: readonly VisitMember[], written: readon
     const event = settled.get(change.after?.id ?? '');
     return event ? { ...change, event } : [];
   });
-  for (const change of present) if (gaveUpShare(change) || hasOwnCost(change)) change.event.costGroupId = null;
+  for (const change of present)
+    if (gaveUpShare(change) || hasOwnCost(change)) change.event.costGroupId = null;
   for (const change of present) change.event.costGroupId ??= groupJoined(change, members, written);
 
   const byGroup = (list: VisitMember[]) => groupBy(list, ({ costGroupId }) => costGroupId ?? '');

@@ -2,14 +2,21 @@ import { compact, groupBy, partition, uniq } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
 import { derivedId } from '../common/derivedId';
 import { scheduleAt, type Schedule } from './careEvent';
-import { gaveUpShare, settleCostGroups, sharesAmong, type MemberChange, type VisitMember } from './costGroups';
+import {
+  gaveUpShare,
+  settleCostGroups,
+  sharesAmong,
+  type MemberChange,
+  type VisitMember,
+} from './costGroups';
 import type { VisitRecord } from './visit';
 
 export type EventChange = { id: string; changes: Partial<VisitMember> };
 
 const isSameTime = (a: Schedule, b: Schedule) => a.scheduledAt === b.scheduledAt && a.allDay === b.allDay;
 
-export const visitIdsOf = ({ before, after }: MemberChange) => uniq(compact([before?.visitId, after?.visitId]));
+export const visitIdsOf = ({ before, after }: MemberChange) =>
+  uniq(compact([before?.visitId, after?.visitId]));
 
 function changeOf(member: VisitMember, wanted: Partial<VisitMember>): EventChange | never[] {
   const changes = pickBy(wanted, (value, field) => value !== member[field]);
@@ -27,7 +34,9 @@ export function settleVisit(
   written: readonly MemberChange[],
 ) {
   const schedule = scheduleAt(visit.day, visit.time, visit.zone);
-  const shareOf = visit.sharedCost ? sharesAmong(visit.sharedCost, members, { onlySeen: visit.isDone }) : undefined;
+  const shareOf = visit.sharedCost
+    ? sharesAmong(visit.sharedCost, members, { onlySeen: visit.isDone })
+    : undefined;
   const [stayed, gone] = partition(
     written.filter(({ before }) => before?.visitId === visit.id),
     ({ after }) => after?.visitId === visit.id,
@@ -89,7 +98,9 @@ export function settleCare(
   const grouped = [...settled.values()].filter(({ visitId }) => !isRestoring && !sharing.has(visitId));
   // A share that its visit has already handed out is not there to be freed again.
   const unsettled = written.map((change) =>
-    sharedOut.has(change.before?.visitId) && gaveUpShare(change) ? { ...change, before: { ...change.before!, cost: null } } : change,
+    sharedOut.has(change.before?.visitId) && gaveUpShare(change)
+      ? { ...change, before: { ...change.before!, cost: null } }
+      : change,
   );
   for (const event of settleCostGroups(grouped, unsettled)) settled.set(event.id, event);
   return { stopped, events: events.flatMap((event) => changeOf(event, settled.get(event.id)!)) };

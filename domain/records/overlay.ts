@@ -6,11 +6,17 @@ import { correctedTime } from './editTime';
 import { foresee, type Stamped } from './merge';
 import type { FindRecord } from './names';
 
+/** Until the server has signed what it works out, that is nobody's doing. */
+function expecting({ collection, fields }: Edit & { action: 'expect' }, known: AnyRecord) {
+  const expected = { ...known, ...fields };
+  return { ...expected, ...signatureAfter(collection, known, expected, {}) };
+}
+
 /** One record as the server will hold it once its edits are through. */
 export function layEditsOver(confirmed: Stamped<AnyRecord> | undefined, edits: readonly Edit[]) {
   return edits.reduce((known, edit): typeof confirmed => {
     if (edit.action === 'delete' || (edit.action === 'update' && !known)) return undefined;
-    if (edit.action === 'expect') return known && { ...known, fields: { ...known.fields, ...edit.fields } };
+    if (edit.action === 'expect') return known && { ...known, fields: expecting(edit, known.fields) };
     const { collection, id, createdAt = '', author } = edit;
     const { fields, stamps } = foresee(rulesOf(collection), known, edit);
     const writer =

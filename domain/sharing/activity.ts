@@ -1,4 +1,6 @@
-import { orderBy } from 'es-toolkit/array';
+import { groupBy, orderBy } from 'es-toolkit/array';
+import type { CareEvent } from '../care/careEvent';
+import { visitKey } from '../care/visit';
 import { DAY, toInstant } from '../common/time';
 import { collectionNames, type AnyRecord, type CollectionName } from '../records/collections';
 import { sharingOf } from './declarations';
@@ -15,6 +17,9 @@ export interface Deed {
   collection: CollectionName;
   record: AnyRecord & Signature & { horseId: string; doneAt: string };
 }
+
+/** One deed, or what one person did for the horses of one visit. */
+export type News = Deed & { horseIds: string[] };
 
 /** What a rider has been shown. */
 export interface LastVisit {
@@ -45,6 +50,16 @@ export function unseenDeeds(deeds: readonly Deed[], { at, seenKeys }: LastVisit,
   const seen = new Set(seenKeys);
   return recentDeeds(deeds, at ?? now).filter(({ key }) => !seen.has(key));
 }
+
+const newsKey = ({ key, collection, record }: Deed) =>
+  collection === 'careEvents' ? `${visitKey(record as unknown as CareEvent)} ${record.doneBy}` : key;
+
+/** In the order of the deeds. */
+export const newsOf = (deeds: readonly Deed[]) =>
+  Object.values(groupBy(deeds, newsKey)).map((same): News => ({
+    ...same[0]!,
+    horseIds: same.map(({ record }) => record.horseId),
+  }));
 
 export const visitShowing = (deeds: readonly Deed[], now: number): LastVisit => ({
   at: now,

@@ -1,4 +1,4 @@
-import type { CollectionName } from '../records/collections';
+import type { CollectionName, Fields } from '../records/collections';
 import type { Right } from './roles';
 
 /** How the records of a collection are shared between the people of their horse. */
@@ -17,8 +17,8 @@ export interface HorseSharing {
   guarded?: Record<string, Right>;
   /** Records that need `costs` as a whole. */
   costsWhen?: { field: string; is: string };
-  /** Records say who made them, or who gave `field` one of these values. */
-  signed?: true | { field: string; oneOf: readonly unknown[] };
+  /** Records say who made them, or who last changed what this finds in them. */
+  signed?: true | ((record: Fields) => unknown);
   /** Records go to a buyer unless this says never, or names the seller's choice. */
   handOver?: 'never' | 'notes' | 'costs';
 }
@@ -52,9 +52,9 @@ export const SHARING = {
     write: 'log',
     isCommon: true,
     hidden: { cost: 'costs', costGroupId: 'costs', practitionerId: 'own' },
-    signed: { field: 'status', oneOf: ['done'] },
+    signed: ({ status, scheduledAt }: Fields) => (status === 'planned' ? scheduledAt : status),
   },
-  doses: { write: 'log', isCommon: true, signed: { field: 'state', oneOf: ['given', 'skipped'] } },
+  doses: { write: 'log', isCommon: true, signed: ({ state }: Fields) => state !== 'open' && state },
   episodes: ENTRY,
   journalEntries: { ...ENTRY, handOver: 'notes' },
   measurements: ENTRY,
@@ -67,7 +67,12 @@ export const SHARING = {
   competitionProfiles: { write: 'manage' },
   usualPractitioners: { write: 'manage', hidden: { practitionerId: 'own' }, handOver: 'never' },
   stableSheets: { write: 'manage', handOver: 'never' },
-  expenses: { read: 'costs', write: 'costs', hidden: { sharedBy: 'own' }, handOver: 'costs' },
+  expenses: {
+    read: 'costs',
+    write: 'costs',
+    hidden: { sharedBy: 'own', deletedBearers: 'own' },
+    handOver: 'costs',
+  },
 
   // A visit would tell of its other horses. Each event holds its own time and share.
   visits: 'personal',

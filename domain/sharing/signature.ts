@@ -24,11 +24,11 @@ export interface Author {
   name: string;
 }
 
-/** What a record reports as done, if anything. */
+/** What a record reports as done or decided, if anything. */
 export function deedOf(name: CollectionName, record: Fields | undefined): unknown {
   const signed = sharingOf(name)?.signed;
   if (!signed || !record) return undefined;
-  return signed === true || signed.oneOf.find((value) => value === record[signed.field]);
+  return signed === true || signed(record);
 }
 
 export const signatureBy = ({ id: authorId, name }: Author, at: number): Signature => ({

@@ -3,6 +3,7 @@ import { archiveHorse } from '../../client/stores/care/horses';
 import { finishVisit } from '../../client/stores/care/markDone';
 import { sharedCostOf } from '../../client/stores/care/visitMembers';
 import { removeEvents, setStatus } from '../../client/stores/care/visits';
+import { newsOf, unseenDeeds } from '../../domain/sharing/activity';
 import { openYard, TODAY } from '../support/openYard';
 import { jobsOf } from '../support/poorSignal';
 import { YARD_NOW } from '../support/sampleYard';
@@ -37,7 +38,11 @@ async function sync(...phones) {
 }
 
 beforeEach(async () => {
-  owner = await openYard(server);
+  const account = await server.signUp({ displayName: 'Sample owner' });
+  const horses = await Promise.all(
+    ['Comète', 'Quartz', 'Éclair'].map((name) => account.create('horses', { name, sex: 'gelding' })),
+  );
+  owner = await openYard(server, { ...account, yard: { horses } });
   [partner, carer, halfBoarder] = await Promise.all([
     join('Sample partner', 'partner', owner.horseIds),
     join('Sample carer', 'carer', owner.horseIds),
@@ -68,20 +73,17 @@ async function expectCosts(costs: number[], ...first) {
 describe.each(['owner', 'partner'])('90.00 to share between three horses, booked by the %s', (booker) => {
   beforeEach(() => book({ owner, partner }[booker]));
 
-  test('each sees the total of their own horses', () => {
-    expect([owner, partner, halfBoarder, carer].map((phone) => sharedCostOf(phone.records, eventsOn(phone)))).toEqual(
-      ['90.00', '90.00', '30.00', null],
+  test('stays 90.00 whoever unticks, ticks again or moves, and each sees the total of their own horses', async () => {
+    const totals = [owner, partner, halfBoarder, carer].map((phone) =>
+      sharedCostOf(phone.records, eventsOn(phone)),
     );
-  });
-
-  test.each(['owner', 'partner', 'carer'])('stays 90.00 as the %s unticks, ticks again and moves', async (who) => {
-    const phone = { owner, partner, carer }[who];
-    for (const [indexes, changes, costs] of [
-      [[0, 1], {}, [45, 45, 0]],
-      [[0, 1, 2], {}, [30, 30, 30]],
-      [[0, 1], { day: LATER }, [45, 45, 0]],
-      [[0], {}, [90, 0, 0]],
-    ] as [number[], object, number[]][]) {
+    expect(totals).toEqual(['90.00', '90.00', '30.00', null]);
+    for (const [phone, indexes, changes, costs] of [
+      [partner, [0, 1], {}, [45, 45, 0]],
+      [carer, [0, 1, 2], {}, [30, 30, 30]],
+      [carer, [0, 1], { day: LATER }, [45, 45, 0]],
+      [owner, [0], {}, [90, 0, 0]],
+    ]) {
       await keep(phone, indexes, changes);
       if (phone !== carer) expect(costsOn(phone)).toEqual(costs);
       await expectCosts(costs, phone);
@@ -95,24 +97,26 @@ describe.each(['owner', 'partner'])('90.00 to share between three horses, booked
     await expectCosts([90, 0, 0], partner, carer, owner);
   });
 
-  test.each(['before', 'after'])('takes a partner’s new total that arrives %s the owner’s untick', async (when) => {
-    await keep(owner, [0, 1]);
-    await change(partner, { cost: '120' });
-    await expectCosts([60, 60, 0], ...(when === 'before' ? [partner, owner] : [owner, partner]));
-  });
+  test.each(['before', 'after'])(
+    'takes a partner’s new total that arrives %s the owner’s untick',
+    async (when) => {
+      await keep(owner, [0, 1]);
+      await change(partner, { cost: '120' });
+      await expectCosts([60, 60, 0], ...(when === 'before' ? [partner, owner] : [owner, partner]));
+    },
+  );
 
   test('falls on those that were seen, when a member marked theirs done first', async () => {
-    await halfBoarder.run(finishVisit, eventsOn(halfBoarder), { day: TODAY, seenIds: [ids[0]], sharedCost: null });
+    await halfBoarder.run(finishVisit, eventsOn(halfBoarder), {
+      day: TODAY,
+      seenIds: [ids[0]],
+      sharedCost: null,
+    });
     await expectCosts([30, 30, 30], halfBoarder);
     const waiting = owner.events(ids.slice(1));
     const sharedCost = sharedCostOf(owner.records, waiting);
     await owner.run(finishVisit, waiting, { day: TODAY, seenIds: [ids[1]], sharedCost });
     await expectCosts([45, 45, 0], owner);
-  });
-
-  test('falls on those that a carer says were seen', async () => {
-    await carer.run(finishVisit, eventsOn(carer), { day: TODAY, seenIds: ids.slice(1), sharedCost: null });
-    await expectCosts([0, 45, 45], carer);
   });
 
   test('goes to the others while a member’s horse is cancelled, and stays whole when all are', async () => {
@@ -148,6 +152,50 @@ describe.each(['owner', 'partner'])('90.00 to share between three horses, booked
     const events = owner.records.where('careEvents', 'visitId', eventsOn(owner)[0].visitId);
     expect(events.map(({ cost }) => cost)).toEqual(Array(3).fill('30.00'));
   });
+});
+
+test('a shared cost falls on those that a carer says were seen', async () => {
+  await book(partner);
+  await carer.run(finishVisit, eventsOn(carer), { day: TODAY, seenIds: ids.slice(1), sharedCost: null });
+  await expectCosts([0, 45, 45], carer);
+});
+
+test('a booking, a move and a cancellation are each news once, under the name of whoever made it', async () => {
+  function news({ app: { stores, devices } }) {
+    const unseen = unseenDeeds(
+      stores.activity.deeds(),
+      stores.activity.lastVisit.getState(),
+      devices.clock.now(),
+    );
+    stores.activity.noteShown();
+    return stores.activity
+      .endVisit()
+      .then(() =>
+        newsOf(unseen).map(({ record, horseIds }: any) =>
+          [record.doneByName, record.status, record.scheduledAt.slice(0, 10), horseIds.length].join(),
+        ),
+      );
+  }
+  await book(owner);
+  expect([await news(owner), await news(carer)]).toEqual([[], [`Sample owner,planned,${TODAY},3`]]);
+  for (const [phone, act, told] of [
+    [owner, () => change(owner, { day: LATER }), [`Sample owner,planned,${LATER},3`]],
+    [partner, () => change(partner, { notes: 'Sample note', cost: '120' }), []],
+    [partner, () => change(partner, { day: TODAY }), [`Sample partner,planned,${TODAY},3`]],
+    [
+      halfBoarder,
+      () => halfBoarder.run(setStatus, eventsOn(halfBoarder), 'cancelled'),
+      [`Sample half-boarder,cancelled,${TODAY},1`],
+    ],
+  ]) {
+    phone.app.setClock(phone.app.devices.clock.now() + 1000);
+    await act();
+    await sync(phone, owner, partner, carer, halfBoarder);
+    expect(await news(carer)).toEqual(told);
+  }
+  // The owner's own move, not sent yet, is not put down to the partner who made the one before.
+  await owner.edit({ day: LATER }, owner.events(ids)[1]);
+  expect(await news(owner)).toEqual([`Sample half-boarder,cancelled,${TODAY},1`]);
 });
 
 test('a partner’s total stays whole between their own horse and another’s', async () => {

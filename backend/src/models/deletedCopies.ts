@@ -113,7 +113,11 @@ export async function undoDeletion(write: AccountWrite, deletionId: string) {
       withNewIds(withDefaults(name, record), newIds),
     );
     const saved = await saveRecords(write, name, records);
-    if (saved.length > 0) await SERVER_EXTRAS[name]?.afterWrite?.(write, saved.map((after) => ({ after })));
+    if (saved.length > 0)
+      await SERVER_EXTRAS[name]?.afterWrite?.(
+        write,
+        saved.map((after) => ({ after })),
+      );
   }
   await relink(write, links, newIds);
   await deleteRecords(write, 'deletions', [deletionId]);

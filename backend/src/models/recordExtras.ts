@@ -1,17 +1,23 @@
 import type { MemberChange } from '@licol/domain/care/costGroups';
 import type { AnyRecord, CollectionName } from '@licol/domain/records/collections';
+import type { Signature } from '@licol/domain/sharing/signature';
 import { republishRides } from '../rides/runRideJob';
 import type { Services } from '../services';
 import { noteAccessChanges } from './horseMembers';
 import type { AccountWrite } from './recordChanges';
 import { copyToUsualPractitioners, linkToUsualPractitioners } from './usualPractitioners';
 import { settleVisits, settleVisitsOf } from './visits';
+import { keepPartsOfDeleted } from './yardExpenses';
 
 interface Extras {
   /** SQL for fields of an answer that no request can set. */
   readOnly?: string[];
-  /** Runs in the transaction of an edit or a deletion, and logs what it changes with `logDerived`. */
-  afterWrite?(write: AccountWrite, changed: { before?: AnyRecord; after?: AnyRecord }[]): Promise<unknown>;
+  /** Runs in the transaction of an edit, which has a `signature`, or a deletion. It logs what it changes with `logDerived`. */
+  afterWrite?(
+    write: AccountWrite,
+    changed: { before?: AnyRecord; after?: AnyRecord }[],
+    signature?: Signature,
+  ): Promise<unknown>;
   /** Runs once a save is committed, before it is answered. */
   afterSave?(services: Services, ownerId: string): Promise<unknown>;
 }
@@ -25,10 +31,11 @@ export const SERVER_EXTRAS: Partial<Record<CollectionName | 'profile', Extras>> 
     ],
   },
   visits: {
-    afterWrite: (write, changed) =>
+    afterWrite: (write, changed, signature) =>
       settleVisits(
         write,
         changed.flatMap(({ after }) => after?.id ?? []),
+        { signature },
       ),
   },
   careEvents: {
@@ -37,6 +44,7 @@ export const SERVER_EXTRAS: Partial<Record<CollectionName | 'profile', Extras>> 
       await settleVisitsOf(write, changed as MemberChange[]);
     },
   },
+  horses: { afterWrite: keepPartsOfDeleted },
   practitioners: { afterWrite: copyToUsualPractitioners },
   horseMembers: { afterWrite: noteAccessChanges },
   placeSuggestions: { readOnly: ['outcome'] },

@@ -159,6 +159,7 @@ export async function applyWrites(writer: Writer, edits: SentEdit[]) {
     await afterWrite(
       write,
       saved.map((after) => ({ before: isRestoring ? undefined : living.get(after.id)?.fields, after })),
+      isRestoring ? undefined : signatureBy(writer.author, originOf(edits.at(-1)!, writer).at),
     );
     living = await read();
   } else for (const fields of saved) living.set(fields.id, { fields, stamps: merged.get(fields.id)!.stamps });

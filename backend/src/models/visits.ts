@@ -1,14 +1,14 @@
 import { gaveUpShare, type MemberChange, type VisitMember } from '@licol/domain/care/costGroups';
 import { settleCare, visitIdsOf } from '@licol/domain/care/settleVisit';
 import type { VisitRecord } from '@licol/domain/care/visit';
+import { deedOf, type Signature } from '@licol/domain/sharing/signature';
 import { compact, keyBy, pick, uniq } from 'es-toolkit';
 import { rows } from '../config/db';
 import { logChanges, logDerived, type AccountWrite } from './recordChanges';
 
-async function saveMembers(
-  write: AccountWrite,
-  changed: { member: VisitMember; changes: Partial<VisitMember> }[],
-) {
+type Changed = { member: VisitMember; changes: Partial<VisitMember> }[];
+
+async function saveMembers(write: AccountWrite, changed: Changed) {
   if (changed.length === 0) return;
   const members = changed.map(({ member, changes }) => ({ ...member, ...changes }));
   await write.db.query(
@@ -27,6 +27,23 @@ async function saveMembers(
       was: pick(member, Object.keys(changes) as (keyof VisitMember)[]),
     })),
   );
+}
+
+/** Whoever moves a visit moves each of its events. */
+async function signMoves({ db }: AccountWrite, changed: Changed, { doneBy, doneByName, doneAt }: Signature) {
+  const ids = changed
+    .filter(
+      ({ member, changes }) =>
+        deedOf('careEvents', member) !== deedOf('careEvents', { ...member, ...changes }),
+    )
+    .map(({ member }) => member.id);
+  if (ids.length === 0) return;
+  await db.query('UPDATE care_events SET done_by = $2, done_by_name = $3, done_at = $4 WHERE id = ANY($1)', [
+    ids,
+    doneBy,
+    doneByName,
+    doneAt,
+  ]);
 }
 
 async function stopSharing(write: AccountWrite, visits: VisitRecord[]) {
@@ -84,17 +101,22 @@ const findVisits = ({ db, ownerId }: AccountWrite, ids: string[]) =>
   );
 
 /** Brings the events of these visits into line with them. A visit goes when its last event does. */
-export async function settleVisits(write: AccountWrite, ids: string[], written: MemberChange[] = []) {
-  const groupIds = uniq(compact(written.flatMap(({ before, after }) => [before?.costGroupId, after?.costGroupId])));
+export async function settleVisits(
+  write: AccountWrite,
+  ids: string[],
+  { written = [], signature }: { written?: MemberChange[]; signature?: Signature },
+) {
+  const groupIds = uniq(
+    compact(written.flatMap(({ before, after }) => [before?.costGroupId, after?.costGroupId])),
+  );
   if (ids.length + groupIds.length === 0) return;
   const visits = await findVisits(write, ids);
   const members = await eventsOfVisits(write, ids, groupIds);
   const { events, stopped } = settleCare(visits, members, written, write);
   const byId = keyBy(members, ({ id }) => id);
-  await saveMembers(
-    write,
-    events.map(({ id, changes }) => ({ member: byId[id]!, changes })),
-  );
+  const changed = events.map(({ id, changes }) => ({ member: byId[id]!, changes }));
+  await saveMembers(write, changed);
+  if (signature) await signMoves(write, changed, signature);
   await stopSharing(write, stopped);
   await forgetSharesOfDeleted(write, written, members);
   const attended = new Set(members.map(({ visitId }) => visitId));
@@ -105,4 +127,4 @@ export async function settleVisits(write: AccountWrite, ids: string[], written: 
 }
 
 export const settleVisitsOf = (write: AccountWrite, written: MemberChange[]) =>
-  settleVisits(write, uniq(written.flatMap(visitIdsOf)), written);
+  settleVisits(write, uniq(written.flatMap(visitIdsOf)), { written });

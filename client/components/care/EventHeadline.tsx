@@ -69,7 +69,7 @@ export function EventHeadline({ event, events }: { event: CareEvent; events: Vis
           )}
         </View>
         {!!eggs && <Figure label={t('eggs.label')} value={eggs} />}
-        <SignedBy records={[event]} day={dayOfEvent(event, format.zone)} />
+        {event.status === 'done' && <SignedBy records={[event]} day={dayOfEvent(event, format.zone)} />}
       </View>
       {events.map((each) => (
         <EventHorseRow

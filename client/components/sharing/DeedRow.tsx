@@ -1,10 +1,10 @@
 import { routineName } from '@licol/domain/care/names';
 import type { Routine } from '@licol/domain/care/routine';
 import { entriesOf } from '@licol/domain/history/timeline';
-import type { CollectionName, Fields } from '@licol/domain/records/collections';
-import type { Deed } from '@licol/domain/sharing/activity';
+import type { AnyRecord, CollectionName, Fields, RecordOf } from '@licol/domain/records/collections';
+import type { News } from '@licol/domain/sharing/activity';
 import { useTranslation } from 'react-i18next';
-import { useHorseName } from '../../hooks/care/useHorses';
+import { useCareWords } from '../../hooks/care/useCareWords';
 import { useOpenEntry } from '../../hooks/history/useOpenEntry';
 import { useWording } from '../../hooks/history/useWording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -69,12 +69,19 @@ export function useRecordLook(collection: CollectionName, record: Fields & { hor
   };
 }
 
-export function DeedRow({ deed: { collection, record } }: { deed: Deed }) {
+export function DeedRow({ deed: { collection, record, horseIds } }: { deed: News }) {
+  const { t } = useTranslation('care');
+  const words = useCareWords();
   const { detail, open, ...look } = useRecordLook(collection, record);
+  const event = collection === 'careEvents' ? (record as AnyRecord as RecordOf<'careEvents'>) : undefined;
+  // One horse's cost and notes would read as the whole visit's.
+  const ofVisit = event && horseIds.length > 1;
   return (
     <CareRow
       {...look}
-      detail={dotted(useHorseName(record.horseId), detail)}
+      {...(ofVisit && { title: words.name(event) })}
+      detail={dotted(words.horses(horseIds), !ofVisit && detail)}
+      status={event && dotted(t(`statuses.${event.status}`), words.moment(event))}
       note={<SignedBy records={[record]} day={useToday()} />}
       onPress={open}
     />

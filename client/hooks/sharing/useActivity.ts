@@ -1,5 +1,5 @@
 import { HOUR } from '@licol/domain/common/time';
-import { unseenDeeds, type Deed } from '@licol/domain/sharing/activity';
+import { newsOf, unseenDeeds, type Deed } from '@licol/domain/sharing/activity';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -23,7 +23,7 @@ export function useUnseenDeeds() {
   const unseen = useMemo(() => {
     const isSinceJoining = ({ record }: Deed) =>
       record.doneAt >= (records.membershipOf(record.horseId)?.createdAt ?? '');
-    return unseenDeeds(deeds, lastVisit, now).filter(isSinceJoining);
+    return newsOf(unseenDeeds(deeds, lastVisit, now).filter(isSinceJoining));
   }, [records, deeds, lastVisit, now]);
   useEffect(() => {
     if (isFocused && unseen.length > 0) activity.noteShown();

@@ -128,7 +128,8 @@ export const sharing = {
     given: 'Given',
     skipped: 'Skipped',
     emptyTitle: 'Nothing lately',
-    emptyBody: 'The doses, care and notes that others log show here.',
+    emptyBody:
+      'The doses, care and notes that others log, and the visits that they plan, move or cancel, show here.',
   },
   deletion: {
     section: 'Deleted by others',

@@ -129,7 +129,8 @@ export const sharing = {
     given: 'Fait',
     skipped: 'Prise sautée',
     emptyTitle: 'Rien de récent',
-    emptyBody: 'Les prises, les soins et les notes des autres s’affichent ici.',
+    emptyBody:
+      'Les prises, les soins et les notes des autres s’affichent ici, comme les rendez-vous qu’ils prennent, déplacent ou annulent.',
   },
   deletion: {
     section: 'Supprimé par d’autres',

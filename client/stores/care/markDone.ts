@@ -18,7 +18,14 @@ import { usualPractitioner } from './practitioners';
 import { logFoundEmpty, withdrawSteps } from './pregnancy';
 import { newSharedId, type Sources } from './sources';
 import { changingVisits, type EventChanges, type VisitBatch } from './visitBatch';
-import { eventsOfVisit, leaveCostGroup, leaveVisit, openVisit, sharedCostOf, startVisitFor } from './visitMembers';
+import {
+  eventsOfVisit,
+  leaveCostGroup,
+  leaveVisit,
+  openVisit,
+  sharedCostOf,
+  startVisitFor,
+} from './visitMembers';
 
 /** With no word on the cost or the details, they stay as they were booked. */
 export type Outcome = Pick<VisitOutcome, 'day' | 'seenIds'> & Partial<VisitOutcome>;

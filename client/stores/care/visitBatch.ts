@@ -43,7 +43,9 @@ function createVisitBatch(batch: Batch, { records, devices }: Sources) {
 
   /** A new group, so that the shares which this phone worked out touch no horse that it does not see. */
   function writeShares(shares: readonly Pick<CareEvent, 'id' | 'cost' | 'costGroupId'>[]) {
-    const newIds = new Map(shares.map(({ costGroupId }) => [costGroupId, costGroupId && devices.system.newId()]));
+    const newIds = new Map(
+      shares.map(({ costGroupId }) => [costGroupId, costGroupId && devices.system.newId()]),
+    );
     for (const { id, cost, costGroupId } of shares)
       updateEvent(id, { cost, costGroupId: newIds.get(costGroupId) }, { implied: ['costGroupId'] });
   }
@@ -59,7 +61,9 @@ function createVisitBatch(batch: Batch, { records, devices }: Sources) {
       for (const { id, changes } of settled.events)
         updateEvent(id, pick(changes, ['visitId', 'scheduledAt', 'allDay']));
     if (!settled.hasShared) return;
-    const gone = compact([...events.values()]).filter(({ id, visitId }) => visitId === idAfterLeaving(visit.id, id));
+    const gone = compact([...events.values()]).filter(
+      ({ id, visitId }) => visitId === idAfterLeaving(visit.id, id),
+    );
     writeShares([
       ...members.map((member) => ({ ...member, ...changesOf(member.id) })),
       ...gone.map((event) => ({ ...event, costGroupId: null })),
@@ -87,7 +91,8 @@ function createVisitBatch(batch: Batch, { records, devices }: Sources) {
       const changes = changesOf.get(member.id);
       const share = grouped.includes(member) && pick(member, ['cost', 'costGroupId']);
       // A save may reach the server in parts, so even a share that ends unchanged can be answered with another.
-      if (changes || (share && events.has(member.id))) batch.expect('careEvents', member.id, { ...share, ...changes });
+      if (changes || (share && events.has(member.id)))
+        batch.expect('careEvents', member.id, { ...share, ...changes });
     }
   }
 

@@ -40,7 +40,12 @@ export function leaveCostGroup(care: VisitBatch, events: readonly CareEvent[]) {
 
 function visitAt(care: VisitBatch, event: CareEvent) {
   const zone = care.devices.clock.zone();
-  return { day: dayOfEvent(event, zone), time: timeOfEvent(event, zone), zone, isDone: event.status === 'done' };
+  return {
+    day: dayOfEvent(event, zone),
+    time: timeOfEvent(event, zone),
+    zone,
+    isDone: event.status === 'done',
+  };
 }
 
 /** Gives some events a visit of their own, at the time that they have. Two phones that do so make one record. */
@@ -78,7 +83,9 @@ export function openVisit(
   const { visitId, costGroupId, horseId } = current;
   const shown = eventsOfVisit(records, current);
   const visit = care.visitOf(visitId);
-  const others = visitId ? care.membersOf(visitId).filter(({ id }) => !shown.some((each) => each.id === id)) : [];
+  const others = visitId
+    ? care.membersOf(visitId).filter(({ id }) => !shown.some((each) => each.id === id))
+    : [];
   const shownElsewhere = shownCare(others, records.list('horses'));
   const mayShare = (current.cost && costGroupId) || records.isOthersHorse(horseId);
   const stays = !isMove && mayShare && shownElsewhere.every((other) => other.costGroupId === costGroupId);

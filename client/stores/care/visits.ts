@@ -46,7 +46,10 @@ function addHorse(
     );
   const { day, time, zone, sharedCost } = care.visitOf(visitId)!;
   if (former) {
-    const kept = { notes: former.notes ?? fields.notes, cost: sharedCost || former.costGroupId ? former.cost : fields.cost };
+    const kept = {
+      notes: former.notes ?? fields.notes,
+      cost: sharedCost || former.costGroupId ? former.cost : fields.cost,
+    };
     care.updateEvent(former.id, { ...fields, ...kept, visitId });
     return former.id;
   }
@@ -84,7 +87,11 @@ export function editVisit(
     const leavingIds = events.filter(({ horseId }) => !form.horseIds.includes(horseId)).map(({ id }) => id);
     const needsVisit = changes.horseIds || (isMoved && !isDone) || (isRepriced && (sharedCost || wasShared));
     const visitId = needsVisit
-      ? openVisit(care, first, { isMove: isMoved && !isDone, endsSharing: isRepriced && !sharedCost, leavingIds })
+      ? openVisit(care, first, {
+          isMove: isMoved && !isDone,
+          endsSharing: isRepriced && !sharedCost,
+          leavingIds,
+        })
       : undefined;
     if (visitId && isMoved && !isDone) moveVisit(care, visitId, form, changes);
     if (visitId && isRepriced) care.updateVisit(visitId, { sharedCost });

@@ -1,4 +1,4 @@
-import { recentDeeds } from '@licol/domain/sharing/activity';
+import { newsOf, recentDeeds } from '@licol/domain/sharing/activity';
 import { orderBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,7 @@ export function ActivityScreen({ horseId }: { horseId?: string }) {
           ),
           ...section(
             t('activity.lately'),
-            deeds,
+            newsOf(deeds),
             ({ key }) => key,
             (deed) => <DeedRow deed={deed} />,
           ),
