@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from './useFeedback';
-import { useRuntime, useStores } from './useStores';
+import { useAccountId, useRuntime } from './useStores';
 
 /** Asks before a screen with unsaved work is left. The function that it returns runs a save, which may leave unasked. */
 export function useDiscardGuard(hasChanges: boolean) {
@@ -10,7 +10,7 @@ export function useDiscardGuard(hasChanges: boolean) {
   const navigation = useNavigation();
   const { confirm } = useFeedback();
   const { unsavedForms } = useRuntime();
-  const isUnsaved = !!useStores().accountId && hasChanges;
+  const isUnsaved = !!useAccountId() && hasChanges;
   const saving = useRef(false);
 
   useEffect(() => (isUnsaved ? unsavedForms.add() : undefined), [isUnsaved, unsavedForms]);

@@ -6,6 +6,7 @@ import { useRuntime } from './useStores';
 
 type Asked<Answer extends string> = Question<Answer> & { icon?: IconName };
 type Confirmation = Omit<Asked<string>, 'choices'> & { label: string; destructive?: boolean };
+type Deletion = Omit<Question<string>, 'choices'> & { label?: string };
 
 export function useFeedback() {
   const { feedback, devices, i18n } = useRuntime();
@@ -16,6 +17,8 @@ export function useFeedback() {
       devices.haptics.signal('error');
       feedback.toast({ tone: 'error', message: describeError(error, i18n) });
     }
+    const confirm = async ({ label, destructive, ...question }: Confirmation) =>
+      (await feedback.ask({ ...question, choices: [{ answer: 'yes', label, destructive }] })) !== null;
     return {
       failed,
       done(message: string, undo?: () => Promise<unknown>) {
@@ -23,8 +26,9 @@ export function useFeedback() {
         feedback.toast({ message, undo: undo && (() => undo().catch(failed)) });
       },
       ask: <Answer extends string>(question: Asked<Answer>) => feedback.ask(question),
-      confirm: async ({ label, destructive, ...question }: Confirmation) =>
-        (await feedback.ask({ ...question, choices: [{ answer: 'yes', label, destructive }] })) !== null,
+      confirm,
+      confirmDeletion: ({ label = i18n.t('delete'), ...question }: Deletion) =>
+        confirm({ ...question, label, icon: 'trash', destructive: true }),
     };
   }, [feedback, devices, i18n]);
 }

@@ -14,3 +14,5 @@ export const useDevices = () => useRuntime().devices;
 export const useOnline = () => useStore(useRuntime().connection, ({ online }) => online);
 /** Null for a guest. */
 export const useUser = () => useStore(useStores().profile.state, ({ user }) => user);
+/** Null for a guest. */
+export const useAccountId = () => useStores().accountId;

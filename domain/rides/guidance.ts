@@ -35,6 +35,10 @@ export interface RouteToFollow extends Partial<Pick<RouteDetails, 'stretches' | 
   homeward?: Homeward;
 }
 
+/** The route that the rider chose, also while a way home has set it aside. */
+export const chosenRoute = (followed: RouteToFollow | null) =>
+  followed?.homeward ? followed.homeward.setAside : followed;
+
 /** Metres along the route. On a loop they go on counting past its ends. */
 export interface Progress {
   joinedM: number;

@@ -15,7 +15,7 @@ import { Toast } from '../../components/kit/Toast';
 import { SafetyOverlay } from '../../components/safety/SafetyOverlay';
 import { colors } from '../../constants/tokens';
 import { useIsCovered, useTouchWatch } from '../../hooks/safety/useOverlay';
-import { useRuntime, useStores } from '../../hooks/useStores';
+import { useAccountId, useRuntime } from '../../hooks/useStores';
 import { HomeTabs } from './HomeTabs';
 import { screens } from './routes';
 import { ScreenFrame } from './ScreenFrame';
@@ -68,7 +68,7 @@ function useIncomingLinks(ready: boolean) {
 }
 
 export function Navigator() {
-  const { accountId } = useStores();
+  const accountId = useAccountId();
   const isAsking = useStore(useRuntime().feedback.state, ({ question }) => !!question);
   const isCovered = useIsCovered();
   const touchWatch = useTouchWatch();

@@ -1,24 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBoosterAnswer } from '../../hooks/health/useCompetition';
 import type { RuledCourse } from '../../hooks/health/useVaccinations';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
-import { useStores } from '../../hooks/useStores';
 import { Button, Text } from '../kit';
 
 /** Asks what came before doses that prove no course, since the next deadline hangs on it. */
 export function BoosterQuestion({ horseId, course }: { horseId: string; course: RuledCourse }) {
   const { t } = useTranslation('health');
   const { navigate } = useAppNavigation();
-  const { competition } = useStores();
-  const { done, failed } = useFeedback();
   const format = useFormat();
-  const { disease, lastGivenOn } = course;
-  const answer = (boosterOn: string | null) =>
-    competition
-      .answer(horseId, disease, boosterOn)
-      .then((undo) => done(t('vaccines.answered'), undo), failed);
+  const { lastGivenOn } = course;
+  const answer = useBoosterAnswer(horseId, course);
   const asked = lastGivenOn ? 'wasBooster' : 'wasVaccinated';
 
   return (

@@ -3,25 +3,21 @@ import { doseStatus, type DoseSlot } from '@licol/domain/health/doses';
 import { weekdayOf } from '@licol/domain/health/schedule';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useDoseActions } from '../../hooks/health/useDoseActions';
 import { useTreatmentWords } from '../../hooks/health/useTreatments';
 import { useSignature } from '../../hooks/sharing/useSignature';
 import { useAccess } from '../../hooks/useAccess';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useFormat } from '../../hooks/useFormat';
-import { useStores } from '../../hooks/useStores';
 import { dotted } from '../../utils/dotted';
 import { Icon, Text } from '../kit';
 import { TONES } from '../kit/tones';
 import { SignedBy } from '../sharing/SignedBy';
 import { doseLook } from './looks';
 
-const STATES = ['given', 'skipped', 'open'] as const;
-
 /** One day of a treatment's log. A tap on a dose asks what became of it. */
 export function DoseDayRow({ day, doses, now }: { day: string; doses: DoseSlot[]; now: number }) {
   const { t } = useTranslation('health');
-  const store = useStores().doses;
-  const { ask, failed } = useFeedback();
+  const { askState } = useDoseActions();
   const format = useFormat();
   const words = useTreatmentWords();
   const { has } = useAccess(doses[0]?.treatment.horseId);
@@ -29,21 +25,6 @@ export function DoseDayRow({ day, doses, now }: { day: string; doses: DoseSlot[]
   const dayName = format.day(day, 'weekday');
   const today = dayOf(now, format.zone);
   const year = day.slice(0, 4);
-
-  async function mark(dose: DoseSlot) {
-    const { step } = dose;
-    const impossible = [dose.state, day > today && 'given', step.schedule.kind === 'needed' && 'skipped'];
-    const state = await ask({
-      title: `${dayName}, ${dose.time}`,
-      body: dotted(dose.treatment.product, step.dose),
-      icon: 'pill',
-      choices: STATES.filter((each) => !impossible.includes(each)).map((answer) => ({
-        answer,
-        label: t(`doses.mark.${answer === 'given' && !step.dose ? 'done' : answer}`),
-      })),
-    });
-    if (state) await store.mark([dose], state);
-  }
 
   return (
     <View className="flex-row gap-2">
@@ -66,7 +47,7 @@ export function DoseDayRow({ day, doses, now }: { day: string; doses: DoseSlot[]
                 `${dayName}, ${dose.time} ${t(`doses.status.${word}`)}`,
                 ...dose.ticks.map((tick) => signed(tick, day)),
               )}
-              onPress={() => mark(dose).catch(failed)}
+              onPress={() => askState(dose, today)}
               className={`min-h-14 grow basis-[126px] flex-row items-center gap-1.5 rounded-2xl px-2.5 py-1.5 active:opacity-70 ${fill}`}
             >
               <Icon name={icon} size={24} color={text} />

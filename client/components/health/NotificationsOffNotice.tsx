@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useReminderState } from '../../hooks/health/useReminders';
-import { useStores } from '../../hooks/useStores';
+import { useReminderActions, useReminderState } from '../../hooks/health/useReminders';
+import { useDevices } from '../../hooks/useStores';
 import { Notice } from '../kit';
 
 /** Says why reminders will not come, or will come late. Lateness is told once there is a reminder, or `always`. */
 export function NotificationsOffNotice({ always }: { always?: boolean }) {
   const { t } = useTranslation(['health', 'common']);
-  const { devices, reminders } = useStores();
+  const devices = useDevices();
+  const { replan } = useReminderActions();
   const { permission, muted, failed, inexact, upcoming } = useReminderState();
   const silenced = muted.find((channel) => channel !== 'safety');
   if (permission === 'granted' && inexact && !silenced && !failed) {
@@ -21,7 +22,7 @@ export function NotificationsOffNotice({ always }: { always?: boolean }) {
     );
   }
   if (permission !== 'denied' && !silenced) {
-    const retry = { label: t('common:retry'), onPress: reminders.replan };
+    const retry = { label: t('common:retry'), onPress: replan };
     return <Notice message={failed && permission === 'granted' && t('settings.failed')} action={retry} />;
   }
   return (

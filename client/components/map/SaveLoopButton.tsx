@@ -1,27 +1,15 @@
 import type { NamedLoop } from '@licol/domain/map/savedLoop';
-import { isEqual } from 'es-toolkit/predicate';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
+import { useSaveLoop } from '../../hooks/map/useSavedLoops';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useMemberAction } from '../../hooks/useMemberAction';
-import { useRecords } from '../../hooks/useRecords';
-import { useStores } from '../../hooks/useStores';
 import { IconButton } from '../kit';
 
 export function SaveLoopButton({ named }: { named: NamedLoop | null }) {
   const { t } = useTranslation('map');
   const navigation = useAppNavigation();
-  const { savedLoops } = useStores();
-  const { done, failed } = useFeedback();
   const asMember = useMemberAction();
-  const saved = useRecords('savedLoops').find(
-    ({ mode, loop }) =>
-      mode === named?.mode &&
-      loop.distanceM === named.loop.distanceM &&
-      isEqual(loop.geometry, named.loop.geometry),
-  );
-  const save = useAction(() => savedLoops.create(named!).then(() => done(t('loop.saved')), failed));
+  const { saved, save } = useSaveLoop(named);
 
   return saved ? (
     <IconButton
@@ -31,11 +19,6 @@ export function SaveLoopButton({ named }: { named: NamedLoop | null }) {
       onPress={() => navigation.navigate('SavedLoop', { loopId: saved.id })}
     />
   ) : (
-    <IconButton
-      icon="bookmark-outline"
-      label={t('loop.save')}
-      disabled={!named}
-      onPress={asMember(save.run)}
-    />
+    <IconButton icon="bookmark-outline" label={t('loop.save')} disabled={!named} onPress={asMember(save)} />
   );
 }

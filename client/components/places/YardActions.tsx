@@ -7,7 +7,6 @@ import { useShowOnMap } from '../../hooks/map/useOrigin';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { useRecordsWhere } from '../../hooks/useRecords';
-import { useStores } from '../../hooks/useStores';
 import { IconTile } from '../kit';
 import { CATEGORY_ICONS, SAVED_PLACE_ICONS } from '../map/looks';
 import { Row } from '../map/Row';
@@ -20,17 +19,12 @@ export function YardActions({ place }: { place: Place }) {
   const navigation = useAppNavigation();
   const asMember = useMemberAction();
   const show = useShowOnMap();
-  const { mapView } = useStores();
   const name = useLabels().place(place).slice(0, savedPlaceSchema.shape.name.maxLength!);
   const yard = useRecordsWhere('savedPlaces', 'kind', 'yard').find(
     (each) => haversineM(each, place) < SAME_YARD_WITHIN_M,
   );
   const { lat, lng } = place;
-
-  function showPaths() {
-    mapView.setCategory('paths');
-    show(yard ? { savedPlaceId: yard.id } : { lat, lng, name });
-  }
+  const showPaths = () => show(yard ? { savedPlaceId: yard.id } : { lat, lng, name }, 'paths');
 
   return (
     <>

@@ -1,20 +1,11 @@
-import { MIN_RIDE_M } from '@licol/domain/rides/figures';
 import type { RouteToFollow } from '@licol/domain/rides/guidance';
 import { MAX_PHOTOS } from '@licol/domain/rides/ride';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDiscardRecording } from '../../hooks/rides/useDiscardRecording';
-import { useLocationAccess } from '../../hooks/map/useLocationAccess';
-import { useOffRouteNotifications } from '../../hooks/rides/useOffRouteNotifications';
+import { useRecordControls } from '../../hooks/rides/useRecordControls';
 import { useRecording } from '../../hooks/rides/useRecording';
-import { useAction } from '../../hooks/useAction';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberAction } from '../../hooks/useMemberAction';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { useStores } from '../../hooks/useStores';
 import { Button, IconButton, Notice } from '../kit';
-
-const DOUBLE_TAP_MS = 700;
 
 interface Props {
   route?: RouteToFollow | null;
@@ -24,35 +15,10 @@ interface Props {
 
 export function RecordControls({ route, holdsUpRoute }: Props) {
   const { t } = useTranslation(['rides', 'common']);
-  const navigation = useAppNavigation();
-  const { recorder, rides, devices } = useStores();
   const status = useRecording('status');
-  const access = useLocationAccess();
-  const notifications = useOffRouteNotifications();
   const hasRoomForPhoto = useRecording('photos').length < MAX_PHOTOS;
-  const discard = useDiscardRecording();
-  const pickPhoto = usePhotoPicker();
   const asMember = useMemberAction();
-
-  const start = useAction(async () => {
-    if (!(await access.ask('foreground')) || !(await devices.location.isOn())) return;
-    await recorder.start(route);
-    if (route) await notifications.ask();
-  });
-  function pause() {
-    // Pause appears under the thumb that pressed Start or Resume, and a rider who sets off paused records nothing.
-    if (Math.abs(devices.clock.now() - recorder.state.getState().resumedAt) > DOUBLE_TAP_MS)
-      void recorder.pause();
-  }
-  const stop = useAction(async () => {
-    if (Math.round(recorder.state.getState().distanceM) < MIN_RIDE_M) return discard('tooShort');
-    await recorder.stop();
-    navigation.navigate('SaveRide', { thenGoBack: holdsUpRoute });
-  });
-  const addPhoto = useAction(async () => {
-    const photo = await pickPhoto();
-    if (photo) await rides.addPhotoToRecording(photo);
-  });
+  const { start, pause, stop, addPhoto, isLocationDenied } = useRecordControls(route, holdsUpRoute);
 
   return (
     <>
@@ -62,7 +28,7 @@ export function RecordControls({ route, holdsUpRoute }: Props) {
           variant="gold"
           icon="play"
           label={t('record.start')}
-          disabled={access.foreground === 'denied'}
+          disabled={isLocationDenied}
           busy={start.busy}
           onPress={asMember(start.run)}
         />

@@ -1,28 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { usePhoneLink, usePractitioners } from '../../hooks/care/usePractitioners';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useRecords } from '../../hooks/useRecords';
-import { useStores } from '../../hooks/useStores';
+import { useDoubleDoses } from '../../hooks/sharing/useDoubleDoses';
 import type { ToldDoubleDose } from '../../stores/health/doubleDoses';
 import { Button, Icon, Text } from '../kit';
 
 /** For one horse or all. Each stays until the rider has read it. */
 export function DoubleDoseWarnings({ horseId }: { horseId?: string }) {
-  const { doubleDoses } = useStores();
-  const { read } = useStore(doubleDoses.memory);
-  useRecords('doses');
-  return doubleDoses
-    .recent()
-    .filter((double) => !read.includes(double.key) && (!horseId || double.horseId === horseId))
-    .map((double) => <DoubleDoseWarning key={double.key} double={double} />);
+  const { unread, markRead } = useDoubleDoses(horseId);
+  return unread.map((double) => (
+    <DoubleDoseWarning key={double.key} double={double} onRead={() => markRead(double.key)} />
+  ));
 }
 
-function DoubleDoseWarning({ double: { key, title, body, horseId } }: { double: ToldDoubleDose }) {
+function DoubleDoseWarning({ double, onRead }: { double: ToldDoubleDose; onRead(): unknown }) {
   const { t } = useTranslation('sharing');
-  const { doubleDoses } = useStores();
-  const { failed } = useFeedback();
+  const { title, body, horseId } = double;
   const phoneLink = usePhoneLink();
   const phone = usePractitioners().usualFor([horseId!], 'vet')?.phone;
   return (
@@ -44,13 +37,7 @@ function DoubleDoseWarning({ double: { key, title, body, horseId } }: { double: 
             className="grow"
           />
         )}
-        <Button
-          small
-          variant="quiet"
-          label={t('doubleDose.read')}
-          onPress={() => doubleDoses.markRead(key).catch(failed)}
-          className="grow"
-        />
+        <Button small variant="quiet" label={t('doubleDose.read')} onPress={onRead} className="grow" />
       </View>
     </View>
   );

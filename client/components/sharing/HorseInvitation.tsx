@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { useAcceptHorses } from '../../hooks/sharing/useInvitations';
 import { useTermsWords } from '../../hooks/sharing/useMembers';
 import { useMemberAction } from '../../hooks/useMemberAction';
-import { useStores } from '../../hooks/useStores';
+import { useAccountId } from '../../hooks/useStores';
 import { FactList } from '../history/FactList';
 import { Avatar, Button, Notice, Screen, Text } from '../kit';
 
 /** An invitation to share some horses, or to take one over. */
 export function HorseInvitation({ token, preview }: { token: string; preview: InvitationPreview }) {
   const { t } = useTranslation('sharing');
-  const { accountId } = useStores();
+  const accountId = useAccountId();
   const asMember = useMemberAction();
   const termsWords = useTermsWords();
   const accept = useAcceptHorses(token);

@@ -10,6 +10,7 @@ import { useFormat } from '../useFormat';
 import { useStores } from '../useStores';
 
 const TREATMENTS_NAMED = 6;
+const STATES = ['given', 'skipped', 'open'] as const;
 
 /** Each says what it did in a toast that can undo it, or why it failed. */
 export function useDoseActions() {
@@ -66,8 +67,24 @@ export function useDoseActions() {
     return answer && (answer === 'too' ? store.giveToo(dose) : store.mark([dose], 'open'));
   }
 
+  async function askState(dose: DoseSlot, today: string) {
+    const { day, step } = dose;
+    const impossible = [dose.state, day > today && 'given', step.schedule.kind === 'needed' && 'skipped'];
+    const state = await ask({
+      title: `${format.day(day, 'weekday')}, ${dose.time}`,
+      body: dotted(dose.treatment.product, step.dose),
+      icon: 'pill',
+      choices: STATES.filter((each) => !impossible.includes(each)).map((answer) => ({
+        answer,
+        label: t(`doses.mark.${answer === 'given' && !step.dose ? 'done' : answer}`),
+      })),
+    });
+    if (state) await store.mark([dose], state).catch(failed);
+  }
+
   return {
     markAll,
+    askState,
     toggle,
     catchUp,
     giveNow: (treatment: Treatment) =>

@@ -1,6 +1,8 @@
+import type { HorseReminders, ReminderSettings } from '@licol/domain/health/reminderSettings';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useFeedback } from '../useFeedback';
 import { useStores } from '../useStores';
 
 const LEAD_UNITS = [
@@ -18,6 +20,19 @@ export function useReminderSettings() {
 }
 
 export const useDefaultLeadMinutes = () => useReminderSettings().leadMinutes;
+
+export function useReminderActions() {
+  const { t } = useTranslation('health');
+  const { reminders } = useStores();
+  const { done, failed } = useFeedback();
+  return {
+    save: (changes: Partial<ReminderSettings>) => reminders.settings.save(changes).catch(failed),
+    saveForHorse: (chosen: HorseReminders) => reminders.settings.saveForHorse(chosen).catch(failed),
+    askPermission: () => reminders.askPermission().catch(failed),
+    sendTest: () => reminders.sendTest().then(() => done(t('settings.testSent')), failed),
+    replan: reminders.replan,
+  };
+}
 
 /** Words a lead time: "1 hour before", or "1 hour" when short. */
 export function useLeadLabel(length: 'short' | 'long' = 'long') {

@@ -69,7 +69,7 @@ export function usePaperActions({ id, mediaId, format }: Paper, title: string) {
   const { t } = useTranslation(['history', 'common']);
   const navigation = useAppNavigation();
   const { records, media, devices } = useStores();
-  const { confirm } = useFeedback();
+  const { confirmDeletion } = useFeedback();
   const { extension, mimeType } = FILE_TYPES[format];
 
   return useAction(async (action: 'openFile' | 'shareFile' | 'delete') => {
@@ -79,12 +79,8 @@ export function usePaperActions({ id, mediaId, format }: Paper, title: string) {
         mimeType,
         content: await media.bytes(mediaId),
       });
-    const question = {
-      title: t('papers.deleteTitle'),
-      body: t('papers.deleteBody'),
-      label: t('common:delete'),
-    };
-    if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return;
+    const question = { title: t('papers.deleteTitle'), body: t('papers.deleteBody') };
+    if (!(await confirmDeletion(question))) return;
     await records.remove('papers', id);
     navigation.goBack();
     await media.forget(mediaId);

@@ -1,4 +1,5 @@
 import type { LatLng } from '@licol/domain/common/geo';
+import type { MapCategory } from '@licol/domain/map/nearby';
 import { homeOf, type SavedPlace } from '@licol/domain/map/savedPlace';
 import { useStore } from 'zustand';
 import type { OriginChoice } from '../../stores/map/mapView';
@@ -36,7 +37,8 @@ export function useOrigin() {
 export function useShowOnMap() {
   const { mapView } = useStores();
   const navigation = useAppNavigation();
-  return (choice: OriginChoice) => {
+  return (choice: OriginChoice, category?: MapCategory) => {
+    if (category) mapView.setCategory(category);
     mapView.choose(choice);
     navigation.popTo('Home', { screen: 'Map' });
   };

@@ -19,7 +19,7 @@ export function useSuggestionForm(draft: SuggestionDraft, suggestionId?: string)
   const { t } = useTranslation('places');
   const navigation = useAppNavigation();
   const { records } = useStores();
-  const { done, confirm, failed } = useFeedback();
+  const { done, confirmDeletion, failed } = useFeedback();
   const { origin } = useOrigin();
   const saved = useRecord('placeSuggestions', suggestionId);
 
@@ -46,7 +46,7 @@ export function useSuggestionForm(draft: SuggestionDraft, suggestionId?: string)
       body: t('form.withdrawBody'),
       label: t('form.withdraw'),
     };
-    if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return;
+    if (!(await confirmDeletion(question))) return;
     await records.remove('placeSuggestions', id);
     navigation.goBack();
   }

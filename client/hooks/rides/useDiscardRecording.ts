@@ -6,15 +6,13 @@ import { useStores } from '../useStores';
 export function useDiscardRecording() {
   const { t } = useTranslation('rides');
   const { recorder } = useStores();
-  const { confirm } = useFeedback();
+  const { confirmDeletion } = useFeedback();
   return async (why: 'tooShort' | 'unwanted') => {
-    const agreed = await confirm({
+    const agreed = await confirmDeletion({
       title: t(`discard.${why}Title`),
       body: t(`discard.${why}Body`),
       label: t('discard.confirm'),
       cancelLabel: t(`discard.${why}Keep`),
-      icon: 'trash',
-      destructive: true,
     });
     if (agreed) await recorder.discard();
     return agreed;

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { dotted } from '../../utils/dotted';
 import { useFormat } from '../useFormat';
 import { useRecord } from '../useRecords';
-import { useStores } from '../useStores';
+import { useAccountId } from '../useStores';
 
 export function useRideWords(ride: RideSummary) {
   const { t } = useTranslation('rides');
   const format = useFormat();
-  const { accountId } = useStores();
+  const accountId = useAccountId();
   const horse = useRecord('horses', ride.horseId);
   const isOwn = !!accountId && ride.ownerId === accountId;
   const duration = format.duration(ride.durationS);

@@ -6,6 +6,7 @@ import { orderBy, uniqBy } from 'es-toolkit/array';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { FeedFilters } from '../../api/rides';
+import { useAction } from '../useAction';
 import { useStores } from '../useStores';
 
 const useRideSync = () => useStore(useStores().rideSync.state);
@@ -89,7 +90,8 @@ export function useComments(rideId: string) {
 }
 
 export function useBlockedRiders() {
-  const { rideQueries, accountId } = useStores();
+  const { rides, rideQueries, accountId } = useStores();
   const query = useInfiniteQuery({ ...rideQueries.blocked(), enabled: !!accountId });
-  return { riders: itemsOf(query.data), query };
+  const unblock = useAction((riderId: string) => rides.setBlocked(riderId, false));
+  return { riders: itemsOf(query.data), query, unblock };
 }

@@ -15,7 +15,7 @@ export function useContactForm(contact?: EmergencyContact) {
   const stores = useStores();
   const { records, devices, contactLinks } = stores;
   const navigation = useAppNavigation();
-  const { confirm, failed } = useFeedback();
+  const { confirmDeletion, failed } = useFeedback();
   const schema = useMemo(() => contactSchema(devices.sms.region()), [devices]);
 
   const form = useAppForm({
@@ -38,12 +38,8 @@ export function useContactForm(contact?: EmergencyContact) {
   );
 
   async function remove({ id, name }: EmergencyContact) {
-    const question = {
-      title: t('form.deleteTitle', { name }),
-      body: t('form.deleteBody'),
-      label: t('common:delete'),
-    };
-    if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return;
+    const question = { title: t('form.deleteTitle', { name }), body: t('form.deleteBody') };
+    if (!(await confirmDeletion(question))) return;
     await records.remove('emergencyContacts', id).then(navigation.goBack, failed);
   }
 

@@ -1,10 +1,14 @@
-import type { InvitationLink } from '@licol/domain/sharing/invitation';
+import { someHorses } from '@licol/domain/health/yardSheet';
+import type { HandOverChoices, InvitationLink } from '@licol/domain/sharing/invitation';
+import { termsFormSchema } from '@licol/domain/sharing/member';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../useAction';
+import { useAppForm } from '../useAppForm';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
+import { useToday } from '../useNow';
 import { useRecord, useRecordsWhere } from '../useRecords';
 import { useStores } from '../useStores';
 
@@ -34,7 +38,7 @@ export function useOpenInvitations(horseId: string) {
 }
 
 /** Holds the link that a form has just made, since the server never gives it again. */
-export function useIssuedLink() {
+function useIssuedLink() {
   const { queries } = useStores();
   const [link, setLink] = useState<InvitationLink>();
   function show(issued: InvitationLink) {
@@ -42,6 +46,25 @@ export function useIssuedLink() {
     void queries.invalidateQueries({ queryKey: QUERY_KEY });
   }
   return [link, show] as const;
+}
+
+export function useInviteForm(horseId: string) {
+  const { sharing } = useStores();
+  const [link, showLink] = useIssuedLink();
+  const form = useAppForm({
+    schema: termsFormSchema(useToday()).extend({ horseIds: someHorses }),
+    defaultValues: { horseIds: [horseId], role: 'carer', lastDay: '' },
+    guarded: false,
+    onSubmit: ({ horseIds, ...terms }) => sharing.invite(horseIds, terms).then(showLink),
+  });
+  return { form, link };
+}
+
+export function useHandOver(horseId: string, choices: Partial<HandOverChoices>) {
+  const { sharing } = useStores();
+  const [link, showLink] = useIssuedLink();
+  const { run: submit, ...state } = useAction(() => sharing.offerHorse(horseId, choices).then(showLink));
+  return { form: { ...state, submit }, link };
 }
 
 export function useAcceptHorses(token: string) {

@@ -1,14 +1,17 @@
 import { fold } from '@licol/domain/common/text';
 import type { Day } from '@licol/domain/common/time';
-import type { HorseMember } from '@licol/domain/sharing/member';
+import { termsFormSchema, type HorseMember } from '@licol/domain/sharing/member';
 import type { Role } from '@licol/domain/sharing/roles';
 import { sortBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../../utils/dotted';
 import { useHorseName } from '../care/useHorses';
 import { useAction } from '../useAction';
+import { useAppForm } from '../useAppForm';
+import { useAppNavigation } from '../useAppNavigation';
 import { useFeedback } from '../useFeedback';
 import { useFormat } from '../useFormat';
+import { useToday } from '../useNow';
 import { useRecordsWhere } from '../useRecords';
 import { useStores } from '../useStores';
 
@@ -21,6 +24,17 @@ export function useTermsWords() {
   const format = useFormat();
   return ({ role, lastDay }: { role: Role; lastDay?: Day | null }) =>
     dotted(t(`roles.${role}`), lastDay && t('until', { day: format.day(lastDay) }));
+}
+
+export function useMemberForm(member: HorseMember) {
+  const navigation = useAppNavigation();
+  const { sharing } = useStores();
+  return useAppForm({
+    schema: termsFormSchema(useToday()),
+    defaultValues: { role: member.role, lastDay: member.lastDay ?? '' },
+    guarded: false,
+    onSubmit: (_terms, edited) => sharing.change(member.id, edited).then(navigation.goBack),
+  });
 }
 
 /** Removes a member, or leaves if that member is the rider. It asks first. */

@@ -3,7 +3,7 @@ import { SECOND } from '@licol/domain/common/time';
 import { timeAtWalkS } from '@licol/domain/loops/pace';
 import { retrace } from '@licol/domain/map/retrace';
 import { toFollow } from '@licol/domain/map/savedLoop';
-import type { Homeward } from '@licol/domain/rides/guidance';
+import { chosenRoute, type Homeward } from '@licol/domain/rides/guidance';
 import type { RideRules } from '@licol/domain/routing/query';
 import type { Router } from '@licol/domain/routing/router';
 import { wayHomeQuery } from '@licol/domain/routing/wayHome';
@@ -49,7 +49,7 @@ export function createWayHome(
       if (now.rideId !== rideId) return true;
 
       const title = i18n.t('map:home.title');
-      const setAside = follow?.homeward ? follow.homeward.setAside : follow;
+      const setAside = chosenRoute(follow);
       const level = timeAtWalkS(1000, rules.mode, rules.pace) / 1000;
       if (typeof found === 'object' && lineLengthM(found.geometry.coordinates) > 0) {
         const homeward = { by, setAside, secondsPerM: found.durationS / found.distanceM || level };

@@ -9,14 +9,14 @@ import { useFeedback } from '../../../hooks/useFeedback';
 export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
   const { deleteAccount } = useAccount();
-  const { confirm, done } = useFeedback();
+  const { confirmDeletion, done } = useFeedback();
   const deletion = useAction(async () => {
     const question = {
       title: t('deletion.question'),
       body: t('deletion.final'),
       label: t('deletion.confirm'),
     };
-    if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return;
+    if (!(await confirmDeletion(question))) return;
     await deleteAccount();
     done(t('deletion.done'));
   });

@@ -1,37 +1,20 @@
 import { dayOfEvent } from '@licol/domain/care/careEvent';
-import { dayUpTo } from '@licol/domain/care/forms';
-import { optional } from '@licol/domain/common/fields';
-import { competitionProfileSchema, RULE_SETS } from '@licol/domain/health/competitionProfile';
+import { RULE_SETS } from '@licol/domain/health/competitionProfile';
 import { ATTESTED_FIELD, LOG_COMPLETE_FIELD, ruledDiseases } from '@licol/domain/health/vaccination';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, FormChoice, FormDate, FormScreen, Section, SwitchRow, Text } from '../../../components/kit';
 import { useHorseName } from '../../../hooks/care/useHorses';
-import { useVaccinations } from '../../../hooks/health/useVaccinations';
-import { useAppForm } from '../../../hooks/useAppForm';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCompetitionForm } from '../../../hooks/health/useCompetition';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useNow';
-import { useStores } from '../../../hooks/useStores';
 
 export function CompetitionFormScreen({ horseId }: { horseId: string }) {
   const { t } = useTranslation('health');
-  const navigation = useAppNavigation();
   const format = useFormat();
   const today = useToday();
-  const { competition } = useStores();
-  const { profile, given } = useVaccinations(horseId);
-
-  const attestedOn = optional(dayUpTo(today));
-  const form = useAppForm({
-    schema: competitionProfileSchema.extend({ influenzaAttestedOn: attestedOn, ehvAttestedOn: attestedOn }),
-    defaultValues: profile ?? competitionProfileSchema.parse({ horseId }),
-    async onSubmit(values, edited) {
-      await competition.save(values, edited);
-      navigation.goBack();
-    },
-  });
+  const { form, given } = useCompetitionForm(horseId);
   const { control } = form;
   const values = useWatch({ control });
   const needsEhv = useController({ control, name: 'needsEhv' }).field;

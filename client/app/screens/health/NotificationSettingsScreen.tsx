@@ -1,26 +1,24 @@
-import type { ReminderSettings } from '@licol/domain/health/reminderSettings';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LeadTimesField } from '../../../components/health/LeadTimesField';
 import { NotificationsOffNotice } from '../../../components/health/NotificationsOffNotice';
 import { Button, Card, DateField, IconTile, Notice, Screen, Section, Text } from '../../../components/kit';
 import { SharedHorseReminders } from '../../../components/sharing/HorseRemindersRow';
-import { useReminderSettings, useReminderState } from '../../../hooks/health/useReminders';
-import { useFeedback } from '../../../hooks/useFeedback';
+import {
+  useReminderActions,
+  useReminderSettings,
+  useReminderState,
+} from '../../../hooks/health/useReminders';
 import { useFormat } from '../../../hooks/useFormat';
-import { useStores } from '../../../hooks/useStores';
 
 const NEXT_SHOWN = 5;
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation('health');
-  const { reminders } = useStores();
-  const { done, failed } = useFeedback();
   const format = useFormat();
   const { permission, upcoming } = useReminderState();
   const { leadMinutes, dueTime } = useReminderSettings();
-  const save = (changes: Partial<ReminderSettings>) => reminders.settings.save(changes).catch(failed);
-  const sendTest = () => reminders.sendTest().then(() => done(t('settings.testSent')), failed);
+  const { save, askPermission, sendTest } = useReminderActions();
 
   return (
     <Screen title={t('settings.title')}>
@@ -29,7 +27,7 @@ export function NotificationSettingsScreen() {
         tone="info"
         icon="notifications"
         message={permission === 'undetermined' && t('settings.notAsked')}
-        action={{ label: t('settings.allow'), onPress: () => reminders.askPermission().catch(failed) }}
+        action={{ label: t('settings.allow'), onPress: askPermission }}
       />
       {permission === 'granted' && (
         <Card className="gap-3">

@@ -1,54 +1,20 @@
-import { quantityIn } from '@licol/domain/health/quantity';
-import { stepsFrom, type Treatment } from '@licol/domain/health/steps';
-import { stockFormSchema } from '@licol/domain/health/stock';
-import { useState } from 'react';
+import { type Treatment } from '@licol/domain/health/steps';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, FormScreen, FormText, GoneScreen, Text } from '../../../components/kit';
-import { useStockLevel, useTreatment, useTreatmentWords } from '../../../hooks/health/useTreatments';
-import { useAppForm } from '../../../hooks/useAppForm';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFeedback } from '../../../hooks/useFeedback';
-import { useFormat } from '../../../hooks/useFormat';
-import { useToday } from '../../../hooks/useNow';
-import { useStores } from '../../../hooks/useStores';
+import { useStockForm } from '../../../hooks/health/useStockForm';
+import { useTreatment, useTreatmentWords } from '../../../hooks/health/useTreatments';
 
 function StockForm({ treatment }: { treatment: Treatment }) {
   const { t } = useTranslation('health');
-  const navigation = useAppNavigation();
-  const { stock } = useStores();
-  const { done, failed } = useFeedback();
-  const { toEdit } = useFormat();
   const words = useTreatmentWords();
-  const [steps] = useState(stepsFrom(treatment, useToday()));
-
-  const form = useAppForm({
-    schema: stockFormSchema,
-    defaultValues: {
-      left: toEdit(useStockLevel(treatment)?.left),
-      unit: treatment.stock?.unit ?? '',
-      boxSize: toEdit(treatment.stock?.boxSize),
-      uses: steps.map(({ id, dose, stockPerDose }) => ({
-        stepId: id,
-        stockPerDose: toEdit(stockPerDose) || quantityIn(dose),
-      })),
-    },
-    async onSubmit(values) {
-      await stock.count(treatment, values);
-      navigation.goBack();
-    },
-  });
+  const { form, steps, forget } = useStockForm(treatment);
   const { control } = form;
   const amount = {
     control,
     unit: useWatch({ control, name: 'unit' }) ?? undefined,
     inputMode: 'decimal',
   } as const;
-
-  async function forget() {
-    done(t('stock.forgotten'), await stock.forget(treatment));
-    navigation.goBack();
-  }
 
   return (
     <FormScreen title={t('stock.title')} subtitle={treatment.product} form={form}>
@@ -71,14 +37,7 @@ function StockForm({ treatment }: { treatment: Treatment }) {
         />
       ))}
       <FormText {...amount} name="boxSize" label={t('stock.boxSize')} hint={t('stock.boxHint')} />
-      {treatment.stock && (
-        <Button
-          small
-          variant="destructive"
-          label={t('stock.forget')}
-          onPress={() => forget().catch(failed)}
-        />
-      )}
+      {treatment.stock && <Button small variant="destructive" label={t('stock.forget')} onPress={forget} />}
     </FormScreen>
   );
 }

@@ -12,34 +12,23 @@ import { TreatmentFacts } from '../../../components/health/TreatmentFacts';
 import { Button, GoneScreen, IconButton, List, Notice, Screen, Section } from '../../../components/kit';
 import { DoubleDoseWarnings } from '../../../components/sharing/DoubleDoseWarnings';
 import { useDoseLog } from '../../../hooks/health/useDoseLog';
+import { useTreatmentActions } from '../../../hooks/health/useTreatmentActions';
 import { useTreatment } from '../../../hooks/health/useTreatments';
 import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFeedback } from '../../../hooks/useFeedback';
 import { useRecord } from '../../../hooks/useRecords';
-import { useStores } from '../../../hooks/useStores';
 
 function TreatmentPage({ treatment }: { treatment: Treatment }) {
   const { t } = useTranslation('health');
   const navigation = useAppNavigation();
-  const { treatments } = useStores();
-  const { confirm, done, failed } = useFeedback();
+  const { stop, remove } = useTreatmentActions(treatment);
   const { id: treatmentId, horseId } = treatment;
   const horse = useRecord('horses', horseId);
   const { now, today, past, ahead, missed, showMoreAhead, showEarlier } = useDoseLog(treatment);
   const { has } = useAccess(horseId);
   const phase = phaseOn(treatment, today);
   const isWhenNeeded = isGivenWhenNeeded(treatment, today);
-  const stop = () => treatments.stop(treatment).then((undo) => done(t('treatments.stopped'), undo), failed);
   const edit = () => navigation.navigate('TreatmentForm', { horseId, treatmentId });
-
-  async function remove() {
-    const question = { title: t('treatments.deleteTitle'), body: t('treatments.deleteBody') };
-    if (!(await confirm({ ...question, icon: 'trash', label: t('treatments.delete'), destructive: true })))
-      return;
-    await treatments.remove(treatment);
-    navigation.goBack();
-  }
 
   const header = (
     <>
@@ -106,11 +95,7 @@ function TreatmentPage({ treatment }: { treatment: Treatment }) {
   );
   const actions = (
     <>
-      <IconButton
-        icon="trash-outline"
-        label={t('treatments.delete')}
-        onPress={() => remove().catch(failed)}
-      />
+      <IconButton icon="trash-outline" label={t('treatments.delete')} onPress={remove} />
       <IconButton icon="pencil" label={t('treatments.edit')} onPress={edit} />
     </>
   );

@@ -1,4 +1,4 @@
-import { costsByYear, emptyYear } from '@licol/domain/history/costs';
+import { emptyYear } from '@licol/domain/history/costs';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { CostBreakdown } from '../../../components/history/CostBreakdown';
@@ -6,26 +6,16 @@ import { MonthBars } from '../../../components/history/MonthBars';
 import { RunningExpenses } from '../../../components/history/RunningExpenses';
 import { YearStepper } from '../../../components/history/YearStepper';
 import { Button, Card, EmptyState, Figure, GoneScreen, Screen, Text } from '../../../components/kit';
+import { useCostsByYear } from '../../../hooks/history/useCosts';
 import { useWording } from '../../../hooks/history/useWording';
-import { useAccessTo } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useNow';
-import { useRecords } from '../../../hooks/useRecords';
-import { useStores } from '../../../hooks/useStores';
 
 export function CostsScreen({ horseId, year: openedYear }: { horseId?: string; year?: string }) {
   const { t, format, cents, horse } = useWording();
   const { navigate } = useAppNavigation();
   const today = useToday();
-  const horses = useRecords('horses');
-  useRecords('careEvents');
-  const expenses = useRecords('expenses');
-  const accessTo = useAccessTo();
-  const { records } = useStores();
-  // A hidden cost is not a missing one.
-  const careOf = (id: string) =>
-    accessTo(id).has('costs') ? records.where('careEvents', 'horseId', id) : [];
-  const years = costsByYear({ horses, careOf, expenses }, today, format.zone, horseId);
+  const years = useCostsByYear(horseId);
   const byYear = [...years]
     .map(([each, { total }]): [string, number] => [each, total])
     .filter(([, total]) => total > 0)

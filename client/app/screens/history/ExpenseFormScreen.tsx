@@ -10,7 +10,7 @@ import { useRecord } from '../../../hooks/useRecords';
 
 function ExpenseForm({ horseId, saved }: { horseId?: string; saved?: Expense }) {
   const { t, format, category } = useWording();
-  const { confirm } = useFeedback();
+  const { confirmDeletion } = useFeedback();
   const { form, horses, remove } = useExpenseForm(horseId, saved);
   const { control } = form;
   const [repeat, horseIds] = useWatch({ control, name: ['repeat', 'horseIds'] });
@@ -30,13 +30,8 @@ function ExpenseForm({ horseId, saved }: { horseId?: string; saved?: Expense }) 
   );
 
   async function confirmRemoval() {
-    const question = {
-      title: t('expenses.deleteTitle'),
-      body: t('expenses.deleteBody'),
-      label: t('common:delete'),
-    };
-    if (!saved?.repeat || (await confirm({ ...question, icon: 'trash', destructive: true })))
-      await remove?.();
+    const question = { title: t('expenses.deleteTitle'), body: t('expenses.deleteBody') };
+    if (!saved?.repeat || (await confirmDeletion(question))) await remove?.();
   }
 
   return (

@@ -1,6 +1,5 @@
 import { toPosition } from '@licol/domain/common/geo';
 import type { Viewport } from '@licol/domain/map/camera';
-import type { NamedLoop } from '@licol/domain/map/savedLoop';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,26 +22,19 @@ import type { MapFocus } from '../../../hooks/map/useCamera';
 import { useDrawing } from '../../../hooks/map/useDrawing';
 import { useLabels } from '../../../hooks/map/useLabels';
 import { useProfileCursor } from '../../../hooks/map/useProfileCursor';
+import { useSaveDrawing } from '../../../hooks/map/useSavedLoops';
 import { useSheetLevel } from '../../../hooks/map/useSheetLevel';
-import { useAction } from '../../../hooks/useAction';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBackButton } from '../../../hooks/useBackButton';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useFeedback } from '../../../hooks/useFeedback';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberAction } from '../../../hooks/useMemberAction';
 import { useRecord } from '../../../hooks/useRecords';
 import { useSettled } from '../../../hooks/useSettled';
-import { useStores } from '../../../hooks/useStores';
 import type { DrawParams } from '../../navigation/mapParams';
 
 export function DrawRouteScreen(params: DrawParams) {
   const { t } = useTranslation(['map', 'common']);
   const format = useFormat();
   const labels = useLabels();
-  const navigation = useAppNavigation();
-  const { savedLoops } = useStores();
-  const { done } = useFeedback();
   const asMember = useMemberAction();
   const saved = useRecord('savedLoops', params.loopId);
   const drawing = useDrawing(params);
@@ -53,17 +45,10 @@ export function DrawRouteScreen(params: DrawParams) {
   const [viewport, setViewport] = useState<Viewport>();
   const [focus] = useState<MapFocus>(points.length > 0 ? { fit: points.map(toPosition) } : params.around!);
   const isSlow = useSettled(drawing.search.isFetching) && drawing.search.isFetching;
-  const whileSaving = useDiscardGuard(drawing.canUndo && points.length > 1);
   useBackButton(useIsFocused() && selected !== null, () => select(null));
 
   const named = wholeRoute && { name: saved?.name ?? labels.routeName(wholeRoute), mode, loop: wholeRoute };
-  const save = useAction((loop: NamedLoop) =>
-    whileSaving(async () => {
-      if (saved) await savedLoops.update(saved.id, loop).then(navigation.goBack);
-      else navigation.replace('SavedLoop', { loopId: await savedLoops.create(loop) });
-      done(t('draw.saved'));
-    }),
-  );
+  const save = useSaveDrawing(saved?.id, drawing.canUndo && points.length > 1);
 
   function toggle(index: number) {
     select(index === selected ? null : index);

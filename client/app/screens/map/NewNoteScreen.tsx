@@ -1,6 +1,6 @@
 import type { LatLng } from '@licol/domain/common/geo';
 import type { Viewport } from '@licol/domain/map/camera';
-import { isBlocking, NOTE_KINDS, type NoteKind } from '@licol/domain/map/pathNote';
+import { NOTE_KINDS } from '@licol/domain/map/pathNote';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
@@ -11,37 +11,21 @@ import { NOTE_ICONS } from '../../../components/map/looks';
 import { NoteMarkers } from '../../../components/map/NoteMarkers';
 import { PathsInView } from '../../../components/map/PathLines';
 import { shadows } from '../../../constants/tokens';
-import { useAction } from '../../../hooks/useAction';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFeedback } from '../../../hooks/useFeedback';
+import { useQuickNote } from '../../../hooks/map/useNoteForm';
 import { useMemberAction } from '../../../hooks/useMemberAction';
-import { useStores } from '../../../hooks/useStores';
 
 /** Close enough for a gloved tap to land on the path that it was meant for. */
 const ZOOM = 16.5;
 const SHEET_OVERLAP = 40;
-const KINDS_WITH_A_FORM: NoteKind[] = ['hunting', 'other'];
 
 export function NewNoteScreen(start: LatLng) {
   const { t } = useTranslation('map');
   const { top } = useSafeAreaInsets();
-  const navigation = useAppNavigation();
-  const { pathNotes } = useStores();
-  const { done } = useFeedback();
   const asMember = useMemberAction();
   const [at, setAt] = useState(start);
   const [shared, setShared] = useState(false);
   const [viewport, setViewport] = useState<Viewport>();
-
-  const add = useAction(async (kind: NoteKind) => {
-    // A glove's second tap can land while the screen is sliding away.
-    if (!navigation.isFocused()) return;
-    const draft = { ...at, kind, shared };
-    if (KINDS_WITH_A_FORM.includes(kind)) return navigation.replace('NoteForm', { draft });
-    const undo = await pathNotes.add(draft);
-    done(t(isBlocking({ kind, blocks: null }) ? 'note.savedBlocking' : 'note.saved'), undo);
-    navigation.goBack();
-  });
+  const add = useQuickNote();
 
   return (
     <View className="flex-1">
@@ -84,7 +68,7 @@ export function NewNoteScreen(start: LatLng) {
                 key={kind}
                 role="button"
                 aria-label={t(`note.kinds.${kind}`)}
-                onPress={asMember(() => add.run(kind))}
+                onPress={asMember(() => add.run({ ...at, kind, shared }))}
                 className="min-h-20 grow basis-[21%] items-center justify-center gap-0.5 rounded-2xl bg-hairline px-0.5 py-1.5 active:bg-brand"
               >
                 <Icon name={NOTE_ICONS[kind]} size={28} />

@@ -1,60 +1,29 @@
 import { WEEKDAYS } from '@licol/domain/health/schedule';
-import {
-  isBlocking,
-  MAX_NOTE_TEXT,
-  pathNoteSchema,
-  SHARED_FOR_DAYS,
-  usualHuntingSeason,
-  type PathNote,
-} from '@licol/domain/map/pathNote';
+import { isBlocking, MAX_NOTE_TEXT, SHARED_FOR_DAYS, type PathNote } from '@licol/domain/map/pathNote';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChoice, FormDate, FormScreen, FormText, GoneScreen, SwitchRow } from '../../../components/kit';
 import { NOTE_ICONS } from '../../../components/map/looks';
 import { PinField } from '../../../components/map/PointPicker';
+import { useNoteForm } from '../../../hooks/map/useNoteForm';
 import { useNoteWords } from '../../../hooks/map/usePathNotes';
-import { useAppForm } from '../../../hooks/useAppForm';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFeedback } from '../../../hooks/useFeedback';
-import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
-import { useStores } from '../../../hooks/useStores';
 import type { MapParams, NoteDraft } from '../../navigation/mapParams';
 
-const schema = pathNoteSchema.omit({ seenOn: true });
 const AS_TYPED = { shouldDirty: true };
 
 function NoteForm({ note }: { note: PathNote | NoteDraft }) {
   const { t } = useTranslation('map');
-  const navigation = useAppNavigation();
-  const { pathNotes } = useStores();
-  const { done } = useFeedback();
   const words = useNoteWords();
-  const today = useToday();
   const { kind } = note;
-  const isHunting = kind === 'hunting';
-  const form = useAppForm({
-    schema,
-    defaultValues: {
-      text: '',
-      weekdays: [],
-      blocks: null,
-      ...(isHunting && usualHuntingSeason(today)),
-      ...note,
-    },
-    async onSubmit(values, edited) {
-      if ('id' in note) await pathNotes.change(note.id, edited);
-      else done(t('note.saved'), await pathNotes.add(values));
-      navigation.goBack();
-    },
-  });
+  const form = useNoteForm(note);
   const { control, setValue } = form;
   const [lat, lng, blocks = null, shared] = useWatch({ control, name: ['lat', 'lng', 'blocks', 'shared'] });
 
   return (
     <FormScreen title={t(kind === 'other' ? 'note.title' : `note.kinds.${kind}`)} form={form}>
-      {isHunting && (
+      {kind === 'hunting' && (
         <>
           <FormChoice
             multiple

@@ -2,14 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Card, EmptyState, List, Notice, Screen, Text } from '../../../components/kit';
 import { QueryState } from '../../../components/rides/QueryState';
 import { useBlockedRiders } from '../../../hooks/rides/useRides';
-import { useAction } from '../../../hooks/useAction';
-import { useStores } from '../../../hooks/useStores';
 
 export function BlockedRidersScreen() {
   const { t } = useTranslation('rides');
-  const { rides } = useStores();
-  const { riders, query } = useBlockedRiders();
-  const unblock = useAction((riderId: string) => rides.setBlocked(riderId, false));
+  const { riders, query, unblock } = useBlockedRiders();
   return (
     <Screen title={t('blocked.title')} scroll={false}>
       <List

@@ -1,5 +1,5 @@
 import type { RouteToFollow } from '@licol/domain/rides/guidance';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Notice, Sheet } from '../../../components/kit';
@@ -10,25 +10,15 @@ import { RecordMap } from '../../../components/rides/RecordMap';
 import { RecordNotices } from '../../../components/rides/RecordNotices';
 import { WayHomePanel } from '../../../components/rides/WayHomePanel';
 import { RideSafetyControls } from '../../../components/safety/RideSafetyControls';
-import { useRecording } from '../../../hooks/rides/useRecording';
-import { useStores } from '../../../hooks/useStores';
+import { useRecording, useRouteToFollow } from '../../../hooks/rides/useRecording';
 
 export function RecordRideScreen({ follow }: { follow?: RouteToFollow }) {
   const { t } = useTranslation('rides');
-  const { recorder } = useStores();
   const status = useRecording('status');
-  const followed = useRecording('follow');
-  const route = status === 'idle' ? follow : followed;
-  const [wantsMap, setWantsMap] = useState(!!followed?.homeward);
+  const { route, waiting, join } = useRouteToFollow(follow);
+  const [wantsMap, setWantsMap] = useState(!!route?.homeward);
   const isRiding = status === 'recording' || status === 'paused';
   const isFolded = wantsMap && status === 'recording';
-  const chosen = followed?.homeward ? followed.homeward.setAside : followed;
-  // Only a ride that is being recorded takes a new route unasked. One that is paused or stopped may be yesterday's.
-  const waiting = status !== 'idle' && follow !== chosen ? follow : undefined;
-
-  useEffect(() => {
-    if (follow && recorder.state.getState().status === 'recording') void recorder.follow(follow);
-  }, [follow, recorder]);
 
   const fold = {
     isFolded,
@@ -44,7 +34,7 @@ export function RecordRideScreen({ follow }: { follow?: RouteToFollow }) {
             <Notice
               tone="warning"
               message={t('follow.waiting', { title: waiting.title })}
-              action={{ label: t('follow.join'), onPress: () => recorder.follow(waiting) }}
+              action={{ label: t('follow.join'), onPress: () => join(waiting) }}
             />
           )}
           {isFolded ? <FoldedFigures /> : <RecordFigures />}

@@ -1,28 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, GoneScreen, MediaImage, Notice, Screen } from '../../../components/kit';
-import { useRecording } from '../../../hooks/rides/useRecording';
-import { useAction } from '../../../hooks/useAction';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFeedback } from '../../../hooks/useFeedback';
-import { useStores } from '../../../hooks/useStores';
+import { useRecordingPhoto } from '../../../hooks/rides/useRidePhotos';
 
 export function RecordingPhotoScreen({ photoId }: { photoId: string }) {
-  const { t } = useTranslation(['rides', 'common']);
-  const navigation = useAppNavigation();
-  const { recorder } = useStores();
-  const { confirm } = useFeedback();
-  const photos = useRecording('photos');
-  const index = photos.findIndex(({ id }) => id === photoId);
-  const photo = photos[index];
-
-  const remove = useAction(async () => {
-    const question = { title: t('photos.deleteTitle'), label: t('common:delete') };
-    if (!photo || !(await confirm({ ...question, icon: 'trash', destructive: true }))) return;
-    navigation.goBack();
-    await recorder.removePhoto(photo);
-  });
-
+  const { t } = useTranslation('rides');
+  const { photo, index, remove } = useRecordingPhoto(photoId);
   if (!photo) return <GoneScreen title={t('photos.title')} />;
   const title = t('photos.numbered', { number: index + 1 });
   const footer = (

@@ -1,4 +1,4 @@
-import { commentSchema, type Ride } from '@licol/domain/rides/ride';
+import { type Ride } from '@licol/domain/rides/ride';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -14,24 +14,17 @@ import {
 import { CommentRow } from '../../../components/rides/CommentRow';
 import { QueryState } from '../../../components/rides/QueryState';
 import { WithRide } from '../../../components/rides/WithRide';
+import { useCommentForm } from '../../../hooks/rides/useCommentActions';
 import { useComments } from '../../../hooks/rides/useRides';
-import { useAppForm } from '../../../hooks/useAppForm';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRefresh } from '../../../hooks/useOutbox';
-import { useStores } from '../../../hooks/useStores';
+import { useAccountId } from '../../../hooks/useStores';
 
 function Composer({ rideId }: { rideId: string }) {
   const { t } = useTranslation('rides');
   const navigation = useAppNavigation();
-  const { rides, accountId } = useStores();
-  const form = useAppForm({
-    schema: commentSchema,
-    defaultValues: { body: '' },
-    async onSubmit({ body }) {
-      await rides.comment(rideId, body);
-      form.reset();
-    },
-  });
+  const accountId = useAccountId();
+  const form = useCommentForm(rideId);
   if (!accountId)
     return <Button label={t('comments.signIn')} onPress={() => navigation.navigate('Welcome')} />;
   return (

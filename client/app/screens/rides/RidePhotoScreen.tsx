@@ -1,40 +1,16 @@
-import { photoSchema, type Ride, type RidePhoto } from '@licol/domain/rides/ride';
+import { type Ride, type RidePhoto } from '@licol/domain/rides/ride';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, FormText, GoneScreen, IconButton, Notice, Screen, Text } from '../../../components/kit';
 import { RidePicture } from '../../../components/rides/RidePicture';
 import { WithRide } from '../../../components/rides/WithRide';
-import { useAction } from '../../../hooks/useAction';
-import { useAppForm } from '../../../hooks/useAppForm';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFeedback } from '../../../hooks/useFeedback';
-import { useStores } from '../../../hooks/useStores';
-
-const captionSchema = photoSchema.pick({ caption: true });
+import { useRidePhotoForm } from '../../../hooks/rides/useRidePhotos';
+import { useAccountId } from '../../../hooks/useStores';
 
 function Photo({ ride, photo }: { ride: Ride; photo: RidePhoto }) {
   const { t } = useTranslation(['rides', 'common']);
-  const navigation = useAppNavigation();
-  const { rides, media, accountId } = useStores();
-  const { confirm } = useFeedback();
-  const isOwn = ride.ownerId === accountId;
-
-  const form = useAppForm({
-    schema: captionSchema,
-    defaultValues: { caption: photo.caption ?? '' },
-    async onSubmit({ caption }) {
-      await rides.edit({ action: 'putPhoto', rideId: ride.id, fields: { ...photo, caption } });
-      navigation.goBack();
-    },
-  });
-
-  const remove = useAction(async () => {
-    const question = { title: t('photos.deleteTitle'), label: t('common:delete') };
-    if (!(await confirm({ ...question, icon: 'trash', destructive: true }))) return;
-    await rides.edit({ action: 'deletePhoto', rideId: ride.id, photoId: photo.id });
-    navigation.goBack();
-    await media.forget(photo.mediaId);
-  });
+  const { form, remove } = useRidePhotoForm(ride, photo);
+  const isOwn = ride.ownerId === useAccountId();
 
   const captionForm = (
     <>

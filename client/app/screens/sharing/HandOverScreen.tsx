@@ -4,21 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Field, FormScreen, GoneScreen, Notice, Screen, SwitchRow, Text } from '../../../components/kit';
 import { LinkToSend } from '../../../components/sharing/LinkToSend';
 import { useHorseName } from '../../../hooks/care/useHorses';
-import { useIssuedLink } from '../../../hooks/sharing/useInvitations';
-import { useAction } from '../../../hooks/useAction';
+import { useHandOver } from '../../../hooks/sharing/useInvitations';
 import { useFormat } from '../../../hooks/useFormat';
-import { useStores } from '../../../hooks/useStores';
 
 const CHOICES = ['notes', 'costs', 'invoices'] as const;
 
 export function HandOverScreen({ horseId }: { horseId: string }) {
   const { t } = useTranslation('sharing');
-  const { sharing } = useStores();
   const format = useFormat();
   const horse = useHorseName(horseId);
   const [choices, setChoices] = useState<Partial<HandOverChoices>>({});
-  const [link, showLink] = useIssuedLink();
-  const { run: submit, ...offer } = useAction(() => sharing.offerHorse(horseId, choices).then(showLink));
+  const { form, link } = useHandOver(horseId, choices);
   if (!horse) return <GoneScreen title={t('handOver.title')} />;
 
   return link ? (
@@ -32,12 +28,7 @@ export function HandOverScreen({ horseId }: { horseId: string }) {
       <Notice tone="info" message={t('handOver.effect', { horse })} />
     </Screen>
   ) : (
-    <FormScreen
-      title={t('handOver.title')}
-      subtitle={horse}
-      form={{ ...offer, submit }}
-      submitLabel={t('link.create')}
-    >
+    <FormScreen title={t('handOver.title')} subtitle={horse} form={form} submitLabel={t('link.create')}>
       <Text color="subtle">{t('handOver.intro', { horse })}</Text>
       <Field label={t('handOver.also')}>
         {CHOICES.map((choice) => (

@@ -5,22 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { NotificationsOffNotice } from '../../../components/health/NotificationsOffNotice';
 import { Card, Field, GoneScreen, MultiChoiceChips, Screen, SwitchRow, Text } from '../../../components/kit';
 import { useHorseName } from '../../../hooks/care/useHorses';
-import { useReminderSettings } from '../../../hooks/health/useReminders';
+import { useReminderActions, useReminderSettings } from '../../../hooks/health/useReminders';
 import { useTreatmentWords } from '../../../hooks/health/useTreatments';
 import { useAccess } from '../../../hooks/useAccess';
-import { useFeedback } from '../../../hooks/useFeedback';
-import { useStores } from '../../../hooks/useStores';
 
 export function HorseRemindersScreen({ horseId }: { horseId: string }) {
   const { t } = useTranslation('sharing');
-  const { reminders } = useStores();
-  const { failed } = useFeedback();
+  const { saveForHorse } = useReminderActions();
   const { weekday } = useTreatmentWords();
   const name = useHorseName(horseId);
   const chosen = remindersFor(useReminderSettings(), horseId, useAccess(horseId).role);
   const { kinds, weekdays } = chosen;
-  const save = (changes: Partial<HorseReminders>) =>
-    reminders.settings.saveForHorse({ ...chosen, ...changes }).catch(failed);
+  const save = (changes: Partial<HorseReminders>) => saveForHorse({ ...chosen, ...changes });
   if (!name) return <GoneScreen title={t('reminders.title')} />;
 
   return (

@@ -1,5 +1,3 @@
-import { someHorses } from '@licol/domain/health/yardSheet';
-import { termsFormSchema } from '@licol/domain/sharing/member';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, Screen } from '../../../components/kit';
@@ -7,26 +5,16 @@ import { LinkToSend } from '../../../components/sharing/LinkToSend';
 import { OwnHorsesField } from '../../../components/sharing/OwnHorsesField';
 import { TermsFields } from '../../../components/sharing/TermsFields';
 import { useCareWords } from '../../../hooks/care/useCareWords';
-import { useIssuedLink } from '../../../hooks/sharing/useInvitations';
+import { useInviteForm } from '../../../hooks/sharing/useInvitations';
 import { useTermsWords } from '../../../hooks/sharing/useMembers';
-import { useAppForm } from '../../../hooks/useAppForm';
 import { useFormat } from '../../../hooks/useFormat';
-import { useToday } from '../../../hooks/useNow';
-import { useStores } from '../../../hooks/useStores';
 
 export function InviteScreen({ horseId }: { horseId: string }) {
   const { t } = useTranslation('sharing');
-  const { sharing } = useStores();
   const format = useFormat();
   const words = useCareWords();
   const termsWords = useTermsWords();
-  const [link, showLink] = useIssuedLink();
-  const form = useAppForm({
-    schema: termsFormSchema(useToday()).extend({ horseIds: someHorses }),
-    defaultValues: { horseIds: [horseId], role: 'carer', lastDay: '' },
-    guarded: false,
-    onSubmit: ({ horseIds, ...terms }) => sharing.invite(horseIds, terms).then(showLink),
-  });
+  const { form, link } = useInviteForm(horseId);
   const { control } = form;
   const [horseIds, role, lastDay] = useWatch({ control, name: ['horseIds', 'role', 'lastDay'] });
   const horses = words.horses(horseIds);

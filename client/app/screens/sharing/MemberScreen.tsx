@@ -1,26 +1,17 @@
-import { termsFormSchema, type HorseMember } from '@licol/domain/sharing/member';
+import { type HorseMember } from '@licol/domain/sharing/member';
 import { useTranslation } from 'react-i18next';
 import { Button, FormScreen, GoneScreen, Notice } from '../../../components/kit';
 import { TermsFields } from '../../../components/sharing/TermsFields';
 import { useHorseName } from '../../../hooks/care/useHorses';
-import { useEndAccess } from '../../../hooks/sharing/useMembers';
-import { useAppForm } from '../../../hooks/useAppForm';
+import { useEndAccess, useMemberForm } from '../../../hooks/sharing/useMembers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useToday } from '../../../hooks/useNow';
 import { useRecord } from '../../../hooks/useRecords';
-import { useStores } from '../../../hooks/useStores';
 
 function MemberForm({ member }: { member: HorseMember }) {
   const { t } = useTranslation('sharing');
   const navigation = useAppNavigation();
-  const { sharing } = useStores();
   const removal = useEndAccess(member, navigation.goBack);
-  const form = useAppForm({
-    schema: termsFormSchema(useToday()),
-    defaultValues: { role: member.role, lastDay: member.lastDay ?? '' },
-    guarded: false,
-    onSubmit: (_terms, edited) => sharing.change(member.id, edited).then(navigation.goBack),
-  });
+  const form = useMemberForm(member);
   return (
     <FormScreen title={member.displayName} subtitle={useHorseName(member.horseId)} form={form}>
       <TermsFields control={form.control} />
