@@ -37,7 +37,7 @@ export function Field({
   }, [error, reveal]);
 
   return (
-    <View ref={view} className={`gap-2 ${className}`}>
+    <View ref={view} className={`max-w-full gap-2 ${className}`}>
       {!hideLabel && (
         <Text variant="label" className="px-1">
           {label}

@@ -29,3 +29,9 @@ export function OfflineBanner() {
     </>
   );
 }
+
+/** For what cannot wait on the phone, so that the rider knows before filling anything in. */
+export function NeedsSignalBanner() {
+  const { t } = useTranslation();
+  return <Notice tone="warning" icon="cloud-offline" message={!useOnline() && t('needsSignal')} />;
+}

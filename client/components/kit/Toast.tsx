@@ -46,7 +46,7 @@ export function Toast() {
         className="min-h-14 w-full max-w-[440px] flex-row items-center gap-3 rounded-3xl border border-edge bg-ink py-2 pl-4 pr-2"
       >
         <Icon name={toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle'} size={24} color="brand" />
-        <Text variant="strong" color="white" className="flex-1">
+        <Text variant="strong" color="white" className={toast.undo ? 'flex-1' : 'flex-1 pr-2'}>
           {toast.message}
         </Text>
         {toast.undo && <Button small variant="gold" label={t('undo')} onPress={undo} />}

@@ -17,7 +17,7 @@ export { List } from './List';
 export { LoadingCards } from './LoadingCards';
 export { MediaImage } from './MediaImage';
 export { Notice } from './Notice';
-export { OfflineBanner } from './OfflineBanner';
+export { NeedsSignalBanner, OfflineBanner } from './OfflineBanner';
 export { PhotoField } from './PhotoField';
 export { FormScreen, GoneScreen, Screen } from './Screen';
 export { Section } from './Section';

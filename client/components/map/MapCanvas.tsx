@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useIsUncharted } from '../../hooks/map/useMapLookup';
 import { useCamera, type MapFocus } from '../../hooks/map/useCamera';
 import { useSize } from '../../hooks/map/useSize';
-import { useTiles } from '../../hooks/map/useTiles';
+import { useIsNotOnPhone, useTiles } from '../../hooks/map/useTiles';
 import { useDevices } from '../../hooks/useStores';
 import { Badge, Column, Icon, Text } from '../kit';
 import { BusyBadge } from './BusyBadge';
@@ -39,6 +39,7 @@ export function MapCanvas(props: Props) {
   );
   const { isLoading, ...tiles } = useTiles(viewport);
   const isUncharted = useIsUncharted(viewport);
+  const isNotOnPhone = useIsNotOnPhone(viewport);
 
   const report = useEffectEvent((seen: Viewport) => onViewport?.(seen));
   useEffect(() => void (viewport && report(viewport)), [viewport]);
@@ -72,7 +73,9 @@ export function MapCanvas(props: Props) {
       <Column pointerEvents="box-none" style={{ top }} className="absolute items-center gap-2 pt-1">
         {overlay}
         {map && isLoading && <BusyBadge label={t('loadingMap')} />}
-        {map && isUncharted && <Badge tone="warning" label={t('uncharted')} />}
+        {map && (isUncharted || isNotOnPhone) && (
+          <Badge tone="warning" label={t(isUncharted ? 'uncharted' : 'notOnPhone')} />
+        )}
       </Column>
     </View>
   );

@@ -40,15 +40,14 @@ function SavedLoopCard({ saved }: { saved: RecordOf<'savedLoops'> }) {
   );
 }
 
-export function SavedLoopList({ header }: { header: ReactNode }) {
-  const { t } = useTranslation('map');
+export function SavedLoopList({ header, empty }: { header: ReactNode; empty: ReactNode }) {
   return (
     <List
       items={orderBy(useRecords('savedLoops'), ['createdAt'], ['desc'])}
       keyOf={({ id }) => id}
       renderItem={(saved) => <SavedLoopCard saved={saved} />}
       header={header}
-      empty={<Text color="subtle">{t('saved.noLoops')}</Text>}
+      empty={empty}
     />
   );
 }

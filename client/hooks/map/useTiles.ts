@@ -1,5 +1,6 @@
 import type { Viewport } from '@licol/domain/map/camera';
 import { browsedTiles } from '@licol/domain/map/offlineArea';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { logIfFault } from '../../utils/errors';
 import { useOnline, useStores } from '../useStores';
@@ -32,4 +33,19 @@ export function useTiles(viewport: Viewport | null) {
 
   const tileUrl = `${serverUrl}/tiles/{z}/{x}/{y}.png`;
   return { tileUrl, tileFolder: mapTiles.folder, online, isLoading: loading === key };
+}
+
+/** True when there is no signal, and the phone holds none of the view's own tiles. */
+export function useIsNotOnPhone(viewport: Viewport | null) {
+  const { mapTiles } = useStores();
+  const enabled = !useOnline() && !!viewport;
+  const tiles = enabled ? browsedTiles(viewport) : [];
+  const { data } = useQuery({
+    queryKey: ['tilesNotOnPhone', tiles],
+    queryFn: () => mapTiles.hasNoneOf(tiles),
+    enabled,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return enabled && !!data;
 }

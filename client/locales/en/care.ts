@@ -141,6 +141,7 @@ export const care = {
   routines: {
     title: 'Routines',
     edit: 'Edit routines',
+    noneSet: '{{name}} has not set any up yet.',
     setUp: 'Set up routines',
     offerTitle: 'Never miss a due date',
     offerBody:

@@ -364,7 +364,7 @@ export const history = {
   },
   stableSheet: {
     title: 'Stable sheet',
-    purpose: 'One page for whoever looks after your horse.',
+    purpose: 'One page for whoever looks after the horse.',
     phone: 'Your phone number',
     instructions: 'Daily instructions',
     kept: 'Kept for next time when you print or share.',

@@ -5,6 +5,7 @@ export const map = {
   osmCredit: '© OpenStreetMap contributors',
   noMap: 'This build has no Google Maps key, which Android needs to draw a map. Everything else works.',
   uncharted: 'No detailed map here',
+  notOnPhone: 'This map needs a signal',
   loadingMap: 'Loading the map…',
   you: 'Your position',
   nearMe: 'Near me',
@@ -456,7 +457,8 @@ export const map = {
     deleteTitle: 'Delete this place?',
     deleteBody: 'Its offline area goes with it. Your saved routes stay.',
     loops: 'Saved routes',
-    noLoops: 'None yet. Find a loop or draw a route, and save the ones you like.',
+    noLoopsTitle: 'No saved routes',
+    noLoops: 'Find a loop or draw a route, and save the ones you like.',
     formerHome: 'Former home',
   },
   area: {

@@ -200,6 +200,8 @@ export const safety = {
   help: {
     title: 'Call for help',
     call: 'Call {{name}}',
+    notAllowed: 'Allow location to see where you are.',
+    locationOff: 'Switch the phone’s location on to see where you are.',
     sendPosition: 'Send my position',
     vets: 'Vet',
     addVet: 'Add your vet’s number',

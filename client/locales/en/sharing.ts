@@ -5,6 +5,7 @@ export const sharing = {
   withdraw: 'Withdraw',
   ownedBy: '{{name}}’s horse',
   sharedWith: 'Shared with {{names}}',
+  nothingLogged: 'What {{name}} adds will show here.',
   yourRole: 'Your role: {{terms}}',
   roles: { owner: 'Owner', partner: 'Partner', carer: 'Carer', viewer: 'Viewer' },
   people: {

@@ -154,6 +154,7 @@ export const care: typeof english = {
   routines: {
     title: 'Soins réguliers',
     edit: 'Régler les soins réguliers',
+    noneSet: '{{name}} n’en a pas encore indiqué.',
     setUp: 'Indiquer les dates',
     offerTitle: 'Ne manquez plus une échéance',
     offerBody:

@@ -374,7 +374,7 @@ export const history: typeof english = {
   },
   stableSheet: {
     title: 'Fiche de consignes',
-    purpose: 'Une page pour la personne qui s’occupe de votre cheval.',
+    purpose: 'Une page pour la personne qui s’occupe du cheval.',
     phone: 'Votre numéro de téléphone',
     instructions: 'Consignes au quotidien',
     kept: 'Gardées pour la prochaine fois dès que vous imprimez ou partagez.',

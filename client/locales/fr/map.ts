@@ -5,6 +5,7 @@ export const map: typeof english = {
   noMap:
     'Cette version n’a pas la clé Google Maps dont Android a besoin pour afficher une carte. Tout le reste fonctionne.',
   uncharted: 'Pas de carte détaillée ici',
+  notOnPhone: 'Carte absente hors ligne',
   loadingMap: 'Chargement de la carte…',
   you: 'Votre position',
   nearMe: 'Me localiser',
@@ -431,8 +432,8 @@ export const map: typeof english = {
     sharedFor: 'Sans votre nom, pendant {{days}} jours après la dernière observation',
     sharedUntil: 'Partagée jusqu’au {{day}}',
     stillShared: 'Encore visible des autres, tant que ce téléphone n’a pas joint le serveur',
-    notSent: 'Elle sera partagée dès son envoi',
-    notShown: 'Les autres ne la voient pas',
+    notSent: 'Cette note sera partagée dès son envoi',
+    notShown: 'Les autres ne voient pas cette note',
     notShownWhy: 'Elle a expiré, ou a été démentie ou signalée.',
     confirmed_one: 'Confirmée par un cavalier',
     confirmed_other: 'Confirmée par {{count}} cavaliers',
@@ -452,7 +453,7 @@ export const map: typeof english = {
     putAway: 'Retirée de votre carte',
     deleted: 'Note supprimée',
     listTitle: 'Notes et voies évitées',
-    own: 'Vos notes',
+    own: 'Mes notes',
     none: 'Aucune. Notez un arbre tombé, une barrière fermée ou un point d’eau depuis la carte, ou en balade.',
   },
   saved: {
@@ -477,8 +478,8 @@ export const map: typeof english = {
     deleteTitle: 'Supprimer ce lieu ?',
     deleteBody: 'Sa zone hors ligne sera supprimée aussi. Vos parcours restent.',
     loops: 'Mes parcours',
-    noLoops:
-      'Aucun pour l’instant. Trouvez une boucle ou tracez un parcours, et enregistrez ceux qui vous plaisent.',
+    noLoopsTitle: 'Aucun parcours enregistré',
+    noLoops: 'Trouvez une boucle ou tracez un parcours, et enregistrez ceux qui vous plaisent.',
     formerHome: 'Ancien domicile',
   },
   area: {

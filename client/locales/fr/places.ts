@@ -40,11 +40,11 @@ export const places: typeof english = {
     emptyBody: 'Sur la carte, proposez un lieu qui manque ou signalez une erreur.',
     kinds: { new: 'Nouveau lieu', wrong: 'Correction', closed: 'Fermeture signalée' },
     outcomes: {
-      waiting: 'À vérifier',
+      waiting: 'En attente de vérification',
       approved: 'Proposition retenue',
       dismissed: 'Proposition non retenue',
     },
-    pending: 'Votre proposition reste à vérifier',
+    pending: 'Votre proposition attend d’être vérifiée',
     clear: 'Effacer {{name}} de cette liste',
   },
   horseRoute: {

@@ -213,6 +213,8 @@ export const safety: typeof english = {
   help: {
     title: 'Appeler à l’aide',
     call: 'Appeler {{name}}',
+    notAllowed: 'Autorisez la localisation pour voir où vous êtes.',
+    locationOff: 'Activez la localisation du téléphone pour voir où vous êtes.',
     sendPosition: 'Envoyer ma position',
     vets: 'Vétérinaire',
     addVet: 'Ajouter le numéro du vétérinaire',

@@ -5,6 +5,7 @@ export const sharing = {
   withdraw: 'Retirer',
   ownedBy: 'Cheval {{name, de}}',
   sharedWith: 'En partage avec {{names}}',
+  nothingLogged: 'Ce {{name, que}} notera s’affichera ici.',
   yourRole: 'Votre rôle\u00a0: {{terms}}',
   roles: { owner: 'Propriétaire', partner: 'Copropriétaire', carer: 'Soigneur', viewer: 'Lecture seule' },
   people: {

@@ -9,7 +9,8 @@ import { View } from 'react-native';
 import { CatchUpRow } from '../../../components/health/CatchUpRow';
 import { DoseRound } from '../../../components/health/DoseRound';
 import { WhenNeededRow } from '../../../components/health/WhenNeededRow';
-import { Card, EmptyState, IconButton, List, Screen, Text } from '../../../components/kit';
+import { Card, IconButton, List, Screen, Text } from '../../../components/kit';
+import { NothingLogged } from '../../../components/sharing/NothingLogged';
 import { useHorseName } from '../../../hooks/care/useHorses';
 import { useDoses } from '../../../hooks/health/useDoses';
 import { useFormat } from '../../../hooks/useFormat';
@@ -75,7 +76,13 @@ export function DosesScreen({ horseId, day: opensOn }: { horseId?: string; day?:
         )}
         empty={
           whenNeeded.length === 0 && (
-            <EmptyState icon="pill" title={t('doses.emptyTitle')} body={t('doses.emptyBody')} />
+            <NothingLogged
+              horseId={horseId}
+              right="manage"
+              icon="pill"
+              title={t('doses.emptyTitle')}
+              body={t('doses.emptyBody')}
+            />
           )
         }
         footer={whenNeeded.map((each) => (

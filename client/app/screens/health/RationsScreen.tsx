@@ -1,7 +1,8 @@
 import { newestFirst, rationOn } from '@licol/domain/health/ration';
 import { useTranslation } from 'react-i18next';
 import { RationCard } from '../../../components/health/RationCard';
-import { Button, EmptyState, GoneScreen, IconButton, List, Screen } from '../../../components/kit';
+import { Button, GoneScreen, IconButton, List, Screen } from '../../../components/kit';
+import { NothingLogged } from '../../../components/sharing/NothingLogged';
 import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useNow';
@@ -49,7 +50,9 @@ export function RationsScreen({ horseId }: { horseId: string }) {
           />
         )}
         empty={
-          <EmptyState
+          <NothingLogged
+            horseId={horseId}
+            right="manage"
             icon="barley"
             title={t('ration.emptyTitle')}
             body={t('ration.emptyBody', { name: horse.name })}

@@ -3,7 +3,8 @@ import { orderBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { RationRow } from '../../../components/health/RationRow';
 import { TreatmentCard } from '../../../components/health/TreatmentCard';
-import { Button, EmptyState, GoneScreen, IconButton, List, Screen } from '../../../components/kit';
+import { Button, GoneScreen, IconButton, List, Screen } from '../../../components/kit';
+import { NothingLogged } from '../../../components/sharing/NothingLogged';
 import { useTreatments } from '../../../hooks/health/useTreatments';
 import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -51,7 +52,9 @@ export function TreatmentsScreen({ horseId }: { horseId: string }) {
           />
         )}
         empty={
-          <EmptyState
+          <NothingLogged
+            horseId={horseId}
+            right="manage"
             icon="pill"
             title={t('treatments.emptyTitle')}
             body={t('treatments.emptyBody', { name: horse.name })}

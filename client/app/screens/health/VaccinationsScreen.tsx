@@ -2,16 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { InjectionCard } from '../../../components/health/InjectionCard';
 import { ShowDayCard } from '../../../components/health/ShowDayCard';
 import { StandingCard } from '../../../components/health/StandingCard';
-import {
-  Button,
-  EmptyState,
-  GoneScreen,
-  List,
-  Screen,
-  Section,
-  SettingsRow,
-  Text,
-} from '../../../components/kit';
+import { Button, GoneScreen, List, Screen, Section, SettingsRow, Text } from '../../../components/kit';
+import { NothingLogged } from '../../../components/sharing/NothingLogged';
 import { useVaccinations } from '../../../hooks/health/useVaccinations';
 import { useAccess } from '../../../hooks/useAccess';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -78,7 +70,9 @@ export function VaccinationsScreen({ horseId }: { horseId: string }) {
         keyOf={({ id }) => id}
         renderItem={(event) => <InjectionCard event={event} />}
         empty={
-          <EmptyState
+          <NothingLogged
+            horseId={horseId}
+            right="log"
             icon="needle"
             title={t('vaccines.emptyTitle')}
             body={t('vaccines.emptyBody', { name })}

@@ -24,7 +24,7 @@ export function YardSheetScreen({ horseId }: { horseId?: string }) {
           onChange={(all) => field.onChange(all ? horses.map(({ id }) => id) : [])}
         />
       )}
-      {!(isLargeYard && hasAll) && (
+      {!(hasAll && (isLargeYard || horses.length === 1)) && (
         <HorsesField
           label={t('yardSheet.horses')}
           value={field.value}

@@ -3,8 +3,8 @@ import {
   Badge,
   Button,
   Card,
+  NeedsSignalBanner,
   Notice,
-  OfflineBanner,
   Screen,
   SettingsRow,
   Text,
@@ -37,7 +37,7 @@ export function CalendarLinkScreen({ horseId }: { horseId?: string }) {
   );
   return (
     <Screen title={t('calendar.title')} footer={footer}>
-      <OfflineBanner />
+      <NeedsSignalBanner />
       <FactList
         facts={FACTS.map(([fact, icon]) => ({
           icon,

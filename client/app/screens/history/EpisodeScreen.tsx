@@ -5,16 +5,8 @@ import { EntryList } from '../../../components/history/EntryList';
 import { EpisodePhotos } from '../../../components/history/EpisodePhotos';
 import { KIND_ICONS } from '../../../components/history/icons';
 import { JournalButtons } from '../../../components/history/JournalButtons';
-import {
-  Button,
-  EmptyState,
-  Figure,
-  GoneScreen,
-  IconButton,
-  Notice,
-  Screen,
-  Text,
-} from '../../../components/kit';
+import { Button, Figure, GoneScreen, IconButton, Notice, Screen, Text } from '../../../components/kit';
+import { NothingLogged } from '../../../components/sharing/NothingLogged';
 import { useEpisode } from '../../../hooks/history/useEpisode';
 import { useWording } from '../../../hooks/history/useWording';
 import { useAccess } from '../../../hooks/useAccess';
@@ -100,7 +92,9 @@ function EpisodePage({ episode }: { episode: Episode }) {
         horseId={horseId}
         header={header}
         empty={
-          <EmptyState
+          <NothingLogged
+            horseId={horseId}
+            right="log"
             icon={KIND_ICONS.episode}
             title={t('episodes.emptyTitle')}
             body={t('episodes.emptyBody')}

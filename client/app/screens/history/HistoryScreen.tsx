@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { EntryList } from '../../../components/history/EntryList';
 import { TimelineFilters } from '../../../components/history/TimelineFilters';
 import { EmptyState, IconButton, Screen, Text, TextField } from '../../../components/kit';
+import { NothingLogged } from '../../../components/sharing/NothingLogged';
 import { useTimeline } from '../../../hooks/history/useTimeline';
 import { useWording } from '../../../hooks/history/useWording';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -61,7 +62,9 @@ export function HistoryScreen(opened: TimelineFilter) {
   if (all.length === 0) {
     return (
       <Screen title={t('timeline.title')}>
-        <EmptyState
+        <NothingLogged
+          horseId={horseId}
+          right="manage"
           icon="time-outline"
           title={t('timeline.emptyTitle')}
           body={t('timeline.emptyBody')}

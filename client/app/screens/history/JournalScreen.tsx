@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { EntryList } from '../../../components/history/EntryList';
 import { EpisodeRow } from '../../../components/history/EpisodeRow';
 import { KIND_ICONS } from '../../../components/history/icons';
-import { Button, EmptyState, GoneScreen, IconButton, Screen, SettingsRow } from '../../../components/kit';
+import { Button, GoneScreen, IconButton, Screen, SettingsRow } from '../../../components/kit';
+import { NothingLogged } from '../../../components/sharing/NothingLogged';
 import { useJournalActions } from '../../../hooks/history/useJournal';
 import { useEntries } from '../../../hooks/history/useTimeline';
 import { useWording } from '../../../hooks/history/useWording';
@@ -50,7 +51,9 @@ export function JournalScreen({ horseId }: { horseId: string }) {
         horseId={horseId}
         header={header}
         empty={
-          <EmptyState
+          <NothingLogged
+            horseId={horseId}
+            right="log"
             icon={KIND_ICONS.journal}
             title={t('journal.emptyTitle')}
             body={t('journal.emptyBody')}

@@ -11,7 +11,8 @@ import { useMemo, useState } from 'react';
 import { MEASUREMENT_ICONS } from '../../../components/history/icons';
 import { RecordCard } from '../../../components/history/RecordCard';
 import { TrendCard } from '../../../components/history/TrendCard';
-import { Button, Chip, ChipRow, EmptyState, GoneScreen, List, Screen } from '../../../components/kit';
+import { Button, Chip, ChipRow, GoneScreen, List, Screen } from '../../../components/kit';
+import { NothingLogged } from '../../../components/sharing/NothingLogged';
 import { SignedBy } from '../../../components/sharing/SignedBy';
 import { useReadings } from '../../../hooks/history/useReadings';
 import { useWording } from '../../../hooks/history/useWording';
@@ -110,7 +111,9 @@ export function MeasurementsScreen({
         header={header}
         empty={
           kind !== 'other' && (
-            <EmptyState
+            <NothingLogged
+              horseId={horseId}
+              right="log"
               icon={MEASUREMENT_ICONS[kind]}
               title={t('measurements.emptyTitle')}
               body={t(`measurements.empty.${kind}`)}

@@ -3,7 +3,8 @@ import { orderBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { KIND_ICONS } from '../../../components/history/icons';
 import { PaperCard } from '../../../components/history/PaperCard';
-import { Button, ChoiceChips, EmptyState, GoneScreen, List, Notice, Screen } from '../../../components/kit';
+import { Button, ChoiceChips, GoneScreen, List, Notice, Screen } from '../../../components/kit';
+import { NothingLogged } from '../../../components/sharing/NothingLogged';
 import { useAddPaper } from '../../../hooks/history/usePapers';
 import { useWording } from '../../../hooks/history/useWording';
 import { useAccess } from '../../../hooks/useAccess';
@@ -54,7 +55,13 @@ export function PapersScreen({ horseId }: { horseId: string }) {
           )
         }
         empty={
-          <EmptyState icon={KIND_ICONS.paper} title={t('papers.emptyTitle')} body={t('papers.emptyBody')} />
+          <NothingLogged
+            horseId={horseId}
+            right="log"
+            icon={KIND_ICONS.paper}
+            title={t('papers.emptyTitle')}
+            body={t('papers.emptyBody')}
+          />
         }
       />
     </Screen>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, OfflineBanner, Screen } from '../../../components/kit';
+import { Button, EmptyState, OfflineBanner, Screen } from '../../../components/kit';
 import { SavedLoopList } from '../../../components/map/SavedLoopList';
 import { usePlanRide } from '../../../hooks/map/usePlanRide';
 
@@ -15,7 +15,12 @@ export function SavedLoopsScreen() {
   );
   return (
     <Screen scroll={false} title={t('saved.loops')} footer={footer}>
-      <SavedLoopList header={<OfflineBanner />} />
+      <SavedLoopList
+        header={<OfflineBanner />}
+        empty={
+          <EmptyState icon="bookmark-outline" title={t('saved.noLoopsTitle')} body={t('saved.noLoops')} />
+        }
+      />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
   Screen,
   Section,
   SettingsRow,
+  Text,
 } from '../../../components/kit';
 import { SAVED_PLACE_ICONS } from '../../../components/map/looks';
 import { OfflineAreaPanel } from '../../../components/map/OfflineAreaPanel';
@@ -77,7 +78,7 @@ export function SavedPlacesScreen() {
       title={t('saved.title')}
       action={<IconButton variant="dark" icon="add" label={t('saved.add')} onPress={add} />}
     >
-      <SavedLoopList header={header} />
+      <SavedLoopList header={header} empty={<Text color="subtle">{t('saved.noLoops')}</Text>} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PHONE_INPUT } from '../../../components/health/PrintFormScreen';
-import { FormDate, FormScreen, FormText, Text } from '../../../components/kit';
+import { FormDate, FormScreen, FormText, NeedsSignalBanner, Text } from '../../../components/kit';
 import { OwnHorsesField } from '../../../components/sharing/OwnHorsesField';
 import { useCareWords } from '../../../hooks/care/useCareWords';
 import { useCareLinkForm } from '../../../hooks/sharing/useCareLinks';
@@ -16,6 +16,7 @@ export function CareLinkFormScreen({ horseId }: { horseId: string }) {
   const horses = useCareWords().horses(useWatch({ control, name: 'horseIds' }));
   return (
     <FormScreen title={t('link.title')} subtitle={horses} form={form} submitLabel={t('link.create')}>
+      <NeedsSignalBanner />
       <Text color="subtle">{t('link.intro')}</Text>
       <FormText
         control={control}

@@ -1,7 +1,16 @@
 import type { HandOverChoices } from '@licol/domain/sharing/invitation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field, FormScreen, GoneScreen, Notice, Screen, SwitchRow, Text } from '../../../components/kit';
+import {
+  Field,
+  FormScreen,
+  GoneScreen,
+  NeedsSignalBanner,
+  Notice,
+  Screen,
+  SwitchRow,
+  Text,
+} from '../../../components/kit';
 import { LinkToSend } from '../../../components/sharing/LinkToSend';
 import { useHorseName } from '../../../hooks/care/useHorses';
 import { useHandOver } from '../../../hooks/sharing/useInvitations';
@@ -29,6 +38,7 @@ export function HandOverScreen({ horseId }: { horseId: string }) {
     </Screen>
   ) : (
     <FormScreen title={t('handOver.title')} subtitle={horse} form={form} submitLabel={t('link.create')}>
+      <NeedsSignalBanner />
       <Text color="subtle">{t('handOver.intro', { horse })}</Text>
       <Field label={t('handOver.also')}>
         {CHOICES.map((choice) => (

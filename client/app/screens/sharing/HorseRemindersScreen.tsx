@@ -33,16 +33,18 @@ export function HorseRemindersScreen({ horseId }: { horseId: string }) {
           />
         ))}
       </Card>
-      <Card>
-        <Field label={t('reminders.days')} hint={t('reminders.daysHint')}>
-          <MultiChoiceChips
-            label={t('reminders.days')}
-            options={WEEKDAYS.map((value) => ({ value, label: weekday(value) }))}
-            value={weekdays}
-            onChange={(days) => save({ weekdays: days.sort() })}
-          />
-        </Field>
-      </Card>
+      {kinds.length > 0 && (
+        <Card>
+          <Field label={t('reminders.days')} hint={t('reminders.daysHint')}>
+            <MultiChoiceChips
+              label={t('reminders.days')}
+              options={WEEKDAYS.map((value) => ({ value, label: weekday(value) }))}
+              value={weekdays}
+              onChange={(days) => save({ weekdays: days.sort() })}
+            />
+          </Field>
+        </Card>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, Screen } from '../../../components/kit';
+import { FormScreen, NeedsSignalBanner, Screen } from '../../../components/kit';
 import { LinkToSend } from '../../../components/sharing/LinkToSend';
 import { OwnHorsesField } from '../../../components/sharing/OwnHorsesField';
 import { TermsFields } from '../../../components/sharing/TermsFields';
@@ -30,6 +30,7 @@ export function InviteScreen({ horseId }: { horseId: string }) {
     </Screen>
   ) : (
     <FormScreen title={t('invite.title')} subtitle={horses} form={form} submitLabel={t('invite.create')}>
+      <NeedsSignalBanner />
       <OwnHorsesField control={control} />
       <TermsFields control={control} />
     </FormScreen>

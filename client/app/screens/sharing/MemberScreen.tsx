@@ -1,6 +1,6 @@
 import { type HorseMember } from '@licol/domain/sharing/member';
 import { useTranslation } from 'react-i18next';
-import { Button, FormScreen, GoneScreen, Notice } from '../../../components/kit';
+import { Button, FormScreen, GoneScreen, NeedsSignalBanner, Notice } from '../../../components/kit';
 import { TermsFields } from '../../../components/sharing/TermsFields';
 import { useHorseName } from '../../../hooks/care/useHorses';
 import { useEndAccess, useMemberForm } from '../../../hooks/sharing/useMembers';
@@ -14,6 +14,7 @@ function MemberForm({ member }: { member: HorseMember }) {
   const form = useMemberForm(member);
   return (
     <FormScreen title={member.displayName} subtitle={useHorseName(member.horseId)} form={form}>
+      <NeedsSignalBanner />
       <TermsFields control={form.control} />
       <Notice message={removal.error} />
       <Button
