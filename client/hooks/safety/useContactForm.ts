@@ -11,7 +11,7 @@ import { useFeedback } from '../useFeedback';
 import { useStores } from '../useStores';
 
 export function useContactForm(contact?: EmergencyContact) {
-  const { t } = useTranslation(['safety', 'common']);
+  const { t } = useTranslation('safety');
   const stores = useStores();
   const { records, devices, contactLinks } = stores;
   const navigation = useAppNavigation();
