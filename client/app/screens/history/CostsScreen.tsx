@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useNow';
 
 export function CostsScreen({ horseId, year: openedYear }: { horseId?: string; year?: string }) {
-  const { t, format, cents, horse } = useWording();
+  const { t, cents, horse } = useWording();
   const { navigate } = useAppNavigation();
   const today = useToday();
   const years = useCostsByYear(horseId);
