@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useIsUncharted } from '../../hooks/map/useMapLookup';
 import { useCamera, type MapFocus } from '../../hooks/map/useCamera';
 import { useSize } from '../../hooks/map/useSize';
-import { useIsNotOnPhone, useTiles } from '../../hooks/map/useTiles';
+import { useTiles } from '../../hooks/map/useTiles';
 import { useDevices } from '../../hooks/useStores';
 import { Badge, Column, Icon, Text } from '../kit';
 import { BusyBadge } from './BusyBadge';
@@ -37,9 +37,9 @@ export function MapCanvas(props: Props) {
     () => (shown && size ? viewportOf(shown, size, { top, bottom }) : null),
     [shown, size, top, bottom],
   );
-  const { isLoading, ...tiles } = useTiles(viewport);
+  const { isLoading, isUnavailable, ...tiles } = useTiles(viewport);
   const isUncharted = useIsUncharted(viewport);
-  const isNotOnPhone = useIsNotOnPhone(viewport);
+  const whyUnavailable = t(tiles.online ? 'notLoaded' : 'notOnPhone');
 
   const report = useEffectEvent((seen: Viewport) => onViewport?.(seen));
   useEffect(() => void (viewport && report(viewport)), [viewport]);
@@ -73,8 +73,10 @@ export function MapCanvas(props: Props) {
       <Column pointerEvents="box-none" style={{ top }} className="absolute items-center gap-2 pt-1">
         {overlay}
         {map && isLoading && <BusyBadge label={t('loadingMap')} />}
-        {map && (isUncharted || isNotOnPhone) && (
-          <Badge tone="warning" label={t(isUncharted ? 'uncharted' : 'notOnPhone')} />
+        {map && (isUncharted || isUnavailable) && (
+          <View style={{ pointerEvents: 'none' }}>
+            <Badge tone="warning" label={isUncharted ? t('uncharted') : whyUnavailable} />
+          </View>
         )}
       </Column>
     </View>

@@ -2,24 +2,49 @@ import type { Viewport } from '@licol/domain/map/camera';
 import { browsedTiles } from '@licol/domain/map/offlineArea';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { ApiError } from '../../utils/api';
 import { logIfFault } from '../../utils/errors';
 import { useOnline, useStores } from '../useStores';
 
 /** The map view's own requests go first, and a view that is only passed through is not kept. */
 const AT_REST_MS = 400;
 
-/** Where the map finds its tiles. `isLoading` while part of the view has none yet, not even a coarse one. */
+function useHasNoTiles(viewport: Viewport | null, isCutOff: boolean) {
+  const { mapTiles } = useStores();
+  const enabled = isCutOff && !!viewport;
+  const tiles = enabled ? browsedTiles(viewport) : [];
+  const { data } = useQuery({
+    queryKey: ['hasNoTiles', tiles],
+    queryFn: () => mapTiles.hasNoneOf(tiles),
+    enabled,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return enabled && !!data;
+}
+
+/**
+ * Where the map finds its tiles. `isLoading` while part of the view has none yet, not even a coarse one.
+ * `isUnavailable` when the phone has none of the view's own, and cannot get them.
+ */
 export function useTiles(viewport: Viewport | null) {
   const { serverUrl, mapTiles } = useStores();
   const online = useOnline();
   const [loading, setLoading] = useState<string>();
+  const [unanswered, setUnanswered] = useState<string>();
   const tiles = viewport && online ? browsedTiles(viewport) : [];
   const key = JSON.stringify(tiles);
+  const isUnavailable = useHasNoTiles(viewport, !online || unanswered === key);
 
   const remember = useEffectEvent((signal: AbortSignal) =>
     mapTiles
       .remember(tiles, signal, () => setLoading(key))
-      .catch((error: unknown) => signal.aborted || logIfFault('map.tiles', error))
+      .then(() => setUnanswered(undefined))
+      .catch((error: unknown) => {
+        if (signal.aborted) return;
+        logIfFault('map.tiles', error);
+        if (error instanceof ApiError) setUnanswered(key);
+      })
       .finally(() => setLoading((last) => (last === key ? undefined : last))),
   );
   useEffect(() => {
@@ -32,20 +57,5 @@ export function useTiles(viewport: Viewport | null) {
   }, [mapTiles, key]);
 
   const tileUrl = `${serverUrl}/tiles/{z}/{x}/{y}.png`;
-  return { tileUrl, tileFolder: mapTiles.folder, online, isLoading: loading === key };
-}
-
-/** True when there is no signal, and the phone holds none of the view's own tiles. */
-export function useIsNotOnPhone(viewport: Viewport | null) {
-  const { mapTiles } = useStores();
-  const enabled = !useOnline() && !!viewport;
-  const tiles = enabled ? browsedTiles(viewport) : [];
-  const { data } = useQuery({
-    queryKey: ['tilesNotOnPhone', tiles],
-    queryFn: () => mapTiles.hasNoneOf(tiles),
-    enabled,
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
-  return enabled && !!data;
+  return { tileUrl, tileFolder: mapTiles.folder, online, isLoading: loading === key, isUnavailable };
 }

@@ -6,6 +6,7 @@ export const map = {
   noMap: 'This build has no Google Maps key, which Android needs to draw a map. Everything else works.',
   uncharted: 'No detailed map here',
   notOnPhone: 'This map needs a signal',
+  notLoaded: 'The map did not load',
   loadingMap: 'Loading the map…',
   you: 'Your position',
   nearMe: 'Near me',

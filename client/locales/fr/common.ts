@@ -21,7 +21,7 @@ export const common: typeof english = {
     title: 'Cela n’a pas fonctionné',
     unreachable: 'Pas de connexion au serveur. Vérifiez le réseau, ou réessayez plus tard.',
     server: 'Le serveur a eu un problème. Réessayez.',
-    phone: 'Cela n’a pas fonctionné. Vérifiez l’espace libre du téléphone et réessayez.',
+    phone: 'Le téléphone a eu un problème. Vérifiez son espace libre et réessayez.',
     screen: 'Cet écran n’a pas pu s’afficher. Ce que vous avez enregistré est intact.',
     fields: 'Vérifiez les champs signalés en rouge.',
     noApp: 'Aucune application de ce téléphone ne peut l’ouvrir.',

@@ -6,6 +6,7 @@ export const map: typeof english = {
     'Cette version n’a pas la clé Google Maps dont Android a besoin pour afficher une carte. Tout le reste fonctionne.',
   uncharted: 'Pas de carte détaillée ici',
   notOnPhone: 'Carte absente hors ligne',
+  notLoaded: 'Carte non chargée',
   loadingMap: 'Chargement de la carte…',
   you: 'Votre position',
   nearMe: 'Me localiser',

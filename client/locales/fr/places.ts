@@ -35,7 +35,7 @@ export const places: typeof english = {
     withdrawBody: 'La carte reste telle quelle.',
   },
   own: {
-    title: 'Vos propositions',
+    title: 'Mes propositions',
     emptyTitle: 'Aucune proposition',
     emptyBody: 'Sur la carte, proposez un lieu qui manque ou signalez une erreur.',
     kinds: { new: 'Nouveau lieu', wrong: 'Correction', closed: 'Fermeture signalée' },

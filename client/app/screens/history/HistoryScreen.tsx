@@ -59,34 +59,33 @@ export function HistoryScreen(opened: TimelineFilter) {
     </>
   );
 
-  if (all.length === 0) {
-    return (
-      <Screen title={t('timeline.title')}>
-        <NothingLogged
-          horseId={horseId}
-          right="manage"
-          icon="time-outline"
-          title={t('timeline.emptyTitle')}
-          body={t('timeline.emptyBody')}
-          action={{ label: t('import.title'), onPress: () => navigate('CareImport') }}
-        />
-      </Screen>
-    );
-  }
+  const nothingLogged = (
+    <NothingLogged
+      horseId={horseId}
+      right="manage"
+      icon="time-outline"
+      title={t('timeline.emptyTitle')}
+      body={t('timeline.emptyBody')}
+      action={{ label: t('import.title'), onPress: () => navigate('CareImport') }}
+    />
+  );
+  const noMatch = (
+    <EmptyState
+      icon="search-outline"
+      title={t('timeline.noMatchTitle')}
+      body={t('timeline.noMatchBody')}
+      action={{ label: t('timeline.showAll'), onPress: clear }}
+    />
+  );
+
+  if (all.length === 0) return <Screen title={t('timeline.title')}>{nothingLogged}</Screen>;
   return (
     <Screen title={t('timeline.title')} scroll={false}>
       <EntryList
         entries={found}
         horseId={horseId}
         header={header}
-        empty={
-          <EmptyState
-            icon="search-outline"
-            title={t('timeline.noMatchTitle')}
-            body={t('timeline.noMatchBody')}
-            action={{ label: t('timeline.showAll'), onPress: clear }}
-          />
-        }
+        empty={query || kind || category || period ? noMatch : nothingLogged}
       />
     </Screen>
   );

@@ -17,7 +17,11 @@ export function CareLinkScreen({ linkId }: { linkId: string }) {
 
   const terms = { horses: words.horses(link.horseIds), days: days(link) };
   return (
-    <Screen title={t('link.title')} subtitle={terms.horses}>
+    <Screen
+      title={t('link.title')}
+      subtitle={terms.horses}
+      footer={!!withdrawal.error && <Notice message={withdrawal.error} />}
+    >
       <LinkToSend
         url={link.url}
         title={link.name}
@@ -31,7 +35,6 @@ export function CareLinkScreen({ linkId }: { linkId: string }) {
         label={t('link.open')}
         onPress={() => openLink(link.url)}
       />
-      <Notice message={withdrawal.error} />
       <Button
         small
         variant="destructive"

@@ -1,6 +1,6 @@
 import { type HorseMember } from '@licol/domain/sharing/member';
 import { useTranslation } from 'react-i18next';
-import { Button, FormScreen, GoneScreen, NeedsSignalBanner, Notice } from '../../../components/kit';
+import { Button, FormScreen, GoneScreen, NeedsSignalBanner } from '../../../components/kit';
 import { TermsFields } from '../../../components/sharing/TermsFields';
 import { useHorseName } from '../../../hooks/care/useHorses';
 import { useEndAccess, useMemberForm } from '../../../hooks/sharing/useMembers';
@@ -13,10 +13,13 @@ function MemberForm({ member }: { member: HorseMember }) {
   const removal = useEndAccess(member, navigation.goBack);
   const form = useMemberForm(member);
   return (
-    <FormScreen title={member.displayName} subtitle={useHorseName(member.horseId)} form={form}>
+    <FormScreen
+      title={member.displayName}
+      subtitle={useHorseName(member.horseId)}
+      form={{ ...form, error: form.error ?? removal.error }}
+    >
       <NeedsSignalBanner />
       <TermsFields control={form.control} />
-      <Notice message={removal.error} />
       <Button
         small
         variant="destructive"
