@@ -8,6 +8,7 @@ import { createI18n } from '../utils/i18n';
 import { oneAtATime } from '../utils/oneAtATime';
 import { createSocket } from '../utils/socket';
 import { erasePhoneCopy } from './account/phoneCopy';
+import { createSignOuts } from './account/signOuts';
 import type { AppBase } from './accountBase';
 import { createActivity } from './care/activity';
 import { createCore } from './core';
@@ -98,7 +99,9 @@ export async function createRuntime(devices: Devices, serverUrl: string) {
 
   /** A path in the app that a link or a tapped notification wants shown. */
   const incomingLink = createStore<{ path: string | null }>(() => ({ path: null }));
+  const signOuts = createSignOuts(app);
   const subscriptions = [
+    signOuts.stop,
     failureLog.stop,
     devices.network.onChange((online) => app.connection.setState({ online })),
     devices.links.onIncoming((url) => incomingLink.setState({ path: url.replace(/^licol:\/+/, '') })),
@@ -113,6 +116,7 @@ export async function createRuntime(devices: Devices, serverUrl: string) {
     incomingLink,
     unsavedForms,
     failureLog,
+    signOuts,
     feedback: createFeedback(),
     /** Signs an account in, or out with null. Whatever the account that leaves has on this phone stays for its return. */
     setSession: (session: Session | null) => inTurn(() => switchTo(session)),

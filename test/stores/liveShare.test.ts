@@ -1,8 +1,10 @@
 import { HOUR, SECOND } from '@licol/domain/common/time';
 import { afterAll, expect, test } from 'vitest';
+import { findAlert } from '../../backend/src/models/alerts';
+import { accountActions } from '../../client/stores/account/accountActions';
 import { startRecordingSocketServer } from '../support/recordingSocketServer';
 import { startRidingApp } from '../support/ridingApp';
-import { watchLive } from '../support/safety';
+import { riderWithContact, watchLive } from '../support/safety';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -75,6 +77,30 @@ test('a stop with no signal is shown as unsent, and takes the waiting positions 
   app.setOnline(true);
   await expect.poll(app.stores.liveShare.stillWorking).toBeNull();
   expect((await viewOf(share)).state).toBe('ended');
+});
+
+test('after a sign-out with no signal and a restart, the link, the Back by time and the session still end', async () => {
+  const { rider: leaver } = await riderWithContact(server);
+  const app = await startRidingApp(server, leaver);
+  const { liveShare, backBy, alarms } = app.stores;
+  const share = await liveShare.start();
+  await backBy.set(Date.now() + HOUR);
+  await expect.poll(() => alarms.pending('late')?.answer).toBeTruthy();
+  const { id } = alarms.pending('late');
+  app.setOnline(false);
+  await Promise.all([backBy.turnOff(), liveShare.stop()]);
+  await accountActions(app.runtime, app.stores).signOut();
+  await app.reopen();
+  expect((await viewOf(share)).state).toBe('active');
+
+  app.setOnline(true);
+  await expect.poll(() => app.phone.getState().secrets).toEqual({});
+  const alert = await findAlert(server.services.db, leaver.user.id, 'late', id);
+  expect([(await viewOf(share)).state, alert.state, (await leaver.get('/api/me')).status]).toEqual([
+    'ended',
+    'cancelled',
+    401,
+  ]);
 });
 
 test('a share that was ended elsewhere is no longer shown as running', async () => {

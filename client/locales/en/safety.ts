@@ -211,9 +211,9 @@ export const safety = {
     anyway: 'Sign out anyway',
     standing:
       'Your alert still stands. Signed out, you cannot give the all-clear, and its link goes on showing your position.',
-    link: 'The server cannot be reached, so your live link goes on showing your trail and last position until {{time}}. Stay signed in to stop it once you have a signal.',
+    link: 'The server cannot be reached, so your live link goes on showing your trail and last position until Licol is open with a signal, or {{time}} at the latest.',
     alert:
-      'The server has not heard that you are OK. Signed out, you cannot keep it from alerting your contacts.',
+      'The server has not heard that you are OK. Keep Licol open until you have a signal, or it may alert your contacts.',
   },
   share: {
     title: 'Live share',

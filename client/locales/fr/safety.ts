@@ -224,9 +224,9 @@ export const safety: typeof english = {
     anyway: 'Se déconnecter quand même',
     standing:
       'Votre alerte est toujours en cours. Après la déconnexion, vous ne pourrez plus la lever, et son lien montrera encore votre position.',
-    link: 'Le serveur est injoignable\u00a0: votre lien montrera votre trace et votre dernière position jusqu’à {{time}}. Gardez votre session pour l’arrêter au retour du réseau.',
+    link: 'Le serveur est injoignable\u00a0: votre lien montrera votre trace et votre dernière position jusqu’à ce que Licol soit ouvert avec du réseau, ou {{time}} au plus tard.',
     alert:
-      'Le serveur ignore que tout va bien. Après la déconnexion, vous ne pourrez plus l’empêcher d’alerter vos contacts.',
+      'Le serveur ignore que tout va bien. Gardez Licol ouvert jusqu’au retour du réseau, sinon il risque d’alerter vos contacts.',
   },
   share: {
     title: 'Partage en direct',

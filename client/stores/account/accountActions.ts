@@ -7,10 +7,13 @@ import type { Runtime, Stores } from '../runtime';
 import { carryPhoneCopy, erasePhoneCopy, findEarlierCopy } from './phoneCopy';
 
 export function accountActions(
-  { setSession, setLanguage, forgetAccount, feedback }: Runtime,
-  stores: Pick<Stores, 'api' | 'devices' | 'i18n' | 'profile' | 'accountId' | 'outbox'>,
+  { setSession, setLanguage, forgetAccount, feedback, signOuts }: Runtime,
+  stores: Pick<
+    Stores,
+    'api' | 'devices' | 'i18n' | 'profile' | 'accountId' | 'outbox' | 'token' | 'alarms' | 'liveShare'
+  >,
 ) {
-  const { devices, i18n, profile, outbox, accountId } = stores;
+  const { devices, i18n, profile, outbox, accountId, token, alarms, liveShare } = stores;
   const api = accountApi(stores.api);
 
   async function enter(session: Session) {
@@ -59,9 +62,9 @@ export function accountActions(
     },
 
     async signOut() {
+      const unsent = { stoppedShareIds: liveShare.stoppedIds(), cancellations: alarms.unsentCancellations() };
       await setSession(null);
-      // With no signal the server is not told. The phone has forgotten the token, which then expires unused.
-      api.signOut().catch(loggingFailure('account.signOut'));
+      if (token) await signOuts.add({ token, ...unsent }).catch(loggingFailure('account.signOut'));
     },
 
     async chooseLanguage(language: Language) {

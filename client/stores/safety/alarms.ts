@@ -90,6 +90,7 @@ export async function createAlarms(core: ReportingCore & Pick<Core, 'api' | 'onS
   const displayedAs = (display: Alarm['display']) =>
     mostUrgent(list().filter((alarm) => alarm.display === display));
   const standing = () => list().filter(isStanding);
+  const cancelling = () => list().filter((alarm) => stageOf(alarm) === 'cancelling');
 
   async function bringBack(alarm = displayedAs('bar')) {
     if (alarm) await amend(alarm.id, { display: 'card' });
@@ -103,7 +104,21 @@ export async function createAlarms(core: ReportingCore & Pick<Core, 'api' | 'onS
     standing,
     bringBack,
     /** The server still holds an alarm that the rider has ended. */
-    isCancelUnsent: () => list().some((alarm) => stageOf(alarm) === 'cancelling'),
+    isCancelUnsent: () => cancelling().length > 0,
+    /** They name no place and no time of sending, since they may wait long. */
+    unsentCancellations: () =>
+      cancelling().map((alarm) => ({
+        kind: alarm.kind,
+        id: alarm.id,
+        report: {
+          ...reportOf(alarm, clock),
+          lat: null,
+          lng: null,
+          sessionId: null,
+          token: null,
+          sentAt: null,
+        },
+      })),
     onCard: () => displayedAs('card'),
     onBar: () => displayedAs('bar'),
     pending: (kind: Alarm['kind']) =>

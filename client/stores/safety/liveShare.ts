@@ -144,6 +144,7 @@ export async function createLiveShare(
       if (!active()) void report(share);
       return { sessionId: share.id, token: share.token, url: share.url };
     },
+    stoppedIds: () => shares.list().flatMap(({ id, ended }) => (ended ? id : [])),
     /** A link that was stopped here goes on working until the server hears of it. */
     stillWorking: () =>
       shares.list().find(({ ended, confirmed, wanted }) => ended && confirmed && wanted) ?? null,
