@@ -167,6 +167,16 @@ const CASES = {
     };
   },
 
+  async 'a ride made private, and one made public again'() {
+    const rider = await server.signUp();
+    const routes = [await publishRide(rider), await publishRide(rider)].map(({ id }) => `/api/rides/${id}`);
+    return async () => {
+      for (const route of routes) await rider.patch(route, { visibility: 'private' });
+      await rider.patch(routes[1], { visibility: 'public' });
+      return async () => expect([await opens(routes[0]), await opens(routes[1])]).toEqual([false, true]);
+    };
+  },
+
   async 'members who left, joined again or changed role, unknown to the owner’s phone'() {
     const { owner, member: left, horseId } = await ownerAndMember();
     const [lowered, rejoined, onFoal] = await Promise.all([1, 2, 3].map(() => server.signUp()));

@@ -15,6 +15,7 @@ const DERIVED_COLUMNS = [
   'public_figures',
   'place',
   'freshness',
+  'was_hidden_again',
 ];
 
 /** For each table, the rows that are the account's own. `$1` is its id. */

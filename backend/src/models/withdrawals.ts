@@ -1,6 +1,6 @@
 import { row, rows, type Queryable } from '../config/db';
 
-/** As a trigger of migrations/0250_withdrawals.sql noted it. */
+/** As a trigger noted it: see migrations/0250_withdrawals.sql. */
 export interface Withdrawal {
   kind: string;
   details: unknown[];
@@ -47,6 +47,10 @@ const STATEMENTS: Record<string, string> = {
   contactLink: 'DELETE FROM contact_links WHERE contact_id = $1 AND granted_at <= $2',
   alert: `UPDATE fall_alerts SET state = 'cancelled', tries = 0, route = null, due_at = raised_at
     WHERE id = $1 AND state <> 'cancelled'`,
+  rideVisibility: `UPDATE rides SET visibility = $2, place = NULL, was_hidden_again = $2 = 'private',
+      stamps = jsonb_set(stamps, '{visibility}', $3::jsonb -> 'visibility')
+    WHERE id = $1 AND visibility <> $2 AND ($2 = 'private' OR was_hidden_again)
+      AND coalesce(stamps -> 'visibility', '0') < $3::jsonb -> 'visibility'`,
   ride: `WITH removed AS (DELETE FROM rides WHERE id = $1 AND owner_id IS NOT DISTINCT FROM $2)
     INSERT INTO removed_rides SELECT $1, $2 WHERE $2 IS NULL OR EXISTS (SELECT FROM users WHERE id = $2)
     ON CONFLICT DO NOTHING`,
