@@ -105,3 +105,8 @@ export function settleCare(
   for (const event of settleCostGroups(grouped, unsettled)) settled.set(event.id, event);
   return { stopped, events: events.flatMap((event) => changeOf(event, settled.get(event.id)!)) };
 }
+
+/** Whether a visit is done, going by its events. While only some of them are, it stays as it was. */
+export const isDoneBy = ({ isDone }: VisitRecord, members: readonly VisitMember[]) =>
+  members.some(({ status }) => status === 'done') &&
+  (isDone || members.every(({ status }) => status !== 'planned'));

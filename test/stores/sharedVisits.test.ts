@@ -1,11 +1,11 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { archiveHorse } from '../../client/stores/care/horses';
-import { finishVisit } from '../../client/stores/care/markDone';
+import { finishVisit, markVisitDone } from '../../client/stores/care/markDone';
 import { sharedCostOf } from '../../client/stores/care/visitMembers';
 import { removeEvents, setStatus } from '../../client/stores/care/visits';
 import { newsOf, unseenDeeds } from '../../domain/sharing/activity';
 import { openYard, TODAY } from '../support/openYard';
-import { jobsOf } from '../support/poorSignal';
+import { jobsOf, lossesOf } from '../support/poorSignal';
 import { YARD_NOW } from '../support/sampleYard';
 import { startTestServer } from '../support/server';
 import { share } from '../support/sharedHorse';
@@ -158,6 +158,17 @@ test('a shared cost falls on those that a carer says were seen', async () => {
   await book(partner);
   await carer.run(finishVisit, eventsOn(carer), { day: TODAY, seenIds: ids.slice(1), sharedCost: null });
   await expectCosts([0, 45, 45], carer);
+});
+
+test('a visit that a carer marks done stays on its day, and the owner who moved it meanwhile is told', async () => {
+  await book(owner);
+  await carer.run(markVisitDone, ids[0]);
+  await change(owner, { day: LATER });
+  await expectCosts([30, 30, 30], carer, owner);
+  expect(eventsOn(owner)).toMatchObject(
+    Array(3).fill({ status: 'done', scheduledAt: expect.stringContaining(TODAY) }),
+  );
+  expect(JSON.stringify(lossesOf(owner.app))).toContain(LATER);
 });
 
 test('a booking, a move and a cancellation are each news once, under the name of whoever made it', async () => {

@@ -1,5 +1,5 @@
 import { gaveUpShare, type MemberChange, type VisitMember } from '@licol/domain/care/costGroups';
-import { settleCare, visitIdsOf } from '@licol/domain/care/settleVisit';
+import { isDoneBy, settleCare, visitIdsOf } from '@licol/domain/care/settleVisit';
 import type { VisitRecord } from '@licol/domain/care/visit';
 import { deedOf, type Signature } from '@licol/domain/sharing/signature';
 import { compact, keyBy, pick, uniq } from 'es-toolkit';
@@ -55,6 +55,20 @@ async function stopSharing(write: AccountWrite, visits: VisitRecord[]) {
     'visits',
     visits.map(({ id, sharedCost }) => ({ id, was: { sharedCost } })),
   );
+}
+
+/** The owner's phone says by itself when a visit is done. A member's cannot reach the record. */
+async function followMember(write: AccountWrite, visits: VisitRecord[], members: VisitMember[]) {
+  if (!write.onlyHorseId) return;
+  for (const visit of visits) {
+    const isDone = isDoneBy(
+      visit,
+      members.filter(({ visitId }) => visitId === visit.id),
+    );
+    if (isDone === visit.isDone) continue;
+    await write.db.query('UPDATE visits SET is_done = $2 WHERE id = $1', [visit.id, isDone]);
+    await logDerived(write, 'visits', [{ id: visit.id, was: { isDone: visit.isDone } }]);
+  }
 }
 
 async function deleteVisits(write: AccountWrite, ids: string[]) {
@@ -118,6 +132,7 @@ export async function settleVisits(
   await saveMembers(write, changed);
   if (signature) await signMoves(write, changed, signature);
   await stopSharing(write, stopped);
+  await followMember(write, visits, members);
   await forgetSharesOfDeleted(write, written, members);
   const attended = new Set(members.map(({ visitId }) => visitId));
   await deleteVisits(

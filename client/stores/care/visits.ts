@@ -2,6 +2,7 @@ import { dayOfEvent, scheduleAt, timeOfEvent, WHO, type CareEvent } from '@licol
 import { idAfterLeaving } from '@licol/domain/care/costGroups';
 import type { VisitForm } from '@licol/domain/care/forms';
 import { plannedFor } from '@licol/domain/care/pregnancy';
+import { isDoneBy } from '@licol/domain/care/settleVisit';
 import { pick } from 'es-toolkit/object';
 import type { Batch } from '../sync/records';
 import { choosePractitioner, type BookSources } from './practitioners';
@@ -120,10 +121,8 @@ export function setStatus(
   changingVisits(batch, sources, (care) => {
     for (const { id } of events) care.updateEvent(id, { status });
     const visit = care.visitOf(events[0]!.visitId);
-    if (visit) {
-      const isDone = visit.isDone && care.membersOf(visit.id).some((event) => event.status === 'done');
-      care.updateVisit(visit.id, { isDone }, { implied: true });
-    }
+    if (visit?.isDone)
+      care.updateVisit(visit.id, { isDone: isDoneBy(visit, care.membersOf(visit.id)) }, { implied: true });
   });
 }
 
