@@ -17,7 +17,9 @@ const project = (name: string, include: string[], globalSetup: string[] = []) =>
 
 export default defineConfig({
   test: {
-    maxWorkers: 2,
+    // A worker often waits for PostgreSQL or Chromium, so a third one keeps two cores busy.
+    maxWorkers: 3,
+    globalSetup: ['test/support/migratedTemplate.ts'],
     projects: [
       project('node', ['test/{domain,api,stores}/**/*.test.ts']),
       project('browser', ['test/browser/**/*.test.ts'], ['test/support/serveApp.ts']),

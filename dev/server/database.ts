@@ -19,12 +19,12 @@ export async function asAdministrator<Result>(work: (connection: pg.PoolClient) 
   }
 }
 
-export const createDatabaseIfMissing = (url: string) =>
+export const createDatabaseIfMissing = (url: string, template = 'template0') =>
   asAdministrator(async (connection) => {
     const name = decodeURIComponent(new URL(url).pathname.slice(1));
     const { rowCount } = await connection.query('SELECT 1 FROM pg_database WHERE datname = $1', [name]);
     if (!rowCount)
       await connection.query(
-        `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`,
+        `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE ${pg.escapeIdentifier(template)}`,
       );
   });

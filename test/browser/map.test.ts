@@ -47,7 +47,7 @@ async function signUp(phone) {
 }
 
 test('a guest sees the paths around them, judges one and filters the rest', async () => {
-  const phone = await openMap();
+  const phone = await openMap({ drawsMap: true });
   await expect(phone.button(/^Allée des Cavaliers/)).toContainText('Horses allowed');
   await expect(phone.text('Sample data')).toBeVisible();
   await expect(phone.text('© OpenStreetMap contributors')).toBeVisible();

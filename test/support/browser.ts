@@ -3,6 +3,7 @@ import { expect as playwrightExpect } from '@playwright/test';
 import axe from 'axe-core';
 import { onTestFinished } from 'vitest';
 import { launchChromium, openPhoneIn } from './chromium';
+import { plainImage } from './heavyInputs';
 
 export const expect = playwrightExpect.configure({ timeout: 20_000 });
 
@@ -12,6 +13,8 @@ const SCREENSHOT_SIZES = [
   { width: 390, height: 844 },
   { width: 768, height: 1024 },
 ];
+
+const BLANK_TILE = await plainImage(1, 1).png().toBuffer();
 
 // One for all the files of a worker. Playwright ends it with the process.
 const browser = await launchChromium();
@@ -48,9 +51,15 @@ const inspecting = (page) => async (name: string) => {
   expect(await seriousFaults(page), name).toEqual([]);
 };
 
-/** Opens a phone for one test, which fails if the page throws. */
-export async function openPhone(server, options = {}) {
-  const phone = await openPhoneIn(browser, server, options);
+/** Drawing the map behind a screen would take longer than most tests' own work. */
+const withBlankMap = (context) =>
+  context.route('**/tiles/**/*.png', (route) =>
+    route.fulfill({ body: BLANK_TILE, contentType: 'image/png' }),
+  );
+
+/** Opens a phone for one test, which fails if the page throws. Its map is blank, unless `drawsMap`. */
+export async function openPhone(server, { drawsMap = !!SCREENSHOT_DIR, ...options }: any = {}) {
+  const phone = await openPhoneIn(browser, server, { ...options, prepare: drawsMap ? null : withBlankMap });
   onTestFinished(async ({ task }) => {
     if (SCREENSHOT_DIR && task.result?.state === 'fail' && !phone.page.isClosed()) {
       await phone.page.screenshot({

@@ -17,12 +17,12 @@ export const launchChromium = () => chromium.launch(chromiumOptions());
 
 /**
  * Opens the app as one phone, in a browser context of its own. `as` is the account that is signed in, `now` sets the
- * clock, and the other options are the pretend phone's state.
+ * clock, `prepare` gets the context before the app loads, and the other options are the pretend phone's state.
  */
 export async function openPhoneIn(
   browser,
   server,
-  { as, now, width = 390, height = 844, ...state }: any = {},
+  { as, now, prepare, width = 390, height = 844, ...state }: any = {},
 ) {
   const context = await browser.newContext({
     viewport: { width, height },
@@ -38,6 +38,7 @@ export async function openPhoneIn(
       ...(now && { clockOffset: new Date(now).getTime() - Date.now() }),
     }),
   );
+  await prepare?.(context);
   const page: import('@playwright/test').Page = await context.newPage();
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));

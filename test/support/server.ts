@@ -8,14 +8,14 @@ import { asAdministrator, createDatabaseIfMissing, databaseUrl } from '../../dev
 
 export const PASSWORD = 'sample-password';
 
-/** An empty database and storage folder, as the settings that name them. */
-export async function createScratch() {
+/** A database, empty unless it copies a template, and a storage folder, as the settings that name them. */
+export async function createScratch(template?: string) {
   const name = `licol_test_${randomUUID().replaceAll('-', '')}`;
   const settings = {
     DATABASE_URL: databaseUrl(name),
     STORAGE_DIR: await mkdtemp(path.join(tmpdir(), 'licol-')),
   };
-  await createDatabaseIfMissing(settings.DATABASE_URL);
+  await createDatabaseIfMissing(settings.DATABASE_URL, template);
   async function remove() {
     await asAdministrator((connection) => connection.query(`DROP DATABASE ${name} WITH (FORCE)`));
     await rm(settings.STORAGE_DIR, { recursive: true, force: true });
@@ -89,7 +89,7 @@ export async function signUp(url: string, profile = {}) {
 
 /** The real server, on a database of its own. */
 export async function startTestServer({ settings = {}, ...parts }: any = {}) {
-  const scratch = await createScratch();
+  const scratch = await createScratch(process.env.TEMPLATE_DATABASE);
   const environment = {
     PORT: '0',
     LOG_LEVEL: 'error',
