@@ -1,5 +1,5 @@
 import { createContext } from 'react';
 import type { View } from 'react-native';
 
-/** Scrolls the page back up to a view that has left the screen. */
+/** Scrolls the page to a field in error, or to the first of several. */
 export const RevealContext = createContext<((view: View) => void) | null>(null);

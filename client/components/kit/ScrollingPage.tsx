@@ -1,20 +1,28 @@
+import { minBy } from 'es-toolkit/array';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { RevealContext } from '../../context/RevealContext';
 import { Column } from './Column';
 
-const ROOM_ABOVE = 16;
+const MARGIN = 16;
+/** Time for all of a form's errors to come, and for its footer to grow with its own. */
+const SETTLE_MS = 100;
 
 export function ScrollingPage({ paddingBottom, children }: { paddingBottom: number; children: ReactNode }) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const offset = useRef(0);
+  const height = useRef(Infinity);
+  const faulty = useRef<{ top: number; bottom: number }[]>([]);
 
   const reveal = useCallback((view: View) => {
-    view.measureLayout(content.current!, (_left, top) => {
-      if (top >= offset.current) return;
-      offset.current = top - ROOM_ABOVE;
-      scroller.current?.scrollTo({ y: offset.current });
+    function showFirst() {
+      const { top, bottom } = minBy(faulty.current.splice(0), (field) => field.top)!;
+      const y = Math.min(top - MARGIN, Math.max(offset.current, bottom + MARGIN - height.current));
+      if (y !== offset.current) scroller.current?.scrollTo({ y });
+    }
+    view.measureLayout(content.current!, (_left, top, _width, tall) => {
+      if (faulty.current.push({ top, bottom: top + tall }) === 1) setTimeout(showFirst, SETTLE_MS);
     });
   }, []);
 
@@ -23,6 +31,7 @@ export function ScrollingPage({ paddingBottom, children }: { paddingBottom: numb
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
+      onLayout={({ nativeEvent }) => (height.current = nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
     >
       <View ref={content}>
