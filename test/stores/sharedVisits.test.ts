@@ -154,10 +154,12 @@ describe.each(['owner', 'partner'])('90.00 to share between three horses, booked
   });
 });
 
-test('a shared cost falls on those that a carer says were seen', async () => {
-  await book(partner);
-  await carer.run(finishVisit, eventsOn(carer), { day: TODAY, seenIds: ids.slice(1), sharedCost: null });
-  await expectCosts([0, 45, 45], carer);
+test('a shared cost falls on those that a carer says were seen, after a partner marked all done', async () => {
+  await book(owner);
+  await partner.run(markVisitDone, ids[0]);
+  carer.app.setClock(carer.app.devices.clock.now() + 60_000);
+  await carer.run(finishVisit, eventsOn(carer), { day: TODAY, seenIds: ids.slice(0, 2), sharedCost: null });
+  await expectCosts([45, 45, 0], partner, carer);
 });
 
 test('a visit that a carer marks done stays on its day, and the owner who moved it meanwhile is told', async () => {

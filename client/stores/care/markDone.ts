@@ -74,6 +74,8 @@ export function finishEvents(
   const isRepriced = sharedCost !== undefined && (isSplit || sharedCost !== sharedCostOf(care.records, seen));
   care.updateVisit(visitId, { isDone: true, ...(isRepriced && { sharedCost }) });
 
+  // First, in case someone else has marked the others done at another time, which takes them out of the visit.
+  if (!isSplit) for (const { id } of missed) leaveVisit(care, id, { status: 'cancelled' });
   const schedule = doneAt(care, seen[0]!, day);
   for (const event of seen) {
     const typed = {
@@ -94,7 +96,6 @@ export function finishEvents(
     if (event.subtype === 'foaling') withdrawSteps(care, event.horseId, day);
     if (event.subtype === 'scan' && isEmpty) logFoundEmpty(care, event.horseId, day);
   }
-  if (!isSplit) for (const { id } of missed) leaveVisit(care, id, { status: 'cancelled' });
   return visitId;
 }
 
