@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { archiveHorse } from '../../client/stores/care/horses';
 import { finishVisit, markVisitDone } from '../../client/stores/care/markDone';
@@ -37,6 +38,11 @@ async function sync(...phones) {
   }
 }
 
+async function syncAll(...first) {
+  await sync(...first);
+  await Promise.all(without([owner, partner, carer, halfBoarder], first.at(-1)).map((phone) => sync(phone)));
+}
+
 beforeEach(async () => {
   const account = await server.signUp({ displayName: 'Sample owner' });
   const horses = await Promise.all(
@@ -58,12 +64,12 @@ const keep = (phone, indexes: number[], changes = {}) =>
 
 async function book(phone, fields = {}) {
   ids = await phone.book({ ...SHARED, ...fields });
-  await sync(phone, owner, partner, carer, halfBoarder);
+  await syncAll(phone);
 }
 
 /** Once `first` have synced, in that order, each phone has these costs as far as it may see them. */
 async function expectCosts(costs: number[], ...first) {
-  await sync(...first, owner, partner, carer, halfBoarder);
+  await syncAll(...first);
   expect([costsOn(owner), costsOn(partner)]).toEqual([costs, costs]);
   expect(costsOn(halfBoarder)).toEqual(costs.map((cost, index) => (index === 0 ? cost : 0)));
   expect(eventsOn(carer).filter(({ cost, costGroupId }) => cost ?? costGroupId)).toEqual([]);
@@ -98,10 +104,11 @@ describe.each(['owner', 'partner'])('90.00 to share between three horses, booked
   });
 
   test.each(['before', 'after'])(
-    'takes a partner’s new total that arrives %s the owner’s untick',
+    'takes a partner’s new total that arrives %s the owner’s later untick',
     async (when) => {
-      await keep(owner, [0, 1]);
       await change(partner, { cost: '120' });
+      owner.app.setClock(owner.app.devices.clock.now() + 5000);
+      await keep(owner, [0, 1]);
       await expectCosts([60, 60, 0], ...(when === 'before' ? [partner, owner] : [owner, partner]));
     },
   );
@@ -203,7 +210,7 @@ test('a booking, a move and a cancellation are each news once, under the name of
   ]) {
     phone.app.setClock(phone.app.devices.clock.now() + 1000);
     await act();
-    await sync(phone, owner, partner, carer, halfBoarder);
+    await syncAll(phone);
     expect(await news(carer)).toEqual(told);
   }
   // The owner's own move, not sent yet, is not put down to the partner who made the one before.

@@ -26,11 +26,12 @@ export function sharedCostOf(records: Records, [first]: readonly CareEvent[]) {
   return records.get('visits', first.visitId)?.sharedCost ?? totalCost(group);
 }
 
+/** A share that someone gave it meanwhile is not lost: it stands, and goes to the others in turn. */
 export function leaveVisit(care: VisitBatch, eventId: string, changes: EventChanges = {}) {
   const event = care.eventOf(eventId)!;
   const visit = care.visitOf(event.visitId);
   const hasShare = !!(visit?.sharedCost ?? event.costGroupId);
-  care.updateEvent(eventId, { ...changes, ...(visit && leaving(event, hasShare)) });
+  care.updateEvent(eventId, { ...changes, ...(visit && leaving(event, hasShare)) }, { implied: ['cost'] });
 }
 
 /** Each keeps its share as its own cost. */
