@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition, round, sortBy, sumBy } from 'es-toolkit';
 import {
   all,
   dayOf,
@@ -29,22 +29,32 @@ const someOf = (items, choose) => {
   return items.filter((item) => item === sure || choose([true, true, false]));
 };
 
-/** A shared cost falls on the horses that were seen, or until then on those that are booked. */
+/** A shared cost falls on the horses that are not cancelled. Once the visit is done, a whole bill falls on those seen. */
 export function shareCosts(yard) {
-  for (const [visit, { shared }] of Object.entries<any>(yard.visits)) {
+  for (const [visit, { shared, isPart, isDone }] of Object.entries<any>(yard.visits)) {
     if (!shared) continue;
-    const members = membersOf(yard, visit);
-    const having = (status: string) => members.filter((event) => event.status === status);
-    const payers = [having('done'), having('planned'), members].find(({ length }) => length > 0);
-    for (const event of members) event.cost = payers.includes(event) ? shared / payers.length : null;
+    const members = sortBy<any>(membersOf(yard, visit), ['id']);
+    const seen = members.filter(({ status }) => status === 'done' && isDone && !isPart);
+    const booked = members.filter(({ status }) => status !== 'cancelled');
+    const payers = [seen, booked, members].find(({ length }) => length > 0) ?? [];
+    const cents = Math.round(shared * 100);
+    for (const event of members) event.cost = null;
+    for (const [index, event] of payers.entries())
+      event.cost = (Math.floor(cents / payers.length) + Number(index < cents % payers.length)) / 100;
   }
 }
 
+/** What they take with them is no longer there to share. */
+function takeShares(yard, events) {
+  const visit = yard.visits[yard.events[events[0].id].visit];
+  const taken = visit.shared && sumBy<any>(events, ({ id }) => yard.events[id].cost ?? 0);
+  if (taken) Object.assign(visit, { shared: round(visit.shared - taken, 2) || null, isPart: true });
+  return taken || null;
+}
+
 function moveApart(yard, events, visit: string) {
-  const first = yard.events[events[0].id];
-  yard.visits[visit] = { ...whenIs(yard, first), shared: null };
-  // What they take with them is no longer there to share.
-  if (first.cost) yard.visits[first.visit].shared = null;
+  const { day, time } = whenIs(yard, yard.events[events[0].id]);
+  yard.visits[visit] = { day, time, shared: takeShares(yard, events), isPart: true };
   assign(yard, events, { visit, leftFrom: null });
 }
 
@@ -54,15 +64,16 @@ function takeOff(yard, { id, visit }, name: string) {
   yard.events[id].leftFrom = visit;
 }
 
-/** An action on a row changes its horses alone. */
-function isolating(known, events, name: string) {
+/** An action on a row changes its horses alone. Unless it moves them, they stay with those that share their cost. */
+function isolating(known, events, name: string, { isMove = false } = {}) {
   const others = membersOf(known, events[0].visit).filter((event) => !events.includes(event));
-  const mustMove = others.some((event) => isShown(known, event));
+  const [shown, archived] = partition(others, (event) => isShown(known, event));
+  const mustMove = shown.length > 0 && (isMove || !events[0].cost || !whenIs(known, events[0]).shared);
   return {
     visit: mustMove ? name : events[0].visit,
     isolate(yard) {
       if (mustMove) return moveApart(yard, events, name);
-      for (const archived of others) takeOff(yard, archived, name);
+      for (const event of archived) takeOff(yard, event, name);
       assign(yard, events, { leftFrom: null });
     },
   };
@@ -73,17 +84,22 @@ function markDone(known, events, seen, name: string, { othersWait = false, share
   const day = [booked.day, dayOf(known.now)].sort()[0];
   const done = { day, time: booked.time && [`${day} ${booked.time}`, known.now].sort()[0].slice(11) };
   const missed = events.filter((event) => !seen.includes(event));
-  const { visit, isolate } = isolating(known, events, name);
+  const { visit, isolate } = isolating(known, events, name, { isMove: day < booked.day });
   const isSplit = missed.length > 0 && (othersWait || day < booked.day);
   return (yard) => {
-    if (!isSplit && shared === null && visit !== name) yard.visits[visit].shared = null;
+    const before = yard.visits[events[0].visit];
+    if (!isSplit && shared === null && visit !== name) before.shared = null;
     if (isSplit) moveApart(yard, seen, name);
     else isolate(yard);
-    if (isSplit && shared) assign(yard, missed, { cost: null });
-    if (shared !== undefined) yard.visits[isSplit ? name : visit].shared = shared;
+    if (isSplit && shared) {
+      before.shared = null;
+      assign(yard, missed, { cost: null });
+    }
+    if (isSplit ? shared !== undefined : shared === null)
+      Object.assign(yard.visits[isSplit ? name : visit], { shared, isPart: false });
     assign(yard, seen, { status: 'done', done });
     // A move on another phone does not outlast this.
-    Object.assign(yard.visits[isSplit ? name : visit], { day: booked.day, time: booked.time });
+    Object.assign(yard.visits[isSplit ? name : visit], { day: booked.day, time: booked.time, isDone: true });
     for (const event of isSplit ? [] : missed) takeOff(yard, event, name);
     if (!isSplit) assign(yard, missed, { status: 'cancelled' });
   };
@@ -91,8 +107,7 @@ function markDone(known, events, seen, name: string, { othersWait = false, share
 
 export function removeEvents(yard, events) {
   for (const { id } of events) {
-    const { status, visit } = yard.events[id];
-    if (status === 'done') yard.visits[visit].shared = null;
+    if (yard.events[id].status === 'done') takeShares(yard, [{ id }]);
     delete yard.events[id];
   }
 }
@@ -112,7 +127,7 @@ const onVisit = (statuses: string[], action) => (known, choose, name) => {
 const reschedule = (aspect: string, valuesOf) =>
   onVisit(['planned'], (events, known, choose, name) => {
     const value = choose(valuesOf(known).filter((each) => each !== whenIs(known, events[0])[aspect]));
-    const { visit, isolate } = isolating(known, events, name);
+    const { visit, isolate } = isolating(known, events, name, { isMove: true });
     const isWhole = membersOf(known, events[0].visit).length === events.length;
     return {
       aspect: isWhole ? aspect : 'split',
@@ -131,7 +146,11 @@ const turn = (from: string, status: string) =>
       !events[0].isRoutine && {
         aspect: from === 'done' ? 'reopen' : 'status',
         call: ['setStatus', events[0].id, status],
-        apply: (yard) => assign(yard, events, { status }),
+        apply(yard) {
+          assign(yard, events, { status });
+          const { visit } = yard.events[events[0].id];
+          yard.visits[visit].isDone &&= membersOf(yard, visit).some((event) => event.status === 'done');
+        },
       },
   );
 
@@ -150,7 +169,7 @@ function addCare(known, choose, name: string, status: string) {
       { kind, title, status, day, time, allDay: !time, cost, isCostShared, notes: name },
     ],
     apply(yard, ids) {
-      yard.visits[name] = { day, time, shared: isCostShared ? cost : null };
+      yard.visits[name] = { day, time, shared: isCostShared ? cost : null, isDone: status === 'done' };
       for (const [index, id] of ids.entries()) {
         const event = { id, visit: name, horse: horses[index], kind, title, status, cost };
         yard.events[id] = { ...event, done: { day, time }, reminds: true };
@@ -187,7 +206,7 @@ export const careActions = {
       call: ['editVisit', events[0].id, { cost, isCostShared: true }],
       apply(yard) {
         isolate(yard);
-        yard.visits[visit].shared = cost;
+        Object.assign(yard.visits[visit], { shared: cost, isPart: false });
       },
     };
   }),

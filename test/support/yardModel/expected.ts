@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq, round } from 'es-toolkit';
 import {
   all,
   dayOf,
@@ -39,7 +39,7 @@ export const doseLine = ({ at, horse, product, amount, status }) =>
 
 export function totalsOf(spent: [key: string, euros: number][]) {
   const totals = new Map();
-  for (const [key, euros] of spent) if (euros) totals.set(key, (totals.get(key) ?? 0) + euros);
+  for (const [key, euros] of spent) if (euros) totals.set(key, round((totals.get(key) ?? 0) + euros, 2));
   return [...totals].map((total) => line(...total));
 }
 

@@ -44,7 +44,7 @@ export function newYard(startedOn: string) {
     now: '',
     /** The day on which each archived horse left. */
     leftOn: {},
-    /** `{day, time, shared}`. Even one horse's event has a visit. */
+    /** `{day, time, shared, isPart, isDone}`. Even one horse's event has a visit. */
     visits: {},
     /** `{id, visit, horse, kind, title, status, cost}`, and `done: {day, time}` once it is. */
     events: {},
