@@ -38,9 +38,10 @@ function runTogether(one: Position[], other: Position[]) {
 
 /** The parts of the line, by index, that the rules no longer let a route follow. */
 async function barredParts(router: Router, route: Loop, rules: RideRules) {
-  const { closed, blockedAt } = await router.check(route, rules);
+  const { closed, wrongWay, blockedAt } = await router.check(route, rules);
   return [
     ...closed,
+    ...wrongWay,
     ...(route.stretches ?? []).filter(({ wayId }) => wayId !== null && rules.avoid?.includes(wayId)),
     ...blockedAt
       .map((spot) => nearestOnLine(spot, route.geometry.coordinates).index)

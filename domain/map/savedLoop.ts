@@ -44,6 +44,7 @@ const details = z
       .max(MAX_STRETCHES),
     marks: z.array(z.object({ kind: z.enum(MARK_KINDS), atM: metres, ...place })).max(MAX_STRETCHES),
     straightM: metres,
+    wrongWayM: metres,
     towards: mapName,
     label: z.enum(LOOP_LABELS),
     waypoints: z.array(z.object({ ...place, straight: z.boolean(), index: count })).max(MAX_WAYPOINTS),

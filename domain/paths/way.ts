@@ -71,4 +71,6 @@ export interface WayFacts {
   timetables?: Timetables;
   /** Where it does not follow the ground. */
   structure?: 'bridge' | 'tunnel';
+  /** Where a horse may go one way only: along its line, or against it. */
+  oneWay?: 'forward' | 'backward';
 }

@@ -44,6 +44,16 @@ function terrainOf(tags: Tags): Terrain {
 
 const STRUCTURES = ['tunnel', 'bridge'] as const;
 
+const ONE_WAYS = tagTable<NonNullable<WayFacts['oneWay']>>({ forward: 'yes true 1', backward: '-1 reverse' });
+const ROUNDABOUTS = new Set<string | undefined>(['roundabout', 'circular']);
+/** A rider is a driver, and obeys the signs of these. On any other path, `oneway` is meant for cyclists or walkers. */
+const DRIVEN: readonly WayKind[] = [...ROADS, 'track', 'bridleway'];
+
+function oneWayOf(tags: Tags, kind: WayKind) {
+  const forDrivers = tags.oneway ?? (ROUNDABOUTS.has(tags.junction) ? 'yes' : undefined);
+  return ONE_WAYS.get(tags['oneway:horse'] ?? (DRIVEN.includes(kind) ? forDrivers : undefined));
+}
+
 type AccessFacts = Pick<WayFacts, 'horseAccess' | 'accessReason' | 'footAccess' | 'timetables'>;
 
 /** A way that is open on some days only is shown as restricted. */
@@ -71,6 +81,7 @@ export function wayFactsOf(tags: Tags, routes: WaymarkedRoute[] = []): WayFacts 
   const isFastRoad = tags.motorroad === 'yes' || tags.highway!.startsWith('trunk');
   const onHorseRoute = routes.some((route) => route.kind === 'horse');
   const structure = STRUCTURES.find((key) => (tags[key] ?? 'no') !== 'no');
+  const oneWay = oneWayOf(tags, kind);
   return {
     kind,
     name: tags.name ?? null,
@@ -79,6 +90,7 @@ export function wayFactsOf(tags: Tags, routes: WaymarkedRoute[] = []): WayFacts 
     terrain: terrainOf(tags),
     routes,
     ...(structure && { structure }),
+    ...(oneWay && { oneWay }),
   };
 }
 

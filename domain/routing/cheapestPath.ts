@@ -50,11 +50,13 @@ export async function cheapestPath(open: OpenGraph, start: number, end: number):
   }
 
   function settle({ cost, arrival, isSettled, queue, sign }: Side, otherCost: Float64Array, node: number) {
-    const { x, y, firstStep, nextStep, target, cost: edgeCost } = graph;
+    const { x, y, firstStep, nextStep, target, cost: stepCost } = graph;
+    // The side that starts from the end meets each step backwards.
+    const flip = sign === 1 ? 0 : 1;
     isSettled[node] = 1;
     for (let step = firstStep[node]!; step !== NONE; step = nextStep[step]!) {
       const next = target[step]!;
-      const total = cost[node]! + edgeCost[step >> 1]!;
+      const total = cost[node]! + stepCost[step ^ flip]!;
       if (cost[next] !== 0 && total >= cost[next]!) continue;
       const toStart = lengthOf(x[next]! - startX, y[next]! - startY);
       const toEnd = lengthOf(x[next]! - endX, y[next]! - endY);

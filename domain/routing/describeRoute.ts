@@ -10,7 +10,7 @@ import type { RideRules } from './query';
 import { MAX_PROFILE_POINTS, type Route, type RouteClimb, type Stretch } from './route';
 import { squaresAlong, type Square } from './square';
 import type { Run, Trace } from './trace';
-import { accessFor, type WayTraits } from './wayCost';
+import { accessFor, isWrongWay, type WayTraits } from './wayCost';
 
 const TOWN_WITHIN_M = 3000;
 
@@ -94,6 +94,7 @@ export async function describeRoute(
     busyRoadM: metresOn((way) => way.kind === 'busy_road'),
     difficultM: metresOn((way) => way.terrain !== 'easy'),
     straightM: metresWhere(({ way }) => !way),
+    wrongWayM: metresWhere(({ way, isBackward }) => way !== null && isWrongWay(way.traits, mode, isBackward)),
     gates: count('gate'),
     fords: count('ford'),
     busyCrossings: count('crossing'),

@@ -22,7 +22,7 @@ export async function footholdsWithin(
   const found: Foothold[] = [];
   await inSlices(graph.edgeCount - firstEdge, pause, (first, end) => {
     for (let edge = firstEdge + first; edge < firstEdge + end; edge++) {
-      if (cost[edge] === 0) continue;
+      if (cost[2 * edge] === 0) continue;
       const furthest = reach + lengthM[edge]! * unitsPerMetre;
       const east = x[target[2 * edge]!]! - pointX;
       if (east > furthest || east < -furthest) continue;

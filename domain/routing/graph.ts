@@ -36,11 +36,11 @@ export class Graph {
   /** By step: the node it reaches, and the next step that leaves the same node. */
   target = new Int32Array(0);
   nextStep = new Int32Array(0);
+  /** By step, and 0 for an edge that is closed or was cut in two. Against a one-way street it is far higher. */
+  cost = new Float64Array(0);
 
   edgeCount = 0;
   lengthM = new Float32Array(0);
-  /** 0 for an edge that is closed, or was cut in two. */
-  cost = new Float64Array(0);
 
   readonly squares: PlacedSquare[] = [];
   private readonly halves = new Map<number, { line: number[]; wholeEdge: number }>();
@@ -55,7 +55,7 @@ export class Graph {
     this.target = widened(this.target, 2 * edges);
     this.nextStep = widened(this.nextStep, 2 * edges);
     this.lengthM = widened(this.lengthM, edges);
-    this.cost = widened(this.cost, edges);
+    this.cost = widened(this.cost, 2 * edges);
   }
 
   pointOf = (node: number): GridPoint => ({ x: this.x[node]!, y: this.y[node]! });
@@ -68,10 +68,11 @@ export class Graph {
     return this.nodeCount++;
   }
 
-  link(edge: number, from: number, to: number, cost: number) {
+  link(edge: number, from: number, to: number, cost: number, costBack: number) {
     const { target, nextStep, firstStep } = this;
     const step = 2 * edge;
-    this.cost[edge] = cost;
+    this.cost[step] = cost;
+    this.cost[step + 1] = costBack;
     target[step] = to;
     nextStep[step] = firstStep[from]!;
     firstStep[from] = step;
@@ -82,8 +83,8 @@ export class Graph {
 
   unlink(edge: number) {
     const { target, nextStep, firstStep } = this;
-    this.cost[edge] = 0;
     for (const step of [2 * edge, 2 * edge + 1]) {
+      this.cost[step] = 0;
       const node = target[step ^ 1]!;
       if (firstStep[node] === step) firstStep[node] = nextStep[step]!;
       for (let other = firstStep[node]!; other !== NONE; other = nextStep[other]!) {
@@ -115,11 +116,12 @@ export class Graph {
       { from: startOfSecond, to: this.target[2 * edge]!, line: [x, y, ...line.slice(2 * vertex + 2)] },
     ];
     this.reserve(0, 2);
+    const [cost, costBack] = [this.cost[2 * edge]!, this.cost[2 * edge + 1]!];
     for (const half of halves) {
       const share = (distancesAlong(half.line, 1).at(-1) || 1) / distancesAlong(line, 1).at(-1)!;
       this.halves.set(this.edgeCount, { line: half.line, wholeEdge });
       this.lengthM[this.edgeCount] = share * this.lengthM[edge]!;
-      this.link(this.edgeCount++, half.from, half.to, share * this.cost[edge]!);
+      this.link(this.edgeCount++, half.from, half.to, share * cost, share * costBack);
     }
     this.unlink(edge);
   }

@@ -7,7 +7,7 @@ import { Graph, NONE } from './graph';
 import { inSlices, type Pause } from './pause';
 import type { RideRules } from './query';
 import { squaresAround, type Square } from './square';
-import { blocks, CROSSING_COST, wayCost } from './wayCost';
+import { blocks, CROSSING_COST, isWrongWay, wayCost, WRONG_WAY_COST } from './wayCost';
 
 /** A blocked spot is placed by a phone's GPS. It closes the nearest way within this distance… */
 export const BLOCKS_WITHIN_M = 30;
@@ -73,6 +73,11 @@ export function createOpenGraph(
     const crossingCosts = square.traits.map(({ kind }) =>
       kind === 'busy_road' ? 0 : (weights.traffic * CROSSING_COST) / 2,
     );
+    const wrongWayCosts = (isBackward: boolean) =>
+      square.traits.map((traits) =>
+        isWrongWay(traits, mode, isBackward) ? weights.traffic * WRONG_WAY_COST : 0,
+      );
+    const [extraCosts, extraCostsBack] = [wrongWayCosts(false), wrongWayCosts(true)];
     // Each edge that meets an obstacle gets an end of its own there, which leads nowhere.
     const deadEnd = (node: number) => graph.addNode({ x: square.nodeX[node]!, y: square.nodeY[node]! });
     const isAvoiding = avoided.size > 0;
@@ -91,11 +96,14 @@ export function createOpenGraph(
         const finish = nodes[other] === NONE ? deadEnd(other) : nodes[other]!;
         if (mayHaveTwin[edge] && areJoinedStraight(start, finish)) continue;
         const crossing = (isOnBusyRoad[one]! + isOnBusyRoad[other]!) * crossingCosts[traits]!;
+        const metres = lengthM[edge]!;
+        const cost = metres * costs[traits]! + weights.steepness * steepCost[edge]! + crossing;
         graph.link(
           firstEdge + edge,
           start,
           finish,
-          lengthM[edge]! * costs[traits]! + weights.steepness * steepCost[edge]! + crossing,
+          cost + metres * extraCosts[traits]!,
+          cost + metres * extraCostsBack[traits]!,
         );
       }
     });

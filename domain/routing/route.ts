@@ -73,6 +73,8 @@ export interface RouteDetails extends RouteClimb {
   stretches: Stretch[];
   marks: RouteMark[];
   straightM: number;
+  /** Against one-way streets. */
+  wrongWayM: number;
   /** The town or hamlet nearest to its furthest point. */
   towards: string | null;
 }

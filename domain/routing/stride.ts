@@ -9,6 +9,8 @@ export interface Stride {
   line: number[];
   /** Null for a straight line across country. */
   way: { id: number; name: string | null; traits: WayTraits } | null;
+  /** It runs against the line of its way. */
+  isBackward: boolean;
   endsOnBusyRoad: boolean;
   endsAt: ObstacleKind | undefined;
 }
@@ -23,13 +25,15 @@ export function strideOf(graph: Graph, step: number): Stride {
   const { square, index } = graph.sourceOf(step >> 1);
   const line = graph.lineOf(step >> 1);
   const end = graph.target[step]!;
+  const isBackward = (step & 1) === 1;
   return {
-    line: step & 1 ? backwards(line) : line,
+    line: isBackward ? backwards(line) : line,
     way: {
       id: square.wayId[index]!,
       name: square.names[square.nameIndex[index]!]!,
       traits: square.traits[square.traitsIndex[index]!]!,
     },
+    isBackward,
     endsOnBusyRoad: graph.isOnBusyRoad[end] === 1,
     endsAt: graph.obstacles.get(end),
   };
@@ -39,4 +43,12 @@ export function strideOf(graph: Graph, step: number): Stride {
 export const straightStrides = (from: GridPoint, to: GridPoint): Stride[] =>
   from.x === to.x && from.y === to.y
     ? []
-    : [{ line: [from.x, from.y, to.x, to.y], way: null, endsOnBusyRoad: false, endsAt: undefined }];
+    : [
+        {
+          line: [from.x, from.y, to.x, to.y],
+          way: null,
+          isBackward: false,
+          endsOnBusyRoad: false,
+          endsAt: undefined,
+        },
+      ];

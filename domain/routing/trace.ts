@@ -16,8 +16,8 @@ const MARKS: Partial<Record<ObstacleKind, RouteMark['kind']>> = {
   ford: 'ford',
 };
 
-/** From one vertex to another along one way, all of it new or all of it ridden before. */
-export interface Run extends Pick<Stride, 'way'> {
+/** From one vertex to another along one way in one direction, all of it new or all of it ridden before. */
+export interface Run extends Pick<Stride, 'way' | 'isBackward'> {
   from: number;
   to: number;
   repeated: boolean;
@@ -49,14 +49,14 @@ export async function traceStrides(start: GridPoint, strides: Stride[], pause: P
   let sinceBusyRoadM = Infinity;
   let run: Run | undefined;
 
-  function follow({ line: part, way }: Stride) {
+  function follow({ line: part, way, isBackward }: Stride) {
     for (let at = 2; at < part.length; at += 2) {
       if (part[at] === part[at - 2] && part[at + 1] === part[at - 1]) continue;
       const position = fromGrid(part[at]!, part[at + 1]!);
       const key = segmentKey(part, at);
       const repeated = ridden.has(key);
-      if (!run || run.way?.id !== way?.id || run.repeated !== repeated) {
-        trace.runs.push((run = { from: positions.length - 1, to: 0, way, repeated }));
+      if (!run || run.way?.id !== way?.id || run.isBackward !== isBackward || run.repeated !== repeated) {
+        trace.runs.push((run = { from: positions.length - 1, to: 0, way, isBackward, repeated }));
       }
       run.to = positions.length;
       ridden.add(key);

@@ -31,6 +31,8 @@ const DEMANDING_EXTRA = 8;
 const HORSE_ROUTE_FACTOR = 0.8;
 /** For each time that a route comes to a busy road. */
 export const CROSSING_COST = 150;
+/** Added to a metre against a one-way street. It is not closed, so that a rider who has no other way out gets one. */
+export const WRONG_WAY_COST = 300;
 export const LEAST_COST_PER_METRE = HORSE_ROUTE_FACTOR;
 
 /**
@@ -44,6 +46,10 @@ const COST_PER_GRADE = 50;
 
 export const accessFor = (way: WayTraits, mode: TravelMode) =>
   mode === 'horse' ? way.horseAccess : way.footAccess;
+
+/** Whether the mode may not follow a way along its line, or with `isBackward` against it. */
+export const isWrongWay = ({ oneWay }: WayTraits, mode: TravelMode, isBackward: boolean) =>
+  mode === 'horse' && oneWay === (isBackward ? 'forward' : 'backward');
 
 export function blocks({ timetables, blocksHorse, blocksFoot }: Obstacle, mode: TravelMode, day: Day) {
   const timetable = timetables?.[mode];

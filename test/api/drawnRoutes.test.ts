@@ -152,7 +152,14 @@ test('a saved loop is checked against a new import', async () => {
   await load(ring);
   const [{ geometry }] = (await loops(4000)).items;
   const check = (more = {}) => phoneRouter(server).check({ geometry }, { ...RULES, ...more });
-  expect(await check()).toEqual({ closed: [], closedM: 0, blockedAt: [], missing: [] });
+  expect(await check()).toEqual({
+    closed: [],
+    closedM: 0,
+    blockedAt: [],
+    wrongWay: [],
+    wrongWayM: 0,
+    missing: [],
+  });
   expect((await check({ blocked: [toLatLng(position([400, 12]))] })).blockedAt).toHaveLength(1);
 
   await removeSource(server.services.db, `Sample ${ring.id}`);

@@ -21,9 +21,11 @@ const SPACING_M = 350;
 
 // How often each is drawn, its tags, and who may pass.
 const WAYS = [
-  [18, { highway: 'track' }, 'horse foot'],
+  [14, { highway: 'track' }, 'horse foot'],
   [4, { highway: 'bridleway' }, 'horse foot'],
-  [4, { highway: 'residential' }, 'horse foot'],
+  [2, { highway: 'residential' }, 'horse foot'],
+  [3, { highway: 'residential', oneway: 'yes' }, 'horse foot'],
+  [3, { highway: 'track', oneway: '-1' }, 'horse foot'],
   [4, { highway: 'primary' }, 'horse foot'],
   [1, { highway: 'path', access: 'no', horse: 'designated' }, 'horse'],
   [1, { highway: 'footway' }, 'foot'],

@@ -7,6 +7,7 @@ import { importFile } from '../../backend/src/importer/importFile';
 import { patchesIn } from '../../backend/src/models/terrain';
 import { waysIn } from '../../backend/src/models/ways';
 import { outsideData } from '../support/outsideData';
+import { phoneRouter } from '../support/routingSite';
 import { startTestServer } from '../support/server';
 
 let server: any;
@@ -62,6 +63,15 @@ test.each([
     .body.items;
   expect(loop.ascentM).toBeGreaterThan(0);
   expect(loop.descentM).toBe(loop.ascentM);
+});
+
+test('a loop through Lannion keeps to the direction of its one-way streets, and reversed would not', async () => {
+  const router = phoneRouter(server);
+  const rules = { mode: 'horse', day: '2027-08-01' } as const;
+  const [loop] = (await router.loops({ ...rules, lat: 48.7325, lng: -3.457, distance: 3000 })).items;
+  const geometry = { ...loop.geometry, coordinates: loop.geometry.coordinates.toReversed() };
+  expect(loop.wrongWayM).toBe(0);
+  expect((await router.check({ geometry }, rules)).wrongWayM).toBeGreaterThan(300);
 });
 
 test('a horse goes from Triesenberg to Steg, but not through the Stegertunnel', async () => {

@@ -17,8 +17,8 @@ export async function exhaustiveCost(ground, rules, from, to, radiusM: number) {
   for (const node of improved) {
     improved.delete(node);
     for (let step = firstStep[node]; step !== NONE; step = nextStep[step]) {
-      if (costs[node] + cost[step >> 1] >= costs[target[step]]) continue;
-      costs[target[step]] = costs[node] + cost[step >> 1];
+      if (costs[node] + cost[step] >= costs[target[step]]) continue;
+      costs[target[step]] = costs[node] + cost[step];
       improved.add(target[step]);
     }
   }

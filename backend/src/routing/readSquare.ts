@@ -10,7 +10,7 @@ import { buildSquare } from './buildSquare';
 import { followedBy } from './followedWays';
 
 /** Part of each cached square's name. Raise it with any change to what squares hold. */
-export const SQUARE_VERSION = 1;
+export const SQUARE_VERSION = 2;
 
 /** About 400 m, so that an edge across the border is known to its end, and costs the same in both squares. */
 const MARGIN_POINTS = TILE_POINTS / 16;

@@ -33,7 +33,7 @@ export function tabulateTraits(ways: Way[]) {
   const indexes = new Map<string, number>();
 
   function indexOf(way: Way, isOnHorseRoute: boolean): number {
-    const { kind, horseAccess, footAccess, surface, terrain, timetables, structure } = way.facts;
+    const { kind, horseAccess, footAccess, surface, terrain, timetables, structure, oneWay } = way.facts;
     const traits: WayTraits = {
       kind,
       horseAccess,
@@ -42,6 +42,7 @@ export function tabulateTraits(ways: Way[]) {
       terrain,
       timetables,
       structure,
+      oneWay,
       isPath: way.isPath,
       isLongRoadTunnel: tunnels.has(way),
       isOnHorseRoute,

@@ -56,7 +56,7 @@ export function RouteFacts({ route, cursor }: { route: Loop; cursor: ProfileCurs
   const { share, climb } = useLabels();
   const { ascentM, descentM, profile, stretches, approachM } = route;
   const steepness = Math.round(Math.abs(route.steepest?.percent ?? 0));
-  const warning = (key: 'busyRoadM' | 'difficultM' | 'straightM') =>
+  const warning = (key: 'busyRoadM' | 'difficultM' | 'straightM' | 'wrongWayM') =>
     !!route[key] && t(`loop.${key}`, { distance: format.distance(route[key]) });
   return (
     <>
@@ -67,6 +67,7 @@ export function RouteFacts({ route, cursor }: { route: Loop; cursor: ProfileCurs
         )}
         <Figure label={t('loop.onRoads')} value={share(route.roadShare)} />
       </View>
+      <Notice tone="warning" message={warning('wrongWayM')} />
       <Notice tone="warning" message={warning('straightM')} />
       <Notice
         tone="warning"

@@ -56,7 +56,9 @@ export function useRouteCheck(id: string, loop: Loop, rules: RideRules) {
   const question = ['check', id, loop.distanceM, loop.wayIds, loop.waypoints, rules];
   const search = useRouterAnswer(question, (router, signal) => router.check(loop, rules, signal));
   const check = search.isPlaceholderData ? undefined : search.data;
-  const { closed = [], closedM = 0, blockedAt = [] } = check ?? {};
+  const { closed = [], closedM = 0, blockedAt = [], wrongWay = [] } = check ?? {};
   const state = check?.missing.length === 0 ? 'checked' : check || search.isError ? 'unchecked' : 'checking';
-  return { state, closed, closedM, blockedAt } as const;
+  // Until the whole line is checked, the figure that it was saved with stands.
+  const wrongWayM = state === 'checked' ? check?.wrongWayM : check?.wrongWayM || loop.wrongWayM;
+  return { state, closed, closedM, blockedAt, wrongWay, wrongWayM } as const;
 }

@@ -220,6 +220,7 @@ export const map = {
     fords: 'Fords',
     busyCrossings: 'Busy-road crossings',
     busyRoadM: '{{distance}} along a busy road.',
+    wrongWayM: '{{distance}} against a one-way street. Riders must obey its signs.',
     difficultM: '{{distance}} on steep or rough ground.',
     approach: 'It starts {{distance}} from the point you chose.',
     note: {

@@ -238,6 +238,7 @@ export const map: typeof english = {
     fords: 'Gués',
     busyCrossings: 'Traversées de grandes routes',
     busyRoadM: '{{distance}} le long d’une grande route.',
+    wrongWayM: '{{distance}} en sens interdit. Les panneaux valent aussi pour les cavaliers.',
     difficultM: '{{distance}} en terrain raide ou accidenté.',
     approach: 'Le départ est à {{distance}} du point choisi.',
     note: {

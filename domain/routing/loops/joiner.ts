@@ -8,7 +8,7 @@ import { RouteTree } from './routeTree';
 export function createJoiner(network: Network, wantedM: number, pause: Pause) {
   const { firstLink, nextLink, to, lengthM: linkM, cost: linkCost, area: linkArea } = network;
   const out = new RouteTree(network, pause);
-  const back = new RouteTree(network, pause);
+  const back = new RouteTree(network, pause, true);
   const visits = new Int32Array(firstLink.length);
   let visit = 0;
 

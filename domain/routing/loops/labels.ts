@@ -4,13 +4,16 @@ import type { LoopLabel, OfferedLoop } from '../../loops/loop';
 import type { Route } from '../route';
 
 const BUSY_ROAD_WEIGHT = 5;
+const WRONG_WAY_WEIGHT = 100;
 const CROSSING_AS_ROAD_M = 100;
 /** As a share of the loop's length. */
 const CLEAR_SHIFT = 0.04;
 
 /** How much traffic a metre of the loop meets, where quiet road counts 1. */
-const exposureOf = ({ roadShare, busyRoadM, busyCrossings, distanceM }: Route) =>
-  roadShare + (BUSY_ROAD_WEIGHT * busyRoadM + CROSSING_AS_ROAD_M * busyCrossings) / distanceM;
+const exposureOf = ({ roadShare, busyRoadM, busyCrossings, wrongWayM, distanceM }: Route) =>
+  roadShare +
+  (BUSY_ROAD_WEIGHT * busyRoadM + CROSSING_AS_ROAD_M * busyCrossings + WRONG_WAY_WEIGHT * wrongWayM) /
+    distanceM;
 
 const isGood = ({ distanceM, repeatedShare }: Route, wantedM: number) =>
   Math.abs(distanceM / wantedM - 1) < 0.1 && repeatedShare < 0.15;

@@ -85,7 +85,7 @@ export async function buildNetwork(
   via: number,
   pause: Pause,
 ): Promise<Network> {
-  const { x, y, firstStep, nextStep, target, lengthM: edgeLengthM, cost: edgeCost } = graph;
+  const { x, y, firstStep, nextStep, target, lengthM: edgeLengthM, cost: stepCost } = graph;
   const { x: startX, y: startY } = graph.pointOf(part[0]!);
   const scale = metresPerUnitAt(startY);
   const exits = await countExits(graph, part, via, pause);
@@ -133,20 +133,22 @@ export async function buildNetwork(
   function follow(from: number, first: number) {
     let lengthM = 0;
     let cost = 0;
+    let costBack = 0;
     let swept = 0;
     let last = first;
     for (let step = first; step !== NONE; step = stepAfter(step)) {
       const here = target[step ^ 1]!;
       const there = target[step]!;
       lengthM += edgeLengthM[step >> 1]!;
-      cost += edgeCost[step >> 1]!;
+      cost += stepCost[step]!;
+      costBack += stepCost[step ^ 1]!;
       swept += (x[here]! - startX) * (y[there]! - startY) - (x[there]! - startX) * (y[here]! - startY);
       last = step;
     }
     const to = junctionAt[target[last]!]!;
     const area = (swept * scale * scale) / 2;
     add(from, to, lengthM, cost, area, first);
-    add(to, from, lengthM, cost, -area, last ^ 1);
+    add(to, from, lengthM, costBack, -area, last ^ 1);
   }
 
   await inSlices(nodes.length, pause, (first, end) => {

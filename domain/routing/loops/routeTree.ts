@@ -25,6 +25,8 @@ export class RouteTree {
   constructor(
     private readonly network: Network,
     private readonly pause: Pause,
+    /** Its routes are ridden towards the root, so each link costs what its way back does. */
+    private readonly isHomeward = false,
   ) {
     const { length } = network.x;
     this.arrival = new Int32Array(length);
@@ -58,6 +60,7 @@ export class RouteTree {
   private advance({ covers, passes }: Circuit, goal: number, maxM: number) {
     const { arrival, lengthM, cost, area, reusedM, isReached, effort, queue, reached } = this;
     const { x, y, firstLink, nextLink, to, lengthM: linkM, cost: linkCost, area: linkArea } = this.network;
+    const flip = Number(this.isHomeward);
     const goalX = x[goal]!;
     const goalY = y[goal]!;
     for (let turn = 0; turn < SLICE && queue.length > 0; turn++) {
@@ -67,7 +70,8 @@ export class RouteTree {
       const back = came ^ 1;
       if (reached.push(here) > 1) {
         const before = to[back]!;
-        cost[here] = cost[before]! + linkCost[came]! + (passes[here] && !covers[came >> 1] ? CURL_COST : 0);
+        cost[here] =
+          cost[before]! + linkCost[came ^ flip]! + (passes[here] && !covers[came >> 1] ? CURL_COST : 0);
         area[here] = area[before]! + linkArea[came]!;
         reusedM[here] = covers[came >> 1] ? reusedM[before]! + linkM[came]! : reusedM[before]!;
       }
@@ -76,7 +80,7 @@ export class RouteTree {
       for (let link = firstLink[here]!; link >= 0; link = nextLink[link]!) {
         const next = to[link]!;
         if (isReached[next] || link === back) continue;
-        const total = soFar + linkCost[link]! + (covers[link >> 1] ? linkM[link]! * REUSE_COST : 0);
+        const total = soFar + linkCost[link ^ flip]! + (covers[link >> 1] ? linkM[link]! * REUSE_COST : 0);
         if (total >= effort[next]!) continue;
         const farM = lengthM[here]! + linkM[link]!;
         const leftM = maxM - farM;

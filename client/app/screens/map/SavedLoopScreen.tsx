@@ -32,7 +32,7 @@ function SavedLoop({ saved }: { saved: RecordOf<'savedLoops'> }) {
   const rules = useRideRules({ mode });
   const cursor = useProfileCursor(loop);
   const [viewport, setViewport] = useState<Viewport>();
-  const { state, closed, closedM, blockedAt } = useRouteCheck(loopId, loop, rules);
+  const { state, closed, closedM, blockedAt, wrongWay, wrongWayM } = useRouteCheck(loopId, loop, rules);
   const { run, busy } = useRedraw({ loopId, mode });
   const redraw = () => run(loop);
   const faults = compact([
@@ -51,6 +51,9 @@ function SavedLoop({ saved }: { saved: RecordOf<'savedLoops'> }) {
               <PartLine line={line} from={from} to={to} color="danger" />
               <MapMarker {...stop} at={toLatLng(line[(from + to) >> 1]!)} />
             </Fragment>
+          ))}
+          {wrongWay.map(({ from, to }) => (
+            <PartLine key={from} line={line} from={from} to={to} color="danger" />
           ))}
           {blockedAt.map((at, index) => (
             <MapMarker key={index} {...stop} at={at} />
@@ -74,7 +77,7 @@ function SavedLoop({ saved }: { saved: RecordOf<'savedLoops'> }) {
       <Notice message={faults} action={{ label: t('check.findWayRound'), onPress: redraw }} />
       <Notice tone="warning" message={state === 'unchecked' && t('check.unchecked')} />
       <RouteNotes line={line} day={rules.day} />
-      <RouteFacts route={loop} cursor={cursor} />
+      <RouteFacts route={{ ...loop, wrongWayM }} cursor={cursor} />
       <Button
         small
         variant="quiet"
@@ -85,7 +88,7 @@ function SavedLoop({ saved }: { saved: RecordOf<'savedLoops'> }) {
       />
       <OfflineBanner />
       <Text variant="caption">
-        {state === 'checked' && !faults && `${t(`check.open.${mode}`)} `}
+        {state === 'checked' && !faults && !wrongWayM && `${t(`check.open.${mode}`)} `}
         {t('signsPrevail')}
       </Text>
     </MapWithSheet>
