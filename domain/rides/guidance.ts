@@ -21,6 +21,8 @@ export interface Homeward {
   /** Why it is the trail, when the best way was asked for. */
   noWay?: 'no_way' | 'no_map';
   secondsPerM: number;
+  /** Of the best way, against one-way streets. */
+  wrongWayM?: number;
   /** What was being followed before. */
   setAside: RouteToFollow | null;
 }

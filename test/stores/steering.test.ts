@@ -140,6 +140,15 @@ test('the way home keeps off a closed short cut, outlasts a restart, and gives t
   expect(guidance().leftM).toBeCloseTo(1400, -2);
 });
 
+test('the way home out of a one-way street that leads nowhere says how far it goes against it', async () => {
+  const { app, way, load, ride, rules, followed } = await startOnSite();
+  await load(way(TRACK, [0, 0], [500, 0]), way({ highway: 'service', oneway: 'yes' }, [500, 0], [700, 0]));
+  await app.stores.recorder.start();
+  await ride([0, 0], [700, 0]);
+  await app.stores.wayHome.start('ways', rules());
+  expect(followed().homeward).toMatchObject({ by: 'ways', wrongWayM: expect.closeTo(200, -2) });
+});
+
 test.each([
   ['no_map', false],
   ['no_way', true],

@@ -14,6 +14,7 @@ function Arrival({ route, homeward }: { route: RouteToFollow; homeward: Homeward
   const { t } = useTranslation('map');
   const format = useFormat();
   const { leftM, leftS, arrival, sunset } = useArrival(route, homeward);
+  const { wrongWayM } = homeward;
   return (
     <>
       <View className="flex-row flex-wrap justify-between gap-2">
@@ -23,6 +24,10 @@ function Arrival({ route, homeward }: { route: RouteToFollow; homeward: Homeward
         {!!sunset && <Figure onDark label={t('home.sunset')} value={format.time(sunset)} />}
       </View>
       <Notice tone="warning" icon="moon" message={!!sunset && arrival > sunset && t('home.afterSunset')} />
+      <Notice
+        tone="warning"
+        message={!!wrongWayM && t('loop.wrongWayM', { distance: format.distance(wrongWayM) })}
+      />
       <Notice tone="info" message={homeward.noWay && t(`home.noWay.${homeward.noWay}`)} />
     </>
   );

@@ -52,7 +52,8 @@ export function createWayHome(
       const setAside = chosenRoute(follow);
       const level = timeAtWalkS(1000, rules.mode, rules.pace) / 1000;
       if (typeof found === 'object' && lineLengthM(found.geometry.coordinates) > 0) {
-        const homeward = { by, setAside, secondsPerM: found.durationS / found.distanceM || level };
+        const { durationS, distanceM, wrongWayM } = found;
+        const homeward = { by, setAside, secondsPerM: durationS / distanceM || level, wrongWayM };
         await recorder.follow({ ...toFollow({ name: title, mode: rules.mode, loop: found }), homeward });
       } else {
         const noWay = typeof found === 'string' ? found : undefined;
