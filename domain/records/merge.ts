@@ -1,4 +1,4 @@
-import { mapValues, pick } from 'es-toolkit/object';
+import { mapValues, pick, pickBy } from 'es-toolkit/object';
 import type { Fields } from './collections';
 import { groupOf, isSame, type Change, type MergeRules, type Stamps } from './edit';
 import { correctedTime } from './editTime';
@@ -47,9 +47,24 @@ export function withSeen<Kind extends Change>(rules: MergeRules, known: Stamped 
   if (change.action !== 'update' || !known) return change;
   const { was = known.fields } = change;
   const seen = mapValues(change.fields, (_, field) =>
-    isSame(was[field], known.fields[field]) ? stampOf(rules, known, field) : 0,
+    isSame(was[field], known.fields[field]) ? (change.seen?.[field] ?? stampOf(rules, known, field)) : 0,
   );
   return { ...change, seen };
+}
+
+/**
+ * Fixes those stamps as the update is made, since another phone may enter the same value anew before it leaves.
+ * A value that is itself `unsent` has no stamp yet.
+ */
+export function withSeenNow<Kind extends Change>(
+  rules: MergeRules,
+  known: Stamped | undefined,
+  change: Kind,
+  unsent: readonly { action: string; fields?: Fields }[],
+) {
+  if (change.action !== 'update' || !known) return change;
+  const settled = pickBy(change.fields, (_, field) => !unsent.some(({ fields = {} }) => field in fields));
+  return { ...change, seen: mapValues(settled, (_, field) => stampOf(rules, known, field)) };
 }
 
 function stamp(rules: MergeRules, change: Change, { at, phoneId }: Origin): Required<Stamped> {

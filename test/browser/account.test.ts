@@ -4,7 +4,7 @@ import { startMailInbox } from '../../dev/server/mailInbox';
 import { startSignInProvider } from '../../dev/server/signInProvider';
 import { expect, openPhone } from '../support/browser';
 import { sidewaysPhoto } from '../support/sidewaysPhoto';
-import { PASSWORD, startTestServer } from '../support/server';
+import { httpClient, PASSWORD, startTestServer } from '../support/server';
 
 const inbox = await startMailInbox();
 const provider = await startSignInProvider();
@@ -148,7 +148,9 @@ test('signing out warns of unsent changes, which go out when the rider returns',
   await expect(phone.field('Email')).toBeVisible();
   await phone.set({ online: true });
   await signIn(phone, rider.user.email);
-  await expect.poll(async () => (await rider.get('/api/me')).body.currency).toBe('CHF');
+  const elsewhere = httpClient(server.url, await server.services.sessions.open(rider.user.id));
+  await expect.poll(async () => (await elsewhere.get('/api/me')).body.currency).toBe('CHF');
+  await expect.poll(async () => (await rider.get('/api/me')).status, 'the session that ended').toBe(401);
 });
 
 test('deleting the account offers an export, and leaves nothing on the phone', async () => {

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 import { DAY } from '../../domain/common/time';
 import { jobsOf, losingAnswers, lossesOf, phoneWithPoorSignal } from '../support/poorSignal';
@@ -73,6 +74,20 @@ test('an edit by someone who saw the value wins, and nobody is told, even if the
   await edit(other, { colour: 'Black' });
   await connect(other, one);
   expect([(await everywhere()).colour, lossesOf(one), lossesOf(other)]).toEqual(['Black', [], []]);
+});
+
+test('a value that was entered anew beats an earlier edit that had seen its twin', async () => {
+  const { phones, edit, connect, everywhere } = await twoPhones();
+  const [one, other] = phones;
+  await edit(one, { breed: 'Connemara' });
+  // The answer to the edit before shows this phone the horse, and the next leaves in a later request.
+  await one.stores.records.save((batch) => range(300).map(() => batch.create('practitioners', VET)));
+  await edit(one, { colour: 'Grey' });
+  await edit(other, { colour: 'Dun' });
+  await edit(other, { colour: 'Bay' });
+  await connect(other, one, other);
+  expect(await everywhere()).toMatchObject({ colour: 'Bay', breed: 'Connemara' });
+  expect(lossesOf(one).map(({ fields }) => fields)).toEqual([{ colour: 'Grey' }]);
 });
 
 test('a later side effect does not beat an entry, and a plain PATCH counts as made on arrival', async () => {

@@ -1,7 +1,7 @@
 import { profileChangesSchema, type ProfileChanges, type User } from '@licol/domain/account/account';
 import { parseInput } from '@licol/domain/common/validation';
 import { updateFor, type Stamps } from '@licol/domain/records/edit';
-import { foresee, withSeen, type Stamped } from '@licol/domain/records/merge';
+import { foresee, withSeen, withSeenNow, type Stamped } from '@licol/domain/records/merge';
 import { PROFILE_RULES, type ProfileChange, type StampedProfile } from '@licol/domain/records/sync';
 import { pick } from 'es-toolkit/object';
 import { createStore } from 'zustand/vanilla';
@@ -64,7 +64,8 @@ export async function createProfile(
     async change(changes: ProfileChanges) {
       const fields = parseInput(profileChangesSchema, changes);
       const update = updateFor(PROFILE_RULES, shown(), { fields, made: link.madeNow() });
-      if (update) await queue.add([update]);
+      const unsent = queue.pending().map(({ payload }) => payload);
+      if (update) await queue.add([withSeenNow(PROFILE_RULES, known(), update, unsent)]);
     },
     /** Fetches what the server alone decides, such as whether the address is confirmed. */
     async refresh() {

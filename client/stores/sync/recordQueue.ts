@@ -2,7 +2,7 @@ import { derivedId } from '@licol/domain/common/derivedId';
 import { bilingual } from '@licol/domain/common/language';
 import { collections, referencesOf } from '@licol/domain/records/collections';
 import { rulesOf, type Edit } from '@licol/domain/records/edit';
-import { withSeen } from '@licol/domain/records/merge';
+import { withSeen, withSeenNow } from '@licol/domain/records/merge';
 import { ID_TAKEN, type RecordChanges } from '@licol/domain/records/sync';
 import {
   ACCESS_ENDED,
@@ -10,6 +10,7 @@ import {
   NOT_THERE_YET,
   WAITS_FOR_RECORD,
 } from '@licol/domain/sharing/member';
+import { groupBy } from 'es-toolkit/array';
 import { ApiError, isRefusal } from '../../utils/api';
 import { loggingFailure } from '../../utils/failureLog';
 import { GONE, type QueuedEdit } from './batch';
@@ -116,5 +117,23 @@ export function createRecordQueue(outbox: Outbox, link: ServerLink, confirmed: C
       if (horseIds.includes(payload.sharedHorseId)) outbox.retry(id).catch(loggingFailure('sync.retry'));
   }
 
-  return { ...queue, retryAwaiting };
+  const add: typeof queue.add = (edits, options) => {
+    const earlier = groupBy(
+      queue.pending().map(({ payload }) => payload),
+      ({ id }) => id,
+    );
+    const stamped = edits.map((edit) => {
+      const { collection, id } = edit;
+      const unsent = (earlier[id] ??= []);
+      const noted =
+        edit.action === 'update'
+          ? withSeenNow(rulesOf(collection), confirmed.stamped(collection, id), edit, unsent)
+          : edit;
+      unsent.push(edit);
+      return noted;
+    });
+    return queue.add(stamped, options);
+  };
+
+  return { ...queue, add, retryAwaiting };
 }
