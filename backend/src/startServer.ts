@@ -19,13 +19,14 @@ import { createExpressServer } from './utils/expressServer';
 import { createHeavyReads } from './utils/heavyReads';
 import { createLogger } from './utils/logger';
 import { createMailer } from './utils/mailer';
+import { isMainThreadBusy } from './utils/mainThreadLoad';
 import { createWorkers } from './utils/workerPool';
 import { startWithdrawals } from './withdrawals/startWithdrawals';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 const GENERAL_CONNECTIONS = 10;
 const SAFETY_CONNECTIONS = 10;
-const FILE_WORK = { atOnce: 2, atOncePerCaller: 1, maxJobs: 128 };
+const FILE_WORK = { atOnce: 2, atOncePerCaller: 1, maxJobs: 128, slowsWhen: isMainThreadBusy };
 
 export interface ServerParts {
   clock?: Clock;

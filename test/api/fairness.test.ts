@@ -64,6 +64,22 @@ test('a newcomer goes next, even when another caller has filled the queue', asyn
   expect(order.join('')).toBe('abaaa');
 });
 
+test.each([
+  [false, 'aab'],
+  [true, 'aba'],
+])(
+  'when the server is busy (%s), a caller with more jobs waiting rests, and holds up nobody',
+  async (isBusy, expected) => {
+    const queue = createFairQueue({ atOnce: 1, maxJobs: 5, slowsWhen: () => isBusy });
+    const order = [];
+    const add = (caller: string) => queue.run(caller, () => order.push(caller));
+    const [first, second] = [add('a'), add('a')];
+    await first;
+    await Promise.all([add('b'), second]);
+    expect(order.join('')).toBe(expected);
+  },
+);
+
 test('a caller is an IPv4 address or an IPv6 network, as the nearest proxies tell it', () => {
   expect(
     ['::ffff:192.0.2.1', '2001:db8::1', '2001:0DB8:0:0:a:b:c:d', '2001:db8:0:1::'].map(callerAt),

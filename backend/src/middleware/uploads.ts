@@ -6,6 +6,7 @@ import multer from 'multer';
 import type { CoreServices } from '../coreServices';
 import { createFairQueue } from '../utils/fairQueue';
 import { HttpError, unreadable } from '../utils/httpError';
+import { isMainThreadBusy } from '../utils/mainThreadLoad';
 import { isStorageFault } from '../utils/storageFaults';
 import { discardUpload, receiveUpload, uploadFolder, type Upload } from '../utils/uploads';
 import { callerOf } from './auth';
@@ -14,7 +15,12 @@ import { readingInTurn } from './turns';
 const UPLOADS_PER_CALLER = 100;
 
 /** Uploads take turns chunk by chunk, so one that stalls holds no place, and a hundred weigh no more than one. */
-const chunks = createFairQueue({ atOnce: 2, atOncePerCaller: 1, maxJobs: Infinity });
+const chunks = createFairQueue({
+  atOnce: 2,
+  atOncePerCaller: 1,
+  maxJobs: Infinity,
+  slowsWhen: isMainThreadBusy,
+});
 
 type Needs = Pick<CoreServices, 'settings' | 'log'>;
 

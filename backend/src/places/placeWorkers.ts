@@ -1,3 +1,4 @@
+import { isMainThreadBusy } from '../utils/mainThreadLoad';
 import { createWorkers, threadsFor } from '../utils/workerPool';
 import type nameSearchWorker from './nameSearchWorker';
 import type pathsWorker from './pathsWorker';
@@ -7,7 +8,11 @@ const MAX_JOBS = 256;
 export type PlaceWorkers = ReturnType<typeof createPlaceWorkers>;
 
 export function createPlaceWorkers(databaseUrl: string) {
-  const paths = createWorkers(databaseUrl, { atOnce: threadsFor(1 / 4), maxJobs: MAX_JOBS });
+  const paths = createWorkers(databaseUrl, {
+    atOnce: threadsFor(1 / 4),
+    maxJobs: MAX_JOBS,
+    slowsWhen: isMainThreadBusy,
+  });
   // One thread, since each would hold all the world's towns.
   const names = createWorkers(databaseUrl, { atOnce: 1, maxJobs: MAX_JOBS });
   return {

@@ -8,7 +8,12 @@ export interface QueueLimits {
   atOncePerCaller?: number;
   /** Jobs under way or waiting. */
   maxJobs: number;
+  /** While this holds, a caller with more jobs waiting rests after each, for longer than it took. */
+  slowsWhen?: () => boolean;
 }
+
+const REST_PER_WORK = 3;
+const LONGEST_REST_MS = 1000;
 
 interface Line {
   running: number;
@@ -16,7 +21,7 @@ interface Line {
 }
 
 /** Callers take turns, and each one's jobs start in order. When it is full, the longest line loses its last job to a 503. */
-export function createFairQueue({ atOnce, atOncePerCaller = atOnce, maxJobs }: QueueLimits) {
+export function createFairQueue({ atOnce, atOncePerCaller = atOnce, maxJobs, slowsWhen }: QueueLimits) {
   /** In the order of their turns. */
   const lines = new Map<string, Line>();
   let running = 0;
@@ -40,6 +45,12 @@ export function createFairQueue({ atOnce, atOncePerCaller = atOnce, maxJobs }: Q
     }
   }
 
+  function endTurn(caller: string, line: Line) {
+    line.running--;
+    sendToBack(caller, line);
+    startNext();
+  }
+
   function makeRoomIn(line: Line) {
     const longest = maxBy([...lines.values()], (each) => each.waiting.length)!;
     if (longest.waiting.length <= line.waiting.length + 1) throw serverBusy();
@@ -57,13 +68,16 @@ export function createFairQueue({ atOnce, atOncePerCaller = atOnce, maxJobs }: Q
         line.waiting.push({ start, refuse });
         startNext();
       });
+      const startedAt = performance.now();
       try {
         return await work();
       } finally {
         running--;
-        line.running--;
-        sendToBack(caller, line);
-        startNext();
+        if (line.waiting.length > 0 && slowsWhen?.()) {
+          const restMs = Math.min(REST_PER_WORK * (performance.now() - startedAt), LONGEST_REST_MS);
+          setTimeout(endTurn, restMs, caller, line);
+          startNext();
+        } else endTurn(caller, line);
       }
     },
   };
