@@ -5,6 +5,7 @@ import { allRoutes } from '../../backend/src/routes';
 import { startMailInbox } from '../../dev/server/mailInbox';
 import { loadSampleMap } from '../../dev/server/sampleMap';
 import { startSignInProvider } from '../../dev/server/signInProvider';
+import { ROUNDS } from '../support/rounds';
 import { makeCall, routeTable } from '../support/routeTable';
 import { httpClient, startTestServer } from '../support/server';
 
@@ -104,13 +105,12 @@ function spoiledCall(call) {
     ['body', call.body && spoiledBytes(Buffer.from(JSON.stringify(call.body))), 1],
     ...['csv', 'file'].map((part) => [part, call[part] && spoiledBytes(Buffer.from(call[part])), 10]),
   ];
-  const rounds = Number(process.env.TEST_ROUNDS ?? 4);
   return ways
     .filter(([, values]) => values)
     .flatMap(([part, values, weight]) =>
       fc
         .sample(fc.noBias(values), {
-          numRuns: weight * rounds,
+          numRuns: weight * ROUNDS,
           seed: fc.readConfigureGlobal().seed + call.route.length,
         })
         .map((value) => ({ [part]: value })),

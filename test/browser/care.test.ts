@@ -145,7 +145,7 @@ test('slips are forgiven: a double tap, the wrong tab and the wrong horse', asyn
   const yard: any = sampleYard({ horses: 2 });
   for (const type of ['vet', 'osteopath'])
     yard.careEvents.push({ horseId: yard.horses[0].id, type, scheduledAt: '2027-03-01T10:00:00Z' });
-  const { phone } = await openYard(yard, { language: 'fr', height: 560 });
+  const { phone } = await openYard(yard, { language: 'fr', height: 560, holdsClock: true });
   const unconfirmed = phone.button(/lun. 1er mars/);
   await expect(unconfirmed).toHaveCount(2);
   // A stopped clock makes it a double tap on the slowest machine.

@@ -47,7 +47,7 @@ test('a ride recorded offline, through a killed app, reaches the public feed wit
 
 test('recording needs location and outlasts a double tap, and a ride of 50 m is offered for discarding', async () => {
   const rider = await server.signUp();
-  const phone = await openPhone(server, { as: rider, permissions: { location: 'denied' } });
+  const phone = await openPhone(server, { as: rider, permissions: { location: 'denied' }, holdsClock: true });
   await phone.goTo('RecordRide');
   await expect(phone.button('Start')).toBeDisabled();
   await phone.button('Open settings').click();

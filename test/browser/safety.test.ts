@@ -197,7 +197,7 @@ test('on the smallest phone, with five contacts, the alert’s buttons are in vi
   const rider = await server.signUp();
   for (const digit of '12345')
     await addContact(rider, `Sample contact ${digit}`, null, `+3363998000${digit}`);
-  const phone = await startRide(rider, { os: 'ios', width: 320, height: 568 });
+  const phone = await startRide(rider, { os: 'ios', width: 320, height: 568, holdsClock: true });
   /** The second tap lands where the harm would be. */
   async function doubleTap(button: string, underneath) {
     await phone.button(button).click({ trial: true });

@@ -29,6 +29,10 @@ jest.mock('axios', () => ({
   ...jest.requireActual('axios'),
   getAdapter: () => () => Promise.reject(new (jest.requireActual('axios').AxiosError)('Network Error')),
 }));
+jest.mock('../../client/stores/runtime', () => {
+  const actual = jest.requireActual('../../client/stores/runtime');
+  return { ...actual, runtimeStarter: jest.fn(actual.runtimeStarter) };
+});
 jest.spyOn(require('socket.io-client').Socket.prototype, 'connect').mockReturnThis();
 
 const IN_HERMES = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
@@ -36,10 +40,9 @@ for (const name of Object.getOwnPropertyNames(Intl)) if (!IN_HERMES.includes(nam
 
 AppState.currentState = 'background';
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-const runtimeStarter = jest.spyOn(require('../../client/stores/runtime'), 'runtimeStarter');
 require('../../client');
 
-const start = runtimeStarter.mock.results[0].value;
+const start = require('../../client/stores/runtime').runtimeStarter.mock.results[0].value;
 const patiently = { timeout: 30_000 };
 
 async function signIn() {

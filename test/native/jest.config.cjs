@@ -10,6 +10,8 @@ const project = (os) => ({
   testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
   transform: {
+    // Babel is left React Native's Flow, and the tests, whose mocks it hoists.
+    '^(?!.*/test/native/).*\\.tsx?$': [path.join(__dirname, 'quickTransform.cjs'), { os }],
     '\\.m?[jt]sx?$': [
       'babel-jest',
       {

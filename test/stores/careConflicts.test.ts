@@ -9,9 +9,9 @@ import { setUsualPractitioner, usualPractitioner } from '../../client/stores/car
 import { eventsOfVisit } from '../../client/stores/care/visitMembers';
 import { removeEvents, setStatus } from '../../client/stores/care/visits';
 import { openYard, TODAY } from '../support/openYard';
+import { ROUNDS } from '../support/rounds';
 import { startTestServer } from '../support/server';
 
-const ROUNDS = Number(process.env.TEST_ROUNDS ?? 4);
 const server = await startTestServer();
 afterAll(() => server.close());
 

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { backUp } from '../support/backup';
 import { jobsOf, losingAnswers, phoneWithPoorSignal, sendingTwice } from '../support/poorSignal';
+import { ROUNDS } from '../support/rounds';
 import { startTestServer } from '../support/server';
 import { share } from '../support/sharedHorse';
 
@@ -196,6 +197,6 @@ test('three people who join, leave, change roles and miss a restore converge, lo
       await expectNothingLost(people, entered);
       for (const { app } of people) await app.runtime.stop();
     }),
-    { numRuns: Number(process.env.TEST_ROUNDS ?? 4), endOnFailure: true },
+    { numRuns: ROUNDS, endOnFailure: true },
   );
 });

@@ -3,6 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { backUp } from '../support/backup';
 import { startHeadlessApp } from '../support/headlessApp';
 import { jobsOf, losingAnswers, phoneWithPoorSignal, sendingTwice } from '../support/poorSignal';
+import { ROUNDS } from '../support/rounds';
 import { PASSWORD, startTestServer } from '../support/server';
 import { sidewaysPhoto } from '../support/sidewaysPhoto';
 
@@ -196,6 +197,6 @@ test('two phones editing offline, with lost answers, restarts and a restore, end
         for (const app of phones) await app.runtime.stop();
       },
     ),
-    { numRuns: 3 * Number(process.env.TEST_ROUNDS ?? 4), endOnFailure: true },
+    { numRuns: 3 * ROUNDS, endOnFailure: true },
   );
 });

@@ -4,6 +4,7 @@ import { collectionNames } from '@licol/domain/records/collections';
 import { isEqual, mapValues, omit, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
+import { ROUNDS } from '../support/rounds';
 import { signUpWithYard } from '../support/sampleYard';
 import { startTestServer } from '../support/server';
 import { careActions, shareCosts } from '../support/yardModel/careActions';
@@ -22,7 +23,6 @@ import {
   USUAL_ROUTINES,
 } from '../support/yardModel/yard';
 
-const ROUNDS = Number(process.env.TEST_ROUNDS ?? 4);
 const STEPS = 60;
 /** Summer time begins six days later. */
 const START = '2027-03-22 06:10';

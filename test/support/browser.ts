@@ -2,7 +2,7 @@ import path from 'node:path';
 import { expect as playwrightExpect } from '@playwright/test';
 import axe from 'axe-core';
 import { onTestFinished } from 'vitest';
-import { launchChromium, openPhoneIn } from './chromium';
+import { launchChromium, leaveApp, newPhonePage, startPhoneIn } from './chromium';
 import { plainImage } from './heavyInputs';
 
 export const expect = playwrightExpect.configure({ timeout: 20_000 });
@@ -16,8 +16,14 @@ const SCREENSHOT_SIZES = [
 
 const BLANK_TILE = await plainImage(1, 1).png().toBuffer();
 
+/** A page does not live long enough to repay optimising its code on other threads. */
+const V8_FLAGS = [
+  '--no-opt --no-maglev --no-wasm-tier-up --no-wasm-dynamic-tiering',
+  '--no-script-streaming --no-flush-bytecode --single-threaded-gc --min-semi-space-size=32',
+];
+
 // One for all the files of a worker. Playwright ends it with the process.
-const browser = await launchChromium();
+const browser = await launchChromium(`--js-flags=${V8_FLAGS.join(' ')}`);
 
 async function seriousFaults(page) {
   if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
@@ -52,24 +58,43 @@ const inspecting = (page) => async (name: string) => {
 };
 
 /** Drawing the map behind a screen would take longer than most tests' own work. */
-const withBlankMap = (context) =>
-  context.route('**/tiles/**/*.png', (route) =>
-    route.fulfill({ body: BLANK_TILE, contentType: 'image/png' }),
-  );
+const withBlankMap = (page) =>
+  page.route('**/tiles/**/*.png', (route) => route.fulfill({ body: BLANK_TILE, contentType: 'image/png' }));
 
-/** Opens a phone for one test, which fails if the page throws. Its map is blank, unless `drawsMap`. */
-export async function openPhone(server, { drawsMap = !!SCREENSHOT_DIR, ...options }: any = {}) {
-  const phone = await openPhoneIn(browser, server, { ...options, prepare: drawsMap ? null : withBlankMap });
+/** A page that has run the app before starts it in half the time, from the code that it compiled then. */
+const wipedPages = [];
+
+async function wipe(page) {
+  for (const other of page.context().pages()) if (other !== page) await other.close();
+  page.removeAllListeners('pageerror');
+  await leaveApp(page);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Storage.clearDataForOrigin', { origin: process.env.APP_URL, storageTypes: 'all' });
+  await devTools.detach();
+  wipedPages.push(page);
+}
+
+/**
+ * Opens a phone for one test, which fails if the page throws. Its map is blank, unless `drawsMap`. A test that uses
+ * `page.clock` must say `holdsClock`, since that cannot be undone.
+ */
+export async function openPhone(server, { drawsMap = !!SCREENSHOT_DIR, holdsClock, ...options }: any = {}) {
+  const isReusable = !holdsClock && !options.zone;
+  const page = (isReusable && wipedPages.pop()) || (await newPhonePage(browser, options.zone));
+  if (!drawsMap) await withBlankMap(page);
+  const phone = await startPhoneIn(page, server, options);
   onTestFinished(async ({ task }) => {
-    if (SCREENSHOT_DIR && task.result?.state === 'fail' && !phone.page.isClosed()) {
-      await phone.page.screenshot({
+    const hasFailed = task.result?.state === 'fail';
+    if (SCREENSHOT_DIR && hasFailed) {
+      await page.screenshot({
         path: path.join(SCREENSHOT_DIR, `failed-${task.name.replace(/\W+/g, '-').slice(0, 40)}.png`),
       });
     }
-    await phone.close();
+    await (isReusable && !hasFailed ? wipe(page) : page.close());
     expect(phone.errors).toEqual([]);
   });
-  return { ...phone, inspect: inspecting(phone.page) };
+  return { ...phone, inspect: inspecting(page) };
 }
 
 /** A plain browser page for one test, with no app in it. */

@@ -1,45 +1,46 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { chromium } from '@playwright/test';
+import { chromium, type Browser, type Page } from '@playwright/test';
 
 /** The headless shell comes first, since the full browser builds a window's interface for each phone. */
 const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
-export function chromiumOptions() {
+export function chromiumOptions(...moreArgs: string[]) {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
   const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', ...moreArgs] };
 }
 
-export const launchChromium = () => chromium.launch(chromiumOptions());
+export const launchChromium = (...args: string[]) => chromium.launch(chromiumOptions(...args));
 
-/**
- * Opens the app as one phone, in a browser context of its own. `as` is the account that is signed in, `now` sets the
- * clock, `prepare` gets the context before the app loads, and the other options are the pretend phone's state.
- */
-export async function openPhoneIn(
-  browser,
+/** A page with a browser context of its own, which holds one phone's storage. */
+export async function newPhonePage(browser: Browser, zone = 'Europe/Paris') {
+  const page = await browser.newPage({ timezoneId: zone, reducedMotion: 'reduce' });
+  page.context().setDefaultTimeout(30_000);
+  return page;
+}
+
+/** A page of the app's origin in which nothing runs. */
+export const leaveApp = (page: Page) => page.goto(`${process.env.APP_URL}/nothing`);
+
+/** `as` is the account that is signed in, `now` sets the clock, and the other options are the pretend phone's state. */
+export async function startPhoneIn(
+  page: Page,
   server,
-  { as, now, prepare, width = 390, height = 844, ...state }: any = {},
+  { as, now, width = 390, height = 844, ...state }: any,
 ) {
-  const context = await browser.newContext({
-    viewport: { width, height },
-    timezoneId: state.zone ?? 'Europe/Paris',
-    reducedMotion: 'reduce',
-  });
-  context.setDefaultTimeout(30_000);
-  await context.addInitScript(
-    (initial) => void (localStorage['licol.phone'] ??= initial),
+  await page.setViewportSize({ width, height });
+  await leaveApp(page);
+  await page.evaluate(
+    (initial) => localStorage.setItem('licol.phone', initial),
     JSON.stringify({
       ...state,
       ...(as && { secrets: { session: JSON.stringify(as.session) } }),
       ...(now && { clockOffset: new Date(now).getTime() - Date.now() }),
     }),
   );
-  await prepare?.(context);
-  const page: import('@playwright/test').Page = await context.newPage();
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   const ready = () => page.waitForFunction(() => window.licol?.navigation.isReady());
@@ -77,6 +78,10 @@ export async function openPhoneIn(
     },
     /** Kills the app and opens it again. */
     reopen: () => page.reload().then(ready),
-    close: () => context.close(),
+    close: () => page.close(),
   };
 }
+
+/** Opens the app as a phone that has never run it. */
+export const openPhoneIn = async (browser: Browser, server, options: any = {}) =>
+  startPhoneIn(await newPhonePage(browser, options.zone), server, options);
