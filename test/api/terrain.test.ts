@@ -90,6 +90,7 @@ test('a GeoTIFF in Lambert-93 has its heights in the middle of its cells', async
 test.each([
   ['heights.hgt', () => Buffer.alloc(8), 'its name must give its south-west corner'],
   ['N45E005.hgt', () => Buffer.alloc(2_000_000), 'it seems cut'],
+  ['N45E005.hgt', () => sampleHgt().swap16(), 'not on the Earth'],
   ['N45E005.hgt.zip', () => '<html>Sign in</html>', 'not a whole zip'],
   ['N45E005.hgt.zip', () => zipSync({ 'readme.txt': Buffer.alloc(9) }), 'must hold one .hgt file'],
   ['page.tif', () => '<html>Sign in</html>', 'not a whole GeoTIFF'],

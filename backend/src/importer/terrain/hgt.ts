@@ -8,6 +8,7 @@ import { windowReader, type Raster } from './raster';
 
 const SIDES = [1201, 3601];
 const LARGEST_BYTES = 30e6;
+const VOIDS = [-32768, -32767, -9999];
 const CORNER = /([NS])(\d\d)([EW])(\d{3})(?!\d)/i;
 
 /** Radar misses steep faces and snow. Each void takes from the heights that bound it in its row and its column. */
@@ -63,10 +64,14 @@ export async function readHgt(file: string): Promise<Raster> {
   if (!side) throw new SetupError('it seems cut: an SRTM file holds 1201 or 3601 rows of as many heights.');
 
   const view = new DataView(bytes.buffer, bytes.byteOffset);
+  let impossible = 0;
   const heights = new Float32Array(side * side).map((_, at) => {
     const height = view.getInt16(2 * at);
-    return isOnEarth(height) ? height : NaN;
+    if (isOnEarth(height)) return height;
+    if (!VOIDS.includes(height)) impossible++;
+    return NaN;
   });
+  if (impossible > side) throw new SetupError('its heights are not on the Earth, as in a renamed .bil file.');
   fillVoids(heights, side);
   return {
     width: side,
