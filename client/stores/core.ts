@@ -95,8 +95,9 @@ export async function createCore(
       if (!accountId) return true;
       const before = link.counts();
       await outbox.syncRecords();
-      if (link.counts().answers === before.answers) throw new ApiError(null);
-      return link.counts().restores === before.restores;
+      const { answers, restores, serverFaults } = link.counts();
+      if (answers === before.answers) throw new ApiError(serverFaults > before.serverFaults ? 500 : null);
+      return restores === before.restores;
     },
   };
 

@@ -147,3 +147,13 @@ test('the failure log is bounded, outlives the app, and keeps no token, position
   expect(text).toContain('siren.play: TypeError, E_NO, Permission, denied (x2)');
   expect(text).not.toMatch(/Comète|Bijou|colic|48\.7358|s3cret/);
 });
+
+test('an action that needs the server tells its fault from a lack of signal', async () => {
+  const app = await phoneWithPoorSignal(server, await server.signUp());
+  const told = () => app.stores.checkServer().catch((error) => describeError(error, app.stores.i18n));
+  app.carry = answering(502);
+  expect(await told()).toMatch(/^The server had a problem/);
+  app.carry = carrying;
+  app.setOnline(false);
+  expect(await told()).toMatch(/^No connection/);
+});

@@ -29,7 +29,7 @@ export async function createServerLink({
   const unknownPhone = (): LinkState => ({ phoneId: system.newId(), turn: 0 });
   let link = (await saved.read<LinkState>(LINK_KEY)) ?? unknownPhone();
   const wentBack = createListeners<Statement>();
-  const counts = { answers: 0, restores: 0 };
+  const counts = { answers: 0, restores: 0, serverFaults: 0 };
   let isStopped = false;
   onStop(() => (isStopped = true));
 
@@ -41,6 +41,7 @@ export async function createServerLink({
         link = afresh;
         counts.restores++;
       }
+      if (error instanceof ApiError && (error.status ?? 0) >= 500) counts.serverFaults++;
       throw error;
     });
     // An account that has left may have been erased. An answer with no turn is not the server's.
