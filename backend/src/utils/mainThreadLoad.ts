@@ -1,3 +1,5 @@
+import { performance } from 'node:perf_hooks';
+
 const MEASURED_OVER_MS = 100;
 const BUSY_SHARE = 0.3;
 

@@ -5,7 +5,6 @@ import { clamp } from 'es-toolkit';
 import { Piscina } from 'piscina';
 import { createFairQueue, type QueueLimits } from './fairQueue';
 import { HttpError, serverBusy } from './httpError';
-import { BACKGROUND_NICENESS } from './threadPriority';
 import type { WorkerCall, WorkerOutcome } from './workerEntry';
 
 const MAX_THREADS = 4;
@@ -37,7 +36,8 @@ export function createWorkers(databaseUrl: string, limits: QueueLimits) {
       maxThreads: limits.atOnce,
       idleTimeout: IDLE_MS,
       resourceLimits: HEAP_LIMITS,
-      niceIncrement: BACKGROUND_NICENESS,
+      // The rest of the API gets the processor first.
+      niceIncrement: 5,
       // A thread parked on Atomics would not notice that its database connection was cut.
       atomics: 'disabled',
     })
