@@ -91,7 +91,7 @@ export async function openPhone(server, { drawsMap = !!SCREENSHOT_DIR, holdsCloc
         path: path.join(SCREENSHOT_DIR, `failed-${task.name.replace(/\W+/g, '-').slice(0, 40)}.png`),
       });
     }
-    await (isReusable && !hasFailed ? wipe(page) : page.close());
+    await (isReusable && !hasFailed ? wipe(page) : phone.close());
     expect(phone.errors).toEqual([]);
   });
   return { ...phone, inspect: inspecting(page) };

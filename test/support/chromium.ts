@@ -17,9 +17,9 @@ export const launchChromium = (...args: string[]) => chromium.launch(chromiumOpt
 
 /** A page with a browser context of its own, which holds one phone's storage. */
 export async function newPhonePage(browser: Browser, zone = 'Europe/Paris') {
-  const page = await browser.newPage({ timezoneId: zone, reducedMotion: 'reduce' });
-  page.context().setDefaultTimeout(30_000);
-  return page;
+  const context = await browser.newContext({ timezoneId: zone, reducedMotion: 'reduce' });
+  context.setDefaultTimeout(30_000);
+  return context.newPage();
 }
 
 /** A page of the app's origin in which nothing runs. */
@@ -78,7 +78,7 @@ export async function startPhoneIn(
     },
     /** Kills the app and opens it again. */
     reopen: () => page.reload().then(ready),
-    close: () => page.close(),
+    close: () => page.context().close(),
   };
 }
 
