@@ -7,6 +7,8 @@ import { tooLarge, unreadable } from './httpError';
 
 /** An ordinary ride or spreadsheet fits, so it is saved even when the disk is full. */
 const KEPT_IN_MEMORY_BYTES = 512 * 1024;
+/** Left to the system, many uploads reach the disk in one burst, behind which a database on that disk cannot commit. */
+const FLUSHED_EVERY_BYTES = 2 * 1024 * 1024;
 
 /** A received body. It can be handed to a worker thread as it is. */
 export interface Upload {
@@ -30,6 +32,7 @@ export async function receiveUpload(
   const held: Buffer[] = [];
   let file: FileHandle | undefined;
   let size = 0;
+  let flushed = 0;
 
   async function keep(chunk: Buffer) {
     held.push(chunk);
@@ -37,6 +40,9 @@ export async function receiveUpload(
     if (!file) await mkdir(folder, { recursive: true });
     file ??= await open(filePath, 'ax');
     for (const each of held.splice(0)) await file.appendFile(each);
+    if (size - flushed < FLUSHED_EVERY_BYTES) return;
+    flushed = size;
+    await file.datasync();
   }
 
   try {
