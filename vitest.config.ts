@@ -9,7 +9,7 @@ const project = (name: string, include: string[], globalSetup: string[] = [], en
     // Loading the server and the app anew for each file would take a third of the run.
     isolate: false,
     unstubGlobals: true,
-    setupFiles: ['test/support/seed.ts'],
+    setupFiles: ['test/support/seed.ts', 'test/support/priority.ts'],
     testTimeout: 180_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 20_000 } },

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { getPriority, setPriority } from 'node:os';
 
 /** At equal demand, the main thread gets 28 times the processor of a thread that is this much nicer. */
-const BACKGROUND_NICENESS = 15;
+export const BACKGROUND_NICENESS = 15;
 const LOWEST_PRIORITY = 19;
 
 /**

@@ -5,6 +5,7 @@ import { clamp } from 'es-toolkit';
 import { Piscina } from 'piscina';
 import { createFairQueue, type QueueLimits } from './fairQueue';
 import { HttpError, serverBusy } from './httpError';
+import { BACKGROUND_NICENESS } from './threadPriority';
 import type { WorkerCall, WorkerOutcome } from './workerEntry';
 
 const MAX_THREADS = 4;
@@ -36,8 +37,7 @@ export function createWorkers(databaseUrl: string, limits: QueueLimits) {
       maxThreads: limits.atOnce,
       idleTimeout: IDLE_MS,
       resourceLimits: HEAP_LIMITS,
-      // The rest of the API gets the processor first.
-      niceIncrement: 5,
+      niceIncrement: BACKGROUND_NICENESS,
       // A thread parked on Atomics would not notice that its database connection was cut.
       atomics: 'disabled',
     })
